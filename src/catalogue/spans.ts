@@ -1,0 +1,3 @@
+import type { Span } from './schema';
+
+export const plainText = (line: readonly Span[]): string => line.map(({ text }) => text).join('');
