@@ -8,6 +8,7 @@ import type { Storage } from '../services/storage';
 import type { Telemetry } from '../services/telemetry';
 import { createActions } from './player-actions';
 import { createPlayerStore, type PlayerState, type PlayerStore } from './player-store';
+import { startSync } from './sync';
 
 /** Phones do not tell JavaScript when the clock or the zone is changed. */
 const LOOK_AT_CLOCK_MS = 60_000;
@@ -62,7 +63,13 @@ export function createPlayer(services: PlayerServices, catalogue: Catalogue) {
 
     /** Follows the clock and the cloud until the returned function is called. */
     start(): () => void {
-      return keepTime(playerStore, services);
+      const { cloud, clock, lifecycle } = services;
+      const stopClock = keepTime(playerStore, services);
+      const stopSync = cloud.kind === 'key-value' ? startSync(playerStore, cloud, clock, lifecycle) : undefined;
+      return () => {
+        stopClock();
+        stopSync?.();
+      };
     },
   };
 }
