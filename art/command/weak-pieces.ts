@@ -1,0 +1,80 @@
+import { convertRgbToLab65 } from 'culori';
+import sharp, { type Sharp } from 'sharp';
+import { HEIGHT, WIDTH } from '../medium/format';
+import { times } from '../medium/maths';
+
+/** The hardest cut: 240 pieces, tabs ignored. */
+const COLUMNS = 15;
+const ROWS = 16;
+/** A piece is flat if its RMS CIELAB spread is under `limit`, at `samples` a side; grain is too fine to count. */
+const FLAT = { samples: 16, limit: 6 };
+/** A piece is a twin if its RMS CIELAB distance to another is under `limit`. */
+const TWIN = { samples: 6, limit: 5 };
+
+export const MOST_WEAK_PIECES = 2;
+
+export interface WeakPiece {
+  /** The piece's centre on the sheet. */
+  readonly x: number;
+  readonly y: number;
+  readonly faults: readonly string[];
+}
+
+/** Each piece as L, a, b, L, a, b, ... */
+async function labPieces(picture: Sharp, samples: number): Promise<Float32Array[]> {
+  const bytes = await picture
+    .resize(COLUMNS * samples, ROWS * samples, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  const channel = (at: number) => (bytes[at] ?? 0) / 255;
+  return times(COLUMNS * ROWS, (piece) => {
+    const values = new Float32Array(samples * samples * 3);
+    for (let i = 0; i < samples * samples; i++) {
+      const row = ((piece / COLUMNS) | 0) * samples + ((i / samples) | 0);
+      const at = 3 * ((row * COLUMNS + (piece % COLUMNS)) * samples + (i % samples));
+      const { l, a, b } = convertRgbToLab65({ r: channel(at), g: channel(at + 1), b: channel(at + 2) });
+      values.set([l, a, b], i * 3);
+    }
+    return values;
+  });
+}
+
+/** The RMS distance between two pieces, or Infinity as soon as it is sure to reach `limit`. */
+function distanceUnder(limit: number, first: Float32Array, second: Float32Array): number {
+  const count = first.length / 3;
+  let sum = 0;
+  for (let i = 0; i < first.length && sum < limit * limit * count; i++)
+    sum += ((first[i] ?? 0) - (second[i] ?? 0)) ** 2;
+  return sum < limit * limit * count ? (sum / count) ** 0.5 : Infinity;
+}
+
+/** The same piece in its mean colour. */
+function flattened(piece: Float32Array): Float32Array {
+  const sums = [0, 0, 0];
+  piece.forEach((value, i) => (sums[i % 3] = (sums[i % 3] ?? 0) + value));
+  return piece.map((_, i) => ((sums[i % 3] ?? 0) * 3) / piece.length);
+}
+
+const centreOf = (piece: number) => ({
+  x: Math.round((((piece % COLUMNS) + 0.5) * WIDTH) / COLUMNS),
+  y: Math.round(((Math.floor(piece / COLUMNS) + 0.5) * HEIGHT) / ROWS),
+});
+
+/** The pieces of an encoded picture that a player could not place by eye. */
+export async function weakPieces(picture: Buffer | string): Promise<WeakPiece[]> {
+  const { data, info } = await sharp(picture).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const fine = await labPieces(sharp(data, { raw: info }), FLAT.samples);
+  const coarse = await labPieces(sharp(data, { raw: info }), TWIN.samples);
+  const spreads = fine.map((piece) => distanceUnder(FLAT.limit, piece, flattened(piece)));
+  return coarse.flatMap((piece, index) => {
+    const spread = spreads[index] ?? Infinity;
+    const distances = coarse.map((other) => (other === piece ? Infinity : distanceUnder(TWIN.limit, piece, other)));
+    const nearest = Math.min(...distances);
+    const twin = centreOf(distances.indexOf(nearest));
+    const faults = [
+      ...(spread < FLAT.limit ? [`flat (${spread.toFixed(1)}, needs ${FLAT.limit})`] : []),
+      ...(nearest < TWIN.limit ? [`twin of ${twin.x},${twin.y} (${nearest.toFixed(1)}, needs ${TWIN.limit})`] : []),
+    ];
+    return faults.length > 0 ? [{ ...centreOf(index), faults }] : [];
+  });
+}
