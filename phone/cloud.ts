@@ -27,10 +27,10 @@ const iCloud: CloudStore = {
       listener(reason === CloudKVChangeReason.QuotaViolation ? 'refused' : 'changed');
     const onAvailability = () => listener('changed');
     CloudKVStorage.subscribeToExternalChanges(onChange);
-    CloudStorage.subscribeToCloudAvailability(onAvailability);
+    CloudStorage.getDefaultInstance().subscribeToCloudAvailability(onAvailability);
     return () => {
       CloudKVStorage.unsubscribeFromExternalChanges(onChange);
-      CloudStorage.unsubscribeFromCloudAvailability(onAvailability);
+      CloudStorage.getDefaultInstance().unsubscribeFromCloudAvailability(onAvailability);
     };
   },
 };

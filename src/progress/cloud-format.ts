@@ -18,7 +18,7 @@ export const isDeviceKey = (key: string): boolean => key.startsWith(deviceKeyOf(
 
 const valueSchema = z.union([
   z.object({ version: z.literal(VERSION), history: historySchema, boards: z.record(idSchema, packedBoardSchema) }),
-  z.object({ version: z.number().gt(VERSION) }),
+  z.object({ version: z.number().gt(VERSION) }).transform(() => 'newer' as const),
 ]);
 
 export type CloudValue =
@@ -30,7 +30,7 @@ export function decodeCloudValue(key: string, text: string): CloudValue {
   if (key !== SHARED_KEY && !isDeviceKey(key)) return { kind: 'newer', text };
   const value = text.length > QUOTA_BYTES ? undefined : parseJson(text, valueSchema);
   if (!value) return { kind: 'malformed', text };
-  if (!('history' in value)) return { kind: 'newer', text };
+  if (value === 'newer') return { kind: 'newer', text };
   const boards = Object.entries(value.boards).map(([id, packed]) => [id, unpackBoard(id, packed)] as const);
   return { kind: 'valid', text, snapshot: { history: value.history, boards: Object.fromEntries(boards) } };
 }
