@@ -30,7 +30,7 @@ export function createActions(
       const saved = saves.board(chapterId);
       const { preferred } = store.getState().history.progress;
       const board = saved && !isFinished(saved) ? saved : newBoard(chapterId, preferred, sitting.mode, at, saved);
-      commit({ sitting }, board === saved ? [] : [board]);
+      if (accessIn()(chapterId).canPlay) commit({ sitting }, board === saved ? [] : [board]);
       return board;
     },
 
@@ -74,7 +74,7 @@ export function createActions(
       // Later than the choice it replaces whatever the clock says, or a merge would bring that one back.
       const preferred = { pieceCount, cutId, chosenAt: Math.max(at, history.progress.preferred.chosenAt + 1) };
       const board = newBoard(chapterId, preferred, sittingAt(chapterId).mode, at, saves.board(chapterId));
-      commit({ history: withProgress(history, { preferred }) }, [board]);
+      if (accessIn()(chapterId).canPlay) commit({ history: withProgress(history, { preferred }) }, [board]);
       return board;
     },
 
