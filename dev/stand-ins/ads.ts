@@ -20,7 +20,13 @@ export function createStandInAds({
 }) {
   const settings = storedValue<AdSettings>(device, 'ad-network', { supply: 'fills', privacyOptionsRequired: false });
   /** What the panel and the interstitial draw. `started` and `shown` count from this launch. */
-  const view = createStore(() => ({ ...settings.get(), started: false, shown: 0, close: null as (() => void) | null }));
+  const view = createStore(() => ({
+    ...settings.get(),
+    started: false,
+    shown: 0,
+    askingPrivacy: false,
+    close: null as (() => void) | null,
+  }));
   let loaded = false;
 
   const ads: AdSlot = {
@@ -40,7 +46,7 @@ export function createStandInAds({
       await new Promise<void>((close) => view.setState(({ shown }) => ({ shown: shown + 1, close })));
       view.setState({ close: null });
     },
-    showPrivacyOptions: () => Promise.resolve(),
+    showPrivacyOptions: async () => view.setState({ askingPrivacy: true }),
   };
 
   return {

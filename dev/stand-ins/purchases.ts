@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
+import { DAY_MS } from '../../src/progress/dates';
 import type { Holdings } from '../../src/progress/entitlement';
 import type { Clock } from '../../src/services/clock';
 import type { ProductId, PurchaseOutcome, Purchases } from '../../src/services/purchases';
 import type { KeyValueStore } from '../../src/services/storage';
+import { createListeners } from './listeners';
 import { storedValue } from './stored-value';
 
 export const SAMPLE_PRICES = { monthly: '£2.99', annual: '£19.99', season1: '£7.99' } as const;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SLOW_MS = 15_000;
 
 export type StoreConnection = 'online' | 'slow' | 'offline';
@@ -32,18 +33,19 @@ interface Backing {
 export function createStandInPurchases({ shared, device, clock, isOnline = () => true }: Backing) {
   const account = storedValue<Account>(shared, 'store-account', { subscription: null, season1: false, pending: [] });
   const link = storedValue(device, 'store-link', { connection: 'online' as StoreConnection, signedIn: false });
-  const listeners = new Set<() => void>();
+  const listeners = createListeners<void>();
   /** What the panel and the payment sheet draw. */
   const view = createStore(() => ({
     ...account.get(),
     ...link.get(),
+    managing: false,
     sheet: null as { readonly productId: ProductId; answer(answer: SheetAnswer): void } | null,
   }));
   const redraw = () => view.setState({ ...account.get(), ...link.get() });
 
   function announce() {
     redraw();
-    listeners.forEach((listener) => listener());
+    listeners.emit();
   }
 
   async function reach(): Promise<boolean> {
@@ -105,12 +107,13 @@ export function createStandInPurchases({ shared, device, clock, isOnline = () =>
 
     acknowledge: () => Promise.resolve(),
 
-    onEntitlementsChanged(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onEntitlementsChanged: listeners.subscribe,
 
-    manageSubscription: reach,
+    async manageSubscription() {
+      const managing = await reach();
+      view.setState({ managing });
+      return managing;
+    },
   };
 
   return {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { DAY_MS } from './dates';
+
 /** How long a subscription outlives its expiry while the store cannot say whether it renewed. */
-const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+const GRACE_MS = 7 * DAY_MS;
 
 /** The store's last word on what the player has paid for, kept on the device so that it holds offline. */
 export const entitlementSchema = z.object({

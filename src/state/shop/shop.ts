@@ -30,6 +30,8 @@ export interface Shop {
   refresh(): Promise<boolean>;
   buy(productId: ProductId): Promise<void>;
   restore(): Promise<RestoreResult>;
+  /** False if the store's page could not be opened. */
+  manageSubscription(): Promise<boolean>;
   start(): () => void;
 }
 
@@ -151,5 +153,5 @@ export function createShop(
     return () => stops.forEach((stop) => stop());
   }
 
-  return { store, refresh, buy, restore, start };
+  return { store, refresh, buy, restore, manageSubscription: () => purchases.manageSubscription(), start };
 }
