@@ -6,7 +6,7 @@ import { HINTS_PER_DAY, type History } from './history';
 import { unionOfRuns } from './runs';
 
 /** Ids become the keys of plain objects, where a name such as `constructor` is already taken. */
-export const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)+$/);
+export const idSchema = z.string().refine((id) => !(id in Object.prototype));
 const count = z.int().min(0);
 const time = z.number();
 const shape = { pieceCount: z.literal(PIECE_COUNTS), cutId: z.enum(CUT_IDS) };

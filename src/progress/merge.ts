@@ -25,6 +25,7 @@ const mergeNullable = <T>(a: T | null, b: T | null, merge: Merge<T>): T | null =
   a === null || b === null ? (a ?? b) : merge(a, b);
 
 function mergeByKey<T>(a: Readonly<Record<string, T>>, b: Readonly<Record<string, T>>, merge: Merge<T>) {
+  if (a === b) return a;
   const changes: Record<string, T> = {};
   for (const [key, theirs] of Object.entries(b)) {
     const ours = a[key];

@@ -30,7 +30,8 @@ function receive({ store, saves, commit, readClock }: PlayerStore, remote: Snaps
 /** Keeps the cloud and this device merged until the returned function is called. The device's own copy is the authority. */
 export function startSync(player: PlayerStore, cloud: CloudStore, clock: Clock, lifecycle: Lifecycle): () => void {
   const { store, saves } = player;
-  let values: ReadonlyMap<string, CloudValue> = new Map();
+  /** The cloud as last seen, kept so that text which has not changed is not validated again. */
+  let values = new Map<string, CloudValue>();
   let ownKey: string | undefined;
   /** Holds from a refusal until the cloud accepts a write. */
   let refused = false;
@@ -44,26 +45,28 @@ export function startSync(player: PlayerStore, cloud: CloudStore, clock: Clock, 
       return [key, known?.text === text ? known : decodeCloudValue(key, text)] as const;
     });
     values = new Map(entries);
-    return entries.reduce(
-      (all, [, value]) => (value.kind === 'valid' ? mergeSnapshots(all, value.snapshot) : all),
-      NOTHING,
-    );
+    const snapshots = entries.flatMap(([, value]) => (value.kind === 'valid' ? [value.snapshot] : []));
+    return snapshots.length > 0 ? snapshots.reduce(mergeSnapshots) : NOTHING;
   }
 
   /** False if there is nothing to publish yet. */
   async function upload(remote: Snapshot): Promise<boolean> {
     const boards = Object.fromEntries(saves.allBoards().map((board) => [board.chapterId, board]));
     const snapshot = mergeSnapshots({ history: store.getState().history, boards }, remote);
+    const wasRefused = refused;
+    refused = false;
     if (isEmpty(snapshot)) return false;
     ownKey ??= deviceKeyOf(saves.deviceId(() => cloud.newDeviceId()));
 
     // After a late refusal the device's copy of the cloud can hold text that the account does not.
-    const trusted = refused ? new Map([...values].filter(([key]) => key !== ownKey)) : values;
+    const trusted = wasRefused ? new Map([...values].filter(([key]) => key !== ownKey)) : values;
     const { removals, writes } = planUpload(snapshot, trusted, ownKey);
     // Between the removals and the writes, this device's storage holds the only copy.
     if (!saves.isFull()) for (const key of removals) await cloud.remove(key);
-    refused = false;
-    for (const { key, text } of writes) await cloud.write(key, text);
+    for (const { key, text } of writes) {
+      await cloud.write(key, text);
+      values.set(key, { kind: 'valid', text, snapshot });
+    }
     return true;
   }
 
