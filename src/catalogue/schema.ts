@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { PICTURE } from '../jigsaw/grid';
 
-/** Every picture has this size in pixels. Boards, tables and details use the same coordinates. */
-export const PICTURE = { width: 1536, height: 1920 } as const;
+export { PICTURE };
 
 const text = z.string().trim().min(1);
 const ordinal = z.int().positive();
