@@ -2,9 +2,8 @@ import { nativeAds } from './native/ads';
 
 import { createStandInAds } from '../dev/stand-ins/ads';
 import { createGoogleAds } from '../phone/ads';
+import { settle } from './manual-clock';
 import { memoryStore } from './memory-store';
-
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 function google() {
   nativeAds.reset();

@@ -1,11 +1,4 @@
-import type { KeyValueStore } from '../src/services/storage';
+import { storeIn } from '../dev/stand-ins/storage';
+import { createMemoryBacking } from './memory-backing';
 
-export function memoryStore(): KeyValueStore {
-  const values = new Map<string, string>();
-  return {
-    get: (key) => values.get(key),
-    set: (key, value) => void values.set(key, value),
-    remove: (key) => void values.delete(key),
-    keys: () => [...values.keys()],
-  };
-}
+export const memoryStore = () => storeIn(createMemoryBacking(), 'test');

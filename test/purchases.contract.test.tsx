@@ -1,10 +1,10 @@
 import { createStandInPurchases } from '../dev/stand-ins/purchases';
 import { createStorePurchases } from '../phone/purchases';
+import { settle } from './manual-clock';
 import { memoryStore } from './memory-store';
 import { installNativeStore, SKUS } from './native/store';
 
 const clock = { now: () => Date.parse('2027-01-07T12:00:00Z') };
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 function onPhone() {
   const native = installNativeStore(clock.now);
