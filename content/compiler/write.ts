@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join, posix, relative, sep } from 'node:path';
 import type { Compiled } from './compile';
+import { gatherLicences } from './licences';
 
 /** Writes the catalogue, and a module that names each picture in a literal `require`, as the bundler needs. */
 export function writeCompiled({ catalogue, files }: Compiled, folder: string): void {
@@ -11,12 +12,15 @@ export function writeCompiled({ catalogue, files }: Compiled, folder: string): v
   );
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'catalogue.json'), JSON.stringify(catalogue));
+  writeFileSync(join(folder, 'licences.json'), JSON.stringify(gatherLicences()));
   writeFileSync(
     join(folder, 'library.ts'),
     `// Written by \`npm run content\`.
-import type { Catalogue, Pictures } from '../../src/catalogue/schema';
+import type { Catalogue, Licence, Pictures } from '../../src/catalogue/schema';
 
 export const catalogue: Catalogue = require('./catalogue.json');
+
+export const licences = (): Licence[] => require('./licences.json');
 
 export const pictures: Pictures = {
 ${rows.join('\n')}

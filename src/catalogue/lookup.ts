@@ -15,3 +15,10 @@ export function findPlace(catalogue: Catalogue, chapterId: string): Place | unde
   }
   return undefined;
 }
+
+/** For an id that came from the catalogue itself. */
+export function placeOf(catalogue: Catalogue, chapterId: string): Place {
+  const place = findPlace(catalogue, chapterId);
+  if (!place) throw new Error(`The catalogue has no chapter ${chapterId}.`);
+  return place;
+}

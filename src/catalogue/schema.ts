@@ -98,3 +98,18 @@ export type Catalogue = z.infer<typeof catalogueSchema>;
 
 /** Bundled image modules, by chapter id. A thumbnail is 240 × 300. */
 export type Pictures = Readonly<Record<string, { readonly picture: number; readonly thumbnail: number }>>;
+
+/** One set of terms, and the packages that come under it, each with its copyright lines. */
+export interface Licence {
+  readonly name: string;
+  readonly users: readonly string[];
+  readonly terms: string;
+}
+
+/** Everything that the content compiler bundles. */
+export interface Library {
+  readonly catalogue: Catalogue;
+  readonly pictures: Pictures;
+  /** A function, so that launch does not load them. */
+  readonly licences: () => readonly Licence[];
+}

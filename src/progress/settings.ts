@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+export const TEXT_SIZES = [16, 18, 21, 24, 28] as const;
+
 export const settingsSchema = z.object({
-  textSize: z.literal([16, 18, 21, 24, 28]).default(18),
+  textSize: z.literal(TEXT_SIZES).default(18),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   haptics: z.boolean().default(true),
   sound: z.boolean().default(true),

@@ -13,6 +13,8 @@ import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/Envelope
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
+import { PuzzlePieceIcon } from 'phosphor-react-native/src/icons/PuzzlePiece';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
@@ -37,6 +39,8 @@ const ICONS = {
   lock: LockSimpleIcon,
   store: StorefrontIcon,
   close: XIcon,
+  piece: PuzzlePieceIcon,
+  zoom: MagnifyingGlassPlusIcon,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -71,7 +71,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + 16 }]}>
+          <ScrollView tabIndex={0} contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + 16 }]}>
             {children}
           </ScrollView>
         </Animated.View>

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useReaderAd } from '../../state/shop/shop-context';
+
+/** Closes the Reader once, after its ad if there is one. Android's back button does the same. */
+export function useClose(): () => void {
+  const ad = useReaderAd();
+  const closing = useRef(false);
+  function close() {
+    if (!closing.current) void ad.onClose().then(router.back);
+    closing.current = true;
+    return true;
+  }
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', close);
+    return () => subscription.remove();
+  });
+  return close;
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import type { Season } from '../../catalogue/schema';
+import { headlineDate } from '../../ui/date-words';
+import { Text } from '../../ui/text';
+import { Postmark, POSTMARK_SIZE } from './postmark';
+
+const DATE_CHARACTER_WIDTH = 14;
+
+interface Props {
+  readonly season: Season;
+  readonly date: string;
+  readonly streak: number;
+  readonly width: number;
+}
+
+export function Masthead({ season, date, streak, width }: Props) {
+  return (
+    <View style={styles.masthead}>
+      <View style={styles.words}>
+        <Text variant="secondary" colour="soft">
+          {season.name} · {season.title}
+        </Text>
+        <Text variant="date" level={1}>
+          {headlineDate(date, (width - POSTMARK_SIZE) / DATE_CHARACTER_WIDTH)}
+        </Text>
+      </View>
+      <Postmark streak={streak} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  masthead: { flexDirection: 'row', alignItems: 'center', paddingBottom: 8 },
+  words: { flex: 1, gap: 2 },
+});
