@@ -66,6 +66,7 @@ export function createPhone({
       await settle();
     },
 
+    player: () => player,
     state: () => player.store.getState(),
     today: () => player.today(),
     access: (chapterId: string) => player.accessIn()(chapterId),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeCloudValue, encodeCloudValue, SHARED_KEY } from './cloud-format';
 import { addDays } from './dates';
 import { NO_HISTORY, withLog } from './history';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalogueOf } from '../../test/catalogue';
 import { createPhone } from '../../test/phone';
 import { seasonStatus } from '../progress/seasons';
