@@ -6,6 +6,7 @@ import { Text } from '../../src/ui/text';
 import { useTheme } from '../../src/ui/theme';
 import { SIZE } from '../../src/ui/tokens';
 import { services } from '../dev-services';
+import { CloudSection } from './cloud-section';
 import { PhoneSection } from './phone-section';
 import { ShopSection } from './shop-section';
 
@@ -30,6 +31,7 @@ export function DevPanel() {
       {tag('Dev panel', 'dev-open', () => setOpen(true))}
       <Sheet visible={open} title="Dev panel" onClose={() => setOpen(false)}>
         <ShopSection />
+        <CloudSection />
         <PhoneSection />
       </Sheet>
     </View>
