@@ -8,6 +8,7 @@ import type { KeyValueStore } from '../../src/services/storage';
 import { createListeners } from './listeners';
 import { storedValue } from './stored-value';
 
+export const PRODUCT_NAMES = { monthly: 'Monthly', annual: 'Annual', season1: 'Season One' } as const;
 export const SAMPLE_PRICES = { monthly: '£2.99', annual: '£19.99', season1: '£7.99' } as const;
 
 const SLOW_MS = 15_000;

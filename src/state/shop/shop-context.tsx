@@ -1,20 +1,16 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { requiredContext } from '../../services/required-context';
 import { useServices } from '../../services/services';
 import { useRights } from '../player-context';
 import { isBusy, type RestoreResult, type Shop } from './shop';
 
-const ShopContext = createContext<Shop | null>(null);
+const [ShopContext, useShop] = requiredContext<Shop>('ShopProvider');
+export { useShop };
 
 export function ShopProvider({ shop, children }: { readonly shop: Shop; readonly children: ReactNode }) {
   return <ShopContext value={shop}>{children}</ShopContext>;
-}
-
-export function useShop(): Shop {
-  const shop = use(ShopContext);
-  if (!shop) throw new Error('useShop needs a ShopProvider above it');
-  return shop;
 }
 
 const RESTORE_MESSAGES: Record<RestoreResult, string | null> = {
