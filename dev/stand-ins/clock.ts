@@ -5,7 +5,7 @@ import { createListeners } from './listeners';
 
 const SHIFT_KEY = 'dev.clock-shift';
 
-export interface DevClock extends Clock {
+interface DevClock extends Clock {
   onMoved(listener: () => void): () => void;
   shiftDays(days: number): void;
   shiftedDays(): number;

@@ -14,7 +14,7 @@ export interface CloudSwitches {
   readonly overQuota: boolean;
 }
 
-export interface DevCloud extends CloudStore {
+interface DevCloud extends CloudStore {
   switches(): CloudSwitches;
   flip(change: Partial<CloudSwitches>): void;
   /** Empties the account, so that a cleared save does not come straight back. */

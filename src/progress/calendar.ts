@@ -14,7 +14,7 @@ export interface Calendar {
   readonly steadySince: string;
 }
 
-export interface Dated {
+interface Dated {
   readonly calendar: Calendar;
   readonly history: History;
 }

@@ -7,7 +7,7 @@ import type { Snapshot } from './merge';
 const BUDGET_BYTES = 900_000;
 const BUDGET_KEYS = 1000;
 
-export interface CloudPlan {
+interface CloudPlan {
   /** Other devices' keys that must make room first. All that they held is in `writes`. */
   readonly removals: readonly string[];
   readonly writes: readonly { readonly key: string; readonly text: string }[];
