@@ -1,0 +1,193 @@
+import { hoops } from '../figure/cloths';
+import { knot, Model, type Cloth } from '../figure/model';
+import { place, plus, shifted, towards, turned, UPRIGHT, type Frame, type Knot, type Vec } from '../figure/space';
+import type { Brush } from '../medium/brush';
+import { noise } from '../medium/chance';
+import { cos, lerp, sin, TAU, times } from '../medium/maths';
+import type { Point } from '../medium/shapes';
+import { paintAnimal, type AnimalAnchors, type AnimalOptions } from './animal';
+import { knotsIn, made } from './belongings';
+
+const [BROWN, WHITE, RED, SKY, LEATHER] = ['#87502c', '#f6ecd8', '#d3342c', '#6cb6e4', '#43291f'];
+const MANE = ['#ead8b0', '#d6bc8c', '#f4e8cc'] as const;
+
+/** Where the poll is, how many degrees the nose drops, and the length of the step. */
+const POSES = {
+  stand: { poll: [0, 79, 46], nod: 50, stride: 2.5 },
+  walk: { poll: [0, 75, 49], nod: 44, stride: 10 },
+  graze: { poll: [0, 30, 53], nod: 76, stride: 5 },
+} as const;
+
+const patched =
+  (seed: number): Cloth =>
+  (across, along) =>
+    noise(Math.abs(across) + seed, along, 34, 26) + 0.08 * noise(across, along, 3) > 0.05 ? WHITE : BROWN;
+
+function lock(model: Model, index: number, ...knots: Knot[]): void {
+  model.tube(made(`lock${index % 3}`, MANE[index % 3] ?? WHITE, 'hair'), knots);
+}
+
+function ponyHead(model: Model, head: Frame): void {
+  const blazed: Cloth = (across, along) => (along < 4.5 ? '#c8a094' : Math.abs(across) < 2.6 ? WHITE : BROWN);
+  const face = model.tube(
+    made('hide', blazed, 'fur'),
+    knotsIn(
+      head,
+      [0, -2, -5, 2],
+      [0, -2.4, 1, 7],
+      [0, -3, 8, 7.4],
+      [0, -2, 16, 5.2],
+      [0, -2, 23, 4.8],
+      [0, -2.4, 27, 1],
+    ),
+    { front: head.up, flat: 1.2 },
+  );
+  model.line(
+    times(13, (_, t) => face(t * 2 - 1, 0.64)),
+    1.1,
+    LEATHER,
+    { even: true },
+  );
+  for (const side of [-1, 1]) {
+    model.tube(
+      made('hide', BROWN, 'fur'),
+      knotsIn(head, [side * 4, 2, -1, 2.2], [side * 5, 6, -5, 2.3], [side * 5.4, 10.5, -7.4, 0.2]),
+    );
+    model.line([face(side * 0.5, 0.64), face(side * 0.55, 0.4), face(side * 0.4, 0.18)], 1, LEATHER, { even: true });
+    model.line([face(side * 0.3, 0.42)], 2.5, '#241a24');
+    model.line([face(side * 0.29, 0.41)], 0.7, WHITE);
+    model.line([face(side * 0.24, 0.8), face(side * 0.26, 0.9)], 1.5, LEATHER);
+    model.line([face(side * 0.66, 0.72), face(side * 0.66, 0.86), face(side * 0.7, 0.99)], 0.5, LEATHER);
+  }
+  times(7, (i) =>
+    lock(
+      model,
+      i,
+      ...knotsIn(
+        head,
+        [0, 4, -2, 2],
+        [(i - 3) * 1.3, 7 - Math.abs(i - 3) * 0.5, 4, 2.2],
+        [(i - 3) * 2, 6 - Math.abs(i - 3) * 1.1, 13 + (i % 2) * 2, 0.2],
+      ),
+    ),
+  );
+}
+
+function legs(model: Model, side: number, stride: number): void {
+  const socked: Cloth = (across, along) => (along < 20 + side * 5 + 2 * noise(across, 0, 3) ? WHITE : BROWN);
+  const [x, swing] = [side * 7, side * stride];
+  const fore: Knot[] = [
+    [x * 0.7, 54, 19, 6],
+    [x * 1.1, 40, 19, 7],
+    [x, 28, 19 + swing * 0.4, 4.3],
+    [x, 19, 20 + swing * 0.7, 3.4],
+    [x, 11, 19 + swing * 0.9, 2.7],
+    [x, 3.4, 20 + swing, 4.1],
+  ];
+  const hind: Knot[] = [
+    [x * 0.6, 57, -21, 7],
+    [x * 1.1, 43, -20, 10.4],
+    [x, 30, -22 - swing * 0.4, 5.8],
+    [x, 21, -27 - swing * 0.7, 3.7],
+    [x, 11, -27 - swing * 0.9, 2.8],
+    [x, 3.4, -25 - swing, 4.1],
+  ];
+  for (const leg of [fore, hind]) {
+    model.tube(made('hide', socked, 'fur'), leg, { front: [1, 0, 0], flat: 0.85 });
+    model.lathe(made('hoof', '#4c4044'), shifted(UPRIGHT, [x, 0, leg.at(-1)?.[2] ?? 0]), [
+      [4, 3, 3.2, 0.2],
+      [0, 3.8, 4.3, 0.9],
+    ]);
+  }
+}
+
+function cart(model: Model): void {
+  const planks = made('cart', hoops(SKY, '#3f80b4', 5.4, 0.1));
+  const red = made('wheel', RED);
+  model.box(made('floor', '#a8845a'), UPRIGHT, [0, 36, -78], [23, 1.2, 30]);
+  model.box(made('bench', '#a8845a'), UPRIGHT, [0, 55, -58], [24, 1, 7]);
+  model.tube(
+    made('girth', LEATHER),
+    times(13, (_, t): Knot => [15.4 * sin(t * TAU), 47 + 17 * cos(t * TAU), 8, 1.4]),
+  );
+  for (const side of [-1, 1]) {
+    model.box(planks, UPRIGHT, [side * 23, 45, -78], [1, 9, 30]);
+    model.box(planks, UPRIGHT, [0, 45, -78 + side * 30], [23, 9, 1]);
+    for (const z of [-106, -78, -50])
+      model.box(made('stake', '#4c92c4'), UPRIGHT, [side * 24.4, 46, z], [0.8, 11, 1.3]);
+    model.rod(made('shaft', SKY), [side * 21, 37, -52], [side * 16, 51, 26], 1.5);
+    const rim = (turn: number, radius: number): Vec => [
+      side * 29,
+      26 + radius * cos(turn * TAU),
+      -78 + radius * sin(turn * TAU),
+    ];
+    model.tube(
+      red,
+      times(19, (_, t) => knot(rim(t, 24), 2)),
+      { front: [1, 0, 0] },
+    );
+    times(12, (i) => model.rod(red, rim(0, 0), rim(i / 12, 23), 1));
+    model.rod(made('hub', LEATHER), [0, 26, -78], [side * 32, 26, -78], 3.2);
+  }
+}
+
+/** Jess's pony. With the cart, `seat` is its bench and `load` the middle of its floor. */
+export function presently(
+  brush: Brush,
+  options: AnimalOptions<keyof typeof POSES> & { readonly cart?: boolean },
+): AnimalAnchors & Readonly<Record<'seat' | 'load', Point>> {
+  const { poll, nod, stride } = POSES[options.pose ?? 'stand'];
+  const model = new Model();
+  const head = turned(shifted(UPRIGHT, poll), 0, nod);
+  const withers: Vec = [0, 51, 19];
+  const crest = (t: number) => plus(towards(withers, place(head, [0, -2, 0]), t), [0, 2.5 * sin(t * 3), 0]);
+  model.tube(
+    made('hide', patched(3), 'fur'),
+    [
+      [0, 52, -35, 2],
+      [0, 51, -26, 13.5],
+      [0, 48, -11, 16.4],
+      [0, 47, 5, 16.6],
+      [0, 49, 21, 14.4],
+      [0, 49, 31, 3],
+    ],
+    { front: [1, 0, 0], flat: 0.9 },
+  );
+  const neck = model.tube(
+    made('hide', patched(40), 'fur'),
+    times(6, (_, t) => knot(crest(t), lerp(13.5, 7, t))),
+    { front: [0, 1, -0.3], flat: 1.1 },
+  );
+  model.tube(
+    made('collar', RED, 'gloss'),
+    times(13, (_, t) => knot(neck(t * 2 - 1, 0.33), 2.7)),
+    { front: [0, 0.6, 1] },
+  );
+  ponyHead(model, head);
+  for (const side of [-1, 1]) {
+    legs(model, side, stride);
+    times(8, (i, share) => {
+      const t = lerp(0.42, 1, share);
+      lock(
+        model,
+        i,
+        knot(neck(0, t), 2.2),
+        knot(neck(side * 0.2, t), 2.8),
+        knot(plus(neck(side * 0.42, t - 0.06), [0, -3 - (i % 3) * 2, 0]), 0.6),
+      );
+    });
+  }
+  times(7, (i) =>
+    lock(
+      model,
+      i,
+      [0, 58, -32, 2],
+      [sin(i * 2.4) * 2, 53, -39 + cos(i * 2.4), 3],
+      [sin(i * 2.4) * 4, 34, -41 + cos(i * 2.4) * 3, 3],
+      [sin(i * 2.4) * 5, 11 + (i % 3) * 4, -40 + cos(i * 2.4) * 5, 0.2],
+    ),
+  );
+  if (options.cart) cart(model);
+  const anchors = paintAnimal(brush, { model, scale: 1, head: head.origin, mouth: place(head, [0, -6, 20]) }, options);
+  return { ...anchors, seat: anchors.project(0, 56, -56), load: anchors.project(0, 37, -84) };
+}
