@@ -1,0 +1,64 @@
+import { createPhone } from '../test/phone';
+import { type App, appIn, expect, test } from './support/app';
+
+test.use({ timezoneId: 'UTC' });
+
+const newWindow = async (app: App) => appIn(await app.page.context().newPage());
+
+/** Launches a phone that has solved yesterday's and today's puzzles, and has yet to reach the cloud. */
+async function launchAfterTwoDays(app: App) {
+  const phone = createPhone();
+  phone.playDays(2);
+  await app.page.context().clock.setSystemTime(phone.clock.now());
+  await app.page.addInitScript(
+    (items) => items.forEach(([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value)),
+    [...phone.disk.items],
+  );
+  await app.launch();
+  await app.expectStreak(2);
+}
+
+async function expectSyncStatus(app: App, words: string) {
+  await app.goTo('Settings');
+  await expect(app.id('settings-sync')).toContainText(words, { timeout: 20_000 });
+}
+
+test('acceptance 12: a new device on the same account gets the opened chapters and the streak', async ({ app }) => {
+  await launchAfterTwoDays(app);
+  await expectSyncStatus(app, 'Last synced');
+  const replacement = await newWindow(app);
+  await app.page.close();
+
+  await replacement.launch({ device: 'replacement' });
+  await replacement.expectStreak(2);
+  await replacement.expectChapter(2);
+  await replacement.tap('today-read');
+  await expect(replacement.id('reader-body')).toBeVisible();
+});
+
+test('a refused write never shows as synced, and a signed-out device merges when it signs in', async ({ app }) => {
+  const tablet = await newWindow(app);
+  await app.page.context().clock.setSystemTime('2027-03-02T09:00Z');
+  await tablet.launch({ device: 'tablet' });
+  await tablet.setInPanel('dev-cloud-signed-out');
+  await expectSyncStatus(tablet, 'not signed in');
+
+  await launchAfterTwoDays(app);
+  await app.setInPanel('dev-cloud-over-quota');
+  await expectSyncStatus(app, 'Not synced');
+  await app.setInPanel('dev-cloud-over-quota');
+  await expectSyncStatus(app, 'Last synced');
+
+  await tablet.goTo('Today');
+  await tablet.expectStreak(0);
+  await tablet.setInPanel('dev-cloud-signed-out');
+  await tablet.expectStreak(2);
+});
+
+test('damaged progress comes back from its copy, and the player is told', async ({ app }) => {
+  await launchAfterTwoDays(app);
+  await app.page.evaluate(() => localStorage.setItem('phone/progress/progress.v1', '{"history":'));
+  await app.relaunch();
+  await app.expectStreak(2);
+  await expect(app.page.getByRole('alert')).toContainText('set aside');
+});
