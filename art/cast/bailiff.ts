@@ -19,12 +19,12 @@ const POSES = {
   stand: { pitch: -32, nod: 0 },
   croak: { pitch: -14, nod: -22, gape: 24 },
   peck: { pitch: 20, nod: 52 },
-  fly: { pitch: -4, nod: 4, wings: 42 },
+  fly: { pitch: -4, nod: 4, wings: 58 },
   glide: { pitch: 0, nod: 8, wings: 8 },
 } as const satisfies Record<string, RavenPose>;
 const [HORN, WHITE] = ['#3a3848', '#fbf6ea'];
 
-const plumage: Cloth = (across, along) => mix('#222c54', '#3a2a5c', 0.5 + noise(across, along, 14));
+const plumage: Cloth = (across, along) => mix('#2a3a68', '#443468', 0.5 + noise(across, along, 14));
 
 function feather(
   model: Model,
@@ -37,10 +37,14 @@ function feather(
   face: Vec,
 ): void {
   const at = (t: number, share: number) => knot(place(frame, towards(root, tip, t)), width * share);
-  const vane = model.tube(made(name, cloth, 'gloss'), [at(0, 0.6), at(0.4, 1), at(0.82, 0.85), at(1, 0.1)], {
-    flat: 0.22,
-    front: face,
-  });
+  const vane = model.tube(
+    made(name, cloth, cloth === WHITE ? 'skin' : 'gloss'),
+    [at(0, 0.6), at(0.4, 1), at(0.82, 0.85), at(1, 0.1)],
+    {
+      flat: cloth === WHITE ? 0.55 : 0.22,
+      front: face,
+    },
+  );
   if (cloth !== WHITE)
     for (const around of [0.2, 0.8])
       model.line([vane(around, 0.3), vane(around, 0.6), vane(around, 0.95)], 0.5, '#6678b8');
@@ -48,6 +52,7 @@ function feather(
 
 function wing(model: Model, body: Frame, side: number, lift: number | undefined): void {
   const clothOf = (i: number) => (side > 0 && i === 4 ? WHITE : plumage);
+  const proud = (i: number) => (clothOf(i) === WHITE ? 1.3 : 0);
   if (lift === undefined) {
     times(7, (i, t) =>
       feather(
@@ -55,8 +60,8 @@ function wing(model: Model, body: Frame, side: number, lift: number | undefined)
         body,
         `primary${i}`,
         clothOf(i),
-        [side * (10.6 + t * 1.6), 6 - t * 10, 0],
-        [side * (3 + t * 4), 5 - t * 7, -38 + t * 11],
+        [side * (10.6 + t * 1.6 + proud(i)), 6 - t * 10, 0],
+        [side * (3 + t * 4 + proud(i) * 2), 5 - t * 7, -38 + t * 11],
         2.3,
         body.left,
       ),
@@ -82,7 +87,7 @@ function wing(model: Model, body: Frame, side: number, lift: number | undefined)
     { flat: 0.25, front: spread.up },
   );
   times(15, (i, t) => {
-    const root: Vec = [side * lerp(36, 2, t ** 1.4), (i === 4 ? 0 : -0.1) * (i % 2), 2 - t * 5];
+    const root: Vec = [side * lerp(36, 2, t ** 1.4), 0, 2 - t * 5];
     const [angle, length] = [lerp(-0.12, 1.6, t ** 0.75), lerp(34, 21, t)];
     feather(
       model,
@@ -125,7 +130,7 @@ export function bailiff(
     made('jaw', HORN, 'gloss'),
     knotsIn(turned(head, 0, gape), [0, -2, 4, 2.2], [0, -1.9, 11, 1.6], [0, -1.7, 17.6, 0.2]),
   );
-  times(11, (i) => {
+  times(isFlying ? 0 : 11, (i) => {
     const [x, z] = [sin(i * 2.4) * 4, 5 - i * 0.55];
     model.tube(
       made(`hackle${i % 2}`, plumage, 'gloss'),

@@ -10,6 +10,12 @@ import type { Box, Point } from '../medium/shapes';
 export const BRASS = '#d9a036';
 const [ASH, IRON, OXBLOOD, GOLD] = ['#b98a55', '#77808f', '#741f2a', '#f0c050'];
 
+const PAPER = '#f8f0dc';
+const WRITING: Cloth = (across, along) =>
+  abs(across) < 3 && abs(along) < 4.2 && sin(along * 4.4) > 0.7 && sin(across * 3 + along * 5) > -0.7
+    ? '#6a6488'
+    : PAPER;
+
 export const made = (piece: string, cloth: Cloth, texture?: Finish['texture']): Finish => ({ piece, cloth, texture });
 export const knotsIn = (frame: Frame, ...knots: readonly Knot[]): Knot[] =>
   knots.map(([x, y, z, radius]) => knot(place(frame, [x, y, z]), radius));
@@ -27,6 +33,18 @@ const crested: Cloth = (across, along) => {
   const bearing = abs(atan2(y - 0.34, x));
   const ray = x > 0.23 && hypot(x, y) < 0.8 && (bearing < 0.09 || abs(bearing - 0.46) < 0.09);
   return ring || tower || lantern || ray ? GOLD : OXBLOOD;
+};
+
+/** A lamp on braced iron legs: no door and no stair. */
+const lampPlan: Cloth = (across, along) => {
+  const x = abs(across);
+  const legs = along > -7 && along < 2 && abs(x - 1.8 - (2 - along) * 0.22) < 0.25;
+  const rules = (abs(along - 2) < 0.25 && x < 2.8) || (abs(along + 7) < 0.2 && x < 5.4);
+  const lens = abs(hypot(x, along - 3.8) - 1.4) < 0.25;
+  const cowl = along > 5.3 && along < 7 - x * 0.8;
+  const braces = along > -7 && along < 2 && x < 1.8 + (2 - along) * 0.22 && abs(x - abs(along + 2) * 0.7) < 0.22;
+  const rays = x > 2.6 && x < 5.8 && abs(abs(along - 3.8) - x * 0.2) < 0.16;
+  return legs || rules || lens || cowl || braces || rays ? '#f4f4ec' : '#2c5ca8';
 };
 
 export const BELONGINGS = {
@@ -187,6 +205,53 @@ export const BELONGINGS = {
         1 + i * 0.4,
       ),
     ),
+  rolledPlan: (model, grasp) => {
+    model.rod(made('roll', PAPER), place(grasp, [-9, 0, 1]), place(grasp, [9, 0, 1]), 1.5);
+    model.box(made('plan', lampPlan, 'skin'), grasp, [0, -9.4, 2.4], [7.6, 8.6, 0.1]);
+    model.clue = place(grasp, [0, -9, 2.4]);
+  },
+  book: (model, grasp) => {
+    for (const turn of [-1, 1]) {
+      const leaf = turned(turned(grasp, 0, 42), turn * 20);
+      model.box(made('cover', '#2f9450'), leaf, [turn * 3.7, 2.5, 1.6], [3.8, 5.2, 0.2]);
+      model.box(made('pages', WRITING, 'skin'), leaf, [turn * 3.4, 2.5, 1], [3.5, 4.8, 0.4], PAPER);
+    }
+  },
+  letter: (model, grasp) =>
+    model.box(made('letter', WRITING, 'skin'), turned(grasp, 0, 30), [0, 3.4, 0.6], [5, 6.4, 0.1], PAPER),
+  cup: (model, grasp) =>
+    model.lathe(made('cup', hoops(PAPER, '#3c6cb8', 2), 'gloss'), grasp, [
+      [2.6, 2.5, 2.5, 2],
+      [0, 2.3, 2.3, 2],
+      [-1.8, 1.4, 1.4, 2],
+    ]),
+  pen: (model, grasp) => model.rod(made('pen', '#6b4028'), place(grasp, [-2, 6, 1]), place(grasp, [1, -2.6, 1]), 0.3),
+  lantern: (model, grasp) => {
+    const tin = made('lantern', '#3c4658', 'gloss');
+    model.tube(
+      tin,
+      knotsIn(grasp, [-3.8, -15, 0, 0.4], [-4, -5, 0, 0.4], [0, 0, 0, 0.3], [4, -5, 0, 0.4], [3.8, -15, 0, 0.4]),
+    );
+    model.lathe(tin, grasp, [
+      [-3.6, 0.4, 0.4, 0],
+      [-5, 1.8, 1.8, 0],
+      [-6.8, 3, 3, 0],
+    ]);
+    model.rod(tin, place(grasp, [0, -14, 0]), place(grasp, [0, -16.4, 0]), 3.7);
+    model.ball(made('globe', '#ffd070', 'skin'), grasp, [0, -10.4, 0], [3.1, 4.4, 3.1]);
+    model.line([place(grasp, [0, -7.6, 3]), place(grasp, [0, -13.4, 3])], 2.6, '#fffbe4');
+  },
+  pail: (model, grasp) => {
+    model.lathe(made('pail', hoops('#9aa6b4', IRON, 5, 0.15), 'gloss'), grasp, [
+      [-7, 5.8, 5.8, 0],
+      [-12, 5.1, 5.1, 0],
+      [-17.5, 4.3, 4.3, 0],
+    ]);
+    model.tube(
+      made('bail', IRON),
+      knotsIn(grasp, [-5.8, -7, 0, 0.3], [-4, -2, 0, 0.3], [0, 0, 0, 0.3], [4, -2, 0, 0.3], [5.8, -7, 0, 0.3]),
+    );
+  },
 } as const satisfies Record<string, Belonging>;
 
 /** Paints a carried thing on its own. `at` is where a hand would hold it, and `size` is Ida's height there. */

@@ -100,7 +100,7 @@ export const CAST = {
     carries: BELONGINGS.rope,
   },
   mossie: {
-    build: { height: 0.68, frame: 'child', girth: 0.88, stoop: 13 },
+    build: { height: 0.68, frame: 'child', girth: 0.98, stoop: 13 },
     face: { expression: 'squint', skin: '#edb890' },
     hair: { colour: BLACK, style: 'plaits' },
     top: { cloth: '#8f909c', neck: 'roll' },

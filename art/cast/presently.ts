@@ -1,11 +1,12 @@
 import { hoops } from '../figure/cloths';
-import { knot, Model, type Cloth } from '../figure/model';
+import { knot, Model, type Cloth, type Finish } from '../figure/model';
 import { place, plus, shifted, towards, turned, UPRIGHT, type Frame, type Knot, type Vec } from '../figure/space';
+import { viewFrom } from '../figure/stage';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { cos, lerp, sin, TAU, times } from '../medium/maths';
 import type { Point } from '../medium/shapes';
-import { paintAnimal, type AnimalAnchors, type AnimalOptions } from './animal';
+import { paintAnimal, USUAL_FACING, type AnimalAnchors, type AnimalOptions } from './animal';
 import { knotsIn, made } from './belongings';
 
 const [BROWN, WHITE, RED, SKY, LEATHER] = ['#87502c', '#f6ecd8', '#d3342c', '#6cb6e4', '#43291f'];
@@ -101,20 +102,26 @@ function legs(model: Model, side: number, stride: number): void {
   }
 }
 
-function cart(model: Model): void {
-  const planks = made('cart', hoops(SKY, '#3f80b4', 5.4, 0.1));
-  const red = made('wheel', RED);
+function cart(model: Model, view: Frame): void {
+  const boards = hoops(SKY, '#3f80b4', 5.4, 0.1);
+  const part = (piece: string, cloth: Cloth, nearness: number): Finish => ({
+    piece,
+    cloth,
+    layer: nearness > 0 ? 'near-side' : 'body',
+  });
   model.box(made('floor', '#a8845a'), UPRIGHT, [0, 36, -78], [23, 1.2, 30]);
-  model.box(made('bench', '#a8845a'), UPRIGHT, [0, 55, -58], [24, 1, 7]);
+  model.box(made('bench', '#a8845a'), UPRIGHT, [0, 57.5, -86], [24, 3.5, 6]);
   model.tube(
     made('girth', LEATHER),
     times(13, (_, t): Knot => [15.4 * sin(t * TAU), 47 + 17 * cos(t * TAU), 8, 1.4]),
   );
   for (const side of [-1, 1]) {
-    model.box(planks, UPRIGHT, [side * 23, 45, -78], [1, 9, 30]);
-    model.box(planks, UPRIGHT, [0, 45, -78 + side * 30], [23, 9, 1]);
+    const nearness = side * view.left[2];
+    const red = part('wheel', RED, nearness);
+    model.box(part('cart', boards, nearness), UPRIGHT, [side * 23, 45, -78], [1, 9, 30]);
+    model.box(part('cart', boards, side * view.ahead[2]), UPRIGHT, [0, 45, -78 + side * 30], [23, 9, 1]);
     for (const z of [-106, -78, -50])
-      model.box(made('stake', '#4c92c4'), UPRIGHT, [side * 24.4, 46, z], [0.8, 11, 1.3]);
+      model.box(part('stake', '#4c92c4', nearness), UPRIGHT, [side * 24.4, 46, z], [0.8, 11, 1.3]);
     model.rod(made('shaft', SKY), [side * 21, 37, -52], [side * 16, 51, 26], 1.5);
     const rim = (turn: number, radius: number): Vec => [
       side * 29,
@@ -127,19 +134,22 @@ function cart(model: Model): void {
       { front: [1, 0, 0] },
     );
     times(12, (i) => model.rod(red, rim(0, 0), rim(i / 12, 23), 1));
-    model.rod(made('hub', LEATHER), [0, 26, -78], [side * 32, 26, -78], 3.2);
+    model.rod(made('hub', LEATHER), [0, 26, -78], [side * 32, 26, -78], 2.2);
   }
 }
 
-/** Jess's pony. With the cart, `seat` is its bench and `load` the middle of its floor. */
+/** Jess's pony. `inCart` draws a driver on the bench or a load on the floor, behind the near boards. */
 export function presently(
   brush: Brush,
-  options: AnimalOptions<keyof typeof POSES> & { readonly cart?: boolean },
-): AnimalAnchors & Readonly<Record<'seat' | 'load', Point>> {
+  options: AnimalOptions<keyof typeof POSES> & {
+    readonly cart?: boolean;
+    readonly inCart?: (places: Readonly<Record<'seat' | 'load', Point>>) => unknown;
+  },
+): AnimalAnchors {
   const { poll, nod, stride } = POSES[options.pose ?? 'stand'];
   const model = new Model();
-  const head = turned(shifted(UPRIGHT, poll), 0, nod);
-  const withers: Vec = [0, 51, 19];
+  const head = turned(shifted(UPRIGHT, poll, 1.1), 0, nod);
+  const withers: Vec = [0, 49, 13];
   const crest = (t: number) => plus(towards(withers, place(head, [0, -2, 0]), t), [0, 2.5 * sin(t * 3), 0]);
   model.tube(
     made('hide', patched(3), 'fur'),
@@ -155,19 +165,19 @@ export function presently(
   );
   const neck = model.tube(
     made('hide', patched(40), 'fur'),
-    times(6, (_, t) => knot(crest(t), lerp(13.5, 7, t))),
+    times(6, (_, t) => knot(crest(t), lerp(14.5, 7, t) - (t === 0 ? 3 : 0))),
     { front: [0, 1, -0.3], flat: 1.1 },
   );
   model.tube(
     made('collar', RED, 'gloss'),
-    times(13, (_, t) => knot(neck(t * 2 - 1, 0.33), 2.7)),
+    times(13, (_, t) => knot(neck(t * 2 - 1, 0.42), 2.7)),
     { front: [0, 0.6, 1] },
   );
   ponyHead(model, head);
   for (const side of [-1, 1]) {
     legs(model, side, stride);
     times(8, (i, share) => {
-      const t = lerp(0.42, 1, share);
+      const t = lerp(0.5, 1, share);
       lock(
         model,
         i,
@@ -187,7 +197,9 @@ export function presently(
       [sin(i * 2.4) * 5, 11 + (i % 3) * 4, -40 + cos(i * 2.4) * 5, 0.2],
     ),
   );
-  if (options.cart) cart(model);
-  const anchors = paintAnimal(brush, { model, scale: 1, head: head.origin, mouth: place(head, [0, -6, 20]) }, options);
-  return { ...anchors, seat: anchors.project(0, 56, -56), load: anchors.project(0, 37, -84) };
+  const { inCart } = options;
+  if (options.cart ?? inCart) cart(model, viewFrom({ facing: USUAL_FACING, ...options }));
+  const between =
+    inCart && (({ project }: AnimalAnchors) => inCart({ seat: project(0, 61, -86), load: project(0, 37, -64) }));
+  return paintAnimal(brush, { model, between, scale: 1, head: head.origin, mouth: place(head, [0, -6, 20]) }, options);
 }

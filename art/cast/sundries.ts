@@ -1,10 +1,11 @@
 import { Model, type Cloth } from '../figure/model';
 import { place, shifted, turned, UPRIGHT, type Frame, type Knot, type Vec } from '../figure/space';
+import { viewFrom } from '../figure/stage';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { abs, cos, fract, hypot, PI, sin, sqrt, TAU, times } from '../medium/maths';
 import type { Point } from '../medium/shapes';
-import { paintAnimal, type AnimalAnchors, type AnimalOptions } from './animal';
+import { paintAnimal, USUAL_FACING, type AnimalAnchors, type AnimalOptions } from './animal';
 import { knotsIn, made } from './belongings';
 
 const [GINGER, STRIPE, BIB, DARK] = ['#e8892f', '#b04e1c', '#fbf1dc', '#33222c'];
@@ -149,6 +150,8 @@ const POSES = {
 
 const tabby = (across: number, along: number) =>
   fract(along / 6.4 + 0.3 * noise(across, along, 9)) < 0.34 + 0.14 * noise(across, along, 1.2, 4) ? STRIPE : GINGER;
+const bibbed: Cloth = (across, along) =>
+  abs(across) < 13 - along * along * 0.017 + 1.5 * noise(across, along, 1, 3) ? BIB : tabby(across, along);
 const socked: Cloth = (across, along) => (along < 8 + noise(across, 0, 1.5) ? BIB : tabby(across, along));
 
 function catHead(model: Model, head: Frame, asleep: boolean): void {
@@ -193,7 +196,7 @@ function catHead(model: Model, head: Frame, asleep: boolean): void {
     else {
       mark(4.3, DARK, [1.9, 0], [4.6, 0.9], [7.5, 1.6]);
       mark(3.2, '#96cc48', [2.4, 0.1], [4.6, 0.8], [6.9, 1.3]);
-      mark(1.4, DARK, [4.5, 2.5], [4.5, 0.8], [4.5, -0.9]);
+      mark(1.9, DARK, [4.5, 2.5], [4.5, 0.8], [4.5, -0.9]);
       mark(0.75, '#fff', [4.5 - side * 0.6, 1.5]);
     }
     mark(0.42, DARK, [0, -2.8], [0.4, -4.5], [2, -5], [3.6, -4.1]);
@@ -220,21 +223,19 @@ export function sundries(
   const pose: CatPose = POSES[options.pose ?? 'sit'];
   const { asleep = false } = pose;
   const model = new Model();
-  const head = turned(shifted(UPRIGHT, pose.head), options.look ?? (asleep ? -75 : 0), 0, asleep ? 16 : 4);
+  const head = turned(shifted(UPRIGHT, pose.head, 1.08), options.look ?? (asleep ? -75 : 0), 0, asleep ? 16 : 4);
   const neck = turned(shifted(UPRIGHT, pose.head), asleep ? -75 : 0, 24);
-  model.tube(made('fur', tabby, 'fur'), pose.body, { front: [1, 0, 0] });
-  model.tube(made('tail', socked, 'fur'), pose.tail);
+  model.tube(made('fur', bibbed, 'fur'), pose.body, { front: [0, -1, 0.3] });
+  const curl = !asleep && viewFrom({ facing: USUAL_FACING, ...options }).left[2] > 0 ? -1 : 1;
+  model.tube(
+    made('tail', socked, 'fur'),
+    pose.tail.map(([x, y, z, radius]) => [x * curl, y, z, radius]),
+  );
   for (const leg of [-1, 1].flatMap(pose.legs)) model.tube(made('fur', socked, 'fur'), leg, { front: [1, 0, 0] });
   if (!asleep) {
-    model.ball(
-      made('fur', BIB, 'fur'),
-      shifted(UPRIGHT, pose.head),
-      [0, -15, options.pose === 'walk' ? -7 : -0.6],
-      [7, 10, 7.4],
-    );
     model.tube(
       made('collar', '#1c8c90'),
-      knotsIn(neck, ...times(11, (_, t): Knot => [8.4 * sin(t * TAU), -7.6, 8.4 * cos(t * TAU), 1.3])),
+      knotsIn(neck, ...times(11, (_, t): Knot => [8.3 * sin(t * TAU), -8.4, 8.6 * cos(t * TAU), 1.1])),
       { front: neck.up },
     );
   }

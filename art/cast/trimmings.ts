@@ -1,6 +1,6 @@
 import { spots } from '../figure/cloths';
 import { hatFrame } from '../figure/hats';
-import { knot, type Cloth } from '../figure/model';
+import { knot } from '../figure/model';
 import { place, plus, towards, turned, type Frame } from '../figure/space';
 import { onTrunk, type Fitting } from '../figure/trunk';
 import { cos, sin, TAU, times } from '../medium/maths';
@@ -166,25 +166,4 @@ export function leafyTwig(fitting: Fitting): void {
     { flat: 0.2, front: pocket.ahead },
   );
   model.clue = place(pocket, [0, 5, 1]);
-}
-
-/** A lamp on iron legs over a gas cylinder: no door and no stair. */
-const lampPlan: Cloth = (across, along) => {
-  const x = Math.abs(across);
-  const legs = along > -7 && along < 2 && Math.abs(x - 1.8 - (2 - along) * 0.22) < 0.25;
-  const rules = (Math.abs(along - 2) < 0.25 && x < 2.8) || (Math.abs(along + 7) < 0.2 && x < 5.4);
-  const lens = Math.abs(Math.hypot(x, along - 3.8) - 1.4) < 0.25;
-  const cowl = along > 5.3 && along < 7 - x * 0.8;
-  const cylinder = x < 1.1 && along > -7 && along < -1.6 - x * x * 0.6;
-  const rays = x > 2.6 && x < 5.8 && Math.abs(Math.abs(along - 3.8) - x * 0.2) < 0.16;
-  return legs || rules || lens || cowl || cylinder || rays ? '#f4f4ec' : '#2c5ca8';
-};
-
-/** Under the arm that shows, with its end come unrolled. */
-export function rolledPlan(fitting: Fitting): void {
-  const { model, seenFrom } = fitting;
-  const roll = turned(pinned(fitting, seenFrom < 0 ? -0.2 : 0.2, 69, 4), seenFrom * 150, 0, 5);
-  model.rod(made('roll', '#e8ecf0'), place(roll, [-8.5, 0, 0]), place(roll, [8.5, 0, 0]), 1.6);
-  model.box(made('plan', lampPlan, 'skin'), roll, [0, -9.4, 1], [7.6, 8.6, 0.1]);
-  model.clue = place(roll, [0, -9, 1]);
 }

@@ -1,8 +1,9 @@
 import { hoops } from '../figure/cloths';
 import type { Person } from '../figure/person';
 import type { Colour } from '../medium/colour';
+import { BELONGINGS } from './belongings';
 import { CAST } from './people';
-import { blossom, leafyTwig, rolledPlan } from './trimmings';
+import { blossom, leafyTwig } from './trimmings';
 
 /** Never yellow, which belongs to the lighthouse dusters. */
 const OILSKINS = { tan: '#a8743c', black: '#33323e', olive: '#6a6c38' } as const;
@@ -42,5 +43,5 @@ export const VARIANTS = {
     carries: undefined,
     stance: 'hands-behind',
   },
-  stroudWithPlan: { ...CAST.stroud, extras: [rolledPlan], carries: undefined, stance: 'hands-behind' },
+  stroudWithPlan: { ...CAST.stroud, carries: BELONGINGS.rolledPlan },
 } as const satisfies Record<string, Person>;

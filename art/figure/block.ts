@@ -119,7 +119,7 @@ export class Block {
     const amount = cutting + (tone - 0.5) * 0.14 + (offSpine < 0.8 ? luck * marks.vary : 0);
     const paleness = lightness(colour);
     // The same light bleaches a dark cloth far more than a pale one, and shade does the reverse.
-    return this.brush.lit(colour, amount > 0 ? amount * (0.5 + 0.8 * paleness) : amount * (1.1 - 0.45 * paleness));
+    return this.brush.lit(colour, amount > 0 ? amount * (0.32 + 0.95 * paleness) : amount * (1.1 - 0.45 * paleness));
   }
 
   private outline(cell: number, mesh: Mesh): void {
@@ -131,7 +131,16 @@ export class Block {
       const drop = (depth[cell] ?? 0) - (depth[neighbour] ?? 0);
       if (drop <= 0) continue;
       const other = relief.meshAt(neighbour);
-      weight = max(weight, !other ? 1 : drop > STEP_FOR_A_LINE ? 0.8 : other.piece === mesh.piece ? 0 : 0.5);
+      weight = max(
+        weight,
+        !other
+          ? 1
+          : drop > STEP_FOR_A_LINE * (other.layer === mesh.layer ? 1 : 0.45)
+            ? 0.8
+            : other.piece === mesh.piece
+              ? 0
+              : 0.5,
+      );
     }
     if (weight > 0) this.keyLine(cell, mesh, weight);
   }

@@ -171,19 +171,17 @@ function apron(fitting: Fitting, { cloth, bib }: NonNullable<Person['apron']>): 
   });
   for (const around of [-0.16, 0.16, -0.86, 0.86]) {
     const from = abs(around) < 0.5 ? 75 : WAIST;
-    model.line(
-      times(9, (_, t) =>
-        onTrunk(
-          fitting,
-          lerp(around, Math.sign(around) * 0.5, step(78, 83, lerp(from, 82.3, t))),
-          lerp(from, 82.3, t),
-          ease,
-        ),
-      ),
-      1.1,
-      dye(cloth, 0, 20),
-      { even: true },
-    );
+    const strap: Skin = (share, t) => {
+      const [level, ridge] = [lerp(from, 82 + share * 0.5, t), 82 + share * 0.5];
+      const inner = around - Math.sign(around * cos(around * PI)) * share * 0.03;
+      return onTrunk(
+        fitting,
+        lerp(inner, Math.sign(around) * 0.5, max(0, (level - 75) / (ridge - 75)) ** 4),
+        level,
+        ease,
+      );
+    };
+    model.surface(finish, strap, { columns: 3, rows: 25 });
   }
 }
 

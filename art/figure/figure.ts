@@ -7,11 +7,12 @@ import { face } from './face';
 import { hair } from './hair';
 import { hat } from './hats';
 import { Model, type Layer } from './model';
-import type { Expression, Person } from './person';
-import { otherHanded, POSES, type PoseName } from './poses';
+import { seat, type SeatKind } from './seats';
+import type { Belonging, Expression, Person } from './person';
+import { GESTURES, otherHanded, POSES, type PoseName } from './poses';
 import { ARM_REACH, outward, SIDES, skeletonOf, type ArmPose, type Pose, type Side, type Skeleton } from './skeleton';
 import { aim, minus, place, plus, towards, turned, UPRIGHT, type Vec } from './space';
-import { Stage, type Viewpoint } from './stage';
+import { Stage, viewFrom, type Viewpoint } from './stage';
 import { girthOf, onTrunk, type Fitting } from './trunk';
 
 interface HandOptions extends Partial<ArmPose> {
@@ -40,6 +41,10 @@ export interface FigureOptions extends Viewpoint {
   readonly rightFoot?: Point;
   /** Which hand holds the person's own carried thing. By default a hand that hangs idle, if there is one. */
   readonly carry?: Side | false;
+  /** A thing for the leading hand. */
+  readonly holds?: Belonging;
+  readonly holdsInBoth?: Belonging;
+  readonly seat?: SeatKind;
   /** From -1, a gale blowing to the left, to 1. */
   readonly wind?: number;
   /** Whether to darken the ground underfoot. */
@@ -57,6 +62,8 @@ export interface Anchors extends Readonly<
     Point
   >
 > {
+  /** The leading hand: the one that points, waves or writes. */
+  readonly hand: Point;
   readonly bounds: Box;
   /** The red diamond, the crest or the sprig of blossom; on anyone else, the chest. */
   readonly clue: Point;
@@ -70,11 +77,19 @@ const BOTH_HANDS_IDLE: readonly PoseName[] = ['stand', 'walk', 'run'];
 const ONE_HAND_IDLE: readonly PoseName[] = ['point', 'wave', 'hold-up', 'walk-into-wind'];
 const SEAT_BELOW_HIPS: Vec = [0, -5, 0];
 
+function staged(person: Person, options: FigureOptions): FigureOptions {
+  const { pose = person.stance ?? 'stand' } = options;
+  const leadsWithLeft = person.build.slungArm ?? (GESTURES.includes(pose) && viewFrom(options).ahead[0] > 0.01);
+  return { otherHanded: leadsWithLeft, ...options, pose };
+}
+
 function chosenPose(person: Person, options: FigureOptions): Pose {
-  const named: Pose | undefined = POSES[options.pose ?? person.stance ?? 'stand'];
+  const named: Pose | undefined = POSES[options.pose ?? 'stand'];
   if (!named) throw new Error(`There is no pose "${options.pose}". Choose from: ${Object.keys(POSES).join(', ')}.`);
   const pose = { ...(options.otherHanded ? otherHanded(named) : named), ...options.adjust };
   const angle = (name: 'turn' | 'nod' | 'tilt') => (pose.head?.[name] ?? 0) + (options.head?.[name] ?? 0);
+  // Seen from above, a head is tipped up a little so that the hat does not hide the face.
+  const lift = clamp(options.above ?? 8, 0, 30) * 0.4;
   // Poses are written for a slim, straight body: a stout or bent one would swallow the hands that lie against it.
   const cleared = (hand: ArmPose): ArmPose => {
     const [x, y, z] = minus(hand.at, pose.hips);
@@ -88,7 +103,7 @@ function chosenPose(person: Person, options: FigureOptions): Pose {
   };
   return {
     ...pose,
-    head: { turn: angle('turn'), nod: angle('nod'), tilt: angle('tilt') },
+    head: { turn: angle('turn'), nod: angle('nod') - lift, tilt: angle('tilt') },
     leftHand: cleared(pose.leftHand),
     rightHand: cleared(pose.rightHand),
   };
@@ -120,12 +135,13 @@ function reaching(pose: Pose, person: Person, stage: Stage, options: FigureOptio
   };
 }
 
-function anchorsOf(fitting: Fitting, stage: Stage, bounds: Box): Anchors {
+function anchorsOf(fitting: Fitting, stage: Stage, bounds: Box, lead: Side): Anchors {
   const { arms, legs, head, trunk } = fitting.skeleton;
   const seen = (point: Vec) => stage.toBrush(point);
   const hips = trunk(51).origin;
   const grasp = (side: Side) => seen(plus(arms[side].grasp, arms[side].palm, 0.8));
   return {
+    hand: grasp(lead),
     leftHand: grasp('left'),
     rightHand: grasp('right'),
     leftFoot: seen(place(legs.left.foot, [0, -4.2, 0])),
@@ -162,20 +178,22 @@ function layersInFront(
   ];
 }
 
-function carryingHand(options: FigureOptions, seenFrom: number): Side | undefined {
+function carryingHand(options: FigureOptions, seenFrom: number, slungArm = false): Side | undefined {
   const { carry, pose = 'stand' } = options;
   if (carry !== undefined) return carry || undefined;
   const nearFirst = seenFrom >= 0 ? SIDES : SIDES.toReversed();
   const spare: Side = options.otherHanded ? 'right' : 'left';
   const idle = BOTH_HANDS_IDLE.includes(pose) ? nearFirst : ONE_HAND_IDLE.includes(pose) ? [spare] : [];
-  return idle.find((side) => !options[`${side}Hand`]);
+  return idle.find(
+    (side) => !options[`${side}Hand`] && !(options.holds && side !== spare) && !(slungArm && side === 'right'),
+  );
 }
 
 /** A hanging hand holds its load clear of the skirts. */
 const laden = (hand: ArmPose, side: Side): ArmPose => ({
   ...hand,
   grip: 'grip',
-  at: hand.at[1] < 52 ? plus(hand.at, [outward(side) * 3, 4, 6]) : hand.at,
+  at: hand.at[1] < 52 ? [hand.at[0] + outward(side) * 4, hand.at[1] + 0.5, max(hand.at[2], 2) + 6] : hand.at,
 });
 
 function groundShadow(brush: Brush, { leftFoot, rightFoot, project, unit }: Anchors): void {
@@ -187,7 +205,8 @@ function groundShadow(brush: Brush, { leftFoot, rightFoot, project, unit }: Anch
 }
 
 /** Paints a person, and returns where their parts fell in the brush's coordinates. */
-export function figure(brush: Brush, person: Person, options: FigureOptions): Anchors {
+export function figure(brush: Brush, person: Person, asked: FigureOptions): Anchors {
+  const options = staged(person, asked);
   const { at, size, on = 'ground', wind = 0, shadow = on === 'ground' } = options;
   const pose = chosenPose(person, options);
   const stage = new Stage(
@@ -197,8 +216,7 @@ export function figure(brush: Brush, person: Person, options: FigureOptions): An
     options,
   );
   const seenFrom = atan2(stage.view.left[2], stage.view.ahead[2]) / PI;
-  const carrier =
-    person.carries && carryingHand({ pose: person.stance, ...options }, person.build.slungArm ? 1 : seenFrom);
+  const carrier = person.carries && carryingHand(options, seenFrom, person.build.slungArm);
   const gripping = carrier ? { ...pose, [`${carrier}Hand`]: laden(pose[`${carrier}Hand`], carrier) } : pose;
   const skeleton = skeletonOf(reaching(gripping, person, stage, options), person.build);
   const fitting: Fitting = {
@@ -217,14 +235,17 @@ export function figure(brush: Brush, person: Person, options: FigureOptions): An
   hair(fitting);
   if (person.hat) hat(fitting, person.hat);
   for (const extra of person.extras ?? []) extra(fitting);
-  if (carrier)
-    person.carries?.(fitting.model, {
-      ...turned(UPRIGHT, seenFrom * 180 + 14),
-      origin: plus(skeleton.arms[carrier].grasp, skeleton.arms[carrier].palm, 1.2),
-    });
+
+  const lead = options.otherHanded ? 'left' : 'right';
+  const graspOf = (side: Side) => plus(skeleton.arms[side].grasp, skeleton.arms[side].palm, 1.2);
+  const shown = turned(UPRIGHT, seenFrom * 180 + 14);
+  if (carrier) person.carries?.(fitting.model, { ...shown, origin: graspOf(carrier) });
+  options.holds?.(fitting.model, { ...shown, origin: graspOf(lead) });
+  options.holdsInBoth?.(fitting.model, { ...UPRIGHT, origin: towards(graspOf('left'), graspOf('right'), 0.5) });
+  if (options.seat) seat(fitting.model, options.seat, plus(pose.hips, SEAT_BELOW_HIPS));
 
   const { bounds, print } = stage.cut(brush, fitting.model);
-  const anchors = anchorsOf(fitting, stage, bounds);
+  const anchors = anchorsOf(fitting, stage, bounds, lead);
   if (shadow) groundShadow(brush, anchors);
   options.behind?.(anchors);
   print();

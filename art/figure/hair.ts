@@ -130,7 +130,7 @@ export function hair(fitting: Fitting): void {
       : (isCropped ? 0.75 : 1.25) +
         (style === 'tousled' ? 0.5 - locks * 0.5 : 0) +
         (style === 'bob' ? step(0, -4, level) * 1.4 : 0);
-    const flattened = person.hat && !isCovered ? lerp(1, 0.3, step(1.5, 3.5, level)) : 1;
+    const flattened = person.hat && !isCovered ? lerp(1, 0.3, step(-1, 2, level)) : 1;
     return onSkull(
       fitting,
       around,
@@ -143,7 +143,7 @@ export function hair(fitting: Fitting): void {
     model.crease(shell, [share * 1.9 - 0.95, 0.2 + (i % 3) * 0.1], [(share * 1.9 - 0.95) * 1.04, 0.96], 0.2),
   );
   if (!isCovered) {
-    if (style === 'bun') model.ball({ ...finish, piece: 'bun' }, skeleton.head, [0, -0.8, -7.4], [3, 2.8, 2.5]);
+    if (style === 'bun') model.ball({ ...finish, piece: 'bun' }, skeleton.head, [0, -1.7, -7.9], [3.5, 3, 3]);
     if (style === 'falling') model.ball({ ...finish, piece: 'bun' }, skeleton.head, [1.8, -3.8, -6.2], [3.6, 3.1, 2.7]);
     if (style === 'curls' || (style === 'tousled' && !person.hat))
       times(64, (i, share) => {
@@ -162,7 +162,7 @@ export function hair(fitting: Fitting): void {
       });
     if (style === 'topknot' && !person.hat)
       model.ball({ ...finish, piece: 'bun' }, skeleton.head, [0, 8.2, -2.6], [2.9, 2.3, 2.9]);
-    if (!isCropped && style !== 'bob')
+    if (style === 'bun' || style === 'falling')
       for (const turn of [-1, 1])
         model.line(
           [

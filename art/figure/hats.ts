@@ -16,11 +16,11 @@ interface Block {
   readonly tilt?: number;
 }
 
-const BROW: Knot = [0, 5.7, 6.4, 0];
+const BROW: Knot = [0, 5.8, 6.5, 0];
 const BLOCKS: Record<Exclude<Hat['kind'], 'headscarf' | 'mutch'>, Block> = {
   peaked: {
     crown: [BROW, [2, 5.8, 6.5, 0], [3.7, 6.9, 7.6, 0.3], [4.7, 6, 6.8, 0.3], [5, 0, 0, 0]],
-    brim: [3.6, 0, 0, 0.38],
+    brim: [3.2, 0, 0, 0.36],
     band: 1.8,
   },
   flat: {
@@ -67,7 +67,7 @@ const BLOCKS: Record<Exclude<Hat['kind'], 'headscarf' | 'mutch'>, Block> = {
   },
   souwester: {
     crown: [BROW, [2.2, 5.7, 6.3, 0], [4.2, 4.6, 5.1, 0], [5.4, 2.6, 2.9, 0], [5.7, 0, 0, 0]],
-    brim: [2.2, 3, 6, 0.62],
+    brim: [2.2, 2.6, 5.4, 1.05],
   },
   stocking: { crown: [BROW, [2.2, 5.7, 6.3, 0], [4, 4.8, 5.2, -0.2], [5.4, 0, 0, -0.5]], band: 2.2 },
   helmet: {
@@ -83,13 +83,18 @@ const BLOCKS: Record<Exclude<Hat['kind'], 'headscarf' | 'mutch'>, Block> = {
   },
 };
 
-export const hatFrame = (head: Frame, tilt = 0): Frame => turned(shifted(head, [0, 3.1, -0.35]), 0, -11, tilt);
+export const hatFrame = (head: Frame, tilt = 0): Frame => turned(shifted(head, [0, 3.1, -0.35]), 0, -15, tilt);
 
 function kerchief(fitting: Fitting, finish: Finish, { kind, trim }: Hat): void {
   const { model, skeleton, wind } = fitting;
   const hood: Skin = (around, t) => {
     const level = lerp(CROWN, lerp(4.7, -5.6, step(0.1, 0.5, abs(around))), 1 - cos((t * PI) / 2));
-    return onSkull(fitting, around, level, 1.05 + step(0.5, 1, abs(around)) * (0.7 + 2.2 * step(0, -5, level)));
+    return onSkull(
+      fitting,
+      around,
+      level,
+      1.05 + step(0.5, 1, abs(around)) * (0.7 * step(CROWN, 3, level) + 2.2 * step(0, -5, level)),
+    );
   };
   model.surface(finish, hood, {
     columns: 65,
@@ -147,8 +152,9 @@ export function hat(fitting: Fitting, worn: Hat): void {
     model.ball({ ...part('bobble', trim), texture: 'hair' }, frame, [0, bobble, -0.6], [1.7, 1.6, 1.7]);
   if (leather && trim) model.ball(part('badge', trim), frame, [0, 2.3, 7], [1.2, 1.1, 0.5]);
   if (kind === 'stocking') {
+    const side = fitting.seenFrom < 0 ? -1 : 1;
     const at = (x: number, y: number, z: number, radius: number) =>
-      knot(plus(place(frame, [x, y, z]), fitting.wind, x * 0.4), radius);
+      knot(plus(place(frame, [x * side, y, z * 1.4]), fitting.wind, x * 0.4), radius);
     model.tube(finish, [
       at(0, 1, 0, 5),
       at(0.8, 4.4, -1, 4.3),
@@ -169,7 +175,7 @@ export function hat(fitting: Fitting, worn: Hat): void {
     const around = share * (sides ? 1 : 0.5);
     const forward = cos(around * PI);
     const width = t * lerp(sides, forward > 0 ? front : back, abs(forward) ** 1.3);
-    const slope = kind === 'souwester' ? droop - max(0, forward) * 0.75 : droop;
+    const slope = kind === 'souwester' ? droop - max(0, forward) * 1.7 : droop;
     return place(frame, [sin(around * PI) * (5.6 + width), -width * slope, forward * (6.3 + width)]);
   };
   const rim = part('brim', leather ?? cloth);

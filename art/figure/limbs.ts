@@ -123,7 +123,16 @@ function boot({ model, person }: Fitting, { side, knee, foot }: Leg): void {
       ? [shin(2, 2.75), shin(8, 3.2), shin(14, 3.9), shin(18, 4.1)]
       : [shin(1.5, 2.25), shin(4, 2.2), shin(7, 2.5)];
   const upper = model.tube(finish, [ring(-2.6, -0.4, 2.5), ...shaft], { front: foot.ahead });
-  if (isBare) return;
+  if (isBare) {
+    times(4, (i) =>
+      model.line(
+        [at(i * 0.85 - 1.3, -0.5, 8), at(i * 0.8 - 1.2, -1.2, 9.6), at(i * 0.7 - 1, -2.4, 10.2)],
+        0.3,
+        '#9a5240',
+      ),
+    );
+    return;
+  }
   const sole: Finish = { cloth: mix(colour, '#241a26', 0.55), piece: 'sole' };
   model.tube(
     sole,

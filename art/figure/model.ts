@@ -19,7 +19,7 @@ import {
 export type Cloth = Colour | ((across: number, along: number) => Colour);
 /** `around` is in -1..1, with 0 at the front, and `t` in 0..1 from end to end. */
 export type Skin = (around: number, t: number) => Vec;
-export type Layer = 'body' | 'head' | 'left-arm' | 'right-arm' | 'left-hand' | 'right-hand';
+export type Layer = 'body' | 'head' | 'near-side' | 'left-arm' | 'right-arm' | 'left-hand' | 'right-hand';
 
 export interface Finish {
   readonly cloth: Cloth;

@@ -60,7 +60,7 @@ const kneel: Pose = {
   hips: [0, 27, -1],
   lean: 10,
   curl: 12,
-  head: { nod: 6 },
+  head: { nod: -3 },
   ...hands(hand(8, 33, 22), hand(-7, 29, 24, 'pinch', 'down')),
   ...feet(foot(5, -22, 80, 4), foot(-5, -20, 80, 4)),
 };
@@ -99,7 +99,7 @@ export const POSES = {
     ...astride,
     lean: 3,
     head: { nod: -10 },
-    ...hands(hand(9.8, 57, 3, 'grip', 'back', OUT), hand(-3, 95.5, 12.5, 'flat', 'down', [1, -0.1, 0.3])),
+    ...hands(hand(9.8, 57, 3, 'grip', 'back', OUT), hand(-3, 94, 14, 'flat', 'down', [1, -0.1, 0.3])),
   },
   point: {
     ...stand,
@@ -119,7 +119,7 @@ export const POSES = {
     sway: 3,
     lean: 3,
     head: { nod: -10 },
-    ...hands(hand(13, 46, -2), hand(-14, 86, 25, 'grip', 'in', DOWN)),
+    ...hands(hand(15, 43, 0), hand(-14, 85, 31, 'grip', 'down', DOWN)),
   },
   'reach-up': {
     ...stand,
@@ -143,7 +143,7 @@ export const POSES = {
     lean: 15,
     curl: 10,
     head: { nod: -6 },
-    ...hands(hand(14, 48, -6), hand(-5, 93, 19, 'loose', 'down', [1, -0.4, 0.6])),
+    ...hands(hand(14, 43, -2), hand(-5, 93, 19, 'loose', 'down', [1, -0.4, 0.6])),
     ...feet(foot(4, 13), foot(-4, -21, 38, 6)),
   },
   run: {
@@ -192,7 +192,7 @@ export const POSES = {
     lean: 32,
     curl: 4,
     head: { nod: -26 },
-    ...hands(hand(11, 62, 42, 'grip', 'down')),
+    ...hands(hand(11, 62, 44, 'grip', 'down', DOWN)),
     ...feet(foot(5, 9), foot(-5, -27, 40, 6)),
   },
   haul: {
@@ -209,7 +209,7 @@ export const POSES = {
     lean: 28,
     curl: 16,
     twist: -14,
-    head: { nod: -6 },
+    head: { nod: -20 },
     ...hands(hand(1, 41, 21, 'grip'), hand(-6, 57, 11, 'grip', 'down', OUT)),
     ...feet(foot(7, 11), foot(-8, -14, 8, 30)),
   },
@@ -227,7 +227,7 @@ export const POSES = {
     lean: 13,
     curl: 13,
     sway: 2,
-    head: { nod: 8 },
+    head: { nod: -3 },
     ...hands(hand(8, 55, 23, 'flat', 'down'), hand(-6, 58, 22, 'grip', 'down', OUT)),
   },
   'lean-on-rail': {
@@ -295,11 +295,11 @@ export const POSES = {
   knit: { ...sit, curl: 14, head: { nod: 12, tilt: 7 }, ...hands(hand(4, 45, 16, 'pinch', 'in', [0.7, -1, -0.3])) },
   write: {
     ...atTable,
-    lean: 14,
-    curl: 15,
+    lean: 9,
+    curl: 12,
     sway: 4,
-    head: { nod: 8, tilt: 8 },
-    ...hands(hand(5, 44.5, 30, 'flat', 'down', OUT), hand(-6, 45.5, 27, 'pinch', 'down', OUT)),
+    head: { nod: -2, tilt: 8 },
+    ...hands(hand(3, 44.5, 35, 'flat', 'down', [0.8, -0.8, 0]), hand(-6, 45.5, 32, 'pinch', 'down', [0.8, -0.8, 0])),
   },
   'sit-on-ground': {
     hips: [0, 6.5, 0],
@@ -344,6 +344,20 @@ export const POSES = {
 } as const satisfies Record<string, Pose>;
 
 export type PoseName = keyof typeof POSES;
+
+/** As on a stage, these are done with the far arm, which cannot hide the face. */
+export const GESTURES: readonly PoseName[] = [
+  'talk',
+  'look-out',
+  'point',
+  'wave',
+  'hold-up',
+  'reach-up',
+  'walk-into-wind',
+  'carry-on-shoulder',
+  'climb',
+  'dance',
+];
 
 /** The same pose with the other hand and the other foot. */
 export function otherHanded(pose: Pose): Pose {

@@ -1,5 +1,6 @@
 import { clamp, cos, max, sin, sqrt, step } from '../medium/maths';
 import type { Build } from './person';
+import { remembered } from './remembered';
 import {
   aim,
   DEGREE,
@@ -89,7 +90,7 @@ const PALMS = {
   forward: [-0.1, -0.2, 1],
   back: [-0.2, 0.1, -1],
 } as const;
-const HEAD_SIZES = { man: 1.14, woman: 1.1, child: 1.24 };
+const HEAD_SIZES = { man: 1.14, woman: 1.1, child: 1.33 };
 const SHOULDERS = { man: 9.3, woman: 8, child: 8.6 };
 const [HIP_LEVEL, THIGH, SHIN, ANKLE, UPPER_ARM, FOREARM, HALF_HAND] = [51, 23.6, 23.4, 4.2, 16, 14, 4.6];
 export const ARM_REACH = UPPER_ARM + FOREARM + HALF_HAND;
@@ -117,12 +118,12 @@ function spine({ hips, lean = 0, curl = 0, twist = 0, sway = 0 }: Pose, stoop: n
       twist * (1.2 * share - 0.2),
     );
   };
-  return (level) => {
+  return remembered((level) => {
     let origin = hips;
     const rise = (level - HIP_LEVEL) / 3;
     for (const part of [0.5, 1.5, 2.5]) origin = plus(origin, bentAt(HIP_LEVEL + rise * part).up, rise);
     return { ...bentAt(level), origin };
-  };
+  });
 }
 
 export function skeletonOf(pose: Pose, { frame, height, girth = 1, stoop = 0, bandy, slungArm }: Build): Skeleton {

@@ -1,6 +1,7 @@
 import { noise } from '../medium/chance';
 import { abs, clamp, cos, lerp, max, min, PI, sin, step, times } from '../medium/maths';
 import { knot, type Finish, type Skin } from './model';
+import { remembered } from './remembered';
 import type { Leg } from './skeleton';
 import { cross, dot, magnitude, minus, place, plus, scaled, squareTo, through, towards, unit, type Vec } from './space';
 import { girthOf, onTrunk, type Fitting } from './trunk';
@@ -36,19 +37,37 @@ function drape(fitting: Fitting, ease: number): Skin {
     return [x, y, z];
   };
   const middle = (t: number) => towards(legAt(0, t), legAt(1, t), 0.5);
-  return (around, t) => {
+  const ringAt = remembered((t) => {
     const axis = unit(minus(middle(t + 0.12), middle(t - 0.12)));
     const side = squareTo(axis, pelvis.left);
-    const out = plus(scaled(side, sin(around * PI)), cross(axis, side), cos(around * PI));
-    const half = scaled(minus(legAt(0, t), legAt(1, t)), 0.5);
+    return { centre: middle(t), side, front: cross(axis, side), half: scaled(minus(legAt(0, t), legAt(1, t)), 0.5) };
+  });
+  const stretched = (around: number, t: number) => {
+    const { centre, side, front, half } = ringAt(t);
+    const out = plus(scaled(side, sin(around * PI)), front, cos(around * PI));
     const hangs = clamp(1 - out[1] * 1.5);
+    const radius = (5.7 + 1.1 * abs(cos(around * PI)) * hangs) * girthOf(person);
+    return {
+      out,
+      half,
+      hangs,
+      at: plus(plus(centre, half, Math.tanh(2.2 * dot(out, unit(half))) * 1.02), out, radius),
+    };
+  };
+  const isUp = step(32, 42, pelvis.origin[1]);
+  return (around, t) => {
+    const { out, half, hangs, at } = stretched(around, t);
+    // Below a hip or a knee cloth falls plumb: it does not follow the leg back in.
+    const level: Vec = [sin(around * PI), 0, cos(around * PI)];
+    const overhang = (from: number) => (t > from ? dot(minus(stretched(around, from).at, at), level) : 0);
+    const plumb = plus(at, level, isUp && isUp * 0.9 * max(0, overhang(HIPS), overhang(0.6)));
     const phase = around * PI * 11 + 3.4 * noise(cos(around * PI) * 1.3 + t * 0.5, sin(around * PI) * 1.3);
     const fold =
       (abs(sin(phase / 2 + around * PI * 0.5)) * 2 - 1.1) * lerp(0.25, 1.6, t) * (0.25 + 0.75 * hangs) * fullness;
     const flare = step(0.05, 1.25, t) * 6 * fullness * hangs * clamp(1.25 - magnitude(half) / 18);
     const sag = max(0, -out[1]) * step(0.25, 0.55, t) * step(1, 0.7, t) * 5 * fullness;
-    const radius = (5.7 + 1.1 * abs(cos(around * PI)) * hangs) * girthOf(person) + flare + fold + ease + sag;
-    const loose = plus(plus(middle(t), half, Math.tanh(2.2 * dot(out, unit(half))) * 1.02), out, radius);
+
+    const loose = plus(plumb, out, flare + fold + ease + sag);
     const lee = max(0, dot(out, wind));
     const blown = plus(
       plus(loose, wind, t * t * (3 + 9 * step(-0.5, 1, dot(out, unit(wind)))) * hangs),
@@ -69,7 +88,7 @@ export function hang(fitting: Fitting, finish: Finish, { hem, ease = 0, spread =
   const skin: Skin = (around, t) => whole(around * spread, t * length);
   model.surface(finish, skin, {
     columns: 1 + Math.ceil(120 * spread),
-    rows: 25,
+    rows: 4 + Math.ceil(20 * length),
     weave: (around, t) => [around * spread * 34, (1 - t) * length * DROP],
   });
   times(Math.ceil(15 * spread), (i, share) => {

@@ -51,6 +51,9 @@ export const shifted = (frame: Frame, local: Vec, size = 1): Frame => ({
   ahead: scaled(frame.ahead, size),
 });
 
+const catmullRom = (a: number, b: number, c: number, d: number, f: number): number =>
+  b + 0.5 * f * (c - a + f * (2 * a - 5 * b + 4 * c - d + f * (3 * (b - c) + d - a)));
+
 export type Knot = readonly [number, number, number, number];
 
 /** A Catmull-Rom spline through evenly spaced knots, with `t` in 0..1. */
@@ -58,12 +61,16 @@ export function through(knots: readonly Knot[], t: number): Knot {
   const last = knots.length - 1;
   const index = min(last - 1, floor(clamp(t) * last));
   const f = clamp(t) * last - index;
-  const knot = (offset: number) => nth(knots, clamp(index + offset, 0, last));
-  const [a, b, c, d] = [knot(-1), knot(0), knot(1), knot(2)];
-  const channel = (k: 0 | 1 | 2 | 3) =>
-    b[k] +
-    0.5 * f * (c[k] - a[k] + f * (2 * a[k] - 5 * b[k] + 4 * c[k] - d[k] + f * (3 * (b[k] - c[k]) + d[k] - a[k])));
-  return [channel(0), channel(1), channel(2), channel(3)];
+  const a = nth(knots, Math.max(0, index - 1));
+  const b = nth(knots, index);
+  const c = nth(knots, index + 1);
+  const d = nth(knots, min(last, index + 2));
+  return [
+    catmullRom(a[0], b[0], c[0], d[0], f),
+    catmullRom(a[1], b[1], c[1], d[1], f),
+    catmullRom(a[2], b[2], c[2], d[2], f),
+    catmullRom(a[3], b[3], c[3], d[3], f),
+  ];
 }
 
 /** The same spline, looked up by the knots' first number, which must rise. */

@@ -25,6 +25,9 @@ export interface Viewpoint {
   readonly above?: number;
 }
 
+export const viewFrom = ({ facing = 'front-right', above = 8 }: Viewpoint): Frame =>
+  turned(turned(UPRIGHT, 0, above), typeof facing === 'number' ? facing : FACINGS[facing]);
+
 interface Impression {
   readonly bounds: Box;
   readonly print: (layers?: readonly Layer[]) => void;
@@ -39,11 +42,11 @@ export class Stage {
     at: Point,
     pin: Vec,
     readonly unit: number,
-    { facing = 'front-right', above = 8 }: Viewpoint,
+    viewpoint: Viewpoint,
   ) {
     if (!(unit > 0) || !Number.isFinite(at[0] + at[1] + unit))
       throw new Error('A figure needs a finite place and a size above 0.');
-    this.view = turned(turned(UPRIGHT, 0, above), typeof facing === 'number' ? facing : FACINGS[facing]);
+    this.view = viewFrom(viewpoint);
     const [x, y] = place(this.view, pin);
     this.origin = [at[0] - x * unit, at[1] + y * unit];
   }

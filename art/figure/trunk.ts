@@ -61,7 +61,7 @@ export function onTrunk({ person, skeleton }: Fitting, around: number, level: nu
   const [side, forward] = [sin(around * PI), cos(around * PI)];
   const deep = forward > 0 ? front * (1 + spare + paunch * 0.8) : back * (1 + spare);
   return place(skeleton.trunk(level), [
-    side * (wide * (1 + spare + paunch * 0.25) + ease + wider),
+    side * (wide * (1 + spare + paunch * 0.45) + ease + wider),
     ease * step(77, 83, level) * 0.8,
     forward * (deep + ease),
   ]);

@@ -9,9 +9,9 @@ export function shawl(fitting: Fitting, { cloth, fringe, capeTo, turnsToViewer }
   const { model, person, wind, skeleton } = fitting;
   const hemAt = (around: number) => {
     const side = abs(sin(around * PI)) ** 1.25;
-    return capeTo ?? lerp(abs(around) < 0.5 ? 53 : 47, 63, side);
+    return capeTo ?? lerp(abs(around) < 0.5 ? 64.5 : 47, 66, side);
   };
-  const neckAt = (around: number) => lerp(capeTo ? 81 : 74.5, 84, step(-0.12, 0.36, abs(around)));
+  const neckAt = (around: number) => lerp(capeTo ? 81 : 78, 84, step(-0.12, 0.36, abs(around)));
   const skin: Skin = (around, t) => {
     const level = lerp(neckAt(around), hemAt(around), t ** 1.3);
     const overArm = 2.7 * step(84, 78, level) + 2.6 * step(78, 63, level);
@@ -76,13 +76,14 @@ export function scarf(fitting: Fitting, { cloth, long }: NonNullable<Person['sca
     knot(place(neck, [3.7 * sin(t * 2 * PI), -1.1 * cos(t * 2 * PI), 0.3 + 3.8 * cos(t * 2 * PI)]), long ? 1.8 : 1.1),
   );
   model.tube(finish, loop, { front: neck.up });
+  const isBlownBack = dot(wind, neck.ahead) < -0.1;
   const gust = Math.min(1, Math.hypot(...wind) * 1.4);
   for (const turn of [-1, 1]) {
     const length = (long ? 20 : 6.5) * (1 + turn * 0.14);
     const tail = times(6, (_, t) => {
       const hanging = onTrunk(
         fitting,
-        (long ? 0.12 : 0) + turn * 0.07 * t,
+        (isBlownBack ? 0.9 : long ? 0.12 : 0) + turn * 0.07 * t,
         81.5 - length * t * (1 - gust * 0.85),
         ease + 0.4 * turn + 0.4,
       );
@@ -92,6 +93,9 @@ export function scarf(fitting: Fitting, { cloth, long }: NonNullable<Person['sca
         long ? lerp(1.5, 2.3, t) : 0.3 + 1.2 * sin(PI * (0.15 + 0.85 * t)),
       );
     });
-    model.tube({ ...finish, piece: `tail${turn}` }, tail, { front: neck.ahead, flat: lerp(0.3, 0.7, gust) });
+    model.tube({ ...finish, piece: `tail${turn}` }, tail, {
+      front: isBlownBack ? neck.left : neck.ahead,
+      flat: lerp(0.3, 0.7, gust),
+    });
   }
 }
