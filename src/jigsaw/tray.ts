@@ -1,0 +1,25 @@
+import { type CutId, type Grid, GRIDS, isEdgePiece, type PieceCount, piecesOf } from './grid';
+import type { Layout } from './layout';
+import { seededRandom } from './random';
+import type { Tone } from './tones';
+
+export const KINDS = ['all', 'edges', 'inner'] as const;
+
+export interface Filter {
+  readonly kind: (typeof KINDS)[number];
+  readonly tone: Tone | null;
+}
+
+export const NO_FILTER: Filter = { kind: 'all', tone: null };
+
+/** A plain shuffle, so that it tells nothing, and a seeded one, so that the tray is as the player left it. */
+export const trayOrder = (chapterId: string, pieceCount: PieceCount, cutId: CutId): number[] =>
+  seededRandom('tray', chapterId, pieceCount, cutId).shuffled(piecesOf(GRIDS[pieceCount]));
+
+export function inTray(order: readonly number[], { placed, table }: Layout): number[] {
+  const out = new Set([...placed, ...table.flatMap(({ pieces }) => pieces)]);
+  return order.filter((piece) => !out.has(piece));
+}
+
+export const passes = (grid: Grid, tones: readonly Tone[], { kind, tone }: Filter, piece: number): boolean =>
+  (tone === null || tones[piece] === tone) && (kind === 'all' || isEdgePiece(grid, piece) === (kind === 'edges'));
