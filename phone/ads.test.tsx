@@ -44,6 +44,14 @@ test("when consent cannot be refreshed, the last launch's answer stands and no f
   expect(nativeAds.callsTo('interstitialLoad')).toHaveLength(1);
 });
 
+test('a consent form that hangs does not hold up a second tap', async () => {
+  nativeAds.setConsent('REQUIRED');
+  nativeAds.faults = { loadAndShowConsentFormIfRequired: 'hangs' };
+  await ads.load();
+  void ads.show();
+  await expect(ads.show()).resolves.toBeUndefined();
+});
+
 test('an ad over 55 minutes old is never shown, and the next load replaces it', async () => {
   await ads.load();
   jest.advanceTimersByTime(56 * MINUTE);

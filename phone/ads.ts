@@ -32,6 +32,7 @@ export function createGoogleAds({ unitId, clock }: { unitId: string; clock: Pick
   /** Set once this launch has reached Google, which wants consent refreshed at every launch. */
   let consent: AdsConsentInfo | undefined;
   let started = false;
+  let presenting: Promise<void> | undefined;
   let waiting: { readonly ad: InterstitialAd; readonly requestedAt: number } | undefined;
 
   async function currentConsent(): Promise<AdsConsentInfo> {
@@ -63,18 +64,17 @@ export function createGoogleAds({ unitId, clock }: { unitId: string; clock: Pick
   async function show() {
     // The form takes the place of the first ad, so that it never interrupts a board or a letter.
     if (consent?.status === AdsConsentStatus.REQUIRED) {
+      // The form gives no sign of having opened, so it has no time limit. If it hangs, a second tap gets past it.
       consent = undefined;
       consent = await AdsConsent.loadAndShowConsentFormIfRequired();
       return;
     }
-    if (!waiting?.ad.loaded) return;
+    if (!waiting?.ad.loaded) return presenting;
     const { ad, requestedAt } = waiting;
     waiting = undefined;
-    try {
-      if (clock.now() - requestedAt <= FRESH_MS) await present(ad);
-    } finally {
-      ad.destroy();
-    }
+    if (clock.now() - requestedAt > FRESH_MS) return ad.destroy();
+    presenting = present(ad).finally(() => ad.destroy());
+    return presenting;
   }
 
   async function showPrivacyOptions() {

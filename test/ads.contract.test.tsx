@@ -31,14 +31,14 @@ describe.each([
   ['Google', google],
   ['the stand-in', standIn],
 ])('ads from %s', (_, open) => {
-  test('a loaded ad shows once, when asked, and holds the player until it is closed', async () => {
+  test('a loaded ad shows once, even on a double tap, and holds the player until it is closed', async () => {
     const { ads, isShowing, close } = open();
     await ads.load();
     await ads.load();
     expect(isShowing()).toBe(false);
 
     const gone = jest.fn();
-    const showing = ads.show().then(gone);
+    const showing = Promise.race([ads.show(), ads.show()]).then(gone);
     await settle();
     expect([isShowing(), gone.mock.calls.length]).toEqual([true, 0]);
     close();

@@ -28,6 +28,7 @@ export function createStandInAds({
     close: null as (() => void) | null,
   }));
   let loaded = false;
+  let presenting: Promise<void> | undefined;
 
   const ads: AdSlot = {
     async privacyOptionsRequired() {
@@ -41,9 +42,10 @@ export function createStandInAds({
       if (supply === 'hangs') await new Promise(() => undefined);
     },
     async show() {
-      if (!loaded) return;
+      if (!loaded) return presenting;
       loaded = false;
-      await new Promise<void>((close) => view.setState(({ shown }) => ({ shown: shown + 1, close })));
+      presenting = new Promise<void>((close) => view.setState(({ shown }) => ({ shown: shown + 1, close })));
+      await presenting;
       view.setState({ close: null });
     },
     showPrivacyOptions: async () => view.setState({ askingPrivacy: true }),

@@ -1,11 +1,41 @@
-import { router } from 'expo-router';
-import { Component, type ReactNode } from 'react';
+import { router, useIsFocused, usePathname } from 'expo-router';
+import { Component, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { Page } from '../../ui/page';
 import { Text } from '../../ui/text';
+
+function CrashPage({ retry }: { readonly retry: () => void }) {
+  const isToday = usePathname() === '/';
+  const focused = useIsFocused();
+  const hasLeft = useRef(false);
+  // A tab stays mounted, so it gets another chance whenever the player comes back to it.
+  useEffect(() => {
+    if (!focused) hasLeft.current = true;
+    else if (hasLeft.current) retry();
+  }, [focused, retry]);
+
+  return (
+    <Page>
+      <View style={styles.column}>
+        <Text variant="title" level={1}>
+          Something went wrong
+        </Text>
+        <Text>This screen could not be shown. Your letters, your streak and the pieces you placed are saved.</Text>
+        {isToday ? (
+          <Button label="Try again" onPress={retry} />
+        ) : (
+          <Button
+            label="Back to Today"
+            onPress={() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))}
+          />
+        )}
+      </View>
+    </Page>
+  );
+}
 
 interface CatcherProps {
   readonly onCrash: (error: unknown) => void;
@@ -23,29 +53,14 @@ class Catcher extends Component<CatcherProps, { crashed: boolean }> {
     this.props.onCrash(error);
   }
 
-  /** A screen above the tabs is dismissed as it is. The tabs have nothing beneath them, so they start afresh. */
-  private readonly backToToday = () => {
-    if (router.canDismiss()) return router.dismissTo('/');
-    this.setState({ crashed: false });
-  };
+  private readonly retry = () => this.setState({ crashed: false });
 
   override render() {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <Page>
-        <View style={styles.column}>
-          <Text variant="title" level={1}>
-            Something went wrong
-          </Text>
-          <Text>This screen could not be shown. Your letters, your streak and the pieces you placed are saved.</Text>
-          <Button label="Back to Today" onPress={this.backToToday} />
-        </View>
-      </Page>
-    );
+    return this.state.crashed ? <CrashPage retry={this.retry} /> : this.props.children;
   }
 }
 
-/** Goes around each screen and inside the navigator, which has to outlive a crash to offer a way back. */
+/** Goes around each screen and inside its navigator, which has to outlive a crash to offer a way back. */
 export function CrashBoundary({ children }: { readonly children: ReactNode }) {
   const { telemetry } = useServices();
   return <Catcher onCrash={(error) => telemetry.recordCrash(error)}>{children}</Catcher>;

@@ -6,10 +6,16 @@ import { useReaderAd } from '../../state/shop/shop-context';
 /** Closes the Reader once, after its ad if there is one. Android's back button does the same. */
 export function useClose(): () => void {
   const ad = useReaderAd();
-  const closing = useRef(false);
+  const open = useRef(true);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
   function close() {
-    if (!closing.current) void ad.onClose().then(router.back);
-    closing.current = true;
+    void ad.onClose().then(() => {
+      if (open.current) router.back();
+      open.current = false;
+    });
     return true;
   }
   useEffect(() => {
