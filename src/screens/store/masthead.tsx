@@ -7,33 +7,30 @@ import { useToday } from '../../state/player-context';
 import { Stamp } from '../../ui/stamp';
 import { Text } from '../../ui/text';
 import { useFontScale, useTheme } from '../../ui/theme';
-import { FIXED, FONTS } from '../../ui/tokens';
+import { FONTS, SIZE } from '../../ui/tokens';
 
 const FIRST_CHAPTER = chapterIdOf(1, 1);
-const STAMP = { width: 64, height: 78 };
+/** In points: the title's first line at the default text size, and the range of widths that suits the stamps. */
+const TITLE_WIDTH = 230;
+const STAMPS_WIDTH = { least: 80, most: 160 };
 
-function Thumbnail({ chapterId }: { readonly chapterId: string }) {
-  return <Image source={usePictures(chapterId).thumbnail} alt="" style={styles.fill} />;
-}
-
-/** Only pictures that the player has already seen, so that the Store spoils nothing. */
-function Stamps() {
+/** The first picture and today's, so that the Store spoils nothing. On the first day one is a detail of the other. */
+function Stamps({ width }: { readonly width: number }) {
   const { chapterId } = useToday().daily;
+  const size = { width: Math.round(width * 0.6), height: Math.round(width * 0.73) };
   return (
-    <View aria-hidden style={styles.stamps}>
-      <Stamp size={STAMP} style={styles.under}>
-        {chapterId === FIRST_CHAPTER ? (
-          <View style={[styles.fill, styles.freepost]}>
-            <Text variant="capitals" maxFontSizeMultiplier={1} style={styles.freepostText}>
-              Free
-            </Text>
-          </View>
-        ) : (
-          <Thumbnail chapterId={FIRST_CHAPTER} />
-        )}
+    <View aria-hidden style={{ width, height: width * 0.96 }}>
+      <Stamp size={size} style={styles.under}>
+        <View style={styles.fill}>
+          <Image
+            source={usePictures(FIRST_CHAPTER).thumbnail}
+            alt=""
+            style={chapterId === FIRST_CHAPTER ? styles.detail : styles.fill}
+          />
+        </View>
       </Stamp>
-      <Stamp size={STAMP} style={styles.over}>
-        <Thumbnail chapterId={chapterId} />
+      <Stamp size={size} style={styles.over}>
+        <Image source={usePictures(chapterId).thumbnail} alt="" style={styles.fill} />
       </Stamp>
     </View>
   );
@@ -41,7 +38,7 @@ function Stamps() {
 
 export function Masthead() {
   const { ink } = useTheme();
-  const roomForStamps = useWindowDimensions().width >= 150 + 222 * useFontScale();
+  const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * SIZE.margin - TITLE_WIDTH * useFontScale();
   return (
     <>
       <View style={styles.row}>
@@ -54,7 +51,7 @@ export function Masthead() {
           </Text>
           <Text>Every letter of every season is yours to read, one a day.</Text>
         </View>
-        {roomForStamps && <Stamps />}
+        {room >= STAMPS_WIDTH.least && <Stamps width={Math.min(room, STAMPS_WIDTH.most)} />}
       </View>
       <View style={[styles.doubleRule, { borderColor: ink }]} />
     </>
@@ -66,10 +63,8 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 4 },
   italic: { fontFamily: FONTS.serifItalic },
   doubleRule: { height: 4, marginTop: 16, borderTopWidth: 1, borderBottomWidth: 1 },
-  stamps: { width: 102, height: 104 },
   under: { position: 'absolute', left: 6, top: 2, transform: [{ rotate: '-7deg' }] },
   over: { position: 'absolute', right: 0, bottom: 0, transform: [{ rotate: '5deg' }] },
-  fill: { flex: 1 },
-  freepost: { backgroundColor: FIXED.wax, paddingLeft: 5, paddingTop: 1 },
-  freepostText: { color: FIXED.card },
+  fill: { flex: 1, overflow: 'hidden' },
+  detail: { position: 'absolute', left: '-15%', top: '-45%', width: '190%', height: '190%' },
 });

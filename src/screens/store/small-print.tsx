@@ -41,8 +41,8 @@ export function SmallPrint() {
       {message && <Notice>{message}</Notice>}
       {unopened && <Notice>{`No browser would open. The page is at ${unopened}`}</Notice>}
       <Text variant="secondary" colour="soft">
-        Subscribing is optional. A subscription renews at the price shown unless you cancel it in your store account’s
-        subscriptions at least 24 hours before the period ends. No purchase changes your streak or the daily schedule.
+        Subscriptions are optional and renew at the price shown unless cancelled in your store account at least 24 hours
+        before the period ends. No purchase changes your streak or the daily schedule.
       </Text>
     </View>
   );
