@@ -58,8 +58,10 @@ export function outlinePath(cut: Cut, pieces: readonly number[]): string {
   return path;
 }
 
-/** Holds the whole piece, tabs included. */
-export function pieceBounds(cut: Cut, piece: number): Rect {
-  const edges = itemAt(cut.pieces, piece);
-  return boundsOf(SIDES.flatMap((side) => edges[side].curve));
-}
+/** SVG path data for what an outline leaves of a rectangle around it, which is wound the other way. */
+export const outsidePath = (outline: string, { x, y, width, height }: Rect): string =>
+  `M${x} ${y}v${height}h${width}v${-height}Z${outline}`;
+
+/** Holds the whole of each piece, tabs included. */
+export const pieceBounds = (cut: Cut, ...pieces: readonly number[]): Rect =>
+  boundsOf(pieces.flatMap((piece) => SIDES.flatMap((side) => itemAt(cut.pieces, piece)[side].curve)));

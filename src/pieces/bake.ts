@@ -1,0 +1,105 @@
+import {
+  BlurStyle,
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  type SkCanvas,
+  Skia,
+  type SkImage,
+  type SkPath,
+} from '@shopify/react-native-skia';
+import type { Cut } from '../jigsaw/cut';
+import { grown, type Rect } from '../jigsaw/geometry';
+import { outlinePath, outsidePath, pieceBounds } from '../jigsaw/outline';
+import { CUT_LINE_WIDTH, type Layer, LAYERS, layerUnit } from './layers';
+import { offscreen, type Own } from './offscreen';
+
+/** A PNG and its place in the picture. Plain images cost a list nothing, where a canvas each would. */
+export interface Sprite {
+  readonly uri: string;
+  readonly rect: Rect;
+}
+
+export interface Recipe {
+  readonly piece: number;
+  readonly lies: 'tray' | 'table';
+  /** Neighbours in the same group, on which the piece casts no shadow. */
+  readonly joined: readonly number[];
+  /** Points per picture pixel. */
+  readonly scale: number;
+}
+
+/** Beyond this a sprite only magnifies the picture's own pixels, and takes long to encode. */
+const MOST_PIXELS = 560;
+
+function bake(bounds: Rect, density: number, draw: (canvas: SkCanvas, own: Own) => void): Sprite {
+  const size = { width: Math.ceil(bounds.width * density), height: Math.ceil(bounds.height * density) };
+  const png = offscreen(
+    size,
+    (canvas, own) => {
+      canvas.clear(Skia.Color('transparent'));
+      canvas.scale(density, density);
+      canvas.translate(-bounds.x, -bounds.y);
+      draw(canvas, own);
+    },
+    (image) => image.encodeToBase64(),
+  );
+  const rect = { ...bounds, width: size.width / density, height: size.height / density };
+  return { uri: `data:image/png;base64,${png}`, rect };
+}
+
+function painterOn(canvas: SkCanvas, own: Own, unit: number) {
+  return (path: SkPath, { colour, opacity, x, y, sigma }: Layer, strokeWidth = 0) => {
+    const paint = own(Skia.Paint());
+    paint.setColor(Skia.Color(colour));
+    paint.setAlphaf(opacity);
+    paint.setStyle(strokeWidth > 0 ? PaintStyle.Stroke : PaintStyle.Fill);
+    paint.setStrokeWidth(strokeWidth * unit);
+    if (sigma > 0) paint.setMaskFilter(own(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma * unit, true)));
+    canvas.save();
+    canvas.translate(x * unit, y * unit);
+    canvas.drawPath(path, paint);
+    canvas.restore();
+  };
+}
+
+const shadowed = (bounds: Rect, { x, y, sigma }: Layer, unit: number): Rect =>
+  grown({ ...bounds, x: bounds.x + x * unit, y: bounds.y + y * unit }, 2.3 * sigma * unit);
+
+export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio: number): Sprite {
+  const unit = layerUnit(cut.grid, recipe.scale);
+  const shadow = recipe.lies === 'tray' ? LAYERS.shadow : LAYERS.raisedShadow;
+  const bounds = shadowed(pieceBounds(cut, recipe.piece), shadow, unit);
+  const density = Math.min(recipe.scale * pixelRatio, MOST_PIXELS / Math.max(bounds.width, bounds.height));
+  return bake(bounds, density, (canvas, own) => {
+    const paint = painterOn(canvas, own, unit);
+    const pathOf = (data: string) => own(Skia.Path.MakeFromSVGString(data));
+    const data = outlinePath(cut, [recipe.piece]);
+    const outline = pathOf(data);
+
+    canvas.save();
+    if (recipe.joined.length > 0) canvas.clipPath(pathOf(outlinePath(cut, recipe.joined)), ClipOp.Difference, true);
+    paint(outline, shadow);
+    paint(outline, LAYERS.boardEdge);
+    canvas.restore();
+
+    canvas.save();
+    canvas.clipPath(outline, ClipOp.Intersect, true);
+    canvas.drawImageOptions(picture, 0, 0, FilterMode.Linear, density < 0.45 ? MipmapMode.Nearest : MipmapMode.None);
+    const surroundings = pathOf(outsidePath(data, bounds));
+    paint(surroundings, LAYERS.light);
+    paint(surroundings, LAYERS.shade);
+    canvas.restore();
+    paint(outline, LAYERS.cutLine, CUT_LINE_WIDTH);
+  });
+}
+
+/** The shadow under lifted pieces. It is so soft that a few pixels do. */
+export function bakeLiftedShadow(cut: Cut, pieces: readonly number[], scale: number): Sprite {
+  const unit = layerUnit(cut.grid, scale);
+  const layer = LAYERS.liftedShadow;
+  return bake(shadowed(pieceBounds(cut, ...pieces), layer, unit), 2.5 / (layer.sigma * unit), (canvas, own) =>
+    painterOn(canvas, own, unit)(own(Skia.Path.MakeFromSVGString(outlinePath(cut, pieces))), layer),
+  );
+}
