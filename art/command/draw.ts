@@ -2,11 +2,11 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
-import { PRINT_HEIGHT, PRINT_WIDTH } from '../medium/format';
+import { HEIGHT, PRINT_HEIGHT, PRINT_WIDTH, WIDTH } from '../medium/format';
 import { printScene, type Print, type Scene } from '../medium/scene';
 import { writeContactSheet } from './contact-sheet';
 import type { Subject } from './subjects';
-import { MOST_WEAK_PIECES, weakPieces, type WeakPiece } from './weak-pieces';
+import { MOST_WEAK_PIECES, PIECE_ON_SHEET, weakPieces, type WeakPiece } from './weak-pieces';
 
 const WEBP_QUALITY = 70;
 const PROOF_WIDTH = 960;
@@ -45,12 +45,26 @@ async function writeDetails(file: string, print: Print): Promise<void> {
   return writeContactSheet(file, await Promise.all(crops), { columns: 3, width: 440, height: 440 });
 }
 
+/** The picture at the sheet's size, so that a pixel is a sheet unit, with each weak piece boxed. */
+async function writeWeakMap(file: string, picture: Picture): Promise<unknown> {
+  if (picture.weak.length === 0) return rm(file, { force: true });
+  const { width, height } = PIECE_ON_SHEET;
+  const boxes = picture.weak.map(({ x, y }) => `M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}z`);
+  const svg = `<svg width="${WIDTH}" height="${HEIGHT}"><path d="${boxes.join('')}" fill="none" stroke="#f0f" stroke-width="2"/></svg>`;
+  return imageOf(picture)
+    .resize(WIDTH)
+    .composite([{ input: Buffer.from(svg) }])
+    .png(QUICK_PNG)
+    .toFile(file);
+}
+
 async function writeProofs(stem: string, picture: Picture): Promise<void> {
   const [width, height] = [PRINT_WIDTH / 2, PRINT_HEIGHT / 2];
   await mkdir(path.dirname(stem), { recursive: true });
   await Promise.all([
     writeFile(`${stem}.webp`, picture.webp),
     imageOf(picture).resize(PROOF_WIDTH).png(QUICK_PNG).toFile(`${stem}.png`),
+    writeWeakMap(`${stem}-weak.png`, picture),
     writeDetails(`${stem}-details.png`, picture),
     ...Object.entries(QUARTERS).map(([quarter, [column, row]]) =>
       imageOf(picture)
@@ -65,7 +79,7 @@ function report(stem: string, { webp, weak, details }: Picture): string[] {
   const crops = Object.entries(details);
   return [
     `size: ${Math.ceil(webp.length / 1024)} KB (a season must average under 520)`,
-    `weak pieces: ${weak.length} (at most ${MOST_WEAK_PIECES})`,
+    `weak pieces: ${weak.length} (at most ${MOST_WEAK_PIECES})${weak.length > 0 ? `, boxed in ${stem}-weak.png` : ''}`,
     ...weak.slice(0, MOST_LISTED).map(({ x, y, faults }) => `  at ${x},${y}: ${faults.join(', ')}`),
     ...(weak.length > MOST_LISTED ? [`  and ${weak.length - MOST_LISTED} more below these`] : []),
     ...crops.map(([name, box]) => `detail ${name}: ${box.width} x ${box.height} at ${box.x},${box.y} (printed pixels)`),

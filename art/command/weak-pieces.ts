@@ -11,6 +11,7 @@ const FLAT = { samples: 16, limit: 6 };
 /** A piece is a twin if its RMS CIELAB distance to another is under `limit`. */
 const TWIN = { samples: 6, limit: 5 };
 
+export const PIECE_ON_SHEET = { width: WIDTH / COLUMNS, height: HEIGHT / ROWS };
 export const MOST_WEAK_PIECES = 2;
 
 export interface WeakPiece {

@@ -3,7 +3,7 @@ import { fade, mix, ramp, type Colour, type ColourField, type Paint } from './co
 import { asField, inflate, near, type Amount, type Field, type Form } from './fields';
 import { Furrows } from './furrows';
 import { abs, clamp, cos, hypot, max, min, nth, PI, sin, sqrt, TAU, times } from './maths';
-import { scatterPoints, voronoiCells, type Cell } from './scatter';
+import { recedingPoints, scatterPoints, voronoiCells, type Cell } from './scatter';
 import {
   arc,
   asPath,
@@ -100,6 +100,14 @@ export class Brush extends Sheet {
   /** Evenly jittered points inside a shape, back to front. */
   scatter(shape: ShapeLike, gapX: number, gapY = gapX, disorder = 0.42): Point[] {
     return scatterPoints(this, asShape(shape), gapX, gapY, disorder).sort((a, b) => a[1] - b[1]);
+  }
+
+  /**
+   * Places in perspective, back to front, each with a size that runs from `sizes[0]` at the top of the shape to
+   * `sizes[1]` at its foot. `spacing` is the distance across and down between them, in sizes.
+   */
+  recede(shape: ShapeLike, sizes: Point, spacing: Point = [1, 0.6]): (readonly [x: number, y: number, size: number])[] {
+    return recedingPoints(this, asShape(shape), sizes, spacing);
   }
 
   /** The Voronoi cells, about `width` by `height`, that touch a shape: crags, paving, crazed glaze. */

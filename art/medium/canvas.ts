@@ -73,46 +73,42 @@ export class Canvas {
     coverage.trace(outlines, transform, this.mask);
     const { left, top } = coverage;
     const columns = Math.ceil((coverage.right - left) / cell) + 2;
-    // Two rows of samples are kept, each in the half given by its parity.
-    const samples = new Float32Array(columns * 8);
-    const sampledRow = new Int32Array(columns * 2).fill(-1);
-    const ends = new Float32Array(8);
+    const stride = (65536 / cell) | 0;
+    // Two rows of samples are kept, each in the half given by its parity: the row's number, a pixel and its opacity.
+    const samples = new Int32Array(columns * 6).fill(-1);
     for (let y = top; y < coverage.bottom; y++) {
       const row = this.scan(y);
       const band = ((y - top) / cell) | 0;
-      const down = (y - top) / cell - band;
-      let cellEnd = 0;
-      for (let x = coverage.start, end = coverage.end; x < end; x++) {
-        const cover = row[x] ?? 0;
-        if (cover === 0) continue;
-        if (x >= cellEnd) {
-          const column = ((x - left) / cell) | 0;
-          cellEnd = left + (column + 1) * cell;
-          for (let corner = 0; corner < 4; corner++) {
-            const i = column + (corner & 1);
-            const j = band + (corner >> 1);
-            const slot = (j & 1) * columns + i;
-            if (sampledRow[slot] === j) continue;
-            const colour = colourAt(left + i * cell + 0.5, top + j * cell + 0.5);
-            samples[slot * 4] = colour[0];
-            samples[slot * 4 + 1] = colour[1];
-            samples[slot * 4 + 2] = colour[2];
-            samples[slot * 4 + 3] = colour[3] ?? 1;
-            sampledRow[slot] = j;
-          }
-          const upper = ((band & 1) * columns + column) * 4;
-          const lower = ((~band & 1) * columns + column) * 4;
-          for (let k = 0; k < 8; k++)
-            ends[k] = (samples[upper + k] ?? 0) * (1 - down) + (samples[lower + k] ?? 0) * down;
+      const down = (((y - top - band * cell) << 8) / cell) | 0;
+      for (let x = coverage.start, end = coverage.end; x < end;) {
+        if (row[x] === 0) {
+          x++;
+          continue;
         }
-        const near = (cellEnd - x) / cell;
-        const far = 1 - near;
-        const share = (cover * ((ends[3] ?? 0) * near + (ends[7] ?? 0) * far) + 0.5) | 0;
-        if (share <= 0) continue;
-        const red = (ends[0] ?? 0) * near + (ends[4] ?? 0) * far;
-        const green = (ends[1] ?? 0) * near + (ends[5] ?? 0) * far;
-        const blue = (ends[2] ?? 0) * near + (ends[6] ?? 0) * far;
-        this.put(y * PRINT_WIDTH + x, pack(red, green, blue), share);
+        const column = ((x - left) / cell) | 0;
+        const cellStart = left + column * cell;
+        const cellEnd = Math.min(end, cellStart + cell);
+        const upper = ((band & 1) * columns + column) * 3;
+        const lower = ((~band & 1) * columns + column) * 3;
+        for (let corner = 0; corner < 4; corner++) {
+          const j = band + (corner >> 1);
+          const slot = (corner < 2 ? upper : lower) + (corner & 1) * 3;
+          if (samples[slot] === j) continue;
+          const colour = colourAt(cellStart + (corner & 1) * cell + 0.5, top + j * cell + 0.5);
+          samples[slot] = j;
+          samples[slot + 1] = pack(colour[0], colour[1], colour[2]);
+          samples[slot + 2] = (colour[3] ?? 1) * 256 + 0.5;
+        }
+        const leftAlpha = ((samples[upper + 2] ?? 0) * (256 - down) + (samples[lower + 2] ?? 0) * down) >> 8;
+        const rightAlpha = ((samples[upper + 5] ?? 0) * (256 - down) + (samples[lower + 5] ?? 0) * down) >> 8;
+        if (leftAlpha + rightAlpha === 0) x = cellEnd;
+        const leftPixel = mixPixels(samples[upper + 1] ?? 0, samples[lower + 1] ?? 0, down);
+        const rightPixel = mixPixels(samples[upper + 4] ?? 0, samples[lower + 4] ?? 0, down);
+        for (; x < cellEnd; x++) {
+          const across = ((x - cellStart) * stride) >> 8;
+          const share = ((row[x] ?? 0) * (leftAlpha * (256 - across) + rightAlpha * across)) >> 16;
+          if (share > 0) this.put(y * PRINT_WIDTH + x, mixPixels(leftPixel, rightPixel, across), share);
+        }
       }
     }
   }

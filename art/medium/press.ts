@@ -7,7 +7,7 @@ import { PRINT_HEIGHT, PRINT_WIDTH } from './format';
 const PIGMENTS = `
   #16182e #232c50 #27477c #3c6c9c #7898bc #b4c4d4 #173c48 #1f6070 #3c8c90 #7cb8ac #c0dcc8 #2c5440 #5c7c44 #98a050
   #ccc878 #fcf4dc #f0dcb0 #f8d478 #e8ac3c #c88438 #94542c #5c3028 #38202c #8c2c2c #c4402c #e47438 #f4ac78 #ecb4b4
-  #dc7c90 #a84868 #4c3c60 #7c6484 #b0949c #c8ac88 #747478 #f4cc40 #6ca458 #7c6cb4 #e4ecf0`
+  #dc7c90 #a84868 #4c3c60 #7c6484 #b0949c #c8ac88 #747478 #f4cc40 #74a468 #7c6cb4 #d0dce8`
   .trim()
   .split(/\s+/)
   .map(rgb);

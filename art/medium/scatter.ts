@@ -1,5 +1,5 @@
 import type { Chance } from './chance';
-import { abs, nth } from './maths';
+import { abs, lerp, nth } from './maths';
 import { between, bounds, crossings, rect, type Point, type Shape } from './shapes';
 
 const MOST_POINTS = 3_000_000;
@@ -27,6 +27,24 @@ export function scatterPoints(chance: Chance, outline: Shape, gapX: number, gapY
     }
   }
   return found;
+}
+
+export function recedingPoints(chance: Chance, outline: Shape, sizes: Point, [across, down]: Point) {
+  if (!(Math.min(...sizes, across, down) > 0)) throw new Error('Sizes and spacings must be greater than 0.');
+  const box = bounds(outline);
+  const found: (readonly [number, number, number])[] = [];
+  for (let y = box.y; y < box.y + box.height;) {
+    const size = lerp(...sizes, (y - box.y) / box.height);
+    const edges = crossings(outline, y);
+    for (let i = 0; i < edges.length; i += 2) {
+      let x = nth(edges, i) + chance.random(size * across);
+      for (; x < nth(edges, i + 1); x += size * across * chance.random(0.7, 1.3)) {
+        found.push([x, y + chance.jitter(size * down * 0.5), size]);
+      }
+    }
+    y += size * down;
+  }
+  return found.sort((a, b) => a[1] - b[1]);
 }
 
 export interface Cell {

@@ -15,6 +15,8 @@ type Draw = () => unknown;
 /** What a passage works on: the canvas under local coordinates, masks and a light. `Brush` adds the marks. */
 export class Sheet extends Chance {
   private transform = SHEET_TO_PRINT;
+  /** The squashing of a cast shadow. `scale` ignores it, so that the shadow has the same marks as its owner. */
+  private flattening = 1;
   private tint: ((colour: Rgb) => Colour) | undefined;
 
   constructor(
@@ -36,7 +38,7 @@ export class Sheet extends Chance {
 
   /** Sheet units to one local unit. Motifs read it to add detail as they grow. */
   get scale(): number {
-    return sqrt(abs(determinant(this.transform))) / PRINT_SCALE;
+    return sqrt(abs(determinant(this.transform) / this.flattening)) / PRINT_SCALE;
   }
 
   /** The direction of the light from a local point, in local terms: it allows for mirroring and rotation. */
@@ -127,7 +129,10 @@ export class Sheet extends Chance {
   cast(groundY: number, fall: Point, draw: Draw, alpha = 0.5): void {
     const [dx, dy] = [fall[0], fall[1] || 0.02];
     const flattened = { a: 1, b: 0, c: -dx, d: -dy, e: dx * groundY, f: groundY + dy * groundY };
+    const before = this.flattening;
+    this.flattening *= dy;
     const silhouette = this.silhouette(() => this.transformed(flattened, draw));
+    this.flattening = before;
     this.masked(silhouette, () => this.shadow(this.everywhere, alpha));
     draw();
   }
