@@ -10,7 +10,7 @@ const DYES = ['#2f4474', '#4a6490', '#5c7440', '#7c8a4c', '#6e4a32', '#94683f'];
 
 /** An unnamed islander. The same seed always gives the same person. */
 export function islander(seed: string | number, kind?: 'man' | 'woman' | 'boy' | 'girl'): Person {
-  const chance = new Chance(`islander ${seed}`);
+  const chance = new Chance(`${seed} of the island`);
   const who = kind ?? chance.pick(['man', 'woman']);
   const dyes = chance.shuffle(DYES);
   const [main, second, third] = [nth(dyes, 0), nth(dyes, 1), nth(dyes, 2)];
@@ -68,7 +68,13 @@ export function islander(seed: string | number, kind?: 'man' | 'woman' | 'boy' |
         ]),
         top: { cloth: main, rolledSleeves: chance.chance(0.5), buttons: OATMEAL },
         legs: { kind: 'skirt', cloth: skirt, hem: chance.random(0.8, 0.9) },
-        apron: chance.pick([undefined, { cloth: '#eadfc4' }]),
+        apron: chance.pick([
+          undefined,
+          undefined,
+          undefined,
+          { cloth: '#eadfc4' },
+          { cloth: mix(third, OATMEAL, 0.4) },
+        ]),
         shawl: chance.pick([
           undefined,
           { cloth: checks(OATMEAL, third, 5), fringe: third },

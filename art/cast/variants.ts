@@ -6,7 +6,7 @@ import { CAST } from './people';
 import { blossom, leafyTwig } from './trimmings';
 
 /** Never yellow, which belongs to the lighthouse dusters. */
-const OILSKINS = { tan: '#a8743c', black: '#33323e', olive: '#6a6c38' } as const;
+const OILSKINS = { tan: '#a8743c', black: '#33323e', olive: '#756c48' } as const;
 
 export function inOilskins(person: Person, colour: keyof typeof OILSKINS = 'tan'): Person {
   const cloth = OILSKINS[colour];

@@ -27,7 +27,7 @@ const EXPRESSIONS: Record<Expression, Features> = {
   cross: { eyes: 'open', brows: [-0.55, 0.3], smile: -0.35 },
   stern: { eyes: 'open', brows: [-0.1, 0.25], smile: -0.12 },
   intent: { eyes: 'lowered', brows: [0, 0.05], smile: 0.12 },
-  squint: { eyes: 'narrowed', brows: [-0.3, -0.1], smile: 0 },
+  squint: { eyes: 'narrowed', brows: [-0.5, -0.4], smile: 0.18 },
   asleep: { eyes: 'shut', brows: [0.1, -0.1], smile: 0.12 },
 };
 const [EYE, BLUSH, LIP, WRINKLE] = ['#2c2032', '#e2604e', '#a23c38', '#a5604a'];
@@ -124,9 +124,12 @@ export function face(fitting: Fitting, expression: Expression, seesSide: (turn: 
       mark(turn, 1.22, EYE, [2.2, -0.08]);
       mark(turn, 0.4, EYE, [1.2, -0.1], [1.8, 0.45], [2.7, 0.42], [3.55, -0.15]);
       mark(turn, 0.28, '#fff8e8', [2.2 - turn * 0.2, 0.08]);
+    } else if (eyes === 'narrowed') {
+      mark(turn, 1.08, EYE, [2.1, -0.15]);
+      mark(turn, 0.26, '#fff8e8', [2.1 - turn * 0.2, 0]);
+      mark(turn, 0.26, WRINKLE, [1.3, -1], [2.2, -0.78], [3.2, -1.05]);
     } else {
-      const bow = eyes === 'creased' ? 0.42 : eyes === 'narrowed' ? 0.2 : -0.42;
-      if (eyes === 'narrowed') mark(turn, 0.75, EYE, [2.15, -0.2]);
+      const bow = eyes === 'creased' ? 0.42 : -0.42;
       mark(turn, 0.46, EYE, [1.25, -0.15], [2.25, bow - 0.12], [3.4, -0.15]);
       if (eyes === 'lowered') mark(turn, 0.7, EYE, [2.15, -0.62]);
     }

@@ -1,6 +1,6 @@
 import type { Brush } from '../medium/brush';
 import { near } from '../medium/fields';
-import { atan2, clamp, max, PI, sqrt } from '../medium/maths';
+import { atan2, clamp, max, PI, sin, sqrt } from '../medium/maths';
 import { distance, oval, type Box, type Point } from '../medium/shapes';
 import { dress } from './clothes';
 import { face } from './face';
@@ -11,7 +11,7 @@ import { seat, type SeatKind } from './seats';
 import type { Belonging, Expression, Person } from './person';
 import { GESTURES, otherHanded, POSES, type PoseName } from './poses';
 import { ARM_REACH, outward, SIDES, skeletonOf, type ArmPose, type Pose, type Side, type Skeleton } from './skeleton';
-import { aim, minus, place, plus, towards, turned, UPRIGHT, type Vec } from './space';
+import { aim, DEGREE, minus, place, plus, towards, turned, UPRIGHT, type Vec } from './space';
 import { Stage, viewFrom, type Viewpoint } from './stage';
 import { girthOf, onTrunk, type Fitting } from './trunk';
 
@@ -79,7 +79,8 @@ const SEAT_BELOW_HIPS: Vec = [0, -5, 0];
 
 function staged(person: Person, options: FigureOptions): FigureOptions {
   const { pose = person.stance ?? 'stand' } = options;
-  const leadsWithLeft = person.build.slungArm ?? (GESTURES.includes(pose) && viewFrom(options).ahead[0] > 0.01);
+  const facesRight = viewFrom(options).ahead[0] > 0.01;
+  const leadsWithLeft = person.build.slungArm ?? (facesRight ? GESTURES.includes(pose) : pose === 'carry-pail');
   return { otherHanded: leadsWithLeft, ...options, pose };
 }
 
@@ -196,12 +197,13 @@ const laden = (hand: ArmPose, side: Side): ArmPose => ({
   at: hand.at[1] < 52 ? [hand.at[0] + outward(side) * 4, hand.at[1] + 0.5, max(hand.at[2], 2) + 6] : hand.at,
 });
 
-function groundShadow(brush: Brush, { leftFoot, rightFoot, project, unit }: Anchors): void {
+function groundShadow(brush: Brush, { leftFoot, rightFoot, project, unit }: Anchors, above = 8): void {
   const [x, y] = project(0, 0, 2);
   const [left, right] = [Math.min(x, leftFoot[0], rightFoot[0]), max(x, leftFoot[0], rightFoot[0])];
   const [middle, wide] = [(left + right) / 2, (right - left) / 2 + 12 * unit];
-  const pool = near(middle, y, wide * 0.9, 3 * unit);
-  brush.shade(oval(middle, y, wide * 1.5, 5.5 * unit), (u, v) => 0.75 * pool(u, v), { flow: 0 });
+  const deep = max(3, 12 * sin(above * DEGREE)) * unit;
+  const pool = near(middle, y, wide * 0.9, deep);
+  brush.shade(oval(middle, y, wide * 1.5, deep * 1.8), (u, v) => 0.75 * pool(u, v), { flow: 0 });
 }
 
 /** Paints a person, and returns where their parts fell in the brush's coordinates. */
@@ -246,7 +248,7 @@ export function figure(brush: Brush, person: Person, asked: FigureOptions): Anch
 
   const { bounds, print } = stage.cut(brush, fitting.model);
   const anchors = anchorsOf(fitting, stage, bounds, lead);
-  if (shadow) groundShadow(brush, anchors);
+  if (shadow) groundShadow(brush, anchors, options.above);
   options.behind?.(anchors);
   print();
   if (options.between) {

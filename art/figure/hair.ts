@@ -144,7 +144,13 @@ export function hair(fitting: Fitting): void {
   );
   if (!isCovered) {
     if (style === 'bun') model.ball({ ...finish, piece: 'bun' }, skeleton.head, [0, -1.7, -7.9], [3.5, 3, 3]);
-    if (style === 'falling') model.ball({ ...finish, piece: 'bun' }, skeleton.head, [1.8, -3.8, -6.2], [3.6, 3.1, 2.7]);
+    if (style === 'falling')
+      model.ball(
+        { ...finish, piece: 'bun' },
+        skeleton.head,
+        [fitting.seenFrom < 0 ? -3.4 : 3.4, -4, -5.6],
+        [3.9, 3.4, 3],
+      );
     if (style === 'curls' || (style === 'tousled' && !person.hat))
       times(64, (i, share) => {
         const root = shell(((i * 1.236) % 2) - 1, 0.12 + 0.8 * Math.sqrt(share));

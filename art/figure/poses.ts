@@ -168,7 +168,7 @@ export const POSES = {
     sway: 8,
     twist: 0,
     head: { tilt: -9 },
-    ...hands(hand(29, 52, 1, 'open', 'down'), hand(-15, 45, 2, 'grip')),
+    ...hands(hand(29, 52, 1, 'open', 'down'), hand(-17, 45, 5, 'grip')),
     ...feet(foot(3, 11, -10), foot(-3, -12, 22)),
   },
   'carry-on-back': {
@@ -264,7 +264,7 @@ export const POSES = {
     twist: 14,
     head: { tilt: -10, nod: -8, turn: -15 },
     ...hands(hand(11, 58, 2, 'grip', 'back', OUT), hand(-15, 108, 4, 'open', 'in', OUT)),
-    ...feet(foot(2, -1, 22, 25), foot(-4, 12, 48, 30, 12)),
+    ...feet(foot(2, -1, 22, 25), foot(-5, 23, 30, 25, 6)),
   },
   crouch: {
     hips: [0, 17, -8],

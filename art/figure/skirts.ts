@@ -63,7 +63,10 @@ function drape(fitting: Fitting, ease: number): Skin {
     const plumb = plus(at, level, isUp && isUp * 0.9 * max(0, overhang(HIPS), overhang(0.6)));
     const phase = around * PI * 11 + 3.4 * noise(cos(around * PI) * 1.3 + t * 0.5, sin(around * PI) * 1.3);
     const fold =
-      (abs(sin(phase / 2 + around * PI * 0.5)) * 2 - 1.1) * lerp(0.25, 1.6, t) * (0.25 + 0.75 * hangs) * fullness;
+      (abs(sin(phase / 2 + around * PI * 0.5)) * 2 - 1.1) *
+      lerp(0.1, 1.6, t * t ** 0.3) *
+      (0.25 + 0.75 * hangs) *
+      fullness;
     const flare = step(0.05, 1.25, t) * 6 * fullness * hangs * clamp(1.25 - magnitude(half) / 18);
     const sag = max(0, -out[1]) * step(0.25, 0.55, t) * step(1, 0.7, t) * 5 * fullness;
 
