@@ -5,8 +5,9 @@ import { mix } from '../medium/colour';
 import { nth } from '../medium/maths';
 
 const OATMEAL = '#dccba4';
+const BLUES = ['#2f4474', '#4a6490'];
 /** Navy, moss and peat, each in two dips: quieter than anyone with a name. */
-const DYES = ['#2f4474', '#4a6490', '#5c7440', '#7c8a4c', '#6e4a32', '#94683f'];
+const DYES = [...BLUES, '#5c7440', '#7c8a4c', '#6e4a32', '#94683f'];
 
 /** An unnamed islander. The same seed always gives the same person. */
 export function islander(seed: string | number, kind?: 'man' | 'woman' | 'boy' | 'girl'): Person {
@@ -27,7 +28,11 @@ export function islander(seed: string | number, kind?: 'man' | 'woman' | 'boy' |
   const jersey = {
     cloth: chance.pick([
       gansey(main, mix(main, OATMEAL, 0.25)),
-      stranded(OATMEAL, [main, third]),
+      // Blue diamonds on a pale ground belong to the Yules alone.
+      stranded(
+        OATMEAL,
+        dyes.filter((dye) => !BLUES.includes(dye)),
+      ),
       stranded(main, [OATMEAL, '#b87848']),
     ]),
     neck: 'roll',
