@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Library } from './catalogue/schema';
+import { routes } from './routes';
 import { LibraryContext } from './services/library';
 import { ServicesContext, type Services } from './services/services';
 import { createPlayer } from './state/player';
@@ -11,8 +12,6 @@ import { createShop } from './state/shop/shop';
 import { ShopProvider } from './state/shop/shop-context';
 import { FONT_FILES } from './ui/fonts';
 import { FrameContext, type Frame } from './ui/shell';
-
-const routes = require.context('./app');
 
 interface Props {
   readonly services: Services;
