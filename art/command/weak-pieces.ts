@@ -11,6 +11,9 @@ const FLAT = { samples: 16, limit: 6 };
 /** A piece is a twin if its RMS CIELAB distance to another is under `limit`. */
 const TWIN = { samples: 6, limit: 5 };
 
+/** Any distance beyond a limit. */
+const FAR = Infinity;
+
 export const PIECE_ON_SHEET = { width: WIDTH / COLUMNS, height: HEIGHT / ROWS };
 export const MOST_WEAK_PIECES = 2;
 
@@ -40,13 +43,13 @@ async function labPieces(picture: Sharp, samples: number): Promise<Float32Array[
   });
 }
 
-/** The RMS distance between two pieces, or Infinity as soon as it is sure to reach `limit`. */
+/** The RMS distance between two pieces, or FAR as soon as it is sure to reach `limit`. */
 function distanceUnder(limit: number, first: Float32Array, second: Float32Array): number {
   const count = first.length / 3;
   let sum = 0;
   for (let i = 0; i < first.length && sum < limit * limit * count; i++)
     sum += ((first[i] ?? 0) - (second[i] ?? 0)) ** 2;
-  return sum < limit * limit * count ? (sum / count) ** 0.5 : Infinity;
+  return sum < limit * limit * count ? (sum / count) ** 0.5 : FAR;
 }
 
 /** The same piece in its mean colour. */
@@ -68,8 +71,8 @@ export async function weakPieces(picture: Buffer | string): Promise<WeakPiece[]>
   const coarse = await labPieces(sharp(data, { raw: info }), TWIN.samples);
   const spreads = fine.map((piece) => distanceUnder(FLAT.limit, piece, flattened(piece)));
   return coarse.flatMap((piece, index) => {
-    const spread = spreads[index] ?? Infinity;
-    const distances = coarse.map((other) => (other === piece ? Infinity : distanceUnder(TWIN.limit, piece, other)));
+    const spread = spreads[index] ?? FAR;
+    const distances = coarse.map((other) => (other === piece ? FAR : distanceUnder(TWIN.limit, piece, other)));
     const nearest = Math.min(...distances);
     const twin = centreOf(distances.indexOf(nearest));
     const faults = [

@@ -11,6 +11,9 @@ export interface Mask extends Window {
   readonly cover: Uint16Array | undefined;
 }
 
+// Jest's sandbox makes every lookup of a global slow, so loops over pixels keep their own references.
+const { imul, min } = Math;
+
 const PAPER = 0xfcf4dc;
 const UNMASKED: Mask = { left: 0, top: 0, right: PRINT_WIDTH, bottom: PRINT_HEIGHT, cover: undefined };
 
@@ -20,8 +23,8 @@ const pack = (red: number, green: number, blue: number): number => (byte(red) <<
 /** Mixes two 0xRRGGBB pixels, with `share` in 0..256. Red and blue travel together in one multiplication. */
 export function mixPixels(under: number, over: number, share: number): number {
   const rest = 256 - share;
-  const redBlue = (Math.imul(under & 0xff00ff, rest) + Math.imul(over & 0xff00ff, share) + 0x800080) >> 8;
-  const green = (Math.imul(under & 0xff00, rest) + Math.imul(over & 0xff00, share) + 0x8000) >> 8;
+  const redBlue = (imul(under & 0xff00ff, rest) + imul(over & 0xff00ff, share) + 0x800080) >> 8;
+  const green = (imul(under & 0xff00, rest) + imul(over & 0xff00, share) + 0x8000) >> 8;
   return (redBlue & 0xff00ff) | (green & 0xff00);
 }
 
@@ -87,7 +90,7 @@ export class Canvas {
         }
         const column = ((x - left) / cell) | 0;
         const cellStart = left + column * cell;
-        const cellEnd = Math.min(end, cellStart + cell);
+        const cellEnd = min(end, cellStart + cell);
         const upper = ((band & 1) * columns + column) * 3;
         const lower = ((~band & 1) * columns + column) * 3;
         for (let corner = 0; corner < 4; corner++) {
@@ -166,7 +169,7 @@ export class Canvas {
   private put(index: number, pixel: number, share: number): void {
     const { pixels, stencil, blend } = this;
     if (stencil) {
-      if (blend === 'normal') stencil[index] = Math.min(256, (stencil[index] ?? 0) + share);
+      if (blend === 'normal') stencil[index] = min(256, (stencil[index] ?? 0) + share);
     } else if (blend === 'normal') {
       pixels[index] = share >= 256 ? pixel : mixPixels(pixels[index] ?? 0, pixel, share);
     } else {

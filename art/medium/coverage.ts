@@ -59,7 +59,7 @@ export class Coverage implements Window {
     for (let x = first; x <= last; x++) {
       winding += area[offset + x] ?? 0;
       area[offset + x] = 0;
-      const cover = (Math.abs(winding) * 256 + 0.5) | 0;
+      const cover = ((winding < 0 ? -winding : winding) * 256 + 0.5) | 0;
       row[left + x] = cover > 256 ? 256 : cover;
     }
     this.start = left + first;

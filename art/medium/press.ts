@@ -2,6 +2,7 @@ import { mixPixels } from './canvas';
 import { noise } from './chance';
 import { mix, rgb } from './colour';
 import { PRINT_HEIGHT, PRINT_WIDTH } from './format';
+import { clamp, floor, round } from './maths';
 
 /** One box of pigments for the whole series. Every printed colour is drawn towards its nearest few. */
 const PIGMENTS = `
@@ -35,13 +36,13 @@ function inkFor(index: number): number {
 }
 
 const tile = (sizeX: number, sizeY: number) =>
-  new Float32Array(TILE * TILE).map((_, i) => noise(i % TILE, Math.floor(i / TILE), sizeX, sizeY));
+  new Float32Array(TILE * TILE).map((_, i) => noise(i % TILE, floor(i / TILE), sizeX, sizeY));
 
 const sixBits = (value: number): number => (value < 0 ? 0 : value > 255 ? 63 : value >> 2);
 
 function sample(pixels: Int32Array, x: number, y: number): number {
-  const u = (Math.min(Math.max(x, 0), PRINT_WIDTH - 1.01) * 256) | 0;
-  const v = (Math.min(Math.max(y, 0), PRINT_HEIGHT - 1.01) * 256) | 0;
+  const u = (clamp(x, 0, PRINT_WIDTH - 1.01) * 256) | 0;
+  const v = (clamp(y, 0, PRINT_HEIGHT - 1.01) * 256) | 0;
   const at = (v >> 8) * PRINT_WIDTH + (u >> 8);
   const upper = mixPixels(pixels[at] ?? 0, pixels[at + 1] ?? 0, u & 255);
   const lower = mixPixels(pixels[at + PRINT_WIDTH] ?? 0, pixels[at + PRINT_WIDTH + 1] ?? 0, u & 255);
@@ -68,7 +69,7 @@ export function press(pixels: Int32Array): Uint8Array {
           const onTile = (y % TILE) * TILE + (x % TILE);
           const tooth = teeth[onTile] ?? 0;
           const pixel = sample(pixels, x + slipX + 0.55 * (fibres[onTile] ?? 0), y + slipY + 0.45 * tooth);
-          const grain = Math.round(tooth * roughness + laid) | 0;
+          const grain = round(tooth * roughness + laid) | 0;
           const index =
             (sixBits((pixel >> 16) + grain) << 12) |
             (sixBits(((pixel >> 8) & 255) + grain) << 6) |

@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import type { Colour } from '../medium/colour';
 import { abs, clamp, cos, lerp, nth, PI, sin, times } from '../medium/maths';
-import { between, loft, move, patch, ribbon, segment, type Point, type Surface } from '../medium/shapes';
+import { between, loft, patch, ribbon, segment, type Point, type Surface } from '../medium/shapes';
 import { FOAM } from './tones';
 
 interface BoatOptions {
@@ -87,7 +87,8 @@ export function boat(b: Brush, x: number, y: number, length: number, options: Bo
     });
 
   b.at(x, y, unit, 0, () => {
-    b.shadow(move([...run(near, beached ? 0.5 : 1), ...run(far, 1).reverse()], 0, beached ? 7 : 3), 0.55);
+    const footprint = (side: number) => times(24, (_, u) => view(side * (u * 96 - 48), side * beam(u * 2 - 1), -1.5));
+    b.shadow([...footprint(1), ...footprint(-1)], 0.55);
     times(beached ? 0 : 70, (_, depth) => {
       const [u, v] = near(b.random(), 1);
       b.flick(

@@ -69,7 +69,6 @@ function piece(b: Brush, profile: string, grip: string, footprint: number, ware:
     if (pattern === 'bands') times(4, (i) => band(0.1 + i * 0.22, 0.11, accent));
     if (pattern === 'spots') times(4, (i) => around(6 + (i % 2), 0.2 + i * 0.2, () => b.dot(0, 0, 4.6, accent)));
     if (pattern !== 'flowers') return;
-    band(0.04, 0.06, accent);
     band(0.88, 0.08, accent);
     around(15, 0.84, () => b.dot(0, 0, 2.6, accent));
     around(3, 0.48, () => {

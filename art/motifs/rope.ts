@@ -4,6 +4,7 @@ import type { Colour } from '../medium/colour';
 import { cos, lerp, max, min, sin, TAU, times } from '../medium/maths';
 import {
   along,
+  arc,
   asPath,
   bounds,
   heading,
@@ -129,18 +130,14 @@ export function netHeap(b: Brush, heap: ShapeLike, colour: Colour = '#94542c') {
       gap: 4,
       length: 90,
       width: 0.28,
-      loose: true,
       colour: (u, v) => b.lit(colour, 0.3 + fold(u, v) * 0.3),
     });
   }
   b.clip(outline, () =>
-    times(9, (_, t) => {
-      const pleat = times(16, (_, s): Point => [
-        x + width * (0.45 + (t - 0.45) * (0.3 + s * 0.8) + 0.04 * noise(s * 2, t * 9)),
-        y + height * s,
-      ]);
-      b.cut(pleat, width * b.random(0.015, 0.04), b.lit(colour, -1), 0.7);
-      b.cut(move(pleat, -width * 0.02, 0), width * 0.012, b.lit(colour, 0.6), 0.6);
+    b.scatter(outline, width / 3.5, height / 3.5).forEach(([u, v]) => {
+      const sag = rough(arc(u, v - height * 0.1, width * b.random(0.14, 0.26), height * 0.18, 0.2, 2.9), 2, 20);
+      b.cut(sag, height * 0.06, b.lit(colour, -1), 0.7);
+      b.cut(move(sag, 0, -height * 0.05), height * 0.03, b.lit(colour, 0.6), 0.5);
     }),
   );
   corkLine(

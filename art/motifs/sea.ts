@@ -172,13 +172,20 @@ const SHALLOWS = ramp('#f0dca4 #b8d8ac #64bcac #2c8c98 #1c5480');
 
 /** Clear water over sand and stones, netted with light. `depth` is 0 at the shore and 1 where the bed is lost. */
 export function shallows(b: Brush, area: ShapeLike, depth: Field, { tones = SHALLOWS, size = 34 } = {}) {
-  const colour = (x: number, y: number) => tones(depth(x, y) + 0.09 * noise(x, y, size * 2.4, size));
+  const weed: Field = (x, y) =>
+    step(0.25, 0.5, noise(x, y, size * 4, size * 2) + 0.2 * noise(x, y, size * 0.7, size * 0.3));
+  const colour = (x: number, y: number) =>
+    mix(
+      tones(depth(x, y) + 0.15 * noise(x, y, size * 3, size * 1.2)),
+      '#28585c',
+      weed(x, y) * clamp(depth(x, y) * 1.6) * 0.55,
+    );
   b.paint(area, colour, { flow: (x, y) => 0.25 * noise(x, y, 90, 50), length: 30, vary: 0.07, edge: 0 });
   b.clip(area, () => {
     for (const [x, y] of b.scatter(area, size * 0.42, size * 0.28)) {
       if (noise(x, y, size * 4, size * 2) < b.random(0, 0.9)) continue;
       const radius = size * b.random(0.08, 0.26);
-      const stone = mix(b.pick(['#5c4c58', '#a8643c', '#f0e4c8', '#3c5c40']), colour(x, y), 0.4 + depth(x, y) * 0.6);
+      const stone = mix(b.pick(['#5c4c58', '#a8643c', '#f0e4c8', '#3c5c40']), colour(x, y), 0.22 + depth(x, y) * 0.7);
       b.shadow(b.blob(x + 1, y + radius * 0.3, radius, radius * 0.6), 0.2);
       b.fill(b.blob(x, y, radius, radius * 0.6), stone);
     }
@@ -189,7 +196,7 @@ export function shallows(b: Brush, area: ShapeLike, depth: Field, { tones = SHAL
       abs(noise(x, bent, size * 1.5, size * 0.7)),
       abs(noise(x + 500, bent, size * 1.2, size * 0.6)) * 1.5,
     );
-    return fade('#fcfcdc', step(0.11, 0.04, thread) * clamp(0.62 - depth(x, y) * 0.6 + 0.2 * noise(x, y, size * 3)));
+    return fade('#fcfcdc', step(0.11, 0.04, thread) * clamp(0.8 - depth(x, y) * 0.7 + 0.2 * noise(x, y, size * 3)));
   };
   b.wash(area, net, 0.5);
 }

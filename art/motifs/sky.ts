@@ -1,6 +1,6 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, lightness, mix, ramp, rgb, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rays, rings } from '../medium/fields';
 import { atan2, cos, exp, hypot, lerp, PI, sin, step, TAU, times } from '../medium/maths';
 import { along, arc, asPath, bounds, lengthOf, oval, polar, type Point, type ShapeLike } from '../medium/shapes';
@@ -13,10 +13,18 @@ interface SkyOptions {
   readonly wind?: number;
   /** 0 for still air, 1 for a breeze, 3 for a gale. */
   readonly swirl?: number;
+  /** The strength of high, thin cloud: 0 for a clear sky. */
+  readonly wisps?: number;
 }
 
-export function sky(b: Brush, area: ShapeLike, tones = SKIES.day, { sun, wind = -0.08, swirl = 1 }: SkyOptions = {}) {
+export function sky(
+  b: Brush,
+  area: ShapeLike,
+  tones = SKIES.day,
+  { sun, wind = -0.08, swirl = 1, wisps = 1 }: SkyOptions = {},
+) {
   const box = bounds(area);
+  const offset = b.random(9000);
   const air = (x: number, y: number) => y - x * wind + 22 * swirl * noise(x, y, 280, 140 + 110 * swirl);
   const halo = sun ? near(...sun, 260, 170) : () => 0;
   const flow = contours((x, y) => {
@@ -26,20 +34,27 @@ export function sky(b: Brush, area: ShapeLike, tones = SKIES.day, { sun, wind = 
   });
   const tone = (x: number, y: number) =>
     ((y - box.y) / box.height) * (sun ? 0.82 : 1) + 0.34 * halo(x, y) + 0.06 * noise(x, air(x, y), 240, 30);
-  b.paint(area, (x, y) => tones(tone(x, y)), {
+  // A sky that changes only with height cuts into rows of twins, so its hue drifts and it carries mares' tails.
+  const colour = (x: number, y: number, lift = 0) => {
+    const own = rgb(tones(tone(x, y) + lift));
+    const drift = noise(x + offset, y, 330, 190) * (6 + own[1] * 0.03);
+    return [own[0] + drift, own[1] - drift, own[2] + drift * 0.5] as const;
+  };
+  const wisp = (x: number, y: number) => wisps * step(0.05, 0.75, noise(x + offset, air(x, y) + x * 0.1, 170, 62));
+  b.paint(area, (x, y) => colour(x, y, wisp(x, y) * 0.13), {
     flow,
     gap: 3.6,
     length: 70,
     vary: 0.05,
-    drift: box.height / 12,
+    drift: 16,
     edge: 0,
   });
   b.carve(area, {
     flow,
-    gap: 5,
-    length: 90,
-    colour: (x, y) => b.lit(tones(tone(x, y) + 0.18), 0.12),
-    width: (x, y) => 0.6 * noise(x + 400, air(x, y), 200, 44),
+    gap: 4,
+    length: 70,
+    colour: (x, y) => b.lit(colour(x, y, 0.26), lightness(colour(x, y)) * 0.45),
+    width: (x, y) => 0.75 * wisp(x, y),
   });
 }
 

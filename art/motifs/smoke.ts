@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, ramp, type Colour } from '../medium/colour';
 import { clamp, cos, hypot, lerp, sin, step, times } from '../medium/maths';
-import { along, asPath, lengthOf, polar, type Point, type ShapeLike } from '../medium/shapes';
+import { along, asPath, lengthOf, polar, ribbon, type Point, type ShapeLike } from '../medium/shapes';
 
 const PEAT_SMOKE = ramp('#6c6c98 #b4acc4 #ece0d8 #fff8e4');
 
@@ -10,12 +10,22 @@ const PEAT_SMOKE = ramp('#6c6c98 #b4acc4 #ece0d8 #fff8e4');
 export function smoke(b: Brush, course: ShapeLike, width: number, tones = PEAT_SMOKE) {
   const path = asPath(course);
   const length = lengthOf(path);
+  times(9, (_, share) => {
+    const reach = lerp(0.5, 1, share);
+    const trail = times(40, (_, t) => polar(...along(path, t * reach), share * 9 + t * 7, t * width * 0.22));
+    b.fill(
+      ribbon(trail, (t) => width * (0.08 + 0.6 * t * reach) * step(1, 0.6, t)),
+      tones(0.3 + share * 0.4),
+      0.15,
+    );
+    b.cut(trail.slice(16), 1.1, tones(0.8), 0.5);
+  });
   for (let t = 1; t > 0;) {
     const girth = (width / 2) * lerp(0.16, 1.1, t ** 0.9) * (1 + 0.3 * noise(t * 5, length));
     const radius = girth * b.random(0.3, 0.85);
     const [x, y] = polar(...along(path, t), b.random(7), (girth - radius) * (1.2 + t));
     const from = b.lightAngle(x, y);
-    const density = (1 - t) ** 0.8;
+    const density = (1 - t) ** 1.2;
     const tone = 0.35 + t * 0.3;
     const puff = (u: number, v: number) => {
       const facing = ((u - x) * cos(from) + (v - y) * sin(from)) / radius;

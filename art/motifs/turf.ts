@@ -118,7 +118,7 @@ const CROPS = ['#e8b83e', '#a8a040', '#c8844c', '#88a04c', '#5c8448', '#e8cc70',
 export function fields(b: Brush, land: Surface, columns: number, rows: number, colours: readonly Colour[] = CROPS) {
   const rolling: Surface = (u, v) =>
     land(
-      u + (0.9 * u * (1 - u) * noise(u * 2, v * 2.5)) / columns,
+      u + (0.5 * u * (1 - u) * noise(u * 2, v * 2.5)) / columns,
       v + (1.2 * v * (1 - v) * noise(u * 3 + 7, v * 2)) / rows,
     );
   times(rows, (row) => {
@@ -129,7 +129,7 @@ export function fields(b: Brush, land: Surface, columns: number, rows: number, c
       const outline = patch(plot);
       const colour = b.pick(colours);
       const wall = 1 + foot * 1.6;
-      b.paint(outline, (x, y) => b.lit(colour, 0.2 * noise(x, y, 70, 24)), { length: 8, edge: 0 });
+      b.paint(outline, (x, y) => b.lit(colour, 0.34 * noise(x, y, 90, 34)), { length: 8, vary: 0.22, edge: 0 });
       if (b.chance(0.6)) {
         const across = b.chance(0.4);
         times(across ? 7 : 14, (_, t) =>
@@ -139,6 +139,9 @@ export function fields(b: Brush, land: Surface, columns: number, rows: number, c
             b.lit(colour, -0.42),
           ),
         );
+      } else {
+        for (const at of b.scatter(outline, wall * 5, wall * 3))
+          tuft(b, ...at, wall * 2, { tones: (t) => b.lit(colour, t - 0.9), blades: 3 });
       }
       b.key(move(outline, 1, wall * 0.6), wall * 1.5, b.light.shade, 0.35);
       b.key(outline, wall, '#54485c');
@@ -148,7 +151,7 @@ export function fields(b: Brush, land: Surface, columns: number, rows: number, c
           x + b.jitter(0.5),
           y - wall * 0.3 + b.jitter(0.5),
           wall * b.random(0.25, 0.5),
-          b.pick(['#e8d0a8', '#b0a09c']),
+          b.pick(['#c8b49c', '#948890', '#7c7080']),
         );
       });
       left += width + 1e-9;
