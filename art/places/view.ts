@@ -21,6 +21,8 @@ export interface Camera {
   readonly distance?: number;
   /** The viewer's place, instead of `yaw`, `pitch` and `distance`. Level with the target, uprights stay upright. */
   readonly eye?: Spot;
+  /** Exaggerates heights, as a folk painter does: 1.3 makes a village climb and 1.6 makes a cliff tower. */
+  readonly stretch?: number;
 }
 
 /** Sheet units from the eye to the picture plane. */
@@ -203,7 +205,8 @@ export class Face {
 }
 
 export function view({ target = [0, 0, 0], at = [WIDTH / 2, HEIGHT / 2], eye, ...camera }: Camera = {}): View {
-  const back = eye && minus(eye, target);
+  const { stretch = 1 } = camera;
+  const back: Spot | undefined = eye && [eye[0] - target[0], eye[1] - target[1], (eye[2] - target[2]) * stretch];
   const yaw = back ? atan2(back[0], -back[1] || 0) : (camera.yaw ?? 0) * DEGREE;
   const pitch = back ? atan2(back[2], hypot(back[0], back[1])) : (camera.pitch ?? 0) * DEGREE;
   const distance = back ? magnitude(back) : (camera.distance ?? 1e7);
@@ -212,5 +215,5 @@ export function view({ target = [0, 0, 0], at = [WIDTH / 2, HEIGHT / 2], eye, ..
   const away: Spot = [-sin(yaw) * cos(pitch), cos(yaw) * cos(pitch), -sin(pitch)];
   const up = cross(right, away);
   const axis = (i: 0 | 1 | 2): Spot => [right[i], up[i], away[i]];
-  return new View({ at, scale, distance }, [0, 0, 0], [axis(0), axis(1), axis(2)]).moved(scaled(target, -1));
+  return new View({ at, scale, distance }, [0, 0, 0], [axis(0), axis(1), scaled(axis(2), stretch)]).moved(scaled(target, -1));
 }

@@ -80,6 +80,12 @@ function chimney(s: Site, plan: Building, x: number, slopes: readonly Panel[]) {
   const ridge = eaves + plan.rise;
   const drop = (plan.rise * 3.2) / depth;
   const feet = corners(x - 1.1, -1.6, 2.2, 3.2);
+  const cap = () => block(s, [x, 0, ridge + 2.7], [2.6, 3.6, 0.45], plain('#c8a890'));
+  const pots = () => {
+    for (const y of s.eye[1] < 0 ? [0.8, -0.8] : [-0.8, 0.8]) turned(s.moved([x, y, ridge + 3]), [[0.5, 0], [0.38, 1.4], [0.5, 1.7]], '#d86c38', '#30203c');
+  };
+  const above = s.eye[2] > ridge + 2.7;
+  if (!above) for (const draw of [pots, cap]) draw();
   feet.forEach((left, side) => {
     const right = nth(feet, side + 1);
     const wall = upright(s, left, right, ridge);
@@ -90,11 +96,7 @@ function chimney(s: Site, plan: Building, x: number, slopes: readonly Panel[]) {
     const foot = ([, y]: Point) => (onGable || nth(slopes, y < 0 ? 0 : 1).face.visible ? -drop : -drop * 0.15);
     (plan.stack ?? plan.walls)(wall.moved(0, -5), [[0, 5 + foot(left)], [width / 2, side % 2 ? 5 : 5 + foot(left)], [width, 5 + foot(right)], [width, 7.8], [0, 7.8]]);
   });
-  const cap = () => block(s, [x, 0, ridge + 2.7], [2.7, 3.7, 0.45], plain('#c8a890'));
-  const above = s.eye[2] > ridge + 3;
-  if (above) cap();
-  for (const y of s.eye[1] < 0 ? [0.8, -0.8] : [-0.8, 0.8]) turned(s.moved([x, y, ridge + 3 - (abs(x) < 5 ? (plan.sag ?? 0.25) : 0)]), [[0.5, 0], [0.38, 1.4], [0.5, 1.7]], '#d86c38', '#30203c');
-  if (!above) cap();
+  if (above) for (const draw of [cap, pots]) draw();
   if (plan.smoke && x <= 0) plume(s, [x, -0.8, ridge + 4.8], 16);
 }
 
@@ -109,7 +111,7 @@ export function building(site: Site, plan: Building) {
   const sheet = corners(-half - 0.3, -OVERHANG, length + 0.6, slant + OVERHANG);
   const fromBelow = !slopes.some((slope) => slope.face.visible);
 
-  s.shadow([...corners(-half - 0.5, -depth / 2 - 0.5, length + 1, depth + 1).flatMap((at): Spot[] => [[...at, 0], [...at, eaves]]), [-half, 0, ridge], [half, 0, ridge]]);
+  s.shadow([...corners(-half, -depth / 2, length, depth).flatMap((at): Spot[] => [[...at, 0], [...at, eaves]]), [-half, 0, ridge], [half, 0, ridge]], 0, true);
   if (fromBelow) chimneys();
   for (const slope of slopes) if (!slope.face.visible) s.b.flat(slope.outline(sheet), s.b.lit('#6c5060', -0.5), s.edge() * 1.6);
   walls(s, plan);

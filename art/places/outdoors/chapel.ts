@@ -65,9 +65,9 @@ function sundial(p: Panel, minutes: number) {
   p.shadow(corners(-5, -3, 10, 6.4), 0.4);
   p.board(-5, -3, 10, 6.4, '#fcecc0');
   times(9, (i) => {
-    const [u, v] = towards(8 + i, 4.15);
+    const [u, v] = towards(8 + i, 4.3 + 0.3 * sin((i * PI) / 8));
     p.line([towards(8 + i, 0.9), towards(8 + i, 3.3)], 0.07, '#7c4830');
-    p.write(nth(HOURS, 8 + i), u, v - 0.35, i ? 0.92 : 0.66, '#40242c');
+    p.write(String(((7 + i) % 12) + 1), u, v - 0.45, 1.08, '#40242c');
   });
   const hour = minutes / 60;
   if (!p.s.weather.night && hour > 7.5 && hour < 16.5) p.fill([towards(hour - 3, 0.3), towards(hour - 0.06, 3.7), towards(hour + 0.06, 3.7), towards(hour + 3, 0.3)], '#302858');

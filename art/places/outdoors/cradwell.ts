@@ -12,7 +12,7 @@ import { corners } from './outlines';
 import { level, type Panel } from './panel';
 import { lampPost } from './pier';
 import { place, type Guests, type Part, type Site } from './site';
-import { around, block, hoop, pole, prism, ring, turned, wallParts } from './solids';
+import { around, block, hoop, pole, prism, ring, stacked, turned, wallParts } from './solids';
 
 const [PLUM, ORANGE] = ['#98485c', '#d8703c'];
 const BOTTLE_GREEN = '#14603c';
@@ -79,8 +79,7 @@ function bayWindow(s: Site, brick: Colour) {
     brickwork(brick)(p, shape);
     sash(p, width / 2, 3, { size: [width - 1.1, 5], panes: [2, 2], surround: WHITE, curtains: '#f0e0c0' });
   };
-  prism(s, [[-1.4, -13], [0.8, -15.6], [5.2, -15.6], [7.4, -13]], 0, 9, (p, shape) => p.face.normal[1] < 0.9 && light(p, shape), plain(WHITE));
-  prism(s, [[-1.9, -13], [0.6, -16], [5.4, -16], [7.9, -13]], 9, 0.7, plain(WHITE), plain('#68749c'));
+  stacked(s, 9, () => prism(s, [[-1.4, -13], [0.8, -15.6], [5.2, -15.6], [7.4, -13]], 0, 9, (p, shape) => p.face.normal[1] < 0.9 && light(p, shape), plain(WHITE)), () => prism(s, [[-1.9, -13], [0.6, -16], [5.4, -16], [7.9, -13]], 9, 0.7, plain(WHITE), plain('#68749c')));
 }
 
 function terraceHouse(s: Site, number: number, colour: Colour) {

@@ -3,6 +3,7 @@ import { fade } from '../../medium/colour';
 import { abs, hypot, nth } from '../../medium/maths';
 import type { Point, Shape } from '../../medium/shapes';
 import type { Spot } from '../view';
+import { backGreen } from './back-greens';
 import { boatyard } from './boatyard';
 import { chapel, type ChapelOptions } from './chapel';
 import { aunts, cliffParts, harrows } from './cliffs';
@@ -13,9 +14,10 @@ import { corners } from './outlines';
 import { pier, quay } from './pier';
 import { Relief } from './relief';
 import { place, type Anchor, type Part, type Site } from './site';
+import { turned } from './solids';
 import { station } from './station';
 import { towerAnchors, type TowerOptions } from './tower';
-import { wadeBed, wadeFurniture } from './wade';
+import { sands, setts, wadeFurniture } from './wade';
 import { washingLine, type Garment } from './washing';
 import { boatShed, peatStack, ruin } from './yards';
 
@@ -48,7 +50,7 @@ function shoals(s: Site, coast: Shape, sea: number) {
 }
 
 function paintIsland(s: Site, options: IslandOptions) {
-  const { tide = 0.3, washing = !s.weather.night && !s.weather.snow, dusters = true, enlarge = 1, hill = 2.2, lands = ['head', 'ullasay', 'loaf'], guests = [], ...rest } = options;
+  const { tide = 0.3, washing = !s.weather.night && !s.weather.snow, dusters = true, enlarge = 1, hill = 1, lands = ['head', 'ullasay', 'loaf'], guests = [], ...rest } = options;
   const sea = seaLevel(tide);
   const relief = new Relief(s, (x, y) => heightAt(x, y, hill));
   /** Enlarged buildings of the Haven move apart, so that the village keeps its plan. */
@@ -63,18 +65,20 @@ function paintIsland(s: Site, options: IslandOptions) {
   };
   const offshore = (where: Point, draw: (there: Site) => unknown): Part => ({ at: [...where, sea], draw: () => draw(s.moved([...where, sea], 0, Math.sqrt(enlarge))) });
   const households = Object.entries(HOUSES) as [Household, Point][];
-  const lineOf = ([x, y]: Point): Point => (abs(y - HAVEN_Y) < 50 ? [x, y + 42] : abs(y - HAVEN_Y - 100) < 20 ? [x + 4, y + 38] : [x - 27, y]);
+  const lineOf = ([x, y]: Point): Point => (abs(y - HAVEN_Y) < 50 ? [x, y + 42] : abs(y - HAVEN_Y - 100) < 20 ? [x, y + 38] : [x - 27, y]);
   const haven = s.moved([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 0, enlarge);
   const causeway = s.moved([...LANDMARKS.wade, 0]);
   const parts: Part[] = [];
 
-  for (const land of lands) shoals(s, COASTS[land], sea);
-  if (lands.includes('head')) wadeBed(causeway, tide);
+  for (const land of lands) if (land !== 'ullasay' || haven.size() < 0.6 * enlarge) shoals(s, COASTS[land], sea);
+  if (lands.includes('head')) sands(causeway, sea);
   for (const land of lands) relief.addLand(COASTS[land]);
   s.inOrder([
     ...lands.flatMap((land) => cliffParts(s, relief, COASTS[land], sea, (x, y) => onQuay(x, y) || isSand(x, y))),
     ...(lands.length > 1 ? [offshore(LANDMARKS.aunts, (there) => aunts.on(there, {})), offshore(LANDMARKS.harrows, (there) => harrows.on(there, {}))] : []),
   ]);
+  const beyondLand = (spot: Spot) => s.shows(spot, 0) && !relief.shows(spot);
+  if (lands.includes('head')) setts(causeway, sea, (spot) => beyondLand(plus(spot, [...LANDMARKS.wade, 1])));
   paintGround(s, relief);
 
   if (lands.includes('head')) {
@@ -83,14 +87,16 @@ function paintIsland(s: Site, options: IslandOptions) {
     parts.push(...wadeFurniture(causeway, tide).map((part) => ({ ...part, at: plus(part.at, [...LANDMARKS.wade, 0]) })).filter(({ at }) => relief.shows(plus(at, [0, 0, 6]))));
   }
   if (lands.includes('ullasay')) {
-    relief.behind([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 240 * enlarge, () => quay(haven, corners(-240, 0, 480, 23), sea - QUAY_LEVEL));
+    if (enlarge === 1) for (const [i, [, where]] of households.entries()) if (abs(where[1] - HAVEN_Y - 60) < 60) backGreen(s, relief, where, i);
+    if (enlarge < 2) relief.behind([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 240 * enlarge, () => quay(haven, corners(-240, 0, 480, 23), sea - QUAY_LEVEL));
     households.forEach(([of, where], i) => {
       parts.push(built(where, 22, (there) => house.on(there, { of, smoke: i % 3 === 1 }), where[1] > HAVEN_Y + 50 ? 11 * Math.sin(i * 2.4) : 0));
       const load = (washingOf(of) ?? nth(LOADS, i)).filter((kind) => dusters || kind !== 'duster');
-      if (washing) parts.push(built(lineOf(where), 14, (there) => there.size() > 0.5 && washingLine.on(there, { washing: load })));
+      if (washing) parts.push(built(lineOf(where), 14, (there) => there.size() > 0.5 && washingLine.on(there.moved([0, 0, 0], 0, load.length > 5 ? 1 : 1.45), { washing: load })));
       if (where[1] > HAVEN_Y + 50) parts.push(built([where[0] + 21, where[1] - 2], 8, (there) => there.size() > 1 && peatStack.on(there, {}), 80));
     });
     parts.push(
+      built(LANDMARKS.ward, 200, (there) => turned(there, [[16, -4], [11, 14], [2, 26]], '#887090')),
       built(LANDMARKS.chapel, 70, (there) => chapel.on(there, rest)),
       built([HAVEN_X - 182, HAVEN_Y + 32], 60, (there) => boatyard.on(there, {})),
       built([HAVEN_X + 176, HAVEN_Y + 33], 20, (there) => ruin.on(there, {})),

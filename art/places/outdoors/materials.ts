@@ -2,7 +2,6 @@ import { noise } from '../../medium/chance';
 import { mix, type Colour } from '../../medium/colour';
 import { clamp, max, min, nth, PI, round, times } from '../../medium/maths';
 import { arc, between, bounds, centre, type Point, type Shape } from '../../medium/shapes';
-import { lichen } from '../../motifs/rock';
 import { tuft } from '../../motifs/turf';
 import { corners } from './outlines';
 import type { Panel } from './panel';
@@ -59,13 +58,12 @@ function weathered(p: Panel, shape: Shape, crust: number) {
   const middle = centre(shape);
   if (outline.length < 3) return;
   if (p.size(...middle) > 5) {
-    b.carve(outline, { flow: (x, y) => -0.5 + noise(x, y, 40), gap: 3.4 / b.scale, length: 10 / b.scale, width: 0.3, alpha: 0.2, colour: () => b.pick([b.light.colour, b.light.shade]) });
+    b.carve(outline, { flow: (x, y) => -0.5 + noise(x, y, 40), gap: 3.4 / b.scale, length: 10 / b.scale, width: 0.3, alpha: 0.15, colour: () => b.pick([b.light.colour, b.light.shade]) });
     b.clip(outline, () => {
-      for (const [u, v] of b.scatter(shape, 1.1)) {
+      for (const [u, v] of p.face.normal[2] > 0.95 ? [] : b.scatter(shape, 1.1)) {
         if (!p.shows(u, v, 1) || !b.chance(crust * (noise(u + 40, v, 7, 5) - 0.35))) continue;
         const [radius, colour] = [b.random(0.12, 0.42), b.pick(['#f0a828', '#e88c28', '#c8d4a0'])];
-        if (radius * p.size(u, v) < 3) p.dot(u, v, radius * 0.8, colour);
-        else lichen(b, ...p.point(u, v), min(22, radius * p.size(u, v)) / b.scale, p.tint(colour));
+        times(min(40, p.size(u, v)), (_, t) => p.fill(b.blob(u + b.jitter(radius * 3 * t), v + b.jitter(radius * 1.8 * t), radius * (0.5 - t * 0.38), undefined, 0.4, 5), colour, b.jitter(0.15), 0.72));
       }
     });
   }
@@ -75,7 +73,7 @@ function weathered(p: Panel, shape: Shape, crust: number) {
 export const plain = (colour: Colour): Material => (p, shape) => p.paint(shape, colour);
 
 export const masonry = (colour: Colour = SANDSTONE, block: Point = [1.9, 0.95], worn = 0.2): Material => (p, shape) => {
-  p.fill(shape, colour, -0.42);
+  p.fill(shape, colour, -0.55);
   p.within(shape, () => courses(p, shape, block, 0.42, (...where) => stone(p, ...where, colour, worn)));
   weathered(p, shape, 1);
 };
@@ -102,8 +100,10 @@ export const limewash = (colour: Colour = WHITE): Material => (p, shape) => {
       const wear = noise(u + offset, v, 6, 4) + 0.55 * clamp(1 - v / 2.2);
       if (wear > b.random(0.72, 1.1)) return stone(p, u, v, width, height, mix(colour, SANDSTONE, b.random(0.3, 0.75)), 0.28);
       if (!b.chance(0.42 + wear * 0.4)) return;
-      p.cut([[u, v + height * 0.55], [u + width * 0.12, v + 0.08], [u + width * 0.9, v + b.jitter(0.08)]], 0.09, colour, -0.3, 0.8);
-      p.cut([[u + width * 0.2, v + height * 0.78], [u + width * 0.85, v + height * 0.74]], 0.14, colour, 0.3, 0.7);
+      const bulge = b.blob(u + width / 2, v + height / 2, width * 0.5, height * 0.46, 0.16, 6);
+      if (p.size(u, v) > 8) p.fill(bulge, colour, b.random(-0.12, 0.26), 0.4);
+      p.cut(bulge.slice(18, b.random(32, 42)), 0.08, colour, -0.32, 0.8);
+      p.cut(bulge.slice(4, 17), 0.1, colour, 0.34, 0.7);
     }),
   );
 };
@@ -123,10 +123,10 @@ export const planks = (colour: Colour, breadth = 0.8, lying = false): Material =
   );
 };
 
-export const slates = (colour: Colour = '#5c6c98'): Material => (p, shape) => {
+export const slates = (colour: Colour = '#506ca8'): Material => (p, shape) => {
   const { b } = p.s;
   const { height: slope } = bounds(shape);
-  p.fill(shape, colour, -0.62);
+  p.fill(shape, colour, -0.85);
   p.within(shape, () =>
     courses(p, shape, [1.15, 0.85], 0.16, (u, v, width, height) => {
       const own = mix(colour, b.pick(['#9470a8', '#4c949c', '#c8a898']), b.random() ** 2 * 0.55);
@@ -161,7 +161,7 @@ export const pantiles = (colour: Colour = '#d85c34'): Material => (p, shape) => 
 };
 
 /** Living turf, held down by ropes weighted with stones. */
-export const ropedTurf = (colour: Colour = '#8ca040'): Material => (p, shape) => {
+export const ropedTurf = (colour: Colour = '#a09c38'): Material => (p, shape) => {
   const { b } = p.s;
   const { x, y, width, height } = bounds(shape);
   const size = p.size(...centre(shape));

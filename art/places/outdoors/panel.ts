@@ -65,9 +65,9 @@ export class Panel {
     const flow = atan2(to[1] - from[1], to[0] - from[0]);
     const patch = clamp(this.size(u, v) * 6, 14, 130);
     // The ground throws warm light back up a wall.
-    const bounce = 0.3 * (1 - abs(this.face.normal[2])) * lightness(colour);
-    const wash = (x: number, y: number) => mix(b.lit(base, 0.1 * noise(x, y, patch)), '#e09468', bounce * step(box.y + box.height * 0.3, box.y + box.height * 1.1, y));
-    b.paint(outline, wash, { flow: (x, y) => flow + 0.14 * noise(x, y, patch), gap: clamp(patch / 24, 2, 3.6) / b.scale, length: clamp(patch / 4, 7, 24) / b.scale, vary: 0.13, edge: key });
+    const bounce = 0.36 * (1 - abs(this.face.normal[2])) * lightness(colour);
+    const wash = (x: number, y: number) => mix(b.lit(base, 0.13 * noise(x, y, patch)), '#e88c58', bounce * step(box.y + box.height * 0.3, box.y + box.height * 1.1, y));
+    b.paint(outline, wash, { flow: (x, y) => flow + 0.14 * noise(x, y, patch), gap: clamp(patch / 24, 2, 3.6) / b.scale, length: clamp(patch / 4, 7, 24) / b.scale, vary: 0.17, edge: key });
   }
 
   board(u: number, v: number, width: number, height: number, colour: Colour): void {

@@ -43,7 +43,7 @@ export class Relief {
     const whole = max(box.width, box.height);
     const divide = (x: number, y: number, size: number) => {
       // Cells overlap a little, since neighbours of different sizes would leave cracks.
-      const quad = corners(x, y, size * 1.08, size * 1.08).map((at) => this.vertex([...at, this.height(...at)]));
+      const quad = corners(x - size * 0.1, y - size * 0.1, size * 1.2, size * 1.2).map((at) => this.vertex([...at, this.height(...at)]));
       const ahead = quad.filter(({ spot }) => s.view.ahead(spot)).length;
       const seen = bounds(quad.map(({ at }) => at));
       const span = max(seen.width, seen.height);

@@ -1,8 +1,9 @@
 import { dot, magnitude, minus, plus, towards, unit } from '../../figure/space';
 import type { Brush } from '../../medium/brush';
+import { noise } from '../../medium/chance';
 import { lightness, mix, rgb, type Colour, type Rgb } from '../../medium/colour';
 import { abs, clamp, cos, max, nth, sin, step, times } from '../../medium/maths';
-import type { Point, Shape } from '../../medium/shapes';
+import { bounds, ribbon, type Box, type Point, type Shape } from '../../medium/shapes';
 import type { Spot, View } from '../view';
 import { convexHull, cropped, onSheet } from './outlines';
 
@@ -64,16 +65,18 @@ export class Site {
     private readonly sag = 0,
     /** Kept from the first site, so that one sun lights every part of a place. */
     private readonly angle = b.lightAngle(...view.point(0, 0, 0)),
+    /** Solids and shadows already painted, on which no further shadow may fall. */
+    private readonly taken: { outline: Shape; box: Box }[] = [],
   ) {
     const [x, y] = (this.right = unit(view.inFeet([1, 0, 0])));
-    const [across, forward] = [cos(angle) * 1.2, weather.backlit ? -0.5 : 0.42];
-    this.sun = unit([x * across + y * forward, y * across - x * forward, max(0.42, -sin(angle))]);
+    const [across, forward] = [cos(angle) * 1.2, weather.backlit ? -0.5 : 0.5];
+    this.sun = unit([x * across + y * forward, y * across - x * forward, max(0.5, -sin(angle) * 1.15)]);
     this.eye = view.eye;
     this.wind = weather.wind ?? 0.5;
   }
 
   moved(spot: Spot, turn = 0, size = 1, sag = 0): Site {
-    return new Site(this.b, this.view.moved(spot, turn, size), this.weather, sag, this.angle);
+    return new Site(this.b, this.view.moved(spot, turn, size), this.weather, sag, this.angle, this.taken);
   }
 
   /** Sheet units to a foot, by which detail is chosen. */
@@ -104,6 +107,8 @@ export class Site {
   }
 
   path(spots: readonly Spot[]): Shape {
+    // Long stays and spars are taut.
+    if (spots.length === 2 && magnitude(minus(nth(spots, 0), nth(spots, 1))) > 18) return this.view.path(spots.map((spot) => this.bent(spot)));
     const least = spots.length < 5 ? 4 : 1;
     const steps = spots.slice(1).flatMap((spot, i) => this.stepped(nth(spots, i), spot, least));
     return this.view.path([...steps, this.bent(nth(spots, -1))]);
@@ -113,7 +118,10 @@ export class Site {
   line(spots: readonly Spot[], width: number, colour: Colour = this.b.ink, alpha = 1): void {
     const path = this.path(spots);
     const middle = towards(nth(spots, 0), nth(spots, -1), 0.5);
-    if (path.length > 1 && this.view.ahead(middle)) this.b.line(path, max(0.4 / this.b.scale, width * this.view.scaleAt(middle)), colour, alpha);
+    if (path.length < 2 || !this.view.ahead(middle)) return;
+    const thickness = max(0.4 / this.b.scale, width * this.view.scaleAt(middle));
+    if (thickness > 2.2) this.b.fill(ribbon(path, thickness), colour, alpha);
+    else this.b.line(path, thickness, colour, alpha);
   }
 
   dot(spot: Spot, radius: number, colour: Colour, alpha = 1): void {
@@ -129,17 +137,30 @@ export class Site {
   tint(colour: Colour, normal: Spot, lift = 0): Rgb {
     const { b } = this;
     const facing = dot(normal, this.sun) + lift;
-    const warmed = mix(colour, filtered(colour, b.light.colour), 0.6);
-    const shaded = mix(b.lit(colour, -0.44 + facing * 0.12), '#8478d0', 0.2 * lightness(colour));
+    // Pale things take the colour of the light, while strong colours keep their own, so that a door stays known.
+    const own = rgb(colour);
+    const pale = Math.min(own[0], own[1], own[2]) / 255;
+    const warmed = mix(colour, filtered(colour, b.light.colour), 0.62 * pale);
+    const shaded = mix(b.lit(colour, -0.3 - 0.2 * pale + facing * 0.14), '#7078d8', 0.3 * pale * lightness(colour));
     return mix(shaded, b.lit(warmed, (facing - 0.42) * 0.34), step(-0.16, 0.3, facing));
   }
 
-  /** Lays on the level `z` the shadow of the solid that has these corners. */
-  shadow(spots: readonly Spot[], z = 0): void {
+  /** Lays on the level `z` the shadow of the solid that has these corners. `solid` says that it fills them. */
+  shadow(spots: readonly Spot[], z = 0, solid = false): void {
     const fallen = spots.map((spot) => plus(spot, this.sun, (z - spot[2]) / this.sun[2]));
     const outline = this.outline(convexHull(fallen.map(([x, y]) => [x, y])).map(([x, y]) => [x, y, z]));
     const strength = this.weather.shadows ?? (this.weather.night ? 0.5 : 1);
-    if (outline.length > 2 && strength > 0) this.b.shade(outline, 0.56 * strength, { flow: 0.05 });
+    if (outline.length < 3 || strength <= 0 || this.eye[2] <= z) return;
+    const { b } = this;
+    const box = bounds(outline);
+    const met = this.taken.filter(({ box: other }) => other.x < box.x + box.width && box.x < other.x + other.width && other.y < box.y + box.height && box.y < other.y + other.height);
+    const lay = () => {
+      b.shadow(outline, 0.4 * strength);
+      b.carve(outline, { flow: (x, y) => 0.3 * noise(x, y, 30), gap: 3 / b.scale, length: 12 / b.scale, width: 0.5, colour: mix(b.light.shade, '#2858a0', 0.4), alpha: 0.3 * strength });
+    };
+    b.clip(outline, met.reduce((inner, other) => () => b.clipOut(other.outline, inner), lay));
+    const body = solid ? convexHull(this.view.outline(spots)) : [];
+    this.taken.push({ outline, box }, { outline: body, box: bounds(body) });
   }
 
   /** Paints what gives its own light, which the night does not dim. */
@@ -197,7 +218,7 @@ export function place<Options extends object, Result>(on: (s: Site, options: Par
     const results: Result[] = [];
     dimmed.add(b);
     b.recolour(
-      (colour) => (shining.has(b) ? colour : filtered(b.lit(colour, -0.36), '#a8bcf0')),
+      (colour) => (shining.has(b) ? colour : mix(filtered(b.lit(colour, -0.2 * step(1, 0.7, lightness(colour))), '#b4d0fc'), '#3450c0', 0.2 * step(0.1, 0.35, lightness(colour)))),
       () => results.push(paint()),
     );
     dimmed.delete(b);

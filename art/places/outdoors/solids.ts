@@ -1,4 +1,4 @@
-import { cross, minus, plus, towards, unit } from '../../figure/space';
+import { cross, dot, minus, plus, towards, unit } from '../../figure/space';
 import { mix, type Colour } from '../../medium/colour';
 import { abs, clamp, cos, lerp, max, min, nth, round, sin, TAU, times } from '../../medium/maths';
 import { distance, type Point, type Shape } from '../../medium/shapes';
@@ -10,6 +10,7 @@ import { UP, type Part, type Site } from './site';
 
 /** An upright solid on a convex plan whose corners run anticlockwise. */
 export function prism(s: Site, plan: Shape, z: number, height: number, sides: Material, top = sides) {
+  if (s.eye[2] < z && z > 8) s.b.flat(level(s, z).outline(plan), s.b.lit('#b89890', -0.6), s.edge());
   plan.forEach((left, i) => {
     const right = nth(plan, i + 1);
     const side = upright(s, left, right, z);
@@ -26,8 +27,13 @@ export function block(s: Site, [x, y, z]: Spot, [length, depth, height]: Spot, s
   prism(s, corners(x - length / 2, y - depth / 2, length, depth), z, height, sides, top);
 }
 
+/** Paints things that stand one on another, given from the foot up, in the order that the eye's level needs. */
+export function stacked(s: Site, joint: number, lower: () => unknown, upper: () => unknown) {
+  for (const draw of s.eye[2] > joint ? [lower, upper] : [upper, lower]) draw();
+}
+
 export function blockShadow(s: Site, [x, y, z]: Spot, [length, depth, height]: Spot) {
-  s.shadow(corners(x - length / 2, y - depth / 2, length, depth).flatMap((at): Spot[] => [[...at, z], [...at, z + height]]), z);
+  s.shadow(corners(x - length / 2, y - depth / 2, length, depth).flatMap((at): Spot[] => [[...at, z], [...at, z + height]]), z, true);
 }
 
 /** A curved surface, carved along u. Seen from outside, u runs to the right and v upwards, each in 0..1. */
@@ -43,11 +49,12 @@ export function skin(s: Site, surface: (u: number, v: number) => Spot, [columns,
   });
   const seenAt = (u: number, v: number) => v > 0 && v < 1 && (closed || (u > 0 && u < 1)) && nth(cells, Math.floor(v * rows) * columns + (Math.floor((u + 1) * columns) % columns)).seen;
   const colourAt = (u: number, v: number, normal: Spot) => (s.weather.snow && normal[2] > 0.62 ? SNOW_WHITE : typeof colour === 'function' ? colour(u, v) : colour);
+  const modelled = (u: number, v: number, normal: Spot, stray = 0) => b.lit(s.tint(colourAt(u, v, normal), normal, stray - 0.14), 0.26 * (dot(normal, s.sun) - 0.3));
   const shown = cells.filter((cell) => cell.seen).map((cell) => ({ ...cell, quad: corners(cell.u, cell.v, du, dv).map((corner) => at(...corner)) }));
   for (const { u, v, normal } of shown) {
     // Each cell laps over its neighbours, so that no paper shows between them.
     const [wide, tall] = [seenAt(u + du * 1.5, v + dv / 2) ? 1.5 : 1, seenAt(u + du / 2, v + dv * 1.5) ? 1.3 : 1];
-    b.fill(corners(u, v, du * wide, dv * tall).map((corner) => at(...corner)), s.tint(colourAt(u + du / 2, v + dv / 2, normal), normal));
+    b.fill(corners(u, v, du * wide, dv * tall).map((corner) => at(...corner)), modelled(u + du / 2, v + dv / 2, normal));
   }
   for (const { u, v, normal, quad } of shown) {
     const [a, c, d, e] = [nth(quad, 0), nth(quad, 1), nth(quad, 2), nth(quad, 3)];
@@ -57,7 +64,7 @@ export function skin(s: Site, surface: (u: number, v: number) => Spot, [columns,
     times(min(900, area / 20 + b.random()), () => {
       const [across, up, half] = [u + b.random(du), v + dv * b.random(0.04, 0.96), reach * b.random(0.5, 1.3)];
       if (!seenAt(across - half, up) || !seenAt(across + half, up)) return;
-      const tint = b.lit(s.tint(colourAt(across, up, normal), normal, b.jitter(0.14)), b.jitter(0.12));
+      const tint = b.lit(modelled(across, up, normal, b.jitter(0.18)), b.jitter(0.15));
       b.cut(times(5, (_, t) => at(across + half * (t * 2 - 1), up)), b.random(1, 2.3) / b.scale, tint);
     });
   }

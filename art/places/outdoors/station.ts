@@ -81,7 +81,7 @@ export function gate(s: Site, width: number, colour: string) {
 }
 
 /** The whole walled station, about the foot of the tower. */
-export const station = place((s, { guests = [], washing, open, smoke, ...light }: TowerOptions & { washing?: readonly Garment[]; open?: boolean; smoke?: boolean }) => {
+export const station = place((s, { guests = [], washing = s.weather.night || s.weather.snow ? [] : undefined, open, smoke, ...light }: TowerOptions & { washing?: readonly Garment[]; open?: boolean; smoke?: boolean }) => {
   const part = (at: Spot, draw: (there: Site) => unknown, reach: Point = [1, 1]): Part => ({ at, reach, draw: () => draw(s.moved(at)) });
   if (!s.weather.snow && s.eye[2] > 0) times(23, (i) => [-15, -12.8].map((y) => stone(level(s), -3 + i * 2.7 + y / 9, y, 2.7, 2.2, '#d0a890')));
   s.inOrder([

@@ -10,10 +10,10 @@ import { glass } from './openings';
 import { corners } from './outlines';
 import { Panel } from './panel';
 import { place, UP, type Guests, type Part, type Site } from './site';
-import { block, blockShadow, cask, hoop, pole, railing, skin, turned } from './solids';
+import { block, blockShadow, cask, hoop, pole, railing, skin, stacked, turned } from './solids';
 import { lifebelt } from './yards';
 
-const HULL = '#283050';
+const HULL = '#1c2240';
 const DECK = '#e8bc7c';
 const TEAK = '#b86830';
 const MAIN_DECK = 8.5;
@@ -172,15 +172,12 @@ export const steamer = place((s, { smoke = true, dressed, derrick = 0, guests = 
       const at = (k: number) => towards([...from, BOAT_DECK + 0.4], [...to, BOAT_DECK + 0.4], k / count);
       if (s.view.wall(from, to).visible === front) times(count, (k) => railing(s, at(k), at(k + 1), WHITE, 3));
     });
-  const cabins = () => {
-    block(s, [-6, 0, MAIN_DECK], [48, 14, BOAT_DECK - MAIN_DECK], saloon, plain(DECK));
-    block(s, [-6, 0, BOAT_DECK], [49.4, 15.6, 0.4], plain(TEAK), planks(DECK, 1, true));
-  };
+  const cabins = () => stacked(s, BOAT_DECK, () => block(s, [-6, 0, MAIN_DECK], [48, 14, BOAT_DECK - MAIN_DECK], saloon, plain(DECK)), () => block(s, [-6, 0, BOAT_DECK], [49.4, 15.6, 0.4], plain(TEAK), planks(DECK, 1, true)));
   const topsides = () => {
     upperRails(false);
     s.inOrder([
       part([-5, 0, BOAT_DECK], (there) => funnel(there, smoke)),
-      part([10, 0, BOAT_DECK + 0.4], (there) => [block(there, [0, 0, 0], [9, 9, 7], wheelhouse, plain(WHITE)), block(there, [0, 0, 7], [10.2, 10.2, 0.5], plain(WHITE))]),
+      part([10, 0, BOAT_DECK + 0.4], (there) => stacked(there, 7, () => block(there, [0, 0, 0], [9, 9, 7], wheelhouse, plain(WHITE)), () => block(s, [10, 0, BOAT_DECK + 7.4], [10.2, 10.2, 0.5], plain(WHITE)))),
       ...[-1, 1].flatMap((side) => [part([1.5, side * 5, BOAT_DECK], ventilator), part([-21, side * 5, BOAT_DECK + 0.4], lifeboat)]),
       ...guests.filter(({ at }) => at[2] >= BOAT_DECK),
     ]);
@@ -205,7 +202,7 @@ export const steamer = place((s, { smoke = true, dressed, derrick = 0, guests = 
     else s.line([from, to], 0.1);
   }
   s.inOrder([
-    { at: [-6, 0, MAIN_DECK], reach: [24, 7], draw: () => (s.eye[2] > BOAT_DECK ? [cabins(), topsides()] : [topsides(), cabins()]) },
+    { at: [-6, 0, MAIN_DECK], reach: [24, 7], draw: () => stacked(s, BOAT_DECK, cabins, topsides) },
     { at: onDeck(FOREMAST), draw: () => [pennant(s, foreTop, 14, RED, 'MAIL'), mast(s, FOREMAST, 56)] },
     { at: onDeck(MAINMAST), draw: () => mast(s, MAINMAST, 49) },
     { at: onDeck((FOREMAST + peak[0]) / 2, peak[1] / 2), draw: hoist },

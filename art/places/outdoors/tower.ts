@@ -22,6 +22,7 @@ const FLAME: Spot = [0, 0, 59.2];
 const VERDIGRIS = '#48b098';
 const BANDS = [[1.6, 12, WHITE], [12, 21.5, RED], [21.5, 31, WHITE], [31, 40.5, RED], [40.5, 49, WHITE]] as const;
 const LENS_BY_DAY = ramp('#1c5c6c #3ca098 #a0e0c8 #f8fce0');
+const BEAM = ramp('#4888e0 #e0b0a0 #ffc860 #ffe488');
 const LENS_ALIGHT = ramp('#e88420 #ffc848 #fff0a8 #fffff0');
 
 export interface TowerOptions extends Guests {
@@ -66,7 +67,7 @@ function shaft(s: Site) {
   s.b.blend('multiply', () => hoop(s, 6.9, 48.2, 1.5, mix(s.b.light.shade, '#fff', 0.68)));
   if (!s.sees([0, -9, 20], around(1, 0, 0.03)) || !s.sees([0, -9, 20], around(1, 0, -0.03))) return;
   door(tangent(s, 0.3, 0).moved(0, 0, 0.4), 0, GREEN);
-  for (const z of [15.2, 24.8, 42.8]) sash(tangent(s, z, 0), 0, 0, { size: [1.7, 2.9], panes: [2, 2] });
+  for (const z of [15.2, 24.8, 42.6]) sash(tangent(s, z, 0), 0, 0, { size: [1.7, 2.9], panes: [2, 2] });
 }
 
 function corbels(s: Site) {
@@ -89,7 +90,7 @@ function beehive(s: Site, lit: boolean) {
   const body = convexHull(times(9, (_, t) => s.outline(ring(radius(t), SILL + t * 8, 16))).flat());
   if (body.length < 3) return;
   const { x, width } = bounds(body);
-  s.b.paint(body, (u) => tones(0.95 - 1.3 * abs((u - x) / width - 0.48)), { edge: 0, vary: 0.05 });
+  s.b.paint(body, (u) => tones(0.85 - 1.6 * abs((u - x) / width - 0.48)), { edge: 0, vary: 0.05 });
   times(s.size(FLAME) > 3 ? 15 : 0, (_, t) => {
     if (abs(t - 0.5) < 0.1) return;
     hoop(s, radius(t), SILL + t * 8, 0.09, tones(0.05));
@@ -112,7 +113,13 @@ function glazing(s: Site, state: NonNullable<TowerOptions['lantern']>) {
     // The curtains are left a little apart on the viewer's side, so that the lens always shows.
     const gap = Math.atan2(s.eye[0], -s.eye[1]) / (2 * PI) + 0.03;
     const stripes = s.size(FLAME) > 3 ? 56 : 24;
-    skin(s, (u, v) => around(5.6, lerp(SILL, EAVES, v), gap + lerp(0.075 - 0.06 * v * v, 0.925 + 0.06 * v * v, u)), [stripes, 4], (u) => (Math.floor(u * stripes) % 2 ? '#5c94d4' : WHITE));
+    const linen = (u: number, v: number) => around(5.6, lerp(SILL, EAVES, v), gap + lerp(0.075 - 0.06 * v * v, 0.925 + 0.06 * v * v, u));
+    skin(s, linen, [stripes, 4], WHITE);
+    times(stripes / 2, (i) => {
+      const [x, y, z] = linen((i * 2 + 1) / stripes, 0.5);
+      const band = [...times(5, (_, v) => linen((i * 2 + 0.5) / stripes, v)), ...times(5, (_, v) => linen((i * 2 + 1.5) / stripes, 1 - v))];
+      if (s.sees([x, y, z], [x, y, 0])) b.fill(s.outline(band), s.tint('#4888d8', [x / 5.6, y / 5.6, 0]));
+    });
   }
   const bars = s.size(FLAME) > 2.5 ? 12 : 8;
   times(bars * 2, (i) =>
@@ -154,12 +161,12 @@ function fans(s: Site, reach: number) {
   const { b } = s;
   const { x, y, scale } = s.anchor(FLAME);
   const length = Math.min(reach * scale, 1100 / b.scale);
-  const spread = (u: number) => scale * 3 + abs(u - x) * 0.15;
-  const strength = (u: number, v: number) => clamp(1 - abs(u - x) / length) ** 0.8 * step(1, 0.55, abs(v - y) / spread(u));
+  const spread = (u: number) => scale * 3.6 + abs(u - x) * 0.15;
+  const strength = (u: number, v: number) => clamp(1 - abs(u - x) / length) ** 0.8 * step(1, 0.25, abs(v - y) / spread(u));
   for (const end of [x - length, x + length]) {
     const fan: Point[] = [[x, y - spread(x)], [end, y - spread(end)], [end, y + spread(end)], [x, y + spread(x)]];
-    b.wash(fan, (u, v) => fade(mix('#78c0e8', '#ffe890', strength(u, v) * 1.5), strength(u, v) * 0.8));
-    b.carve(fan, { flow: rays(x - Math.sign(end - x) * scale * 20, y), gap: 3.2 / b.scale, length: 70 / b.scale, colour: '#fff2b0', alpha: 0.85, width: (u, v) => strength(u, v) * 0.62 });
+    b.wash(fan, (u, v) => fade(BEAM(strength(u, v)), strength(u, v) * 0.95));
+    b.carve(fan, { flow: rays(x - Math.sign(end - x) * scale * 20, y), gap: 3.2 / b.scale, length: 70 / b.scale, colour: '#fff2b0', alpha: 0.85, width: (u, v) => strength(u, v) ** 0.6 * 0.42 });
   }
 }
 
@@ -202,8 +209,9 @@ export const tower = place((s, { lantern = s.weather.night ? 'lit' : 'curtained'
   for (const draw of s.eye[2] > GALLERY ? [shaft, corbels, brackets, floor, top] : [top, floor, corbels, shaft, brackets]) draw(s);
   company(true, false);
   if (lit) {
-    s.glow(FLAME, 19, 0.7);
-    s.shining(() => glint(s.b, ...s.point(FLAME), s.view.scaleAt(FLAME) * 5));
+    s.glow(FLAME, 24, 0.4, '#6c9cd0');
+    s.glow(FLAME, 12, 0.4);
+    s.shining(() => glint(s.b, ...s.point(FLAME), Math.sqrt(s.view.scaleAt(FLAME)) * 8));
   }
   return towerAnchors(s);
 });

@@ -1,9 +1,11 @@
 import { plus } from '../../figure/space';
 import { noise } from '../../medium/chance';
-import { fade, mix } from '../../medium/colour';
+import { fade, mix, ramp } from '../../medium/colour';
 import { abs, clamp, lerp, max, PI, round, step, times } from '../../medium/maths';
+import { grow } from '../../medium/shapes';
 import { boulder } from '../../motifs/rock';
 import { ripples } from '../../motifs/sea';
+import { wrack } from '../../motifs/seaweed';
 import { surf } from '../../motifs/surf';
 import type { Spot } from '../view';
 import { gravestone } from './chapel';
@@ -17,6 +19,7 @@ import { pole } from './solids';
 
 const SETTS = '#cc6450';
 const SHALLOWS = '#48c0b8';
+const GOLDEN_WRACK = ramp('#402c20 #946420 #d8a028 #f8d868');
 const HALF_WIDTH = 5.5;
 
 /** A place on the causeway, `t` (0..1) of the way from the Head and `north` feet from its middle. */
@@ -25,7 +28,16 @@ export const onWade = (t: number, north = 0): Spot => plus(alongWade(t), [0, nor
 /** How far the sands are dry to each side. */
 const dryWidth = (t: number, sea: number) => clamp((alongWade(t)[2] - 0.8 - sea) * 20, 0, 110);
 
-function sands(s: Site, sea: number) {
+function rockPool(s: Site, [x, y, z]: Spot) {
+  const { b } = s;
+  const rim = b.blob(x, y, b.random(6, 15), b.random(3, 7), 0.4, 12);
+  for (const [share, colour] of [[1.12, '#a07874'], [1, '#a8e0c8'], [0.8, SHALLOWS], [0.5, '#2890a8']] as const) {
+    const outline = level(s, z).outline(grow(rim, share));
+    if (outline.length > 2) b.paint(outline, colour, { length: 26, vary: 0.2, edge: 0 });
+  }
+}
+
+export function sands(s: Site, sea: number) {
   const { b } = s;
   const shore = (side: number, extra: number) => times(150, (_, t): Spot => {
     const [x, y] = alongWade(t);
@@ -40,30 +52,33 @@ function sands(s: Site, sea: number) {
     return mix(s.weather.snow ? WHITE : '#f4d8a0', '#b88880', 0.35 + 0.25 * round(2 * noise(east, north, 60, 24)));
   };
   b.paint(bank(0), colour, { flow: (x, y) => 0.4 * noise(x, y, 50, 24), vary: 0.18, edge: 0 });
+  b.carve(bank(0), { flow: (x, y) => 0.45 * Math.sin(x / 7 + 3 * noise(x, y, 60)), gap: 5.5, length: 46, colour: '#9c7078', alpha: 0.6, width: (x, y) => 0.14 + 0.3 * noise(x, y, 120, 50) });
   for (const side of [-1, 1]) shore(side, 0).forEach((spot, i, all) => i > 0 && dryWidth(i / 149, sea) > 0 && s.shows(spot, 6) && s.view.ahead(all[i - 1] ?? spot) && surf(b, [s.point(all[i - 1] ?? spot), s.point(spot)], clamp(s.size(spot), 1.4, 5)));
   const strewn = times(s.size() > 0.25 ? 900 : 60, () => {
     const t = b.random();
     const [x, y] = onWade(t, b.pick([-1, 1]) * lerp(8, dryWidth(t, sea) * 0.85, b.random() ** 1.6));
     return { at: [x, y, sea] as Spot, dry: dryWidth(t, sea) > 12 };
   }).filter(({ at, dry }) => dry && s.shows(at, 10));
-  for (const { at } of strewn.filter((_, i) => i % 14 === 0)) level(s, sea).paint(b.blob(at[0], at[1], b.random(6, 15), b.random(3, 7), 0.35), mix(SHALLOWS, '#2878a0', b.random(0.6)), [1, 0], 0.6);
+  for (const { at } of strewn.filter((_, i) => i % 14 === 0)) rockPool(s, at);
   s.inOrder(strewn.map(({ at }, i): Part => ({
     at,
     draw: ({ x, y, scale }) => {
       const width = scale * b.random(2.4, 6);
+      if (scale > 1.5) b.fill(b.blob(x, y, scale * 3, scale * 0.8, 0.4), '#5c4430', 0.75);
       if (i % 3 === 0 && width > 7) boulder(b, x, y, width, width * 0.55, { tones: ROSE_ROCK, crust: 0.1 });
       else if (i % 3 === 0) b.flat(b.blob(x, y, width * 0.7, width * 0.45), ROSE_ROCK(b.random(0.3, 0.8)), 0.4);
-      times(clamp(scale * 6, 4, 40), () => b.flick(x + b.jitter(scale * 2.2), y + b.jitter(scale * 0.5), b.pick([0.2, PI - 0.2]) + b.jitter(0.4), max(3, scale * 1.6), clamp(scale * 0.24, 0.9, 5), b.pick(['#d8a028', '#a87020', '#6c5824', '#ecc048']), b.jitter(0.9)));
+      if (scale > 5) b.at(x, y, [1, 0.5], 0, () => times(7, () => wrack(b, b.jitter(scale * 1.6), 0, scale * 2.4, b.random(-0.5, PI + 0.5), GOLDEN_WRACK)));
+      else times(clamp(scale * 6, 4, 40), () => b.flick(x + b.jitter(scale * 2.2), y + b.jitter(scale * 0.5), b.pick([0.2, PI - 0.2]) + b.jitter(0.4), max(3, scale * 1.6), clamp(scale * 0.24, 0.9, 5), b.pick(['#d8a028', '#a87020', '#6c5824', '#ecc048']), b.jitter(0.9)));
     },
   })));
 }
 
-function setts(s: Site, sea: number) {
+export function setts(s: Site, sea: number, hidden: (spot: Spot) => boolean = () => false) {
   const { b } = s;
   const lengths = times(150, (i): Part => {
     const [from, to] = [onWade(i / 150), onWade((i + 1) / 150)];
     const draw = () => {
-      if (!s.shows(from, 16) && !s.shows(to, 16)) return;
+      if ((!s.shows(from, 16) && !s.shows(to, 16)) || hidden(from)) return;
       const run = plus(to, from, -1);
       const [long, depth] = [Math.hypot(...run), sea - from[2]];
       const deck = new Panel(s, s.view.face(from, run, [0, 1, 0]));
@@ -73,8 +88,8 @@ function setts(s: Site, sea: number) {
       if (depth < -0.2 && s.size(from) > 1) masonry('#8c5058')(kerb, corners(0, max(depth, -3), long, -max(depth, -3)));
       b.haze(SHALLOWS, depth > 0 ? 0.3 + depth * 0.15 : 0, () => {
         deck.fill(slab, SETTS, s.size(from) > 0.5 ? -0.5 : 0);
-        const columns = round(clamp(s.size(from) * 3.4, 2, 10));
-        const rows = round(columns * 0.7);
+        const columns = round(clamp(s.size(from) * 3.4, 2, 9));
+        const rows = round(columns * 0.45);
         const wide = (HALF_WIDTH * 2) / columns;
         times(s.size(from) > 0.5 ? rows : 0, (row) => times(columns, (column) => stone(deck, (row * long) / rows, -HALF_WIDTH + (column + (row % 2) * 0.4 - 0.2) * wide, long / rows, wide, s.weather.snow && from[2] > 3 ? WHITE : SETTS, 0.26)));
       });
@@ -105,12 +120,6 @@ export const tideBoard = place((s) => {
   if (p.size() > 4) times(18, (i) => p.cut([0, 0.7].map((du) => [-1.35 + (i % 3) + du, 0.55 + Math.floor(i / 3) * 0.35]), 0.1, IRON));
 });
 
-/** What lies flat, to be painted before the land at its ends. */
-export function wadeBed(s: Site, tide: number) {
-  s.b.seeded('sands', () => sands(s, seaLevel(tide)));
-  setts(s, seaLevel(tide));
-}
-
 export function wadeFurniture(s: Site, tide: number): Part[] {
   const [cross, board] = [onWade(1, 10), plus(onWade(1, 11), [9, 0, 0])];
   return [
@@ -122,7 +131,8 @@ export function wadeFurniture(s: Site, tide: number): Part[] {
 
 /** The causeway alone, about its middle, with the Head to the west. */
 export const causeway = place((s, { tide = 0.15, guests = [] }: Guests & { tide?: number }) => {
-  wadeBed(s, tide);
+  sands(s, seaLevel(tide));
+  setts(s, seaLevel(tide));
   s.inOrder([...wadeFurniture(s, tide), ...guests]);
   return { head: s.anchor(onWade(0)), middle: s.anchor(onWade(0.5)), cross: s.anchor(onWade(1, 10)) };
 });
