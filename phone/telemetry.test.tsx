@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { runInThisContext } from 'node:vm';
 
+import { createStandInTelemetry } from '../dev/stand-ins/telemetry';
 import { afterTimeout } from '../src/services/clock';
 import { memoryStore } from '../test/memory-store';
 import { envelopeUrlOf } from './sentry-envelope';
@@ -48,6 +49,22 @@ test.each(['https://abc@o1.ingest.sentry.example/42', 'https://abc@sentry.exampl
   "%s gives the address that Sentry's own SDK posts to",
   (address) => expect(envelopeUrlOf(address)).toBe(getEnvelopeEndpointWithUrlEncodedAuth(makeDsn(address)!)),
 );
+
+test.each([
+  ['the adapter', () => launch({ sharing: false }), () => payloads().map(({ items }) => items?.[0].body ?? 'crash')],
+  ['the stand-in', createStandInTelemetry, ({ view }) => view.getState().sent.map(({ name }) => name)],
+])('%s sends, in order, only what happens while sharing is on', async (_, open, sentBy) => {
+  const telemetry = open();
+  telemetry.record(opened(1));
+  telemetry.setSharing(true);
+  telemetry.record({ name: 'purchase_completed', productId: 'annual' });
+  telemetry.recordCrash(new Error('no such piece'));
+  await telemetry.flush();
+  telemetry.setSharing(false);
+  telemetry.record(opened(2));
+  await telemetry.flush();
+  expect(sentBy(telemetry)).toEqual(['purchase_completed', 'crash']);
+});
 
 test('an event arrives as a Sentry log that holds its fields, a random id and nothing else', async () => {
   const telemetry = launch();
