@@ -40,7 +40,7 @@ function schemaFor(production: boolean) {
   });
 }
 
-export type Publisher = z.infer<ReturnType<typeof schemaFor>>;
+type Publisher = z.infer<ReturnType<typeof schemaFor>>;
 
 const PROFILES = ['development', 'preview', 'production'];
 

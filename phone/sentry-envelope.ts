@@ -21,7 +21,7 @@ export const reportSchema = z.discriminatedUnion('kind', [
 
 export type Report = z.infer<typeof reportSchema>;
 
-export interface Origin {
+interface Origin {
   readonly deviceId: string;
   readonly release: string;
   readonly os: string;

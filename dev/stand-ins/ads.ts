@@ -4,7 +4,7 @@ import type { AdSlot } from '../../src/services/ads';
 import type { KeyValueStore } from '../../src/services/storage';
 import { storedValue } from './stored-value';
 
-export type AdSupply = 'fills' | 'no-ad' | 'hangs';
+type AdSupply = 'fills' | 'no-ad' | 'hangs';
 
 interface AdSettings {
   readonly supply: AdSupply;
@@ -61,5 +61,3 @@ export function createStandInAds({
     },
   };
 }
-
-export type StandInAds = ReturnType<typeof createStandInAds>;

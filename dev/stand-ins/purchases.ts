@@ -13,8 +13,8 @@ export const SAMPLE_PRICES = { monthly: '£2.99', annual: '£19.99', season1: '�
 
 const SLOW_MS = 15_000;
 
-export type StoreConnection = 'online' | 'slow' | 'offline';
-export type SheetAnswer = Extract<PurchaseOutcome, 'purchased' | 'pending' | 'cancelled' | 'failed'>;
+type StoreConnection = 'online' | 'slow' | 'offline';
+type SheetAnswer = Extract<PurchaseOutcome, 'purchased' | 'pending' | 'cancelled' | 'failed'>;
 
 interface Account {
   readonly subscription: { readonly productId: ProductId; readonly since: number } | null;
@@ -147,5 +147,3 @@ export function createStandInPurchases({ shared, device, clock, isOnline = () =>
     },
   };
 }
-
-export type StandInPurchases = ReturnType<typeof createStandInPurchases>;

@@ -17,5 +17,3 @@ export function createStandInTelemetry() {
   };
   return { ...telemetry, view };
 }
-
-export type StandInTelemetry = ReturnType<typeof createStandInTelemetry>;
