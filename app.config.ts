@@ -64,6 +64,7 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-system-ui',
     ['expo-splash-screen', { backgroundColor: COLOURS.light.paper, dark: { backgroundColor: COLOURS.dark.paper } }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     'expo-iap',
     ['react-native-cloud-storage', { enableKeyValueStorage: true }],
     './phone/plugins/android-backup',

@@ -1,7 +1,9 @@
+import { createPhoneSound } from '../phone/sound';
 import type { Services } from '../src/services/services';
 import { createStandInAds } from './stand-ins/ads';
 import { createDevClock } from './stand-ins/clock';
 import { createDevCloud } from './stand-ins/cloud';
+import { createDevHaptics } from './stand-ins/haptics';
 import { createDevLifecycle } from './stand-ins/lifecycle';
 import { createStandInLinks } from './stand-ins/links';
 import { createStandInPurchases } from './stand-ins/purchases';
@@ -23,6 +25,8 @@ export const services = {
   storage: createDevStorage(localStorage, device),
   lifecycle: createDevLifecycle(document),
   cloud: createDevCloud(localStorage, device, window),
+  haptics: createDevHaptics(navigator),
+  sound: createPhoneSound(),
   purchases: createStandInPurchases({ shared: storeIn(localStorage, '@store'), device: panelStore, clock, isOnline }),
   ads: createStandInAds({ device: panelStore, isOnline }),
   telemetry: createStandInTelemetry(),

@@ -5,8 +5,10 @@ import { Root } from '../src/root';
 import type { Services } from '../src/services/services';
 import { createPhoneClock } from './clock';
 import { createPhoneCloud } from './cloud';
+import { createPhoneHaptics } from './haptics';
 import { createPhoneLifecycle } from './lifecycle';
 import { createShopServices } from './shop-services';
+import { createPhoneSound } from './sound';
 import { createPhoneStorage } from './storage';
 
 const clock = createPhoneClock();
@@ -18,6 +20,8 @@ const services: Services = {
   ...createShopServices({ clock, storage }),
   lifecycle: createPhoneLifecycle(),
   cloud: createPhoneCloud(),
+  haptics: createPhoneHaptics(),
+  sound: createPhoneSound(),
 };
 
 registerRootComponent(function PhoneApp() {

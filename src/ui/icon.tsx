@@ -2,12 +2,14 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { ArrowsOutSimpleIcon } from 'phosphor-react-native/src/icons/ArrowsOutSimple';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
+import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
@@ -39,6 +41,8 @@ const ICONS = {
   lock: LockSimpleIcon,
   store: StorefrontIcon,
   close: XIcon,
+  fit: CornersOutIcon,
+  sweep: BroomIcon,
   piece: PuzzlePieceIcon,
   zoom: MagnifyingGlassPlusIcon,
 };
