@@ -18,7 +18,7 @@ import { rod } from './turnery';
 export const CHAPEL_VIEWS = {
   aisle: { eye: [0, -5, 6.5], target: [0, 16, 6.5], scale: 28 },
   floor: { eye: [0.3, -5, 1.6], target: [0, 16, 5], scale: 28 },
-  organ: { eye: [1.5, 0, 5.5], target: [0, 14, 7.2], scale: 60 },
+  organ: { eye: [0.6, 2.5, 6.2], target: [0, 14, 7.1], scale: 58 },
   gallery: { eye: [7, -14, 12], target: [-2, 8, 5], scale: 36 },
 } satisfies Record<string, Camera>;
 

@@ -1,10 +1,11 @@
 import type { Brush } from '../../medium/brush';
 import { mix } from '../../medium/colour';
-import { TAU } from '../../medium/maths';
-import { arc, oval, type Shape } from '../../medium/shapes';
+import { hypot, nth, PI, TAU, times } from '../../medium/maths';
+import { arc, move, oval, points, shape, type Shape } from '../../medium/shapes';
 import { jug, teapot } from '../../motifs/crockery';
 import { candle, oilLamp } from '../../motifs/lamps';
 import { floral } from '../../motifs/patterns';
+import { fish } from '../../motifs/shore-life';
 import { METALS } from '../../motifs/tones';
 import type { Camera, Spot, View } from '../view';
 import { rushChair, wingChair } from './chairs';
@@ -34,6 +35,8 @@ export const KITCHEN_VIEWS = {
   above: { eye: [0, -5, 19], target: [0, 0.4, 0], scale: 52 },
 } satisfies Record<string, Camera>;
 
+const HOOKS = points('-2.5 4.8,2.5 4.4,5 2.6,-2.5 2,0 -1.2,5 -2.4,-2.5 -3.6,2.5 -0.4');
+const ONION = shape('0 -16!,5 -9,12 0,8 10,0 12,-8 10,-12 0,-5 -9');
 const TABLE: Spot = [1, -1.2, 0];
 const LAMP: Spot = [2.5, -0.5, 2.5];
 
@@ -99,6 +102,24 @@ function hearth(b: Brush, wall: View, { time, redHand, without = [] }: KitchenOp
   label(b, wall, [-1.6, -2.3, 2.55]);
 }
 
+/** Salt herring and strings of onions, hung from the beams. */
+function provisions(b: Brush, v: View): void {
+  const onions = () =>
+    times(9, (i) =>
+      b.solid(move(ONION, (i % 2 ? 9 : -9) + b.jitter(3), 112 - i * 10), b.pick(['#e8a848', '#d88038', '#f0c878'])),
+    );
+  const herring = () => [-1, 0, 1].forEach((side) => fish(b, side * 17, 66, 86, PI / 2 - side * 0.26));
+  HOOKS.forEach(([east, north], i) => {
+    if (hypot(east - v.eye[0], north - v.eye[1]) < 7) return;
+    standing(v, [east, north, 8.45], ({ x, y, foot }) =>
+      b.at(x, y, foot / 100, 0, () => {
+        b.line('0 0,0 34', 2.5, '#f0d8a0');
+        nth([onions, herring], i)();
+      }),
+    ).draw();
+  });
+}
+
 /** The tower bulges into the room as three facets: the door is in the middle one and the shelf on its right. */
 function towerFlank(b: Brush, wall: View, { notebooks = 1, without = [] }: KitchenOptions): Shape {
   const [left, middle, right] = [
@@ -140,6 +161,7 @@ export function keepersKitchen(b: Brush, v: View, options: KitchenOptions = {}) 
     },
     west: (wall) => (notebooks = towerFlank(b, wall, options)),
   });
+  if (v.eye[2] < 8) b.seeded('provisions', () => provisions(b, v));
   const laidTable = () => {
     kitchenTable(b, v.moved(TABLE));
     assemble(v, [

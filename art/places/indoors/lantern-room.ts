@@ -2,7 +2,7 @@ import type { Brush } from '../../medium/brush';
 import { cos, hypot, lerp, nth, PI, round, sin, TAU, times } from '../../medium/maths';
 import { oval, polar, poly, rect, type Point } from '../../medium/shapes';
 import { METALS } from '../../motifs/tones';
-import type { Camera, View } from '../view';
+import type { Camera, Face, View } from '../view';
 import { curtain, LANTERN_STRIPES } from './drapes';
 import { onFace, panel, slab } from './joinery';
 import { greatLens, spectrumPatch, type LensOptions } from './lens';
@@ -16,7 +16,7 @@ const HALF_SIDE = RADIUS * Math.tan(PI / SIDES);
 export const LANTERN_VIEWS = {
   level: { eye: [0, -14, 6.4], target: [0, 0, 6.2], scale: 62 },
   low: { eye: [9, -6.5, 2.6], target: [0, 0, 6], scale: 68 },
-  high: { eye: [-6, -8, 12], target: [0, 0, 5.6], scale: 68 },
+  high: { eye: [-6, -8, 12], target: [0, 0, 6.8], scale: 62 },
 } satisfies Record<string, Camera>;
 
 export const star = (radius: number, tips = 6): Point[] =>
@@ -42,6 +42,14 @@ function piercedFloor(b: Brush, v: View, reach: number): void {
       ),
     );
   }
+}
+
+function rivetedSeam(b: Brush, roof: Face, up: number): void {
+  const half = HALF_SIDE * (1 - up / (RADIUS * 1.14));
+  slab(b, roof, rect(-half, up, 2 * half, 0.3), METALS.copper(0.62), { grain: false });
+  times(half * 5, (_, t) =>
+    onFace(b, roof, (t - 0.5) * half * 1.6, up + 0.15, () => b.flat(oval(0, 0, 7), METALS.brass(0.85))),
+  );
 }
 
 interface LanternOptions extends LensOptions {
@@ -79,9 +87,10 @@ export function lanternRoom(b: Brush, v: View, options: LanternOptions = {}) {
           [HALF_SIDE, 0],
           [0, RADIUS * 1.14],
         ]),
-        i % 2 ? '#48a890' : '#fcd890',
+        i % 2 ? '#58b098' : '#2c7878',
         { grain: false },
       );
+      times(6, (row) => rivetedSeam(b, roof, 0.7 + row * 1.2 + (i % 2) * 0.6));
       rod(b, v, [roof.spot(HALF_SIDE, 0), roof.spot(0, RADIUS * 1.14)], 0.16, METALS.copper).draw();
     }
     slab(b, face, rect(-HALF_SIDE, 0, 2 * HALF_SIDE, SILL), '#f0e0b8');

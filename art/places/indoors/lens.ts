@@ -1,6 +1,6 @@
 import type { Brush } from '../../medium/brush';
 import { noise } from '../../medium/chance';
-import { fade, mix, ramp } from '../../medium/colour';
+import { fade, mix, ramp, type Colour } from '../../medium/colour';
 import { abs, clamp, cos, exp, lerp, nth, PI, round, sin, TAU, times } from '../../medium/maths';
 import { bounds, move, poly, type Point, type Shape } from '../../medium/shapes';
 import { glint } from '../../motifs/sky';
@@ -15,6 +15,7 @@ import { around, bent, hoop, nearSide, rod, tangent, turned } from './turnery';
 const SEA_GLASS = ramp('#0c2844 #10586c #1c9090 #58c8ac #b8ecd0 #fffdf0');
 const FIRED_GLASS = ramp('#742c24 #c86420 #f4a028 #ffd458 #fff0a8 #fffef4');
 const SPECTRUM = ['#f04048', '#fc8c28', '#ffe040', '#58d068', '#30a8e8', '#5860d8', '#b058d0'];
+const RAINBOW = ramp(SPECTRUM);
 
 /** In feet above the lantern floor. */
 const [FOOT, BELT_FOOT, FOCUS, BELT_TOP, CROWN] = [3.5, 5.3, 6.7, 8.1, 11.5];
@@ -62,14 +63,7 @@ function prismRing(b: Brush, v: View, ring: Point, middle: number, fire: number,
   const strip = (low: number, high: number) => [...run(low), ...run(high).reverse()];
   const thick = height * v.scaleAt(around(2, middle, foot));
   const { x: left, width } = bounds(run(0.3));
-  const streak = (
-    t: number,
-    angle: number,
-    reach: number,
-    weight: number,
-    colour: Parameters<typeof fade>[0],
-    alpha = 1,
-  ) => {
+  const streak = (t: number, angle: number, reach: number, weight: number, colour: Colour, alpha = 1) => {
     const path = run(t, angle - reach, angle + reach, 10);
     if (path.length > 4) b.cut(path, weight, colour, alpha);
   };
@@ -114,12 +108,14 @@ function prismRing(b: Brush, v: View, ring: Point, middle: number, fire: number,
   const flashes = isBelt
     ? [-0.95, 0.8]
     : [-0.8 + 0.3 * sin(foot * 1.1), 0.72 + 0.34 * cos(foot * 0.9)].filter(() => b.chance(0.8));
-  for (const angle of flashes)
-    SPECTRUM.forEach((colour, i) =>
-      isBelt
-        ? streak(0.72 - i * 0.07, angle + i * 0.015, 0.2, thick * 0.09, colour, 0.85)
-        : streak(0.52, angle + (i - 3) * 0.075, 0.085, thick * 0.48, colour, 0.88),
-    );
+  for (const angle of flashes) {
+    const reach = b.random(0.3, 0.6);
+    times(26, (_, t) => {
+      const strength = 0.25 + 0.5 * sin(t * PI) ** 0.5;
+      if (isBelt) streak(0.78 - t * 0.55, angle + t * 0.15 + b.jitter(0.05), 0.22, thick * 0.04, RAINBOW(t), strength);
+      else streak(0.52 + b.jitter(0.06), angle + (t - 0.5) * reach, 0.06, thick * 0.46, RAINBOW(t), strength * 0.8);
+    });
+  }
   if (run(0).length > 4) b.line(run(0.02), clamp(thick * 0.06, 0.4, 1.4), mix('#0c2844', '#6c3020', fire));
   for (const angle of [-0.85, 0.1, 0.95])
     streak(isBelt ? 0.86 : 0.31, angle + b.jitter(0.2), 0.5, clamp(thick * 0.1, 0.5, 3), '#fffdf0', 0.9);

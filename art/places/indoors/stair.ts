@@ -14,7 +14,7 @@ const SWEEP = TAU / STEPS_TO_A_TURN;
 const STONES = ['#e89c6c', '#dc8464', '#f0b878', '#d07c70'];
 
 export const STAIR_VIEWS = {
-  down: { eye: [0.5, -1.1, 33], target: [0, 0, 14], scale: 34 },
+  down: { eye: [0.2, -0.5, 36], target: [0, 0, 14], scale: 34 },
   up: { eye: [0.6, -1, 1], target: [0, 0, 20], scale: 32 },
   cutaway: { target: [0, 0, 12], pitch: 14, distance: 30, scale: 70 },
 } satisfies Record<string, Camera>;
@@ -126,6 +126,6 @@ export function spiralStair(b: Brush, v: View, { steps = 48, weight = 14, among 
     at: [0, 0, weight + 1],
     draw: turned(b, v, [0, 0, weight], '0.4 0,0.55 0.1,0.55 0.5,0.55 0.9,0.55 1.3,0.15 1.55,0.1 1.8', METALS.iron).draw,
   });
-  const remoteness = (at: Spot) => magnitude(minus(at, v.eye));
+  const remoteness = (at: Spot) => (inside ? abs(at[2] - v.eye[2]) : magnitude(minus(at, v.eye)));
   for (const { at, draw } of pieces.sort((p, q) => remoteness(q.at) - remoteness(p.at))) dimmed(at[2], draw);
 }

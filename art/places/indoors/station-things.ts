@@ -76,7 +76,7 @@ export function crest(b: Brush, x: number, y: number, size: number, lie: Lie = {
 }
 
 /** The fretsaw's angle when it hangs from a nail by its bow. */
-export const HANGING = -1.2;
+export const HANGING = -0.5;
 
 /** Abel's fretsaw: a deep steel U and a boxwood handle. `outline` paints only its empty place on the wall. */
 export function fretsaw(b: Brush, x: number, y: number, size: number, options: Lie & { outline?: boolean } = {}) {

@@ -97,7 +97,7 @@ export const stone = (
     );
   });
 
-export const SLATE_FLAGS = stone(['#506480', '#486c78', '#686484', '#607c84', '#787480'], [1.9, 1.4]);
+export const SLATE_FLAGS = stone(['#60789c', '#508488', '#807898', '#7c9c9c', '#9c9088'], [1.9, 1.4]);
 
 export const boards = (colour: Colour = WOODS.pine, size: Point = [7, 0.62]): Finish =>
   repeated(colour, size, size[0] > size[1] ? 0.4 : 0, (b, face, u, v) =>
