@@ -215,5 +215,7 @@ export function view({ target = [0, 0, 0], at = [WIDTH / 2, HEIGHT / 2], eye, ..
   const away: Spot = [-sin(yaw) * cos(pitch), cos(yaw) * cos(pitch), -sin(pitch)];
   const up = cross(right, away);
   const axis = (i: 0 | 1 | 2): Spot => [right[i], up[i], away[i]];
-  return new View({ at, scale, distance }, [0, 0, 0], [axis(0), axis(1), scaled(axis(2), stretch)]).moved(scaled(target, -1));
+  return new View({ at, scale, distance }, [0, 0, 0], [axis(0), axis(1), scaled(axis(2), stretch)]).moved(
+    scaled(target, -1),
+  );
 }

@@ -35,7 +35,11 @@ interface IslandOptions extends TowerOptions, ChapelOptions {
 }
 
 const [HAVEN_X, HAVEN_Y] = LANDMARKS.haven;
-const LOADS: readonly (readonly Garment[])[] = [['sheet', 'duster', 'shirt', 'sock'], ['jersey', 'drawers', 'duster', 'sheet'], ['shirt', 'duster', 'jersey']];
+const LOADS: readonly (readonly Garment[])[] = [
+  ['sheet', 'duster', 'shirt', 'sock'],
+  ['jersey', 'drawers', 'duster', 'sheet'],
+  ['shirt', 'duster', 'jersey'],
+];
 const onQuay = (x: number, y: number) => abs(x - HAVEN_X + 10) < 225 && abs(y - HAVEN_Y) < 9;
 
 function shoals(s: Site, coast: Shape, sea: number) {
@@ -50,7 +54,16 @@ function shoals(s: Site, coast: Shape, sea: number) {
 }
 
 function paintIsland(s: Site, options: IslandOptions) {
-  const { tide = 0.3, washing = !s.weather.night && !s.weather.snow, dusters = true, enlarge = 1, hill = 1, lands = ['head', 'ullasay', 'loaf'], guests = [], ...rest } = options;
+  const {
+    tide = 0.3,
+    washing = !s.weather.night && !s.weather.snow,
+    dusters = true,
+    enlarge = 1,
+    hill = 1,
+    lands = ['head', 'ullasay', 'loaf'],
+    guests = [],
+    ...rest
+  } = options;
   const sea = seaLevel(tide);
   const relief = new Relief(s, (x, y) => heightAt(x, y, hill));
   /** Enlarged buildings of the Haven move apart, so that the village keeps its plan. */
@@ -61,11 +74,20 @@ function paintIsland(s: Site, options: IslandOptions) {
   };
   const built = (where: Point, reach: number, draw: (there: Site) => unknown, turn = 0): Part => {
     const at = standing(where);
-    return { at, draw: () => s.shows(at, (reach + 90) * enlarge) && relief.behind(at, reach * enlarge, () => draw(s.moved(at, turn, enlarge))) };
+    return {
+      at,
+      draw: () =>
+        s.shows(at, (reach + 90) * enlarge) &&
+        relief.behind(at, reach * enlarge, () => draw(s.moved(at, turn, enlarge))),
+    };
   };
-  const offshore = (where: Point, draw: (there: Site) => unknown): Part => ({ at: [...where, sea], draw: () => draw(s.moved([...where, sea], 0, Math.sqrt(enlarge))) });
+  const offshore = (where: Point, draw: (there: Site) => unknown): Part => ({
+    at: [...where, sea],
+    draw: () => draw(s.moved([...where, sea], 0, Math.sqrt(enlarge))),
+  });
   const households = Object.entries(HOUSES) as [Household, Point][];
-  const lineOf = ([x, y]: Point): Point => (abs(y - HAVEN_Y) < 50 ? [x, y + 42] : abs(y - HAVEN_Y - 100) < 20 ? [x, y + 38] : [x - 27, y]);
+  const lineOf = ([x, y]: Point): Point =>
+    abs(y - HAVEN_Y) < 50 ? [x, y + 42] : abs(y - HAVEN_Y - 100) < 20 ? [x, y + 38] : [x - 27, y];
   const haven = s.moved([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 0, enlarge);
   const causeway = s.moved([...LANDMARKS.wade, 0]);
   const parts: Part[] = [];
@@ -75,40 +97,94 @@ function paintIsland(s: Site, options: IslandOptions) {
   for (const land of lands) relief.addLand(COASTS[land]);
   s.inOrder([
     ...lands.flatMap((land) => cliffParts(s, relief, COASTS[land], sea, (x, y) => onQuay(x, y) || isSand(x, y))),
-    ...(lands.length > 1 ? [offshore(LANDMARKS.aunts, (there) => aunts.on(there, {})), offshore(LANDMARKS.harrows, (there) => harrows.on(there, {}))] : []),
+    ...(lands.length > 1
+      ? [
+          offshore(LANDMARKS.aunts, (there) => aunts.on(there, {})),
+          offshore(LANDMARKS.harrows, (there) => harrows.on(there, {})),
+        ]
+      : []),
   ]);
   const beyondLand = (spot: Spot) => s.shows(spot, 0) && !relief.shows(spot);
   if (lands.includes('head')) setts(causeway, sea, (spot) => beyondLand(plus(spot, [...LANDMARKS.wade, 1])));
   paintGround(s, relief);
 
   if (lands.includes('head')) {
-    const inYard = guests.filter(({ at }) => hypot(at[0], at[1]) < 65).map((guest) => ({ ...guest, at: plus(guest.at, [0, 0, -STATION_LEVEL]) }));
-    parts.push(built(LANDMARKS.tower, 65, (there) => station.on(there, { ...rest, washing: washing ? undefined : [], guests: inYard })));
-    parts.push(...wadeFurniture(causeway, tide).map((part) => ({ ...part, at: plus(part.at, [...LANDMARKS.wade, 0]) })).filter(({ at }) => relief.shows(plus(at, [0, 0, 6]))));
+    const inYard = guests
+      .filter(({ at }) => hypot(at[0], at[1]) < 65)
+      .map((guest) => ({ ...guest, at: plus(guest.at, [0, 0, -STATION_LEVEL]) }));
+    parts.push(
+      built(LANDMARKS.tower, 65, (there) =>
+        station.on(there, { ...rest, washing: washing ? undefined : [], guests: inYard }),
+      ),
+    );
+    parts.push(
+      ...wadeFurniture(causeway, tide)
+        .map((part) => ({ ...part, at: plus(part.at, [...LANDMARKS.wade, 0]) }))
+        .filter(({ at }) => relief.shows(plus(at, [0, 0, 6]))),
+    );
   }
   if (lands.includes('ullasay')) {
-    if (enlarge === 1) for (const [i, [, where]] of households.entries()) if (abs(where[1] - HAVEN_Y - 60) < 60) backGreen(s, relief, where, i);
-    if (enlarge < 2) relief.behind([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 240 * enlarge, () => quay(haven, corners(-240, 0, 480, 23), sea - QUAY_LEVEL));
+    if (enlarge === 1)
+      for (const [i, [, where]] of households.entries())
+        if (abs(where[1] - HAVEN_Y - 60) < 60) backGreen(s, relief, where, i);
+    if (enlarge < 2)
+      relief.behind([HAVEN_X, HAVEN_Y, QUAY_LEVEL], 240 * enlarge, () =>
+        quay(haven, corners(-240, 0, 480, 23), sea - QUAY_LEVEL),
+      );
     households.forEach(([of, where], i) => {
-      parts.push(built(where, 22, (there) => house.on(there, { of, smoke: i % 3 === 1 }), where[1] > HAVEN_Y + 50 ? 11 * Math.sin(i * 2.4) : 0));
+      parts.push(
+        built(
+          where,
+          22,
+          (there) => house.on(there, { of, smoke: i % 3 === 1 }),
+          where[1] > HAVEN_Y + 50 ? 11 * Math.sin(i * 2.4) : 0,
+        ),
+      );
       const load = (washingOf(of) ?? nth(LOADS, i)).filter((kind) => dusters || kind !== 'duster');
-      if (washing) parts.push(built(lineOf(where), 14, (there) => there.size() > 0.5 && washingLine.on(there.moved([0, 0, 0], 0, load.length > 5 ? 1 : 1.45), { washing: load })));
-      if (where[1] > HAVEN_Y + 50) parts.push(built([where[0] + 21, where[1] - 2], 8, (there) => there.size() > 1 && peatStack.on(there, {}), 80));
+      if (washing)
+        parts.push(
+          built(
+            lineOf(where),
+            14,
+            (there) =>
+              there.size() > 0.5 &&
+              washingLine.on(there.moved([0, 0, 0], 0, load.length > 5 ? 1 : 1.45), { washing: load }),
+          ),
+        );
+      if (where[1] > HAVEN_Y + 50)
+        parts.push(built([where[0] + 21, where[1] - 2], 8, (there) => there.size() > 1 && peatStack.on(there, {}), 80));
     });
     parts.push(
-      built(LANDMARKS.ward, 200, (there) => turned(there, [[16, -4], [11, 14], [2, 26]], '#887090')),
+      built(LANDMARKS.ward, 200, (there) =>
+        turned(
+          there,
+          [
+            [16, -4],
+            [11, 14],
+            [2, 26],
+          ],
+          '#887090',
+        ),
+      ),
       built(LANDMARKS.chapel, 70, (there) => chapel.on(there, rest)),
       built([HAVEN_X - 182, HAVEN_Y + 32], 60, (there) => boatyard.on(there, {})),
       built([HAVEN_X + 176, HAVEN_Y + 33], 20, (there) => ruin.on(there, {})),
       built([HAVEN_X + 212, HAVEN_Y + 38], 20, (there) => ruin.on(there, {}), 90),
       built([HAVEN_X + 140, HAVEN_Y + 98], 16, (there) => boatShed.on(there, {}), -14),
       built([HAVEN_X - 140, HAVEN_Y + 98], 16, (there) => boatShed.on(there, { colour: '#2c7478' }), 12),
-      { at: [HAVEN_X + 160 * enlarge, HAVEN_Y - 70 * enlarge, 0], draw: () => relief.behind([...LANDMARKS.pier, QUAY_LEVEL], 200 * enlarge, () => pier.on(haven.moved([160, 0, 0]), { tide })) },
+      {
+        at: [HAVEN_X + 160 * enlarge, HAVEN_Y - 70 * enlarge, 0],
+        draw: () =>
+          relief.behind([...LANDMARKS.pier, QUAY_LEVEL], 200 * enlarge, () =>
+            pier.on(haven.moved([160, 0, 0]), { tide }),
+          ),
+      },
     );
   }
   s.inOrder([...parts, ...guests.filter(({ at }) => hypot(at[0], at[1]) >= 65)]);
 
-  const each = (spot: (where: Point) => Spot) => Object.fromEntries(households.map(([of, where]) => [of, s.anchor(spot(where))])) as Record<Household, Anchor>;
+  const each = (spot: (where: Point) => Spot) =>
+    Object.fromEntries(households.map(([of, where]) => [of, s.anchor(spot(where))])) as Record<Household, Anchor>;
   return {
     ...towerAnchors(s.moved([0, 0, STATION_LEVEL], 0, enlarge)),
     kettle: s.anchor(standing(LANDMARKS.kettle)),
@@ -122,7 +198,11 @@ function paintIsland(s: Site, options: IslandOptions) {
 /** The island with its origin moved to a spot on the map, so that a camera can be set up close by. */
 const about = (origin: Spot, lands: IslandOptions['lands']) =>
   place((s, { guests = [], ...options }: IslandOptions) =>
-    paintIsland(s.moved(scaled(origin, -1)), { lands, ...options, guests: guests.map((guest) => ({ ...guest, at: plus(guest.at, origin) })) }),
+    paintIsland(s.moved(scaled(origin, -1)), {
+      lands,
+      ...options,
+      guests: guests.map((guest) => ({ ...guest, at: plus(guest.at, origin) })),
+    }),
   );
 
 /** Everything, about the sea under the tower. */

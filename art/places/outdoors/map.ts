@@ -59,7 +59,8 @@ function indented(smooth: Shape, stride: number, depth: number): Shape {
   const loop = [...smooth, nth(smooth, 0)];
   return times(lengthOf(loop) / stride, (_, t): Point => {
     const [x, y] = along(loop, t);
-    const wild = step(230, 800, hypot(x - 3800, y - 150)) * step(20, 130, hypot(x - 440, y)) * step(30, 900, hypot(x - 1320, y));
+    const wild =
+      step(230, 800, hypot(x - 3800, y - 150)) * step(20, 130, hypot(x - 440, y)) * step(30, 900, hypot(x - 1320, y));
     const jag = (u: number, v: number) => wild * depth * (noise(u, v, depth * 7) + 0.45 * noise(u, v, depth * 2));
     return abs(x - 3800) < 225 && abs(y - 150) < 60 ? [x, 150] : [x + jag(x, y), y + jag(y + 999, x)];
   }).slice(1);
@@ -67,13 +68,24 @@ function indented(smooth: Shape, stride: number, depth: number): Shape {
 
 /** Each runs anticlockwise. */
 export const COASTS = {
-  head: indented(shape('445 0,370 170,190 330,-60 360,-270 210,-300 -60,-370 -330,-270 -390,-90 -220,120 -190,340 -160'), 7, 17),
-  ullasay: indented(shape('1315 0,1600 -200,2500 -240,3150 -330,3480 -60,3560 150!,4040 150!,4200 -60,4700 -520,5500 -150,6700 -900,7400 200,8900 300,9900 1300,9300 2500,9700 3900,11200 4700,11500 5900,10100 6900,9300 7700,10700 8600,10900 10200,9900 10900,9900 12400,8500 12900,7700 14000,7500 15100,6200 15300,5000 14500,4900 13000,4000 12400,2700 12700,1800 11200,1900 9600,900 8200,1900 6900,1300 5200,2500 3700,2300 2600,1400 1900,1600 800'), 24, 120),
+  head: indented(
+    shape('445 0,370 170,190 330,-60 360,-270 210,-300 -60,-370 -330,-270 -390,-90 -220,120 -190,340 -160'),
+    7,
+    17,
+  ),
+  ullasay: indented(
+    shape(
+      '1315 0,1600 -200,2500 -240,3150 -330,3480 -60,3560 150!,4040 150!,4200 -60,4700 -520,5500 -150,6700 -900,7400 200,8900 300,9900 1300,9300 2500,9700 3900,11200 4700,11500 5900,10100 6900,9300 7700,10700 8600,10900 10200,9900 10900,9900 12400,8500 12900,7700 14000,7500 15100,6200 15300,5000 14500,4900 13000,4000 12400,2700 12700,1800 11200,1900 9600,900 8200,1900 6900,1300 5200,2500 3700,2300 2600,1400 1900,1600 800',
+    ),
+    24,
+    120,
+  ),
   loaf: indented(oval(...LANDMARKS.loaf, 230), 12, 8),
 };
 
 /** The middle of the causeway, `t` of the way from the Head, in feet from `LANDMARKS.wade`. */
-export const alongWade = (t: number) => [lerp(-450, 450, t), 42 * sin(t * TAU), 7.5 * abs(t * 2 - 1) ** 2 - 0.2] as const;
+export const alongWade = (t: number) =>
+  [lerp(-450, 450, t), 42 * sin(t * TAU), 7.5 * abs(t * 2 - 1) ** 2 - 0.2] as const;
 
 export const TRACKS: readonly Shape[] = [
   curve('58 -12,150 -30,260 25,360 5,440 0'),
@@ -93,14 +105,25 @@ export function heightAt(x: number, y: number, hill = 1): number {
   if (y < -1500) return 12 + 70 * clamp(1 - (hypot(x - LANDMARKS.loaf[0], y - LANDMARKS.loaf[1]) / 240) ** 2);
   if (x < 880 && y < 1000) {
     const out = step(70, 260, hypot(x, y));
-    return lerp(7, STATION_LEVEL - out * (9 - 6 * noise(x, y, 150)) - 40 * step(300, 520, hypot(x, y)), step(445, 130, x - abs(y) * 0.7));
+    return lerp(
+      7,
+      STATION_LEVEL - out * (9 - 6 * noise(x, y, 150)) - 40 * step(300, 520, hypot(x, y)),
+      step(445, 130, x - abs(y) * 0.7),
+    );
   }
   const inland = y - LANDMARKS.haven[1];
   const wild = step(170, 520, hypot(x - LANDMARKS.haven[0], inland - 110));
   const terraces = 24 * step(40, 84, inland) + 24 * step(114, 152, inland);
-  const rolling = wild * step(0, 900, inland) * (1 - clamp(loch(x, y) * 2)) * (24 * noise(x, y, 1100) + 6 * noise(x, y, 330));
-  const upland = lerp(terraces, 48 * step(0, 420, inland), wild) + 61 * step(255, 900, inland) + rolling + 180 * pews(x, y);
+  const rolling =
+    wild * step(0, 900, inland) * (1 - clamp(loch(x, y) * 2)) * (24 * noise(x, y, 1100) + 6 * noise(x, y, 330));
+  const upland =
+    lerp(terraces, 48 * step(0, 420, inland), wild) + 61 * step(255, 900, inland) + rolling + 180 * pews(x, y);
   const rise = ward(x, y);
   const gullies = 1 - 0.5 * (1 - rise) * abs(noise(x, y, 1300));
-  return QUAY_LEVEL - 4 * step(1700, 1330, x) + upland * (1 - clamp(sands(x, y) * 1.5)) + (WARD_HEIGHT - 120) * hill * rise * gullies;
+  return (
+    QUAY_LEVEL -
+    4 * step(1700, 1330, x) +
+    upland * (1 - clamp(sands(x, y) * 1.5)) +
+    (WARD_HEIGHT - 120) * hill * rise * gullies
+  );
 }

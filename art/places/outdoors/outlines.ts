@@ -4,7 +4,12 @@ import { nth } from '../../medium/maths';
 import { between, type Point, type Shape } from '../../medium/shapes';
 
 const MARGIN = 24;
-const EDGES = [[0, 1, -MARGIN], [0, -1, WIDTH + MARGIN], [1, 1, -MARGIN], [1, -1, HEIGHT + MARGIN]] as const;
+const EDGES = [
+  [0, 1, -MARGIN],
+  [0, -1, WIDTH + MARGIN],
+  [1, 1, -MARGIN],
+  [1, -1, HEIGHT + MARGIN],
+] as const;
 
 export function onSheet(b: Brush, point: Point, reach = 0): boolean {
   const [x, y] = b.toSheet(...point);
@@ -40,4 +45,9 @@ export function convexHull(points: Shape): Point[] {
 }
 
 /** Just the four corners of a rectangle. */
-export const corners = (x: number, y: number, width: number, height: number): Point[] => [[x, y], [x + width, y], [x + width, y + height], [x, y + height]];
+export const corners = (x: number, y: number, width: number, height: number): Point[] => [
+  [x, y],
+  [x + width, y],
+  [x + width, y + height],
+  [x, y + height],
+];

@@ -24,7 +24,9 @@ export class Panel {
   get fall(): Point {
     const { sun } = this.s;
     const facing = dot(sun, this.face.normal);
-    return facing < 0.05 ? [0, -0.5] : [-dot(sun, this.face.across) / max(0.5, facing), -dot(sun, this.face.up) / max(0.5, facing)];
+    return facing < 0.05
+      ? [0, -0.5]
+      : [-dot(sun, this.face.across) / max(0.5, facing), -dot(sun, this.face.up) / max(0.5, facing)];
   }
 
   moved(u: number, v: number, out = 0): Panel {
@@ -66,8 +68,19 @@ export class Panel {
     const patch = clamp(this.size(u, v) * 6, 14, 130);
     // The ground throws warm light back up a wall.
     const bounce = 0.36 * (1 - abs(this.face.normal[2])) * lightness(colour);
-    const wash = (x: number, y: number) => mix(b.lit(base, 0.13 * noise(x, y, patch)), '#e88c58', bounce * step(box.y + box.height * 0.3, box.y + box.height * 1.1, y));
-    b.paint(outline, wash, { flow: (x, y) => flow + 0.14 * noise(x, y, patch), gap: clamp(patch / 24, 2, 3.6) / b.scale, length: clamp(patch / 4, 7, 24) / b.scale, vary: 0.17, edge: key });
+    const wash = (x: number, y: number) =>
+      mix(
+        b.lit(base, 0.13 * noise(x, y, patch)),
+        '#e88c58',
+        bounce * step(box.y + box.height * 0.3, box.y + box.height * 1.1, y),
+      );
+    b.paint(outline, wash, {
+      flow: (x, y) => flow + 0.14 * noise(x, y, patch),
+      gap: clamp(patch / 24, 2, 3.6) / b.scale,
+      length: clamp(patch / 4, 7, 24) / b.scale,
+      vary: 0.17,
+      edge: key,
+    });
   }
 
   board(u: number, v: number, width: number, height: number, colour: Colour): void {
@@ -75,13 +88,19 @@ export class Panel {
   }
 
   line(path: Shape, width: number, colour: Colour, lift = 0, alpha = 1): void {
-    this.s.line(path.map(([u, v]) => this.face.spot(u, v)), width, this.tint(colour, lift), alpha);
+    this.s.line(
+      path.map(([u, v]) => this.face.spot(u, v)),
+      width,
+      this.tint(colour, lift),
+      alpha,
+    );
   }
 
   /** A tapered mark. */
   cut(path: Shape, width: number, colour: Colour, lift = 0, alpha = 1): void {
     const traced = this.s.path(path.map(([u, v]) => this.face.spot(u, v)));
-    if (traced.length > 1) this.s.b.cut(traced, (width * this.size(...centre(path))) / this.s.b.scale, this.tint(colour, lift), alpha);
+    if (traced.length > 1)
+      this.s.b.cut(traced, (width * this.size(...centre(path))) / this.s.b.scale, this.tint(colour, lift), alpha);
   }
 
   dot(u: number, v: number, radius: number, colour: Colour, lift = 0): void {
@@ -103,7 +122,11 @@ export class Panel {
   write(text: string, u: number, v: number, height: number, colour: Colour): void {
     const { b } = this.s;
     if (height * this.size(u, v) < 1.6) return;
-    this.face.on(b, u, v, () => b.at(0, 0, height / 20, 0, () => write(b, text, 0, 0, 20, { font: 'sign', colour: this.tint(colour), align: 'centre' })));
+    this.face.on(b, u, v, () =>
+      b.at(0, 0, height / 20, 0, () =>
+        write(b, text, 0, 0, 20, { font: 'sign', colour: this.tint(colour), align: 'centre' }),
+      ),
+    );
   }
 }
 

@@ -43,14 +43,23 @@ export class Relief {
     const whole = max(box.width, box.height);
     const divide = (x: number, y: number, size: number) => {
       // Cells overlap a little, since neighbours of different sizes would leave cracks.
-      const quad = corners(x - size * 0.1, y - size * 0.1, size * 1.2, size * 1.2).map((at) => this.vertex([...at, this.height(...at)]));
+      const quad = corners(x - size * 0.1, y - size * 0.1, size * 1.2, size * 1.2).map((at) =>
+        this.vertex([...at, this.height(...at)]),
+      );
       const ahead = quad.filter(({ spot }) => s.view.ahead(spot)).length;
       const seen = bounds(quad.map(({ at }) => at));
       const span = max(seen.width, seen.height);
       const coarse = size > whole / 12;
-      if (!coarse && (ahead === 0 || (ahead === 4 && (seen.x > WIDTH + span || seen.x < -2 * span || seen.y > HEIGHT + span || seen.y < -2 * span)))) return;
+      if (
+        !coarse &&
+        (ahead === 0 ||
+          (ahead === 4 &&
+            (seen.x > WIDTH + span || seen.x < -2 * span || seen.y > HEIGHT + span || seen.y < -2 * span)))
+      )
+        return;
       const beside = ahead < 4 && hypot(x - s.eye[0], y - s.eye[1]) > size * 40;
-      if (coarse || (size > 0.4 && !beside && (span > CELL || ahead < 4))) for (const at of corners(x, y, size / 2, size / 2)) divide(...at, size / 2);
+      if (coarse || (size > 0.4 && !beside && (span > CELL || ahead < 4)))
+        for (const at of corners(x, y, size / 2, size / 2)) divide(...at, size / 2);
       else if (ahead === 4) this.quad(quad, within);
     };
     divide(box.x, box.y, whole);
@@ -70,7 +79,9 @@ export class Relief {
 
   shows(spot: Spot): boolean {
     const { s } = this;
-    return s.shows(spot, 0) && (this.depths[this.index(...s.point(spot))] ?? 0) > s.view.depth(spot) - 8 - 14 / s.size(spot);
+    return (
+      s.shows(spot, 0) && (this.depths[this.index(...s.point(spot))] ?? 0) > s.view.depth(spot) - 8 - 14 / s.size(spot)
+    );
   }
 
   /** Paints something that stands within `reach` of a spot, hidden by any nearer land that rises in front of it. */
@@ -85,7 +96,11 @@ export class Relief {
       return [left + i, y < foot ? y : HEIGHT];
     });
     if (skyline.every(([, y]) => y === HEIGHT)) draw();
-    else b.clipOut([...skyline, [right, HEIGHT] as const, [left, HEIGHT] as const].map((point) => b.toLocal(...point)), draw);
+    else
+      b.clipOut(
+        [...skyline, [right, HEIGHT] as const, [left, HEIGHT] as const].map((point) => b.toLocal(...point)),
+        draw,
+      );
   }
 
   private index(x: number, y: number): number {

@@ -108,7 +108,8 @@ export class Site {
 
   path(spots: readonly Spot[]): Shape {
     // Long stays and spars are taut.
-    if (spots.length === 2 && magnitude(minus(nth(spots, 0), nth(spots, 1))) > 18) return this.view.path(spots.map((spot) => this.bent(spot)));
+    if (spots.length === 2 && magnitude(minus(nth(spots, 0), nth(spots, 1))) > 18)
+      return this.view.path(spots.map((spot) => this.bent(spot)));
     const least = spots.length < 5 ? 4 : 1;
     const steps = spots.slice(1).flatMap((spot, i) => this.stepped(nth(spots, i), spot, least));
     return this.view.path([...steps, this.bent(nth(spots, -1))]);
@@ -153,12 +154,28 @@ export class Site {
     if (outline.length < 3 || strength <= 0 || this.eye[2] <= z) return;
     const { b } = this;
     const box = bounds(outline);
-    const met = this.taken.filter(({ box: other }) => other.x < box.x + box.width && box.x < other.x + other.width && other.y < box.y + box.height && box.y < other.y + other.height);
+    const met = this.taken.filter(
+      ({ box: other }) =>
+        other.x < box.x + box.width &&
+        box.x < other.x + other.width &&
+        other.y < box.y + box.height &&
+        box.y < other.y + other.height,
+    );
     const lay = () => {
       b.shadow(outline, 0.4 * strength);
-      b.carve(outline, { flow: (x, y) => 0.3 * noise(x, y, 30), gap: 3 / b.scale, length: 12 / b.scale, width: 0.5, colour: mix(b.light.shade, '#2858a0', 0.4), alpha: 0.3 * strength });
+      b.carve(outline, {
+        flow: (x, y) => 0.3 * noise(x, y, 30),
+        gap: 3 / b.scale,
+        length: 12 / b.scale,
+        width: 0.5,
+        colour: mix(b.light.shade, '#2858a0', 0.4),
+        alpha: 0.3 * strength,
+      });
     };
-    b.clip(outline, met.reduce((inner, other) => () => b.clipOut(other.outline, inner), lay));
+    b.clip(
+      outline,
+      met.reduce((inner, other) => () => b.clipOut(other.outline, inner), lay),
+    );
     const body = solid ? convexHull(this.view.outline(spots)) : [];
     this.taken.push({ outline, box }, { outline: body, box: bounds(body) });
   }
@@ -172,7 +189,8 @@ export class Site {
   }
 
   glow(spot: Spot, radius: number, alpha = 0.6, colour: Colour = '#ff9430'): void {
-    if (this.shows(spot, radius)) this.shining(() => this.b.glow(...this.point(spot), radius * this.view.scaleAt(spot), colour, alpha));
+    if (this.shows(spot, radius))
+      this.shining(() => this.b.glow(...this.point(spot), radius * this.view.scaleAt(spot), colour, alpha));
   }
 
   /** Paints parts from back to front, each on a random stream of its own. */
@@ -201,7 +219,11 @@ export class Site {
   /** Nothing that Ida draws is quite straight. */
   private bent([x, y, z]: Spot): Spot {
     const droop = this.sag && this.sag * step(3, 13, z) * cos(clamp(x / 9, -1.8, 1.8));
-    return [x + 0.07 * sin(z * 0.55 + y * 0.3), y + 0.07 * sin(z * 0.5 + x * 0.33), z + 0.06 * sin(x * 0.52 + y * 0.61) - droop];
+    return [
+      x + 0.07 * sin(z * 0.55 + y * 0.3),
+      y + 0.07 * sin(z * 0.5 + x * 0.33),
+      z + 0.06 * sin(x * 0.52 + y * 0.61) - droop,
+    ];
   }
 
   private stepped(from: Spot, to: Spot, least: number): Spot[] {
@@ -218,7 +240,14 @@ export function place<Options extends object, Result>(on: (s: Site, options: Par
     const results: Result[] = [];
     dimmed.add(b);
     b.recolour(
-      (colour) => (shining.has(b) ? colour : mix(filtered(b.lit(colour, -0.2 * step(1, 0.7, lightness(colour))), '#b4d0fc'), '#3450c0', 0.2 * step(0.1, 0.35, lightness(colour)))),
+      (colour) =>
+        shining.has(b)
+          ? colour
+          : mix(
+              filtered(b.lit(colour, -0.2 * step(1, 0.7, lightness(colour))), '#b4d0fc'),
+              '#3450c0',
+              0.2 * step(0.1, 0.35, lightness(colour)),
+            ),
       () => results.push(paint()),
     );
     dimmed.delete(b);
