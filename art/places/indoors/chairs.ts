@@ -10,7 +10,7 @@ import { CORNERS, TURNED_LEG } from './furniture';
 import { block, onFace, shadowOn, slab, toneOf, trimmed, WOODS } from './joinery';
 import { anchor, assemble, standing, type Anchor, type Extent, type Part } from './parts';
 import { covered } from './surfaces';
-import { bent, rod } from './turnery';
+import { rod } from './turnery';
 
 const SEAT = 1.5;
 const LACE = '#f4e8cc';

@@ -1,6 +1,6 @@
 import type { Brush } from '../../medium/brush';
 import type { Colour } from '../../medium/colour';
-import { cos, nth, PI, sin, TAU, times } from '../../medium/maths';
+import { cos, nth, PI, TAU, times } from '../../medium/maths';
 import { oval, polar, rect, type Point } from '../../medium/shapes';
 import type { Pattern } from '../../motifs/patterns';
 import { METALS } from '../../motifs/tones';
