@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { approve } from './command/approve';
 import { draw } from './command/draw';
+import { releaseDrafts } from './command/release';
 import { writeReviewSheet } from './command/review';
 import { rangeOfAct, subjectsOf, type Subject } from './command/subjects';
 
@@ -9,7 +10,9 @@ const USAGE = `Usage: npm run art -- <draw | approve | sheet> <17 | 11-20 | --ac
 
   draw     writes the picture and its proofs to art/out, and names its weak pieces
   approve  draws a chapter and, if it is fair, files it under content/
-  sheet    writes a labelled contact sheet to art/out`;
+  sheet    writes a labelled contact sheet to art/out
+
+npm run art -- release  moves the drafts whose pictures are approved to letters/`;
 
 const say = (line: string) => console.log(`  ${line}`);
 
@@ -42,6 +45,7 @@ async function main(): Promise<void> {
   });
   const [command = '', ...words] = positionals;
   const season = countingNumber('season', values.season);
+  if (command === 'release') return say(`released ${releaseDrafts(`content/season-${season}`)} letters`);
   const acts = values.act.map((act) => rangeOfAct(countingNumber('act', act)));
   const subjects = [...words, ...acts].flatMap((word) => subjectsOf(word, season));
   if (!['draw', 'approve', 'sheet'].includes(command) || subjects.length === 0) throw new Error(USAGE);

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import type { Picture } from './draw';
@@ -13,19 +12,14 @@ type Verdict =
   | { readonly kind: 'approved'; readonly files: readonly string[] }
   | { readonly kind: 'refused'; readonly reason: string };
 
-/** Files a fair picture in a season's folder with its thumbnail, palette and details, and releases its letter. */
+/** Files a fair picture in a season's folder with its thumbnail, palette and details. */
 export async function approve(folder: string, name: string, picture: Omit<Picture, 'pixels'>): Promise<Verdict> {
   const { webp, weak, details } = picture;
-  const draft = path.join(folder, 'drafts', `${name}.md`);
-  const letter = path.join(folder, 'letters', `${name}.md`);
   if (weak.length > MOST_WEAK_PIECES) {
     return { kind: 'refused', reason: `${weak.length} pieces are weak, and at most ${MOST_WEAK_PIECES} may be.` };
   }
   if (webp.length > MOST_KILOBYTES * 1024) {
     return { kind: 'refused', reason: `The file is over ${MOST_KILOBYTES} KB: calm or widen the finest marks.` };
-  }
-  if (existsSync(draft) && existsSync(letter)) {
-    return { kind: 'refused', reason: `Both ${draft} and ${letter} exist: keep one.` };
   }
 
   const outputs = Object.entries({
@@ -40,11 +34,7 @@ export async function approve(folder: string, name: string, picture: Omit<Pictur
     await mkdir(path.dirname(file), { recursive: true });
     await writeFile(file, contents);
   }
-  const files = outputs.map(([file]) => file);
-  if (!existsSync(draft)) return { kind: 'approved', files };
-  await mkdir(path.dirname(letter), { recursive: true });
-  await rename(draft, letter);
-  return { kind: 'approved', files: [...files, draft, letter] };
+  return { kind: 'approved', files: outputs.map(([file]) => file) };
 }
 
 /** Laid out as Prettier would, with the palette on one line. */
