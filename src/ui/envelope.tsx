@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Text } from './text';
 import { FIXED, FONTS } from './tokens';
@@ -37,9 +38,6 @@ function Sealed() {
 function Opened() {
   return (
     <>
-      <Rect y={52} width={184} height={98} rx={2} fill="#D2C19C" />
-      <Rect x={9} y={9} width={166} height={120} fill="#100A04" opacity={0.18} />
-      <Rect x={10} y={8} width={164} height={120} fill={FIXED.card} />
       <Path d="M0 52 92 110 184 52v98H0z" fill="#EDE0C2" stroke="#C9BB9C" strokeWidth={0.7} />
       <Path d="M0 150 92 98l92 52z" fill="#F3E8CF" stroke="#C9BB9C" strokeWidth={0.7} />
       <Seal y={108} cracked />
@@ -52,36 +50,57 @@ interface Props {
   readonly open: boolean;
   /** Written on the envelope while it is sealed, and on the letter once it is open. */
   readonly words: string;
+  /** How far the open letter has come out, from 0 to 1. */
+  readonly risen?: SharedValue<number>;
 }
 
 /** Its height is 150/184 of its width, open or sealed, so that one can be laid over the other. */
-export function Envelope({ width, open, words }: Props) {
+export function Envelope({ width, open, words, risen }: Props) {
   const unit = width / ART.width;
   const height = ART.height * unit;
   const fontSize = (words.length > 38 ? 14 : 16) * unit;
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - (risen?.get() ?? 1)) * 44 * unit }] }));
+  const writing = (top: number) => (
+    <View style={[styles.words, { top: top * unit, height: 48 * unit, paddingHorizontal: (open ? 6 : 16) * unit }]}>
+      <Text maxFontSizeMultiplier={1} numberOfLines={2} style={[styles.hand, { fontSize, lineHeight: fontSize * 1.3 }]}>
+        {words}
+      </Text>
+    </View>
+  );
   return (
     <View style={{ width, height }}>
-      <View style={[styles.shadow, { top: (open ? 52 : ART.top) * unit }]} />
+      <View style={[styles.back, { top: (open ? 52 : ART.top) * unit }]} />
+      {open && (
+        <Animated.View style={[styles.letter, { top: 8 * unit, width: 164 * unit, height: 98 * unit }, rising]}>
+          {writing(6)}
+        </Animated.View>
+      )}
       <View aria-hidden>
         <Svg width={width} height={height} viewBox={`0 0 ${ART.width} ${ART.height}`}>
           {open ? <Opened /> : <Sealed />}
         </Svg>
       </View>
-      <View style={[styles.words, { top: (open ? 14 : 99) * unit, height: 48 * unit, paddingHorizontal: 16 * unit }]}>
-        <Text
-          maxFontSizeMultiplier={1}
-          numberOfLines={2}
-          style={[styles.hand, { fontSize, lineHeight: fontSize * 1.3 }]}
-        >
-          {words}
-        </Text>
-      </View>
+      {!open && writing(99)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shadow: { position: 'absolute', left: 0, right: 0, bottom: 0, boxShadow: '1px 3px 7px rgba(16, 10, 4, 0.35)' },
+  back: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderRadius: 2,
+    backgroundColor: '#D2C19C',
+    boxShadow: '1px 3px 7px rgba(16, 10, 4, 0.35)',
+  },
+  letter: {
+    position: 'absolute',
+    alignSelf: 'center',
+    backgroundColor: FIXED.card,
+    boxShadow: '0 1px 2px rgba(16, 10, 4, 0.35)',
+  },
   words: { position: 'absolute', left: 0, right: 0, justifyContent: 'center' },
   hand: { fontFamily: FONTS.serifItalic, color: FIXED.ink, textAlign: 'center' },
 });

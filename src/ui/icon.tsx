@@ -17,6 +17,7 @@ import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { PuzzlePieceIcon } from 'phosphor-react-native/src/icons/PuzzlePiece';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
@@ -42,6 +43,7 @@ const ICONS = {
   store: StorefrontIcon,
   close: XIcon,
   fit: CornersOutIcon,
+  grid: SquaresFourIcon,
   sweep: BroomIcon,
   piece: PuzzlePieceIcon,
   zoom: MagnifyingGlassPlusIcon,

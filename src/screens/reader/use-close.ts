@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useReaderAd } from '../../state/shop/shop-context';
+import { useAndroidBack } from '../../ui/use-android-back';
 
 /** Closes the Reader once, after its ad if there is one. Android's back button does the same. */
 export function useClose(): () => void {
@@ -16,12 +16,7 @@ export function useClose(): () => void {
       if (open.current) router.back();
       open.current = false;
     });
-    return true;
   }
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', close);
-    return () => subscription.remove();
-  });
+  useAndroidBack(close);
   return close;
 }

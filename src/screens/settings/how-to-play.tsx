@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Sheet } from '../../ui/sheet';
-import { ActionRow, Row } from './parts';
+import { ActionRow, Row } from '../../ui/setting-rows';
 
 const RULES = {
   'One picture a day': 'Finish the jigsaw and its letter opens. If you miss a day, the story waits for you.',

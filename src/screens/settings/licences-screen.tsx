@@ -3,7 +3,7 @@ import { useLicences } from '../../services/library';
 import { BackBar } from '../../ui/back-bar';
 import { Page } from '../../ui/page';
 import { Text } from '../../ui/text';
-import { Section } from './parts';
+import { Section } from '../../ui/setting-rows';
 
 export function LicencesScreen() {
   return (

@@ -12,7 +12,7 @@ import { releaseOf } from '../../ui/season-words';
 import { Text } from '../../ui/text';
 import { TextSizeStepper } from '../../ui/text-size-stepper';
 import { HowToPlay } from './how-to-play';
-import { ActionRow, Row, Section, SwitchRow } from './parts';
+import { ActionRow, Row, Section, SwitchRow } from '../../ui/setting-rows';
 import { SyncRow } from './sync-row';
 import { ThemeChoice } from './theme-choice';
 

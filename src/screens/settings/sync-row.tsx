@@ -2,7 +2,7 @@ import { useServices } from '../../services/services';
 import { useSyncStatus } from '../../state/player-context';
 import type { SyncStatus } from '../../state/player-store';
 import { dayAndMonth } from '../../ui/date-words';
-import { Row } from './parts';
+import { Row } from '../../ui/setting-rows';
 
 function describe(status: SyncStatus, utcOffset: number): string {
   switch (status.kind) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Rule } from '../../ui/rule';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Icon } from './icon';
+import { Rule } from './rule';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { Touchable } from './touchable';
 
 export function Section({ title, children }: { readonly title: string; readonly children: ReactNode }) {
   return (
