@@ -3,7 +3,6 @@ import { mix, ramp, type Colour } from '../../medium/colour';
 import { clamp, lerp, nth, TAU, times } from '../../medium/maths';
 import { bounds, oval, ribbon } from '../../medium/shapes';
 import { leaf } from '../../motifs/foliage';
-import type { Spot } from '../view';
 import { plume } from './airs';
 import { building } from './building';
 import { brickwork, GOLD, GREEN, IRON, masonry, plain, RED, slates, snowOn, WHITE, type Material } from './materials';

@@ -57,9 +57,20 @@ export function stone(p: Panel, u: number, v: number, width: number, height: num
   const rim = quad.flatMap((corner, i) =>
     [b.random(0.3, 1) * worn, 1 - b.random(0.3, 1) * worn].map((t) => between(corner, nth(quad, i + 1), t)),
   );
-  p.fill(rim, own, lift);
-  p.cut(rim.slice(3, 7), height * 0.11, own, lift + 0.36);
-  p.cut([nth(rim, -1), ...rim.slice(0, 3)], height * 0.11, own, -0.6);
+  const outline = p.outline(rim);
+  const box = bounds(outline);
+  const seen = min(box.width, box.height);
+  const mottled = (x: number, y: number) =>
+    p.tint(
+      own,
+      lift + 0.14 - (0.36 * (y - box.y)) / box.height + 0.1 * round(1.6 * noise(x + u * 99, y, seen * 0.9, seen * 0.4)),
+    );
+  if (seen * b.scale < 15) b.fill(outline, p.tint(own, lift));
+  else b.paint(outline, mottled, { flow: b.jitter(0.6), length: 10 / b.scale, vary: 0.2, edge: 0.7 / b.scale });
+  // Paving is mostly seen at a slant, which narrows its bevels.
+  const bevel = height * (p.face.normal[2] > 0.9 ? 0.045 : 0.11);
+  p.cut(rim.slice(3, 7), bevel, own, lift + 0.36);
+  p.cut([nth(rim, -1), ...rim.slice(0, 3)], bevel, own, -0.6);
 }
 
 /** Tooling and lichen over a finished surface, then its key-line. */

@@ -1,11 +1,11 @@
 import { noise } from '../../medium/chance';
-import { clamp, nth, times } from '../../medium/maths';
+import { clamp, lerp, nth, times } from '../../medium/maths';
 import { distance, oval, type Point, type Shape } from '../../medium/shapes';
 import { coil } from '../../motifs/rope';
 import { surf } from '../../motifs/surf';
 import type { Spot } from '../view';
 import { QUAY_LEVEL, seaLevel } from './map';
-import { GOLD, GREEN, IRON, masonry, plain, RED, SANDSTONE, snowOn, WOOD } from './materials';
+import { GOLD, GREEN, masonry, plain, RED, SANDSTONE, snowOn, WOOD } from './materials';
 import { corners } from './outlines';
 import { level, Panel, upright } from './panel';
 import { place, type Guests, type Part, type Site } from './site';
@@ -42,16 +42,17 @@ export function quay(s: Site, plan: Shape, sea: number) {
           Math.max(sea + 1.2, -7.5) + 0.7 * noise(t * length, 0, 4),
         ]);
         wall.fill([[length, sea], [0, sea], ...weed], '#30482c', 0, 0.62);
-        if (wall.size() > 2)
-          for (const [u, v] of weed)
+        for (const [u, v] of weed.filter((root) => wall.shows(...root, 4))) {
+          times(Math.min(22, wall.size(u)), () => {
+            const [across, top] = [u + b.jitter(0.9), b.random(sea + 0.8, v + 0.5)];
+            const foot = Math.max(sea, top - b.random(0.7, 1.9));
             wall.cut(
-              [
-                [u, v + 0.3],
-                [u + b.jitter(0.4), Math.max(sea, v - b.random(1, 3))],
-              ],
-              0.5,
-              b.pick(['#b08c28', '#5c7c30']),
+              times(6, (_, t) => [across + b.jitter(0.09), lerp(top, foot, t)]),
+              0.2,
+              b.pick(['#b08c28', '#6c8834', '#283828', '#5c4824']),
             );
+          });
+        }
         times(length / 17, (i) =>
           pole(s, wall.face.spot(8 + i * 17, sea, 0.4), wall.face.spot(8 + i * 17, -0.3, 0.4), 0.8, '#6c4c40'),
         );

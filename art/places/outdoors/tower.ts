@@ -2,7 +2,7 @@ import { plus } from '../../figure/space';
 import { noise } from '../../medium/chance';
 import { fade, mix, ramp } from '../../medium/colour';
 import { rays } from '../../medium/fields';
-import { abs, clamp, cos, lerp, max, nth, PI, sin, step, times } from '../../medium/maths';
+import { abs, clamp, cos, lerp, max, PI, sin, step, times } from '../../medium/maths';
 import { bounds, shape, type Point } from '../../medium/shapes';
 import { glint } from '../../motifs/sky';
 import type { Spot } from '../view';
