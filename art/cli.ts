@@ -60,4 +60,6 @@ async function main(): Promise<void> {
 Error.stackTraceLimit = 60;
 // At this size, more threads cost more than they save.
 sharp.concurrency(1);
+// A reader that stops early, such as `head`, must not cut an approval short.
+process.stdout.on('error', () => undefined);
 main().catch(fail);

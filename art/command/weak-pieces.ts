@@ -1,4 +1,3 @@
-import { convertRgbToLab65 } from 'culori';
 import sharp, { type Sharp } from 'sharp';
 import { HEIGHT, WIDTH } from '../medium/format';
 import { times } from '../medium/maths';
@@ -28,17 +27,17 @@ export interface WeakPiece {
 async function labPieces(picture: Sharp, samples: number): Promise<Float32Array[]> {
   const bytes = await picture
     .resize(COLUMNS * samples, ROWS * samples, { fit: 'fill' })
-    .raw()
+    .toColourspace('lab')
+    .raw({ depth: 'float' })
     .toBuffer();
-  const channel = (at: number) => (bytes[at] ?? 0) / 255;
+  const lab = new Float32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
+  const line = samples * 3;
   return times(COLUMNS * ROWS, (piece) => {
-    const values = new Float32Array(samples * samples * 3);
-    for (let i = 0; i < samples * samples; i++) {
-      const row = ((piece / COLUMNS) | 0) * samples + ((i / samples) | 0);
-      const at = 3 * ((row * COLUMNS + (piece % COLUMNS)) * samples + (i % samples));
-      const { l, a, b } = convertRgbToLab65({ r: channel(at), g: channel(at + 1), b: channel(at + 2) });
-      values.set([l, a, b], i * 3);
-    }
+    const values = new Float32Array(samples * line);
+    times(samples, (row) => {
+      const start = ((((piece / COLUMNS) | 0) * samples + row) * COLUMNS + (piece % COLUMNS)) * line;
+      values.set(lab.subarray(start, start + line), row * line);
+    });
     return values;
   });
 }

@@ -99,7 +99,7 @@ export function mackerel(b: Brush, area: ShapeLike, tones = CLOUDS.day, { size =
     const unit = size * lerp(1, 0.3, (y - box.y) / box.height);
     for (let x = box.x + b.random(unit); x < box.x + box.width; x += unit * b.random(1.2, 2)) {
       const rib = sin(((y - (x - box.x - box.width / 2) * slant + 26 * noise(x, y, 170)) / size) * 2);
-      const radius = unit * step(0, -size * 3, edge(x, y)) * (0.55 + 0.35 * rib + 0.3 * noise(x, y, 80, 40));
+      const radius = unit * step(0, -size * 3, edge(x, y)) * (0.4 + 0.34 * rib + 0.3 * noise(x, y, 130, 60));
       if (radius < unit * 0.36) continue;
       b.at(x, y + b.jitter(unit * 0.3), 1, slant * 0.6, () => {
         const puff = b.blob(0, 0, radius * 1.35, radius * 0.36, 0.18, 6);

@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp, rgb, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rays, rings } from '../medium/fields';
-import { atan2, cos, exp, hypot, lerp, PI, sin, step, TAU, times } from '../medium/maths';
+import { atan2, cos, exp, hypot, PI, sin, step, TAU, times } from '../medium/maths';
 import { along, arc, asPath, bounds, lengthOf, oval, polar, type Point, type ShapeLike } from '../medium/shapes';
 import { SKIES } from './tones';
 
@@ -27,11 +27,9 @@ export function sky(
   const offset = b.random(9000);
   const air = (x: number, y: number) => y - x * wind + 22 * swirl * noise(x, y, 280, 140 + 110 * swirl);
   const halo = sun ? near(...sun, 260, 170) : () => 0;
-  const flow = contours((x, y) => {
-    if (!sun) return air(x, y);
-    const away = hypot(x - sun[0], y - sun[1]);
-    return lerp(sun[1] - air(x, y), away, step(260, 60, away));
-  });
+  const breeze = contours(air);
+  const circling = sun ? rings(...sun) : breeze;
+  const flow = (x: number, y: number) => (halo(x, y) > 0.72 ? circling : breeze)(x, y);
   const tone = (x: number, y: number) =>
     ((y - box.y) / box.height) * (sun ? 0.82 : 1) + 0.34 * halo(x, y) + 0.06 * noise(x, air(x, y), 240, 30);
   // A sky that changes only with height cuts into rows of twins, so its hue drifts and it carries mares' tails.
@@ -40,7 +38,8 @@ export function sky(
     const drift = noise(x + offset, y, 330, 190) * (6 + own[1] * 0.03);
     return [own[0] + drift, own[1] - drift, own[2] + drift * 0.5] as const;
   };
-  const wisp = (x: number, y: number) => wisps * step(0.05, 0.75, noise(x + offset, air(x, y) + x * 0.1, 170, 62));
+  const wisp = (x: number, y: number) =>
+    wisps * (1 - halo(x, y)) * step(0.05, 0.75, noise(x + offset, air(x, y) + x * 0.1, 170, 62));
   b.paint(area, (x, y) => colour(x, y, wisp(x, y) * 0.13), {
     flow,
     gap: 3.6,

@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, type Colour } from '../medium/colour';
 import type { Field } from '../medium/fields';
-import { abs, clamp, cos, exp, lerp, max, min, nth, PI, sin, sqrt, step, times } from '../medium/maths';
+import { abs, clamp, cos, exp, lerp, max, min, nth, PI, sin, sqrt, times } from '../medium/maths';
 import {
   along,
   arc,
