@@ -74,7 +74,10 @@ export function nearestIn(rect: Rect, point: Point): Point {
   return { x: clamp(point.x, rect.x, rect.x + rect.width), y: clamp(point.y, rect.y, rect.y + rect.height) };
 }
 
-export const contains = (rect: Rect, point: Point): boolean => distance(nearestIn(rect, point), point) === 0;
+export function contains(rect: Rect, point: Point): boolean {
+  'worklet';
+  return distance(nearestIn(rect, point), point) === 0;
+}
 
 /** Null if they share no area. */
 export function overlapOf(a: Rect, b: Rect): Rect | null {

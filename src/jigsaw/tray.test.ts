@@ -1,7 +1,7 @@
 import { samplesOf } from '../../test/samples';
 import { cellOf, GRIDS, neighboursOf, piecesOf } from './grid';
 import { meanColour, TONES, tonesOf } from './tones';
-import { inTray, passes, trayOrder } from './tray';
+import { inTray, passes, restocked, trayOrder } from './tray';
 
 const grid = GRIDS[240];
 const night = tonesOf(samplesOf(grid, (x, y) => [5 + x, 10 + y * 2, 60 + y * 2]));
@@ -38,6 +38,12 @@ test('the tray keeps its order as pieces leave it', () => {
   const layout = { placed: [order[0]], table: [{ pieces: [order[1]], x: 0, y: 0 }] };
   expect(inTray(trayOrder('s1-001', 25, 'A'), layout)).toEqual(order.slice(2));
   expect([...order].sort((a, b) => a - b)).toEqual(piecesOf(GRIDS[25]));
+});
+
+test('taking a piece moves only the last one, into its gap', () => {
+  expect(restocked([5, 3, 8, 1, 9], [5, 8, 1, 9])).toEqual([5, 9, 8, 1]);
+  expect(restocked([5, 3, 8, 1, 9], [8, 1])).toEqual([1, 8]);
+  expect(restocked([5, 9, 8], [5, 3, 8, 9])).toEqual([3, 5, 9, 8]);
 });
 
 test('the order tells no more than chance about places or neighbours', () => {

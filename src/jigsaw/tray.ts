@@ -12,7 +12,7 @@ export interface Filter {
 
 export const NO_FILTER: Filter = { kind: 'all', tone: null };
 
-/** A plain shuffle, so that it tells nothing, and a seeded one, so that the tray is as the player left it. */
+/** A plain shuffle, which tells nothing of where a piece goes. */
 export const trayOrder = (chapterId: string, pieceCount: PieceCount, cutId: CutId): number[] =>
   seededRandom('tray', chapterId, pieceCount, cutId).shuffled(piecesOf(GRIDS[pieceCount]));
 
@@ -23,3 +23,15 @@ export function inTray(order: readonly number[], { placed, table }: Layout): num
 
 export const passes = (grid: Grid, tones: readonly Tone[], { kind, tone }: Filter, piece: number): boolean =>
   (tone === null || tones[piece] === tone) && (kind === 'all' || isEdgePiece(grid, piece) === (kind === 'edges'));
+
+/**
+ * Lays out `pieces` with as little change from `before` as can be, since a player remembers where pieces lay. A gap is
+ * filled from the far end, and returned pieces come first.
+ */
+export function restocked(before: readonly number[], pieces: readonly number[]): number[] {
+  const present = new Set(pieces);
+  const staying = before.filter((piece) => present.has(piece));
+  const returned = pieces.filter((piece) => !before.includes(piece));
+  const laid = before.slice(0, staying.length).map((piece) => (present.has(piece) ? piece : (staying.pop() ?? piece)));
+  return [...returned, ...laid];
+}

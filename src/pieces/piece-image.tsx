@@ -25,7 +25,8 @@ export function SpriteImage({ sprite: { uri, rect }, centre, scale }: SpriteProp
       cachePolicy="memory"
       allowDownscaling={false}
       loading="eager"
-      style={{ ...size, left: '50%', top: '50%', marginLeft: left, marginTop: top, pointerEvents: 'none' }}
+      style={{ ...size, left: '50%', top: '50%', marginLeft: left, marginTop: top }}
+      pointerEvents="none"
     />
   );
 }

@@ -1,0 +1,66 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import type { Cut } from '../../jigsaw/cut';
+import { clamp, type Rect, type Size } from '../../jigsaw/geometry';
+import { cellSize, meanSide, PICTURE, slotOf } from '../../jigsaw/grid';
+import { pieceBounds } from '../../jigsaw/outline';
+
+export const TRAY_CELL: Size = { width: 82, height: 68 };
+export const TRAY_HEAD_HEIGHT = 104;
+
+const BAR_HEIGHT = 48;
+const LEAST_TRAY_PIECE = 56;
+
+/** Where the three parts of the Board lie on screen. */
+export interface Arrangement {
+  readonly wide: boolean;
+  /** Wide, with room for the lid and the tray's title. */
+  readonly roomy: boolean;
+  readonly bar: Rect;
+  /** The table that neither of the others hides. */
+  readonly view: Rect;
+  /** With its drawer shut. */
+  readonly tray: Rect;
+  readonly trayRows: number;
+}
+
+export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangement {
+  if (width > height) {
+    const roomy = height >= 600 && width >= 900;
+    const left = insets.left + (roomy ? 200 : clamp(width * 0.17, 112, 140));
+    const trayWidth = clamp(width * 0.41, 288, 346) + insets.right;
+    const [y, right] = [insets.top, width - trayWidth];
+    return {
+      wide: true,
+      roomy,
+      bar: { x: 0, y: 0, width: left, height: roomy ? y + 530 : height },
+      view: { x: left, y, width: right - left, height: height - y - insets.bottom },
+      tray: { x: right, y: y + 5, width: trayWidth, height: height - y - 10 - insets.bottom },
+      trayRows: 0,
+    };
+  }
+  const top = insets.top + BAR_HEIGHT;
+  const fixed = TRAY_HEAD_HEIGHT + 4 + Math.max(4, insets.bottom - 10);
+  const pictureNeeds = Math.min((0.9 * width * PICTURE.height) / PICTURE.width, 0.66 * height);
+  const trayRows = clamp(Math.floor((height - top - fixed - pictureNeeds) / TRAY_CELL.height), 1, 3);
+  const trayHeight = fixed + trayRows * TRAY_CELL.height;
+  return {
+    wide: false,
+    roomy: false,
+    bar: { x: 0, y: 0, width, height: top },
+    view: { x: 0, y: top, width, height: height - top - trayHeight },
+    tray: { x: 0, y: height - trayHeight, width, height: trayHeight },
+    trayRows,
+  };
+}
+
+/** Points per picture pixel in the tray: alike for all pieces, but that none is too small to see or too large for its cell. */
+export function trayScale(cut: Cut, piece: number): number {
+  const { x, y, width, height } = pieceBounds(cut, piece);
+  const centre = slotOf(cut.grid, piece);
+  const usual = TRAY_CELL.height / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
+  const fitting = Math.min(
+    TRAY_CELL.width / 2 / Math.max(centre.x - x, x + width - centre.x),
+    (TRAY_CELL.height / 2 + 1) / Math.max(centre.y - y, y + height - centre.y),
+  );
+  return Math.max(Math.min(usual, fitting), LEAST_TRAY_PIECE / Math.max(width, height));
+}

@@ -1,0 +1,64 @@
+import { memo, useEffect, useId, useMemo, useRef } from 'react';
+import { Pressable, StyleSheet, type View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { describePiece } from '../../jigsaw/describe';
+import { centreOf } from '../../jigsaw/geometry';
+import { PieceImage } from '../../pieces/piece-image';
+import { useTheme } from '../../ui/theme';
+import { SIZE } from '../../ui/tokens';
+import { TRAY_CELL, trayScale } from './arrangement';
+import { type ScrollAxis, trayGesture } from './gestures';
+import { usePlay } from './play';
+import { focusOn } from './target';
+import { usePieceState } from './use-layout';
+
+const TOUCH_ACTIONS = { x: 'pan-x', y: 'pan-y', none: 'none' } as const;
+
+export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: number; scrolls: ScrollAxis }) {
+  const play = usePlay();
+  const { actor, puzzle, holder, putBack, select } = play;
+  const { ink, sheet } = useTheme();
+  const state = usePieceState(piece);
+  const view = useRef<View>(null);
+  const cell = useId();
+  const gesture = useMemo(() => trayGesture(play, cell, piece, scrolls), [play, cell, piece, scrolls]);
+  const label = useMemo(() => describePiece(puzzle.cut, puzzle.samples, piece), [puzzle, piece]);
+
+  // A gesture whose view goes, as when the phone is turned, never reports its end.
+  useEffect(
+    () => () => {
+      if (actor.getSnapshot().matches({ playing: 'holding' }) && holder.get() === cell) putBack();
+    },
+    [actor, cell, holder, putBack],
+  );
+
+  // Selecting sends a screen reader to the slots, so it is brought back here afterwards, to the next piece.
+  useEffect(() => {
+    const button = view.current;
+    if (state === 'selected') return () => void (actor.getSnapshot().context.selected || focusOn(button));
+  }, [actor, state]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={TOUCH_ACTIONS[scrolls]}>
+      <Pressable
+        ref={view}
+        role="button"
+        testID={state === 'airborne' ? undefined : `piece-${piece}`}
+        aria-label={label}
+        onPress={() => select(piece, view.current ? centreOf(view.current.getBoundingClientRect()) : undefined)}
+        style={[
+          styles.cell,
+          state === 'airborne' && styles.taken,
+          state === 'selected' && { borderColor: ink, backgroundColor: sheet },
+        ]}
+      >
+        <PieceImage puzzle={puzzle} piece={piece} lies="tray" scale={trayScale(puzzle.cut, piece)} />
+      </Pressable>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { ...TRAY_CELL, borderRadius: SIZE.radius, borderWidth: 2, borderColor: 'transparent' },
+  taken: { opacity: 0.2 },
+});

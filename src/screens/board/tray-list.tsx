@@ -1,0 +1,78 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { restocked } from '../../jigsaw/tray';
+import { TRAY_CELL } from './arrangement';
+import { usePlay } from './play';
+import { TrayCell } from './tray-cell';
+import { useBrowserEvent } from './use-browser-event';
+
+const STILL = { disabled: true };
+
+interface Props {
+  readonly pieces: readonly number[];
+  readonly sideways: boolean;
+  /** Cells across the direction of scrolling. */
+  readonly across: number;
+  /** In points, along it. */
+  readonly length: number;
+}
+
+export const TrayList = memo(function TrayList({ pieces, sideways, across, length }: Props) {
+  const { actor, holder } = usePlay();
+  const [stock, setStock] = useState({ pieces, laid: pieces });
+  if (stock.pieces !== pieces) setStock({ pieces, laid: restocked(stock.laid, pieces) });
+  const { laid } = stock;
+  // A line is its pieces as text, so that the list sees which lines a move has left alone.
+  const lines = useMemo(
+    () =>
+      Array.from({ length: Math.ceil(laid.length / across) }, (_, i) =>
+        laid.slice(i * across, (i + 1) * across).join(),
+      ),
+    [laid, across],
+  );
+
+  const pitch = sideways ? TRAY_CELL.width : TRAY_CELL.height;
+  const scrolls = lines.length * pitch <= length ? 'none' : sideways ? 'x' : 'y';
+  const renderLine = useCallback<ListRenderItem<string>>(
+    ({ item }) => (
+      <View
+        style={sideways ? { height: across * TRAY_CELL.height } : [styles.row, { width: across * TRAY_CELL.width }]}
+      >
+        {item.split(',').map((piece, place) => (
+          <TrayCell key={`${place} ${scrolls}`} piece={Number(piece)} scrolls={scrolls} />
+        ))}
+      </View>
+    ),
+    [across, scrolls, sideways],
+  );
+
+  const list = useRef<FlashListRef<string>>(null);
+  const ref = useBrowserEvent(sideways ? 'wheel' : 'touchmove', (event) => {
+    // A plain wheel cannot scroll sideways, and a browser would scroll the grid under a piece that was held and lifted.
+    if (event instanceof WheelEvent) list.current?.getScrollableNode().scrollBy(event.deltaY, 0);
+    else if (holder.get() !== null && event.cancelable) event.preventDefault();
+  });
+
+  const selected = laid.indexOf(actor.getSnapshot().context.selected?.piece ?? -1);
+  return (
+    <View ref={ref} testID="board-tray" style={styles.list}>
+      <FlashList
+        key={`${sideways} ${across}`}
+        ref={list}
+        data={lines}
+        renderItem={renderLine}
+        horizontal={sideways}
+        drawDistance={2 * pitch}
+        initialScrollIndex={selected < 0 ? undefined : Math.floor(selected / across)}
+        maintainVisibleContentPosition={STILL}
+        showsHorizontalScrollIndicator={false}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  row: { flexDirection: 'row', alignSelf: 'center' },
+});
