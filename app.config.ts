@@ -5,7 +5,6 @@ import type { ExpoConfig } from 'expo/config';
 
 import { publisherFor } from './phone/publisher';
 import supplied from './publisher.json';
-import { COLOURS } from './src/ui/tokens';
 
 const profile = process.env.APP_PROFILE ?? 'development';
 const publisher = publisherFor(profile, supplied);
@@ -63,7 +62,6 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-system-ui',
-    ['expo-splash-screen', { backgroundColor: COLOURS.light.paper, dark: { backgroundColor: COLOURS.dark.paper } }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     'expo-iap',
     ['react-native-cloud-storage', { enableKeyValueStorage: true }],
