@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { constrained, doubleTapped, dragged, followStep, showing, toPicture, toScreen, viewportOf } from './camera';
 import { contains } from './geometry';
 import { GRIDS } from './grid';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { areaOf, clearanceOf, crossesItself, polygonOf } from '../../test/cut-geometry';
 import { makeCut } from './cut';
 import { contains } from './geometry';

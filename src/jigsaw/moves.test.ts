@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { contains, grown, plus } from './geometry';
 import { GRIDS, slotOf } from './grid';
 import { applyMove, chooseHint, pieceAt, positionOf, TABLE } from './moves';

@@ -40,8 +40,10 @@ export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangemen
   }
   const top = insets.top + BAR_HEIGHT;
   const fixed = TRAY_HEAD_HEIGHT + 4 + Math.max(4, insets.bottom - 10);
-  const pictureNeeds = Math.min((0.9 * width * PICTURE.height) / PICTURE.width, 0.66 * height);
-  const trayRows = clamp(Math.floor((height - top - fixed - pictureNeeds) / TRAY_CELL.height), 1, 3);
+  const pictureHeight = Math.min((width * PICTURE.height) / PICTURE.width, 0.72 * height);
+  const rowsUnder = (picture: number) => Math.floor((height - top - fixed - picture) / TRAY_CELL.height);
+  // A second row is worth a tenth of the picture, and a third is not.
+  const trayRows = rowsUnder(pictureHeight) >= 3 ? 3 : clamp(rowsUnder(0.9 * pictureHeight), 1, 2);
   const trayHeight = fixed + trayRows * TRAY_CELL.height;
   return {
     wide: false,
@@ -57,10 +59,10 @@ export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangemen
 export function trayScale(cut: Cut, piece: number): number {
   const { x, y, width, height } = pieceBounds(cut, piece);
   const centre = slotOf(cut.grid, piece);
-  const usual = TRAY_CELL.height / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
+  const usual = (TRAY_CELL.height - 4) / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
   const fitting = Math.min(
     TRAY_CELL.width / 2 / Math.max(centre.x - x, x + width - centre.x),
-    (TRAY_CELL.height / 2 + 1) / Math.max(centre.y - y, y + height - centre.y),
+    (TRAY_CELL.height / 2 - 1) / Math.max(centre.y - y, y + height - centre.y),
   );
   return Math.max(Math.min(usual, fitting), LEAST_TRAY_PIECE / Math.max(width, height));
 }

@@ -1,8 +1,8 @@
-import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
+import { Gesture, PointerType, State, type TouchData } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragged, toPicture, toScreen } from '../../jigsaw/camera';
-import { between, clamp, distance, minus, ORIGIN, plus, type Point } from '../../jigsaw/geometry';
+import { between, clamp, distance, minus, nearestIn, ORIGIN, plus, type Point } from '../../jigsaw/geometry';
 import { cellSize, type Grid } from '../../jigsaw/grid';
 import type { Group } from '../../jigsaw/layout';
 import { pieceAt } from '../../jigsaw/moves';
@@ -106,10 +106,10 @@ export function trayGesture(play: Play, cell: string, piece: number, scrolls: Sc
   const { live } = play.camera;
   const { grid } = play.puzzle.cut;
 
-  function follow(finger: { absoluteX: number; absoluteY: number; pointerType: PointerType }): void {
+  function follow(finger: { absoluteX: number; absoluteY: number }, pointerType: PointerType): void {
     'worklet';
     if (holder.get() !== cell) return;
-    const offset = finger.pointerType === PointerType.MOUSE ? ORIGIN : rideOffset(grid, live.get().scale);
+    const offset = pointerType === PointerType.MOUSE ? ORIGIN : rideOffset(grid, live.get().scale);
     grip.set(plus({ x: finger.absoluteX, y: finger.absoluteY }, offset));
   }
 
@@ -119,11 +119,17 @@ export function trayGesture(play: Play, cell: string, piece: number, scrolls: Sc
       .onStart((finger) => {
         if (holder.get() !== null) return;
         holder.set(cell);
-        follow(finger);
+        follow(finger, finger.pointerType);
         const corner = { x: finger.absoluteX - finger.x, y: finger.absoluteY - finger.y };
         scheduleOnRN(lift, piece, plus(corner, { x: TRAY_CELL.width / 2, y: TRAY_CELL.height / 2 }));
       })
-      .onUpdate(follow)
+      // In a browser the pan itself misses the move that leaves the cell, which may be a flick's only one.
+      .onTouchesMove(({ changedTouches: [finger], pointerType, state }, pan) => {
+        if (!finger) return;
+        const beyond = minus(finger, nearestIn({ ...ORIGIN, ...TRAY_CELL }, finger));
+        if (state === State.BEGAN && Math.abs(scrolls === 'y' ? beyond.x : beyond.y) > SLOP) pan.activate();
+        follow(finger, pointerType);
+      })
       .onEnd((_, completed) => {
         if (holder.get() !== cell) return;
         holder.set(null);

@@ -63,6 +63,7 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
         data={lines}
         renderItem={renderLine}
         horizontal={sideways}
+        contentContainerStyle={styles.content}
         drawDistance={2 * pitch}
         initialScrollIndex={selected < 0 ? undefined : Math.floor(selected / across)}
         maintainVisibleContentPosition={STILL}
@@ -74,5 +75,6 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  content: { paddingHorizontal: 4 },
   row: { flexDirection: 'row', alignSelf: 'center' },
 });

@@ -96,7 +96,7 @@ export const Tray = memo(function Tray() {
           pieces={shown}
           sideways={sideways}
           across={sideways ? trayRows : Math.floor((tray.width - insets.right - 12) / TRAY_CELL.width)}
-          length={sideways ? tray.width : height - TRAY_HEAD_HEIGHT - SIZE.target}
+          length={sideways ? tray.width - 8 : height - TRAY_HEAD_HEIGHT - SIZE.target}
         />
       ) : (
         <View style={styles.empty}>
