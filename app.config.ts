@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { publisherFor } from './phone/publisher';
 import supplied from './publisher.json';
+import { COLOURS, type Scheme } from './src/ui/tokens';
 
 const profile = process.env.APP_PROFILE ?? 'development';
 const publisher = publisherFor(profile, supplied);
@@ -20,12 +21,15 @@ const API_REASONS = {
 /** What telemetry sends, if the player agrees. Google's ad SDK brings a manifest of its own. */
 const COLLECTED = publisher.sentryDsn ? ['DeviceID', 'ProductInteraction', 'PurchaseHistory', 'CrashData'] : [];
 
+const splashOn = (scheme: Scheme) => ({ image: './phone/assets/splash.png', backgroundColor: COLOURS[scheme].paper });
+
 const config: ExpoConfig = {
   name: 'Daily Jigsaw Story',
   slug: 'daily-jigsaw-story',
   scheme: 'dailyjigsawstory',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  icon: './phone/assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -48,6 +52,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: publisher.androidPackage,
+    adaptiveIcon: {
+      foregroundImage: './phone/assets/adaptive-icon.png',
+      monochromeImage: './phone/assets/monochrome-icon.png',
+      backgroundColor: '#1C3660',
+    },
     // Expo's template and Google's ad SDK ask for these, and the app uses none.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -62,6 +71,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-system-ui',
+    ['expo-splash-screen', { ...splashOn('light'), imageWidth: 280, dark: splashOn('dark') }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     'expo-iap',
     ['react-native-cloud-storage', { enableKeyValueStorage: true }],
