@@ -1,8 +1,9 @@
-import { Gesture, PointerType, State, type TouchData } from 'react-native-gesture-handler';
+import { Platform, type PointerEvent } from 'react-native';
+import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragged, toPicture, toScreen } from '../../jigsaw/camera';
-import { between, clamp, distance, minus, nearestIn, ORIGIN, plus, type Point } from '../../jigsaw/geometry';
+import { between, clamp, distance, minus, ORIGIN, plus, type Point } from '../../jigsaw/geometry';
 import { cellSize, type Grid } from '../../jigsaw/grid';
 import type { Group } from '../../jigsaw/layout';
 import { pieceAt } from '../../jigsaw/moves';
@@ -100,16 +101,16 @@ export function tableGesture(play: Play, table: SharedValue<readonly Group[]>, t
 
 export type ScrollAxis = 'x' | 'y' | 'none';
 
-/** A drag across the tray's scrolling lifts the piece, and so does holding it. `cell` names the view that it lies in. */
+/** A drag across the tray's scrolling lifts the piece, and in a grid so does holding it. `cell` names the view that it lies in. */
 export function trayGesture(play: Play, cell: string, piece: number, scrolls: ScrollAxis) {
   const { grip, holder, lift, release } = play;
   const { live } = play.camera;
   const { grid } = play.puzzle.cut;
 
-  function follow(finger: { absoluteX: number; absoluteY: number }, pointerType: PointerType): void {
+  function follow(finger: { absoluteX: number; absoluteY: number; pointerType: PointerType }): void {
     'worklet';
     if (holder.get() !== cell) return;
-    const offset = pointerType === PointerType.MOUSE ? ORIGIN : rideOffset(grid, live.get().scale);
+    const offset = finger.pointerType === PointerType.MOUSE ? ORIGIN : rideOffset(grid, live.get().scale);
     grip.set(plus({ x: finger.absoluteX, y: finger.absoluteY }, offset));
   }
 
@@ -119,26 +120,30 @@ export function trayGesture(play: Play, cell: string, piece: number, scrolls: Sc
       .onStart((finger) => {
         if (holder.get() !== null) return;
         holder.set(cell);
-        follow(finger, finger.pointerType);
+        follow(finger);
         const corner = { x: finger.absoluteX - finger.x, y: finger.absoluteY - finger.y };
         scheduleOnRN(lift, piece, plus(corner, { x: TRAY_CELL.width / 2, y: TRAY_CELL.height / 2 }));
       })
-      // In a browser the pan itself misses the move that leaves the cell, which may be a flick's only one.
-      .onTouchesMove(({ changedTouches: [finger], pointerType, state }, pan) => {
-        if (!finger) return;
-        const beyond = minus(finger, nearestIn({ ...ORIGIN, ...TRAY_CELL }, finger));
-        if (state === State.BEGAN && Math.abs(scrolls === 'y' ? beyond.x : beyond.y) > SLOP) pan.activate();
-        follow(finger, pointerType);
-      })
+      .onUpdate(follow)
       .onEnd((_, completed) => {
         if (holder.get() !== cell) return;
         holder.set(null);
         scheduleOnRN(release, completed ? grip.get() : null);
       });
 
-  if (scrolls === 'none') return carrying().minDistance(SLOP);
-  if (scrolls === 'x') return carrying().activeOffsetY([-SLOP, SLOP]);
-  return Gesture.Race(carrying().activeOffsetX([-SLOP, SLOP]), carrying().activateAfterLongPress(LONG_PRESS_MS));
+  const gestures = {
+    none: () => carrying().minDistance(SLOP),
+    x: () => carrying().activeOffsetY([-SLOP, SLOP]),
+    y: () => Gesture.Race(carrying().activeOffsetX([-SLOP, SLOP]), carrying().activateAfterLongPress(LONG_PRESS_MS)),
+  };
+  // In a browser the pan skips the one move that leaves its view, and the piece would stop short of a resting finger.
+  const onPointerMove = ({ nativeEvent: { clientX, clientY, pointerType } }: PointerEvent) =>
+    follow({
+      absoluteX: clientX,
+      absoluteY: clientY,
+      pointerType: pointerType === 'mouse' ? PointerType.MOUSE : PointerType.TOUCH,
+    });
+  return { gesture: gestures[scrolls](), onPointerMove: Platform.OS === 'web' ? onPointerMove : undefined };
 }
 
 /** `raised` is how many points the drawer stands above shut, up to `travel`. */

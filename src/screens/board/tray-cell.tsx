@@ -21,7 +21,10 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
   const state = usePieceState(piece);
   const view = useRef<View>(null);
   const cell = useId();
-  const gesture = useMemo(() => trayGesture(play, cell, piece, scrolls), [play, cell, piece, scrolls]);
+  const { gesture, onPointerMove } = useMemo(
+    () => trayGesture(play, cell, piece, scrolls),
+    [play, cell, piece, scrolls],
+  );
   const label = useMemo(() => describePiece(puzzle.cut, puzzle.samples, piece), [puzzle, piece]);
 
   // A gesture whose view goes, as when the phone is turned, never reports its end.
@@ -45,6 +48,7 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
         role="button"
         testID={state === 'airborne' ? undefined : `piece-${piece}`}
         aria-label={label}
+        onPointerMove={onPointerMove}
         onPress={() => select(piece, view.current ? centreOf(view.current.getBoundingClientRect()) : undefined)}
         style={[
           styles.cell,
