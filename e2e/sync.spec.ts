@@ -1,5 +1,8 @@
+import { encodeCloudValue } from '../src/progress/cloud-format';
 import { createPhone } from '../test/phone';
 import { type App, appIn, expect, test } from './support/app';
+import { boardIn } from './support/board';
+import { days, launchAfter } from './support/history';
 
 test.use({ timezoneId: 'UTC' });
 
@@ -7,14 +10,7 @@ const newWindow = async (app: App) => appIn(await app.page.context().newPage());
 
 /** Launches a phone that has solved yesterday's and today's puzzles, and has yet to reach the cloud. */
 async function launchAfterTwoDays(app: App) {
-  const phone = createPhone();
-  phone.playDays(2);
-  await app.page.context().clock.setSystemTime(phone.clock.now());
-  await app.page.addInitScript(
-    (items) => items.forEach(([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value)),
-    [...phone.disk.items],
-  );
-  await app.launch();
+  await launchAfter(app, days(2));
   await app.expectStreak(2);
 }
 
@@ -61,4 +57,25 @@ test('damaged progress comes back from its copy, and the player is told', async 
   await app.relaunch();
   await app.expectStreak(2);
   await expect(app.page.getByRole('alert')).toContainText('set aside');
+});
+
+test('a merge that arrives mid-drag leaves the piece in hand', async ({ app }) => {
+  const tablet = await newWindow(app);
+  await tablet.launch({ device: 'tablet' });
+  await app.launch();
+  await app.tap('today-play');
+  const board = boardIn(app);
+  const piece = await board.next();
+  const carry = await board.lift(piece);
+
+  const other = createPhone();
+  other.open();
+  other.actions.saveMove('s1-001', { placed: [(piece + 1) % 25, (piece + 2) % 25], table: [] }, { hint: false });
+  const value = encodeCloudValue(other.state().history, [other.board()]);
+  await tablet.page.evaluate((text) => localStorage.setItem('@cloud/progress_v1', text), value);
+  await board.expectPlaced(2);
+
+  await carry(await board.slot(piece));
+  await board.fingers.up();
+  await board.expectPlaced(3);
 });

@@ -35,7 +35,7 @@ export function PictureViewer({ chapter, onClose }: Props) {
         <GestureDetector gesture={zoom.gesture}>
           <View style={StyleSheet.absoluteFill} collapsable={false} {...zoom.wheel}>
             <Animated.View testID="whole-picture" style={[styles.picture, zoom.style]}>
-              <Image source={picture} accessible alt={chapter.pictureDescription} style={PICTURE} />
+              <Image source={picture} accessible accessibilityLabel={chapter.pictureDescription} style={PICTURE} />
             </Animated.View>
           </View>
         </GestureDetector>

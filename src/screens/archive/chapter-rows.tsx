@@ -16,7 +16,12 @@ const BLANK_STAMP = { width: 74, height: 40 };
 function Thumbnail({ chapterId }: { readonly chapterId: string }) {
   return (
     <Stamp size={STAMP}>
-      <Image source={usePictures(chapterId).thumbnail} recyclingKey={chapterId} alt="" style={styles.fill} />
+      <Image
+        source={usePictures(chapterId).thumbnail}
+        recyclingKey={chapterId}
+        accessibilityLabel=""
+        style={styles.fill}
+      />
     </Stamp>
   );
 }

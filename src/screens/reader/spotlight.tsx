@@ -34,7 +34,7 @@ export function Spotlight({ chapter, detail, width, height }: Props) {
   return (
     <View style={[styles.window, { width, height, backgroundColor: chapter.dominantPalette[0] }]}>
       <Animated.View style={[styles.picture, placing]}>
-        <Image source={picture} accessible alt={chapter.pictureDescription} style={PICTURE} />
+        <Image source={picture} accessible accessibilityLabel={chapter.pictureDescription} style={PICTURE} />
       </Animated.View>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, dimming]}>
         {lit && (

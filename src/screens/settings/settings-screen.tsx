@@ -21,7 +21,7 @@ export function SettingsScreen() {
   const { changeSettings } = useActions();
   const { telemetry, links } = useServices();
   const { seasons } = useCatalogue();
-  const { date } = useToday();
+  const { date, bestStreak } = useToday();
   const { restore, busy, message } = useRestore();
   const adPrivacy = useAdPrivacy();
   const released = seasons.filter((season) => seasonStatus(season, date) === 'released');
@@ -47,6 +47,7 @@ export function SettingsScreen() {
         <HowToPlay />
       </Section>
       <Section title="Progress and purchases">
+        <Row testID="settings-streak" label="Best streak" detail={bestStreak === 1 ? '1 day' : `${bestStreak} days`} />
         <SyncRow />
         <ActionRow label="Restore Purchases" detail={message} disabled={busy} onPress={restore} />
       </Section>

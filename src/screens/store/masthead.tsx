@@ -24,13 +24,13 @@ function Stamps({ width }: { readonly width: number }) {
         <View style={styles.fill}>
           <Image
             source={usePictures(FIRST_CHAPTER).thumbnail}
-            alt=""
+            accessibilityLabel=""
             style={chapterId === FIRST_CHAPTER ? styles.detail : styles.fill}
           />
         </View>
       </Stamp>
       <Stamp size={size} style={styles.over}>
-        <Image source={usePictures(chapterId).thumbnail} alt="" style={styles.fill} />
+        <Image source={usePictures(chapterId).thumbnail} accessibilityLabel="" style={styles.fill} />
       </Stamp>
     </View>
   );
