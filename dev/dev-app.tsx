@@ -9,5 +9,5 @@ const { seasons } = display.getState();
 const library = seasons === null ? bundled : repeatedLibrary(bundled, seasons);
 
 export function DevApp() {
-  return <Root services={services} library={library} frame={DevFrame} />;
+  return <Root services={services} library={library} frame={(screens) => <DevFrame>{screens}</DevFrame>} />;
 }

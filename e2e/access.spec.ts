@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/app';
 import { days, launchAfter } from './support/history';
 
@@ -59,6 +59,7 @@ for (const [name, options, display] of [
       await app.tap('story-close');
       await app.tap('archive-read-1');
       await app.tap('reader-postscript');
+      await expect(app.id('reader-ring')).toBeInViewport({ ratio: 0.95 });
       await audit('reader');
       await app.press('Whole picture');
       await audit('picture');

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Library } from './catalogue/schema';
 import { routes } from './routes';
@@ -19,7 +19,7 @@ interface Props {
   readonly frame?: Frame;
 }
 
-export function Root({ services, library, frame = Fragment }: Props) {
+export function Root({ services, library, frame }: Props) {
   const [player] = useState(() => createPlayer(services, library.catalogue));
   const [shop] = useState(() => createShop(services, player));
   useEffect(() => player.start(), [player]);

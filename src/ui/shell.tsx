@@ -1,19 +1,19 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, Fragment, use, useMemo, type ComponentType, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSettings } from '../state/player-context';
 import { FontScaleContext, SchemeContext } from './theme';
 import { COLOURS } from './tokens';
 
 /** Something that an entry point wraps around every screen, inside the theme and the router. */
-export type Frame = ComponentType<{ readonly children: ReactNode }>;
+export type Frame = (screens: ReactNode) => ReactNode;
 
-export const FrameContext = createContext<Frame>(Fragment);
+export const FrameContext = createContext<Frame | undefined>(undefined);
 
 /** What all screens share: the theme and the system's text size. */
 export function Shell({ children }: { readonly children: ReactNode }) {
-  const EntryFrame = use(FrameContext);
+  const frame = use(FrameContext);
   const { theme } = useSettings();
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? system : theme;
@@ -31,7 +31,7 @@ export function Shell({ children }: { readonly children: ReactNode }) {
       <FontScaleContext value={fontScale}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <EntryFrame>{children}</EntryFrame>
+          {frame ? frame(children) : children}
         </ThemeProvider>
       </FontScaleContext>
     </SchemeContext>

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Text as Inline, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { placeOf } from '../../catalogue/lookup';
 import type { Chapter, Detail, Span } from '../../catalogue/schema';
 import { useCatalogue } from '../../services/library';
@@ -14,6 +15,8 @@ import { Prose } from './letter-block';
 import { Spans } from './spans';
 import { Spotlight } from './spotlight';
 
+const CLEARANCE = 16;
+
 /** Takes "P.S." or "P.P.S." off the front of a line, to be set in red. */
 function withoutInitials([first, ...rest]: readonly Span[]): [string, Span[]] {
   const [initials = ''] = /^(P\.)+S\./.exec(first?.text ?? '') ?? [];
@@ -23,16 +26,19 @@ function withoutInitials([first, ...rest]: readonly Span[]): [string, Span[]] {
 interface Props {
   readonly chapter: Chapter;
   readonly width: number;
-  readonly onLight: () => void;
+  /** Called when a detail is lit while the picture reaches this many points below the screen. */
+  readonly onHidden: (by: number) => void;
   /** Stands beside "Whole picture". */
   readonly next: ReactNode;
 }
 
-export function Postscript({ chapter, width, onLight, next }: Props) {
+export function Postscript({ chapter, width, onHidden, next }: Props) {
   const { wax } = useTheme();
   const catalogue = useCatalogue();
   const access = useAccess();
   const window = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const figure = useRef<View>(null);
   const [lit, setLit] = useState<Detail>();
   const [viewing, setViewing] = useState(false);
 
@@ -44,7 +50,10 @@ export function Postscript({ chapter, width, onLight, next }: Props) {
   const shown = lit ? placeOf(catalogue, lit.chapterId).chapter : chapter;
   function light(detail: Detail | undefined) {
     setLit(detail && details.includes(detail) ? detail : undefined);
-    onLight();
+    figure.current?.measureInWindow((_x, y, _width, height) => {
+      const hidden = y + height + bottom + CLEARANCE - window.height;
+      if (hidden > 0) onHidden(hidden);
+    });
   }
   const step = (by: number) => light(details.at((litAt + by) % details.length));
 
@@ -63,7 +72,7 @@ export function Postscript({ chapter, width, onLight, next }: Props) {
           </Prose>
         ))}
       </Touchable>
-      <View>
+      <View ref={figure} collapsable={false}>
         <Spotlight
           chapter={shown}
           detail={lit?.rectangle}

@@ -31,7 +31,7 @@ export function ReaderScreen({ place: { season, act, chapter } }: { readonly pla
   const em = useSettings().textSize * useFontScale();
   const width = Math.min(useWindowDimensions().width - insets.left - insets.right - 2 * MARGIN, LONGEST_LINE * em);
   const scroller = useRef<ScrollView>(null);
-  const { onScroll, onBlockLayout } = useReadingPlace(scroller, `${em} ${width}`);
+  const { onScroll, onBlockLayout, scrollBy } = useReadingPlace(scroller, `${em} ${width}`);
 
   const { greeting, body, signOff } = chapter.letter;
   const blocks = [
@@ -81,7 +81,7 @@ export function ReaderScreen({ place: { season, act, chapter } }: { readonly pla
           chapter={chapter}
           width={width}
           next={<NextButton chapter={chapter} />}
-          onLight={() => scroller.current?.scrollToEnd({ animated: !still })}
+          onHidden={(by) => scrollBy(by, !still)}
         />
         {chapter.index === 1 && (
           <Text testID="reader-disclosure" variant="secondary" colour="soft" style={styles.disclosure}>

@@ -29,6 +29,9 @@ export function useReadingPlace(scroller: RefObject<ScrollView | null>, setting:
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       offset.current = nativeEvent.contentOffset.y;
     },
+    scrollBy(distance: number, animated: boolean) {
+      scroller.current?.scrollTo({ y: offset.current + distance, animated });
+    },
     onBlockLayout(index: number, { nativeEvent }: LayoutChangeEvent) {
       heights.current[index] = nativeEvent.layout.height;
       if (place.current <= 0) return;

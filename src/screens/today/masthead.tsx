@@ -17,7 +17,7 @@ export function Masthead({ season, date, streak, width }: Props) {
   return (
     <View style={styles.masthead}>
       <View style={styles.words}>
-        <Text variant="secondary" colour="soft">
+        <Text variant="secondary" colour="soft" maxFontSizeMultiplier={1.4}>
           {season.name} · {season.title}
         </Text>
         <Text variant="date" level={1}>
