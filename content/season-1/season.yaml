@@ -64,7 +64,7 @@ acts:
   - title: The Unwatched Lamp
     month: March
     chapters: 10
-    question: Will she fail the lamp that needs no keeper?
+    question: Can she find a fault in the lamp that needs no keeper?
     askedIn: 112
   - title: By Return of Post
     month: April
@@ -112,7 +112,7 @@ cast:
     introduction: Schoolmistress and organist. Corrects grammar in emergencies.
     firstIn: 8
   - name: Erland Gunn
-    introduction: The large boatbuilder. Says a word or two, though never to his brother.
+    introduction: The large boatbuilder. Says a word or two.
     firstIn: 8
   - name: Fergus Gunn
     introduction: The small boatbuilder. Says all the rest.
