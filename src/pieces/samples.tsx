@@ -8,8 +8,8 @@ import { useTheme } from '../ui/theme';
 import { SIZE } from '../ui/tokens';
 
 /** Blank card for the pickers. This seed puts two of the fretsaw's figures in the part that is shown. */
-const sampleCut = (cutId: CutId) => makeCut('sample', 48, cutId);
-const SAMPLE_PIECE = 14;
+const sampleCut = (cutId: CutId) => makeCut('sample 2707', 48, cutId);
+const SAMPLE_PIECE = 15;
 
 /** One piece, smaller as the count grows. */
 export function CountSample({ pieceCount, chosen }: { readonly pieceCount: PieceCount; readonly chosen: boolean }) {
@@ -37,7 +37,7 @@ export function CutSample({ cutId, chosen }: { readonly cutId: CutId; readonly c
   }, [cutId]);
   return (
     <View aria-hidden style={[styles.cut, { backgroundColor: chosen ? ink : wrapping }]}>
-      <Svg width="100%" height="100%" viewBox="300 60 690 840">
+      <Svg width="100%" height="100%" viewBox="295 20 690 840">
         <Path d={path} fill="none" stroke={chosen ? paper : soft} strokeWidth={7} />
       </Svg>
     </View>

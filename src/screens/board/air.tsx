@@ -23,7 +23,7 @@ const LIFTED_SIZE = { single: 1.15, group: 1.03 };
 
 const Flight = memo(function Flight({ carried, restingScale }: { carried: Carried; restingScale: number }) {
   const { key, piece, pieces, from, fromTray, manner } = carried;
-  const { actor, puzzle, camera, grip } = usePlay();
+  const { actor, puzzle, camera, grip, arrangement } = usePlay();
   const { cut, sprites } = puzzle;
   const { live } = camera;
   const slot = slotOf(cut.grid, piece);
@@ -33,11 +33,17 @@ const Flight = memo(function Flight({ carried, restingScale }: { carried: Carrie
   const [{ scale, shadow, inTray, tilt }] = useState(() => {
     const scale = spriteScale(camera.viewport, restingScale);
     if (pieces.length === 1) sprites.bakeNow({ piece, lies: 'table', joined: [], scale });
-    return { scale, shadow: bakeLiftedShadow(cut, pieces, scale), inTray: trayScale(cut, piece), tilt: tiltOf(pieces) };
+    return {
+      scale,
+      shadow: bakeLiftedShadow(cut, pieces, scale),
+      inTray: trayScale(cut, piece, arrangement.trayCell),
+      tilt: tiltOf(pieces),
+    };
   });
 
   const goal = useLayout((board) => positionOf(cut.grid, board, piece));
   const goalTilt = useLayout((board) => tiltOf(groupOf(board, piece)?.pieces ?? []));
+  const loose = useLayout((board) => !board.placed.includes(piece));
   const lifted = useSharedValue(0);
   const landed = useSharedValue(0);
   useEffect(() => lifted.set(withTiming(1, TIMING.lift)), [lifted]);
@@ -72,12 +78,16 @@ const Flight = memo(function Flight({ carried, restingScale }: { carried: Carrie
       pieces.map((member) => {
         const centre = minus(slotOf(cut.grid, member), slotOf(cut.grid, piece));
         return (
-          <View key={member} testID={`piece-${member}`} style={box(scaled(around(centre, cellSize(cut.grid)), scale))}>
+          <View
+            key={member}
+            testID={loose ? `piece-${member}` : undefined}
+            style={box(scaled(around(centre, cellSize(cut.grid)), scale))}
+          >
             <PieceImage puzzle={puzzle} piece={member} lies="table" scale={scale} group={pieces} />
           </View>
         );
       }),
-    [cut, piece, pieces, puzzle, scale],
+    [cut, loose, piece, pieces, puzzle, scale],
   );
   return (
     <Animated.View style={[styles.flight, pose]}>

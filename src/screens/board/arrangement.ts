@@ -4,9 +4,9 @@ import { clamp, type Rect, type Size } from '../../jigsaw/geometry';
 import { cellSize, meanSide, PICTURE, slotOf } from '../../jigsaw/grid';
 import { pieceBounds } from '../../jigsaw/outline';
 
-export const TRAY_CELL: Size = { width: 82, height: 68 };
 export const TRAY_HEAD_HEIGHT = 104;
 
+const TRAY_CELLS = { phone: { width: 82, height: 68 }, tablet: { width: 110, height: 94 } };
 const BAR_HEIGHT = 48;
 const LEAST_TRAY_PIECE = 56;
 
@@ -21,30 +21,33 @@ export interface Arrangement {
   /** With its drawer shut. */
   readonly tray: Rect;
   readonly trayRows: number;
+  readonly trayCell: Size;
 }
 
 export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangement {
+  const trayCell = Math.min(width, height) >= 600 ? TRAY_CELLS.tablet : TRAY_CELLS.phone;
   if (width > height) {
     const roomy = height >= 600 && width >= 900;
-    const left = insets.left + (roomy ? 200 : clamp(width * 0.17, 112, 140));
+    const left = insets.left + (roomy ? 194 : clamp(width * 0.17, 112, 140));
     const trayWidth = clamp(width * 0.41, 288, 346) + insets.right;
-    const [y, right] = [insets.top, width - trayWidth];
+    const [y, right, bottom] = [insets.top, width - trayWidth, height - Math.max(insets.bottom, roomy ? 16 : 4)];
     return {
       wide: true,
       roomy,
       bar: { x: 0, y: 0, width: left, height: roomy ? y + 530 : height },
-      view: { x: left, y, width: right - left, height: height - y - insets.bottom },
-      tray: { x: right, y: y + 5, width: trayWidth, height: height - y - 10 - insets.bottom },
+      view: { x: left, y, width: right - left - (roomy ? 14 : 0), height: bottom - y },
+      tray: { x: right, y: y + 5, width: trayWidth, height: bottom - y - 10 },
       trayRows: 0,
+      trayCell,
     };
   }
   const top = insets.top + BAR_HEIGHT;
   const fixed = TRAY_HEAD_HEIGHT + 4 + Math.max(4, insets.bottom - 10);
   const pictureHeight = Math.min((width * PICTURE.height) / PICTURE.width, 0.72 * height);
-  const rowsUnder = (picture: number) => Math.floor((height - top - fixed - picture) / TRAY_CELL.height);
+  const rowsUnder = (picture: number) => Math.floor((height - top - fixed - picture) / trayCell.height);
   // A second row is worth a tenth of the picture, and a third is not.
   const trayRows = rowsUnder(pictureHeight) >= 3 ? 3 : clamp(rowsUnder(0.9 * pictureHeight), 1, 2);
-  const trayHeight = fixed + trayRows * TRAY_CELL.height;
+  const trayHeight = fixed + trayRows * trayCell.height;
   return {
     wide: false,
     roomy: false,
@@ -52,17 +55,18 @@ export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangemen
     view: { x: 0, y: top, width, height: height - top - trayHeight },
     tray: { x: 0, y: height - trayHeight, width, height: trayHeight },
     trayRows,
+    trayCell,
   };
 }
 
 /** Points per picture pixel in the tray: alike for all pieces, but that none is too small to see or too large for its cell. */
-export function trayScale(cut: Cut, piece: number): number {
+export function trayScale(cut: Cut, piece: number, trayCell: Size): number {
   const { x, y, width, height } = pieceBounds(cut, piece);
   const centre = slotOf(cut.grid, piece);
-  const usual = (TRAY_CELL.height - 4) / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
+  const usual = (trayCell.height - 4) / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
   const fitting = Math.min(
-    TRAY_CELL.width / 2 / Math.max(centre.x - x, x + width - centre.x),
-    (TRAY_CELL.height / 2 - 1) / Math.max(centre.y - y, y + height - centre.y),
+    trayCell.width / 2 / Math.max(centre.x - x, x + width - centre.x),
+    (trayCell.height / 2 - 1) / Math.max(centre.y - y, y + height - centre.y),
   );
   return Math.max(Math.min(usual, fitting), LEAST_TRAY_PIECE / Math.max(width, height));
 }

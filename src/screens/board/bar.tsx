@@ -112,7 +112,7 @@ export const Bar = memo(function Bar({ place: { act, chapter } }: { readonly pla
   const surface = {
     backgroundColor: useTableColours().table,
     paddingTop: top,
-    paddingLeft: left + (roomy ? 24 : wide ? 8 : 0),
+    paddingLeft: left + (roomy ? 24 : wide ? 12 : 0),
   };
   return (
     <View style={[box(bar), surface, wide ? styles.column : styles.row, roomy && styles.roomy]}>

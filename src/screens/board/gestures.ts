@@ -7,7 +7,6 @@ import { between, clamp, distance, minus, ORIGIN, plus, type Point } from '../..
 import { cellSize, type Grid } from '../../jigsaw/grid';
 import type { Group } from '../../jigsaw/layout';
 import { pieceAt } from '../../jigsaw/moves';
-import { TRAY_CELL } from './arrangement';
 import type { Play } from './play';
 
 // Every handler here runs on a phone's UI thread. Each takes what it needs out of `play` first, since a worklet
@@ -105,6 +104,7 @@ export type ScrollAxis = 'x' | 'y' | 'none';
 export function trayGesture(play: Play, cell: string, piece: number, scrolls: ScrollAxis) {
   const { grip, holder, lift, release } = play;
   const { live } = play.camera;
+  const { trayCell } = play.arrangement;
   const { grid } = play.puzzle.cut;
 
   function follow(finger: { absoluteX: number; absoluteY: number; pointerType: PointerType }): void {
@@ -122,7 +122,7 @@ export function trayGesture(play: Play, cell: string, piece: number, scrolls: Sc
         holder.set(cell);
         follow(finger);
         const corner = { x: finger.absoluteX - finger.x, y: finger.absoluteY - finger.y };
-        scheduleOnRN(lift, piece, plus(corner, { x: TRAY_CELL.width / 2, y: TRAY_CELL.height / 2 }));
+        scheduleOnRN(lift, piece, plus(corner, { x: trayCell.width / 2, y: trayCell.height / 2 }));
       })
       .onUpdate(follow)
       .onEnd((_, completed) => {

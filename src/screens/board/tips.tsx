@@ -10,8 +10,8 @@ import { usePlay } from './play';
 import { useLayout } from './use-layout';
 
 const TIPS = {
-  tapping: 'You can tap a piece, then tap where it goes.',
-  tones: 'Tap a coloured bin to see only pieces of that tone.',
+  tapping: 'Drag a piece, or tap it and then its place.',
+  tones: 'Tap a coloured bin to see just that tone.',
   zoom: 'Pinch or double-tap to look closer.',
 } as const;
 
@@ -27,13 +27,12 @@ export const Tips = memo(function Tips() {
   const pause = useSelector(actor, (state) =>
     state.matches('playing') && state.context.carried.length === 0 ? state.context.lifts : null,
   );
-  const selecting = useSelector(actor, ({ context }) => context.selected !== null);
   const many = useLayout(({ pieceCount }) => pieceCount > 25);
   const small = meanSide(puzzle.cut.grid) * camera.viewport.home.scale < SIZE.target;
 
   const [shown, setShown] = useState<{ tip: Tip | null; pause: number } | null>(null);
   if (pause !== null && shown?.pause !== pause) {
-    const useful = [(selecting || pause >= 3) && 'tapping', many && 'tones', small && 'zoom'] as const;
+    const useful = ['tapping', many && 'tones', small && 'zoom'] as const;
     const tip = useful.find((name) => name && !seenTips.includes(name));
     if (tip) setShown({ tip, pause });
   }

@@ -6,7 +6,7 @@ import { centreOf } from '../../jigsaw/geometry';
 import { PieceImage } from '../../pieces/piece-image';
 import { useTheme } from '../../ui/theme';
 import { SIZE } from '../../ui/tokens';
-import { TRAY_CELL, trayScale } from './arrangement';
+import { trayScale } from './arrangement';
 import { type ScrollAxis, trayGesture } from './gestures';
 import { usePlay } from './play';
 import { focusOn } from './target';
@@ -17,6 +17,7 @@ const TOUCH_ACTIONS = { x: 'pan-x', y: 'pan-y', none: 'none' } as const;
 export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: number; scrolls: ScrollAxis }) {
   const play = usePlay();
   const { actor, puzzle, holder, putBack, select } = play;
+  const { trayCell } = play.arrangement;
   const { ink, sheet } = useTheme();
   const state = usePieceState(piece);
   const view = useRef<View>(null);
@@ -52,17 +53,18 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
         onPress={() => select(piece, view.current ? centreOf(view.current.getBoundingClientRect()) : undefined)}
         style={[
           styles.cell,
+          trayCell,
           state === 'airborne' && styles.taken,
           state === 'selected' && { borderColor: ink, backgroundColor: sheet },
         ]}
       >
-        <PieceImage puzzle={puzzle} piece={piece} lies="tray" scale={trayScale(puzzle.cut, piece)} />
+        <PieceImage puzzle={puzzle} piece={piece} lies="tray" scale={trayScale(puzzle.cut, piece, trayCell)} />
       </Pressable>
     </GestureDetector>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { ...TRAY_CELL, borderRadius: SIZE.radius, borderWidth: 2, borderColor: 'transparent' },
+  cell: { borderRadius: SIZE.radius, borderWidth: 2, borderColor: 'transparent' },
   taken: { opacity: 0.2 },
 });

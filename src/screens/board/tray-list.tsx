@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { restocked } from '../../jigsaw/tray';
-import { TRAY_CELL } from './arrangement';
 import { usePlay } from './play';
 import { TrayCell } from './tray-cell';
 import { useBrowserEvent } from './use-browser-event';
@@ -19,7 +18,8 @@ interface Props {
 }
 
 export const TrayList = memo(function TrayList({ pieces, sideways, across, length }: Props) {
-  const { actor, holder } = usePlay();
+  const { actor, holder, arrangement } = usePlay();
+  const { trayCell } = arrangement;
   const [stock, setStock] = useState({ pieces, laid: pieces });
   if (stock.pieces !== pieces) setStock({ pieces, laid: restocked(stock.laid, pieces) });
   const { laid } = stock;
@@ -32,19 +32,17 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
     [laid, across],
   );
 
-  const pitch = sideways ? TRAY_CELL.width : TRAY_CELL.height;
+  const pitch = sideways ? trayCell.width : trayCell.height;
   const scrolls = lines.length * pitch <= length ? 'none' : sideways ? 'x' : 'y';
   const renderLine = useCallback<ListRenderItem<string>>(
     ({ item }) => (
-      <View
-        style={sideways ? { height: across * TRAY_CELL.height } : [styles.row, { width: across * TRAY_CELL.width }]}
-      >
+      <View style={sideways ? { height: across * trayCell.height } : [styles.row, { width: across * trayCell.width }]}>
         {item.split(',').map((piece, place) => (
           <TrayCell key={`${place} ${scrolls}`} piece={Number(piece)} scrolls={scrolls} />
         ))}
       </View>
     ),
-    [across, scrolls, sideways],
+    [across, scrolls, sideways, trayCell],
   );
 
   const list = useRef<FlashListRef<string>>(null);

@@ -9,7 +9,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Grain } from '../../ui/grain';
 import { useTheme } from '../../ui/theme';
 import { SIZE } from '../../ui/tokens';
-import { TRAY_CELL, TRAY_HEAD_HEIGHT } from './arrangement';
+import { TRAY_HEAD_HEIGHT } from './arrangement';
 import { BoardText } from './board-text';
 import { usePlay } from './play';
 import { KindChips, OptionsButton, ToneBins } from './tray-head';
@@ -19,7 +19,7 @@ import { useLayout } from './use-layout';
 
 export const Tray = memo(function Tray() {
   const { puzzle, arrangement } = usePlay();
-  const { wide, roomy, view, tray, trayRows } = arrangement;
+  const { wide, roomy, view, tray, trayRows, trayCell } = arrangement;
   const { paper, well, line, rule } = useTheme();
   const insets = useSafeAreaInsets();
   const travel = wide ? 0 : view.height;
@@ -95,7 +95,7 @@ export const Tray = memo(function Tray() {
           key={`${filter.kind} ${filter.tone}`}
           pieces={shown}
           sideways={sideways}
-          across={sideways ? trayRows : Math.floor((tray.width - insets.right - 12) / TRAY_CELL.width)}
+          across={sideways ? trayRows : Math.floor((tray.width - insets.right - 12) / trayCell.width)}
           length={sideways ? tray.width - 8 : height - TRAY_HEAD_HEIGHT - SIZE.target}
         />
       ) : (
