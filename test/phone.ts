@@ -36,6 +36,7 @@ export function createPhone({
     disk,
     storage,
     events,
+    running: () => player,
     get actions() {
       return player.actions;
     },

@@ -37,12 +37,18 @@ test.each(SHAPES)('%i pieces of cut %s tile the picture, for any chapter', (coun
   fc.assert(tiles, { numRuns: Math.ceil(500 / count), seed: count });
 });
 
-test('the outlines never change', () => {
-  const digest = (cut) => createHash('sha256').update(outlinesOf(cut).join()).digest('hex').slice(0, 16);
-  expect(
-    SHAPES.map(([count, cutId]) => `${count}${cutId} ${digest(makeCut('s1-003', count, cutId))}`),
-  ).toMatchSnapshot();
-  expect(outlinePath(makeCut('s1-003', 48, 'B'), [0])).toMatchSnapshot();
+// Saved tables and the promise that a cut is always the same both rest on these.
+const GOLDEN = {
+  25: { A: '605faff159489876', B: 'a81b016f6024bbef', C: 'e4c1632816cfa84b' },
+  48: { A: 'ae5d171dec3ff178', B: 'a021cc2d1b394814', C: 'b77f78080e0881e0' },
+  96: { A: 'f65222a9dde95738', B: '4d2dc42c460235ef', C: '88cd877294f69885' },
+  150: { A: '959a43008aadda89', B: '1e6b61c31fcb7fcb', C: '72d0dbe38a2501fc' },
+  240: { A: 'faa36300cac28819', B: '4344391bc4ac30c6', C: 'facec69ce8bda0b9' },
+};
+
+test.each(SHAPES)('the outlines of %i pieces of cut %s never change', (count, cutId) => {
+  const digest = createHash('sha256').update(outlinesOf(makeCut('s1-003', count, cutId)).join());
+  expect(digest.digest('hex').slice(0, 16)).toBe(GOLDEN[count][cutId]);
 });
 
 test('another chapter or cut shares no outline', () => {

@@ -54,6 +54,13 @@ export function slotOf(grid: Grid, piece: number): Point {
   return { x: (column + 0.5) * width, y: (row + 0.5) * height };
 }
 
+/** The piece whose cell holds a point, or null outside the picture. */
+export function slotAt(grid: Grid, { x, y }: Point): number | null {
+  if (x < 0 || y < 0 || x >= PICTURE.width || y >= PICTURE.height) return null;
+  const { width, height } = cellSize(grid);
+  return Math.floor(y / height) * grid.columns + Math.floor(x / width);
+}
+
 /** Null beyond the picture's border. */
 export function neighbourOf(grid: Grid, piece: number, side: Side): number | null {
   const { column, row } = cellOf(grid, piece);

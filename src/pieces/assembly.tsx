@@ -24,7 +24,13 @@ export const Assembly = memo(function Assembly({ picture, seamStyle, bed, ...pie
     <View aria-hidden style={styles.origin}>
       <View style={[box(scaled(window, scale)), styles.clip]}>
         {/* Laid out at full size, so that zooming neither reloads nor blurs it. */}
-        <Image source={picture} alt="" cachePolicy="memory" loading="eager" style={[styles.picture, { transform }]} />
+        <Image
+          source={picture}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          loading="eager"
+          style={[styles.picture, { transform }]}
+        />
       </View>
       <Animated.View style={[styles.origin, seamStyle]}>
         <Seams {...pieces} />

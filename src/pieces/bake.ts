@@ -8,11 +8,12 @@ import {
   Skia,
   type SkImage,
   type SkPath,
+  StrokeJoin,
 } from '@shopify/react-native-skia';
 import type { Cut } from '../jigsaw/cut';
 import { grown, type Rect } from '../jigsaw/geometry';
 import { outlinePath, outsidePath, pieceBounds } from '../jigsaw/outline';
-import { CUT_LINE_WIDTH, type Layer, LAYERS, layerUnit } from './layers';
+import { CUT_LINE_WIDTH, GLOW_WIDTH, type Layer, LAYERS, layerUnit, unblurred } from './layers';
 import { offscreen, type Own } from './offscreen';
 
 /** A PNG and its place in the picture. Plain images cost a list nothing, where a canvas each would. */
@@ -21,9 +22,12 @@ export interface Sprite {
   readonly rect: Rect;
 }
 
+const SHADOWS = { tray: LAYERS.shadow, table: LAYERS.tableShadow, picture: LAYERS.raisedShadow };
+
 export interface Recipe {
   readonly piece: number;
-  readonly lies: 'tray' | 'table';
+  /** On the `picture` is on top of placed pieces. */
+  readonly lies: keyof typeof SHADOWS;
   /** Neighbours in the same group, on which the piece casts no shadow. */
   readonly joined: readonly number[];
   /** Points per picture pixel. */
@@ -55,6 +59,7 @@ function painterOn(canvas: SkCanvas, own: Own, unit: number) {
     paint.setColor(Skia.Color(colour));
     paint.setAlphaf(opacity);
     paint.setStyle(strokeWidth > 0 ? PaintStyle.Stroke : PaintStyle.Fill);
+    paint.setStrokeJoin(StrokeJoin.Round);
     paint.setStrokeWidth(strokeWidth * unit);
     if (sigma > 0) paint.setMaskFilter(own(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma * unit, true)));
     canvas.save();
@@ -69,7 +74,7 @@ const shadowed = (bounds: Rect, { x, y, sigma }: Layer, unit: number): Rect =>
 
 export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio: number): Sprite {
   const unit = layerUnit(cut.grid, recipe.scale);
-  const shadow = recipe.lies === 'tray' ? LAYERS.shadow : LAYERS.raisedShadow;
+  const shadow = SHADOWS[recipe.lies];
   const bounds = shadowed(pieceBounds(cut, recipe.piece), shadow, unit);
   const density = Math.min(recipe.scale * pixelRatio, MOST_PIXELS / Math.max(bounds.width, bounds.height));
   return bake(bounds, density, (canvas, own) => {
@@ -81,6 +86,7 @@ export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio
     canvas.save();
     if (recipe.joined.length > 0) canvas.clipPath(pathOf(outlinePath(cut, recipe.joined)), ClipOp.Difference, true);
     paint(outline, shadow);
+    if (recipe.lies === 'picture') paint(outline, LAYERS.glow, GLOW_WIDTH);
     paint(outline, LAYERS.boardEdge);
     canvas.restore();
 
@@ -88,8 +94,8 @@ export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio
     canvas.clipPath(outline, ClipOp.Intersect, true);
     canvas.drawImageOptions(picture, 0, 0, FilterMode.Linear, density < 0.45 ? MipmapMode.Nearest : MipmapMode.None);
     const surroundings = pathOf(outsidePath(data, bounds));
-    paint(surroundings, LAYERS.light);
-    paint(surroundings, LAYERS.shade);
+    for (const bevel of [LAYERS.light, LAYERS.shade])
+      paint(surroundings, recipe.lies === 'tray' ? unblurred(bevel) : bevel);
     canvas.restore();
     paint(outline, LAYERS.cutLine, CUT_LINE_WIDTH);
   });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { makeCut } from '../jigsaw/cut';
 import { type CutId, FRAME, PICTURE, type PieceCount, piecesOf } from '../jigsaw/grid';
@@ -6,12 +6,10 @@ import { usePictures } from '../services/library';
 import { useTheme } from '../ui/theme';
 import { Assembly } from './assembly';
 import { SOLVED_SEAM_OPACITY } from './layers';
-import { holdPicture } from './picture-pixels';
 import { Rim, RIM } from './rim';
+import { useHeadStart } from './use-head-start';
 
 const WASH = 0.34;
-/** Long enough for the screen around the preview to have been drawn. */
-const QUIET_MS = 400;
 
 interface Props {
   readonly chapterId: string;
@@ -28,17 +26,7 @@ export function BoardPreview({ chapterId, pieceCount, cutId, placed, solved, wid
   const { picture } = usePictures(chapterId);
   const { well } = useTheme();
   const cut = useMemo(() => makeCut(chapterId, pieceCount, cutId), [chapterId, pieceCount, cutId]);
-
-  // An unsolved board is about to be opened, and decoding its picture is the slowest part of that.
-  useEffect(() => {
-    if (solved) return;
-    let release: (() => void) | undefined;
-    const timer = setTimeout(() => ({ release } = holdPicture(picture)), QUIET_MS);
-    return () => {
-      clearTimeout(timer);
-      release?.();
-    };
-  }, [picture, solved]);
+  useHeadStart(solved ? null : picture, { chapterId, pieceCount, cutId, placed });
 
   const scale = Math.max(1, width - 2 * RIM) / PICTURE.width;
   return (

@@ -4,8 +4,8 @@ import { type Samples, SAMPLES_PER_SIDE } from '../jigsaw/tones';
 import { offscreen } from './offscreen';
 
 interface Holding {
-  readonly image: Promise<SkImage>;
-  holders: number;
+  readonly image: Promise<SkImage | null>;
+  readonly holders: Set<unknown>;
 }
 
 const held = new Map<number, Holding>();
@@ -22,20 +22,24 @@ async function decode(picture: number): Promise<SkImage> {
   return image;
 }
 
-/** A picture for Skia to cut pieces from. Its 12 MB are shared by all who hold it, and freed when the last lets go. */
-export function holdPicture(picture: number): { image: Promise<SkImage>; release(): void } {
-  const holding = held.get(picture) ?? { image: decode(picture), holders: 0 };
+/**
+ * Hands over a picture for Skia to cut pieces from, or null if it cannot be read, and returns a function that lets go.
+ * Its 12 MB are shared by all who hold it, and freed with the last.
+ */
+export function holdPicture(picture: number, receive: (image: SkImage | null) => void): () => void {
+  const holding: Holding = held.get(picture) ?? { image: decode(picture).catch(() => null), holders: new Set() };
   const forget = () => held.get(picture) === holding && held.delete(picture);
   held.set(picture, holding);
-  holding.holders++;
-  holding.image.catch(forget);
-  return {
-    image: holding.image,
-    release() {
-      if (--holding.holders > 0) return;
-      forget();
-      holding.image.then((image) => image.dispose(), forget);
-    },
+  holding.holders.add(receive);
+  void holding.image.then((image) => {
+    if (!image) forget();
+    if (holding.holders.has(receive)) receive(image);
+  });
+  return () => {
+    holding.holders.delete(receive);
+    if (holding.holders.size > 0) return;
+    forget();
+    void holding.image.then((image) => image?.dispose());
   };
 }
 

@@ -19,7 +19,7 @@ export function SpriteImage({ sprite: { uri, rect }, centre, scale }: SpriteProp
   return (
     <Image
       source={uri}
-      alt=""
+      accessibilityLabel=""
       contentFit="fill"
       // From memory, a sprite that moves to another view shows there in the same frame.
       cachePolicy="memory"

@@ -1,16 +1,32 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
-import type { Cut } from '../jigsaw/cut';
-import { tonesOf } from '../jigsaw/tones';
+import { type Cut, makeCut } from '../jigsaw/cut';
+import { type Samples, type Tone, tonesOf } from '../jigsaw/tones';
+import { trayOrder } from '../jigsaw/tray';
 import { bakePiece } from './bake';
 import { samplePicture } from './picture-pixels';
-import { createSprites } from './sprites';
+import { createSprites, type Sprites } from './sprites';
 
-/** A picture once it has been cut up. It is good for as long as the picture is held. */
-export function makePuzzle(picture: SkImage, cut: Cut) {
-  const samples = samplePicture(picture, cut.grid);
-  const sprites = createSprites((recipe) => bakePiece(picture, cut, recipe, PixelRatio.get()));
-  return { cut, samples, tones: tonesOf(samples), sprites };
+/** A picture once it has been cut up. */
+export interface Puzzle {
+  readonly cut: Cut;
+  readonly samples: Samples;
+  readonly tones: readonly Tone[];
+  /** Of the tray. */
+  readonly order: readonly number[];
+  readonly sprites: Sprites;
 }
 
-export type Puzzle = ReturnType<typeof makePuzzle>;
+const latest = new WeakMap<SkImage, { readonly key: string; readonly puzzle: Puzzle }>();
+
+/** A picture keeps its latest puzzle for as long as it is held, so the Board takes over what the preview prepared. */
+export function puzzleOf(picture: SkImage, ...seed: Parameters<typeof makeCut>): Puzzle {
+  const known = latest.get(picture);
+  if (known?.key === seed.join()) return known.puzzle;
+  const cut = makeCut(...seed);
+  const samples = samplePicture(picture, cut.grid);
+  const sprites = createSprites((recipe) => bakePiece(picture, cut, recipe, PixelRatio.get()));
+  const puzzle = { cut, samples, tones: tonesOf(samples), order: trayOrder(...seed), sprites };
+  latest.set(picture, { key: seed.join(), puzzle });
+  return puzzle;
+}

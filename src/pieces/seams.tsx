@@ -5,28 +5,28 @@ import { contains, grown, overlapOf, type Rect } from '../jigsaw/geometry';
 import { cellSize, FRAME, meanSide, neighbourOf, slotOf } from '../jigsaw/grid';
 import { sidePath } from '../jigsaw/outline';
 import { Drawing } from './drawing';
-import { CUT_LINE_WIDTH, type Layer, LAYERS, layerUnit } from './layers';
+import { CUT_LINE_WIDTH, type Layer, LAYERS, layerUnit, unblurred } from './layers';
 
 /** How far a row's top and left sides stray above and below it, in mean cell sides. */
 const OVERHANG = { above: 0.65, below: 0.18 };
 
 const Band = memo(function Band({ path, unit, ...place }: Rect & { path: string; unit: number; scale: number }) {
   // Half of a bevel's offset, with a stroke as wide as the offset, covers the same sliver beside the cut.
-  const stroke = ({ colour, opacity, x, y }: Layer, width: number, strength: number) => (
+  const stroke = ({ colour, opacity, x, y }: Layer, width: number) => (
     <Path
       d={path}
       fill="none"
       stroke={colour}
-      strokeOpacity={opacity * strength}
+      strokeOpacity={opacity}
       strokeWidth={width * unit}
       transform={`translate(${x * unit * 0.6} ${y * unit * 0.6})`}
     />
   );
   return (
     <Drawing {...place}>
-      {stroke(LAYERS.light, 0.95, 0.8)}
-      {stroke(LAYERS.shade, 0.95, 0.65)}
-      {stroke(LAYERS.cutLine, CUT_LINE_WIDTH, 1)}
+      {stroke(unblurred(LAYERS.light), 1)}
+      {stroke(unblurred(LAYERS.shade), 0.9)}
+      {stroke(LAYERS.cutLine, CUT_LINE_WIDTH)}
     </Drawing>
   );
 });

@@ -6,12 +6,10 @@ const SLICE_MS = 8;
 
 const keyOf = ({ joined, scale }: Recipe): string => `${scale} ${joined.join()}`;
 
-/** One board's sprites. Only what is on screen is baked, and each piece keeps one for the tray and one for the table. */
+/** One board's sprites. Only what is on screen is baked, and each piece keeps one for each place that it has lain. */
 export function createSprites(bake: (recipe: Recipe) => Sprite) {
-  const baked = {
-    tray: new Map<number, Sprite & { key: string }>(),
-    table: new Map<number, Sprite & { key: string }>(),
-  };
+  const shelf = () => new Map<number, Sprite & { key: string }>();
+  const baked = { tray: shelf(), table: shelf(), picture: shelf() };
   const orders = new Map<() => void, Recipe>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -36,7 +34,7 @@ export function createSprites(bake: (recipe: Recipe) => Sprite) {
     bakeNow,
     /** The piece's last sprite, which serves until the right one is ready. */
     nearest: ({ piece, lies }: Recipe): Sprite | undefined =>
-      baked[lies].get(piece) ?? baked.tray.get(piece) ?? baked.table.get(piece),
+      baked[lies].get(piece) ?? baked.table.get(piece) ?? baked.picture.get(piece) ?? baked.tray.get(piece),
     /** Returns a function that cancels the order. */
     order(recipe: Recipe, deliver: () => void): () => void {
       if (!isBaked(recipe)) {

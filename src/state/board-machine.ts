@@ -2,7 +2,7 @@ import { type ActorRefFrom, assign, enqueueActions, fromCallback, raise, setup }
 import type { Point } from '../jigsaw/geometry';
 import { GRIDS } from '../jigsaw/grid';
 import { applyMove, chooseHint, groupOf, type Move } from '../jigsaw/moves';
-import { hasSameShape, isFinished, type SavedBoard } from '../progress/board';
+import { isFinished, type SavedBoard } from '../progress/board';
 import type { BoardShape } from '../progress/history';
 import type { Player } from './player';
 
@@ -43,7 +43,7 @@ type Grab = Pick<Carried, 'piece' | 'from'>;
 type Landing = Pick<Extract<Move, { kind: 'drop' }>, 'at' | 'reach'>;
 
 type BoardEvent =
-  | { type: 'ready' | 'failed' | 'retry' | 'finished' | 'replaced' | 'hintRested' }
+  | { type: 'ready' | 'failed' | 'retry' | 'finished' | 'hintRested' }
   | { type: 'stow' | 'cancel' | 'sweep' | 'askReset' }
   | ({ type: 'lift' } & Grab)
   | ({ type: 'select' } & Grab)
@@ -72,16 +72,10 @@ function pieceInPlay({ carried, selected }: Context): Grab {
 export const boardMachine = setup({
   types: {} as { input: Input; context: Context; events: BoardEvent },
   actors: {
-    // Another device can finish this board, or replace it, through the cloud.
     sitting: fromCallback<BoardEvent, Input>(({ input, sendBack }) => {
       const { actions, store } = input.player;
-      let known = actions.openBoard(input.chapterId);
-      const unsubscribe = store.subscribe(() => {
-        const before = known;
-        known = boardOf(input);
-        if (!hasSameShape(before, known) || (isFinished(before) && !isFinished(known))) sendBack({ type: 'replaced' });
-        if (isFinished(known)) sendBack({ type: 'finished' });
-      });
+      actions.openBoard(input.chapterId);
+      const unsubscribe = store.subscribe(() => isFinished(boardOf(input)) && sendBack({ type: 'finished' }));
       return () => {
         unsubscribe();
         actions.leaveBoard();
@@ -130,12 +124,7 @@ export const boardMachine = setup({
   },
   initial: 'loading',
   states: {
-    loading: {
-      on: {
-        ready: [{ guard: ({ context }) => isFinished(boardOf(context)), target: 'solved' }, { target: 'playing' }],
-        failed: 'unreadable',
-      },
-    },
+    loading: { on: { ready: 'playing', failed: 'unreadable' } },
     unreadable: { on: { retry: 'loading' } },
     playing: {
       initial: 'idle',
@@ -168,7 +157,6 @@ export const boardMachine = setup({
         },
         sweep: { target: '.idle', actions: { type: 'move', params: { kind: 'sweep' } } },
         cancel: '.idle',
-        replaced: { target: '.idle', actions: assign(EMPTY_HANDED) },
         askReset: 'resetting',
         finished: 'solved',
       },
@@ -242,7 +230,7 @@ export const boardMachine = setup({
         },
       },
     },
-    solved: { on: { replaced: { target: 'playing', actions: assign(EMPTY_HANDED) } } },
+    solved: {},
   },
 });
 

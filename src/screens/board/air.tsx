@@ -1,7 +1,13 @@
 import { useSelector } from '@xstate/react';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { type Camera, isNearHome, showing, toScreen } from '../../jigsaw/camera';
 import { around, between, minus, mix, ORIGIN, scaled } from '../../jigsaw/geometry';
@@ -10,8 +16,8 @@ import { groupOf, positionOf } from '../../jigsaw/moves';
 import { bakeLiftedShadow } from '../../pieces/bake';
 import { box } from '../../pieces/box';
 import { PieceImage, SpriteImage } from '../../pieces/piece-image';
+import { trayScale } from '../../pieces/tray-size';
 import type { Carried } from '../../state/board-machine';
-import { trayScale } from './arrangement';
 import { EdgeFollower } from './edge-follower';
 import { spriteScale, tiltOf } from './loose-pieces';
 import { TIMING } from './motion';
@@ -56,19 +62,24 @@ const Flight = memo(function Flight({ carried, restingScale }: { carried: Carrie
     if (manner === 'hinted') camera.glideTo(showing(camera.viewport, camera.live.get(), slotOf(cut.grid, piece)));
   }, [camera, cut, manner, piece]);
 
+  // With Reduce Motion, a piece is at its goal at once and fades in there.
+  const travelled = useDerivedValue(() => (still ? Math.ceil(landed.get()) : landed.get()));
   const byHand = manner === 'held' || manner === 'dropped';
   const growth = pieces.length === 1 ? LIFTED_SIZE.single : LIFTED_SIZE.group;
+  // Place and pose are on separate views, since a browser moves a layer most cheaply by translation alone.
+  const place = useAnimatedStyle(() => {
+    const aloft = byHand ? between(from, grip.get(), lifted.get()) : from;
+    const { x, y } = between(aloft, goal ? toScreen(live.get(), goal) : fromTray ? from : aloft, travelled.get());
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
   const pose = useAnimatedStyle(() => {
-    const view = live.get();
-    const up = lifted.get();
-    const down = still ? Math.ceil(landed.get()) : landed.get();
-    const aloft = byHand ? between(from, grip.get(), up) : from;
-    const { x, y } = between(aloft, goal ? toScreen(view, goal) : fromTray ? from : aloft, down);
-    const size = mix(mix(fromTray ? inTray : view.scale, view.scale * growth, up), goal ? view.scale : inTray, down);
+    const onTable = live.get().scale;
+    const [up, down] = [lifted.get(), travelled.get()];
+    const size = mix(mix(fromTray ? inTray : onTable, onTable * growth, up), goal ? onTable : inTray, down);
     const degrees = mix(fromTray ? tilt * up : tilt, goalTilt, down);
     return {
       opacity: still && !byHand ? landed.get() : 1,
-      transform: [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }, { scale: size / scale }],
+      transform: [{ rotate: `${degrees}deg` }, { scale: size / scale }],
     };
   });
   const height = useAnimatedStyle(() => ({ opacity: lifted.get() * (1 - landed.get() ** 4) }));
@@ -90,11 +101,13 @@ const Flight = memo(function Flight({ carried, restingScale }: { carried: Carrie
     [cut, loose, piece, pieces, puzzle, scale],
   );
   return (
-    <Animated.View style={[styles.flight, pose]}>
-      <Animated.View style={[styles.point, height]}>
-        <SpriteImage sprite={shadow} centre={slot} scale={scale} />
+    <Animated.View style={[styles.flight, place]}>
+      <Animated.View style={[styles.point, pose]}>
+        <Animated.View style={[styles.point, height]}>
+          <SpriteImage sprite={shadow} centre={slot} scale={scale} />
+        </Animated.View>
+        {faces}
       </Animated.View>
-      {faces}
     </Animated.View>
   );
 });

@@ -1,14 +1,11 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import type { Cut } from '../../jigsaw/cut';
 import { clamp, type Rect, type Size } from '../../jigsaw/geometry';
-import { cellSize, meanSide, PICTURE, slotOf } from '../../jigsaw/grid';
-import { pieceBounds } from '../../jigsaw/outline';
+import { PICTURE } from '../../jigsaw/grid';
+import { trayCellOn } from '../../pieces/tray-size';
 
 export const TRAY_HEAD_HEIGHT = 104;
 
-const TRAY_CELLS = { phone: { width: 82, height: 68 }, tablet: { width: 110, height: 94 } };
 const BAR_HEIGHT = 48;
-const LEAST_TRAY_PIECE = 56;
 
 /** Where the three parts of the Board lie on screen. */
 export interface Arrangement {
@@ -25,7 +22,7 @@ export interface Arrangement {
 }
 
 export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangement {
-  const trayCell = Math.min(width, height) >= 600 ? TRAY_CELLS.tablet : TRAY_CELLS.phone;
+  const trayCell = trayCellOn({ width, height });
   if (width > height) {
     const roomy = height >= 600 && width >= 900;
     const left = insets.left + (roomy ? 194 : clamp(width * 0.17, 112, 140));
@@ -57,16 +54,4 @@ export function arrange({ width, height }: Size, insets: EdgeInsets): Arrangemen
     trayRows,
     trayCell,
   };
-}
-
-/** Points per picture pixel in the tray: alike for all pieces, but that none is too small to see or too large for its cell. */
-export function trayScale(cut: Cut, piece: number, trayCell: Size): number {
-  const { x, y, width, height } = pieceBounds(cut, piece);
-  const centre = slotOf(cut.grid, piece);
-  const usual = (trayCell.height - 4) / (cellSize(cut.grid).height + 0.56 * meanSide(cut.grid));
-  const fitting = Math.min(
-    trayCell.width / 2 / Math.max(centre.x - x, x + width - centre.x),
-    (trayCell.height / 2 - 1) / Math.max(centre.y - y, y + height - centre.y),
-  );
-  return Math.max(Math.min(usual, fitting), LEAST_TRAY_PIECE / Math.max(width, height));
 }

@@ -88,7 +88,7 @@ function Lid({ chapter, worded }: { readonly chapter: Chapter; readonly worded: 
     <>
       <Touchable testID="board-lid" aria-label="Box lid" onPress={() => setOpen(true)} style={!roomy && styles.action}>
         <View style={[styles.lid, roomy ? styles.largeLid : styles.smallLid]}>
-          <Image source={roomy ? picture : thumbnail} alt="" style={styles.lidPicture} />
+          <Image source={roomy ? picture : thumbnail} accessibilityLabel="" style={styles.lidPicture} />
         </View>
         {roomy ? (
           <View style={styles.caption}>

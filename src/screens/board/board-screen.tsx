@@ -53,20 +53,10 @@ export function BoardScreen({ place }: { readonly place: Place }) {
   const [image, setImage] = useState<SkImage | null>(null);
   useEffect(() => {
     if (unreadable) return;
-    const held = holdPicture(picture);
-    let wanted = true;
-    held.image.then(
-      (decoded) => {
-        if (!wanted) return;
-        setImage(decoded);
-        actor.send({ type: 'ready' });
-      },
-      () => wanted && actor.send({ type: 'failed' }),
-    );
-    return () => {
-      wanted = false;
-      held.release();
-    };
+    return holdPicture(picture, (decoded) => {
+      setImage(decoded);
+      actor.send({ type: decoded ? 'ready' : 'failed' });
+    });
   }, [actor, picture, unreadable]);
 
   const board = useStore(

@@ -1,4 +1,3 @@
-import { Platform, type PointerEvent } from 'react-native';
 import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -136,14 +135,7 @@ export function trayGesture(play: Play, cell: string, piece: number, scrolls: Sc
     x: () => carrying().activeOffsetY([-SLOP, SLOP]),
     y: () => Gesture.Race(carrying().activeOffsetX([-SLOP, SLOP]), carrying().activateAfterLongPress(LONG_PRESS_MS)),
   };
-  // In a browser the pan skips the one move that leaves its view, and the piece would stop short of a resting finger.
-  const onPointerMove = ({ nativeEvent: { clientX, clientY, pointerType } }: PointerEvent) =>
-    follow({
-      absoluteX: clientX,
-      absoluteY: clientY,
-      pointerType: pointerType === 'mouse' ? PointerType.MOUSE : PointerType.TOUCH,
-    });
-  return { gesture: gestures[scrolls](), onPointerMove: Platform.OS === 'web' ? onPointerMove : undefined };
+  return { gesture: gestures[scrolls](), follow };
 }
 
 /** `raised` is how many points the drawer stands above shut, up to `travel`. */

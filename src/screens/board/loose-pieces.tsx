@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../jigsaw/camera';
 import { describePiece } from '../../jigsaw/describe';
 import { around, contains, grown, plus, type Rect, scaled } from '../../jigsaw/geometry';
-import { cellSize, meanSide, slotOf } from '../../jigsaw/grid';
+import { cellSize, meanSide, slotAt, slotOf } from '../../jigsaw/grid';
 import type { Group } from '../../jigsaw/layout';
 import { seededRandom } from '../../jigsaw/random';
 import { box } from '../../pieces/box';
@@ -26,9 +26,10 @@ interface PieceProps {
   readonly group: Group;
   readonly scale: number;
   readonly inView: boolean;
+  readonly lies: 'table' | 'picture';
 }
 
-const LoosePiece = memo(function LoosePiece({ piece, group, scale, inView }: PieceProps) {
+const LoosePiece = memo(function LoosePiece({ piece, group, scale, inView, lies }: PieceProps) {
   const { puzzle, camera, select } = usePlay();
   const { cut, samples } = puzzle;
   const state = usePieceState(piece);
@@ -50,7 +51,7 @@ const LoosePiece = memo(function LoosePiece({ piece, group, scale, inView }: Pie
     >
       {state === 'selected' && <View style={styles.halo} />}
       <View style={[styles.face, { transform }]}>
-        <PieceImage puzzle={puzzle} piece={piece} lies="table" scale={baked} group={group.pieces} />
+        <PieceImage puzzle={puzzle} piece={piece} lies={lies} scale={baked} group={group.pieces} />
       </View>
     </Target>
   );
@@ -59,10 +60,13 @@ const LoosePiece = memo(function LoosePiece({ piece, group, scale, inView }: Pie
 export function LoosePieces({ scale, window }: { readonly scale: number; readonly window: Rect }) {
   const { grid } = usePlay().puzzle.cut;
   const near = grown(window, meanSide(grid));
+  const placed = new Set<number | null>(useLayout((board) => board.placed));
   return useLayout((board) => board.table).flatMap((group) =>
-    group.pieces.map((piece) => (
-      <LoosePiece key={piece} {...{ piece, group, scale }} inView={contains(near, plus(slotOf(grid, piece), group))} />
-    )),
+    group.pieces.map((piece) => {
+      const at = plus(slotOf(grid, piece), group);
+      const lies = placed.has(slotAt(grid, at)) ? 'picture' : 'table';
+      return <LoosePiece key={piece} {...{ piece, group, scale, lies }} inView={contains(near, at)} />;
+    }),
   );
 }
 

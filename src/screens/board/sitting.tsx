@@ -6,9 +6,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../catalogue/lookup';
 import { isNearHome, viewportOf } from '../../jigsaw/camera';
-import { makeCut } from '../../jigsaw/cut';
 import { ORIGIN, type Size } from '../../jigsaw/geometry';
-import { makePuzzle } from '../../pieces/puzzle';
+import { puzzleOf } from '../../pieces/puzzle';
 import { RIM } from '../../pieces/rim';
 import type { BoardShape } from '../../progress/history';
 import { useServices } from '../../services/services';
@@ -39,10 +38,7 @@ interface Props extends BoardShape, Size {
 export const Sitting = memo(function Sitting({ actor, place, image, pieceCount, cutId, width, height }: Props) {
   const { chapter } = place;
   const insets = useSafeAreaInsets();
-  const puzzle = useMemo(
-    () => makePuzzle(image, makeCut(chapter.id, pieceCount, cutId)),
-    [image, chapter, pieceCount, cutId],
-  );
+  const puzzle = useMemo(() => puzzleOf(image, chapter.id, pieceCount, cutId), [image, chapter, pieceCount, cutId]);
   const arrangement = useMemo(() => arrange({ width, height }, insets), [width, height, insets]);
   const viewport = useMemo(() => viewportOf(arrangement.view, FRAME_MARGIN, puzzle.cut.grid), [arrangement, puzzle]);
   const { camera, resting } = useCamera(viewport);

@@ -1,5 +1,5 @@
 import { useSelector } from '@xstate/react';
-import { memo, useDeferredValue, useEffect, useMemo } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -73,7 +73,8 @@ export const Table = memo(function Table({ resting, ...shown }: Props) {
   useEffect(() => table.set(groups), [table, groups]);
   const touch = useSharedValue(NO_TOUCH);
   const gesture = useMemo(() => tableGesture(play, table, touch), [play, table, touch]);
-  const wheelRef = useBrowserEvent('wheel', (event) => {
+  const surface = useRef<View>(null);
+  useBrowserEvent(surface, 'wheel', (event) => {
     event.preventDefault();
     // A trackpad's pinch arrives as a slow wheel with the control key down.
     wheel({ x: event.clientX, y: event.clientY }, event.deltaY * (event.ctrlKey ? 5 : 1));
@@ -90,7 +91,7 @@ export const Table = memo(function Table({ resting, ...shown }: Props) {
   const sharp = useMemo(() => overlapOf(FRAME, window), [window]);
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={wheelRef} collapsable={false} style={StyleSheet.absoluteFill}>
+      <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[box(FRAME), styles.layer, lens]}>
           <View testID="board-frame" style={sheet(fit)}>
             <View accessible role="img" aria-label={shown.chapter.pictureDescription} style={StyleSheet.absoluteFill} />

@@ -1,15 +1,16 @@
 import { memo, useEffect, useId, useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, type View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { describePiece } from '../../jigsaw/describe';
 import { centreOf } from '../../jigsaw/geometry';
 import { PieceImage } from '../../pieces/piece-image';
+import { trayScale } from '../../pieces/tray-size';
 import { useTheme } from '../../ui/theme';
 import { SIZE } from '../../ui/tokens';
-import { trayScale } from './arrangement';
 import { type ScrollAxis, trayGesture } from './gestures';
 import { usePlay } from './play';
 import { focusOn } from './target';
+import { useBrowserEvent } from './use-browser-event';
 import { usePieceState } from './use-layout';
 
 const TOUCH_ACTIONS = { x: 'pan-x', y: 'pan-y', none: 'none' } as const;
@@ -22,11 +23,23 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
   const state = usePieceState(piece);
   const view = useRef<View>(null);
   const cell = useId();
-  const { gesture, onPointerMove } = useMemo(
-    () => trayGesture(play, cell, piece, scrolls),
-    [play, cell, piece, scrolls],
-  );
+  const { gesture, follow } = useMemo(() => trayGesture(play, cell, piece, scrolls), [play, cell, piece, scrolls]);
   const label = useMemo(() => describePiece(puzzle.cut, puzzle.samples, piece), [puzzle, piece]);
+
+  // In a browser the pan skips the one move that leaves its view, and the grid would scroll under a piece lifted by
+  // holding. Nothing above the cell has a use for a drag's moves.
+  useBrowserEvent(view, 'pointermove', (event) => {
+    if (holder.get() !== cell) return;
+    event.stopPropagation();
+    const pointerType = event.pointerType === 'mouse' ? PointerType.MOUSE : PointerType.TOUCH;
+    follow({ absoluteX: event.clientX, absoluteY: event.clientY, pointerType });
+  });
+  const keepTouch = (event: TouchEvent) => {
+    if (holder.get() !== cell) return;
+    event.stopPropagation();
+    if (scrolls === 'y' && event.cancelable) event.preventDefault();
+  };
+  useBrowserEvent(view, 'touchmove', keepTouch, { passive: scrolls !== 'y' });
 
   // A gesture whose view goes, as when the phone is turned, never reports its end.
   useEffect(
@@ -49,7 +62,6 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
         role="button"
         testID={state === 'airborne' ? undefined : `piece-${piece}`}
         aria-label={label}
-        onPointerMove={onPointerMove}
         onPress={() => select(piece, view.current ? centreOf(view.current.getBoundingClientRect()) : undefined)}
         style={[
           styles.cell,

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { restocked } from '../../jigsaw/tray';
 import { usePlay } from './play';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const TrayList = memo(function TrayList({ pieces, sideways, across, length }: Props) {
-  const { actor, holder, arrangement } = usePlay();
+  const { actor, arrangement } = usePlay();
   const { trayCell } = arrangement;
   const [stock, setStock] = useState({ pieces, laid: pieces });
   if (stock.pieces !== pieces) setStock({ pieces, laid: restocked(stock.laid, pieces) });
@@ -33,6 +33,8 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
   );
 
   const pitch = sideways ? trayCell.width : trayCell.height;
+  // The first frame waits only for the cells in view.
+  const lookAhead = useDeferredValue(2 * pitch, 0);
   const scrolls = lines.length * pitch <= length ? 'none' : sideways ? 'x' : 'y';
   const renderLine = useCallback<ListRenderItem<string>>(
     ({ item }) => (
@@ -46,10 +48,10 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
   );
 
   const list = useRef<FlashListRef<string>>(null);
-  const ref = useBrowserEvent(sideways ? 'wheel' : 'touchmove', (event) => {
-    // A plain wheel cannot scroll sideways, and a browser would scroll the grid under a piece that was held and lifted.
-    if (event instanceof WheelEvent) list.current?.getScrollableNode().scrollBy(event.deltaY, 0);
-    else if (holder.get() !== null && event.cancelable) event.preventDefault();
+  const ref = useRef<View>(null);
+  // A plain wheel cannot scroll sideways.
+  useBrowserEvent(ref, 'wheel', ({ deltaY }) => list.current?.getScrollableNode().scrollBy(deltaY, 0), {
+    passive: true,
   });
 
   const selected = laid.indexOf(actor.getSnapshot().context.selected?.piece ?? -1);
@@ -62,7 +64,7 @@ export const TrayList = memo(function TrayList({ pieces, sideways, across, lengt
         renderItem={renderLine}
         horizontal={sideways}
         contentContainerStyle={styles.content}
-        drawDistance={2 * pitch}
+        drawDistance={lookAhead}
         initialScrollIndex={selected < 0 ? undefined : Math.floor(selected / across)}
         maintainVisibleContentPosition={STILL}
         showsHorizontalScrollIndicator={false}

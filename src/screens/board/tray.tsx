@@ -1,9 +1,9 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Filter, inTray, NO_FILTER, passes, trayOrder } from '../../jigsaw/tray';
+import { type Filter, inTray, NO_FILTER, passes } from '../../jigsaw/tray';
 import { box } from '../../pieces/box';
 import { Button, IconButton } from '../../ui/button';
 import { Grain } from '../../ui/grain';
@@ -17,7 +17,7 @@ import { TrayList } from './tray-list';
 import { useDrawer } from './use-drawer';
 import { useLayout } from './use-layout';
 
-export const Tray = memo(function Tray() {
+const Drawer = memo(function Drawer({ loose }: { readonly loose: readonly number[] }) {
   const { puzzle, arrangement } = usePlay();
   const { wide, roomy, view, tray, trayRows, trayCell } = arrangement;
   const { paper, well, line, rule } = useTheme();
@@ -25,9 +25,6 @@ export const Tray = memo(function Tray() {
   const travel = wide ? 0 : view.height;
   const drawer = useDrawer(travel);
 
-  const seed = useLayout(({ chapterId, pieceCount, cutId }) => [chapterId, pieceCount, cutId] as const);
-  const order = useMemo(() => trayOrder(...seed), [seed]);
-  const loose = useLayout((board) => inTray(order, board));
   const [filter, setFilter] = useState(NO_FILTER);
   const onFilter = useCallback((change: Partial<Filter>) => setFilter((before) => ({ ...before, ...change })), []);
   const matching = useCallback(
@@ -101,13 +98,19 @@ export const Tray = memo(function Tray() {
       ) : (
         <View style={styles.empty}>
           <BoardText variant="secondary" colour="soft">
-            {loose.length > 0 ? 'None of these are left.' : 'The last pieces are on the table.'}
+            {loose.length > 0 ? 'None of these are left.' : 'The tray is empty.'}
           </BoardText>
           {loose.length > 0 && <Button kind="quiet" label="Show all" onPress={() => setFilter(NO_FILTER)} />}
         </View>
       )}
     </Animated.View>
   );
+});
+
+export const Tray = memo(function Tray() {
+  const { order } = usePlay().puzzle;
+  // The tray catches up after the frame in which a piece snaps.
+  return <Drawer loose={useDeferredValue(useLayout((board) => inTray(order, board)))} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,19 +1,17 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect } from 'react';
 import { Platform, type View } from 'react-native';
 
-/** A ref for the view to listen on. React's own listeners for these events cannot prevent the default. */
-export function useBrowserEvent<Name extends 'wheel' | 'touchmove'>(
+/** Listens on a view in a browser, ahead of React, whose own listeners for these events cannot prevent the default. */
+export function useBrowserEvent<Name extends 'wheel' | 'touchmove' | 'pointermove'>(
+  view: RefObject<View | null>,
   name: Name,
   listener: (event: HTMLElementEventMap[Name]) => void,
-) {
-  const ref = useRef<View>(null);
-  const onEvent = useEffectEvent(listener);
+  { passive = false } = {},
+): void {
   useEffect(() => {
-    const element: unknown = ref.current;
+    const element: unknown = view.current;
     if (Platform.OS !== 'web' || !(element instanceof HTMLElement)) return;
-    const listen = (event: HTMLElementEventMap[Name]) => onEvent(event);
-    element.addEventListener(name, listen, { passive: false });
-    return () => element.removeEventListener(name, listen);
-  }, [name]);
-  return ref;
+    element.addEventListener(name, listener, { passive });
+    return () => element.removeEventListener(name, listener);
+  }, [view, name, listener, passive]);
 }

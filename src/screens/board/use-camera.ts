@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withTiming, type WithTimingConfig } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { type Camera, constrained, dragged, isNearHome, type Viewport } from '../../jigsaw/camera';
 import { distance, ORIGIN, plus, type Point, times } from '../../jigsaw/geometry';
@@ -10,18 +10,20 @@ const FLING_SECONDS = 0.09;
 const LEAST_FLING = 30;
 const WHEEL_REST_MS = 160;
 
-function steering(viewport: Viewport, live: ReturnType<typeof useSharedValue<Camera>>, rest: (at: Camera) => void) {
+function steering(viewport: Viewport, live: SharedValue<Camera>, rest: (at: Camera) => void) {
   let wheelTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function glideTo(target: Camera): void {
-    live.set(withTiming({ ...target }, TIMING.glide, (arrived) => arrived && scheduleOnRN(rest, target)));
+  /** The camera rests on whole points, since pixels moved by a fraction are blurred. */
+  function glideTo({ x, y, scale }: Camera, timing: WithTimingConfig = TIMING.glide): void {
+    const target = { x: Math.round(x), y: Math.round(y), scale };
+    live.set(withTiming(target, timing, (arrived) => arrived && scheduleOnRN(rest, target)));
   }
 
   function settle(velocity: Point): void {
     const camera = live.get();
     const fling = times(velocity, FLING_SECONDS);
     if (isNearHome(viewport, camera)) glideTo(viewport.home);
-    else if (distance(fling, ORIGIN) < LEAST_FLING) rest(camera);
+    else if (distance(fling, ORIGIN) < LEAST_FLING) glideTo(camera, { duration: 0 });
     else glideTo(constrained(viewport, { ...camera, ...plus(camera, fling) }));
   }
 

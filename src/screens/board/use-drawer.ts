@@ -34,7 +34,8 @@ export function useDrawer(travel: number) {
   useEffect(() => {
     if (!open) return;
     actor.send({ type: 'cancel' });
-    return actor.subscribe((state) => state.matches({ playing: 'idle' }) || slide(false)).unsubscribe;
+    return actor.subscribe(({ context }) => (context.selected || context.carried.length > 0) && slide(false))
+      .unsubscribe;
   }, [actor, open, slide]);
   useEffect(() => () => slide(false), [slide]);
   useAndroidBack(open ? () => slide(false) : null);

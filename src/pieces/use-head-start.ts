@@ -1,0 +1,37 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useEffectEvent } from 'react';
+import { Dimensions } from 'react-native';
+import { inTray } from '../jigsaw/tray';
+import type { BoardState } from '../progress/board';
+import { holdPicture } from './picture-pixels';
+import { puzzleOf } from './puzzle';
+import { trayCellOn, trayScale } from './tray-size';
+
+/** Long enough for the screen to have been drawn. */
+const QUIET_MS = 300;
+/** About what a phone's tray shows at first. */
+const FIRST_PIECES = 14;
+
+/** While a board waits to be opened, does the slow parts of opening it: the decoding, the tones and the first pieces. */
+export function useHeadStart(
+  picture: number | null,
+  board: Pick<BoardState, 'chapterId' | 'pieceCount' | 'cutId' | 'placed'>,
+): void {
+  const orderFirstPieces = useEffectEvent((image: SkImage) => {
+    const { cut, order, sprites } = puzzleOf(image, board.chapterId, board.pieceCount, board.cutId);
+    const cell = trayCellOn(Dimensions.get('window'));
+    return inTray(order, { placed: board.placed, table: [] })
+      .slice(0, FIRST_PIECES)
+      .map((piece) => sprites.order({ piece, lies: 'tray', joined: [], scale: trayScale(cut, piece, cell) }, () => {}));
+  });
+  useEffect(() => {
+    if (picture === null) return;
+    const undo: (() => void)[] = [];
+    const hold = () => undo.push(holdPicture(picture, (image) => image && undo.push(...orderFirstPieces(image))));
+    const timer = setTimeout(hold, QUIET_MS);
+    return () => {
+      clearTimeout(timer);
+      for (const step of undo) step();
+    };
+  }, [picture]);
+}
