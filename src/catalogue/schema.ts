@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { PICTURE } from '../jigsaw/grid';
 
-export { PICTURE };
-
 const text = z.string().trim().min(1);
 const ordinal = z.int().positive();
 

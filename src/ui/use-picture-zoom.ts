@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { PICTURE } from '../catalogue/schema';
+import { PICTURE } from '../jigsaw/grid';
 import { MOTION } from './tokens';
 
 const MOST_ZOOM = 5;

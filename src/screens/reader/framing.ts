@@ -1,4 +1,5 @@
-import { PICTURE, type Rectangle } from '../../catalogue/schema';
+import type { Rectangle } from '../../catalogue/schema';
+import { PICTURE } from '../../jigsaw/grid';
 
 const MOST_ZOOM = 2.4;
 /** The share of the window that a lit detail fills, where the picture allows. */

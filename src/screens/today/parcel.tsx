@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { PICTURE, type Chapter } from '../../catalogue/schema';
+import type { Chapter } from '../../catalogue/schema';
+import { PICTURE } from '../../jigsaw/grid';
 import { BoardPreview } from '../../pieces/board-preview';
 import { isFinished, type SavedBoard } from '../../progress/board';
 import { useBoard, usePreferredBoard } from '../../state/player-context';
