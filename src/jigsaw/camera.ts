@@ -35,6 +35,8 @@ const CLOSE_PIECE = 64;
 const LARGEST_PIECE = 130;
 const HOME_PULL = 28;
 const FOLLOW_BAND = 44;
+/** Enough to pull the table's corner out from under a button that floats there. */
+const TABLE_SLACK = 80;
 /** Screen points per millisecond, at the very edge. */
 const FOLLOW_SPEED = 0.55;
 
@@ -76,7 +78,7 @@ export const seenThrough = (camera: Camera, rect: Rect): Rect =>
 /** The one constraint: all of the table can be brought well into view, and it cannot be pushed away. */
 export function constrained({ rect }: Viewport, camera: Camera): Camera {
   'worklet';
-  const table = grown(scaled(TABLE, camera.scale), FOLLOW_BAND);
+  const table = grown(scaled(TABLE, camera.scale), TABLE_SLACK);
   const along = (value: number, start: number, spare: number) =>
     clamp(value, start + Math.min(0, spare), start + Math.max(0, spare));
   return {

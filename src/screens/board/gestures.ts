@@ -88,12 +88,14 @@ export function tableGesture(play: Play, table: SharedValue<readonly Group[]>, t
       if (doing === 'pressing' && first) scheduleOnRN(tapTable, first, pressed?.piece ?? null, Date.now());
       touch.set({ doing, pressed, fingers: fingers.filter(({ id }) => !changedTouches.some((up) => up.id === id)) });
     })
-    .onFinalize(({ velocityX, velocityY }, completed) => {
+    .onFinalize(({ velocityX, velocityY, translationX, translationY }, completed) => {
       const { doing } = touch.get();
       touch.set(NO_TOUCH);
       letGo(completed);
-      if (doing === 'panning') scheduleOnRN(settle, { x: velocityX, y: velocityY });
-      if (doing === 'pinching') scheduleOnRN(settle, ORIGIN);
+      if (doing !== 'panning' && doing !== 'pinching') return;
+      // The speed is fitted to the last few moves, and can point backwards for a finger that was stopping.
+      const flung = doing === 'panning' && velocityX * translationX + velocityY * translationY > 0;
+      scheduleOnRN(settle, flung ? { x: velocityX, y: velocityY } : ORIGIN);
     });
 }
 
@@ -150,5 +152,5 @@ export function drawerGesture(
     .activeOffsetY([-10, 10])
     .onStart(() => scheduleOnRN(onPull))
     .onChange(({ changeY }) => raised.set(clamp(raised.get() - changeY, 0, travel)))
-    .onEnd(({ translationY, velocityY }) => scheduleOnRN(onRest, translationY + 0.2 * velocityY < 0));
+    .onEnd(({ translationY }) => scheduleOnRN(onRest, translationY < 0));
 }
