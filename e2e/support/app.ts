@@ -14,7 +14,7 @@ export function appIn(page: Page) {
     async launch({ path = '/', device = 'phone', display = {} } = {}) {
       await page.addInitScript(
         ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
-        [`${device}/panel/display`, JSON.stringify(display)],
+        [`${device}/panel/display`, JSON.stringify(display)] as const,
       );
       await page.goto(`${path}?device=${device}`);
       await ready();

@@ -1,9 +1,11 @@
 import { expect, type Locator } from '@playwright/test';
+import { chapterIdOf } from '../../src/catalogue/ids';
 import { centreOf, minus, ORIGIN, plus, type Point, type Rect, times } from '../../src/jigsaw/geometry';
 import { type CutId, GRIDS, PICTURE, type PieceCount, slotOf } from '../../src/jigsaw/grid';
 import { newBoard, type SavedBoard } from '../../src/progress/board';
 import { packBoard } from '../../src/progress/formats';
-import type { App } from './app';
+import { NO_HISTORY } from '../../src/progress/history';
+import { type App, test as appTest } from './app';
 import { fingersOn } from './touch';
 
 /** An element's rectangle, once it has kept still for a frame. */
@@ -28,6 +30,12 @@ export function boardIn(app: App) {
   const tray = id('board-tray');
   const loose = page.getByTestId(/^piece-\d+$/);
 
+  const saveOnce = (key: string, record: object) =>
+    page.addInitScript((item) => localStorage.getItem(item.key) ?? localStorage.setItem(item.key, item.text), {
+      key,
+      text: JSON.stringify(record),
+    });
+
   async function progress() {
     const [placed = 0, total] = (await id('board-progress').innerText()).split(' of ').map(Number);
     return { placed, total: total as PieceCount };
@@ -43,13 +51,24 @@ export function boardIn(app: App) {
     /** Waits for every piece in the air to come down. */
     settled: () => expect(page.getByTestId('board-air').locator('> *')).toHaveCount(0),
 
-    /** Has the next launch find this board saved, unless the chapter has one by then. */
+    /** Has the first launch find this board saved. */
     async seed({ chapterId = 's1-001', ...given }: Partial<SavedBoard>, device = 'phone') {
       const saved = { ...newBoard(chapterId, { pieceCount: 25, cutId: 'A' }, 'daily', 1), ...given };
-      await page.addInitScript(({ key, value }) => localStorage.getItem(key) ?? localStorage.setItem(key, value), {
-        key: `${device}/progress/board.v1.${chapterId}`,
-        value: JSON.stringify({ board: packBoard(saved), table: saved.table }),
-      });
+      await saveOnce(`${device}/progress/board.v1.${chapterId}`, { board: packBoard(saved), table: saved.table });
+    },
+
+    /** Has the first launch find this many chapters opened, long ago. */
+    async seedOpened(count: number) {
+      const firstOpenedAt = Object.fromEntries(Array.from({ length: count }, (_, i) => [chapterIdOf(1, i + 1), 1]));
+      const progress = { ...NO_HISTORY.progress, firstOpenedAt, highestChapterIndexBySeason: { 'season-1': count } };
+      if (count > 0) await saveOnce('phone/progress/progress.v1', { history: { progress, days: {} }, unread: [] });
+    },
+
+    /** Launches straight into the first chapter's board. */
+    async open(saved: Partial<SavedBoard> = {}, display = {}) {
+      await board.seed(saved);
+      await app.launch({ path: '/board/s1-001', display });
+      await id('board-frame').waitFor();
     },
 
     async choose(pieceCount: PieceCount, cutId: CutId = 'A') {
@@ -141,3 +160,13 @@ export function boardIn(app: App) {
   };
   return board;
 }
+
+export const test = appTest.extend<{ board: ReturnType<typeof boardIn> }>({
+  board: ({ app }, provide) => provide(boardIn(app)),
+});
+
+/** The pieces from 0 up to `count`. */
+export const firstPieces = (count: number): number[] => [...Array(count).keys()];
+
+/** Matches a point to within half a point. */
+export const near = ({ x, y }: Point) => ({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });

@@ -1,12 +1,8 @@
-import type { CDPSession, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { between, type Point } from '../../src/jigsaw/geometry';
 
-const sessions = new WeakMap<Page, Promise<CDPSession>>();
-
-/** Real touches, which go through the browser's own hit testing and scrolling. */
-export function fingersOn(page: Page) {
-  const session = sessions.get(page) ?? page.context().newCDPSession(page);
-  sessions.set(page, session);
+function createFingers(page: Page) {
+  const session = page.context().newCDPSession(page);
   let touching: readonly Point[] = [];
 
   async function send(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: readonly Point[]) {
@@ -38,6 +34,8 @@ export function fingersOn(page: Page) {
     async swipe(from: Point, to: Point, steps = 4) {
       await fingers.down(from);
       await fingers.move([to], steps);
+      // The finger stops before it lifts, since Chromium swallows the tap that follows a fling.
+      await page.waitForTimeout(120);
       await fingers.up();
     },
     async pinch({ x, y }: Point, fromSpan: number, toSpan: number) {
@@ -53,5 +51,14 @@ export function fingersOn(page: Page) {
       await fingers.up();
     },
   };
+  return fingers;
+}
+
+const hands = new WeakMap<Page, ReturnType<typeof createFingers>>();
+
+/** Real touches, which go through the browser's own hit testing and scrolling. */
+export function fingersOn(page: Page) {
+  const fingers = hands.get(page) ?? createFingers(page);
+  hands.set(page, fingers);
   return fingers;
 }
