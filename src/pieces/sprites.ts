@@ -21,7 +21,8 @@ export function createSprites(bake: (recipe: Recipe) => Sprite) {
 
   function bakeSome(): void {
     const until = performance.now() + SLICE_MS;
-    for (const [deliver, recipe] of orders) {
+    const trayFirst = [...orders].sort(([, a], [, b]) => Number(b.lies === 'tray') - Number(a.lies === 'tray'));
+    for (const [deliver, recipe] of trayFirst) {
       orders.delete(deliver);
       bakeNow(recipe);
       deliver();

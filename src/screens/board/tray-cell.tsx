@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type View } from 'react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { describePiece } from '../../jigsaw/describe';
 import { centreOf } from '../../jigsaw/geometry';
+import { positionOf } from '../../jigsaw/moves';
 import { PieceImage } from '../../pieces/piece-image';
 import { trayScale } from '../../pieces/tray-size';
 import { useTheme } from '../../ui/theme';
@@ -11,7 +12,7 @@ import { type ScrollAxis, trayGesture } from './gestures';
 import { usePlay } from './play';
 import { focusOn } from './target';
 import { useBrowserEvent } from './use-browser-event';
-import { usePieceState } from './use-layout';
+import { useLayout, usePieceState } from './use-layout';
 
 const TOUCH_ACTIONS = { x: 'pan-x', y: 'pan-y', none: 'none' } as const;
 
@@ -21,6 +22,8 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
   const { trayCell } = play.arrangement;
   const { ink, sheet } = useTheme();
   const state = usePieceState(piece);
+  // The list drops a piece a little after the board does, and the cell must not offer it meanwhile.
+  const taken = useLayout((board) => positionOf(puzzle.cut.grid, board, piece) !== null) || state === 'airborne';
   const view = useRef<View>(null);
   const cell = useId();
   const { gesture, follow } = useMemo(() => trayGesture(play, cell, piece, scrolls), [play, cell, piece, scrolls]);
@@ -60,13 +63,13 @@ export const TrayCell = memo(function TrayCell({ piece, scrolls }: { piece: numb
       <Pressable
         ref={view}
         role="button"
-        testID={state === 'airborne' ? undefined : `piece-${piece}`}
+        testID={taken ? undefined : `piece-${piece}`}
         aria-label={label}
         onPress={() => select(piece, view.current ? centreOf(view.current.getBoundingClientRect()) : undefined)}
         style={[
           styles.cell,
           trayCell,
-          state === 'airborne' && styles.taken,
+          taken && styles.taken,
           state === 'selected' && { borderColor: ink, backgroundColor: sheet },
         ]}
       >
