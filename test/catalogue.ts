@@ -4,7 +4,7 @@ import type { Catalogue, Season } from '../src/catalogue/schema';
 const CHAPTERS_PER_ACT = 10;
 
 /** A season of numbered letters. With no chapters it is only announced. */
-function seasonOf(order, { chapters = 130, releaseDate = '2027-01-01' }): Season {
+function seasonOf(order: number, { chapters = 130, releaseDate = '2027-01-01' }): Season {
   const seasonId = `season-${order}`;
   return {
     id: seasonId,

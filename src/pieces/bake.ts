@@ -101,6 +101,14 @@ export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio
   });
 }
 
+/** The piece with no bevel or shadow, at one pixel to a point. */
+export function sketchPiece(picture: SkImage, cut: Cut, { piece, scale }: Recipe): Sprite {
+  return bake(pieceBounds(cut, piece), scale, (canvas, own) => {
+    canvas.clipPath(own(Skia.Path.MakeFromSVGString(outlinePath(cut, [piece]))), ClipOp.Intersect, true);
+    canvas.drawImageOptions(picture, 0, 0, FilterMode.Linear, MipmapMode.None);
+  });
+}
+
 /** The shadow under lifted pieces. It is so soft that a few pixels do. */
 export function bakeLiftedShadow(cut: Cut, pieces: readonly number[], scale: number): Sprite {
   const unit = layerUnit(cut.grid, scale);

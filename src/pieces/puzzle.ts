@@ -3,7 +3,7 @@ import { PixelRatio } from 'react-native';
 import { type Cut, makeCut } from '../jigsaw/cut';
 import { type Samples, type Tone, tonesOf } from '../jigsaw/tones';
 import { trayOrder } from '../jigsaw/tray';
-import { bakePiece } from './bake';
+import { bakePiece, sketchPiece } from './bake';
 import { samplePicture } from './picture-pixels';
 import { createSprites, type Sprites } from './sprites';
 
@@ -25,7 +25,10 @@ export function puzzleOf(picture: SkImage, ...seed: Parameters<typeof makeCut>):
   if (known?.key === seed.join()) return known.puzzle;
   const cut = makeCut(...seed);
   const samples = samplePicture(picture, cut.grid);
-  const sprites = createSprites((recipe) => bakePiece(picture, cut, recipe, PixelRatio.get()));
+  const sprites = createSprites(
+    (recipe) => bakePiece(picture, cut, recipe, PixelRatio.get()),
+    (recipe) => sketchPiece(picture, cut, recipe),
+  );
   const puzzle = { cut, samples, tones: tonesOf(samples), order: trayOrder(...seed), sprites };
   latest.set(picture, { key: seed.join(), puzzle });
   return puzzle;

@@ -3,11 +3,13 @@ import type { Recipe, Sprite } from './bake';
 
 /** Baking yields after this long, so that it never holds up a frame by much. */
 const SLICE_MS = 8;
+/** A table with more unbaked pieces than this is sketched whole first, or the last would be missing for seconds. */
+const MOST_UNSEEN = 12;
 
 const keyOf = ({ joined, scale }: Recipe): string => `${scale} ${joined.join()}`;
 
 /** One board's sprites. Only what is on screen is baked, and each piece keeps one for each place that it has lain. */
-export function createSprites(bake: (recipe: Recipe) => Sprite) {
+export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (recipe: Recipe) => Sprite) {
   const shelf = () => new Map<number, Sprite & { key: string }>();
   const baked = { tray: shelf(), table: shelf(), picture: shelf() };
   const orders = new Map<() => void, Recipe>();
@@ -19,7 +21,21 @@ export function createSprites(bake: (recipe: Recipe) => Sprite) {
     if (!isBaked(recipe)) baked[recipe.lies].set(recipe.piece, { ...bake(recipe), key: keyOf(recipe) });
   }
 
+  /** The piece's last sprite, which serves until the right one is ready. */
+  const nearest = ({ piece, lies }: Recipe): Sprite | undefined =>
+    baked[lies].get(piece) ?? baked.table.get(piece) ?? baked.picture.get(piece) ?? baked.tray.get(piece);
+
+  function sketchUnseen(): void {
+    const unseen = [...orders].filter(([, recipe]) => recipe.lies !== 'tray' && !nearest(recipe));
+    if (unseen.length <= MOST_UNSEEN) return;
+    for (const [deliver, recipe] of unseen) {
+      baked[recipe.lies].set(recipe.piece, { ...sketch(recipe), key: 'sketch' });
+      deliver();
+    }
+  }
+
   function bakeSome(): void {
+    sketchUnseen();
     const until = performance.now() + SLICE_MS;
     const trayFirst = [...orders].sort(([, a], [, b]) => Number(b.lies === 'tray') - Number(a.lies === 'tray'));
     for (const [deliver, recipe] of trayFirst) {
@@ -33,9 +49,7 @@ export function createSprites(bake: (recipe: Recipe) => Sprite) {
 
   return {
     bakeNow,
-    /** The piece's last sprite, which serves until the right one is ready. */
-    nearest: ({ piece, lies }: Recipe): Sprite | undefined =>
-      baked[lies].get(piece) ?? baked.table.get(piece) ?? baked.picture.get(piece) ?? baked.tray.get(piece),
+    nearest,
     /** Returns a function that cancels the order. */
     order(recipe: Recipe, deliver: () => void): () => void {
       if (!isBaked(recipe)) {
