@@ -47,7 +47,7 @@ function firebox(b: Brush, lit: boolean): void {
   });
 }
 
-function tulipTile(b: Brush): void {
+export function tulipTile(b: Brush): void {
   b.flat(rect(-19, -19, 38, 38), CHINA);
   for (const angle of [-0.7, 0.7 - PI]) leaf(b, 0, 17, angle, 19, '#3c8c50');
   b.line('0 17,0 0', 2, '#3c8c50');
