@@ -9,7 +9,23 @@ import { fade, mix, ramp } from '../medium/colour';
 import { contours, fromPath, near, rays } from '../medium/fields';
 import { abs, cos, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, between, curve, heading, move, oval, points, polar, rect, ribbon, rough, segment, shape, type Point } from '../medium/shapes';
+import {
+  along,
+  arc,
+  between,
+  curve,
+  heading,
+  move,
+  oval,
+  points,
+  polar,
+  rect,
+  ribbon,
+  rough,
+  segment,
+  shape,
+  type Point,
+} from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus, streak } from '../motifs/clouds';

@@ -6,7 +6,28 @@ import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rings } from '../medium/fields';
 import { abs, cos, fract, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, between, grow, heading, move, oval, patch, plane, points, polar, poly, rect, ribbon, rough, segment, shape, SHEET, type Point, type ShapeLike } from '../medium/shapes';
+import {
+  along,
+  arc,
+  between,
+  grow,
+  heading,
+  move,
+  oval,
+  patch,
+  plane,
+  points,
+  polar,
+  poly,
+  rect,
+  ribbon,
+  rough,
+  segment,
+  shape,
+  SHEET,
+  type Point,
+  type ShapeLike,
+} from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';

@@ -11,7 +11,25 @@ import { fade, lightness, mix, ramp, type Colour, type Ramp } from '../medium/co
 import { near } from '../medium/fields';
 import { abs, clamp, cos, floor, lerp, nth, PI, round, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, curve, loft, move, oval, patch, plane, points, poly, rect, ribbon, rough, segment, shape, type Point, type Surface } from '../medium/shapes';
+import {
+  along,
+  arc,
+  curve,
+  loft,
+  move,
+  oval,
+  patch,
+  plane,
+  points,
+  poly,
+  rect,
+  ribbon,
+  rough,
+  segment,
+  shape,
+  type Point,
+  type Surface,
+} from '../medium/shapes';
 import { boat } from '../motifs/boats';
 import { cloth, patterned } from '../motifs/cloth';
 import { cumulus } from '../motifs/clouds';

@@ -7,7 +7,26 @@ import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromEdge, fromPath, near, rings } from '../medium/fields';
 import { abs, atan2, hypot, lerp, min, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, between, curve, distance, inside, loft, move, oval, plane, points, polar, rect, ribbon, segment, shape, type Point, type Shape } from '../medium/shapes';
+import {
+  along,
+  arc,
+  between,
+  curve,
+  distance,
+  inside,
+  loft,
+  move,
+  oval,
+  plane,
+  points,
+  polar,
+  rect,
+  ribbon,
+  segment,
+  shape,
+  type Point,
+  type Shape,
+} from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';

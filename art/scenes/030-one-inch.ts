@@ -4,7 +4,29 @@ import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
 import { abs, atan2, cos, hypot, lerp, PI, sin, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, between, curve, grow, heading, lengthOf, move, oval, points, polar, poly, rect, ribbon, rough, segment, shape, SHEET, type Point, type Shape, type ShapeLike } from '../medium/shapes';
+import {
+  along,
+  arc,
+  between,
+  curve,
+  grow,
+  heading,
+  lengthOf,
+  move,
+  oval,
+  points,
+  polar,
+  poly,
+  rect,
+  ribbon,
+  rough,
+  segment,
+  shape,
+  SHEET,
+  type Point,
+  type Shape,
+  type ShapeLike,
+} from '../medium/shapes';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
 import { METALS } from '../motifs/tones';

@@ -12,10 +12,10 @@ export function appIn(page: Page) {
     id,
     /** `display` is what the dev panel can set: `{ notch, fontScale, seasons }`. */
     async launch({ path = '/', device = 'phone', display = {} } = {}) {
-      await page.addInitScript(
-        ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
-        [`${device}/panel/display`, JSON.stringify(display)] as const,
-      );
+      await page.addInitScript(([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value), [
+        `${device}/panel/display`,
+        JSON.stringify(display),
+      ] as const);
       await page.goto(`${path}?device=${device}`);
       await ready();
     },
