@@ -70,12 +70,13 @@ test('a merge that arrives mid-drag leaves the piece in hand', async ({ app }) =
 
   const other = createPhone();
   other.open();
-  other.actions.saveMove('s1-001', { placed: [(piece + 1) % 25, (piece + 2) % 25], table: [] }, { hint: false });
+  const placed = Array.from({ length: 20 }, (_, i) => (piece + 1 + i) % 25);
+  other.actions.saveMove('s1-001', { placed, table: [] }, { hint: false });
   const value = encodeCloudValue(other.state().history, [other.board()]);
   await tablet.page.evaluate((text) => localStorage.setItem('@cloud/progress_v1', text), value);
-  await board.expectPlaced(2);
+  await board.expectPlaced(20);
 
   await carry(await board.slot(piece));
   await board.fingers.up();
-  await board.expectPlaced(3);
+  await board.expectPlaced(21);
 });

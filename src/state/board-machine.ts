@@ -34,6 +34,7 @@ interface Input {
 interface Context extends Input {
   readonly carried: readonly Carried[];
   readonly lifts: number;
+  readonly resets: number;
   readonly selected: Grab | null;
   readonly outcome: Outcome | null;
   readonly hintResting: boolean;
@@ -109,7 +110,7 @@ export const boardMachine = setup({
     },
   },
 }).createMachine({
-  context: ({ input }) => ({ ...input, ...EMPTY_HANDED, lifts: 0, hintResting: false }),
+  context: ({ input }) => ({ ...input, ...EMPTY_HANDED, lifts: 0, resets: 0, hintResting: false }),
   invoke: { src: 'sitting', input: ({ context }) => context },
   on: {
     hintRested: { actions: assign({ hintResting: false }) },
@@ -224,7 +225,7 @@ export const boardMachine = setup({
         reset: {
           target: 'playing',
           actions: [
-            assign(EMPTY_HANDED),
+            assign(({ context }) => ({ ...EMPTY_HANDED, resets: context.resets + 1 })),
             ({ context, event }) => context.player.actions.resetBoard(context.chapterId, event.pieceCount, event.cutId),
           ],
         },

@@ -48,6 +48,7 @@ export function BoardScreen({ place }: { readonly place: Place }) {
   }
   const actor = useActorRef(boardMachine, { input: { player, chapterId, onSnap } });
   const unreadable = useSelector(actor, (state) => state.matches('unreadable'));
+  const resets = useSelector(actor, (state) => state.context.resets);
 
   const { picture } = usePictures(chapterId);
   const [image, setImage] = useState<SkImage | null>(null);
@@ -63,7 +64,7 @@ export function BoardScreen({ place }: { readonly place: Place }) {
     player.store,
     useShallow(() => {
       const saved = player.boardOf(chapterId);
-      return saved && { pieceCount: saved.pieceCount, cutId: saved.cutId, startedAt: saved.startedAt };
+      return saved && { pieceCount: saved.pieceCount, cutId: saved.cutId };
     }),
   );
 
@@ -83,7 +84,7 @@ export function BoardScreen({ place }: { readonly place: Place }) {
       {image && board && (
         <>
           <Sitting
-            key={board.startedAt}
+            key={`${resets} ${board.pieceCount} ${board.cutId}`}
             {...{ actor, place, image, width, height }}
             pieceCount={board.pieceCount}
             cutId={board.cutId}

@@ -1,3 +1,4 @@
+import { useSelector } from '@xstate/react';
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -108,9 +109,14 @@ const Drawer = memo(function Drawer({ loose }: { readonly loose: readonly number
 });
 
 export const Tray = memo(function Tray() {
-  const { order } = usePlay().puzzle;
+  const { actor, puzzle } = usePlay();
+  // A merge can place pieces during a drag, and restocking then could remove the cell whose gesture holds the piece.
+  const loose = useLayout((board) => inTray(puzzle.order, board));
+  const [stock, restock] = useState(loose);
+  const mustWait = useSelector(actor, (state) => stock !== loose && state.matches({ playing: 'holding' }));
+  if (stock !== loose && !mustWait) restock(loose);
   // The tray catches up after the frame in which a piece snaps.
-  return <Drawer loose={useDeferredValue(useLayout((board) => inTray(order, board)))} />;
+  return <Drawer loose={useDeferredValue(stock)} />;
 });
 
 const styles = StyleSheet.create({
