@@ -56,7 +56,7 @@ const LANTERNS = [
   [730, 950, 104],
 ] as const;
 
-const OLDEST_MAN: Person = {
+export const OLDEST_MAN: Person = {
   build: { frame: 'man', height: 0.95, girth: 0.92, stoop: 8 },
   face: { lined: true, nose: 1.35, ears: 1.3, whiskers: 'pointed' },
   hair: { colour: '#f4f0e8', style: 'short' },
