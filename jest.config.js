@@ -23,12 +23,12 @@ const node = {
   ]),
 };
 
-/** `*.test.tsx` runs twice, under each phone's preset. */
+/** `*.test.tsx` runs under each phone's preset, and `*.android.test.tsx` under Android's alone. */
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.test.tsx'],
+  testMatch: ['**/*.test.tsx', ...(platform === 'android' ? [] : ['!**/*.android.test.tsx'])],
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],

@@ -1,40 +1,17 @@
-import { draw, launchPhoneApp } from '../test/phone-app';
+import { launchPhoneApp, onPhone, press, solve, tap } from '../test/phone-app';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState, NativeModules, Platform } from 'react-native';
 
 import { nativeAds } from '../test/native/ads';
 import { nativeICloud } from '../test/native/icloud';
 import { installNativeStore, SKUS } from '../test/native/store';
 
-async function press(element) {
-  fireEvent.press(element);
-  await draw();
-}
-
-const tap = (testID) => press(screen.getByTestId(testID));
-
-async function onPhone(event) {
-  await act(async () => event());
-  await draw();
-}
-
 const moveTo = (state) =>
   onPhone(() => {
     for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
       if (type === 'change') listener(state);
   });
-
-/** As with a screen reader: choose a piece from the tray, then its place on the 5 × 5 board. */
-async function solve() {
-  for (let placed = 0; placed < 25; placed++) {
-    const [piece] = screen.getAllByTestId(/^piece-/);
-    const id = Number(piece.props.testID.slice('piece-'.length));
-    await press(piece);
-    const slot = screen.getByLabelText(new RegExp(`^Row ${Math.floor(id / 5) + 1}, column ${(id % 5) + 1}:`));
-    await onPhone(() => fireEvent(slot, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } }));
-  }
-}
 
 test('the phone entry plays a day, shows its ad, backs it up and sells the season', async () => {
   const store = installNativeStore();

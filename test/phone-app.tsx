@@ -3,7 +3,7 @@ import './native/ads';
 import './native/icloud';
 
 import { Skia } from '@shopify/react-native-skia';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AppRegistry, Dimensions, NativeModules, View } from 'react-native';
@@ -69,4 +69,27 @@ export async function launchPhoneApp() {
   const App = register.mock.calls.findLast(([name]) => name === 'main')![1]();
   render(<App />);
   await draw();
+}
+
+export async function press(element) {
+  fireEvent.press(element);
+  await draw();
+}
+
+export const tap = (testID) => press(screen.getByTestId(testID));
+
+export async function onPhone(event) {
+  await act(async () => event());
+  await draw();
+}
+
+/** As with a screen reader: choose a piece from the tray, then its place on the 5 × 5 board. */
+export async function solve() {
+  while (screen.queryByTestId('board-tray')) {
+    const [piece] = screen.getAllByTestId(/^piece-/);
+    const id = Number(piece.props.testID.slice('piece-'.length));
+    await press(piece);
+    const slot = screen.getByLabelText(new RegExp(`^Row ${Math.floor(id / 5) + 1}, column ${(id % 5) + 1}:`));
+    await onPhone(() => fireEvent(slot, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } }));
+  }
 }
