@@ -141,7 +141,7 @@ export const CAST = {
     carries: BELONGINGS.handsaw,
   },
   tibbet: {
-    build: { height: 0.88, frame: 'man', girth: 1.48 },
+    build: { height: 0.88, frame: 'man', girth: 1.3, belly: 1 },
     face: { whiskers: 'chops', skin: '#f7b8a4', nose: 0.85, expression: 'smile' },
     hair: { colour: '#f2eee8', style: 'short' },
     hat: { kind: 'peaked', cloth: WHITE, trim: BRASS },

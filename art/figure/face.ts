@@ -3,7 +3,7 @@ import { abs, cos, hypot, lerp, PI, sin, step, TAU, times } from '../medium/math
 import type { Point } from '../medium/shapes';
 import { knot, type Finish } from './model';
 import { skinOf, type Expression } from './person';
-import { CHIN, CROWN, onFace, onSkull } from './skull';
+import { CHIN, CROWN, JAWS, onFace, onSkull } from './skull';
 import { place } from './space';
 import type { Fitting } from './trunk';
 
@@ -30,6 +30,7 @@ const EXPRESSIONS: Record<Expression, Features> = {
   squint: { eyes: 'narrowed', brows: [-0.5, -0.4], smile: 0.18 },
   asleep: { eyes: 'shut', brows: [0.1, -0.1], smile: 0.12 },
 };
+const IRISES = { man: 1.25, woman: 1.38, child: 1.5 };
 const [EYE, BLUSH, LIP, WRINKLE] = ['#2c2032', '#e2604e', '#a23c38', '#a5604a'];
 
 function form(fitting: Fitting): void {
@@ -53,12 +54,13 @@ function form(fitting: Fitting): void {
   const nose = person.face.nose ?? { man: 1.1, woman: 0.85, child: 0.65 }[person.build.frame];
   const { ears = 1 } = person.face;
   const tip = -1.35 - 0.55 * nose;
+  const { length } = JAWS[person.build.frame];
   model.lathe({ ...finish, cloth: (_, along) => mix(skin, BLUSH, 0.3 * step(3, 0.5, along)) }, head, [
     [1.2, 0.3, 0.3, 4.8],
     [-0.3, 0.5, 0.6 + 0.25 * nose, 4.85],
-    [tip + 0.3, 0.55 + 0.3 * nose, 0.6 + 1.1 * nose, 5.1],
-    [tip - 0.3, 0.6 + 0.4 * nose, 0.5 + nose, 5.15],
-    [tip - 0.7, 0.2, 0.3, 5.1],
+    [(tip + 0.3) * length, 0.55 + 0.3 * nose, 0.6 + 1.1 * nose, 5.1],
+    [(tip - 0.3) * length, 0.6 + 0.4 * nose, 0.5 + nose, 5.15],
+    [(tip - 0.7) * length, 0.2, 0.3, 5.1],
   ]);
   model.line(
     [
@@ -120,10 +122,10 @@ export function face(fitting: Fitting, expression: Expression, seesSide: (turn: 
   const seen = [-1, 1].filter(seesSide);
   for (const turn of seen) {
     if (eyes === 'open') {
-      mark(turn, 0.95, mix(skinOf(person), '#fff8ea', 0.7), [1.25, -0.15], [2.25, -0.05], [3.3, -0.2]);
-      mark(turn, 1.22, EYE, [2.2, -0.08]);
-      mark(turn, 0.4, EYE, [1.2, -0.1], [1.8, 0.45], [2.7, 0.42], [3.55, -0.15]);
-      mark(turn, 0.28, '#fff8e8', [2.2 - turn * 0.2, 0.08]);
+      mark(turn, 0.95, mix(skinOf(person), '#fff8ea', 0.5), [1.45, -0.25], [2.3, -0.1], [3.2, -0.3]);
+      mark(turn, IRISES[person.build.frame], EYE, [2.3, -0.1]);
+      mark(turn, 0.38, EYE, [1.4, -0.15], [1.9, 0.52], [2.75, 0.48], [3.45, -0.3]);
+      mark(turn, 0.34, '#fff8e8', [2.3 - turn * 0.22, 0.14]);
     } else if (eyes === 'narrowed') {
       mark(turn, 1.08, EYE, [2.1, -0.15]);
       mark(turn, 0.26, '#fff8e8', [2.1 - turn * 0.2, 0]);

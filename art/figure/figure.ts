@@ -94,7 +94,7 @@ function chosenPose(person: Person, options: FigureOptions): Pose {
   // Poses are written for a slim, straight body: a stout or bent one would swallow the hands that lie against it.
   const cleared = (hand: ArmPose): ArmPose => {
     const [x, y, z] = minus(hand.at, pose.hips);
-    const spare = y < 26 ? girthOf(person) - 1 : 0;
+    const spare = y < 26 ? girthOf(person) - 1 + (person.build.belly ?? 0) * 0.4 : 0;
     const stooped = plus(
       hand.at,
       [0, -0.06, 0.2 + 0.25 * clamp((y - 20) / 20)],

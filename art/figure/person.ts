@@ -10,6 +10,8 @@ export interface Build {
   readonly frame: 'man' | 'woman' | 'child';
   /** From 0.85, gaunt, to 1.35, stout. */
   readonly girth?: number;
+  /** Girth added at the belly alone. */
+  readonly belly?: number;
   /** Degrees. */
   readonly stoop?: number;
   readonly bandy?: boolean;

@@ -42,11 +42,15 @@ function drape(fitting: Fitting, ease: number): Skin {
     const side = squareTo(axis, pelvis.left);
     return { centre: middle(t), side, front: cross(axis, side), half: scaled(minus(legAt(0, t), legAt(1, t)), 0.5) };
   });
+  const isUp = step(32, 42, pelvis.origin[1]);
   const stretched = (around: number, t: number) => {
     const { centre, side, front, half } = ringAt(t);
     const out = plus(scaled(side, sin(around * PI)), front, cos(around * PI));
     const hangs = clamp(1 - out[1] * 1.5);
-    const radius = (5.7 + 1.1 * abs(cos(around * PI)) * hangs) * girthOf(person);
+    // Seated, the cloth lies close on the knees and dips between them.
+    const onKnees = (1 - isUp) * step(0.15, 0.55, t) * step(1.1, 0.65, t);
+    const dip = 1.3 * step(0.3, 0, abs(around));
+    const radius = lerp((5.7 + 1.1 * abs(cos(around * PI)) * hangs) * girthOf(person), 4.9 - dip, onKnees);
     return {
       out,
       half,
@@ -54,7 +58,6 @@ function drape(fitting: Fitting, ease: number): Skin {
       at: plus(plus(centre, half, Math.tanh(2.2 * dot(out, unit(half))) * 1.02), out, radius),
     };
   };
-  const isUp = step(32, 42, pelvis.origin[1]);
   return (around, t) => {
     const { out, half, hangs, at } = stretched(around, t);
     // Below a hip or a knee cloth falls plumb: it does not follow the leg back in.
@@ -67,7 +70,7 @@ function drape(fitting: Fitting, ease: number): Skin {
       lerp(0.1, 1.6, t * t ** 0.3) *
       (0.25 + 0.75 * hangs) *
       fullness;
-    const flare = step(0.05, 1.25, t) * 6 * fullness * hangs * clamp(1.25 - magnitude(half) / 18);
+    const flare = step(lerp(0.5, 0.05, isUp), 1.25, t) * 6 * fullness * hangs * clamp(1.25 - magnitude(half) / 18);
     const sag = max(0, -out[1]) * step(0.25, 0.55, t) * step(1, 0.7, t) * 5 * fullness;
 
     const loose = plus(plumb, out, flare + fold + ease + sag);

@@ -16,6 +16,13 @@ const SKULL: readonly Knot[] = [
   [CROWN, 0.05, -0.35, 0.45],
 ];
 
+/** How long the face is below the eyes, and how far its chin falls back. */
+export const JAWS = {
+  man: { length: 1, retreat: 0.15 },
+  woman: { length: 0.92, retreat: 0.3 },
+  child: { length: 0.8, retreat: 0.5 },
+};
+
 function ringAt({ person }: Fitting, level: number) {
   const [, wide, front, back] = atLevel(SKULL, level);
   const jowl = (girthOf(person) - 1) * 0.8 + (person.build.frame === 'woman' ? 0 : 0.1);
@@ -27,11 +34,12 @@ export function onSkull(fitting: Fitting, around: number, level: number, ease = 
   const { wide, deep, forward } = ringAt(fitting, level);
   const rise = clamp(level / CROWN) ** 1.3;
   const jut = (fitting.person.face.chin ?? 0) * step(-4.2, CHIN, level);
+  const jaw = JAWS[fitting.person.build.frame];
   const out = ease * Math.sqrt(1 - rise * rise);
   return place(fitting.skeleton.head, [
     sin(around * PI) * (wide + out),
-    level + ease * rise - jut,
-    forward + jut * 0.5 + cos(around * PI) * (deep + out),
+    level * (level < 0 ? jaw.length : 1) + ease * rise - jut,
+    forward + jut * 0.5 - jaw.retreat * step(-2, CHIN, level) + cos(around * PI) * (deep + out),
   ]);
 }
 

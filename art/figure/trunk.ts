@@ -1,4 +1,4 @@
-import { abs, cos, lerp, PI, sin, step } from '../medium/maths';
+import { abs, cos, lerp, max, PI, sin, step } from '../medium/maths';
 import type { Model } from './model';
 import type { Build, Person } from './person';
 import type { Skeleton } from './skeleton';
@@ -57,7 +57,8 @@ export const girthOf = ({ build }: Person): number => build.girth ?? 1;
 export function onTrunk({ person, skeleton }: Fitting, around: number, level: number, ease = 0, wider = 0): Vec {
   const [, wide, front, back] = atLevel(TRUNKS[person.build.frame], level);
   const spare = (girthOf(person) - 1) * lerp(0.45, 1, step(82, 66, level));
-  const paunch = spare > 0 ? spare * step(18, 0, abs(level - 61)) : 0;
+  const paunch =
+    max(0, spare) * step(18, 0, abs(level - 61)) + (person.build.belly ?? 0) * max(0, 1 - ((level - 60) / 19) ** 2);
   const [side, forward] = [sin(around * PI), cos(around * PI)];
   const deep = forward > 0 ? front * (1 + spare + paunch * 0.8) : back * (1 + spare);
   return place(skeleton.trunk(level), [
