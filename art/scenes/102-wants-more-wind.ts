@@ -1,6 +1,6 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near } from '../medium/fields';
 import { abs, cos, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -104,8 +104,11 @@ function shelved(b: Brush, x: number, y: number, draw: () => void) {
   );
 }
 
-function label(b: Brush, x: number, y: number, size: number, angle: number, lines: readonly string[]) {
+/** One of Orde's labels. Without `lines` it is scribble, which leaves the joke to the letter. */
+function label(b: Brush, x: number, y: number, size: number, angle: number, lines: readonly string[] = []) {
   luggageLabel(b, x, y, size, [' '], { angle });
+  if (!lines.length)
+    b.at(x, y, size / 100, angle, () => times(3, (i) => scribble(b, -18, 62 + i * 13, 36 - i * 5, 10, SEPIA)));
   b.at(x, y, size / 100, angle, () =>
     lines.forEach((line, i) =>
       write(b, line, 0, 82 + (i - lines.length / 2) * 13.5, lines.length > 1 ? 12.5 : 16, {
@@ -276,7 +279,7 @@ function eggBoiler(b: Brush) {
   spindle(b, 84, -17, '18 0,18 6!,6 10,5 15', TIN);
   metalRod(b, '128 -84,156 -94,184 -100', 8, IRON);
   spindle(b, 84, -46, '40 0,47 6,48 40!,51 43', COPPER, true);
-  b.fill(oval(84, -88, 47, 7), (x, _y) => TIN(0.35 + (x - 84) / 130));
+  b.fill(oval(84, -88, 47, 7), (x) => TIN(0.35 + (x - 84) / 130));
   for (const y of [-76, -66]) b.solid(oval(122, y, 2.6), BRASS, { edge: 0.5 });
   metalPlate(b, '-36 -206,14 -226,90 -232!,90 -224!,14 -210,-34 -198');
   b.solid(oval(14, -218, 9), COPPER);
@@ -309,7 +312,7 @@ function tidalCatDoor(b: Brush) {
   for (const side of [-1, 1])
     wood(b, ribbon(segment(side * 72, -106, 0, -146), 10), TEAL, { knots: 0, angle: side * 0.5 });
   const flap = shape('-38 -8!,-38 -66,-24 -92,0 -100,24 -92,38 -66,38 -8!');
-  b.clip(flap, () => planks(b, plane('-38 -102,-38 -6,38 -6,38 -102'), 5, '#2c9050', { nails: false }));
+  b.clip(flap, () => planks(b, plane('-38 -102,-38 -6,38 -6,38 -102'), 5, '#14583c', { nails: false }));
   metalRod(b, [...flap, nth(flap, 0)], 4);
   b.solid('-16 -16!,-20 -34,-9 -52,-15 -62,-13 -82!,-4 -73,3 -73,11 -82!,14 -62,8 -52,12 -34,11 -16!', '#f89830');
   b.fill('-7 -52!,7 -52!,1 -32!', CREAM);
@@ -380,7 +383,10 @@ function ordeSketch(b: Brush) {
     b.paint(tube, (x) => mix('#2c9cd0', '#14549c', abs(x + 5) / 20), { flow: PI / 2, edge: 1.4 });
     b.flat(oval(0, -112, 16, 4.5), '#143868');
     for (const y of [-80, -24, 34]) fish(b, 0, y, 50, -PI / 2, ramp('#a8b8c8 #e8f0f0 #fffdf0'));
-    for (const y of [-54, 4]) b.flat(rect(-32, y, 64, 5), '#c89848');
+    for (const y of [-54, 4]) {
+      b.flat(rect(-32, y, 64, 5), '#c89848');
+      for (const x of [-27, 27]) b.flat(rect(x - 2.5, y - 6, 5, 17), '#c89848');
+    }
   });
   const wave = shape('-68 138!,-68 124!,-44 116,-26 96,-2 90,14 100!,0 102,-2 114,18 122,44 112,68 120!,68 138!');
   b.paint(wave, '#58c0b8', { edge: 1.2 });
@@ -518,6 +524,7 @@ export default scene(
       b.detail('egg-boiler', rect(300, 342, 330, 330));
     },
     driveBelt(b) {
+      for (const x of [304, 328]) metalRod(b, segment(x, 338, 316, 358), 4, TIN);
       for (const side of [-1, 1]) rope(b, segment(318 + side * 12, 362, 368 + side * 4, 389 - side * 12), 2, RED);
       gearWheel(b, 316, 358, 15, { teeth: 10, spokes: 4 });
       spring(b, [590, 366], [594, 410], 5, 6, BRASS);
@@ -553,13 +560,13 @@ export default scene(
       });
     },
     slippers(b) {
-      shelved(b, 570, 932, () => b.at(0, 0, 1.04, 0, () => bellowsSlipper(b)));
-      shelved(b, 340, 940, () => b.at(0, 0, 1.16, 0, () => bellowsSlipper(b)));
-      b.at(700, 936, 1, 0, () => {
+      b.at(704, 926, 1, 0, () => {
         for (const [x, y] of b.scatter(rect(-22, -74, 44, 70), 15, 13))
           b.at(x, y, 1, b.random(TAU), () => cork(b, poly('-7 -11,7 -11,5 11,-5 11')));
         glass(b, '32 0,35 5!,35 76,26 90!,27 100', { density: 0.1 });
       });
+      shelved(b, 574, 938, () => b.at(0, 0, -1.04, 0, () => bellowsSlipper(b)));
+      shelved(b, 340, 940, () => b.at(0, 0, 1.16, 0, () => bellowsSlipper(b)));
     },
     door(b) {
       patterned(b, rect(-8, -8, 186, 976), floral('#94301c', ['#e8a040'], 30, '#c87038'));
@@ -634,27 +641,26 @@ export default scene(
       metalRod(b, '152 938!,204 948!,201 960!,192 957!,193 948!', 5);
     },
     labels(b) {
-      twine(b, '432 102,410 96,392 108,404 120,384 100,356 92,340 104');
-      b.at(490, 104, 1, 0.05, () => {
+      b.at(486, 111, 0.88, -0.02, () => {
         const card = poly('-68 -14,-52 -32,72 -32,72 34,-52 34,-68 14');
         b.shadow(move(card, 6, -4), 0.5);
         b.paint(card, '#f0cc88', { vary: 0.06 });
         b.flat(oval(-57, 0, 5.5), '#b85830');
-        ['Wants more wind.', 'Tell her after.'].forEach((line, i) =>
-          write(b, line, 11, i * 23 - 5, 16, { font: 'italic', align: 'centre', fit: 112, colour: SEPIA }),
-        );
+        write(b, 'Wants more wind.', 11, -5, 16, { font: 'italic', align: 'centre', fit: 112, colour: SEPIA });
+        scribble(b, -38, 18, 90, 15, SEPIA);
       });
-      label(b, 232, 250, 84, 0.12, ['Wets', 'one ear.']);
+      twine(b, '436 112,420 116,412 134,398 140,410 145,416 160,410 182,416 196');
+      label(b, 232, 250, 74, 0.12);
       label(b, 456, 262, 72, 0.5, ['Needs', 'a gale.']);
       label(b, 730, 272, 70, -0.1, ['Sank.']);
       label(b, 560, 574, 92, 0.22, ['Hard.']);
       label(b, 690, 424, 76, 0.62, ['Woke', 'village.']);
-      label(b, 396, 728, 84, -0.16, ['Used', 'window.']);
+      label(b, 396, 728, 72, -0.16);
       label(b, 626, 738, 72, 0.45, ['Flings.']);
-      label(b, 466, 800, 96, 0.1, ['Cannot', 'creep up on', 'anything.']);
-      twine(b, '424 832,440 806,466 800');
+      label(b, 452, 824, 74, -0.12);
+      twine(b, '432 838,442 842,452 824,452 800');
       twine(b, '138 928,176 890,150 830,104 812');
-      label(b, 104, 812, 82, -0.6, ['Nor', 'this']);
+      label(b, 104, 812, 74, -0.6);
     },
     light(b) {
       candle(b, FLAME[0], 592, 176);
@@ -663,9 +669,11 @@ export default scene(
         colour: '#ff9838',
         dark: '#38448c',
       });
+      const ember = near(...FLAME, 46, 62);
       const daylight = (x: number, y: number) =>
         step(120, 100, abs(y - x * 0.8 - 480)) * step(3, 12, abs(y - x * 0.8 - 480));
-      b.shine(SHEET, (x, y) => 0.36 * daylight(x, y), '#d0ecff');
+      b.shine(SHEET, (x, y) => 0.2 * daylight(x, y), '#d0ecff');
+      b.wash(rect(LEFT, 340, 130, 200), (x, y) => fade('#e87828', 0.4 * ember(x, y)));
       b.glow(...FLAME, 150, '#f86818', 0.85);
       halo(b, ...FLAME, 84, '#ffa848');
       flame(b, FLAME[0], 457, 44);
