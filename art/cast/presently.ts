@@ -9,7 +9,7 @@ import type { Point } from '../medium/shapes';
 import { paintAnimal, USUAL_FACING, type AnimalAnchors, type AnimalOptions } from './animal';
 import { knotsIn, made } from './belongings';
 
-const [BROWN, WHITE, RED, SKY, LEATHER] = ['#87502c', '#f6ecd8', '#d3342c', '#6cb6e4', '#43291f'];
+const [BROWN, WHITE, RED, SKY, LEATHER] = ['#a2622e', '#f6ecd8', '#d3342c', '#6cb6e4', '#43291f'];
 const MANE = ['#ead8b0', '#d6bc8c', '#f4e8cc'] as const;
 
 /** Where the poll is, how many degrees the nose drops, and the length of the step. */
@@ -52,11 +52,10 @@ function ponyHead(model: Model, head: Frame): void {
   for (const side of [-1, 1]) {
     model.tube(
       made('hide', BROWN, 'fur'),
-      knotsIn(head, [side * 4, 2, -1, 2.2], [side * 5, 6, -5, 2.3], [side * 5.4, 10.5, -7.4, 0.2]),
+      knotsIn(head, [side * 4, 2, -1, 2.2], [side * 5, 5.5, -4, 2.4], [side * 5.6, 8.6, -5.8, 0.2]),
     );
     model.line([face(side * 0.5, 0.64), face(side * 0.55, 0.4), face(side * 0.4, 0.18)], 1, LEATHER, { even: true });
-    model.line([face(side * 0.3, 0.42)], 2.5, '#241a24');
-    model.line([face(side * 0.29, 0.41)], 0.7, WHITE);
+    model.line([face(side * 0.4, 0.39), face(side * 0.38, 0.46), face(side * 0.27, 0.48)], 1, '#241a24');
     model.line([face(side * 0.24, 0.8), face(side * 0.26, 0.9)], 1.5, LEATHER);
     model.line([face(side * 0.66, 0.72), face(side * 0.66, 0.86), face(side * 0.7, 0.99)], 0.5, LEATHER);
   }
@@ -75,29 +74,29 @@ function ponyHead(model: Model, head: Frame): void {
 }
 
 function legs(model: Model, side: number, stride: number): void {
-  const socked: Cloth = (across, along) => (along < 20 + side * 5 + 2 * noise(across, 0, 3) ? WHITE : BROWN);
+  const socked: Cloth = (across, along) => (along < 16 + side * 3 + 2 * noise(across, 0, 3) ? WHITE : BROWN);
   const [x, swing] = [side * 7, side * stride];
   const fore: Knot[] = [
     [x * 0.7, 54, 19, 6],
-    [x * 1.1, 40, 19, 7],
-    [x, 28, 19 + swing * 0.4, 4.3],
-    [x, 19, 20 + swing * 0.7, 3.4],
-    [x, 11, 19 + swing * 0.9, 2.7],
-    [x, 3.4, 20 + swing, 4.1],
+    [x * 1.15, 37, 19, 8.4],
+    [x, 24, 19 + swing * 0.4, 5.6],
+    [x, 16, 20 + swing * 0.7, 4.4],
+    [x, 9.5, 19 + swing * 0.9, 3.9],
+    [x, 2.8, 20 + swing, 5.6],
   ];
   const hind: Knot[] = [
     [x * 0.6, 57, -21, 7],
-    [x * 1.1, 43, -20, 10.4],
-    [x, 30, -22 - swing * 0.4, 5.8],
-    [x, 21, -27 - swing * 0.7, 3.7],
-    [x, 11, -27 - swing * 0.9, 2.8],
-    [x, 3.4, -25 - swing, 4.1],
+    [x * 1.1, 41, -21, 12.4],
+    [x, 27, -22 - swing * 0.4, 7.8],
+    [x, 18, -27 - swing * 0.7, 4.8],
+    [x, 9.5, -27 - swing * 0.9, 4],
+    [x, 2.8, -25 - swing, 5.6],
   ];
   for (const leg of [fore, hind]) {
     model.tube(made('hide', socked, 'fur'), leg, { front: [1, 0, 0], flat: 0.85 });
     model.lathe(made('hoof', '#4c4044'), shifted(UPRIGHT, [x, 0, leg.at(-1)?.[2] ?? 0]), [
       [4, 3, 3.2, 0.2],
-      [0, 3.8, 4.3, 0.9],
+      [0, 4.3, 5, 0.9],
     ]);
   }
 }
@@ -113,7 +112,7 @@ function cart(model: Model, view: Frame): void {
   model.box(made('bench', '#a8845a'), UPRIGHT, [0, 57.5, -86], [24, 3.5, 6]);
   model.tube(
     made('girth', LEATHER),
-    times(13, (_, t): Knot => [15.4 * sin(t * TAU), 47 + 17 * cos(t * TAU), 8, 1.4]),
+    times(13, (_, t): Knot => [16.4 * sin(t * TAU), 42.4 + 21.2 * cos(t * TAU), 8, 1.4]),
   );
   for (const side of [-1, 1]) {
     const nearness = side * view.left[2];
@@ -122,7 +121,7 @@ function cart(model: Model, view: Frame): void {
     model.box(part('cart', boards, side * view.ahead[2]), UPRIGHT, [0, 45, -78 + side * 30], [23, 9, 1]);
     for (const z of [-106, -78, -50])
       model.box(part('stake', '#4c92c4', nearness), UPRIGHT, [side * 24.4, 46, z], [0.8, 11, 1.3]);
-    model.rod(made('shaft', SKY), [side * 21, 37, -52], [side * 16, 51, 26], 1.5);
+    model.rod(made('shaft', SKY), [side * 21, 37, -52], [side * 17.5, 51, 26], 1.5);
     const rim = (turn: number, radius: number): Vec => [
       side * 29,
       26 + radius * cos(turn * TAU),
@@ -138,7 +137,7 @@ function cart(model: Model, view: Frame): void {
   }
 }
 
-/** Jess's pony. `inCart` draws a driver on the bench or a load on the floor, behind the near boards. */
+/** Jess's pony, whose eyes are always shut. `inCart` draws a driver on the bench or a load on the floor, behind the near boards. */
 export function presently(
   brush: Brush,
   options: AnimalOptions<keyof typeof POSES> & {
@@ -155,13 +154,13 @@ export function presently(
     made('hide', patched(3), 'fur'),
     [
       [0, 52, -35, 2],
-      [0, 51, -26, 13.5],
-      [0, 48, -11, 16.4],
-      [0, 47, 5, 16.6],
-      [0, 49, 21, 14.4],
-      [0, 49, 31, 3],
+      [0, 48, -26, 16],
+      [0, 43, -11, 20.5],
+      [0, 42, 5, 21],
+      [0, 45, 21, 17.5],
+      [0, 46, 32, 3],
     ],
-    { front: [1, 0, 0], flat: 0.9 },
+    { front: [1, 0, 0], flat: 0.76 },
   );
   const neck = model.tube(
     made('hide', patched(40), 'fur'),
@@ -177,13 +176,14 @@ export function presently(
   for (const side of [-1, 1]) {
     legs(model, side, stride);
     times(8, (i, share) => {
-      const t = lerp(0.5, 1, share);
+      const t = lerp(0.62, 1, share);
       lock(
         model,
         i,
-        knot(neck(0, t), 2.2),
-        knot(neck(side * 0.2, t), 2.8),
-        knot(plus(neck(side * 0.42, t - 0.06), [0, -3 - (i % 3) * 2, 0]), 0.6),
+        knot(neck(0, t), 3),
+        knot(neck(side * 0.24, t), 3.4),
+        knot(plus(neck(side * 0.46, t - 0.03), [side, -2, 0]), 2.4),
+        knot(plus(neck(side * 0.5, t - 0.05), [side * 1.5, -8 - (i % 3) * 2.5, 0]), 0.3),
       );
     });
   }
