@@ -1,4 +1,3 @@
-import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
@@ -7,7 +6,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
 import { near, rings, type Field } from '../medium/fields';
-import { max, min, nth, PI, step, TAU, times } from '../medium/maths';
+import { lerp, max, min, nth, PI, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -30,18 +29,18 @@ import {
 import { flock, flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus, streak } from '../motifs/clouds';
-import { basket, cask, creel } from '../motifs/gear';
+import { basket, creel } from '../motifs/gear';
 import { write } from '../motifs/lettering';
 import { cobbles, drystoneWall, stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
-import { coil } from '../motifs/rope';
+import { coil, rope } from '../motifs/rope';
 import { calm, glitter, reflect, ripples } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { fish } from '../motifs/shore-life';
 import { glint, sky, sun } from '../motifs/sky';
 import { smoke } from '../motifs/smoke';
 import { foam, surf } from '../motifs/surf';
-import { CLOUDS, METALS } from '../motifs/tones';
+import { METALS } from '../motifs/tones';
 import { fields, turf } from '../motifs/turf';
 import { planks } from '../motifs/wood';
 import { chapel } from '../places/outdoors/chapel';
@@ -50,8 +49,8 @@ import { lampPost } from '../places/outdoors/pier';
 import { cottage } from '../places/outdoors/station';
 import { onDeck, steamer } from '../places/outdoors/steamer';
 import { tower } from '../places/outdoors/tower';
-import { washingLine, type Garment } from '../places/outdoors/washing';
 import { view } from '../places/view';
+import { blownWashing } from '../props/blown-washing';
 
 const HORIZON = 262;
 const SUN: Point = [66, 196];
@@ -67,11 +66,12 @@ const FLAX = ramp('#6c4440 #b88850 #ecc884 #fff4cc');
 const WHEEL_RED = ramp('#501430 #a82028 #e04028 #ff9858');
 const COAL_SMOKE = ramp('#403474 #7c5898 #c88498 #ffd0a0');
 const HULL_IN_WATER = ramp('#e04830 #a03040 #141c48 #14305c');
+const HEAPED_CLOUD = ramp('#544890 #9c68a0 #ec9480 #ffcc88 #fff4cc');
 const CART_BLUE = '#54a8dc';
 
 const SEA = rect(-8, HORIZON, 784, 580);
 const PIER_EDGE = curve('-30 812,220 796,460 762,640 712,800 650');
-const SHIP = view({ at: [186, 632], scale: 4.4, yaw: 46, pitch: 11, distance: 180, stretch: 1.12 });
+const SHIP = view({ at: [176, 634], scale: 4.5, yaw: 48, pitch: 11, distance: 150, stretch: 1.06 });
 const SHADOW_FALL: Point = [0.8, 0.42];
 
 const idaHeightAt = (y: number) => 0.4 * (y - 390);
@@ -85,8 +85,10 @@ function onPier(b: Brush, who: Person, at: Point, options: Omit<Parameters<typeo
   );
 }
 
-function washing(b: Brush, at: Point, scale: number, garments: readonly Garment[]) {
-  washingLine(b, view({ at, scale, yaw: 8, pitch: 10 }), { washing: garments, wind: -0.25 });
+function bollard(b: Brush, x: number, y: number) {
+  b.cast(y, SHADOW_FALL, () =>
+    b.at(x, y, 1, 0, () => b.solid('-13 0!,-9 -8,-9 -22,-14 -28,0 -35,14 -28,9 -22,9 -8,13 0!,0 4', METALS.iron)),
+  );
 }
 
 /** Long hair hanging from a path, dark locks under light ones. */
@@ -104,10 +106,12 @@ function locks(b: Brush, roots: string, count: number, angle: number, length: nu
   );
 }
 
-function hoof(b: Brush, x: number, y: number, tilt: number) {
-  b.at(x, y, 1, tilt, () => {
-    b.solid('-11 -12!,10 -12!,15 0!,0 2,-12 0!', '#5c4854');
-    times(22, (_, t) => b.flick(b.jitter(9), -24, PI / 2 + b.jitter(0.35), b.random(13, 20), 3, MILK(0.15 + 0.5 * t)));
+function hoof(b: Brush, x: number, y: number, tone: number) {
+  b.at(x, y, 1, 0, () => {
+    b.solid('-8 -11!,7 -11!,13 0!,2 2,-9 0!', '#6c5450');
+    times(26, (_, t) =>
+      b.flick(b.jitter(6) - 2, -19, PI / 2 + 0.1 + b.jitter(0.4), b.random(9, 14), 2.2, MILK(tone - 0.3 + 0.35 * t)),
+    );
   });
 }
 
@@ -119,15 +123,26 @@ function ponyBody(b: Brush) {
   const hide = (x: number, y: number, tone: number) =>
     (isBrown(x, y) ? CHESTNUT : MILK)(0.56 + 0.42 * tone - 0.24 * hollows(x, y));
   const shaded = (x: number, y: number, tone: number) => hide(x, y, tone * 0.5 - 0.6);
-  b.coat('48 -80,72 -84,72 -56,72 -40,73 -14!,56 -14!,56 -38,50 -56', shaded, { length: 7 });
-  hoof(b, 65, -5, 0);
-  b.coat('-62 -84,-26 -76,-26 -56,-38 -42,-30 -22!,-46 -16!,-58 -42,-56 -58', shaded, { length: 7 });
-  hoof(b, -42, -7, 0.6);
+  b.coat('46 -80,72 -84,71 -58,68 -42,70 -34,67 -26,67 -14,70 -4!,55 -4!,54 -12,57 -20,56 -34,54 -44', shaded, {
+    length: 6,
+  });
+  hoof(b, 64, 6, 0.3);
+  b.coat('-64 -90,-24 -80,-28 -60,-42 -42,-44 -28,-41 -14,-37 -4!,-52 -4!,-54 -14,-56 -28,-62 -42!,-57 -54', shaded, {
+    length: 6,
+  });
+  hoof(b, -43, 6, 0.3);
   const body =
-    '-90 -126,-68 -150,-32 -147,4 -139,40 -149,74 -148,108 -134,114 -110,98 -92,74 -84,58 -68,53 -44,51 -32,52 -12!,33 -12!,34 -32,32 -44,27 -58!,-6 -50,-44 -62!,-58 -44,-61 -30,-59 -12!,-78 -12!,-79 -30,-84 -48,-82 -64,-93 -94';
-  b.coat(body, hide, { length: 8, gap: 1.8, from: -2.1, edge: 1.2 });
-  hoof(b, 43, 1, 0);
-  hoof(b, -68, 1, 0);
+    '-90 -126,-68 -150,-32 -147,4 -139,40 -149,74 -148,108 -134,114 -110,98 -92,74 -84,56 -70,49 -52,45 -38,47 -29,43 -21,42 -8,46 3!,30 3!,28 -6,32 -14,32 -24,30 -32,29 -42,23 -60!,-8 -55,-40 -68!,-49 -58,-66 -42,-72 -30,-74 -18,-73 -7,-69 3!,-85 3!,-87 -6,-85 -16,-87 -30,-92 -40!,-85 -52,-86 -70,-94 -96';
+  b.coat(body, hide, { length: 6, gap: 1.6, from: -2.1, edge: 1.2 });
+  for (const crease of [
+    '-40 -68,-36 -84,-40 -102',
+    '23 -60,22 -74,28 -90',
+    '-85 -42,-80 -36,-81 -22',
+    '35 -33,39 -27,44 -29',
+  ])
+    b.cut(crease, 2, MILK(0), 0.6);
+  hoof(b, 39, 13, 0.7);
+  hoof(b, -76, 13, 0.7);
 }
 
 function sleepingHead(b: Brush) {
@@ -204,6 +219,21 @@ function slungTrunk(b: Brush) {
   write(b, 'I.P.', 0, 30, 10, { font: 'sign', align: 'centre', colour: '#fff0c8' });
 }
 
+function purser(b: Brush, at: Point) {
+  b.at(...at, [1.25, 1], 0, () => {
+    const { leftHand } = figure(b, CAST.tibbet, {
+      at: [0, 0],
+      size: 54,
+      pose: 'stand',
+      facing: 35,
+      head: { nod: 16 },
+      carry: 'right',
+      leftHand: [11, -32],
+    });
+    b.flat(oval(leftHand[0] + 1, leftHand[1] - 2, 2.6), '#e89838', 0.5);
+  });
+}
+
 function ballOfWool(b: Brush, x: number, y: number, colour: string) {
   b.solid(oval(x, y, 16), colour);
   b.carve(oval(x, y, 16), { flow: rings(x + b.jitter(20), y + 22), gap: 4, colour: b.lit(colour, -0.6), width: 0.35 });
@@ -239,12 +269,11 @@ export default scene(
       sun(b, ...SUN, 30, { reach: 9 });
     },
     clouds(b) {
-      cumulus(b, 560, 212, 460, 205, CLOUDS.golden);
-      cumulus(b, 40, 76, 220, 70, CLOUDS.golden);
-      cumulus(b, 352, 52, 130, 38, CLOUDS.golden);
+      cumulus(b, 36, 76, 220, 70, HEAPED_CLOUD);
+      cumulus(b, 362, 52, 130, 38, HEAPED_CLOUD);
+      cumulus(b, 560, 212, 460, 205, HEAPED_CLOUD);
       streak(b, 60, 226, 170, 6, '#f07860');
       streak(b, 130, 136, 150, 6, '#f49470');
-      streak(b, 720, 26, 170, 9, '#e89890');
       flock(b, oval(320, 130, 50, 30), { gap: 24, span: 11, colour: '#54406c' });
     },
     bay(b) {
@@ -329,7 +358,7 @@ export default scene(
       );
       drystoneWall(b, '410 316,470 294,560 280', 7, RED_ROCK);
       for (const [x, y] of points('474 268,500 256,520 268,730 226,752 236')) sheep(b, x, y, 13, { pose: 'grazing' });
-      chapel(b, view({ at: [632, 286], scale: 1.9, yaw: -24, pitch: 9, stretch: 1.1 }), {
+      chapel(b, view({ at: [632, 286], scale: 1.9, yaw: 24, pitch: 9, stretch: 1.1 }), {
         time: [5, 40],
         graveyard: false,
       });
@@ -342,17 +371,31 @@ export default scene(
         ['weaver', 524, 350, 18],
         ['newlyWeds', 656, 338, 30],
       ] as const)
-        house(b, view({ at: [x, y], scale: 2.35, yaw: -yaw, pitch: 11, stretch: 1.25 }), {
+        house(b, view({ at: [x, y], scale: 2.35, yaw, pitch: 11, stretch: 1.25 }), {
           of,
           smoke: true,
           wind: -0.5,
         });
     },
     washingLines(b) {
-      washing(b, [452, 402], 6, ['jersey', 'duster', 'sheet']);
-      washing(b, [574, 420], 8.6, ['sheet', 'drawers', 'duster']);
-      washing(b, [698, 410], 8.6, ['shirt', 'duster', 'sheet']);
-      b.detail('dusters', rect(584, 332, 124, 76));
+      for (const [x, y] of points('404 358,508 364,534 366,640 362,656 356,764 350')) {
+        b.shadow(ribbon(segment(x, y + 50, x + 40, y + 62), 2.4), 0.4);
+        b.solid(ribbon(segment(x, y - 3, x, y + 50), 3), '#d09850', { edge: 0.6 });
+      }
+      blownWashing(b, '404 358,456 366,508 364', -0.35, [
+        ['sheet', 0.06, 0.46],
+        ['duster', 0.54, 0.84],
+      ]);
+      blownWashing(b, '534 366,588 370,640 362', -0.35, [
+        ['jersey', 0.06, 0.3],
+        ['duster', 0.37, 0.68],
+        ['shirt', 0.74, 0.97],
+      ]);
+      blownWashing(b, '656 356,710 359,764 350', -0.35, [
+        ['duster', 0.1, 0.42],
+        ['quilt', 0.52, 0.94],
+      ]);
+      b.detail('dusters', rect(446, 330, 264, 96));
     },
     shoreStreet(b) {
       const quayTop = curve('372 490,520 500,660 506,790 506');
@@ -365,28 +408,30 @@ export default scene(
         ['sevenBoys', 654, 488, 18],
         ['rendall', 738, 492, 22],
       ] as const)
-        house(b, view({ at: [x, y], scale: 2.5, yaw: -yaw, pitch: 11, stretch: 1.3 }), { of, wind: -0.5 });
-      times(5, (i) =>
-        figure(b, islander(20 + i), {
-          at: [468 + i * 52 + b.jitter(12), 498 + i * 2],
-          size: 25,
-          pose: i % 2 ? 'run' : 'walk',
-          facing: 80,
-        }),
-      );
-      reflect(b, poly('372 514,520 524,660 530,790 530,790 700,372 700'), (x) => 514 + 16 * step(330, 680, x), {
+        house(b, view({ at: [x, y], scale: 2.5, yaw, pitch: 11, stretch: 1.3 }), { of, wind: -0.5 });
+      for (const [x, y] of points('540 499,552 500,546 493,690 503')) creel(b, x, y, 14);
+      reflect(b, poly('372 514,520 524,660 530,790 530,790 700,520 700'), (x) => 514 + 16 * step(330, 680, x), {
         depth: 90,
         alpha: 0.6,
         tint: '#087c8c',
       });
     },
+    quayEnd(b) {
+      crag(b, '346 522!,354 506,366 498!,376 484!,388 500,400 520!,376 526', RED_ROCK, { block: [9, 14] });
+      surf(b, '340 522,374 528,404 521', 2.6);
+    },
     lowSunOnTheVillage(b) {
       const gilded = near(420, 330, 300, 190);
-      b.blend('overlay', () => b.wash(rect(-8, -8, 784, 800), (x, y) => fade('#ffa848', 0.26 * gilded(x, y))));
+      b.blend('overlay', () => b.wash(rect(-8, -8, 784, 800), (x, y) => fade('#ffa848', 0.34 * gilded(x, y))));
+      const underTheHill = near(800, 330, 190, 130);
+      const deepWater = near(200, 760, 320, 80);
+      b.blend('multiply', () =>
+        b.wash(rect(-8, -8, 784, 860), (x, y) => fade('#5050b8', 0.34 * underTheHill(x, y) + 0.5 * deepWater(x, y))),
+      );
     },
     smallBoats(b) {
       boat(b, 40, 352, 30, { sail: '#b8482c' });
-      boat(b, 492, 580, -70, {
+      boat(b, 520, 580, -70, {
         colour: '#2458b0',
         trim: '#fff0d0',
         sail: '#c4502c',
@@ -401,7 +446,7 @@ export default scene(
             shadow: false,
           }),
       });
-      boat(b, 626, 556, -60, { colour: '#d8402c', trim: '#fff0d0', turn: 0.2 });
+      boat(b, 640, 556, -60, { colour: '#d8402c', trim: '#fff0d0', turn: 0.2 });
     },
     steamer(b) {
       foam(b, '-8 570!,200 600,430 660,480 700,380 730,160 690,-8 640!', '10 604,190 654,390 694', { reach: 30 });
@@ -409,20 +454,20 @@ export default scene(
       const { bow, stern, hook } = steamer(b, SHIP, {
         smoke: false,
         wind: -0.6,
-        derrick: -20,
+        derrick: -42,
         guests: [
           {
-            at: onDeck(55, 0),
-            draw: ({ x, y }) => figure(b, CAST.ida, { at: [x, y], size: 76, pose: 'look-out', facing: 50, wind: -0.6 }),
+            at: onDeck(53, 0),
+            draw: ({ x, y }) => figure(b, CAST.ida, { at: [x, y], size: 56, pose: 'look-out', facing: 45, wind: -0.6 }),
           },
           {
-            at: onDeck(33, -7),
-            draw: ({ x, y }) => figure(b, CAST.tibbet, { at: [x, y], size: 66, pose: 'hands-behind', facing: 30 }),
+            at: onDeck(44, -4.5),
+            draw: ({ x, y }) => purser(b, [x, y]),
           },
         ],
       });
       bunting(b, SHIP.point(-42, 0, 49), SHIP.point(29, 0, 47));
-      b.at(hook.x, hook.y, 1, 0.08, () => slungTrunk(b));
+      b.at(hook.x, hook.y, 0.75, 0.08, () => slungTrunk(b));
       const waterline = (x: number) => stern.y + 14 + ((x - stern.x) * (bow.y - stern.y - 6)) / (bow.x - stern.x);
       const underHull = poly([
         [30, waterline(30) + 8],
@@ -446,14 +491,8 @@ export default scene(
       flyingBird(b, 'gull', 400, 104, 60, { pose: 'up' });
       flyingBird(b, 'gull', 262, 38, 40, { pose: 'glide' });
     },
-    buoyAndEiders(b) {
-      ripples(b, 470, 700, 30);
-      b.at(470, 700, 0.85, 0.14, () => {
-        b.solid('-15 0!,-11 -18,0 -38!,11 -18,15 0!,0 4', WHEEL_RED);
-        b.cut('-12 -16,0 -12,12 -16', 7, '#fff4dc');
-        b.key(oval(0, -41, 4), 2);
-      });
-      for (const [x, y] of points('392 740,356 752,286 750')) b.at(x, y, 0.78, 0, () => eider(b));
+    eiders(b) {
+      for (const [x, y] of points('280 748,132 726,566 612')) b.at(x, y, 0.78, 0, () => eider(b));
     },
     pier(b) {
       const kerb = move(PIER_EDGE, 8, 18);
@@ -464,60 +503,106 @@ export default scene(
       lampPost(b, view({ at: [744, 690], scale: 14, pitch: 12 }), {});
     },
     crowdAtTheEdge(b) {
-      onPier(b, islander(3, 'woman'), [722, 702], { pose: 'look-out', facing: -100 });
-      onPier(b, islander(8, 'man'), [692, 712], { pose: 'hands-behind', facing: -120 });
-      onPier(b, islander(12, 'woman'), [756, 730], { pose: 'arms-folded', facing: -60 });
-      onPier(b, islander(4, 'woman'), [664, 724], { pose: 'hands-clasped', facing: -80 });
-      onPier(b, CAST.lowrie, [630, 736], { pose: 'think', facing: -70, expression: 'worried' });
-      onPier(b, CAST.fergus, [594, 748], { pose: 'hands-on-hips', facing: -120 });
-      onPier(b, CAST.erland, [540, 762], { pose: 'hold-up', facing: -95, holds: BELONGINGS.rope, carry: false });
+      onPier(b, islander(3, 'woman'), [716, 704], { pose: 'look-out', facing: -110 });
+      onPier(b, islander(8, 'man'), [752, 712], { pose: 'arms-folded', facing: -100 });
+      onPier(b, islander(4, 'woman'), [690, 722], { pose: 'talk', facing: 70, adjust: { lean: 14 } });
+      onPier(b, islander(12, 'woman'), [728, 736], { pose: 'think', facing: -90, adjust: { lean: 12 } });
+      onPier(b, CAST.lowrie, [660, 748], {
+        pose: 'hands-behind',
+        facing: -115,
+        adjust: { lean: 12 },
+        head: { nod: 20 },
+      });
+      onPier(b, CAST.fergus, [636, 768], { pose: 'point', facing: -120, carry: false });
+    },
+    mooring(b) {
+      const stem = SHIP.point(58, 0, 13);
+      bollard(b, 488, 772);
+      onPier(b, CAST.erland, [548, 776], {
+        pose: 'haul',
+        facing: -85,
+        carry: false,
+        rightHand: [518, 686],
+        leftHand: [536, 693],
+      });
+      rope(
+        b,
+        curve([stem, [lerp(stem[0], 518, 0.5), lerp(stem[1], 686, 0.68)], [518, 686], [538, 694]]),
+        2.6,
+        '#e8c888',
+      );
+      rope(b, '538 694,548 730,566 770,584 786', 2.6, '#e8c888');
+      coil(b, 588, 790, 19);
     },
     crowdInFront(b) {
-      onPier(b, CAST.crake, [738, 812], { facing: -60, expression: 'stern' });
-      onPier(b, CAST.umphray, [668, 846], { pose: 'think', facing: -60, adjust: { lean: 10 }, expression: 'worried' });
-      onPier(b, CAST.rendall, [612, 866], {
-        pose: 'hands-clasped',
-        facing: -70,
-        head: { turn: 50 },
+      onPier(b, CAST.crake, [742, 836], { facing: -75, expression: 'stern' });
+      onPier(b, CAST.umphray, [604, 906], {
+        pose: 'talk',
+        facing: 75,
+        adjust: { lean: 14 },
+        head: { tilt: 8 },
+        expression: 'worried',
+      });
+      onPier(b, CAST.rendall, [670, 888], {
+        pose: 'hands-behind',
+        facing: -112,
+        head: { turn: 25 },
         expression: 'stern',
       });
-      onPier(b, CAST.mossie, [540, 920], { pose: 'look-out', facing: -50, expression: 'squint' });
-      onPier(b, CAST.jess, [472, 948], {
-        pose: 'arms-folded',
-        facing: -40,
-        head: { turn: -15, nod: 12 },
+    },
+    jess(b) {
+      onPier(b, CAST.jess, [424, 846], {
+        pose: 'hands-on-hips',
+        facing: -140,
+        head: { turn: 30 },
         expression: 'smile',
       });
     },
     ponyAndCart(b) {
-      for (const [x, y] of points('80 919,196 920,224 916,308 920,330 914')) b.shadow(oval(x, y, 22, 5), 0.6);
+      for (const [x, y] of points('80 921,188 922,220 915,302 922,326 915')) b.shadow(oval(x, y, 22, 5), 0.6);
       b.cast(
         918,
         SHADOW_FALL,
         () =>
-          b.at(258, 918, 1, 0, () => {
+          b.at(258, 908, 1, 0, () => {
             locks(b, '-80 -142,-92 -126,-98 -90', 90, 1.85, 70, -0.25);
             ponyBody(b);
             harness(b);
             locks(b, '60 -152,84 -148,108 -138', 110, 1.5, 50, 0.25);
             sleepingHead(b);
-            cart(b);
+            b.at(0, 12, 1, 0, () => cart(b));
             standingGull(b, -40, -147, 48);
           }),
         0.62,
       );
-      b.detail('pony', rect(140, 722, 296, 204));
+      b.detail('pony', rect(136, 708, 300, 222));
+    },
+    mossie(b) {
+      onPier(b, CAST.mossie, [470, 946], {
+        pose: 'hands-behind',
+        facing: -70,
+        adjust: { lean: 10 },
+        expression: 'smile',
+        carry: false,
+        rightHand: [428, 868],
+      });
     },
     quayGear(b) {
-      cask(b, 738, 936, 92, {
-        contents: () => times(8, (i) => fish(b, -22 + i * 6.5, b.jitter(5) - 4, 44, -0.9 + b.jitter(0.6))),
-      });
-      creel(b, 664, 966, 118);
-      coil(b, 574, 954, 28);
+      creel(b, 742, 944, 112);
+      b.cast(978, SHADOW_FALL, () =>
+        basket(b, 680, 978, 96, {
+          contents: () => times(11, (i) => fish(b, -30 + i * 6, b.jitter(7) - 2, 50, -0.6 + b.jitter(0.7))),
+        }),
+      );
     },
     lowSunOnThePier(b) {
-      const gilded = near(520, 740, 300, 150);
-      b.blend('overlay', () => b.wash(rect(-8, 480, 784, 490), (x, y) => fade('#ffb888', 0.24 * gilded(x, y))));
+      const gilded = near(470, 790, 260, 130);
+      const pier = rect(-8, 480, 784, 490);
+      b.blend('overlay', () => b.wash(pier, (x, y) => fade('#ffb860', 0.4 * gilded(x, y))));
+      b.blend('multiply', () =>
+        b.wash(pier, (x, y) => fade('#6858b8', 0.42 * step(850, 980, y + 0.0005 * (x - 380) ** 2))),
+      );
     },
+    sunInTheAir: (b) => b.glow(...SUN, 170, '#ff9840', 0.2),
   },
 );
