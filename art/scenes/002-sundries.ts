@@ -44,7 +44,6 @@ import { glint, moon, sky, stars } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { glass, metalRod } from '../motifs/turned';
-import { wingChair } from '../places/indoors/chairs';
 import { INDIGO_CLOTH, keepersKitchen } from '../places/indoors/kitchen';
 import { view } from '../places/view';
 
@@ -53,6 +52,7 @@ const BIB = ramp('#5c4870 #a88c98 #e4ccb8 #fcf0d8 #fffdf0');
 const IRIS = ramp('#143c30 #38843c #90c848 #e8f088');
 const DUSK = ramp('#182464 #2c449c #6c64b4 #d880a0 #fcb888');
 const PAGE = ramp('#a07868 #e4c494 #fcecc4 #fff8e0');
+const PLUSH = ramp('#0c2028 #18483c #34784c #78a850 #e0d078');
 const DARK = '#2c1420';
 
 const FLAME: Point = [694, 492];
@@ -200,9 +200,11 @@ function logEntries(b: Brush) {
   writeAlong(b, 'ULLASAY LIGHT', ruled(-0.4, 0.18, 0.66), 10, { font: 'sign', colour: '#a83028' });
   b.at(...LEFT_PAGE(0.2, 0.245), 1, -0.16, () => scribble(b, 0, 0, 150, 13));
   times(8, (i) => {
-    write(b, String(14 + i), ...LEFT_PAGE(0.05, 0.235 + i * 0.098), 11, { font: 'italic', colour: '#a83028' });
+    b.at(...LEFT_PAGE(0.08, 0.23 + i * 0.098), 1, -0.2, () =>
+      write(b, String(14 + i), 0, 0, 12, { font: 'italic', colour: '#a83028' }),
+    );
     if (i > 0)
-      writeAlong(b, 'LIT. ALL WELL. ORDE.', ruled(i + 1, 0.19, 0.92), 11.4 + i * 0.4, {
+      writeAlong(b, 'LIT. ALL WELL. ORDE.', ruled(i + 1, 0.17, 0.82), 11.4 + i * 0.4, {
         font: nth(['print', 'sign', 'italic'] as const, i),
         colour: nth(['#20286c', DARK, '#8c3418', '#583078'], i),
       });
@@ -334,6 +336,33 @@ function herringBones(b: Brush) {
   b.dot(-46, -2, 1.6);
 }
 
+/** The wing chair, buttoned and hollowed by use, with the stove's light on its near side. */
+function ordesChair(b: Brush) {
+  const stuffed = (outline: string, lift = 0) => {
+    const form = b.solid(outline, (tone) => PLUSH(tone * 0.85 + lift), { from: -2.6, length: 7, vary: 0.14 });
+    b.clip(outline, () => {
+      for (const [x, y] of b.scatter(outline, 17))
+        flower(b, x, y, 3.6, [PLUSH(0.72 + lift + 0.25 * form.tone(x, y)), PLUSH(0.1)], { petals: 4 });
+    });
+  };
+  b.shadow(oval(320, 566, 100, 16), 0.6);
+  for (const x of [252, 376]) b.solid(move(shape('-8 0!,8 0!,9 12,4 22,6 34!,-5 34!,-4 22,-9 12'), x, 536), '#7c3820');
+  stuffed('268 460!,264 330,284 300,330 290,376 300,396 330,396 460!');
+  b.shade(rect(268, 310, 128, 150), (x, y) => 0.7 * step(306, 272, x) + 0.6 * step(410, 456, y));
+  for (const scallop of arc(334, 296, 30, 40, 0.1, PI - 0.1, 13)) b.dot(...scallop, 4.6, BIB(0.65));
+  b.paint([...arc(334, 296, 31, 40, 0, PI), [332, 289]], BIB(0.7), { edge: 0 });
+  for (const share of [1, 0.7, 0.4])
+    for (const eyelet of arc(334, 296, 29 * share, 39 * share, 0.1, PI - 0.1, 13 * share))
+      b.dot(...eyelet, 1.7, PLUSH(0.3));
+  stuffed('256 440,252 390,240 350,246 316,268 306,280 330,280 390,284 440', 0.1);
+  stuffed('242 496!,400 496!,400 538!,320 544,242 540!', -0.08);
+  stuffed('270 462,296 446,340 452,396 446,404 490,336 506,268 498', 0.12);
+  stuffed('238 450,246 426,278 416,290 432,276 466', 0.16);
+  stuffed('242 540!,240 484,230 462,240 442,262 441,274 460,266 484,266 541!', 0.08);
+  for (const seam of ['247 532,246 484,238 462,251 448,266 461,260 484,260 532', '272 535,330 537,396 532'])
+    times(22, (_, t) => b.flat(oval(...along(curve(seam), t), 1.9), METALS.brass(0.8), 0.4));
+}
+
 function lockedCupboard(b: Brush) {
   b.shadow(rect(-48, -42, 88, 98), 0.5);
   b.paint(rect(-42, -46, 84, 94), '#1c7c80', { flow: PI / 2 });
@@ -357,14 +386,14 @@ export default scene(
         without: ['table', 'chairs', 'wingChair'],
         outlook: (pane, box) => duskOverTheWade(b, pane, box),
       });
-      wingChair(b, ROOM.moved([3, 3.3, 0], -42), {});
     },
+    ordesChair,
     labelledThings(b) {
       b.at(478, 150, 0.85, 0, () => barometer(b));
       label(b, [470, 180], [424, 204], 88, 0.2, 'Exaggerates.');
       b.at(198, 134, 0.92, 0.05, () => lockedCupboard(b));
       label(b, [199, 142], [238, 142], 80, 0.16, 'Not this one');
-      label(b, [262, 330], [276, 362], 62, 0.5, 'Sags.');
+      label(b, [272, 334], [288, 364], 62, 0.5, 'Sags.');
     },
     hangingPans(b) {
       for (const [x, y, radius] of [
@@ -471,13 +500,19 @@ export default scene(
       });
     },
     catLegsAndBib(b) {
-      fur(b, '352 806,362 784,400 776,432 778,434 808,390 816', {
-        white: oval(364, 806, 40),
-        relief: () => -0.2,
+      b.shadow(oval(372, 818, 56, 9), 0.6);
+      fur(b, '334 806,342 786,368 778,400 784,432 790,430 812,390 819,352 820', {
+        white: oval(348, 806, 40, 34),
+        relief: (x) => -0.06 - 0.26 * step(370, 430, x),
+        flow: () => 2.8,
         length: 8,
-        fluff: 0,
+        fluff: 0.4,
       });
-      for (const x of [368, 384]) b.flick(x, 797, 1.9, 17, 2, '#7c5058');
+      times(150, () => {
+        const [x, y] = along(curve('330 778,366 768,404 776,428 790'), b.random());
+        b.flick(x, y + b.jitter(6), 1.5 + b.jitter(0.4), b.random(10, 18), 1.8, GINGER(b.random(0.16, 0.42)), 0.2);
+      });
+      for (const x of [348, 364]) b.flick(x, 801, 1.85, 18, 2, '#7c5058', -0.3);
       for (const paw of points('456 830,534 822')) b.shadow(oval(...paw, 44, 10), 0.5);
       foreleg(b, 540, 822, 0.05);
       foreleg(b, 464, 830, -0.05);
