@@ -3,8 +3,8 @@ import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { near, rays } from '../medium/fields';
-import { abs, atan2, clamp, exp, hypot, lerp, PI, sin, step, times } from '../medium/maths';
+import { near } from '../medium/fields';
+import { abs, atan2, clamp, exp, hypot, lerp, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   arc,
@@ -12,7 +12,9 @@ import {
   move,
   oval,
   patch,
+  plane,
   points,
+  polar,
   poly,
   rect,
   ribbon,
@@ -31,7 +33,8 @@ import { crag } from '../motifs/rock';
 import { glitter, swell } from '../motifs/sea';
 import { glint, sky, sun } from '../motifs/sky';
 import { METALS, ROCKS } from '../motifs/tones';
-import { bottle, metalRod, turnedMetal } from '../motifs/turned';
+import { bottle, glass, metalRod, turnedMetal } from '../motifs/turned';
+import { beam } from '../motifs/weather';
 import { wood } from '../motifs/wood';
 import { lanternRoom } from '../places/indoors/lantern-room';
 import { duster } from '../places/indoors/station-things';
@@ -171,36 +174,78 @@ function worldInTheGlass(b: Brush) {
   b.detail('upside-down-boat', rect(x - 76, y - 42, 152, 156));
 }
 
-/** A fan of coloured light from the lens, and the bright smear where it lands. */
-function rainbowShaft(b: Brush, from: Point, to: Point, width: number) {
-  const length = distance(from, to);
-  b.at(...from, 1, atan2(to[1] - from[1], to[0] - from[0]), () => {
-    const fan = poly([
-      [0, -2],
-      [length, -width / 2],
-      [length, width / 2],
-      [0, 2],
-    ]);
-    const hue = (x: number, y: number) =>
-      mix(RAINBOW(0.5 + y / lerp(4, width, clamp(x / length))), '#fff8e0', 0.14 + step(length * 0.4, 0, x) * 0.7);
-    b.wash(fan, (x, y) => fade(hue(x, y), 0.58 * step(length, length * 0.86, x)), 1);
-    b.carve(fan, { flow: rays(0, 0), gap: 2.6, length: 60, width: 0.45, colour: hue, alpha: 0.7, loose: true });
+/** The small spectrum that one prism throws. Whatever it falls on shows between the strokes. */
+function spectrum(b: Brush, at: Point, length: number, angle: number) {
+  b.at(...at, length / 42, angle, () =>
+    times(14, (band, t) => b.flick(band * 0.8 - 28 + b.jitter(4), band * 1.1 - 7, 0, 46, 1.5, RAINBOW(t))),
+  );
+}
+
+/** A fan of cut rays, white where they leave the glass and parting into colours as they go. */
+function thrownLight(b: Brush, from: Point, to: Point, spread: number) {
+  const angle = atan2(to[1] - from[1], to[0] - from[0]);
+  const reach = distance(from, to);
+  beam(b, ...from, angle, reach * 1.2, { spread: spread / 2, colour: '#ffd890', alpha: 0.3 });
+  times(21, (ray, t) => {
+    const bearing = angle + (t - 0.5) * spread;
+    const hue = mix(nth(SPECTRUM, Math.floor(ray / 3)), '#fff8e0', ray % 3 === 1 ? 0.08 : 0.34);
+    const start = ray % 3 === 1 ? 0.06 : b.random(0.2, 0.5);
+    b.flick(
+      ...polar(...from, bearing, reach * start),
+      bearing,
+      reach * (b.random(0.92, 1.15) - start),
+      reach * spread * (ray % 3 === 1 ? 0.045 : 0.024),
+      hue,
+    );
+    if (ray % 3 === 1) b.flick(...from, bearing, reach * b.random(0.24, 0.4), 1.6, '#fffef4');
   });
 }
 
-function rainbowPool(b: Brush, at: Point, length: number, width: number, angle: number) {
-  b.at(...at, 1, angle, () => {
-    const strength = (x: number, y: number) => step(1, 0.55, hypot(x / length, y / width));
-    const hue = (_: number, y: number) => mix(RAINBOW(0.5 + (0.62 * y) / width), '#fff8e0', 0.16);
-    b.wash(oval(0, 0, length, width), (x, y) => fade(hue(x, y), 0.75 * strength(x, y)), 1);
-    b.carve(oval(0, 0, length, width), {
-      gap: 2.4,
-      length: 30,
-      colour: hue,
-      width: (x, y) => 0.6 * strength(x, y),
-      loose: true,
+/** The keeper's door in the lowest prisms, standing open on the lamp. */
+function littleDoor(b: Brush) {
+  const doorway: Surface = (u, v) => onLens(lerp(-0.24, 0.24, u), lerp(FOOT + 0.12, DRUM_FOOT - 0.11, v), 0.26);
+  const opening = patch(doorway);
+  const [x, y] = doorway(0.5, 0);
+  b.clip(opening, () => {
+    b.paint(opening, (u, v) => SEA_GLASS(0.14 * step(70, 0, hypot(u - x, v - y + 60))), { edge: 0 });
+    times(11, (i) => b.cut(arc(x, y - 150 + i * 13, 90, 12, 0.2, PI - 0.2), 3, SEA_GLASS(0.36), 0.8));
+    b.glow(x, y - 70, 70, '#ffb040', 0.45);
+    b.at(x, y + 14, 1.15, 0, () => {
+      metalRod(b, segment(-30, -57, 30, -57), 2.4, METALS.brass);
+      for (const side of [-31, 31]) b.solid(oval(side, -57, 3.4, 7), METALS.brass);
+      turnedMetal(b, '30 0,30 5,12 11,10 16,30 23,38 33,32 44,13 51,13 60,22 63,22 73,25 76', METALS.brass, {
+        tilt: 0.05,
+      });
+      times(7, (_, t) => b.dot(lerp(-17, 17, t), -68, 1.5));
+      times(3, (wick) => b.flat(rect(wick * 4 - 14, -81 - wick * 4, 28 - wick * 8, 4), '#f8e8c0', 0.6));
+      b.at(0, -76, 1, 0, () => glass(b, '20 0,24 14,21 28,13 42,12 80', { tilt: 0.05 }));
     });
   });
+  const leaf: Surface = (u, v) => {
+    const [hingeX, hingeY] = doorway(0, v);
+    return [hingeX - 58 * u, hingeY + u * lerp(16, -6, v)];
+  };
+  b.shadow(move(patch(leaf), -9, 7), 0.5);
+  times(30, (i) => b.fill(patch(leaf, 0, i / 30, 1, 0.04), SUNLIT_GLASS(nth([0.04, 0.2, 0.9, 0.6, 0.42, 0.3], i))));
+  for (const edge of [0, 0.94]) brassBar(b, (u, v) => leaf(u, edge + v * 0.07), 3);
+  brassBar(b, (u, v) => leaf(0.88 + v * 0.14, u), 6);
+  for (const edge of [-0.04, 0.97]) brassBar(b, (u, v) => doorway(edge + v * 0.07, u), 6);
+  b.solid(oval(...leaf(1.04, 0.5), 6), METALS.brass);
+}
+
+function chipAndMark(b: Brush) {
+  b.at(...onLens(0.31, FOOT, 0.27), 1, 0, () => {
+    b.flat(poly('-12 -9,-9 -21,-2 -18,3 -29,8 -19,13 -9'), SEA_GLASS(0.1), 0.8);
+    for (const facet of ['-9 -20,-2 -17,-5 -10', '3 -27,8 -18,1 -11']) b.fill(poly(facet), SEA_GLASS(0.95));
+    b.fill(rect(-22, -4.5, 44, 9), METALS.brass(0.72));
+    write(b, 'I. P. 81', 0, 3.4, 9, { font: 'italic', align: 'centre', colour: '#4c2418' });
+  });
+}
+
+/** Sunlight on the floor, crossed by the shadows of the glazing bars. */
+function sunOnTheFloor(b: Brush) {
+  const pool = plane('500 838,800 800,900 980,400 990');
+  times(4, (column) => times(2, (row) => b.shine(patch(pool, column / 4, row / 2, 0.225, 0.45), 0.75, '#ffc060')));
 }
 
 function babysSock(b: Brush) {
@@ -234,7 +279,9 @@ function stepladder(b: Brush) {
   b.at(650, 772, 1, 0, () => babysSock(b));
   bottle(b, 620, 836, 46, { tint: '#70b8e8' });
   b.at(668, 836, 1, 0, () => turnedMetal(b, '15 0,15 14,17 15,17 20', METALS.copper, { tilt: 0.25 }));
-  wood(b, rect(600, 644, 116, 13), '#ecb868', { knots: 0 });
+  wood(b, poly('596 650,610 630,724 630,716 650'), '#f8d898', { knots: 0 });
+  wood(b, rect(596, 650, 120, 11), '#c88440', { knots: 0 });
+  b.shadow(oval(660, 642, 44, 6), 0.6);
 }
 
 function scissors(b: Brush, at: Point, angle: number, tones: typeof METALS.tin, name: string) {
@@ -283,7 +330,6 @@ function catAtPlay(b: Brush) {
   const fur = (outline: ShapeLike) =>
     b.withLight({ ink: GINGER(0.12) }, () => b.coat(outline, tabby, { length: 5.5, gap: 1.4, edge: 0.7 }));
   b.shadow(oval(14, 0, 72, 9), 0.55);
-  b.shade(oval(0, -130, 90), near(0, -130, 46, 54));
   fur(ribbon('-34 -12,-66 -16,-80 -42,-76 -70,-92 -88', (t) => 17 * (1 - t ** 12) ** 0.5));
   fur('20 -108,52 -124,72 -152,84 -163,94 -154,84 -136,62 -106,30 -86');
   fur('-48 -14,-48 -52,-26 -88,-6 -116,28 -120,46 -92,48 -54,54 -18,68 -10,66 1,42 0!,30 -34!,22 -10,-30 0');
@@ -383,38 +429,34 @@ export default scene(
         );
       for (const z of [FOOT, DRUM_FOOT, DRUM_TOP, CROWN])
         brassBar(b, ring(z - 0.11, z + 0.11, 0, 0.27), z === CROWN ? 8 : 22);
-      b.at(...onLens(0, FOOT, 0.27), 1, 0, () => {
-        b.solid('-40 -12!,40 -12!,46 0,40 12!,-40 12!,-46 0', (tone) => METALS.brass(0.4 + tone * 0.7), { depth: 4 });
-        write(b, 'I. P. 81', 0, 6, 17, { font: 'italic', align: 'centre', colour: '#4c2418' });
-      });
     },
-    rainbows(b) {
-      rainbowShaft(b, [430, 520], [560, 950], 110);
-      rainbowPool(b, [552, 922], 26, 72, PI / 2 - 0.1);
-      for (const at of points('596 250,716 210,750 400')) rainbowPool(b, at, 44, 17, -0.4);
-      rainbowShaft(b, [500, 480], [800, 760], 100);
-      rainbowShaft(b, [200, 530], [-20, 790], 96);
-      rainbowShaft(b, [450, 180], [810, 30], 90);
-      rainbowShaft(b, [186, 186], [-20, 20], 70);
+    littleDoor,
+    chipAndMark,
+    sunOnTheFloor,
+    spectra(b) {
+      thrownLight(b, [186, 186], [-6, 16], 0.56);
+      thrownLight(b, [450, 180], [740, 6], 0.46);
+      thrownLight(b, [160, 540], [10, 770], 0.5);
+      thrownLight(b, [470, 520], [590, 790], 0.3);
+      for (const at of points('590 250,716 200,748 380')) spectrum(b, at, b.random(56, 72), -0.4);
     },
     stepladder,
     ida(b) {
       const { rightHand } = figure(b, VARIANTS.idaInApron, {
-        at: [656, 649],
+        at: [650, 642],
+
         size: 310,
-        pose: 'reach-up',
-        facing: -55,
-        above: -4,
+        pose: 'hands-on-hips',
+        facing: -72,
+        above: 4,
         shadow: false,
         expression: 'smile',
         adjust: { lean: 10 },
         head: { nod: -8 },
         rightHand: [552, 366],
-        leftHand: [672, 486],
       });
       duster(b, rightHand[0] - 6, rightHand[1] + 30, 62, { as: 'hung' });
-      rainbowPool(b, [642, 500], 26, 13, 0.7);
-      rainbowPool(b, [630, 558], 36, 18, 0.7);
+      for (const at of points('634 482,626 524,620 568')) spectrum(b, at, 32, 0.9);
     },
     stocktaking(b) {
       crate(b, 84, 966, 200, 104, { colour: '#c89858', depth: 40 });
@@ -433,9 +475,12 @@ export default scene(
       scissors(b, [28, 874], 0.1, METALS.brass, 'Good');
       scissors(b, [114, 876], 0.16, METALS.iron, 'Visitors');
     },
-    cat: (b) => b.at(446, 942, 1.04, 0, () => catAtPlay(b)),
+    cat(b) {
+      b.cast(946, [0.8, -0.16], () => b.at(508, 946, 1, 0, () => catAtPlay(b)), 0.6);
+    },
     sparkle(b) {
-      for (const at of points('186 186,128 430,290 96,450 180,520 300,200 530,430 520')) {
+      b.glow(...SUN, 190, '#ffb848', 0.36);
+      for (const at of points('186 186,128 430,290 96,450 180,520 300,160 540,470 520')) {
         b.glow(...at, 44, '#fff0c0', 0.7);
         glint(b, ...at, b.random(14, 26));
       }
