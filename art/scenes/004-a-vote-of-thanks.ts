@@ -5,154 +5,131 @@ import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near } from '../medium/fields';
-import { abs, cos, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
+  along,
   arc,
+  between,
+  curve,
+  move,
   grow,
   loft,
   oval,
-  patch,
   plane,
   points,
   polar,
   poly,
   rect,
   ribbon,
-  rough,
+  rotate,
   segment,
   type Point,
   type Surface,
 } from '../medium/shapes';
-import { flyingBird, standingGull } from '../motifs/birds';
+import { standingGull } from '../motifs/birds';
+import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';
-import { flower, leaf } from '../motifs/foliage';
-import { basket, cask, crate } from '../motifs/gear';
-import { scribble, write } from '../motifs/lettering';
-import { cobbles, drystoneWall, flagstones } from '../motifs/masonry';
+import { flower } from '../motifs/foliage';
+import { basket, cask, crate, creel } from '../motifs/gear';
+import { scribble } from '../motifs/lettering';
+import { cobbles, flagstones, stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
-import { ripples } from '../motifs/sea';
+import { calm, glitter, reflect } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { fish } from '../motifs/shore-life';
 import { sky } from '../motifs/sky';
-import { fields, tuft, turf } from '../motifs/turf';
+import { fields, turf } from '../motifs/turf';
 import { planks } from '../motifs/wood';
 import { dispatchCase } from '../places/indoors/station-things';
 import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
-import { washingLine, type Garment } from '../places/outdoors/washing';
 import { view } from '../places/view';
+import { blownWashing } from '../props/blown-washing';
 
-const SKY = ramp('#1c54b0 #3888d4 #80c4e8 #d8f0e8');
-const GREENS = ramp('#143040 #1c5c48 #38904c #84bc48 #e0e878');
-const SETTS = ramp('#68405c #a86468 #d49078 #f0c098 #fcecc8');
+const SKY = ramp('#123c9c #2068cc #48a4e4 #b8e8ec');
+const GREENS = ramp('#102c44 #185448 #34884c #8cc044 #ece870');
+const SETTS = ramp('#5c3858 #a46060 #dc9468 #f8c888 #fff0c0');
+const WHINSTONE = ramp('#302c60 #585c94 #8c94b8 #c8d0d8 #fff4dc');
+const QUAY_WALL = ramp('#281c44 #5c3058 #a04c54 #e48858 #ffd890');
+const HARBOUR = ramp('#0c2450 #0c4c74 #0c848c #30b8ac #a8e8d4 #fffce8');
 const HEATHER = ramp('#3c4088 #6858a4 #9c7cb8 #dcb8c0');
 const SLATE = ramp('#1c2048 #38447c #5c70a8 #a0b4d4');
-const PANTILE = ramp('#58202c #b03c28 #e86c34 #fcb870');
 const RUSSET = ramp('#481820 #9c3818 #dc7424 #fcc060');
 const SNOWY = ramp('#6c70a4 #c0bcd0 #fcf4e0 #fffef4');
 const BEETLE = ramp('#0c1028 #14344c #1c7470 #68c8a0');
-const [WHITE, INDOORS, COMB] = ['#fcf4e0', '#241830', '#e42828'];
+const [WHITE, COMB] = ['#fcf4e0', '#e42828'];
 
-const WIND = 0.7;
-const SHADOW_FALL: Point = [0.5, 0.16];
+const HORIZON = 396;
+/** In feet above the street. */
+const EYE_HEIGHT = 10;
+const STREET = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 40, EYE_HEIGHT], at: [384, HORIZON], scale: 20 });
+const WIND = -0.7;
+const SHADOW_FALL: Point = [-0.62, 0.14];
 
-const idaHeightAt = ([x, y]: Point) => 0.64 * (y - 384 + x * 0.06);
+/** Shore Street from its far end, each house with the two ends of its front in feet. */
+const TERRACE = [
+  ['sevenBoys', [52, 118], [79, 121], false],
+  ['smith', [29.5, 109.5], [52, 118], false],
+  ['sisters', [12, 93], [29.5, 109.5], false],
+  ['baker', [-1.5, 72], [12, 93], true],
+  ['pilot', [-10.5, 48.7], [-1.5, 72], false],
+  ['cooper', [-17.5, 25.7], [-10.5, 48.7], true],
+] as const;
+
+const FAR_QUAY = curve('506 560,536 520,610 496,690 485,790 480');
+const NEAR_QUAY = curve('506 560,510 610,570 690,680 770,800 836');
+const WATER = [...[...FAR_QUAY].reverse(), ...NEAR_QUAY];
+const ROADWAY = rect(-8, 456, 784, 512);
+
+const idaHeightAt = (y: number) => (5.5 * (y - HORIZON)) / EYE_HEIGHT;
 
 function inStreet(b: Brush, who: Person, at: Point, options: Partial<Parameters<typeof figure>[2]>) {
-  b.cast(at[1], SHADOW_FALL, () => figure(b, who, { at, size: idaHeightAt(at), wind: WIND * 0.6, ...options }), 0.62);
-}
-
-function washing(b: Brush, at: Point, scale: number, slope: number, garments: readonly Garment[]) {
-  b.at(...at, 1, slope, () => washingLine(b, view({ at: [0, 0], scale, pitch: 8 }), { washing: garments, wind: 0.5 }));
-}
-
-function roof(b: Brush, half: number, eaves: number, tones: Ramp) {
-  const slope: Surface = (u, v) => [(u * 2 - 1) * (half - 5 + 9 * v), eaves - 62 * (1 - v) + sin(u * PI) * (5 - 3 * v)];
-  const [columns, rows] = tones === SLATE ? [14, 7] : [18, 5];
-  b.flat(patch(slope), tones(0.05));
-  times(rows, (up) =>
-    times(columns, (column) => {
-      const stagger = tones === SLATE && column < columns - 1 ? (up % 2) * 0.4 : 0;
-      const tile: Surface = (u, v) =>
-        slope((column + stagger + u * 0.95) / columns, (rows - 1 - up + v * (1 + 0.2 * sin(u * PI))) / rows);
-      const tone = 0.55 + b.jitter(0.18) + 0.2 * noise(...tile(0, 0), 60, 30);
-      b.flat(patch(tile), tones(tone), 0.6);
-      b.cut([tile(0.3, 0.05), tile(0.3, 1)], 2.6, tones(tone + 0.25));
-    }),
+  b.cast(
+    at[1],
+    SHADOW_FALL,
+    () => figure(b, who, { at, size: idaHeightAt(at[1]), above: 12, wind: WIND * 0.7, ...options }),
+    0.62,
   );
-  b.solid(patch(slope, 0, -0.06, 1, 0.1), '#d8b098');
 }
 
-/** A sash window. A `watcher` looks out from between its curtains. */
-function sashWindow(b: Brush, x: number, trim: Colour, watcher?: Person) {
-  const pane = rect(x - 17, -88, 34, 46);
-  b.paint(rect(x - 22, -93, 44, 56), trim);
-  b.flat(pane, (_, y) => mix('#4878b0', INDOORS, step(-100, -56, y)));
-  b.clip(pane, () => {
-    if (watcher)
-      figure(b, watcher, {
-        at: [x, 62 - (1 - watcher.build.height) * 140],
-        size: 140,
-        facing: 0,
-        expression: 'worried',
-      });
-    for (const side of [-1, 1])
-      b.at(x, 0, [side, 1], 0, () =>
-        b.paint('3 -88!,18 -88!,18 -42!,13 -42!,13 -62', '#fce4d8', { flow: 1.4, vary: 0.3, edge: 0.5 }),
-      );
-    if (!watcher) for (const bar of [segment(x, -88, x, -42), segment(x - 17, -65, x + 17, -65)]) b.line(bar, 2, WHITE);
+function clothesPoles(b: Brush, tops: string, height: number) {
+  for (const [x, y] of points(tops)) {
+    b.shadow(ribbon(segment(x, y + height, x - height * 0.6, y + height + 6), 3), 0.4);
+    b.solid(ribbon(segment(x, y - 4, x + 2, y + height), 4), '#c08848');
+  }
+}
+
+/** Courses of setts laid in fans, each a little nearer than the last. */
+function paving(b: Brush) {
+  b.fill(ROADWAY, SETTS(0.62));
+  times(96, (course) => {
+    const away = (v: number) => 140 * (13 / 140) ** (((course + v + 1) / 97) ** 0.62);
+    const half = away(0) * 0.52;
+    const bed: Surface = (u, v) => {
+      const x = lerp(-half, half, u) + (course % 2) * 0.25;
+      return STREET.point(x, away(v) + 0.5 * abs(sin((x - 0.004 * (away(v) - 24) ** 2) * 0.9)));
+    };
+    cobbles(b, bed, Math.round(half / (0.2 + away(0) / 420)), 1, (tone) => SETTS(tone + 0.04));
   });
-  b.shadow(rect(x - 21, -36, 49, 8), 0.35);
-  b.paint(rect(x - 25, -40, 50, 6), '#d08c78');
 }
 
-interface Cottage {
-  readonly wall: Colour;
-  readonly tiles: Ramp;
-  readonly door: Colour;
-  readonly height: number;
-  /** The share of the doorway that is still open. */
-  readonly ajar: number;
-  readonly watcher?: Person;
-  readonly inDoorway?: () => unknown;
-}
-
-/** A Shore Street front, 190 wide, about its doorstep. */
-function cottage(b: Brush, { wall, tiles, door, height, ajar, watcher, inDoorway }: Cottage) {
-  const front = rough(rect(-95, -height, 190, height), 1.4, 18);
-  const doorway = rect(-23, -98, 46, 98);
-  b.solid(rect(-84, -height - 96, 10, 16), '#d87840');
-  b.solid(rect(-92, -height - 82, 27, 34), wall, { depth: 6 });
-  b.paint(rect(-94, -height - 84, 31, 5), '#b87868');
-  b.paint(front, (x, y) => b.lit(wall, 0.12 * noise(x, y, 30, 20) - 0.25 * step(-26, 0, y)), { length: 9, vary: 0.09 });
-  for (const [x, y] of b.scatter(front, 22, 13)) b.flick(x - 5, y, 0, b.random(7, 14), 1.3, b.lit(wall, -0.25), 0.2);
-  b.shadow(rough(rect(-95, -height, 190, 20), 2, 6), 0.42);
-  for (const x of [-90, -40, 38, 84]) tuft(b, x + b.jitter(5), 1, 16, { tones: GREENS, wind: WIND });
-  roof(b, 95, -height, tiles);
-  sashWindow(b, -60, door, watcher);
-  sashWindow(b, 60, door);
-  b.paint(rect(-29, -104, 58, 104), wall === WHITE ? '#d89884' : WHITE);
-  b.flat(doorway, INDOORS);
-  inDoorway?.();
-  const edge = -23 + 46 * ajar;
-  planks(
-    b,
-    plane([
-      [edge, -98 + 5 * ajar],
-      [edge, -4 * ajar],
-      [23, 0],
-      [23, -98],
-    ]),
-    4,
-    door,
-    { nails: false },
-  );
-  b.shadow(poly('-23 -98,23 -98,23 -90,-18 -90,-18 0,-23 0'), 0.45);
-  b.flat(oval(edge + 5, -48, 2.6), '#fcd060');
-  b.paint(rect(-32, -2, 64, 8), '#e0b49c');
+function daffodilTub(b: Brush, x: number, y: number, size: number) {
+  b.at(x, y, size / 100, 0, () => {
+    b.at(0, 0, [1, 0.5], 0, () => cask(b, 0, 0, 100, { colour: '#2c78b0', tilt: 0.6, contents: () => undefined }));
+    times(70, (_, t) => {
+      const root = b.jitter(28);
+      b.flick(root, -46, -PI / 2 + root / 50 + b.jitter(0.3), b.random(40, 70), 4.4, GREENS(0.15 + 0.6 * t), -0.3);
+    });
+    for (const at of b.scatter(oval(-6, -98, 52, 28), 17))
+      flower(b, ...at, b.random(10, 13), [b.pick([WHITE, '#fff0a0']), '#f87818'], {
+        petals: 6,
+        edge: 0.6,
+        tilt: b.random(0.7, 1),
+      });
+  });
 }
 
 function plume(b: Brush, root: Point, angle: number, length: number, colour: Colour, bend = 0.2) {
@@ -245,21 +222,20 @@ function boyInBarrel(b: Brush) {
     ...islander(5, 'boy'),
     hat: undefined,
     face: { freckled: true, ears: 1.3, nose: 0.7 },
-    hair: { colour: '#e0b058', style: 'tousled' },
+    hair: { colour: '#8c4c28', style: 'tousled' },
   };
-  const [x, rim] = [672, 796];
-  cask(b, x, rim + 160, 160, { label: 'HERRING', colour: '#c88c48', contents: () => undefined });
-  b.clip([...arc(x, rim, 50, 14, 0, PI), [x - 70, 600], [x + 70, 600]], () => {
-    const size = 480;
+  const [x, rim, size] = [84, 812, 420];
+  cask(b, x, rim + 170, 170, { colour: '#c88c48', contents: () => undefined });
+  b.clip([...arc(x, rim, 53, 15, 0, PI), [x - 70, 600], [x + 70, 600]], () => {
     const { hat } = figure(b, boy, {
-      at: [x, rim - 52 + size * boy.build.height],
+      at: [x, rim - 42 + size * boy.build.height],
       size,
       pose: 'stand',
-      facing: -22,
-      expression: 'worried',
+      facing: 34,
+      expression: 'calm',
       shadow: false,
     });
-    b.at(hat[0] + 2, hat[1] + 4, 1, 0.2, () => {
+    b.at(hat[0] - 6, hat[1] + 3, 1, -0.3, () => {
       b.flat(oval(0, 5, 56, 13), '#6c4028');
       b.clip(oval(0, 0, 56, 13), () => planks(b, plane('-58 -14,58 -14,58 14,-58 14'), 3, '#e0ac68'));
       b.key(oval(0, 0, 56, 13));
@@ -267,8 +243,8 @@ function boyInBarrel(b: Brush) {
     });
   });
   for (const side of [-1, 1])
-    times(4, (i) => b.solid(oval(x + side * (24 + i * 6), rim + 13 - i * 1.4, 3.4, 8), '#f4c098', { edge: 0.7 }));
-  b.detail('boy-in-barrel', rect(x - 72, rim - 90, 144, 170));
+    times(4, (i) => b.solid(oval(x + 4 + side * (24 + i * 5), rim + 15 - i * 1.3, 2.9, 7), '#f4c098', { edge: 0.7 }));
+  b.detail('boy-in-barrel', rect(x - 76, rim - 76, 152, 170));
 }
 
 function speechPage(b: Brush, at: Point, angle: number) {
@@ -287,239 +263,238 @@ function loaf(b: Brush, angle: number) {
 }
 
 export default scene(
-  { colour: '#fff4cc', shade: '#3c4090', ink: '#1c1834', from: -2.2 },
+  { colour: '#fff0b8', shade: '#383890', ink: '#1c1834', from: -0.75 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 210), SKY, { swirl: 2, wind: -0.15 });
-      cumulus(b, 110, 150, 360, 140);
-      cumulus(b, 420, 56, 190, 50);
-      crag(b, '440 120!,540 66,640 30,700 22,780 40!,780 130!', HEATHER, { block: [50, 22], shear: -0.7 });
-      flyingBird(b, 'gull', 280, 56, 70, { pose: 'up', rotation: 0.2 });
+      sky(b, rect(-8, -8, 784, 330), SKY, { swirl: 2, wind: 0.15 });
+      cumulus(b, 690, 270, 340, 120);
+      cumulus(b, 60, 220, 260, 70);
+      b.haze('#90b8e8', 0.25, () =>
+        crag(b, '-8 210!,110 184,250 158,330 172,460 220!,-8 300!', HEATHER, { block: [50, 22], shear: 0.7 }),
+      );
     },
     brae(b) {
-      fields(b, loft('-8 166,200 124,480 84,776 72', '-8 220,260 190,500 160,776 150'), 9, 3);
-      turf(b, '-8 200!,240 164,500 136,776 126!,776 400!,-8 400!', GREENS, {
-        blade: [3, 9],
+      fields(b, loft('-8 216,200 190,480 200,776 286', '-8 290,260 232,500 246,776 336'), 9, 3);
+      turf(b, '-8 260!,240 218,500 226,776 316!,776 480!,-8 480!', GREENS, {
+        blade: [3, 7],
         wind: WIND,
-        tone: (x, y) => 0.2 - 0.4 * step(190, 230, y + x * 0.08) + 0.34 * step(290, 340, y + x * 0.08),
+        tone: (x, y) => 0.4 * step(560, 720, x) - 0.2 + 0.16 * noise(x, y, 120, 30),
       });
-      chapel(b, view({ at: [500, 150], scale: 2.05, yaw: 18, pitch: 4 }), { time: [12, 0], graveyard: false });
-      for (const [of, x, y] of [
-        ['yules', 56, 200],
-        ['weaver', 190, 182],
-        ['newlyWeds', 330, 166],
-        ['umphray', 670, 142],
-      ] as const)
-        house(b, view({ at: [x, y], scale: 3, yaw: 22, pitch: 5, stretch: 1.15 }), { of, smoke: true, wind: 1 });
-      for (const [x, y] of points('410 160,436 150,580 150')) sheep(b, x, y, 20, { pose: 'grazing' });
-      drystoneWall(b, '-8 222,240 196,500 174,776 160', 13, SETTS);
+      chapel(b, view({ at: [704, 336], scale: 2.1, yaw: -22, pitch: 2 }), { time: [12, 0], graveyard: false });
+      for (const [x, y] of points('744 334,760 326,540 312,506 322,610 320')) sheep(b, x, y, 15, { pose: 'grazing' });
     },
     backGreens(b) {
-      for (const [x, y] of points('60 346,150 338,250 318,340 312,450 296,540 296,650 296,730 290')) {
-        times(9, () => b.flick(x + b.jitter(14), y, -1.4 + b.jitter(0.4), 22, 2.4, GREENS(b.random(0.2, 0.6))));
-        times(6, () => flower(b, x + b.jitter(18), y - b.random(10, 24), 5, [WHITE, '#f88020'], { petals: 6 }));
+      clothesPoles(b, '236 208,400 216', 76);
+      clothesPoles(b, '420 222,590 258', 76);
+      blownWashing(b, '236 208,320 220,400 216', WIND, [
+        ['guernsey', 0.14, 0.36],
+        ['shirt', 0.43, 0.65],
+        ['duster', 0.74, 0.96],
+      ]);
+      blownWashing(b, '420 222,504 244,590 258', WIND, [
+        ['duster', 0.1, 0.31],
+        ['sheet', 0.42, 0.72],
+        ['drawers', 0.81, 0.96],
+      ]);
+    },
+    paving,
+    gutter(b) {
+      const [left, right] = [
+        curve('560 476,440 512,384 580,340 720,250 970'),
+        curve('566 477,449 514,400 582,370 722,304 970'),
+      ];
+      cobbles(b, (u, v) => between(along(left, v ** 1.25), along(right, v ** 1.25), u), 3, 52, WHINSTONE);
+    },
+    terrace(b) {
+      for (const [of, west, east, open] of TERRACE) {
+        const bearing = atan2(east[1] - west[1], east[0] - west[0]);
+        const middle = polar(...between(west, east, 0.5), bearing + PI / 2, 7.7);
+        house(b, STREET.moved([...middle, 0], (bearing * 180) / PI), { of, open, wind: WIND, shadows: 0 });
       }
     },
-    washingLines(b) {
-      washing(b, [88, 324], 15.5, -0.08, ['sheet', 'duster', 'jersey']);
-      washing(b, [288, 302], 16, -0.03, ['shirt', 'drawers', 'sock', 'duster']);
-      washing(b, [486, 284], 15.5, -0.09, ['duster', 'sheet', 'shirt']);
-      washing(b, [684, 268], 16, -0.02, ['drawers', 'drawers', 'duster', 'jersey']);
-      b.detail('dusters', rect(312, 170, 140, 76));
+    harbour(b) {
+      b.clip(WATER, () => {
+        calm(b, rect(490, 470, 290, 380), HARBOUR, { horizon: HORIZON, tone: (_, y) => -0.14 * step(560, 760, y) });
+        stonework(b, loft(FAR_QUAY, '506 600,540 552,612 522,690 508,790 502'), 26, 4, QUAY_WALL);
+        reflect(
+          b,
+          poly('506 600,540 552,612 522,690 508,790 502,790 660,506 660'),
+          (x) => 503 + 90 * Math.exp((506 - x) / 62),
+          { depth: 80, alpha: 0.5, tint: '#087c8c' },
+        );
+        glitter(b, rect(600, 540, 180, 300), 750, { width: 46 });
+      });
+      stonework(b, loft(move(FAR_QUAY, -5, -3), FAR_QUAY), 24, 1, SETTS);
+      flagstones(b, loft('496 560,494 614,548 702,654 792,780 868', NEAR_QUAY), 13, 1, (tone) => SETTS(tone + 0.2));
     },
-    street(b) {
-      const roadway = poly('-8 530,776 480,776 968,-8 968');
-      const ringsOfSetts: Surface = (u, v) => [
-        290 - cos(u * TAU) * v * 760,
-        850 + (sin(u * TAU) * v * 470) / (1 - 0.24 * v * sin(u * TAU)),
-      ];
-      b.fill(roadway, SETTS(0.5));
-      b.clip(roadway, () =>
-        times(34, (course) => {
-          const tones: Ramp = course % 5 === 4 ? (tone) => mix(SETTS(tone - 0.1), '#7880b0', 0.45) : SETTS;
-          cobbles(b, (u, v) => ringsOfSetts(u, (course + 1 + v) / 27), 14 + course * 6.5, 1, tones);
-        }),
-      );
-      flagstones(b, plane('-10 528,780 478,800 506,-30 558'), 16, 2, SETTS);
-      const sunlit = near(350, 730, 340, 200);
-      b.shine(roadway, (x, y) => 0.45 * sunlit(x, y), '#ffe0a0');
-      b.shade(roadway, (x, y) => 0.62 * step(0.5, 0.2, sunlit(x, y) + 0.08 * noise(x, y, 90, 30)) * step(600, 800, y), {
-        flow: 0.1,
+    mooredBoat: (b) => boat(b, 704, 608, -124, { colour: '#2458b0', trim: WHITE, sail: '#c4502c', turn: 0.3 }),
+    sunAndCloud(b) {
+      const pool = near(420, 690, 400, 230);
+      const sunlit = (x: number, y: number) =>
+        step(0.3, 0.5, pool(x, y - (x - 420) * 0.3) + 0.12 * noise(x, y, 110, 26));
+      const land = rect(-8, 440, 784, 530);
+      b.clipOut(WATER, () => {
+        b.shine(land, (x, y) => 0.34 * sunlit(x, y) * step(480, 580, y), '#ffd880');
+        b.blend('multiply', () =>
+          b.wash(land, (x, y) => fade('#5858c0', 0.66 * (1 - sunlit(x, y)) * step(600, 720, y))),
+        );
       });
     },
-    puddle(b) {
-      const puddle = rough('470 790,510 770,570 772,620 790,590 812,540 806,500 812', 5, 16);
-      b.shadow(grow(puddle, 1.14), 0.35);
-      b.paint(puddle, (_, y) => SKY(0.85 - (y - 770) / 70), { edge: 0.6, vary: 0.05 });
-      b.clip(puddle, () => ripples(b, 560, 790, 40));
-    },
-    cooper: (b) =>
-      b.at(94, 530, 1.04, -0.05, () =>
-        cottage(b, {
-          wall: '#f8a8a0',
-          tiles: SLATE,
-          door: '#18988c',
-          height: 130,
-          ajar: 0.45,
-        }),
-      ),
-    pilot(b) {
-      b.at(290, 518, 1.04, -0.04, () => {
-        cottage(b, { wall: WHITE, tiles: PANTILE, door: '#2050a8', height: 146, ajar: 0, watcher: islander(2, 'man') });
-        b.key(oval(0, -120, 10), 7.5);
-        times(8, (i) => b.line(arc(0, -120, 10, 10, (i * PI) / 4, ((i + 1) * PI) / 4), 5.6, i % 2 ? COMB : WHITE));
-      });
-    },
-    baker(b) {
-      b.at(484, 504, 1.04, -0.035, () => {
-        cottage(b, { wall: '#fce0b0', tiles: PANTILE, door: '#b84424', height: 140, ajar: 0.5 });
-        b.paint(rect(-42, -126, 84, 20), '#7c3024');
-        write(b, 'BAKER', 0, -110, 16, { font: 'sign', align: 'centre', colour: '#fce0a0' });
-      });
-    },
-    sisters(b) {
-      b.at(680, 492, 1.04, -0.03, () => {
-        cottage(b, {
-          wall: '#a0d0ec',
-          tiles: SLATE,
-          door: '#ec6890',
-          height: 126,
-          ajar: 0.42,
-          watcher: islander(9, 'woman'),
-          inDoorway: () =>
-            figure(b, islander(12, 'woman'), {
-              at: [-4, 0],
-              size: 94,
-              facing: -20,
-              adjust: { sway: -12 },
-              expression: 'surprised',
-            }),
-        });
-        for (const x of [-60, 60]) {
-          for (const at of b.scatter(rect(x - 22, -48, 44, 12), 6)) leaf(b, ...at, b.random(-3, 0), 9, '#388848');
-          for (const at of b.scatter(rect(x - 22, -52, 44, 12), 9)) flower(b, ...at, 4.4, [COMB, WHITE], { petals: 5 });
-          b.paint(rect(x - 24, -39, 48, 11), '#287060');
-        }
-      });
-    },
-    onTheRoofs(b) {
-      standingGull(b, 96, 334, 40);
-      standingGull(b, 700, 300, -38);
-      hen(b, [500, 356], 0.46, SNOWY, { leap: 6, pitch: -0.4 });
+    doorsteps(b) {
+      b.line(segment(-8, 468, 40, 458), 1.4);
+      for (const [x, y] of points('4 488,18 485,32 482')) {
+        b.shadow(oval(x - 4, y + 5, 5, 20), 0.35);
+        fish(b, x, y, 44, -PI / 2 + 0.1);
+      }
+      daffodilTub(b, 604, 474, 15);
+      daffodilTub(b, 20, 668, 70);
     },
     retreat(b) {
-      inStreet(b, islander(8, 'man'), [82, 534], { pose: 'run', facing: -150 });
-      inStreet(b, { ...islander(6, 'man'), top: { cloth: WHITE }, apron: { cloth: WHITE } }, [470, 510], {
+      inStreet(b, islander(12, 'woman'), [548, 482], { pose: 'run', facing: -130 });
+      inStreet(b, CAST.rendall, [640, 477], { pose: 'walk', facing: 100 });
+      inStreet(b, { ...islander(6, 'man'), top: { cloth: WHITE }, apron: { cloth: WHITE } }, [446, 502], {
         pose: 'run',
-        facing: 140,
+        facing: -140,
       });
-      inStreet(b, CAST.umphray, [176, 584], { pose: 'walk-into-wind', facing: -80, expression: 'surprised' });
-      inStreet(b, CAST.grannyYule, [424, 718], {
-        size: 182,
-        pose: 'read',
-        facing: -25,
-        head: { nod: -14 },
-        holdsInBoth: BELONGINGS.knitting,
-        expression: 'stern',
-      });
-      inStreet(b, CAST.jess, [46, 618], {
-        pose: 'run',
-        facing: -75,
-        head: { turn: 60 },
-        expression: 'surprised',
-        carry: false,
-      });
-    },
-    cloudShadows(b) {
-      const sunlit = (x: number, y: number) =>
-        step(400, 230, abs(x - 400 - (y - 500) * 0.25) + 60 * noise(x, y, 160, 70));
-      const land = rect(-8, 150, 784, 500);
-      const within = (y: number) => step(150, 260, y) * step(650, 540, y);
-      b.blend('multiply', () => b.wash(land, (x, y) => fade('#6868c0', 0.32 * within(y) * (1 - sunlit(x, y)))));
-      b.blend('overlay', () => b.wash(land, (x, y) => fade('#ffd890', 0.3 * within(y) * sunlit(x, y))));
-    },
-    lowrieRemoved(b) {
-      const lard: Person = { ...CAST.lowrie, face: { ...CAST.lowrie.face, skin: '#f8dcc0' } };
-      inStreet(b, lard, [530, 734], {
-        pose: 'stand',
-        facing: -20,
-        adjust: { lean: -6 },
-        expression: 'surprised',
-        carry: false,
-        leftHand: [630, 574],
-        rightHand: { to: [482, 612], grip: 'open', palm: 'forward' },
-        rightFoot: [498, 734],
-      });
-      inStreet(b, CAST.erland, [664, 716], {
-        pose: 'haul',
-        facing: -62,
-        expression: 'worried',
-        rightHand: [616, 570],
-        leftHand: [626, 576],
-      });
-    },
-    ida(b) {
-      b.cast(880, SHADOW_FALL, () => {
-        crate(b, 270, 880, 150, 62, { label: 'FISH', colour: '#38a098', depth: 36 });
-        figure(b, CAST.ida, {
-          at: [286, 810],
-          size: 384,
-          pose: 'talk',
-          facing: 28,
-          wind: 0.3,
-          expression: 'laugh',
-          adjust: { lean: -4 },
-          head: { nod: -8, tilt: -5 },
-          leftHand: { to: [428, 548], grip: 'open', palm: 'forward' },
-          rightHand: [180, 432],
-          inFront: 'hands',
-          between: ({ rightHand }) => speechPage(b, [rightHand[0] - 2, rightHand[1] - 20], -0.3),
-        });
-      });
-      for (const [x, y, angle] of [
-        [246, 346, 0.5],
-        [330, 300, 1.3],
-      ] as const) {
-        b.shadow(oval(x + 16, y + 26, 18, 9), 0.4);
-        speechPage(b, [x, y], angle);
-      }
-    },
-    tibbet(b) {
-      inStreet(b, CAST.tibbet, [112, 1010], {
-        size: 450,
-        pose: 'stand',
-        facing: 25,
-        carry: false,
-        head: { turn: -10, nod: -12, tilt: 8 },
-        expression: 'smile',
-        rightHand: { to: [62, 858], nearer: 10 },
-        leftHand: { to: [204, 770], palm: 'up' },
-        inFront: 'near-arm',
-        between: ({ leftHand }) => {
-          b.detail('dispatch-case', dispatchCase(b, 100, 808, 118, { angle: -0.14 }));
-          b.solid(oval(leftHand[0] + 2, leftHand[1] - 12, 16, 11), (tone) => RUSSET(0.35 + 0.6 * tone));
-          times(6, () => b.dot(leftHand[0] + b.jitter(11), leftHand[1] - 14 + b.jitter(6), 1.4));
+      inStreet(b, CAST.umphray, [456, 548], { pose: 'walk-into-wind', facing: 140 });
+      inStreet(b, islander(8, 'man'), [338, 542], { pose: 'run', facing: -110 });
+      inStreet(b, CAST.mossie, [424, 634], { pose: 'run', facing: -80, carry: false });
+      inStreet(b, CAST.jess, [372, 598], { pose: 'run', facing: -115, carry: false });
+      inStreet(b, islander(4, 'woman'), [104, 618], {
+        pose: 'carry',
+        facing: -70,
+        head: { turn: 24, nod: 14 },
+        adjust: { lean: 10 },
+        between: ({ chest: [x, y] }) => {
+          b.at(x - 10, y + 4, 1, 0.5, () => b.solid(oval(0, 0, 15, 8), SNOWY, { edge: 0.6 }));
+          b.flat(oval(x - 20, y - 3, 7), WHITE, 0.6);
+          b.flat(oval(x - 19, y - 3, 4.6), '#f8c8a4', 0.4);
+          for (const eye of [-21, -17.4]) b.dot(x + eye, y - 3.6, 0.6);
         },
       });
     },
+    farHens(b) {
+      hen(b, [138, 392], -0.36, SNOWY, { leap: 2, pitch: -0.4 });
+      hen(b, [478, 582], 0.24, SNOWY, { leap: 6, pitch: -0.2 });
+      hen(b, [446, 736], -0.42, SLATE, { leap: 4, pitch: 0.2 });
+    },
+    lowrieInTow(b) {
+      const lard: Person = { ...CAST.lowrie, face: { ...CAST.lowrie.face, skin: '#f8dcc0' } };
+      const heels: Point = [372, 742];
+      const size = idaHeightAt(heels[1]);
+      const [tilt, reach] = [-0.52, [-46, -150] as Point];
+      const wrist = nth(rotate([[heels[0] + reach[0], heels[1] + reach[1]]], tilt, heels), 0);
+      b.cast(
+        heels[1],
+        SHADOW_FALL,
+        () =>
+          b.at(...heels, 1, tilt, () =>
+            figure(b, lard, {
+              at: [0, 0],
+              size,
+              pose: 'stand',
+              facing: 62,
+              head: { turn: 4, nod: 22 },
+              expression: 'surprised',
+              carry: false,
+              shadow: false,
+              rightHand: reach,
+            }),
+          ),
+        0.62,
+      );
+      inStreet(b, CAST.erland, [204, 746], {
+        pose: 'walk',
+        adjust: { lean: 16 },
+        facing: -75,
+        expression: 'stern',
+        carry: false,
+        leftHand: wrist,
+      });
+      times(9, () =>
+        b.flick(
+          heels[0] + b.random(10, 30),
+          heels[1] + b.jitter(5),
+          b.random(-0.4, 0),
+          b.random(20, 44),
+          2,
+          WHITE,
+          -0.3,
+        ),
+      );
+    },
+    quayGear(b) {
+      creel(b, 742, 862, -104);
+      creel(b, 752, 820, -92);
+      standingGull(b, 744, 776, -52);
+    },
+    grannyYule(b) {
+      inStreet(b, CAST.grannyYule, [96, 726], {
+        pose: 'knit',
+        seat: 'chair',
+        facing: 50,
+        holdsInBoth: BELONGINGS.knitting,
+        expression: 'intent',
+        wind: 0,
+      });
+    },
+    ida(b) {
+      b.cast(
+        896,
+        SHADOW_FALL,
+        () => {
+          crate(b, 546, 896, 104, 50, { label: 'FISH', colour: '#38a098', depth: -30 });
+          figure(b, CAST.ida, {
+            at: [540, 838],
+            size: idaHeightAt(900),
+            pose: 'talk',
+            facing: -66,
+            wind: WIND,
+            expression: 'smile',
+            head: { nod: -6 },
+            rightHand: { to: [466, 634], grip: 'open', palm: 'up' },
+            leftHand: [538, 668],
+            between: ({ leftHand }) =>
+              b.at(leftHand[0] - 12, leftHand[1] - 6, 0.7, 0, () => speechPage(b, [0, 0], -0.5)),
+          });
+        },
+        0.6,
+      );
+    },
+    tibbet(b) {
+      const at: Point = [628, 914];
+      inStreet(b, CAST.tibbet, at, {
+        pose: 'stand',
+        facing: -34,
+        carry: false,
+        head: { turn: -24, nod: -14 },
+        expression: 'smile',
+        rightHand: { to: [578, 652], grip: 'flat', palm: 'up' },
+        leftHand: [668, 800],
+      });
+      b.detail('dispatch-case', grow(dispatchCase(b, 668, 836, 88, { shadow: false }), 1.15));
+      times(4, (finger) => b.flat(oval(663 + finger * 3.2, 799, 1.8, 4.6), '#f4b098', 0.5));
+    },
     droppedShopping(b) {
-      b.shadow(oval(232, 950, 44, 9), 0.55);
-      b.at(206, 930, 1, 1.1, () => basket(b, 0, 0, 66, { handle: true }));
-      for (const at of points('262 926,310 912,300 944')) b.at(...at, 1.8, 0, () => loaf(b, b.jitter(0.5)));
+      b.shadow(oval(420, 812, 34, 7), 0.55);
+      b.at(444, 792, 1, -1.2, () => basket(b, 0, 0, 48, { handle: true }));
+      for (const at of points('408 802,376 812,400 826')) b.at(...at, 1.25, 0, () => loaf(b, b.jitter(0.6)));
     },
     boyInBarrel,
-    spiltHerring(b) {
-      for (const [x, y] of points('590 926,566 948,640 950')) {
-        b.shadow(oval(x + 3, y + 7, 30, 6), 0.4);
-        fish(b, x, y, 68, b.jitter(0.5));
-      }
+    nearHens(b) {
+      hen(b, [208, 846], -0.6, SNOWY, { leap: 14, pitch: -0.2 });
+      hen(b, [322, 962], -1.02, RUSSET, { cock: true, leap: 8, pitch: 0.2 });
+      for (const at of points('300 790,450 920,180 900')) looseFeather(b, at);
     },
-    hens(b) {
-      hen(b, [724, 700], 0.46, SLATE, { leap: 6, pitch: 0.1 });
-      hen(b, [196, 676], -0.46, RUSSET, { leap: 10 });
-      hen(b, [330, 900], 0.84, SNOWY, { leap: 116, pitch: -0.3 });
-      hen(b, [474, 946], 1.1, RUSSET, { cock: true, pitch: 0.2 });
-      for (const at of points('430 760,466 776,268 690')) looseFeather(b, at);
+    washingOverhead(b) {
+      blownWashing(b, '-30 -2,200 34,480 42,840 -12', WIND, [
+        ['sheet', 0.02, 0.235],
+        ['jersey', 0.29, 0.455],
+        ['duster', 0.515, 0.605],
+        ['quilt', 0.65, 0.86],
+        ['shirt', 0.89, 1],
+      ]);
+      b.detail('dusters', rect(300, 30, 220, 244));
     },
   },
 );
