@@ -1,4 +1,3 @@
-import { BELONGINGS } from '../cast/belongings';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
@@ -56,6 +55,10 @@ interface Look {
   /** How far the bill is open, in radians. */
   readonly gape?: number;
   readonly eyeShut?: boolean;
+  /** Without this the head is in profile. */
+  readonly turned?: 'to-us' | 'away';
+  /** Carries a billful of grass for the burrow. */
+  readonly bedding?: boolean;
 }
 
 function bill(b: Brush, gape: number) {
@@ -84,8 +87,51 @@ function bill(b: Brush, gape: number) {
   b.solid(b.blob(34, 9, 6, 6.5, 0.14), '#ffb028', { edge: b.hairline * 0.6 });
 }
 
+/** Seen from the front, the bill is a narrow blade between two white cheeks. */
+function headOn(b: Brush) {
+  b.coat('-50 14,-44 -26,0 -50,44 -26,50 14,38 56,-38 56', (_x, _y, tone) => BLACK(0.36 + tone * 0.4), {
+    length: 8,
+    edge: 0,
+  });
+  for (const side of [-1, 1])
+    b.at(5, 0, [side * (1 - side * 0.12), 1], 0, () => {
+      b.coat(
+        '5 -24,20 -30,37 -16,44 6,32 30,0 40!',
+        (_x, y, tone) => WHITE(0.82 + tone * 0.14 - 0.3 * step(8, 40, y)),
+        { flow: rays(0, 4), length: 6, edge: 0, vary: 0.04 },
+      );
+      b.fill('19 -11!,22 -24!,30 -10!', '#485478');
+      b.cut('26 -6,35 -3,43 4', 2, '#545c80');
+      b.fill(oval(24, -7, 5.6, 6.6), '#e84420');
+      b.fill(oval(24, -7, 4.2, 5.2), '#14101c');
+      b.dot(24 + side, -9, 1.5, '#fffef4');
+      b.solid(oval(14, 19, 4.6), '#ffb028', { edge: 0.5 });
+    });
+  const blade = '7 -27!,18 -8,21 16,12 46!,-4 18,-3 -8';
+  b.solid(blade, ORANGE);
+  b.clip(blade, () => {
+    b.solid('-8 -30!,24 -30!,24 6!,10 -4!,-8 6!', '#50648c', { edge: 0 });
+    b.line('-8 7!,10 -4!,24 7!', 3.6, '#ffd850');
+    for (const y of [0, 10]) b.line(move(curve('-4 20!,11 10!,22 20!'), 0, y), 1.5, ORANGE(0.08));
+  });
+  b.cut('8 -24,11 6,12 42', 2.2, ORANGE(1), 0.8);
+}
+
+function headFromBehind(b: Brush) {
+  b.solid('34 -30!,58 -22,72 0!,58 16,36 20!', ORANGE);
+  b.cut('50 -26,56 -4,51 18', 4, '#ffd850');
+  b.coat('-50 12,-44 -26,-14 -50,22 -47,44 -26,48 4,40 36,22 58,-34 56', (_x, _y, tone) => BLACK(0.4 + tone * 0.45), {
+    length: 8,
+    edge: 0,
+  });
+  b.coat('40 -28!,24 -22,10 -2!,20 22,40 32!,49 2', (_x, _y, tone) => WHITE(0.7 + tone * 0.25), { length: 6, edge: 0 });
+  b.cut('42 -10,28 -7,12 -2', 2.4, '#545c80');
+  b.fill(oval(42, -10, 3, 5), '#14101c');
+}
+
 /** A head about 100 across, facing right. */
-function head(b: Brush, { gape = 0, eyeShut = false }: Look) {
+function head(b: Brush, { gape = 0, eyeShut = false, turned, bedding = false }: Look) {
+  if (turned) return turned === 'away' ? headFromBehind(b) : headOn(b);
   const cheek = near(-4, 20, 26, 13);
   b.coat('-53 12,-48 -26,-18 -50,18 -49,42 -32,47 0,42 34,24 58,-34 56', (_x, _y, tone) => BLACK(0.36 + tone * 0.4), {
     length: 8,
@@ -106,6 +152,20 @@ function head(b: Brush, { gape = 0, eyeShut = false }: Look) {
     b.dot(11.6, -12, 1.7, '#fffef4');
   }
   bill(b, gape);
+  if (!bedding) return;
+  times(12, () =>
+    b.flick(
+      b.random(70, 90),
+      10,
+      PI / 2 + b.jitter(0.5),
+      b.random(30, 62),
+      2.2,
+      b.pick(['#f4dc88', '#c89c48', '#fff4c0']),
+      b.jitter(0.7),
+    ),
+  );
+  b.line('76 10,96 30,116 34', 2.4, EMERALD(0.2));
+  flower(b, 120, 33, 14, ['#fff29c', '#f8a818'], { petals: 5, notched: true, edge: 0.7 });
 }
 
 function feather(b: Brush, root: Point, angle: number, length: number, width: number, tones: Ramp, tone: number) {
@@ -130,17 +190,17 @@ function feather(b: Brush, root: Point, angle: number, length: number, width: nu
   });
 }
 
-/** A spread wing, 250 long, from a shoulder at the origin. Its leading edge is uppermost. */
+/** A short, blunt paddle of a wing, 190 long, from a shoulder at the origin. Its leading edge is uppermost. */
 function spreadWing(b: Brush, tones: Ramp) {
-  const bone = curve('150 -34,112 -38,60 -28,0 -10');
-  const sweep = (t: number) => lerp(0.08, 1.75, t ** 0.85);
-  times(19, (_, t) =>
-    feather(b, along(bone, t ** 1.5), sweep(t), lerp(124, 72, step(0, 0.6, t)), 19, tones, 0.24 + 0.16 * t),
+  const bone = curve('108 -36,84 -42,44 -30,-10 -10');
+  const sweep = (t: number) => lerp(0.16, 1.75, t ** 0.95);
+  times(17, (_, t) =>
+    feather(b, along(bone, t ** 1.6), sweep(t), lerp(92, 62, step(0.1, 0.7, t)), 20, tones, 0.16 + 0.14 * t),
   );
-  times(17, (_, t) => feather(b, along(bone, t ** 1.3), sweep(t), lerp(66, 46, step(0, 0.6, t)), 15, tones, 0.52));
-  times(20, (_, t) => feather(b, along(bone, t), sweep(t) * 0.8, 28, 12, tones, tones === BLACK ? 0.45 : 0.82));
+  times(15, (_, t) => feather(b, along(bone, t ** 1.3), sweep(t), lerp(52, 40, step(0, 0.6, t)), 15, tones, 0.38));
+  times(16, (_, t) => feather(b, along(bone, t), sweep(t) * 0.8, 25, 12, tones, tones === BLACK ? 0.45 : 0.6));
   b.coat(
-    '-8 -26,56 -42,112 -51,156 -43,196 -32!,150 -30,110 -33,60 -22,0 0',
+    '-26 -26,36 -46,82 -56,120 -46,156 -27!,112 -32,82 -36,44 -22,4 8,-22 16',
     (_x, _y, tone) => BLACK(0.4 + tone * 0.4),
     { length: 9, edge: 0 },
   );
@@ -207,7 +267,12 @@ function trunk(b: Brush, front = 0) {
     [24, -48],
   ]);
   const down = (x: number, y: number, tone: number) =>
-    0.72 + tone * 0.4 - 0.34 * step(-10, 100, y) + 0.18 * noise(x, y, 13, 30) - 0.42 * step(-26, -56, y);
+    0.72 +
+    tone * 0.4 -
+    0.34 * step(-10, 100, y) +
+    0.22 * noise(x, y, 16, 34) -
+    0.2 * step(20, -50, x) -
+    0.42 * step(-26, -56, y);
   const form = b.coat(breast, (x, y, tone) => WHITE(down(x, y, tone)), { edge: 0, vary: 0.06, depth: 80, from: -0.5 });
   for (const [x, y] of b.scatter(grow(breast, 0.86), 13, 15))
     times(3, (i) =>
@@ -308,6 +373,18 @@ function lichenedRock(b: Brush, outline: string, facet: number) {
   b.shade(outline, (x, y) => 0.12 - 0.5 * form.tone(x, y));
 }
 
+function headland(b: Brush, cliff: string, cap: string, waterline: string, haze: number) {
+  b.haze('#a0b8e4', haze, () => {
+    crag(b, cliff, RED_ROCK, {
+      block: [17, 24],
+      shear: -0.2,
+      tone: (x, y) => 0.58 + 0.34 * noise(x + y * 0.2, y, 22, 120),
+    });
+    turf(b, cap, EMERALD, { blade: [2, 4], tone: 0.2 });
+  });
+  surf(b, waterline, 3.4 - haze * 3);
+}
+
 function raindrop(b: Brush, x: number, y: number, radius: number) {
   b.shadow(oval(x + 1, y + 1.4, radius), 0.6);
   b.dot(x, y, radius, (_, v) => TEAL(0.72 + (v - y) / radius / 4));
@@ -373,11 +450,29 @@ export default scene(
       glitter(b, water, 330, { width: 60 });
     },
     thePews(b) {
-      b.haze('#98b0e0', 0.32, () => {
-        crag(b, '590 318!,604 262!,690 250,780 244!,780 340!,680 330', RED_ROCK, { block: [11, 40] });
-        turf(b, '602 264!,660 244,780 226!,780 254!,690 258', EMERALD, { blade: [2, 3], tone: 0.1 });
-      });
-      surf(b, '586 319,680 331,780 341', 2.4);
+      headland(
+        b,
+        '520 296!,530 276,548 268!,620 256,780 246!,780 304!',
+        '544 270!,620 252,780 238!,780 258!,620 264',
+        '516 297,640 301,780 305',
+        0.55,
+      );
+      b.clipOut('640 356!,642 326,654 310,668 322,674 360!', () =>
+        headland(
+          b,
+          '606 346!,618 318,616 298,634 278!,700 266,780 262!,780 362!,690 354',
+          '628 284!,650 266,710 254,780 250!,780 280!,730 274,690 286,660 278',
+          '600 347,690 355,780 363',
+          0.26,
+        ),
+      );
+      headland(
+        b,
+        '684 408!,698 380,712 372,716 330,734 300!,780 284!,780 424!,730 420',
+        '726 310!,742 288,780 272!,780 318!,756 306',
+        '676 408,730 421,780 425',
+        0.06,
+      );
     },
     theAunts(b) {
       foam(b, oval(150, 460, 180, 40), '46 450,150 460,244 450', { reach: 24 });
@@ -402,7 +497,7 @@ export default scene(
       b.paint(b.blob(40, 626, 34, 9), (x, y) => TEAL(0.7 + 0.14 * noise(x, y, 20, 3)), { edge: 0.4 });
       for (const [x, y, size] of [
         [14, 612, 1.3],
-        [136, 622, 0.9],
+        [146, 626, 0.8],
         [76, 646, 1],
         [160, 640, 0.7],
         [52, 590, 0.6],
@@ -414,62 +509,76 @@ export default scene(
             b.flick(b.jitter(19), b.random(-4, 1), 1.4 + b.jitter(0.5), 7, 1.8, b.pick(['#c89028', '#7c6420'])),
           );
         });
-      b.cast(614, [0.7, 0.2], () =>
-        figure(b, CAST.ida, {
-          at: [98, 614],
-          size: 58,
-          pose: 'carry-pail',
-          holds: BELONGINGS.pail,
-          facing: 60,
-          above: 24,
+      b.cast(618, [0.7, 0.2], () => {
+        const { leftHand } = figure(b, CAST.ida, {
+          at: [92, 618],
+          size: 72,
+          pose: 'walk',
+          facing: 35,
+          above: 20,
           wind: -0.5,
-        }),
-      );
+          carry: false,
+          adjust: { sway: -6 },
+          leftHand: [114, 580],
+        });
+        b.at(...leftHand, 1, 0, () => {
+          b.line(arc(0, 8, 7, 8, PI, 2 * PI), 1);
+          b.solid(poly('-7.5 8,7.5 8,5.5 22,-5.5 22'), '#6c94b8', { edge: 0.9 });
+          b.flat(oval(0, 8, 7.5, 2.4), '#28345c', 0.7);
+        });
+      });
     },
     cliffEdge(b) {
       lichenedRock(b, '610 560!,636 496,690 468,780 452!,780 560!', 30);
       lichenedRock(b, '-8 664!,50 650,130 660,200 632,250 650,200 720,-8 730!', 30);
-      for (const [x, y, scale] of [
-        [748, 462, -0.24],
-        [690, 472, -0.2],
-        [640, 500, 0.22],
-        [580, 554, -0.25],
-      ] as const)
-        standing(b, [x, y], scale, { nod: b.jitter(0.5), lean: b.random(0.3) });
+      standing(b, [738, 466], -0.25, { nod: -0.6, gape: 0.6 });
+      standing(b, [676, 478], -0.21, { turned: 'to-us', nod: 0.3 });
+      standing(b, [644, 498], -0.22, { turned: 'away' });
+      standing(b, [574, 558], -0.27, { turned: 'away', lean: 0.4, nod: 0.3 });
     },
     upperSlope(b) {
       hummock(b, BROW, [8, 26]);
-      burrow(b, 738, 590, 30, () => standing(b, [740, 668], -0.32, { nod: -0.3 }));
+      burrow(b, 738, 590, 30, () => standing(b, [740, 668], -0.32, { turned: 'to-us', nod: -0.3 }));
       for (const [x, y] of points('130 706,520 610,690 540')) wildFlower(b, 'primrose', x, y, 34);
     },
     squabble(b) {
       standing(b, [266, 660], 0.48, { lean: 0.3, nod: -0.15, gape: 0.6, wingsUp: true });
-      standing(b, [462, 650], -0.48, { lean: 0.75, nod: -0.25, gape: 0.7 });
+      standing(b, [462, 650], -0.48, { lean: 0.75, nod: 0.35, eyeShut: true });
     },
     nearSlope(b) {
       hummock(b, curve('-8 740,70 716,180 750,330 744,480 712,620 690,776 700'), [16, 32]);
-      primrose(b, [520, 760], 0.55);
+      primrose(b, [524, 772], 0.55);
       for (const [x, y] of points('470 770,560 810,150 800')) tuft(b, x, y, 44, { tones: EMERALD, blades: 22 });
+    },
+    sunAfterRain(b) {
+      const brow = near(380, 660, 280, 110);
+      b.blend('overlay', () => b.wash([...BROW, [776, 968], [-8, 968]], (x, y) => fade('#ffd060', 0.5 * brow(x, y))));
+      b.blend('multiply', () => b.wash(rect(-8, 760, 784, 210), (_, y) => fade('#3868a8', 0.5 * step(780, 950, y))));
+      b.glow(330, HORIZON, 150, '#ffc070', 0.25);
     },
     farFliers(b) {
       flying(b, [96, 176], 0.24, 0.1);
-      flying(b, [690, 366], -0.17, 0);
+      flying(b, [710, 190], -0.14, 0.2);
       flying(b, [250, 182], 0.11, -0.1);
       flying(b, [372, 50], 0.15, 0.2);
     },
     landing(b) {
       b.at(470, 280, [-1.05, 1.05], -0.22, () => {
-        b.at(44, -22, 0.92, -0.25, () => spreadWing(b, UNDERWING));
-        b.at(-44, -40, [-1, 1], 0.3, () => spreadWing(b, UNDERWING));
+        b.at(52, -36, 1.05, -0.12, () => spreadWing(b, UNDERWING));
+        b.at(-50, -40, [-1.1, 1.1], 0.4, () => spreadWing(b, UNDERWING));
         times(7, (_, t) => feather(b, [-36, 70], 1.5 + t * 1.1, 72, 20, BLACK, 0.3));
         leg(b, [34, 60], [66, 98], 0.55, 1);
         trunk(b, 0.8);
         leg(b, [-4, 76], [12, 116], 1.05, 1);
-        b.at(10, -114, 0.98, 0.28, () => head(b, { gape: 0.3 }));
+        b.coat('30 -84,62 -76,96 -80!,80 -58,64 -30!,52 -52', (_x, _y, tone) => BLACK(0.34 + tone * 0.2), {
+          length: 8,
+          edge: 0,
+        });
+        b.at(10, -114, 0.98, 0, () => head(b, { gape: 0.3 }));
       });
     },
     perch: (b) => lichenedRock(b, '490 968!,510 900,570 856,680 844,780 856!,780 968!', 54),
-    onlooker: (b) => standing(b, [660, 876], -1.12, { lean: 0.14, nod: 0.5 }),
+    onlooker: (b) => standing(b, [660, 876], -1.12, { lean: 0.14, nod: 0.22, bedding: true }),
     crashLanding(b) {
       b.paint(
         rough('250 868,330 846,430 842,468 866,420 890,320 888', 6, 14),
@@ -478,11 +587,11 @@ export default scene(
       );
       b.shadow(oval(320, 866, 110, 18), 0.5);
       b.at(296, 788, 0.86, 0, () => {
-        b.at(44, -6, 0.74, -0.5, () => spreadWing(b, UNDERWING));
+        b.at(44, -6, 0.9, -0.5, () => spreadWing(b, UNDERWING));
         leg(b, [-60, -44], [-92, -84], -1.9, 0.9);
         b.at(0, 0, 1, 2.2, () => trunk(b, 0.2));
         leg(b, [-74, -8], [-124, -24], -2.8, 0.9);
-        b.at(36, 34, [-0.72, 0.6], -0.42, () => spreadWing(b, BLACK));
+        b.at(36, 34, [-0.9, 0.7], -0.42, () => spreadWing(b, BLACK));
         b.at(100, 50, 1, 0.62, () => head(b, { eyeShut: true }));
       });
       b.solid(rough('396 892,416 874,446 858,470 870,476 892,436 898', 4, 8), EARTH, {
@@ -503,7 +612,7 @@ export default scene(
       b.detail('crash-landing', rect(130, 660, 360, 240));
     },
     doorstep(b) {
-      burrow(b, 56, 800, 54, () => standing(b, [34, 936], 0.6, { lean: 0.15, nod: -0.1 }));
+      burrow(b, 56, 800, 54, () => standing(b, [36, 950], 0.66, { lean: 0.15, nod: 0.28, turned: 'to-us' }));
     },
     wetGrass(b) {
       for (const at of points('130 850,196 806,500 836,470 800,690 560,120 736')) glint(b, ...at, 6);
