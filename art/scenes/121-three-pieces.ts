@@ -1,263 +1,493 @@
-import type { Brush } from '../medium/brush';
+import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Colour } from '../medium/colour';
-import { fromPath, near, rays } from '../medium/fields';
-import { nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { near, rays, type Field } from '../medium/fields';
+import { abs, atan2, floor, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
+  along,
   arc,
   curve,
+  loft,
   move,
   oval,
+  patch,
+  plane,
   points,
   polar,
   poly,
   rect,
   ribbon,
-  rotate,
   rough,
   segment,
   shape,
-  SHEET,
   type Point,
   type Shape,
+  type Surface,
 } from '../medium/shapes';
-import { patterned } from '../motifs/cloth';
-import { plate } from '../motifs/crockery';
-import { flower } from '../motifs/foliage';
+import { flyingBird } from '../motifs/birds';
+import { cloth, patterned } from '../motifs/cloth';
+import { streak } from '../motifs/clouds';
+import { plate, pot } from '../motifs/crockery';
+import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
+import { floral, gingham } from '../motifs/patterns';
+import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
+import { calm, glitter } from '../motifs/sea';
+import { shell } from '../motifs/shore-life';
+import { glint, sky, sun } from '../motifs/sky';
+import { steam } from '../motifs/smoke';
+import { surf } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
-import { metalRod } from '../motifs/turned';
+import { fields } from '../motifs/turf';
+import { bottle, metalRod, turnedMetal } from '../motifs/turned';
+import { beam } from '../motifs/weather';
+import { wood } from '../motifs/wood';
 import { INDIGO_CLOTH } from '../places/indoors/kitchen';
 import { notebook } from '../places/indoors/records';
 import { abelsPiece, PARCELS } from '../props/abels-jigsaw';
 
-const PAPER = ramp('#5c3028 #9c6038 #cc9858 #f4d498');
-const CRUST = ramp('#501c14 #a04818 #d8842c #f8c468');
-const PETAL = ramp('#c88418 #f8d030 #fff4a0');
-const PINE = ramp('#8c5028 #d8a060 #fce8b4');
+const SUN: Point = [452, 96];
+const GLASS = rect(150, -8, 500, 318);
+const TABLE = rect(-8, 372, 784, 600);
+const PAPER = ramp('#48243c #8c5038 #c88c50 #f8d898');
+const CRUST = ramp('#401418 #8c3814 #cc7424 #f8bc58');
+const PETAL = ramp('#b06c18 #f0b820 #ffe448 #fffab8');
+const PALE_PETAL = ramp('#8884b0 #e0d4b8 #fff4d4 #fffff4');
+const TRUMPET = ramp('#883010 #e07410 #fcac18 #ffe060');
+const LEAF = ramp('#103848 #24705c #60a858 #d0e878');
+const PINE = ramp('#68341c #c08848 #f0cc88 #fff0c4');
+const CHINA = ramp('#5058a0 #b0b4d4 #fcf0dc #fffef4');
+const COBALT = '#2448a8';
 const EGG = shape('0 -40,22 -24,30 8,20 32,0 39,-20 32,-30 8,-22 -24');
 const [PENNANT, STERN, BOW] = PARCELS[0];
+/** How much the table foreshortens what lies on it. */
+const SQUASH = 0.76;
+const LENS: Point = [514, 782];
 
-function bun(b: Brush, x: number, y: number): void {
-  const dome = b.blob(x, y, 53, 51, 0.05);
-  b.shadow(move(dome, 9, 13), 0.5);
-  b.solid(dome, CRUST);
-  for (const at of b.scatter(oval(x, y, 44), 19)) b.solid(b.blob(...at, 4.4, 3.2), '#48182c', { edge: 0 });
-  b.at(x, y, 1, b.random(PI), () => {
-    for (const bar of ['-50 3,0 -4,50 3', '3 -49,-4 0,3 49'])
-      b.paint(rough(ribbon(bar, 10), 1.5, 9), '#fce8bc', { edge: 0 });
+/** The long shadow of something standing on x, y. */
+function morningShadow(b: Brush, x: number, y: number, width: number, length: number): void {
+  b.at(x, y, 1, atan2(y + 200, x - SUN[0]), () => {
+    b.shadow(oval(length * 0.4, 0, length * 0.62, width / 2), 0.45);
+    b.shadow(oval(0, 0, width * 0.2, width * 0.45), 0.4);
   });
-  b.cut(arc(x, y, 38, 37, 3.5, 4.4), 4, '#fff8e0', 0.8);
 }
 
-function egg(b: Brush, x: number, y: number, dye: Colour): void {
-  const angle = b.random(TAU);
-  const shell = rotate(move(EGG, x, y), angle, [x, y]);
-  b.shadow(move(shell, 8, 11), 0.55);
-  b.solid(shell, dye);
-  b.clip(shell, () =>
-    b.at(x, y, 1, angle, () => {
-      if (b.chance(0.5)) for (const at of b.scatter(rect(-30, -13, 60, 30), 11, 10, 0.1)) b.dot(...at, 2.8, '#ffe490');
-      else flower(b, 0, 2, 14, ['#fff0d4', '#f0b030'], { petals: b.pick([5, 6, 8]), edge: 0 });
-      for (const level of [-21, 24])
-        b.line(
-          times(30, (i) => [i * 2 - 30, level + 2.5 * sin(i * 1.2)]),
-          1.8,
-          '#fff0d4',
-        );
-    }),
+function bun(b: Brush, x: number, y: number, tip: number): void {
+  b.at(x, y, 1, tip, () => {
+    const dome = rough('-47 6,-38 -20,0 -34,38 -20,47 6,36 27,0 35,-36 27', 1.6, 22);
+    b.shadow(move(dome, 3, 10), 0.5);
+    b.solid(dome, (u, v) => mix(CRUST(0.6 - v / 110), '#f4d090', step(17, 30, v + (u * u) / 130)));
+    for (const at of b.scatter(oval(0, 0, 41, 27), 16)) b.fill(b.blob(...at, 3.8, 2.6), '#48182c');
+    for (const bar of ['-38 15,-20 -6,6 -19,30 -24', '-30 -24,-4 -18,20 -3,33 20']) {
+      const paste = rough(ribbon(bar, 7.5), 1.2, 9);
+      b.shadow(move(paste, 0, 2.4), 0.4);
+      b.paint(paste, '#fce8bc', { edge: 0 });
+    }
+    for (const glaze of ['-13 -27,0 -30,13 -28', '22 -13,32 -12,38 -4']) b.cut(glaze, 3.6, '#fff8e0', 0.85);
+  });
+}
+
+function egg(b: Brush, x: number, y: number, scale: number, angle: number, dye: Colour): void {
+  b.at(x, y, scale, angle, () => {
+    b.paint(EGG, dye, { edge: 0 });
+    b.clip(EGG, () => {
+      if (b.chance(0.4)) times(12, (i) => b.flick(-26 + floor(i / 2) * 9, 4, i % 2 ? 0.9 : -0.9, 16, 5, '#ffe490'));
+      else flower(b, 0, 4, 14, ['#fff0d4', '#f0b030'], { petals: b.pick([5, 6, 8]), edge: 0 });
+      for (const level of [-17, 25]) {
+        b.line(arc(0, level - 8, 32, 8, 0, PI), 2, '#fff0d4');
+        for (const at of arc(0, level * 1.26 - 8, 30, 8, 0, PI, 12)) b.dot(...at, 1.8, '#ffe490');
+      }
+    });
+    const form = b.form(EGG);
+    b.shade(EGG, (u, v) => 0.12 - 0.6 * form.tone(u, v));
+    b.key(EGG);
+  });
+  b.glow(x, y - 17 * scale, 20 * scale, '#fff8e0', 0.7);
+}
+
+/** A flower turned three-quarters, with its trumpet towards `gaze`. */
+function daffodil(b: Brush, x: number, y: number, scale: number, gaze: number, petals: Ramp): void {
+  const trumpet: Ramp = petals === PETAL ? TRUMPET : (tone) => mix(TRUMPET(tone), '#e84818', 0.4);
+  b.at(x, y, scale, gaze, () => {
+    b.solid('-4 -8,-30 -6,-42 0,-30 6,-4 8', LEAF);
+    const [turn, open] = [b.random(TAU), b.random(0.62, 0.9)];
+    b.at(0, 0, [open, 1], 0, () =>
+      times(6, (i) =>
+        b.at(0, 0, b.random(0.92, 1.06), turn + (i * TAU) / 3 + (i > 2 ? PI : 0), () => {
+          const petal = shape(`0 0!,16 -16,38 -16,58 ${b.jitter(7)}!,38 16,16 16`);
+          b.paint(petal, (u, v) => petals((i > 2 ? 0.42 : 0.24) + u / 130 + (v > 0 ? 0.13 : 0)), {
+            flow: rays(-10, 0),
+            vary: 0.08,
+            edge: 0,
+          });
+          b.key(petal, 0.9, b.lit(petals(0), -0.4));
+        }),
+      ),
+    );
+    const reach = lerp(62, 16, open) * (petals === PETAL ? 1.1 : 0.7);
+    b.solid(`-4 -11,${reach * 0.6} -15,${reach} -20!,${reach} 20!,${reach * 0.6} 15,-4 11`, trumpet, {
+      flow: 0,
+      edge: 0.7,
+    });
+    const frill = times(90, (_, t): Point => {
+      const [u, v] = polar(0, 0, t * TAU, 21 + 1.8 * sin(t * TAU * 13));
+      return [reach + u * open * 0.8, v];
+    });
+    b.paint(frill, (u, v) => trumpet(hypot((u - reach + 4) / open, v) / 24), { flow: rays(reach - 4, 0), edge: 0.6 });
+    times(4, (_, t) => b.flick(reach - 8, 0, t - 0.5, 13, 2.6, '#fff0a0'));
+  });
+}
+
+function thumbMark(b: Brush): void {
+  b.fill(b.blob(0, 0, 16, 27, 0.1), '#9c5030', 0.3);
+  times(7, (i) =>
+    b.cut(arc(0, 0, 2 + i * 2.3, 5 + i * 4, 2 + b.jitter(0.5), 7.4 + b.jitter(0.5)), 1.6, '#7c3820', 0.85),
   );
-  b.glow(x - 11, y - 13, 20, '#fff8e0', 0.6);
 }
 
-function daffodil(b: Brush, x: number, y: number, pale: boolean): void {
-  const turn = b.random(TAU);
-  const petals = times(6, (i) =>
-    rotate(move('0 0!,18 -17,40 -16,60 0!,40 16,18 17', x, y), turn + (i * TAU) / 3 + (i > 2 ? PI : 0), [x, y]),
-  );
-  for (const petal of petals) b.shadow(move(petal, 10, 14), 0.35);
-  for (const petal of petals) b.solid(petal, pale ? '#fff4d4' : PETAL, { flow: rays(x, y), edge: 0.7 });
-  const mouth = polar(x, y, b.random(-2.4, 0.4), 12);
-  b.solid(oval(x, y, 19), '#e89818');
-  const frill = times(90, (_, t) => polar(...mouth, t * TAU, 22 + 1.8 * sin(t * TAU * 13)));
-  b.solid(frill, pale ? '#f07820' : '#f8b018', { flow: rays(...mouth), from: 0.8, vary: 0.3 });
-  b.dot(...mouth, 9, '#a85010');
-  times(5, (i) => b.dot(...polar(...mouth, i * 1.26, 4.5), 2, '#fff0a0'));
+function laidPiece(b: Brush, piece: number, x: number, y: number, size: number, angle: number): void {
+  b.at(x, y, [1, SQUASH], 0, () => {
+    const face = abelsPiece(b, piece, 0, 0, size, angle);
+    for (const reach of [0.6, 1]) b.shadow(move(face, ((x - SUN[0]) / 14) * reach, 58 * reach), 0.42);
+    b.key(move(face, 7, 30), 2.4, PINE(0));
+    times(16, (_, t) =>
+      b.wash(move(face, 7 * (1 - t), 30 * (1 - t)), (u) => PINE(0.42 + t * 0.3 + 0.26 * noise(u, piece, 4)), 1),
+    );
+    b.clip(face, () => abelsPiece(b, piece, 0, 0, size, angle));
+    if (piece === PENNANT) b.detail('pennant-piece', face);
+    if (piece === BOW) b.at(24, 16, 1, 0.5, () => thumbMark(b));
+  });
 }
 
-/** A piece over a second, deeper shadow, without which pine is lost against brown paper. */
-function laidPiece(b: Brush, piece: number, x: number, y: number, size: number, angle: number): Shape {
-  b.shade(move(abelsPiece(b, piece, x, y, size, angle), 14, 25), 0.9);
-  return abelsPiece(b, piece, x, y, size, angle);
-}
-
-/** The sawn edge as the glass enlarges it: a stair of seventeen nicks. */
+/** The sawn edge as the glass enlarges it: seventeen fresh starts, of which the last five are slight. */
 function enlargedEdge(b: Brush): void {
-  const nicks = times(17, (_, t): Point => [-100 + t * 200 + b.jitter(3), -14 + 20 * sin(t * 6) + b.jitter(4)]);
+  const starts = times(17, (_, t): Point => [-88 + t * 178 + b.jitter(2), 4 + 13 * sin(t * 5.4)]);
   const edge: Point[] = [
-    [-130, -24],
-    ...nicks.flatMap(([x, y], i): Point[] => [
-      [x - 3, y],
-      [x + 1, y - (i < 12 ? b.random(10, 20) : 6)],
-      [x + 2, y + 4],
+    [-130, -4],
+    ...starts.flatMap(([x, y], i): Point[] => [
+      [x, y - (i < 12 ? b.random(2, 6) : 1)],
+      [x + 1, y + (i < 12 ? 3 : 1)],
     ]),
-    [130, -16],
+    [130, -8],
   ];
-  b.paint(oval(0, 0, 125), (x, y) => PAPER(0.6 + 0.35 * noise(x, y, 40)), { gap: 5 });
-  b.shadow([...move(edge, 8, 72), [130, -60], [-130, -60]], 0.6);
-  b.paint([...move(edge, 5, 50), [130, -60], [-130, -60]], (x, y) => PINE(0.65 + 0.5 * noise(x, y, 5, 80)), {
-    flow: 1.47,
+  const above = (drop: number): Shape => [...move(edge, drop * 0.1, drop), [130, -130], [-130, -130]];
+  b.paint(oval(0, 0, 125), (x, y) => PAPER(0.75 + 0.25 * noise(x, y, 40)), { gap: 5 });
+  b.shadow(above(76), 0.6);
+  b.paint(above(52), (x, y) => PINE(0.7 + 0.16 * sin((y - 13 * sin(((x + 88) / 178) * 5.4)) / 2.2)), { flow: 1.47 });
+  b.paint(above(0), (x, y) => b.lit('#2c68bc', 0.3 * noise(x, y, 60, 12)), { gap: 6, length: 50 });
+  b.line(edge, 2.4, PINE(1));
+  for (const x of [-96, 0, 96]) b.line(arc(x, -72, 48, 26, 0, PI), 7, '#fbf3e0');
+  starts.forEach(([x, y], i) => {
+    b.line(segment(x, y, x + 5, y + 52), i < 12 ? 2.4 : 1, PINE(0));
+    if (i >= 12) return;
+    const overrun: Shape = [[x, y + 2], polar(x, y, -1.4 + b.jitter(0.5), b.random(8, 22))];
+    b.line(overrun, 4, PINE(1));
+    b.line(overrun, 1.8, '#381c18');
   });
-  for (const [x, y] of nicks) b.flick(x, y - 12, 1.47, 60, 3, '#68301c');
-  const face: Point[] = [...edge, [130, -130], [-130, -130]];
-  b.paint(face, (x, y) => b.lit('#2c68bc', 0.3 * noise(x, y, 60, 12)), { gap: 6, length: 50 });
-  b.line(edge, 2, PINE(1));
-  for (const x of [-105, 0, 105]) b.line(arc(x, -88, 53, 28, 0, PI), 7, '#fbf3e0');
 }
 
 export default scene(
-  { colour: '#fff0b8', shade: '#34307c', ink: '#1c1830', from: -2.2 },
+  { colour: '#fff0b8', shade: '#34307c', ink: '#1c1830', from: SUN },
   {
-    cloth(b) {
-      b.at(0, 0, 1.9, 0, () => patterned(b, rect(-8, -8, 424, 524), INDIGO_CLOTH, 0.3));
-      b.shade(SHEET, (x, y) => 0.25 + 0.35 * noise(x + y * 0.5, y, 50, 300));
+    wall(b) {
+      patterned(b, rect(-8, -8, 784, 400), floral('#a03828', ['#e8a040'], 34, '#d08038'));
+    },
+    morning(b) {
+      b.clip(GLASS, () => {
+        sky(b, rect(140, -8, 520, 220), ramp('#3880c8 #78c4dc #d8e8c8 #ffe090'), { sun: SUN });
+        sun(b, ...SUN, 20, { reach: 6 });
+        streak(b, 560, 46, 150, 10, '#fcf0d8');
+        b.solid('150 200!,230 130,320 104,390 140,470 176,560 200!', ramp('#6858a8 #a080b8 #e8b8b0'), { edge: 0 });
+        calm(b, rect(140, 196, 520, 120), ramp('#145880 #2898a8 #78d4c0 #fff8d0'));
+        glitter(b, rect(140, 196, 520, 120), SUN[0], { width: 30 });
+        const land = loft('140 166,340 172,500 176,660 196', '140 244,340 232,500 242,660 250');
+        fields(b, land, 9, 3);
+        b.line(
+          times(12, (_, u) => land(u, 1)),
+          6,
+          '#f0d0a0',
+        );
+        surf(
+          b,
+          times(12, (_, u) => land(u, 1.07)),
+          2,
+        );
+        points('566 210,608 214,420 214,454 221,492 222,530 232,574 234,620 240').forEach(([x, y], i) =>
+          b.at(x, y, 0.8 + (y - 200) / 110, 0, () => {
+            b.flat(rect(-13, -11, 26, 11), nth(['#fff4dc', '#f8c0b8', '#c0dcf0'], i), 0.6);
+            b.flat(poly('-15 -11,-11 -20,7 -20,7 -24,11 -24,11 -20,15 -11'), i % 2 ? '#d05838' : '#585c98', 0.6);
+            for (const u of [-9, -1.5, 6]) b.fill(rect(u, -8, 3.4, u === -1.5 ? 8 : 4), '#304070');
+          }),
+        );
+        b.flat(rect(524, 184, 26, 12), '#e0c0b8');
+        b.flat(poly('524 175,546 175,551 184,524 184'), '#585c98');
+        b.flat(rect(512, 164, 13, 32), '#d0a8a8');
+        b.flat(poly('510 164,518.5 142,527 164'), '#289890');
+        b.dot(518.5, 173, 3.6, COBALT);
+        const wade = curve('384 230,386 250,410 276,396 320');
+        b.paint(
+          rough(
+            ribbon(wade, (t) => lerp(22, 90, t)),
+            6,
+            7,
+          ),
+          '#c8a040',
+          { length: 4, vary: 0.5, edge: 0 },
+        );
+        b.paint(
+          ribbon(wade, (t) => lerp(8, 46, t)),
+          '#d07858',
+          { length: 4, vary: 0.4, edge: 0 },
+        );
+        times(7, (_, t) =>
+          b.at(...along(wade, t), lerp(0.4, 1.2, t), 0, () => {
+            b.flat(rect(16, -18, 4, 18), '#fff8e8');
+            b.fill(rect(16, -20, 4, 5), b.ink);
+          }),
+        );
+        for (const [x, y] of points('556 88,366 40')) flyingBird(b, 'gull', x, y, 44);
+      });
+    },
+    window(b) {
+      for (const bar of [rect(312, -8, 9, 320), rect(482, -8, 9, 320), rect(150, 132, 500, 8), rect(150, 298, 500, 16)])
+        b.solid(bar, (tone) => CHINA(tone * 0.7));
+      const sill = poly('130 314,670 314,720 350,80 350');
+      b.paint(sill, (x) => mix('#fff0c0', '#d8a078', abs(x - SUN[0]) / 300), { length: 50 });
+      for (const bar of ['312 314,321 314,304 350,290 350', '482 314,491 314,500 350,486 350'])
+        b.shadow(poly(bar), 0.45);
+      wood(b, rect(80, 350, 640, 12), '#287068', { knots: 0 });
+      b.shade(rect(-8, 362, 784, 14), 0.7);
+    },
+    onTheSill(b) {
+      b.fill(oval(350, 344, 15, 6), '#58c090', 0.6);
+      bottle(b, 354, 336, 82);
+      shell(b, 'scallop', 452, 322, 20, '#f09880');
+      pebble(b, 398, 334, 15, '#8078a8');
+    },
+    curtains(b) {
+      const check = gingham('#3060b8', 9);
+      cloth(b, loft('36 -8,110 -8,196 -8', '40 340,90 346,150 338'), check, { folds: 4, depth: 0.9 });
+      cloth(b, loft('616 -8,680 -8,744 -8', '660 338,700 346,740 340'), check, { folds: 3.5, depth: 0.9 });
+      b.shade(rect(-8, -8, 210, 380), (x) => 0.6 * step(210, 60, x));
+    },
+    tablecloth(b) {
+      b.clip(TABLE, () => {
+        const top = plane('-20 368,790 368,1060 990,-300 990');
+        b.paint(TABLE, INDIGO_CLOTH.ground, { edge: 0 });
+        INDIGO_CLOTH.print(
+          b,
+          (flat, colour, alpha) =>
+            b.fill(
+              flat.map(([x, y]) => top(x / 620, y / 480)),
+              colour,
+              alpha,
+            ),
+          620,
+          480,
+        );
+        const sunPatch = poly('250 372,600 372,800 968,60 968');
+        b.clipOut(sunPatch, () => b.shade(TABLE, 0.42));
+        b.shade(TABLE, (_, y) => 0.5 * step(420, 372, y));
+        b.shine(sunPatch, 0.22, '#c8dcff');
+      });
     },
     brownPaper(b) {
-      const sheet = rough(
-        poly(
-          '36 150,230 96,300 122,470 110,560 250,730 300,704 480,738 690,520 760,400 742,190 790,120 590,30 480,62 320',
-        ),
-        4,
-        14,
-      );
-      b.shadow(move(sheet, 13, 18), 0.65);
-      b.clip(sheet, () => {
-        for (const { at, corners } of b.cells(sheet, 58, 84, 0.4)) {
-          const tone = b.random(0.42, 0.72);
-          b.paint(corners, (x, y) => PAPER(tone - (x - at[0] + y - at[1]) / 300), {
-            flow: b.random(PI),
-            vary: 0.13,
-            edge: 0,
-          });
-          b.key(corners, 0.8, PAPER(0.9), 0.5);
-        }
+      const flatSheet = plane('58 574,610 474,770 810,150 938');
+      const wrapper: Surface = (u, v) =>
+        polar(...flatSheet(u, v), PI / 2, 13 * (abs(sin(u * PI * 3)) - abs(sin(v * PI * 2))));
+      const sheet = rough(patch(wrapper, 0, 0, 1, 1, 40), 2, 14);
+      b.shadow(move(sheet, -4, 20), 0.7);
+      const crumple: Field = (x, y) => abs(noise(x + y * 0.5, y, 190, 130)) + 0.4 * abs(noise(x - y, y, 90, 60));
+      b.paint(sheet, (x, y) => PAPER(0.55 + 2.6 * (crumple(x, y + 2) - crumple(x, y))), {
+        flow: -0.2,
+        vary: 0.07,
+        drift: 1,
       });
-      b.key(sheet);
-      for (const flap of ['40 176!,62 320!,70 262,88 214!', '738 690!,520 760!,600 700,676 636!']) {
-        b.shadow(move(flap, 7, 10), 0.4);
-        b.solid(flap, PAPER(0.9));
-      }
+      b.clip(sheet, () =>
+        times(6, (i) => {
+          const panel = patch(wrapper, (i % 3) / 3, floor(i / 3) / 2, 1 / 3, 1 / 2);
+          if (i % 2) b.shine(panel, 0.3);
+          else b.shade(panel, 0.14, { colour: '#6c3048' });
+          b.key(move(panel, 1.5, 1.5), 1.4, PAPER(0.2), 0.7);
+          b.key(panel, 1.4, PAPER(1), 0.8);
+        }),
+      );
     },
     address(b) {
-      b.at(152, 520, 0.94, -0.1, () => {
-        write(b, 'Miss I. Pask', 10, 0, 27, { font: 'hand', align: 'centre' });
-        write(b, 'Ullasay Light', 24, 32, 25, { font: 'hand', align: 'centre' });
+      b.at(222, 790, [1, SQUASH], 0.1, () => {
+        write(b, 'Miss I. Pask', -8, 0, 28, { font: 'hand', align: 'centre' });
+        write(b, 'Ullasay Light', 26, 34, 24, { font: 'hand', align: 'centre' });
       });
-      points('418 190,468 226').forEach(([x, y], i) =>
-        b.at(x, y, 1, 0.5, () => {
+      points('650 722,692 756').forEach(([x, y], i) =>
+        b.at(x, y, [0.9, 0.72], 0.3 - i * 0.4, () => {
           b.flat(rough(rect(-25, -30, 50, 60), 1.4, 2), '#fff4dc');
           b.paint(rect(-20, -25, 40, 50), i ? '#28886c' : '#c83038');
           b.key(oval(0, 0, 16, 20), 1.4, '#fff4dc');
-          flower(b, 0, 0, 12, ['#fff4dc', '#e8b040']);
+          b.fill(poly('-9 8,-12 -8,-5 0,0 -12,5 0,12 -8,9 8'), '#fff4dc');
         }),
       );
-      b.key(oval(432, 232, 30), 1.8, b.ink, 0.6);
+      b.key(oval(654, 740, 26, 20), 1.6, b.ink, 0.6);
     },
     string(b) {
       const twine = curve(
-        '250 -10,300 60,380 80,390 30,335 40,350 170,420 300,410 430,330 520,420 800,520 850,500 910,440 880,470 970',
+        '400 400,350 430,390 500,384 600,376 680,290 742,130 746,70 770,110 826,250 866,330 890,380 940,330 948,350 900,440 916,470 970',
       );
-      b.shadow(move(ribbon(twine, 6), 4, 6), 0.45);
-      rope(b, twine, 5.5, '#f8e8c0');
-    },
-    pieces(b) {
-      b.detail('pennant-piece', laidPiece(b, PENNANT, 228, 322, 222, -1.8));
-      laidPiece(b, BOW, 566, 430, 200, 1.95);
-      laidPiece(b, STERN, 372, 610, 200, -0.5);
-    },
-    thumbMark(b) {
-      b.at(590, 446, 1, 0.5, () =>
-        times(7, (i) => b.cut(arc(0, 0, 2 + i * 2.8, 3 + i * 3.8, i, i + 5.9), 2, '#7c3820', 0.85)),
-      );
-    },
-    sealingWax(b) {
-      for (const [x, y] of points('410 400,80 446')) {
-        const wax = b.blob(x, y, 24, 23, 0.16, 11);
-        b.shadow(move(wax, 4, 6), 0.5);
+      b.shadow(move(ribbon(twine, 6), -1, 6), 0.45);
+      rope(b, twine, 5, '#f8e8c0');
+      b.at(388, 628, [1, SQUASH], 0, () => {
+        const wax = b.blob(0, 0, 24, 24, 0.16, 11);
+        b.shadow(move(wax, 0, 8), 0.5);
         b.solid(wax, '#c02830');
-        b.solid(oval(x, y, 14), '#a01c2c', { from: 0.9 });
-        write(b, 'P', x, y + 7, 20, { font: 'print', align: 'centre', colour: '#f89070' });
-      }
-    },
-    glass(b) {
-      const handle = ribbon(segment(556, 776, 720, 930), (t) => 24 + 16 * sin(t * 2.6));
-      notebook(b, 690, 850, 210, 'April', { angle: 0.3 });
-      b.shadow(move(handle, 12, 20), 0.55);
-      b.shadow(ribbon(arc(484, 716, 118, 118, 0, TAU, 90), 16), 0.5);
-      b.solid(handle, ramp('#38101c #a02c24 #f08048'));
-      b.cut(segment(600, 806, 716, 916), 6, '#ffc8a0', 0.8);
-      metalRod(b, segment(710, 921, 726, 936), 35, METALS.brass);
-      metalRod(b, segment(550, 770, 586, 804), 28, METALS.brass);
-      b.at(470, 695, 1, -0.5, () => b.clip(oval(0, 0, 114), () => enlargedEdge(b)));
-      metalRod(b, arc(470, 695, 118, 118, 0.75, TAU + 0.8, 120), 14, METALS.brass);
-      b.cut(arc(470, 695, 98, 98, 3.3, 4.3), 9, '#fff', 0.6);
-      b.detail('fresh-starts', oval(470, 695, 124));
+        b.solid(oval(0, 0, 14), '#a01c2c', { from: 1.5 });
+        write(b, 'P', 0, 7, 20, { font: 'print', align: 'centre', colour: '#f89070' });
+      });
     },
     buns(b) {
-      b.shadow(oval(668, 122, 166), 0.6);
-      plate(b, 654, 102, 164, { tilt: 1, border: 'sprigs', middle: 'plain' });
-      for (const [x, y] of points('672 36,592 104,700 146')) bun(b, x, y);
-    },
-    eggs(b) {
-      b.shadow(oval(104, 68, 132), 0.6);
-      b.paint(oval(90, 50, 126), '#68381c');
-      times(420, () => {
-        const angle = b.random(TAU);
-        b.flick(
-          ...polar(90, 50, angle, b.random(60, 126)),
-          angle + 1.6 + b.jitter(0.3),
-          50,
-          3,
-          PAPER(b.random(1)),
-          0.25,
-        );
-      });
-      points('40 20,116 6,92 72,28 104,162 66,706 600,574 906,706 322,650 626').forEach(([x, y], i) =>
-        egg(b, x, y, nth(['#d03038', '#28a098', '#e878a0', '#e88828', '#8858c0', '#2c68bc'], i)),
-      );
+      morningShadow(b, 630, 470, 250, 70);
+      b.at(626, 474, 1, 0, () => pot(b, '52 0,46 6,18 18,15 40,40 56', '#38988c', { tilt: 0.42 }));
+      plate(b, 626, 404, 136, { tilt: 0.42, border: 'sprigs', middle: 'plain' });
+      for (const [x, y, tip] of [
+        [596, 356, -0.1],
+        [684, 362, 0.15],
+        [552, 392, -0.15],
+        [644, 402, 0.05],
+        [630, 326, 0.1],
+      ] as const)
+        bun(b, x, y, tip);
+      steam(b, 610, 300, 100, { lean: -0.1 });
     },
     daffodils(b) {
-      const heads = points('44 600,160 668,52 736,262 790,150 810,340 896,224 920');
-      times(15, (_, t) => {
-        const angle = -1.6 + t * 1.45;
-        const blade = ribbon(
-          [[-10, 980], polar(-10, 980, angle, 170), polar(-10, 980, angle + b.jitter(0.15), b.random(320, 430))],
-          (s) => 20 * (1 - s ** 4),
+      const heads = [
+        [150, 62, 0.82, -2.2],
+        [256, 74, 0.8, -0.7],
+        [58, 132, 0.86, -2.9],
+        [330, 166, 0.84, -0.1],
+        [190, 156, 0.98, 0.5],
+        [88, 232, 0.98, 2.6],
+        [268, 248, 0.92, 0.7],
+        [176, 268, 0.8, 1.8],
+        [22, 320, 0.76, 2.2],
+      ] as const;
+      times(17, (_, t) => {
+        const angle = -2.45 + t * 1.75;
+        const blade = curve([
+          [140 + t * 40, 350],
+          polar(160, 340, lerp(angle, -PI / 2, 0.35), 140),
+          polar(160, 340, angle, b.random(220, 310)),
+        ]);
+        b.solid(
+          ribbon(blade, (s) => 15 * (1 - s ** 5)),
+          LEAF(b.random(0.3, 0.75)),
+          { flow: angle, edge: 0.6 },
         );
-        b.shadow(move(blade, 7, 10), 0.35);
-        b.solid(blade, b.pick(['#3c8c5c', '#68ac68', '#287060']), { flow: angle });
       });
       for (const [x, y] of heads)
         b.solid(
           ribbon(
             [
-              [0, 975],
-              [x * 0.4, (975 + y) / 2],
+              [160, 360],
+              [lerp(160, x, 0.45), lerp(340, y, 0.7)],
               [x, y],
             ],
-            8,
+            6,
           ),
-          '#98c458',
+          LEAF(0.8),
+          { edge: 0.6 },
         );
-      heads.forEach(([x, y], i) => daffodil(b, x, y, i % 3 === 2));
+      heads.forEach(([x, y, scale, gaze], i) =>
+        daffodil(b, x, y, scale, gaze, i % 3 === 1 && i !== 4 ? PALE_PETAL : PETAL),
+      );
+    },
+    jug(b) {
+      morningShadow(b, 156, 510, 150, 110);
+      b.solid(ribbon('112 362,66 352,46 392,60 440,92 466', 15), CHINA);
+      b.line('104 358,66 352,46 392,60 440,86 462', 3.4, COBALT);
+      const body = shape(
+        '108 336!,156 350,200 342,228 326!,208 368,226 410,234 452,218 494,200 514!,158 524,116 514!,96 492,82 450,92 408,112 370',
+      );
+      b.paint(body, CHINA(0.75), { vary: 0.04 });
+      b.clip(body, () => {
+        for (const [y, width] of points('346 8,360 2,490 2,502 9')) b.line(arc(158, y, 80, 16, 0, PI), width, COBALT);
+        for (const at of arc(158, 372, 66, 16, 0, PI, 15)) b.flick(...at, PI / 2, 14, 6, COBALT);
+        times(12, (i) =>
+          leaf(b, ...polar(160, 448, (i * TAU) / 12, 22), (i * TAU) / 12 + 0.4, i % 2 ? 24 : 34, '#4878c8', {
+            edge: 0,
+          }),
+        );
+        for (const [x, y, radius] of [
+          [160, 448, 27],
+          [96, 440, 15],
+          [222, 440, 15],
+        ] as const)
+          flower(b, x, y, radius, [COBALT, '#88b0e8', '#fff4dc'], { petals: 8, edge: 0 });
+      });
+      const form = b.form(body);
+      b.shade(body, (x, y) => 0.2 - 0.4 * form.tone(x, y) + 0.35 * step(170, 80, x), { flow: form.flow, gap: 1.6 });
+      b.cut('204 390,220 424,222 462', 7, '#fffef4', 0.9);
+      b.key(body);
+    },
+    eggCup(b) {
+      morningShadow(b, 300, 462, 56, 60);
+      morningShadow(b, 446, 450, 58, 44);
+      b.at(300, 462, 1, 0, () => turnedMetal(b, '21 0,18 4,6 10,6 18,19 28,23 46', METALS.brass, { tilt: 0.4 }));
+      b.clip([[260, 350], [340, 350], ...arc(300, 415, 24, 9, 0, PI)], () => egg(b, 300, 404, 0.76, 0, '#d03038'));
+      egg(b, 446, 432, 0.76, 1.2, '#28a098');
+    },
+    pieces(b) {
+      laidPiece(b, BOW, 540, 584, 176, 1.95);
+      laidPiece(b, PENNANT, 226, 622, 190, -1.8);
+      laidPiece(b, STERN, 412, 750, 184, -0.4);
+    },
+    glass(b) {
+      const handle = ribbon(segment(600, 834, 750, 930), (t) => 22 + 16 * sin(t * 2.6));
+      notebook(b, 640, 950, 230, 'April', { angle: -0.25, tilt: SQUASH });
+      b.shadow(move(handle, 4, 24), 0.55);
+      b.shadow(ribbon(arc(LENS[0] + 4, LENS[1] + 34, 104, 90, 0, TAU, 90), 15), 0.5);
+      b.solid(handle, ramp('#38101c #a02c24 #f08048'));
+      b.cut(segment(640, 851, 744, 918), 6, '#ffc8a0', 0.8);
+      metalRod(b, segment(742, 925, 758, 935), 33);
+      metalRod(b, segment(596, 831, 630, 853), 26);
+      b.clip(oval(...LENS, 102, 92), () => b.at(...LENS, 1, -0.32, () => enlargedEdge(b)));
+      for (const drop of [7, 0]) metalRod(b, arc(LENS[0], LENS[1] + drop, 105, 95, 0.6, TAU + 0.65, 120), 11);
+      b.cut(arc(...LENS, 88, 78, 4.5, 5.6), 8, '#fff', 0.55);
+      glint(b, LENS[0] - 24, LENS[1] - 93, 22);
+      b.detail('fresh-starts', oval(...LENS, 114, 106));
+    },
+    nest(b) {
+      const straw = (from: number, to: number) =>
+        times(300, () => {
+          const [angle, reach] = [b.random(from, to), b.random(from < 0 ? 72 : 90, 132)];
+          b.cut(
+            arc(84, 906, reach, reach * 0.68, angle, angle + 0.5, 8).map(([x, y], i) => [
+              x,
+              y + i * noise(angle * 40, reach),
+            ]),
+            3,
+            mix(PAPER(b.random(1)), '#e8b840', 0.35),
+          );
+        });
+      b.shadow(oval(86, 922, 142, 98), 0.6);
+      b.paint(oval(84, 906, 126, 86), '#583020', { edge: 0 });
+      straw(2.8, TAU);
+      for (const [x, y, angle, dye] of [
+        [84, 856, 0.4, '#8858c0'],
+        [22, 880, -0.6, '#e88828'],
+        [146, 892, 0.9, '#e868a0'],
+        [74, 922, -1.1, '#28a098'],
+      ] as const)
+        egg(b, x, y, 1.12, angle, dye);
+      straw(-0.3, 2.8);
+      morningShadow(b, 730, 622, 66, 50);
+      egg(b, 728, 598, 0.9, -1, '#e88828');
     },
     morningSun(b) {
-      for (const frame of ['-8 -8,330 -8,-8 190', '776 610,776 968,150 968']) b.shade(poly(frame), 0.3);
-      const pool = near(300, 380, 760, 860);
-      const fromBar = fromPath('-20 660,790 220');
-      b.relight((x, y) => 0.52 + 0.8 * pool(x, y) - 0.55 * step(26, 12, fromBar(x, y)), { colour: '#ffd880' });
+      const pool = near(430, 480, 520, 760);
+      b.relight((x, y) => 0.5 + 0.68 * pool(x, y), { colour: '#ffd880' });
+      for (const angle of [1.5, 1.95, 2.35])
+        beam(b, ...SUN, angle, 620, { spread: 0.1, colour: '#ffe8b0', alpha: 0.14 });
+      b.glow(...SUN, 130, '#ffd890', 0.4);
     },
   },
 );
