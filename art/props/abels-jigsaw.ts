@@ -1,9 +1,10 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Paint } from '../medium/colour';
+import { fade, ramp, type Paint } from '../medium/colour';
 import { floor, PI, times } from '../medium/maths';
 import {
   arc,
+  centre,
   curve,
   move,
   oval,
@@ -14,6 +15,7 @@ import {
   rotate,
   rough,
   segment,
+  shape,
   type Point,
   type Shape,
   type ShapeLike,
@@ -71,25 +73,45 @@ function skyAndRigging(b: Brush): void {
 }
 
 function funnelAndDeckhouse(b: Brush): void {
-  varnish(b, '134 56!,122 44,108 40,103 26,108 12,124 9,136 16,150 18,156 32,162 42,158 56!', '#d4d0dc', 0.7);
-  b.line('146 48,134 36,122 32,118 22,127 21', 1.2, BLACK);
+  for (const [x, y, radius] of [
+    [115, 23, 14],
+    [131, 24, 13],
+    [128, 36, 9],
+    [144, 37, 11],
+    [138, 50, 8],
+    [151, 50, 9],
+  ] as const) {
+    varnish(b, oval(x, y, radius), '#e4e0e8', 0.7);
+    b.cut(arc(x, y, radius * 0.62, radius * 0.62, 2.6, 5), 1.6, '#8884a0');
+  }
   varnish(b, poly('121 58,166 54,180 262,131 262'), RED, 1.5);
   varnish(b, poly('120 57,167 53,170 91,122 95'), BLACK);
+  times(3, (row) => times(7, (i) => b.dot(128 + row * 2.2 + i * 6.6, 128 + row * 44 - i * 0.5, 1.2, '#781820')));
   varnish(b, rect(70, 256, 134, 40), WHITE);
   varnish(b, rect(65, 251, 142, 7), AMBER);
   times(5, (i) => b.flat(rect(79 + i * 25, 265, 13, 14), AMBER));
 }
 
+function slungArm(b: Brush): void {
+  varnish(b, '224 102!,211 108,204 130,202 172!,221 168!,222 136', WHITE, PI / 2);
+  b.flat('262 162!,270 158,282 156,282 160!,292 162,294 169,290 176,275 178,262 177!', '#f4c48c');
+  for (const y of [164.5, 168.5, 172.5]) b.line(segment(282, y, 292, y + 0.5), 0.7);
+  b.flat(rect(252, 158, 13, 23), WHITE);
+  for (const end of ['276 116!,288 108,294 114!,286 119', '276 116!,288 122,287 132!,278 126']) b.flat(end, RED);
+  const sling = shape('252 112!,279 114!,264 140,257 162,257 185!,232 188,208 186,200 176,203 160!,228 143');
+  varnish(b, sling, RED, 2.2);
+  b.clip(sling, () => {
+    times(56, (i) => b.dot(196 + (i % 8) * 11 + (floor(i / 8) % 2) * 5.5, 118 + floor(i / 8) * 10.3, 2.4, WHITE));
+    for (const fold of ['208 163,234 160,257 159', '226 156,246 142,264 122']) b.cut(fold, 1.4, '#781820');
+  });
+}
+
 function passenger(b: Brush): void {
   varnish(b, poly('220 190,284 190,282 296,257 296,252 226,247 296,222 296'), '#44404c', PI / 2);
   varnish(b, '280 104,297 116,306 170,304 222!,287 222!,282 160', WHITE, PI / 2);
-  varnish(b, '226 102,208 114,202 150,210 174,228 166', WHITE, PI / 2);
   varnish(b, '222 104!,252 94,284 104!,287 196!,252 202,218 196!', AMBER, PI / 2);
-  const sling = '226 106!,278 106!,283 150,280 182!,240 190,206 176!,212 140';
-  varnish(b, sling, RED, 2.2);
-  b.clip(sling, () =>
-    times(42, (i) => b.dot(208 + (i % 6) * 15 + (floor(i / 6) % 2) * 7, 110 + floor(i / 6) * 13, 3.2, WHITE)),
-  );
+  slungArm(b);
+  b.flat(poly('272 58,289 42,294 41,292 46,275 61'), RED);
   for (const x of [228, 276]) b.flat(oval(x, 58, 4.5, 7), '#eeb47c');
   varnish(b, oval(252, 58, 23, 26), '#f4c48c');
   varnish(
@@ -99,12 +121,16 @@ function passenger(b: Brush): void {
     PI / 2,
   );
   times(7, (i) => b.flick(234 + i * 6, 86 + (i % 2) * 7, PI / 2, 26, 0.9, '#9ca8c0', 0.1));
-  b.cut('243 75,252 80,261 75', 2.2, RED);
-  b.line('252 53,248 64,255 65', 1);
-  for (const x of [242, 262]) {
-    b.dot(x, 54, 2.3, BLACK);
-    b.cut(arc(x, 51, 6, 3.5, PI, 2 * PI), 2.6, WHITE);
-  }
+  b.cut('242 77,252 82,262 77', 2.6, '#8c2420');
+  for (const side of [-1, 1])
+    b.at(252, 0, side, 0, () => {
+      b.dot(15, 62, 4.6, '#ec8468');
+      b.flat('0 68!,9 68,19 69!,13 77,5 77,0 74!', WHITE, 0.7);
+      b.dot(9.5, 55, 2.4, BLACK);
+      b.cut(arc(10, 52, 6, 3.5, PI, 2 * PI), 3, WHITE);
+      for (const angle of [-0.3, 0.3]) b.flick(14, 55, angle, 5, 0.7);
+    });
+  b.flat('250 55,254 55,257 66,252 70,247 66', '#eea474', 0.7);
   varnish(b, '229 40!,233 20,252 11,271 20,275 40!', '#7c4420');
   varnish(b, '219 35!,252 38,285 35!,277 43,252 45,227 43', '#542c1c');
 }
@@ -151,6 +177,27 @@ function sawnRim(b: Brush, outline: Shape): void {
   b.key(outline, 0.8, '#48281c');
 }
 
+/** The grain and the eased edges of a piece among its fellows, no two of which lie quite level. */
+function fittedFace(b: Brush, outline: Shape): void {
+  const [x, y] = centre(outline);
+  const [slope, shift] = [b.jitter(0.07), b.random(400)];
+  b.shine(outline, (u, v) => 0.08 + slope - (u - x + v - y) / 420, WHITE);
+  b.blend('multiply', () => {
+    b.wash(outline, (u, v) => fade('#5890d0', 0.04 - slope + (u - x + v - y) / 700));
+    b.carve(outline, {
+      flow: (u, v) => 0.3 * noise(u + shift, v, 70, 26),
+      length: 50,
+      width: 0.22,
+      colour: '#8c80a0',
+      alpha: 0.2,
+    });
+  });
+  b.clip(outline, () => {
+    b.clipOut(move(outline, -2.4, -3), () => b.shadow(outline, 0.5));
+    b.clipOut(move(outline, 2, 2.4), () => b.fill(outline, PINE(1), 0.9));
+  });
+}
+
 /** One piece, centred on x, y and `size` across without its knobs. Returns its outline. */
 export function abelsPiece(b: Brush, piece: number, x: number, y: number, size: number, angle = 0): Shape {
   const [midX, midY] = middleOf(piece);
@@ -177,7 +224,8 @@ export function abelsJigsaw(b: Brush, x: number, y: number, size: number, angle 
         () => b.fillAll(outlines, WHITE),
         () => picture(b),
       );
-      for (const outline of outlines) sawnRim(b, outline);
+      for (const outline of outlines) fittedFace(b, outline);
+      for (const outline of outlines) b.key(outline, 1.7, '#381820');
     }),
   );
   return rotate(rect(x - size * 0.02, y - size * 0.49, size * 0.33, size * 0.82), angle, [x, y]);
