@@ -12,6 +12,10 @@ const pictures = seasons
   .filter((file) => file.endsWith('.webp'));
 const thumbnailOf = (picture: string) => picture.replace('pictures', 'thumbnails');
 
+test('season one has 130 pictures', () => {
+  expect(pictures.filter((file) => file.includes(`season-1${path.sep}`))).toHaveLength(130);
+});
+
 for (const picture of pictures) {
   test.concurrent(`${picture} is full size and fair, with its thumbnail, palette and details`, async () => {
     expect(await sharp(picture).metadata()).toMatchObject({ format: 'webp', width: 1536, height: 1920 });

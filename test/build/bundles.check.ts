@@ -41,7 +41,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
       title,
       ...letter.body.flatMap(({ line = [] }) => line.map(({ text }) => text)),
     ];
-    expect(chapters.length).toBeGreaterThan(0);
+    expect(chapters.length).toBeGreaterThanOrEqual(130);
     expect(chapters.filter((chapter) => !wordsOf(chapter).every(holds)).map(({ id }) => id)).toEqual([]);
   });
 
