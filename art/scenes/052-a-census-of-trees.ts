@@ -7,15 +7,15 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near, rays } from '../medium/fields';
-import { abs, cos, hypot, lerp, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { cos, hypot, lerp, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  centre,
   curve,
   grow,
   heading,
-  lengthOf,
   move,
   oval,
   patch,
@@ -30,171 +30,141 @@ import {
   shape,
   type Point,
   type Shape,
+  type Surface,
 } from '../medium/shapes';
+import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
+import { cumulus } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
-import { basket, cask } from '../motifs/gear';
-import { turf } from '../motifs/turf';
+import { basket } from '../motifs/gear';
+import { drystoneWall } from '../motifs/masonry';
+import { lichen, stained } from '../motifs/rock';
+import { glitter, swell } from '../motifs/sea';
+import { sky } from '../motifs/sky';
+import { tuft, turf } from '../motifs/turf';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 import { fruitLadder } from '../props/fruit-ladder';
 
-const BLUE_KAIL = ramp('#10304c #1c6474 #3c9c9c #88ccb8 #e0f8d8');
-const RED_KAIL = ramp('#24144c #542478 #8c44a0 #c080c8 #f4d0ec');
-const SAVOY = ramp('#143830 #2c7038 #68a83c #b4d458 #f4f8b0');
-const EARTH = ramp('#301c30 #5c3434 #8c5840 #c08c58');
-const SAND = ramp('#b07c64 #e4b884 #fce8b4');
-const GRASS = ramp('#1c4440 #3c7c40 #84b044 #d8dc70');
-const STONES = ['#d8b4a0', '#c49490', '#ecd4b4', '#b098a8', '#dca488'];
+const BLUE_KAIL = ramp('#0c2048 #14586c #2c9498 #84d0b4 #f0fcd0');
+const RED_KAIL = ramp('#1c1048 #4c1c74 #8c3c9c #c880c8 #fcd8ec');
+const SAVOY = ramp('#0c2c30 #246c38 #68ac38 #bcdc50 #fcfcb0');
+const EARTH = ramp('#301c30 #5c3434 #9c5c3c #d8a058');
+const GRASS = ramp('#1c4440 #40843c #98bc40 #f0e470');
+const STONE = ramp('#302040 #74486c #c07c70 #ecb484 #ffe8b8');
 
 type Plant = (b: Brush, x: number, y: number, size: number) => void;
 
-/** How large things are at a level of the sheet, against those at its foot. */
-const nearness = (y: number) => lerp(0.26, 1, y / 960);
+const [HORIZON, EYE_HEIGHT] = [110, 15];
+const BRAE = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 50, EYE_HEIGHT], at: [384, HORIZON], scale: 26 });
+const SHADOW_FALL: Point = [-0.62, 0.2];
 
-const KAIL_LEAF = rough(shape('0 0!,14 -13,32 -20,46 -13,51 0,46 13,32 20,14 13'), 2, 5);
+/** Sheet units to a foot, for things that stand at the level y. */
+const footAt = (y: number) => (y - HORIZON) / EYE_HEIGHT;
 
+const KAIL_LEAF = shape('0 0!,24 -24,58 -45,88 -34,102 0,88 34,58 45,24 24');
+
+/** A frilled, cupped leaf 100 long, darkest where it leaves the stalk. */
 function kailLeaf(b: Brush, tones: Ramp, tone: number) {
-  const rib = tones(tone + 0.4);
-  b.wash(KAIL_LEAF, (x, y) => tones(tone - 0.4 + hypot(x, y * 1.5) / 100 + (y < 0 ? 0.05 : -0.04)));
-  b.key(KAIL_LEAF, 0.7 / b.scale, tones(0.14));
-  b.cut('0 0,24 1,48 0', 2.8, rib);
-  if (b.scale > 0.55)
-    times(4, (i) => [-1, 1].map((side) => b.flick(10 + i * 8, 0, side * 0.6, 21 - i * 3, 1.3, rib, side * 0.3)));
-}
-
-/** A big frilled leaf on its stalk, curling by `bend` radians, with its flesh puckered between the veins. */
-function greatLeaf(
-  b: Brush,
-  root: Point,
-  angle: number,
-  [length, width]: Point,
-  bend: number,
-  tones: Ramp,
-  tone: number,
-  rib: Colour,
-) {
-  const spine = times(60, (_, t) => polar(...root, angle + bend * t * t, length * t));
-  const breadth = (t: number) => width * abs(sin(PI * t ** 0.9)) ** 0.55;
-  const blade = ribbon(spine.slice(12), (t, x, y) => breadth(t) * (1 + 0.09 * sin(t * 44) + 0.12 * noise(x, y, 14)));
-  b.shadow(move(blade, length * 0.04, length * 0.06), 0.55);
-  b.solid(blade, (t: number) => tones(tone + (t - 0.5) * 0.55), { flow: rays(...root), length: 9, vary: 0.2 });
-  b.clip(blade, () =>
-    times(6, (_, t) => {
-      const out = lerp(0.26, 0.84, t);
-      for (const side of [-1, 1]) {
-        const [x, y] = along(spine, out);
-        const way = heading(spine, out) + side * lerp(0.9, 0.4, t);
-        times(4, (i) =>
-          b.cut(
-            arc(...polar(x, y, way + side * 0.3, width * (0.12 + i * 0.12)), width * 0.07, width * 0.06, 0, 2.8, 8),
-            width * 0.04,
-            tones(tone - 0.2),
-          ),
-        );
-        b.flick(x, y, way, width * 0.66, width * 0.03, mix(rib, tones(0.9), 0.5), side * 0.25);
-      }
-    }),
-  );
+  const shift = b.random(300);
+  const blade = move(rough(rough(move(KAIL_LEAF, shift, 0), 5, 30), 2.4, 9), -shift, 0);
+  const rib = tones === RED_KAIL ? mix('#f868b0', tones(tone + 0.4), 0.35) : tones(tone + 0.42);
+  const flesh = (x: number, y: number) =>
+    tones(tone - 0.46 + hypot(x, y * 1.4) / 165 + (y < 0 ? 0.05 : -0.05) + 0.07 * noise(x + shift, y, 9));
+  const isClose = b.scale > 0.4;
+  b.shadow(move(blade, 5, 0), 0.4);
+  if (isClose) b.paint(blade, flesh, { flow: rays(0, 0), length: 12, vary: 0.08, edge: 0 });
+  else b.wash(blade, flesh);
+  b.key(blade, isClose ? 1.7 : 2.6, tones(tone + 0.42));
   b.fill(
-    ribbon(spine, (t) => length * 0.06 * (1 - t)),
+    ribbon('0 0,48 2,97 0', (t) => 8 * (1 - t)),
     rib,
   );
+  if (b.scale < 0.2) return;
+  times(5, (i) => {
+    for (const side of [-1, 1]) {
+      const vein = times(10, (_, t) => polar(14 + i * 14, 0, side * (0.5 + 0.34 * t - i * 0.03), (50 - i * 5.5) * t));
+      b.fill(
+        ribbon(vein, (t) => 2.8 - 2.3 * t),
+        rib,
+      );
+      if (isClose) for (const t of [0.45, 0.7]) b.flick(...along(vein, t), side * 0.2, 13, 1, rib, side * 0.2);
+    }
+  });
+}
+
+/** The tight heart of a cabbage, 40 in radius, with a leaf folded over it from either side. */
+function cabbageHeart(b: Brush, tones: Ramp) {
+  b.shadow(oval(-5, 8, 45), 0.6);
+  b.solid(oval(0, 0, 38), (tone: number) => tones(tone * 0.7 + 0.32), { edge: 0, vary: 0.06 });
+  for (const [side, tone] of [
+    [-1, 0.42],
+    [1, 0.62],
+  ] as const)
+    b.at(0, 0, side, 0, () => {
+      const wrapper = shape('-20 34!,-8 10,8 -12,22 -33!,40 -6,32 26,8 40');
+      b.shadow(move(wrapper, -3, -2), 0.3);
+      b.solid(wrapper, (lit: number) => tones(tone + (lit - 0.5) * 0.5), { edge: 0, vary: 0.06 });
+      b.cut(rough(curve('-20 34,-8 10,8 -12,22 -33'), 1.8, 7), 2.6, tones(0.92));
+      const midrib = curve('10 40,25 10,24 -28');
+      b.clip(wrapper, () => {
+        b.cut(midrib, 2.6, tones(tone + 0.28));
+        times(10, (i, t) =>
+          b.flick(
+            ...along(midrib, t * 0.8),
+            heading(midrib, t * 0.8) + (i % 2 ? 0.7 : -0.7),
+            24 - t * 10,
+            1,
+            tones(tone + 0.26),
+            i % 2 ? -0.2 : -0.5,
+          ),
+        );
+      });
+    });
 }
 
 const cabbage =
   (tones: Ramp): Plant =>
   (b, x, y, radius) => {
-    b.shadow(b.blob(x + radius * 0.14, y + radius * 0.18, radius, radius * 0.8, 0.12), 0.55);
+    b.shadow(b.blob(x - radius * 0.25, y + radius * 0.2, radius, radius * 0.66, 0.12), 0.6);
     const turn = b.random(TAU);
     for (const [count, reach, lift] of [
       [7, 1, 0],
-      [5, 0.72, 0.12],
+      [6, 0.8, 0.12],
+      [5, 0.6, 0.22],
     ] as const)
-      b.at(x, y - radius * lift, [radius / 50, radius / 60], 0, () =>
+      b.at(x, y - radius * lift, [radius / 100, radius / 132], 0, () =>
         times(count, (i) => {
-          const angle = turn + (i / count) * TAU + b.jitter(0.15);
+          const angle = turn + lift * 9 + (i / count) * TAU + b.jitter(0.15);
           b.at(0, 0, reach * b.random(0.9, 1.1), angle, () =>
-            kailLeaf(b, tones, 0.46 + lift + 0.16 * cos(angle + 2.4)),
+            kailLeaf(b, tones, 0.42 + lift * 0.6 + 0.17 * cos(angle + 1.2)),
           );
         }),
       );
-    b.at(x, y - radius * 0.2, radius / 50, b.jitter(0.5), () => {
-      b.dot(2, 4, 21, tones(0.1));
-      b.wash(oval(0, 0, 19), (u, v) => tones(0.98 - hypot(u + 7, v + 8) / 52));
-      for (const [side, tone] of [
-        [1, 0.5],
-        [-1, 0.68],
-      ] as const)
-        b.at(0, 0, side, 0, () => {
-          const wrapper = '-8 18!,-1 6,5 -6,13 -15!,20 -2,15 14,4 20';
-          b.wash(wrapper, (u, v) => tones(tone - (u + v - 12) / 80));
-          b.key(wrapper, 0.7 / b.scale, tones(0.15));
-          if (b.scale > 0.5)
-            for (const vein of ['8 18,13 4,12 -10', '10 14,7 6,6 -2', '8 18,3 14,0 9']) b.cut(vein, 1.1, tones(0.95));
-        });
-    });
+    b.at(x, y - radius * 0.32, radius / 112, b.jitter(0.5), () => cabbageHeart(b, tones));
   };
 
-const leek: Plant = (b, x, y, height) => {
-  b.shadow(oval(x + height * 0.2, y, height * 0.28, height * 0.07), 0.5);
+const leek: Plant = (b, x, y, height) =>
   b.at(x, y, height / 100, b.jitter(0.1), () => {
+    b.shadow(oval(-24, 6, 30, 7), 0.45);
     times(6, (i, t) => {
       const reach = (i % 2 ? 1 : -1) * lerp(8, 42, t) * b.random(0.8, 1.2);
-      const top = lerp(-98, -54, t) + b.jitter(7);
+      const top = lerp(-98, -50, t) + b.jitter(7);
       const flag = curve([
-        [0, -26],
+        [0, -16],
         [reach * 0.25, top * 0.75],
         [reach * 0.7, top],
         [reach * 1.1, top + lerp(-8, 22, t)],
       ]);
-      b.flat(
-        ribbon(flag, (s) => 10 * (1 - s ** 3)),
-        mix(BLUE_KAIL(0.5 - reach / 200), SAVOY(0.5), b.random(0.2, 0.6)),
-        0.6 / b.scale,
+      b.fill(
+        ribbon(flag, (out) => 11 * (1 - out ** 3)),
+        BLUE_KAIL(0.46 + reach / 170 + b.jitter(0.1)),
       );
-      b.cut(flag, 2, BLUE_KAIL(0.85));
+      b.cut(flag, 2.4, SAVOY(0.92));
     });
-    b.solid('-6 0!,-5 -20,-6 -38!,0 -32!,6 -40!,5 -20,6 0!,0 3', (_, v) => mix('#fffae0', '#88c478', -v / 40), {
-      edge: 0,
-    });
+    b.fill(rect(-5.5, -24, 11, 24), (_, v) => mix('#fffae0', '#88c478', -v / 26));
+    b.fill('-17 5!,-7 -5,7 -4,17 5!', EARTH(0.5));
   });
-};
-
-const rhubarb: Plant = (b, x, y, radius) => {
-  b.shadow(oval(x + radius * 0.2, y - radius * 0.1, radius, radius * 0.4), 0.55);
-  for (const [lean, reach] of [
-    [-0.3, 0.6],
-    [0.4, 0.56],
-    [-0.95, 0.46],
-    [1, 0.44],
-    [0.05, 0.3],
-  ] as const) {
-    const tip = polar(x, y, lean * 0.8 - PI / 2, radius * reach);
-    b.solid(
-      ribbon(
-        [
-          [x + lean * radius * 0.1, y],
-          polar(...tip, lean + PI / 2, radius * 0.14),
-          polar(...tip, lean - PI / 2, radius * 0.06),
-        ],
-        (t) => radius * lerp(0.09, 0.05, t),
-      ),
-      '#e02c58',
-      { edge: 0.6 },
-    );
-    greatLeaf(
-      b,
-      polar(...tip, lean + PI / 2, radius * 0.12),
-      lean - PI / 2,
-      [radius * 0.72, radius * 0.58],
-      lean * 0.6,
-      SAVOY,
-      0.56 - lean * 0.12 + b.jitter(0.08),
-      '#e84860',
-    );
-  }
-};
 
 function flowerHead(b: Brush, x: number, y: number, radius: number, petal: Colour) {
   if (radius > 13)
@@ -231,60 +201,109 @@ function soil(b: Brush, plot: Shape) {
   });
 }
 
-/** A dug bed between four corners, planted in rows. `size` is a plant's at the foot of the sheet. */
-function bed(b: Brush, corners: string, columns: number, rows: readonly Plant[], size: number) {
+/** A dug bed between four corners, planted in rows. `feet` is the size of a plant. */
+function bed(b: Brush, corners: string, [columns, rows]: Point, plant: Plant, feet: number) {
   const ground = plane(corners);
   soil(b, patch(ground));
-  rows.forEach((plant, row) =>
+  times(rows, (row) =>
     times(columns, (column) => {
-      const [x, y] = ground((column + 0.5 + b.jitter(0.12)) / columns, (row + 0.6 + b.jitter(0.08)) / rows.length);
-      plant(b, x, y, size * nearness(y) * b.random(0.86, 1.12));
+      const [x, y] = ground((column + 0.5 + b.jitter(0.2)) / columns, (row + 0.6 + b.jitter(0.1)) / rows);
+      plant(b, x, y, feet * footAt(y) * b.random(0.8, 1.15));
     }),
   );
 }
 
-const rowsOf = (count: number, plant: Plant) => times(count, () => plant);
-
-/** A dry-stone dyke seen from above, built stone by stone from its far end. */
-function dyke(b: Brush, footPath: string, courses = 4) {
+/** A wall across the slope, with its shaded side towards us. */
+function crossWall(b: Brush, footPath: string, feet: number) {
   const foot = curve(footPath);
-  const length = lengthOf(foot);
-  b.shadow(
-    ribbon(
-      foot.map(([x, y]) => [x + 20 * nearness(y), y + 7 * nearness(y)]),
-      (_t, _x, y) => 48 * nearness(y),
-    ),
-    0.5,
-  );
-  times(courses + 1, (course) => {
-    const isCope = course === courses;
-    for (let gone = b.random(8); gone < length;) {
-      const [x, y] = along(foot, gone / length);
-      const size = nearness(y);
-      const half = isCope ? b.random(8, 16) : b.random(13, 25);
-      const colour = b.lit(b.pick(STONES), isCope ? 0.25 : -0.68 + (0.34 * course) / courses + b.jitter(0.08));
-      b.at(x + b.jitter(2), y - (course + 0.4) * 12 * size, size, b.jitter(0.16), () => {
-        const stone = points('-1 -0.6,-0.7 -1,0.7 -1,1 -0.5,1 0.6,0.7 1,-0.7 1,-1 0.5').map(([u, v]): Point => [
-          u * half + b.jitter(2),
-          v * (isCope ? 10 : 7.5) + b.jitter(1.6),
-        ]);
-        b.fill(grow(stone, 1.1), b.lit(colour, -0.7));
-        b.fill(stone, b.lit(colour, -0.25));
-        b.fill(
-          stone.map(([u, v]) => [u * 0.84 - 1, v * 0.72 - 1.8]),
-          colour,
-        );
-        if (b.chance(0.25))
-          times(5, () => b.dot(b.jitter(5), b.jitter(4) - 2, b.random(1.2, 3), isCope ? '#f4a424' : '#88985c'));
-      });
-      gone += half * size * 1.7;
-    }
+  const height = (t: number) => feet * footAt(along(foot, t)[1]);
+  const coping = times(30, (_, t): Point => [along(foot, t)[0], along(foot, t)[1] - height(t) * 0.84]);
+  b.shade([...foot, ...rough(move(foot, -height(0.5) * 0.4, height(0.5) * 0.22), 3, 9).reverse()], 0.6, { flow: 0 });
+  drystoneWall(b, foot, [height(0), height(1)], STONE);
+  b.shade([...foot, ...coping.reverse()], 0.62);
+}
+
+/** The wall between the sexton and the weaver, which runs away from us with the sun on it. */
+function marchWall(b: Brush) {
+  const side = BRAE.wall([-6.6, 21], [-1.4, 33.6]);
+  const face: Surface = (u, v) => side.point(u * 13.6, 3.6 * (1 - v) + 0.1 * noise(u * 9, v * 3));
+  const stone = (outline: Shape, tone: number) => {
+    const tones = stained(b, STONE);
+    b.solid(rough(poly(outline), 1.3, 9), (lit: number) => tones(tone + (lit - 0.5) * 0.6), {
+      edge: 0.7,
+      depth: 5,
+      length: 7,
+      vary: 0.22,
+    });
+    if (b.chance(0.22)) lichen(b, ...centre(outline), b.random(3, 7), b.pick(['#f4a424', '#c4d4a0']));
+  };
+  b.fill(patch(face), STONE(0.08));
+  b.clip(patch(face), () => {
+    for (const { corners } of b.cells(rect(0, 0, 400, 160), 34, 19))
+      stone(
+        grow(corners, 0.92).map(([u, v]) => face(u / 400, v / 160)),
+        b.random(0.4, 0.7),
+      );
+  });
+  times(24, (_, t) => {
+    const [height, tone] = [b.random(14, 30), b.random(0.3, 0.55)];
+    b.at(...face(1 - t, 0), footAt(face(1 - t, 1)[1]) / 42, b.jitter(0.12), () => {
+      const [left, right] = [b.random(-44, -34), b.random(-7, 0)];
+      stone(
+        [
+          [left, -height - 6],
+          [left + 13, -height - 15],
+          [right + 12, -height - 9],
+          [right, -height],
+        ],
+        tone + 0.42,
+      );
+      stone(
+        [
+          [right, -height],
+          [right + 12, -height - 9],
+          [14, -3],
+          [2, 6],
+        ],
+        tone + 0.26,
+      );
+      stone(
+        [
+          [left, -height - 6],
+          [right, -height],
+          [2, 6],
+          [left - 3, 0],
+        ],
+        tone,
+      );
+    });
   });
 }
 
+/** Nasturtiums trailing along a line. */
+function nasturtiums(b: Brush, line: string, spread: number, size: number) {
+  const trail = curve(line);
+  const somewhere = (t: number) => polar(...along(trail, t), b.random(TAU), b.random(spread) * (1.1 - t * 0.7));
+  times(44, (_, t) => {
+    const [x, y] = somewhere(t);
+    const [radius, tone] = [size * b.random(0.7, 1.2), b.random(0.3, 0.8)];
+    const pad = b.blob(x, y, radius, radius * 0.85, 0.08);
+    b.shadow(move(pad, -2, 3), 0.5);
+    b.fill(pad, SAVOY(tone));
+    times(7, (i) => b.flick(x, y, i * 0.9, radius * 0.85, 0.8, SAVOY(tone + 0.3)));
+  });
+  times(15, (_, t) =>
+    flower(b, ...somewhere(t), size, [b.pick(['#f04018', '#fc7818', '#fcb020']), '#ffe060'], {
+      petals: 5,
+      edge: 0.4,
+      tilt: 0.85,
+    }),
+  );
+}
+
 function hen(b: Brush, x: number, y: number, way: number, colour: Colour, pecking = false) {
-  b.at(x, y, way * (0.25 + nearness(y) * 0.85), 0, () => {
-    b.shadow(oval(way * 8, 0, 22, 6), 0.5);
+  b.at(x, y, (way * footAt(y)) / 44, 0, () => {
+    b.shadow(oval(way * -10, 0, 22, 6), 0.5);
     for (const shank of ['-3 -12,-5 0!,1 1', '5 -12,6 -1!,12 0']) b.line(shank, 2, '#e08820');
     b.at(0, -22, 1, pecking ? 0.75 : 0, () => {
       for (const at of points('15 -30,19 -32,23 -29,24 -16')) b.dot(...at, 3.2, '#e82424');
@@ -301,7 +320,7 @@ function hen(b: Brush, x: number, y: number, way: number, colour: Colour, peckin
 }
 
 function scarecrow(b: Brush, x: number, y: number, scale: number, lean: number, jersey: Colour) {
-  b.cast(y, [0.55, 0.25], () =>
+  b.cast(y, SHADOW_FALL, () =>
     b.at(x, y, scale, lean, () => {
       for (const pole of [segment(0, 8, 0, -90), segment(-62, -67, 62, -73)]) b.flat(ribbon(pole, 5), '#e8c080');
       for (const [u, v, angle] of [
@@ -314,196 +333,255 @@ function scarecrow(b: Brush, x: number, y: number, scale: number, lean: number, 
       const body = poly('-42 -76,0 -80,42 -79,42 -64,16 -62,19 -28,8 -34,0 -26,-8 -33,-19 -28,-16 -61,-42 -61');
       b.solid(body, jersey);
       b.clip(body, () => [-70, -56, -44].map((level) => b.line(segment(-44, level, 44, level - 2), 4, '#fcf0d4')));
-      b.solid(oval(0, -91, 12), '#f4dcb0');
-      for (const side of [-4.5, 4.5]) b.dot(side, -91, 1.8);
-      b.cut('-6 -86,0 -83,6 -86', 1.5);
+      b.solid(oval(0, -91, 11), '#d8b070');
       b.solid('-22 -95!,-11 -101,-7 -113,8 -113,12 -102,22 -99!,0 -96', '#a86434');
     }),
   );
 }
 
-const TRUNK = curve('436 560,430 470,440 370,432 268');
+/** The weaver's cabbage, five feet ten from its root at 0, 0 to the top of its tuft. */
+function walkingStickCabbage(b: Brush) {
+  const stalk = curve('0 0,-5 -70,4 -150,0 -222');
+  const tuftTones: Ramp = (tone) => mix(BLUE_KAIL(tone), SAVOY(tone), 0.62);
+  b.solid(
+    ribbon(stalk, (t) => lerp(14, 10, t) + sin(t * 90)),
+    ramp('#483030 #907038 #d8bc68 #fff0b0'),
+    { flow: 0 },
+  );
+  times(20, (i, t) => {
+    const [x, y] = along(stalk, 0.05 + t * 0.9);
+    b.cut(arc(x + (i % 2 ? 2 : -2), y, 3.6, 2.6, 0, PI, 8), 1.4, EARTH(0.3));
+  });
+  for (const [angle, length, tone] of [
+    [-1.9, 60, 0.6],
+    [-1.15, 62, 0.72],
+    [2.5, 58, 0.44],
+    [0.6, 60, 0.56],
+    [-2.5, 68, 0.52],
+    [-0.62, 64, 0.7],
+    [2.95, 66, 0.44],
+    [0.16, 72, 0.6],
+    [2, 42, 0.6],
+    [1.05, 44, 0.72],
+  ] as const)
+    b.at(0, -220, 1, angle, () => b.at(0, 0, [length / 100, length / 135], 0, () => kailLeaf(b, tuftTones, tone)));
+  b.at(0, -230, 0.44, 0, () => cabbageHeart(b, tuftTones));
+}
+
+function robin(b: Brush) {
+  for (const shank of ['-2 -7,-2 1', '3 -7,4 1']) b.line(shank, 1);
+  const body = shape('-21 -21!,-8 -19,-1 -26,7 -28,12 -22,11 -12,3 -6,-7 -10');
+  b.flat(poly('11 -25,18 -23,11 -21'), EARTH(0.2));
+  b.solid(body, (x, y) => mix('#946038', y > -11 ? '#fff0dc' : '#fc5818', step(0, 4, x + (y + 18) * 0.5)), {
+    edge: 0.8,
+  });
+  b.flat('1 -19,-5 -19,-14 -13!,-3 -12', EARTH(0.5), 0.5);
+  b.dot(7, -23.5, 1.2);
+}
 
 export default scene(
-  { colour: '#fff0b8', shade: '#40388c', ink: '#201834', from: -2.5 },
+  { colour: '#ffe8a0', shade: '#40388c', ink: '#201834', from: -0.6 },
   {
-    bay(b) {
-      const water = rect(-8, -8, 784, 130);
-      b.paint(water, (x, y) => mix('#1c58a8', '#48c4cc', (y + x * 0.08) / 100 + 0.2 * noise(x, y, 60, 9)), {
-        flow: -0.06,
-        gap: 4,
-        length: 40,
-        edge: 0,
-      });
-      b.carve(water, {
-        flow: -0.07,
-        gap: 7,
-        length: 36,
-        colour: '#e8fcf0',
-        width: (x, y) => 0.45 * step(50, 96, y + x * 0.08),
-      });
-      boat(b, 196, 56, 46, { colour: '#d83830', sail: '#c86030', tilt: 0.4 });
-      boat(b, 36, 34, 44, { colour: '#fff0d0', tilt: 0.6, turn: 0.4 });
-    },
-    green: (b) => turf(b, '-8 96!,200 76,480 54,776 30!,776 968!,-8 968!', GRASS, { blade: [5, 13] }),
-    lane(b) {
-      const lane = rough(
-        ribbon('396 104,338 146,262 250,250 350,196 470,90 580,-40 650', (t) => lerp(26, 96, t)),
-        4,
-        20,
-      );
-      b.paint(lane, (x, y) => SAND(0.65 + 0.4 * noise(x, y, 24, 50)), { flow: 2.1, edge: 0 });
-      for (const [x, y] of b.scatter(lane, 17, 13))
-        b.fill(b.blob(x, y, 6 * nearness(y), 4 * nearness(y)), b.pick(STONES));
-    },
-    brae(b) {
-      for (const [of, x, y] of [
-        ['lobsterman', 716, 92],
-        ['newlyWeds', 572, 104],
-        ['weaver', 430, 112],
-        ['cooper', 96, 146],
+    sky(b) {
+      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#3084c8 #70c4dc #e8ecc0 #ffe490'), { sun: [690, 10], wisps: 1.5 });
+      for (const [x, y, width] of [
+        [70, 84, 220],
+        [400, 92, 190],
+        [760, 104, 90],
       ] as const)
-        b.withLight({ from: -1 }, () =>
-          house(b, view({ at: [x, y], scale: 4.8, yaw: -12, pitch: 34 }), { of, smoke: true, wind: 0.6, shadows: 0 }),
-        );
+        cumulus(b, x, y, width, width * 0.36, ramp('#8898d0 #d0c8dc #fff0d0 #fffcec'));
+    },
+    bay(b) {
+      const water = rect(-8, HORIZON, 784, 190);
+      swell(b, water, ramp('#143c8c #1c64b0 #2498c4 #58ccc8 #d0f4d8'), { size: 0.7, whitecaps: 0.1 });
+      glitter(b, water, 690, { width: 90, colour: '#fff4c0' });
+      boat(b, 282, 160, 40, { colour: '#d83830', sail: '#c85428' });
+      boat(b, 512, 140, 22, { colour: '#283858', sail: '#a84028' });
+      boat(b, 724, 196, 36, { colour: '#284878', tilt: 0.4, turn: 0.4 });
+      flyingBird(b, 'gull', 720, 44, 54, { pose: 'glide' });
+      flyingBird(b, 'gull', 540, 36, 38, { pose: 'up' });
+    },
+    green: (b) =>
+      turf(b, '-8 270!,400 262,776 276!,776 968!,-8 968!', GRASS, { blade: [3, 18], tone: 0.12, flowers: ['#fff8e0'] }),
+    shoreStreet(b) {
+      for (const [of, x, y, scale, yaw] of [
+        ['pilot', 420, 268, 4, 200],
+        ['sisters', 736, 290, 5, 205],
+        ['sevenBoys', 300, 292, 5, 150],
+        ['cooper', 556, 304, 5.8, 196],
+      ] as const)
+        house(b, view({ at: [x, y], scale, yaw, pitch: 14 }), { of, smoke: true, wind: -0.5 });
+    },
+    farYards(b) {
+      crossWall(b, '240 306,520 318,780 322', 1.5);
+      bed(b, '250 316,450 320,424 366,240 380', [12, 5], cabbage(SAVOY), 0.7);
+      crossWall(b, '466 320,452 344,436 372', 1.6);
+      crossWall(b, '240 398,500 376,780 384', 1.6);
+    },
+    longRows(b) {
+      const ground = plane('250 392,700 384,1160 560,170 560');
+      const [blueKail, redKail, pinks] = [cabbage(BLUE_KAIL), cabbage(RED_KAIL), flowers('#f890b0', '#fff0e8')];
+      const rows = [
+        [redKail, 0.85],
+        [redKail, 0.85],
+        [marigolds, 0.62],
+        [blueKail, 0.85],
+        [blueKail, 0.85],
+        [pinks, 0.55],
+        [redKail, 0.85],
+        [marigolds, 0.62],
+        [marigolds, 0.62],
+        [cabbage(SAVOY), 0.8],
+        [blueKail, 0.8],
+        [blueKail, 0.8],
+      ] as const;
+      soil(b, poly('262 400,500 384,780 390,780 570,300 570'));
+      times(13, (_, v) =>
+        rows.forEach(([plant, feet], row) => {
+          const [x, y] = ground((row + 2 + b.jitter(0.1)) / 14, 0.1 + v ** 0.8 * 0.9 + b.jitter(0.015));
+          plant(b, x, y, feet * footAt(y) * b.random(0.8, 1.2));
+        }),
+      );
+      scarecrow(b, 716, 452, 0.78, 0.12, '#2c58a8');
     },
     mast(b) {
-      const line = curve('150 110,205 108,268 62');
+      const line = curve('496 300,570 302,654 262');
       b.solid(
-        ribbon(segment(266, 166, 270, 8), (t) => 7 - t * 3),
-        '#d89850',
+        ribbon(segment(654, 348, 658, 60), (t) => 8 - t * 4),
+        '#b87038',
       );
-      b.flat('271 8!,290 8,312 16!,290 18,271 22!', '#e04838');
-      times(9, (_, t) => b.line(segment(lerp(266, 240, t), lerp(54, 150, t), 268, lerp(54, 150, t)), 0.8));
-      for (const x of [236, 300]) b.line(segment(270, 38, x, 164), 0.8);
+      b.flat('657 60!,636 60,612 70!,636 71,657 75!', '#e04838');
+      b.line('640 128,676 128', 3, EARTH(0.3));
+      for (const x of [684, 704]) b.line(segment(658, 128, x, 348), 0.9);
+      times(13, (_, t) =>
+        b.line(segment(lerp(664, 683, t), lerp(180, 338, t), lerp(668, 701, t), lerp(180, 338, t)), 0.7),
+      );
+      b.line('494 346,496 297', 2.6, EARTH(0.3));
       b.line(line, 1);
-      ['#fffaf0', '#e04838', '#fffaf0', '#f49cb4', '#fffaf0'].forEach((colour, i) =>
-        b.at(...along(line, 0.1 + i * 0.19), 1, -0.12 * i, () =>
+      ['#fffaf0', '#e04838', '#fffaf0', '#3868c0', '#fffaf0'].forEach((colour, i) =>
+        b.at(...along(line, 0.12 + i * 0.19), [-1, 1.15], 0.1 - 0.1 * i, () =>
           b.paint(
-            i % 2 ? poly('-13 0,13 0,15 10,8 9,9 25,-7 25,-7 9,-13 10') : '-10 0!,10 0!,11 14,15 28!,-6 30!,-9 16',
+            i % 2 ? poly('-13 0,13 0,15 10,8 9,9 25,-7 25,-7 9,-13 10') : '-12 0!,12 0!,13 14,17 28!,-8 30!,-11 16',
             colour,
             { flow: 1.4, edge: 0.7 },
           ),
         ),
       );
     },
-    farYards(b) {
-      dyke(b, '780 128,580 146,362 164');
-      dyke(b, '300 170,150 190,-12 204');
-      bed(b, '-8 212,130 198,84 322,-8 334', 3, rowsOf(4, cabbage(RED_KAIL)), 48);
-      bed(b, '136 198,284 180,214 304,92 322', 6, rowsOf(6, marigolds), 30);
-      bed(b, '366 172,560 156,580 262,300 290', 7, rowsOf(4, cabbage(RED_KAIL)), 44);
-      dyke(b, '566 150,578 210,594 272');
-      bed(b, '586 154,776 136,776 186,596 204', 9, rowsOf(3, marigolds), 30);
-      bed(b, '598 218,776 200,776 262,608 280', 4, rowsOf(2, rhubarb), 72);
-      scarecrow(b, 150, 296, 0.85, -0.1, '#2c58a8');
-      dyke(b, '300 172,236 246,216 326');
-      dyke(b, '362 166,298 254,290 312');
+    sextonsHouse: (b) => house(b, BRAE.moved([-17.6, 62, 0], 30), { of: 'crake', shadows: 0, smoke: true, wind: -0.5 }),
+    fruitLadder(b) {
+      b.blend('multiply', () =>
+        b.recolour(
+          () => '#b8b0d8',
+          () => fruitLadder(b, [204, 462], [224, 272], -0.1),
+        ),
+      );
+      for (const [x, y] of points('196 478,246 480,276 466')) b.shadow(oval(x - 6, y, 15, 4), 0.5);
+      b.haze('#b05820', 0.3, () => fruitLadder(b, [222, 478], [230, 270], -0.28));
+      basket(b, 164, 486, 44, { handle: true, colour: '#c88840' });
+      for (const [x, y] of points('196 481,247 483,277 468')) tuft(b, x, y, 11, { tones: GRASS });
+      for (const at of points('100 462,124 458')) marigolds(b, ...at, 17);
+      b.detail('fruit-ladder', rect(128, 256, 168, 246));
     },
-    westYard(b) {
-      dyke(b, '216 328,100 346,-12 360');
-      bed(b, '-8 368,200 340,140 470,-8 560', 3, rowsOf(4, cabbage(BLUE_KAIL)), 56);
-      for (const [x, y] of points('2 376,74 372,-2 420')) cabbage(BLUE_KAIL)(b, x, y, 22);
-      dyke(b, '216 330,160 450,70 534,-14 580');
+    leeks(b) {
+      bed(b, '-30 516,290 500,270 610,-60 630', [11, 3], leek, 1.5);
+      soil(b, poly('-8 622,270 604,140 860,-8 860'));
+      b.cast(628, SHADOW_FALL, () =>
+        figure(b, CAST.crake, {
+          at: [76, 628],
+          size: 5.5 * footAt(628),
+          pose: 'kneel',
+          facing: 72,
+          above: 18,
+          shadow: false,
+          rightHand: [134, 600],
+          between: ({ rightHand: [x, y] }) => leek(b, x, y + 15, 62),
+        }),
+      );
+      for (const [x, y] of points('10 690,54 686,98 682,142 672,4 742,48 738')) leek(b, x, y, 1.5 * footAt(y));
     },
-    weaversYard(b) {
-      dyke(b, '780 268,540 294,292 318');
-      bed(b, '304 326,584 300,596 350,296 372', 7, rowsOf(1, cabbage(RED_KAIL)), 48);
-      turf(b, '292 372!,600 346!,650 560!,190 580!,270 450', ramp('#5c9440 #94bc48 #e0e47c'), {
-        blade: [7, 12],
-        tone: 0.1,
-        flowers: ['#fff8e0'],
+    weaversWalls(b) {
+      crossWall(b, '326 690,560 696,790 712', 3.9);
+      b.shade(poly('330 556,790 566,790 716,330 692'), (_, y) => 0.6 * step(552, 580, y), {
+        flow: 0,
+        colour: '#6878c0',
       });
-      hen(b, 598, 500, -1, '#38344c');
-      dyke(b, '292 320,276 400,232 500,160 590,110 640');
-      dyke(b, '596 292,626 420,690 650');
-      bed(b, '616 296,776 278,776 400,646 414', 6, rowsOf(3, leek), 90);
-      bed(b, '650 420,790 404,810 590,700 596', 2, rowsOf(4, cabbage(SAVOY)), 56);
-      bed(b, '200 582,650 552,664 610,150 660', 14, rowsOf(3, marigolds), 32);
-      scarecrow(b, 690, 392, 1, 0.12, '#d83830');
-      hen(b, 738, 322, -1, '#fff8e8');
+      b.glow(560, 630, 260, '#5038b0', 0.5);
+      marchWall(b);
+      times(22, (_, t) => tuft(b, ...along('330 694,60 970', t), 20 + t * 16, { tones: GRASS }));
+    },
+    nasturtiums(b) {
+      nasturtiums(b, '340 556,366 590,352 650', 34, 8);
+      nasturtiums(b, '770 560,744 600,756 680', 36, 8.5);
+      nasturtiums(b, '176 676,204 716,196 790', 36, 10);
+      nasturtiums(b, '20 800,60 850,44 930', 52, 13);
     },
     tallestTree(b) {
-      b.shadow(ribbon('436 556,470 526,500 498', 15), 0.35);
-      b.shadow(
-        times(120, (_, t): Point => [
-          524 + cos(t * TAU) * (46 + 34 * abs(sin(t * TAU * 4))),
-          478 + sin(t * TAU) * (22 + 17 * abs(sin(t * TAU * 4))),
-        ]),
-        0.35,
-      );
-      soil(b, b.blob(436, 558, 36, 14));
-      b.solid(
-        ribbon(TRUNK, (t) => lerp(24, 17, t) + 1.6 * sin(t * 90)),
-        ramp('#382830 #70542c #b08c48 #ecd890'),
-        { flow: 0, edge: 1.4 },
-      );
-      times(22, (i, t) => {
-        const [x, y] = along(TRUNK, 0.03 + t * 0.9);
-        b.flat(move('-5 -2!,0 -1,5 -2!,0 4', x + (i % 2 ? 3.5 : -3.5), y), '#f0e0a8', 0.5);
-      });
-      for (const [angle, length, bend, tone] of [
-        [2.9, 108, -0.6, 0.36],
-        [0.2, 112, 0.65, 0.3],
-        [-1.85, 128, -0.2, 0.56],
-        [-1.2, 132, 0.25, 0.48],
-        [-2.35, 142, -0.35, 0.66],
-        [-0.75, 140, 0.4, 0.52],
-        [-2.75, 134, -0.5, 0.72],
-        [-0.35, 138, 0.5, 0.58],
-      ] as const)
-        greatLeaf(b, [432, 274], angle, [length, 64], bend, BLUE_KAIL, tone + 0.06, BLUE_KAIL(1));
-      cabbage((tone) => mix(BLUE_KAIL(tone + 0.14), SAVOY(tone + 0.2), 0.55))(b, 432, 246, 66);
+      soil(b, b.blob(540, 820, 34, 12));
+      b.cast(820, SHADOW_FALL, () => b.at(540, 820, 1, 0, () => walkingStickCabbage(b)), 0.4);
+      b.at(546, 575, -0.95, 0, () => robin(b));
+      b.detail('tallest-tree', rect(440, 526, 200, 312));
     },
     surveyors(b) {
-      b.cast(526, [0.5, -0.26], () =>
-        figure(b, islander('weaver', 'man'), {
-          at: [540, 526],
-          size: 190,
-          pose: 'hands-on-hips',
-          facing: -45,
-          above: 24,
-          head: { nod: -24 },
-          expression: 'smile',
-          shadow: false,
-        }),
-      );
-      b.cast(552, [0.5, -0.26], () =>
-        figure(b, CAST.ida, {
-          at: [296, 552],
-          size: 200,
-          pose: 'read',
-          holdsInBoth: BELONGINGS.book,
-          facing: 55,
-          above: 24,
-          shadow: false,
-        }),
-      );
-      cask(b, 386, 556, 62, { tilt: 0.45 });
-      const tape = curve('420 340,419 420,418 520,426 566,462 578,492 566');
-      figure(b, VARIANTS.mossieInSpectacles, {
-        at: [386, 496],
-        size: 225,
-        pose: 'reach-up',
-        facing: 55,
+      const standing = (x: number, y: number) => ({
+        at: [x, y] as const,
+        size: 5.5 * footAt(y),
         above: 16,
-        leftHand: [421, 346],
-        rightHand: [418, 404],
+        shadow: false,
+      });
+      b.cast(
+        806,
+        SHADOW_FALL,
+        () =>
+          figure(b, islander('weaver', 'man'), {
+            ...standing(672, 806),
+            pose: 'hands-on-hips',
+            facing: -62,
+            head: { nod: -6 },
+            expression: 'smile',
+          }),
+        0.4,
+      );
+      b.cast(
+        796,
+        SHADOW_FALL,
+        () => figure(b, CAST.ida, { ...standing(404, 796), pose: 'read', holdsInBoth: BELONGINGS.book, facing: 62 }),
+        0.4,
+      );
+      const tape = curve('531 640,530 720,529 800,536 830,562 838,590 828');
+      b.shadow(ribbon('490 836,440 852,390 866', 16), 0.35);
+      figure(b, VARIANTS.mossieInSpectacles, {
+        ...standing(492, 836),
+        pose: 'reach-up',
+        facing: 70,
+        leftHand: [531, 650],
+        rightHand: [529, 716],
         expression: 'intent',
         between: () => {
-          b.flat(ribbon(tape, 7), '#fffaf0');
-          times(60, (i, t) =>
+          b.flat(ribbon(tape, 5.5), '#fffaf0', 0.6);
+          times(50, (i, t) =>
             b.at(...along(tape, t), 1, heading(tape, t), () =>
-              b.fill(i % 5 ? rect(0, 0, 1, 3.5) : rect(-1, -3.5, 2.6, 7), i % 5 ? b.ink : '#e02828'),
+              b.fill(i % 5 ? rect(0, 0, 0.8, 2.7) : rect(-1, -2.7, 2.2, 5.4), i % 5 ? b.ink : '#e02828'),
             ),
           );
         },
       });
-      b.detail('tallest-tree', rect(294, 152, 280, 432));
+    },
+    hens(b) {
+      hen(b, 328, 770, -0.8, '#fff8e8');
+      hen(b, 280, 812, 0.85, '#c05824', true);
+    },
+    nearBed(b) {
+      soil(b, shape('110 980!,200 910,420 890,620 880,790 830!,790 980!'));
+      for (const [x, y] of points('764 800,740 822,600 884,560 890,440 890,400 880,140 946,160 916'))
+        marigolds(b, x, y, 34);
+      cabbage(SAVOY)(b, 500, 950, 84);
+      cabbage(RED_KAIL)(b, 690, 914, 118);
+      cabbage(BLUE_KAIL)(b, 286, 924, 122);
     },
     cabbageWhites(b) {
-      for (const [x, y] of points('482 388,566 200,60 400,710 470,590 890'))
-        b.at(x, y, 0.5 + nearness(y) * 0.7, b.jitter(0.7), () => {
+      for (const [x, y] of points('606 690,380 846,130 830'))
+        b.at(x, y, footAt(y) / 58, b.jitter(0.7), () => {
           for (const side of [-1, 1])
             b.at(0, 0, side, 0, () => {
               b.flat('0 0!,10 1,10 9,3 10', '#fcf4cc');
@@ -514,91 +592,14 @@ export default scene(
           b.cut('0 -6,0 8', 2.4);
         });
     },
-    hensInTheLane(b) {
-      for (const [x, y, way, colour, pecking] of [
-        [276, 236, -1, '#fff8e8', true],
-        [246, 372, -1, '#c05824', false],
-        [196, 462, 1, '#fff8e8', true],
-        [330, 140, 1, '#d87828', true],
-      ] as const)
-        hen(b, x, y, way, colour, pecking);
-    },
-    backWall(b) {
-      b.paint('100 700!,776 660!,776 968!,-8 968!', (x, y) => mix('#8c6864', '#6c8c48', 0.4 + noise(x, y, 60, 40)), {
-        flow: -0.1,
-        edge: 0,
+    afternoonSun(b) {
+      const [onTheStalk, overTheBay] = [near(500, 750, 330, 220), near(520, 260, 520, 320)];
+      b.relight((x, y) => 0.46 + 0.86 * onTheStalk(x, y) + 0.7 * overTheBay(x, y), { colour: '#ffb840' });
+      b.shade(rect(-8, 700, 784, 270), (x, y) => 0.5 * step(840, 990, y + 150 * step(240, 0, x)), {
+        gap: 6,
+        flow: 0.2,
       });
-      for (const { corners } of b.cells(poly('160 740,776 690,776 760,330 800,260 968,-8 968,-8 850'), 44, 24))
-        b.paint(rough(grow(poly(corners), 0.88), 1, 8), b.lit(b.pick(STONES), 0.3), { vary: 0.08, edge: 0 });
-      dyke(b, '790 672,480 700,130 728', 7);
-    },
-    fruitLadder(b) {
-      b.blend('multiply', () =>
-        b.recolour(
-          () => '#a49cc8',
-          () => fruitLadder(b, [316, 692], [634, 674], -0.25),
-        ),
-      );
-      fruitLadder(b, [310, 686], [628, 666], -0.25);
-      b.shadow(oval(694, 724, 46, 12), 0.5);
-      basket(b, 680, 722, 76, { handle: true });
-      b.detail('fruit-ladder', rect(298, 630, 430, 140));
-    },
-    sextonsHouse(b) {
-      b.shade(poly('-8 860,190 770,222 790,-8 896'), 0.5);
-      b.withLight({ from: -1 }, () =>
-        house(b, view({ at: [10, 790], scale: 15.5, yaw: -42, pitch: 32 }), { of: 'crake', shadows: 0 }),
-      );
-    },
-    flowerpots(b) {
-      for (const [x, y] of points('222 752,258 746,238 776')) {
-        b.shadow(oval(x + 12, y, 20, 6), 0.5);
-        b.solid(move('-15 -26!,15 -26!,10 0!,0 3,-10 0!', x, y), '#d86838');
-        b.flat(oval(x, y - 26, 16, 7), EARTH(0.2));
-        flowers('#f890b0', '#fff0e8')(b, x, y - 30, 19);
-      }
-    },
-    leeks(b) {
-      soil(b, poly('300 800,776 756,776 990,260 990'));
-      for (const [x, y] of points(
-        '322 826,366 822,530 812,574 806,618 802,662 800,708 798,752 792,310 876,356 872,552 858,600 852',
-      ))
-        leek(b, x, y, 70);
-      b.cast(922, [0.5, -0.26], () =>
-        figure(b, CAST.crake, {
-          at: [470, 922],
-          size: 240,
-          pose: 'kneel',
-          facing: -60,
-          above: 26,
-          head: { turn: 25, nod: -20 },
-          shadow: false,
-          between: ({ hand }) => b.at(hand[0] + 4, hand[1] + 20, 1, -0.5, () => leek(b, 0, 0, 70)),
-        }),
-      );
-      for (const [x, y] of points('300 930,346 926,290 984,340 984,396 996,452 1004,510 1000')) leek(b, x, y, 82);
-    },
-    nearBeds(b) {
-      rhubarb(b, 716, 916, 128);
-      cabbage(RED_KAIL)(b, 610, 934, 66);
-      cabbage(BLUE_KAIL)(b, 742, 966, 58);
-      hen(b, 214, 862, 1, '#c05824', true);
-      for (const [x, y] of points('164 852,140 878,186 886')) {
-        b.shadow(oval(x + 4, y + 8, 9, 3), 0.5);
-        b.flick(x + 8, y - 7, 0.2, 9, 3, '#e87820');
-        b.coat(move('-9 -3!,0 -5,4 -12,11 -9,9 2,1 8,-6 5', x, y), (_x, _y, tone) => b.lit('#fcd858', tone * 0.3), {
-          length: 4,
-          edge: 0.6,
-        });
-        b.dot(x + 7, y - 7, 1.1);
-      }
-      for (const [x, y] of points('20 930,90 944,160 956,230 962')) marigolds(b, x, y, 44);
-    },
-    passingSun(b) {
-      const [onTheStalk, onTheYard] = [near(410, 370, 300, 280), near(340, 830, 400, 170)];
-      b.relight((x, y) => 0.55 + 0.64 * onTheStalk(x, y) + 0.58 * onTheYard(x, y) + 0.3 * step(200, 60, y), {
-        colour: '#ffd870',
-      });
+      b.glow(700, 20, 240, '#ffb050', 0.4);
     },
   },
 );
