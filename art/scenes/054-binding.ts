@@ -1,152 +1,173 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
-import { figure } from '../figure/figure';
+import { figure, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays, rings, type Field } from '../medium/fields';
-import { atan2, hypot, lerp, PI, sin, step, TAU, times } from '../medium/maths';
+import { mix, ramp } from '../medium/colour';
+import { contours, near, rays, type Field } from '../medium/fields';
+import { clamp, hypot, lerp, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
-  arc,
   curve,
   heading,
   loft,
   move,
   oval,
-  patch,
   points,
   polar,
   poly,
   rect,
   ribbon,
   rough,
+  segment,
   shape,
   type Point,
 } from '../medium/shapes';
 import { boat } from '../motifs/boats';
-import { patterned } from '../motifs/cloth';
-import { jug } from '../motifs/crockery';
-import { flower, leaf } from '../motifs/foliage';
-import { basket } from '../motifs/gear';
+import { cumulus } from '../motifs/clouds';
+import { leaf } from '../motifs/foliage';
 import { drystoneWall } from '../motifs/masonry';
-import { gingham } from '../motifs/patterns';
 import { glitter, swell } from '../motifs/sea';
 import { sky } from '../motifs/sky';
 import { ROCKS } from '../motifs/tones';
-import { tuft, turf } from '../motifs/turf';
+import { fields } from '../motifs/turf';
 import { headland } from '../places/outdoors/island';
 import { view } from '../places/view';
-import { featherOutline } from '../props/feather-outline';
 
-const STRAW = ramp('#542c30 #9c5820 #dc9420 #f8c440 #ffe488 #fff8cc');
-const WEEDS = ramp('#10183c #143c48 #20644c #4c9454 #a4c468');
-const TAWNY = ramp('#38201c #7c5028 #c08c44 #ecc47c #fff0c0');
-const CHESTNUT = ramp('#481820 #943018 #d05c20 #f49440');
-const SLATE = ramp('#40446c #7484a8 #acbcd0 #e8ecec');
+const STRAW = ramp('#48243c #94501c #dc9420 #f8c440 #ffe488 #fff8cc');
+const PRICKLES = ramp('#10183c #14404c #287060 #68ac84 #d0e8b0');
 const POPPY = ramp('#500c28 #b01420 #ec3018 #fc7838');
+const THISTLE = ramp('#481878 #9434b0 #dc70e0 #fcd0fc');
 
-const HORIZON = 196;
-const FIELD = shape('-8 330!,200 326,480 346,776 384!,776 968!,-8 968!');
-const UNCUT = shape('-8 322!,200 322,420 342!,356 396,290 454,200 540,84 650,10 760!,-8 760!');
-/** Where the swathes and the rows of stooks would meet. */
-const VANISHING: Point = [500, 250];
+const HORIZON = 220;
+const FIELD = shape('-8 372!,200 366,480 384,776 408!,776 968!,-8 968!');
+/** The ground under the standing oats. Each mower has cut a step out of its edge. */
+const UNCUT = poly(
+  '-30 384,200 380,490 398,482 436,452 450,444 494,402 510,384 562,318 600,280 696,190 740,136 868,60 900,-30 930',
+);
+const SHADOW_FALL: Point = [0.46, 0.17];
 
 /** Ida's height at a level of the field. */
-const sizeAt = (y: number) => (y - 250) * 0.56;
-const swathes: Field = (x, y) => sin(atan2(y - VANISHING[1], x - VANISHING[0]) * 30);
+const sizeAt = (y: number) => (y - HORIZON) * 0.45;
+/** Constant along each swathe, as it bends over the brow of the field. */
+const swathe: Field = (x, y) => (x - 600 + 0.0003 * (y - 400) ** 2) / (y - 250);
+const breeze: Field = (x, y) => sin(1900 / (y - 130) ** 0.72 + x / 46 + 1.6 * noise(x, y, 170, 120));
 
-/** A pool of shade, broken at its edges by the stubble. */
-function noonShadow(b: Brush, x: number, y: number, radius: number) {
-  const pool = near(x, y, radius, radius * 0.24);
-  b.shade(oval(x, y, radius * 1.5, radius * 0.4), (u, v) => step(0.25, 0.5, pool(u, v) + 0.14 * noise(u, v, 16, 3)), {
-    flow: 0,
-    colour: '#804878',
-  });
-}
-
-/** A sheaf about 100 long, standing on its butt at x, y. */
+/** A sheaf about 100 long, with its butt at x, y and its grain hanging. */
 function sheaf(b: Brush, x: number, y: number, scale: number, lean: number, tone = 0) {
   b.at(x, y, scale, lean, () => {
+    const sunny = lean < -0.8 ? 1 : -1;
     b.solid(
-      '-17 0!,-13 -22,-10 -42,-17 -68,0 -90,17 -68,10 -42,13 -22,17 0!,0 3',
-      (t: number) => STRAW(0.2 + tone + t * 0.5),
-      { flow: PI / 2, length: 40, vary: 0.3 },
+      '-16 0!,-12 -22,-8 -42,-15 -68,0 -86,15 -68,8 -42,12 -22,16 0!,0 3',
+      (lit: number) => STRAW(0.14 + tone + lit * 0.4),
+      { flow: PI / 2, edge: 0.6 },
     );
-    times(8, (_, t) =>
+    times(16 + 20 * scale, () => {
+      const across = b.jitter(1);
       b.cut(
-        [
-          [lerp(-8, 8, t), -40],
-          [lerp(-16, 16, t) + b.jitter(2), 3],
-        ],
-        1.3,
-        STRAW(tone + b.pick([0.15, 0.8])),
-      ),
-    );
-    times(40 + 80 * scale, () => {
-      const [u, v] = polar(0, -48, -PI / 2 + b.jitter(0.55), b.random(14, 44));
+        curve([
+          [across * 17, -72],
+          [across * 8, -42],
+          [across * 13, -18],
+          [across * 17 + b.jitter(2), b.random(7)],
+        ]),
+        1.5 / scale ** 0.5,
+        STRAW(0.52 + tone + sunny * across * 0.26 + b.jitter(0.24)),
+      );
+    });
+    times(60 + 250 * scale, (_, t) => {
+      const [u, v] = polar(0, -48, -PI / 2 + b.jitter(0.58), b.random(18, 48));
       b.flick(
         u,
         v,
-        -PI / 2 + u * 0.12 + b.jitter(0.5),
-        8,
-        3.4,
-        STRAW(tone + b.pick([0.25, 0.55, 0.75, 0.9]) - u / 120),
+        lerp(-PI / 2 + u * 0.12, PI / 2 - lean, 0.15) + b.jitter(0.5),
+        6 / scale ** 0.5,
+        2.1 / scale ** 0.5,
+        STRAW(0.2 + tone + t * 0.42 + (sunny * u) / 90 + b.jitter(0.26)),
       );
     });
-    b.flat(ribbon('-11 -43,0 -40,11 -43', 5), STRAW(0.4 + tone));
+    b.line('-10 -42,0 -39,10 -42', 6, STRAW(0.1));
+    times(6, (_, t) => b.flick(lerp(-11, 6, t), -38, -0.8, 8, 2.4, STRAW(0.8 + tone)));
   });
 }
 
 function stook(b: Brush, x: number, y: number) {
-  const scale = sizeAt(y) / 180;
-  noonShadow(b, x + 14 * scale, y + 6 * scale, 66 * scale);
-  b.fill(
-    [
-      [x - 30 * scale, y + 2],
-      [x, y - 80 * scale],
-      [x + 30 * scale, y + 2],
-    ],
-    STRAW(0),
-  );
+  const scale = sizeAt(y) / 150;
+  b.at(x, y, scale, 0, () => {
+    b.shadow(rough(shape('-44 4,10 22,84 26,76 8,40 -10'), 3, 6), 0.5);
+    b.fill(poly('-30 2,0 -76,30 2'), STRAW(0));
+  });
   for (const [across, down, lean, tone] of [
-    [44, -8, -0.42, -0.3],
-    [-42, -7, 0.4, -0.12],
-    [26, 4, -0.28, -0.2],
-    [-25, 5, 0.28, -0.02],
+    [38, -8, -0.36, -0.26],
+    [-38, -7, 0.36, 0],
+    [23, 4, -0.26, -0.16],
+    [-22, 5, 0.26, 0.08],
   ] as const)
-    sheaf(b, x + across * scale, y + down * scale, scale, lean + b.jitter(0.04), tone);
+    sheaf(b, x + across * scale, y + down * scale, scale, lean + b.jitter(0.05), tone);
+}
+
+/** Somebody standing in the field, in its scale and over their own shadow. */
+function harvester(b: Brush, person: Person, at: Point, options: Omit<FigureOptions, 'at' | 'size'>) {
+  b.cast(at[1], SHADOW_FALL, () =>
+    figure(b, person, { at, size: sizeAt(at[1]), above: 12, carry: false, wind: 0.25, ...options }),
+  );
+}
+
+/** A scythe at the start of its stroke, in hundredths of Ida's height about the mower's feet. */
+function scythe(b: Brush) {
+  b.solid(
+    ribbon('-31 -66,-24 -50,-12 -32,-2 -10,5 10', (t) => lerp(2, 2.8, t)),
+    '#b87440',
+    { edge: 0.4 },
+  );
+  for (const nib of ['-26 -54,-32 -52', '-14 -35,-20 -35']) b.line(nib, 2, '#6c3820');
+  b.flat('6 8!,-14 9,-36 7,-58 0!,-40 11,-16 15,6 13!', '#6884b8', 0.45);
+  b.cut('4 9,-14 10.2,-36 8.2,-56 1.4', 2.4, '#f8fcff');
+  b.line('3 5,6 12', 3.2, '#38344c');
+}
+
+/** One plant of the standing crop. */
+function oatPlant(b: Brush, x: number, y: number, lean: number, tone: number) {
+  const height = sizeAt(y) * b.random(0.36, 0.47);
+  const angle = -PI / 2 + lean;
+  b.flick(x, y, angle - 0.1, height, 0.6 + height / 90, STRAW(tone - b.random(0.3)), 0.12);
+  times(clamp(height / 7, 3, 14), (i, t) => {
+    const [u, v] = polar(x, y, angle, height * lerp(0.72, 1.02, t));
+    b.flick(
+      u + b.jitter(height * 0.09 * (1.3 - t)),
+      v,
+      1.15 + b.jitter(0.4),
+      3 + height * 0.058,
+      1.3 + height * 0.018,
+      STRAW(tone + (i % 4 ? b.random(0.05, 0.24) : -0.17)),
+    );
+  });
 }
 
 function mower(b: Brush, person: Person, x: number, y: number) {
-  const size = sizeAt(y);
-  const place = (across: number, up: number): Point => [x + (across * size) / 100, y - (up * size) / 100];
-  noonShadow(b, ...place(6, 0), size * 0.28);
-  figure(b, person, {
-    at: [x, y],
-    size,
+  const unit = sizeAt(y) / 100;
+  const place = (across: number, down: number): Point => [x + across * unit, y + down * unit];
+  harvester(b, person, [x, y], {
     pose: 'dig',
-    facing: -62,
-    rightHand: place(-22, 40),
-    leftHand: place(-4, 56),
-    shadow: false,
-    between: () =>
-      b.at(x, y, size / 100, 0, () => {
-        b.solid(ribbon('4 -66,-6 -54,-22 -40,-24 -16,-20 8', 2.8), '#8c4c28');
-        b.flat('-18 5!,-38 5,-56 2,-72 -7!,-58 7,-38 12,-19 11!', '#88a8d0');
-        b.cut('-20 7,-38 7,-56 3.6,-70 -5', 2.6, '#ffffff');
-      }),
+    facing: -66,
+    adjust: { lean: person === CAST.crake ? 12 : 26, twist: 10 },
+    rightHand: { to: place(-28, -53), grip: 'grip', elbow: [0.4, -1, -0.1] },
+    leftHand: { to: place(-15, -37), grip: 'grip', nearer: 8 },
+    between: () => b.at(x, y, unit, 0, () => scythe(b)),
   });
+  times(12, (_, t) =>
+    oatPlant(b, ...place(lerp(-66, -42, t), lerp(8, 5, t) + b.jitter(3)), b.jitter(0.12) + t * t * 0.3, 0.66),
+  );
 }
 
 /** One stem of oats, with its grains hanging from the upper part. */
 function oat(b: Brush, line: string, grain: number) {
   const stem = curve(line);
-  b.line(stem, 4.6, STRAW(0));
-  b.line(move(stem, -0.5, 0), 2.4, STRAW(0.75));
+  b.line(stem, 3.6, STRAW(0.1));
+  b.line(move(stem, -0.5, 0), 2, STRAW(0.75));
   leaf(b, ...along(stem, 0.45), heading(stem, 0.45) + 0.1, 110, '#a8b048', { width: 0.07, edge: 0.9, bend: 0.7 });
   times(15, (i, t) => {
     const joint = along(stem, lerp(0.72, 1, t));
@@ -162,24 +183,47 @@ function oat(b: Brush, line: string, grain: number) {
   });
 }
 
-function stemTo(b: Brush, x: number, y: number) {
-  const stem = curve([
-    [x, y],
-    [x + b.jitter(14), y + 70],
-    [x + b.jitter(30), y + 260],
-  ]);
-  b.line(stem, 4, WEEDS(0.1));
-  b.line(stem, 2.4, WEEDS(0.85));
-  times(4, (i) =>
-    leaf(
+/** A spear thistle's leaf, cut into spined lobes. */
+function thistleLeaf(b: Brush, root: Point, angle: number, length: number, tone: number) {
+  b.at(...root, length / 100, angle, () => {
+    for (const side of [-1, 1])
+      b.at(0, 0, [1, side], 0, () => {
+        const half = poly('0 0,8 5,14 19,21 9,27 6,35 26,41 13,49 6,60 21,63 10,71 4,81 12,83 4,108 0');
+        b.paint(half, (_, y) => PRICKLES(tone + side * 0.09 + y / 90), { flow: 0.8, edge: 0 });
+        b.key(half, 0.9, PRICKLES(tone + 0.4));
+        for (const [x, y] of points('14 19,35 26,60 21,81 12'))
+          b.cut(segment(x - 10, 0, x + 3, y + 7), 1.2, PRICKLES(0.95));
+      });
+  });
+}
+
+function thistle(b: Brush, line: string, scale: number) {
+  const stem = curve(line);
+  b.solid(ribbon(stem, 5.5 * scale), PRICKLES);
+  times(4, (i, t) =>
+    thistleLeaf(
       b,
-      ...along(stem, 0.18 + i * 0.14),
-      -PI / 2 + (i % 2 ? 0.9 : -0.9),
-      b.random(28, 46),
-      mix(WEEDS(b.random(0.5, 0.9)), '#60b0a0', 0.4),
-      { width: 0.3, edge: 0.7 },
+      along(stem, lerp(0.8, 0.2, t)),
+      heading(stem, 0.5) + (i % 2 ? 1 : -1) * b.random(0.7, 1.1),
+      scale * lerp(40, 74, t),
+      b.random(0.25, 0.5),
     ),
   );
+  b.at(...along(stem, 1), scale, heading(stem, 1) + PI / 2, () => {
+    times(80, (_, t) =>
+      b.flick(
+        b.jitter(5),
+        -8,
+        -PI / 2 + b.jitter(0.7),
+        b.random(20, 34) - t * 5,
+        2,
+        THISTLE(t * 0.8 + b.jitter(0.2)),
+        b.jitter(0.2),
+      ),
+    );
+    b.solid('-7 -13!,7 -13!,14 4,9 16,-9 16,-14 4', PRICKLES);
+    for (const [u, v] of b.scatter(oval(0, 5, 13), 4.4)) b.flick(u, v, -PI / 2 + u / 9, 9, 1.2, PRICKLES(0.95));
+  });
 }
 
 function poppy(b: Brush, x: number, y: number, radius: number) {
@@ -199,80 +243,9 @@ function poppy(b: Brush, x: number, y: number, radius: number) {
       );
     b.dot(0, 0, 14, '#24142c');
     times(20, (_, t) => b.dot(...polar(0, 0, t * TAU, b.random(12, 18)), 1.5, b.pick(['#24142c', '#f8d890'])));
-    b.dot(0, -1, 7, WEEDS(0.95));
-    times(7, (i) => b.flick(0, -1, i * 0.9, 7, 1.3, WEEDS(0.2)));
+    b.dot(0, -1, 7, PRICKLES(0.95));
+    times(7, (i) => b.flick(0, -1, i * 0.9, 7, 1.3, PRICKLES(0.2)));
   });
-}
-
-function plume(b: Brush, root: Point, angle: number, length: number, width: number, tones: Ramp, tone: number) {
-  const { shaft, vane } = featherOutline(root, angle, length, width, 0.08);
-  b.shadow(move(vane, -1, 2.5), 0.35);
-  b.paint(vane, tones(tone), { flow: angle + 0.4, length: 9, edge: 0 });
-  b.key(vane, 0.7, tones(0.1));
-  b.cut(shaft.slice(1, 13), tones === TAWNY ? width * 0.5 : 1.4, tones === TAWNY ? '#281820' : tones(tone + 0.35));
-}
-
-function corncrake(b: Brush) {
-  for (const [leg, x, y] of [
-    ['-20 50,-52 86!,-44 130', -44, 130],
-    ['20 54,22 92!,62 122', 62, 122],
-  ] as const) {
-    for (const toe of [-0.25, 0.2, 0.7, 3]) b.flat(featherOutline([x, y], toe, toe > 2 ? 16 : 40, 5).vane, '#e0a890');
-    b.solid(
-      ribbon(leg, (t) => lerp(13, 6, step(0, 0.6, t))),
-      '#e0a890',
-    );
-  }
-  times(4, (i) => plume(b, [-112, -6 - i * 5], PI + 0.2 + i * 0.07, 74, 18, TAWNY, 0.6));
-  const body = shape(
-    '-150 -22!,-90 -50,-20 -70,26 -82,54 -110,66 -150,90 -177,120 -177,138 -162!,138 -136!,130 -112,134 -60,118 2,70 54,0 70,-70 48,-116 14',
-  );
-  const grey: Field = (x, y) => step(-12, 12, x - 84 + (y + 110) * 0.05) * step(10, -60, y) * step(-172, -162, y);
-  const down = (x: number, y: number, tone: number) =>
-    mix(TAWNY(0.56 + tone * 0.3), SLATE(0.5 + tone * 0.35), grey(x, y));
-  const form = b.coat(body, down, { edge: 1.8, vary: 0.18 });
-  b.clip(body, () => {
-    for (const [x, y] of b.scatter('80 -70,130 -60,116 4,78 40,66 0', 10, 9))
-      b.cut(arc(x, y, 5, 4, 0.2, 2.9, 8), 1.5, TAWNY(0.32));
-    times(15, (i, t) =>
-      b.cut(
-        rough(
-          curve([
-            [lerp(-118, 66, t), -4],
-            [lerp(-112, 76, t), 30],
-            [lerp(-122, 52, t), 72 - 22 * step(0.7, 1, t)],
-          ]),
-          4,
-          9,
-        ),
-        i % 2 ? 7 : 11,
-        i % 2 ? '#fff4dc' : CHESTNUT(0.4),
-      ),
-    );
-    for (const [x, y] of b.scatter('122 -176,92 -178,66 -150,52 -104,28 -80,66 -62,78 -110,84 -154', 7, 11))
-      b.flick(x, y, y < -160 ? 2.8 : 1.9, 11, 3.4, TAWNY(0.04));
-  });
-  times(7, (i, t) => plume(b, [-10 - i * 3, 16 - i * 6], PI + lerp(0.12, -0.02, t), 112, 17, CHESTNUT, 0.3 + t * 0.2));
-  for (const [x, y] of b.scatter('-40 -24,20 -40,70 -42,78 -14,44 14,-20 18', 19, 12, 0.25).sort((p, q) => p[0] - q[0]))
-    plume(b, [x, y], 2.9, 46, 17, CHESTNUT, 0.62 - y / 130 + b.jitter(0.1));
-  for (const [x, y] of b
-    .scatter('-112 -34,-70 -54,-10 -70,50 -80,66 -56,20 -40,-40 -24,-90 -18', 19, 10, 0.25)
-    .sort((p, q) => p[0] - q[0]))
-    plume(b, [x, y], 2.78, lerp(48, 28, (x + 110) / 170), 15, TAWNY, 0.74 + b.jitter(0.12));
-  for (const [x, y] of b
-    .scatter('36 -82,64 -84,88 -46,92 -10,62 22,48 12,68 -20,58 -54', 7, 6)
-    .sort((p, q) => p[0] - q[0])) {
-    const { vane } = featherOutline([x + 4, y - 4], 2.4, 19, 9);
-    b.fill(vane, down(x, y, form.tone(x, y) + b.jitter(0.25)));
-    b.cut(vane.slice(7, 25), 1.3, TAWNY(0.2));
-  }
-  b.cut('136 -154,112 -153,92 -142,78 -124', 12, TAWNY(0.45));
-  b.solid('130 -149!,168 -151!,152 -141,134 -137!', '#e8a090');
-  b.solid('133 -165!,154 -168,174 -164!,154 -155,128 -148!', '#f0b0a0');
-  b.dot(112, -154, 8, TAWNY(0.95));
-  b.dot(112, -154, 6.6, CHESTNUT(0.25));
-  b.dot(112.5, -154, 4.2, '#140c18');
-  b.dot(110.5, -156.5, 1.8, '#ffffff');
 }
 
 function swallow(b: Brush, x: number, y: number, scale: number, rotation: number) {
@@ -289,293 +262,243 @@ function swallow(b: Brush, x: number, y: number, scale: number, rotation: number
   });
 }
 
-function fairWeatherCloud(b: Brush, x: number, y: number, width: number) {
-  const vapour = ramp('#fffef0 #fff4dc #c0d0f4 #88a4e4');
-  b.at(x, y, [(b.pick([-1, 1]) * width) / 100, (b.random(0.75, 1.1) * width) / 100], -0.04, () =>
-    b.clip('-70 -60!,70 -60!,70 0!,0 4,-70 0!', () => {
-      for (const [u, radius] of [
-        [-8, 23],
-        [16, 18],
-        [-28, 15],
-        [34, 11],
-        [-44, 8],
-        [48, 6],
-        [2, 12],
-      ] as const) {
-        const top = -radius * b.random(0.15, 0.9);
-        b.paint(
-          rough(oval(u + b.jitter(5), top, radius * 1.25, radius), 1.6, 6),
-          (_, v) => vapour((v - top + radius) / (radius * 1.6)),
-          { flow: rings(u, top + radius), vary: 0.05, edge: 0 },
-        );
-      }
-    }),
-  );
-}
-
-function thistle(b: Brush, x: number, y: number, scale: number) {
-  b.at(x, y, scale, b.jitter(0.3), () => {
-    for (const side of [-1, 1])
-      b.at(0, 36, side, 0, () =>
-        b.flat(poly('0 4,8 -12,13 -4,22 -22,25 -12,44 -26,34 -6,42 -2,24 2,27 11,12 6'), '#68ac88'),
-      );
-    times(46, (_, t) =>
-      b.flick(
-        b.jitter(5),
-        -8,
-        -PI / 2 + b.jitter(0.75),
-        b.random(22, 34),
-        2.6,
-        mix('#702890', '#f098f0', t),
-        b.jitter(0.2),
-      ),
-    );
-    b.solid('-8 -12!,8 -12!,15 4,9 17,-9 17,-15 4', '#589858');
-    for (const [u, v] of b.scatter(oval(0, 5, 13), 5)) b.flick(u, v, -PI / 2 + u / 10, 9, 1.5, '#e0f0b0');
-  });
-}
-
 export default scene(
-  { colour: '#fff4c0', shade: '#583088', ink: '#281830', from: -1.95 },
+  { colour: '#fff4c0', shade: '#583088', ink: '#281830', from: -2.3 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#1440b0 #2068d8 #50a0e8 #c0e8ec'), { wisps: 0.6 });
-      for (const [x, y, width] of [
-        [226, 34, 110],
-        [390, 70, 170],
-        [660, 46, 130],
-        [764, 96, 110],
-        [500, 128, 110],
-        [330, 150, 84],
-        [700, 160, 70],
-        [430, 178, 54],
-        [540, 182, 40],
-        [220, 180, 48],
+      const vapour = ramp('#5878c8 #98a8e0 #e0dcec #fff4dc #fffef4');
+      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#1440b0 #2068d8 #50a8e8 #d0f0e4'), { wisps: 0.9 });
+      for (const [x, y, width, height] of [
+        [470, 176, 400, 170],
+        [730, 120, 200, 80],
+        [130, 196, 220, 60],
       ] as const)
-        fairWeatherCloud(b, x, y, width);
-      swallow(b, 562, 72, 0.7, -0.4);
-      swallow(b, 680, 92, 0.42, 3.5);
+        cumulus(b, x, y, width, height, vapour);
+      swallow(b, 246, 50, 0.56, -0.4);
+      swallow(b, 336, 32, 0.34, -0.9);
+      swallow(b, 620, 30, 0.36, 3.5);
     },
     sea(b) {
-      const shoal = near(560, 340, 300, 60);
-      swell(b, rect(-8, HORIZON, 784, 190), ramp('#0c2480 #1440b0 #1c5cd0 #2890dc #78d8e4'), {
-        size: 0.9,
+      const shoal = near(560, 330, 300, 50);
+      swell(b, rect(-8, HORIZON, 784, 150), ramp('#0c2480 #1440b0 #1c5cd0 #28a0dc #78e4dc'), {
+        size: 0.7,
         whitecaps: 0.2,
-        tone: (x, y) => 0.3 * shoal(x, y),
+        tone: (x, y) => 0.4 * shoal(x, y),
       });
-      glitter(b, rect(-8, HORIZON, 784, 120), 330, { width: 50, colour: '#d8f4ff' });
-      boat(b, 256, 236, 30, { colour: '#fff0d0', sail: '#d85c28' });
+      glitter(b, rect(-8, HORIZON, 784, 100), 230, { width: 70, colour: '#e8f8ff' });
+      boat(b, 350, 238, 26, { colour: '#fff0d0', sail: '#d85c28' });
     },
     head: (b) =>
-      b.clip(rect(-8, 0, 784, 380), () =>
-        headland(b, view({ at: [610, 262], scale: 0.42, yaw: 150, pitch: 4, distance: 2200, stretch: 1.3 }), {
-          enlarge: 2.2,
-        }),
+      b.clip(rect(400, 130, 380, 240), () =>
+        b.haze('#88b0e8', 0.16, () =>
+          headland(b, view({ at: [660, 270], scale: 0.32, yaw: 150, pitch: 4, distance: 2200, stretch: 1.3 }), {
+            enlarge: 2.2,
+          }),
+        ),
       ),
-    rigs(b) {
-      const slope = loft('-8 244,160 250,360 290,560 312,776 322', '-8 340,200 336,480 356,640 376,900 400');
-      [
-        '#e8b030',
-        '#78a844',
-        '#f8d868',
-        '#b86838',
-        '#f0bc38',
-        '#509050',
-        '#fce080',
-        '#d88c30',
-        '#88b048',
-        '#f4c848',
-        '#a85c48',
-        '#68a04c',
-      ].forEach((colour, i, all) => {
-        const rig = patch((u, v) => slope(u + (1 - v) * 0.12 * sin(PI * u), v), i / all.length, 0, 1 / all.length, 1);
-        b.paint(rig, colour, { flow: -0.5, vary: 0.3, edge: 0.6 });
-        b.carve(rig, { flow: -0.75, gap: 6, length: 90, width: 0.3, colour: b.lit(colour, -0.35) });
-      });
-      drystoneWall(b, '300 336,480 350,780 388', [12, 20], ROCKS.sandstone);
+    lowerFields(b) {
+      b.haze('#98b8e0', 0.14, () =>
+        fields(
+          b,
+          loft('-20 262,180 266,400 280,480 312,620 334,790 338', '-60 384,200 378,480 394,640 404,860 420'),
+          9,
+          4,
+          ['#f0bc38', '#78a844', '#f8d868', '#509050', '#c87840', '#98b848'],
+        ),
+      );
+      drystoneWall(b, '-8 374,200 368,480 386,780 410', [14, 20], ROCKS.sandstone);
     },
     stubble(b) {
-      const tone: Field = (x, y) => 0.66 - 0.12 * step(520, 740, y) + 0.14 * swathes(x, y) + 0.08 * noise(x, y, 90, 40);
-      b.paint(FIELD, (x, y) => mix(STRAW(tone(x, y)), '#98b048', 0.6 * step(-0.4, -1, swathes(x, y))), {
-        flow: rays(...VANISHING),
+      const ridge: Field = (x, y) => sin(swathe(x, y) * 24);
+      const tone: Field = (x, y) => 0.76 - 0.17 * step(520, 900, y) + 0.09 * ridge(x, y) + 0.06 * noise(x, y, 90, 40);
+      b.paint(FIELD, (x, y) => mix(STRAW(tone(x, y)), '#88ac48', 0.66 * step(-0.3, -1, ridge(x, y))), {
+        flow: contours(swathe),
         edge: 0,
       });
-      for (const [x, y, height] of b.recede(FIELD, [5, 24], [1.5, 0.9]))
+      for (const [x, y, height] of b.recede(FIELD, [4, 17], [1.5, 0.9]))
         times(3, (i) =>
           b.flick(
             x + i * height * 0.2,
             y,
             -PI / 2 + b.jitter(0.25),
-            height * 0.8,
-            0.7 + height * 0.07,
+            height * 0.75,
+            0.6 + height * 0.06,
             STRAW(tone(x, y) + (i === 1 ? 0.25 : -0.3)),
           ),
         );
     },
-    standingOats(b) {
-      b.shade(rough(move(UNCUT, 16, 6), 6, 9), 0.7, { flow: 0, colour: '#a05860' });
-      b.paint(UNCUT, STRAW(0.18), { flow: 1.5, edge: 0, loose: true, vary: 0.4 });
-      for (const [x, y, height] of b.recede(UNCUT, [16, 90], [0.17, 0.2])) {
-        const tone = 0.44 + 0.3 * noise(x + y, y, 150, 30) - 0.2 * step(160, 0, x);
-        const top = polar(x, y, -PI / 2 + b.jitter(0.16), height * 0.8);
-        b.cut([[x, y], top], 1 + height * 0.02, STRAW(tone - b.random(0.4)));
-        times(5, () =>
+    cutSwathes(b) {
+      for (const line of ['290 790,350 760,420 742', '392 650,450 630,520 626', '560 752,590 746,624 750'])
+        times(260, (_, t) => {
+          const [x, y] = along(line, b.random());
+          const [length, angle] = [sizeAt(y) * b.random(0.14, 0.22), 0.4 + b.jitter(0.2)];
+          b.flick(x - length / 2, y + b.jitter(4), angle, length, 1.5, STRAW(0.1 + t * 0.6 + b.jitter(0.12)));
           b.flick(
-            top[0] + b.jitter(height * 0.1),
-            top[1] + b.jitter(height * 0.14),
-            1.1 + b.jitter(0.4),
-            3 + height * 0.1,
-            1.4 + height * 0.035,
-            STRAW(tone + b.random(0.35)),
+            x - length / 2 - b.random(12),
+            y + b.jitter(6) - 2,
+            angle + b.jitter(0.8),
+            6,
+            2.4,
+            STRAW(0.15 + t * 0.6 + b.jitter(0.2)),
+          );
+        });
+    },
+    standingOats(b) {
+      b.shade(rough(move(UNCUT, 20, 8), 5, 9), 0.6, { flow: 0, colour: '#98485c' });
+      b.paint(UNCUT, STRAW(0.16), { flow: 1.5, edge: 0, loose: true, vary: 0.3 });
+      for (const [x, y] of b.recede(UNCUT, [5, 11.5], [1, 0.9])) {
+        const size = sizeAt(y);
+        oatPlant(b, x, y, 0.04 + 0.1 * breeze(x, y) + b.jitter(0.08), 0.47 + 0.17 * breeze(x, y));
+        if (noise(x, y, 110, 44) < b.random(0.4, 1.5)) continue;
+        const top = y - size * b.random(0.45, 0.53);
+        times(7, (i, t) =>
+          b.flick(
+            x,
+            top + t * size * 0.12,
+            -PI / 2 + (i % 2 ? 1 : -1),
+            size * 0.06,
+            size * 0.014,
+            PRICKLES(b.random(0.3, 0.7)),
           ),
         );
-        if (noise(x, y, 50, 26) > b.random(0.2, 2.4))
-          flower(b, ...top, 3 + height * 0.1, [POPPY(b.random(0.5, 0.75)), '#24142c'], { petals: 4, tilt: 0.8 });
+        b.dot(x, top, size * 0.016, PRICKLES(0.45));
+        times(7, (_, t) =>
+          b.flick(x, top, lerp(-2.3, -0.85, t), size * 0.04, size * 0.011, THISTLE(b.random(0.2, 0.7))),
+        );
       }
     },
-    stooks(b) {
-      for (const [x, y] of points('626 378,690 388,760 404,622 416,724 446,652 500')) stook(b, x, y);
-    },
-    cart(b) {
-      noonShadow(b, 536, 364, 44);
-      presently(b, {
-        at: [556, 364],
-        size: 62,
-        pose: 'graze',
-        facing: 80,
-        inCart: ({ seat }) => times(5, (i) => sheaf(b, seat[0] - 10 + i * 4, seat[1] + 2, 0.28, i * 0.3 - 0.6)),
+    passingCloud(b) {
+      const cover = near(60, 366, 330, 56);
+      b.shade(rect(-8, 270, 560, 220), (x, y) => 0.5 * step(0.3, 0.55, cover(x, y) + 0.16 * noise(x, y, 90, 18)), {
+        flow: 0,
+        colour: '#784078',
       });
     },
+    cart(b) {
+      b.shadow(oval(690, 424, 56, 5), 0.45);
+      presently(b, {
+        at: [706, 422],
+        size: sizeAt(410),
+        pose: 'graze',
+        facing: 80,
+        inCart: ({ seat }) => times(6, (i) => sheaf(b, seat[0] - 16 + i * 5, seat[1] + 2, 0.36, i * 0.26 - 0.65)),
+      });
+    },
+    farStooks(b) {
+      for (const [x, y] of points('574 408,764 476,690 516,776 566')) stook(b, x, y);
+    },
     binders(b) {
-      for (const [x, y] of points('256 640')) {
-        noonShadow(b, x + sizeAt(y) * 0.22, y + 6, sizeAt(y) * 0.26);
-        sheaf(b, x, y, sizeAt(y) / 230, 1.45 + b.jitter(0.15), -0.06);
-      }
       for (const [name, x, y, pose, facing] of [
-        ['binder', 492, 420, 'bend', -80],
-        ['gleaner', 570, 410, 'kneel', -55],
-        ['weaver', 452, 520, 'bend', -65],
+        ['binder', 616, 452, 'bend', -80],
+        ['gleaner', 560, 512, 'kneel', -60],
       ] as const) {
         const size = sizeAt(y);
-        figure(b, islander(name, 'woman'), {
-          at: [x, y],
-          size,
+        harvester(b, islander(name, 'woman'), [x, y], {
           pose,
           facing,
-          between: ({ hand }) => sheaf(b, hand[0] + size * 0.16, hand[1] + size * 0.12, size / 210, -1.1, -0.1),
+          between: ({ hand }) => sheaf(b, hand[0] + size * 0.06, hand[1] + size * 0.24, size / 190, -0.35, -0.1),
         });
       }
     },
     mowers(b) {
       for (const [man, x, y] of [
-        [islander('smith', 'man'), 446, 360],
-        [CAST.fergus, 424, 398],
-        [CAST.lowrie, 388, 452],
-        [CAST.erland, 330, 566],
-        [CAST.crake, 188, 672],
+        [islander('smith', 'man'), 516, 432],
+        [CAST.fergus, 488, 490],
+        [CAST.lowrie, 438, 556],
+        [CAST.erland, 358, 688],
+        [CAST.crake, 236, 858],
       ] as const)
         mower(b, man, x, y);
     },
-    dinner(b) {
-      b.at(618, 552, 0.8, 0, () => {
-        noonShadow(b, 10, 2, 44);
-        basket(b, 0, 0, 50, { handle: true, colour: '#a86430' });
-        const napkin = shape('-24 -30!,0 -37,24 -30!,16 -18,2 -6!,-12 -16');
-        patterned(b, napkin, gingham('#d83030', 4), 0.6);
-        b.key(napkin, 0.8);
-        jug(b, 34, 8, 36, { accent: '#2858b0', pattern: 'bands' });
-      });
-    },
     gossips(b) {
-      noonShadow(b, 538, 602, 66);
-      figure(b, islander('cooper', 'woman'), {
-        at: [500, 596],
-        size: sizeAt(580),
+      harvester(b, islander('cooper', 'woman'), [590, 640], {
         pose: 'carry',
-        facing: 35,
+        facing: -40,
         expression: 'surprised',
-        between: ({ hand }) => sheaf(b, hand[0] + 16, hand[1] + 34, 0.9, -0.6, -0.08),
+        between: ({ hand }) => sheaf(b, hand[0] + 24, hand[1] + 30, 0.9, -0.75, -0.04),
       });
-      figure(b, CAST.jess, {
-        at: [562, 604],
-        size: sizeAt(586),
+      harvester(b, CAST.jess, [640, 646], {
         pose: 'talk',
-        facing: -65,
-        adjust: { lean: 18 },
+        facing: -75,
+        adjust: { lean: 16 },
         expression: 'talk',
+        rightHand: { to: [606, 480], grip: 'flat' },
       });
     },
+    nearStook: (b) => stook(b, 716, 744),
     idasStook(b) {
-      noonShadow(b, 724, 650, 48);
-      figure(b, CAST.ida, {
-        at: [712, 650],
-        size: sizeAt(630),
-        pose: 'think',
-        facing: -45,
-        head: { nod: 20 },
-        expression: 'worried',
-      });
-      for (const y of [678, 700]) noonShadow(b, 636, y, 118);
+      b.shadow(rough(oval(656, 868, 126, 34), 6, 12), 0.55);
       for (const [x, y, lean, tone] of [
-        [676, 668, -1.25, -0.18],
-        [630, 676, 1.5, -0.14],
-        [640, 700, -1.6, -0.02],
-        [636, 690, 1.8, 0],
-        [596, 706, 0.85, 0.06],
-      ] as const)
-        sheaf(b, x, y, 1.15, lean, tone);
-      b.detail('ida-stook', rect(522, 610, 228, 122));
+        [760, 836, -1.3, -0.2],
+        [560, 826, 1.42, -0.14],
+        [690, 850, -1.62, -0.06],
+        [622, 862, 1.75, -0.04],
+        [566, 890, 0.95, 0.1],
+      ] as const) {
+        b.shadow(ribbon([[x + 6, y + 12], polar(x + 6, y + 12, lean - PI / 2, 136)], 40), 0.35);
+        sheaf(b, x, y, 1.55, lean, tone);
+      }
+      b.detail('ida-stook', rect(528, 764, 238, 160));
     },
-    weedyMargin(b) {
-      const verge = curve('-8 730,90 750,260 746,440 760,600 790,776 780');
-      turf(b, [...verge, [776, 968], [-8, 968]], WEEDS, { blade: [34, 60], tone: -0.24 });
-      times(70, (_, t) =>
-        tuft(b, ...along(move(verge, 0, 14), t), b.random(34, 70), {
-          tones: (tone) => WEEDS(tone * 0.85),
-          blades: 8,
-          wind: b.jitter(0.4),
-        }),
-      );
-      for (const [x, y] of b.scatter(rect(-8, 800, 784, 190), 30, 34))
-        leaf(b, x, y, -PI / 2 + b.jitter(0.9), b.random(40, 70), WEEDS(b.random(0.25, 0.7)), {
-          width: 0.24,
-          edge: 0.7,
-        });
-    },
+    ida: (b) =>
+      harvester(b, CAST.ida, [462, 876], {
+        pose: 'stand',
+        facing: 62,
+        head: { nod: 18 },
+        expression: 'worried',
+        rightHand: [502, 726],
+        leftHand: [514, 714],
+        between: () => sheaf(b, 478, 778, 1.5, 0.52, 0.04),
+      }),
+    cloudShadow: (b) =>
+      b.shade(
+        rect(-8, 780, 784, 190),
+        (x, y) => 0.6 * step(890, 950, y + 22 * noise(x, y, 120, 20) + 60 * step(200, 0, x)),
+        { flow: 0 },
+      ),
     tallOats(b) {
-      for (const line of [
-        '10 960,6 500,30 200,130 40',
-        '40 960,30 560,80 240,270 70',
-        '-10 900,-6 400,4 160,44 20',
-        '24 960,20 640,44 380,150 210',
-      ])
-        oat(b, line, 31);
+      for (const line of ['-10 960,-4 500,20 220,110 60', '4 960,6 600,44 320,180 150', '-20 900,-14 400,-2 160,36 30'])
+        oat(b, line, 27);
     },
-    corncrake: (b) => b.at(286, 800, 1.14, 0, () => corncrake(b)),
-    cornfieldFlowers(b) {
-      const marigolds = points(
-        '22 730,76 744,486 780,530 806,726 786,690 822,560 900,24 880,126 872,756 930,596 944,520 940,78 914,130 950',
-      );
-      const poppies = [
-        [34, 790, 40],
-        [752, 846, 38],
-        [474, 858, 36],
-        [684, 926, 52],
-        [200, 948, 36],
-        [610, 796, 30],
-        [70, 836, 28],
-      ] as const;
-      const thistles = points('574 846,636 862,446 930,756 748');
-      for (const [x, y] of [...marigolds, ...poppies, ...thistles]) stemTo(b, x, y);
-      for (const [x, y] of thistles) thistle(b, x, y, 1);
-      for (const [x, y] of marigolds)
-        flower(b, x, y, b.random(26, 32) + (y - 760) / 18, ['#fcc418', '#e88c10'], {
-          petals: 14,
-          notched: true,
-          edge: 0.8,
-          tilt: b.random(0.7, 0.95),
-        });
-      for (const [x, y, radius] of poppies) poppy(b, x, y, radius);
+    thistles(b) {
+      b.paint('-8 850!,70 890,200 926,420 930,620 950,776 940!,776 968!,-8 968!', PRICKLES(0.2), {
+        flow: -1.5,
+        length: 44,
+        gap: 4,
+        vary: 0.3,
+        loose: true,
+        edge: 0,
+      });
+      for (const [x, y] of b.scatter(rect(-8, 968, 784, 30), 24, 20))
+        thistleLeaf(
+          b,
+          [x, y],
+          -PI / 2 + b.jitter(0.9),
+          b.random(40, 64) + 60 * step(200, 20, x) + 24 * noise(x, 0, 150),
+          b.random(0.15, 0.5),
+        );
+      for (const [line, scale] of [
+        ['10 980,30 830,44 700', 1.3],
+        ['30 1000,62 900,84 806', 1.2],
+        ['-10 1020,10 950,26 872', 1.55],
+        ['350 1040,346 970,334 900', 1.25],
+        ['370 1040,384 990,398 936', 1.1],
+        ['770 1050,756 990,738 936', 1.3],
+      ] as const)
+        thistle(b, line, scale);
+    },
+    poppies(b) {
+      for (const [x, y, radius] of [
+        [14, 768, 22],
+        [212, 930, 24],
+        [158, 938, 33],
+        [84, 912, 36],
+        [272, 950, 27],
+        [470, 940, 26],
+        [520, 956, 21],
+        [672, 952, 22],
+      ] as const)
+        poppy(b, x, y, radius);
     },
   },
 );
