@@ -3,38 +3,70 @@ import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { contours, near, rays, type Field } from '../medium/fields';
-import { abs, cos, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fromPath, near, rays, type Field } from '../medium/fields';
+import { abs, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, arc, curve, loft, move, oval, points, rect, ribbon, shape, type Point } from '../medium/shapes';
+import {
+  along,
+  arc,
+  centre,
+  curve,
+  grow,
+  heading,
+  loft,
+  move,
+  oval,
+  points,
+  polar,
+  poly,
+  rect,
+  ribbon,
+  rough,
+  segment,
+  shape,
+  type Point,
+  type Shape,
+} from '../medium/shapes';
 import { leaf } from '../motifs/foliage';
 import { halo, lantern } from '../motifs/lamps';
-import { drystoneWall, flagstones } from '../motifs/masonry';
+import { drystoneWall, flagstones, stonework } from '../motifs/masonry';
+import { paper } from '../motifs/papers';
+import { lichen, stained } from '../motifs/rock';
+import { rope } from '../motifs/rope';
 import { sheep } from '../motifs/sheep';
-import { glint } from '../motifs/sky';
 import { METALS, ROCKS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
-import { chapel, gravestone } from '../places/outdoors/chapel';
-import { lancet } from '../places/outdoors/openings';
+import { gravestone } from '../places/outdoors/chapel';
+import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 import { featherOutline } from '../props/feather-outline';
-import { kirnApple } from '../props/kirn-apple';
+import { ripeApple } from '../props/kirn-orchard';
 
-const DAWN = ramp('#fff4b0 #ffcc48 #fca050 #ec7c80 #9878a8 #288898 #186078 #183c64');
-const CLOUD = ramp('#fffad0 #ffe070 #fcb058 #f88078 #e05c88 #a04c8c #584484');
+const DAWN = ramp('#fffcd0 #ffd850 #fcac60 #e8b8a0 #78c0b8 #2c90a8 #1c5c8c');
+const CLOUD = ramp('#fff8c0 #ffd060 #fc9060 #ec5c80 #a04890 #584488');
 const PLUMAGE = ramp('#241c34 #4c3c4c #806860 #b49c8c #e8d4bc #fff4dc');
 const UNDERWING = ramp('#201c3c #443c5c #787090 #b4a8b8 #f4dcd0');
-const GRASS = ramp('#101838 #143c4c #246860 #58946c #c0c078');
-const SACKING = ramp('#50302c #a07444 #e4bc78');
-const LEATHER = ramp('#100c20 #2c2438 #70607c');
+const GRASS = ramp('#101838 #144850 #2c7c64 #84ac60 #f0d878');
+const MOSS = ramp('#143828 #3c8028 #90cc38 #e0f478');
+const SACKING = ramp('#50302c #a87840 #f4cc84');
+const STONE = ramp('#181438 #3c3068 #74508c #c07c84 #fcc088');
+const PEWTER = ramp('#302c58 #7c80a8 #c8c8dc #fff0dc');
+const GILT = '#fcd068';
 
-/** The sun, which is still under the hill. */
-const SUNRISE: Point = [250, 800];
-const CHAPEL_VIEW = view({ eye: [-26, -66, 3], target: [0, -13, 17], at: [610, 650], scale: 13.5, stretch: 0.88 });
-const PORCH = CHAPEL_VIEW.face([0, -13, 0]);
+const HORIZON = 480;
+const THRESHOLD = 742;
+const SUNRISE: Point = [236, 486];
+const ARCH = curve(`112 ${THRESHOLD},112 330!,142 200,238 86,384 18!,530 86,626 200,656 330!,656 ${THRESHOLD}`);
+/** The dawn that comes in at the door and lies across the floor. */
+const DOORLIGHT = poly(`112 ${THRESHOLD},656 ${THRESHOLD},900 968,20 968`);
 
-const altitude: Field = (x, y) => hypot((x - SUNRISE[0]) * 0.72, y - SUNRISE[1]) / 860;
+const altitude: Field = (x, y) => hypot((x - SUNRISE[0]) * 0.5, y - SUNRISE[1]) / 470;
+/** A place on the floor, in feet to the right of the door's middle and in from its threshold. */
+const onFloor = (across: number, inward: number): Point => {
+  const foot = 1050 / (20 - inward);
+  return [384 + across * foot, HORIZON + 5 * foot];
+};
 
 /** A wing from below, from a shoulder at 0, 0 to a tip near -70, -300. The bird flies to the right. */
 function gooseWing(b: Brush, glow: number) {
@@ -90,6 +122,8 @@ function goose(b: Brush, x: number, y: number, scale: number, rotation: number, 
         b.flat(featherOutline([-96, lerp(14, -6, t)], PI + lerp(-0.34, 0.34, t), length, 17).vane, colour),
       );
     b.at(0, -14, [1, wings[0]], 0, () => gooseWing(b, 0.55));
+    for (const drop of [0, 7])
+      b.flat(move('-70 30,-108 26!,-146 17!,-143 24,-150 30!,-108 31!,-70 38', drop, drop), '#e88068');
     const body = shape(
       '-146 4!,-100 -24,-30 -40,40 -36,92 -18,140 -14,180 -20,204 -28,226 -22,236 -12!,234 4!,210 10,180 9,140 16,96 32,44 50,-30 52,-100 32',
     );
@@ -108,10 +142,6 @@ function goose(b: Brush, x: number, y: number, scale: number, rotation: number, 
       b.cut(arc(u - 6, v, 6, 6.5, PI - 1.3, PI + 1.3, 11), 2, PLUMAGE(0.9), 0.3 + 0.6 * strength);
     }
     times(5, (i) => b.flick(136 + i * 3, -9 + i * 4.4, -0.14, 50, 1.5, PLUMAGE(0.12)));
-    for (const level of [-4, 18]) {
-      b.flat(move('-58 0,-66 -3,-92 -2!,-122 -9!,-120 -3,-128 1!,-120 4,-121 9!,-92 3!,-66 4', 0, level), '#f48868');
-      b.cut(move(curve('-90 0,-126 1'), 0, level), 1.4, '#a83850');
-    }
     b.solid('232 -2!,262 4!,256 8,230 6!', '#e87040');
     b.solid('232 -18!,250 -13,268 -8,268 -3!,229 -2!', '#fc9040');
     b.dot(213, -14, 5, '#fcb878');
@@ -138,67 +168,26 @@ function skein(b: Brush, line: string, count: number, [first, last]: Point, colo
   });
 }
 
-/** A laced boot on its heel at 0, 0, toe in the air, with the leg running off to the right. */
-function boot(b: Brush) {
-  b.solid('0 0!,-2 -22,-3 -40,4 -48,13 -42,17 -26,26 -20,44 -21!,44 -2!,20 0', LEATHER);
-  b.flat('1 1!,-8 1!,-8 -13!,-3 -14!,-6 -24,-7 -40,0 -49!,-1 -38,0 -22', '#d8985c');
-  times(4, (i) => b.dot(19 + i * 6, -20 + min(i, 1) * 4, 1.3, '#fcd070'));
-  b.cut('4 -43,9 -39,12 -29', 2.4, '#f8c8a0');
-}
-
+/** What sticks out of the sexton's pocket, whose mouth is at 0, 0. */
 function pocket(b: Brush) {
-  const twig = curve('-4 6,-10 -20,-22 -44,-28 -62');
+  const twig = curve('4 6,10 -16,24 -36,34 -54');
   b.line(twig, 4.6);
   b.line(twig, 2.8, '#b07840');
   for (const [t, angle] of [
-    [0.3, -2.9],
-    [0.45, -1],
-    [0.62, -3],
-    [0.8, -0.9],
-    [1, -2],
+    [0.3, -0.1],
+    [0.5, -2],
+    [0.62, -0.2],
+    [0.84, -2.1],
+    [1, -0.9],
   ] as const)
-    leaf(b, ...along(twig, t), angle, 29, '#90dc48', { width: 0.58, edge: 1.2 });
-  b.flat('9 -18!,11 -36,18 -50,31 -53,41 -42!,30 -43,22 -36,19 -16!', '#e8f4fc', 1.3);
-  b.cut('13 -22,15 -36,21 -47,32 -49', 2.4, '#8ca0c4');
-  b.solid(ribbon('10 6,14 -20', 11), '#d8904c');
-  b.paint('-22 -2!,24 -2!,24 26,14 36,-14 36,-22 26', '#546c2c', { flow: 1.5, edge: 1.3 });
-  times(7, (_, t) => b.flick(lerp(-19, 17, t), 4, 0, 4, 1.3, '#e0d498'));
-}
-
-/** A long cloud arching over the sunrise, `rise` above it: a gilded, scalloped hem that thins upwards into the sky. */
-function cloudBank(b: Brush, rise: number, left: number, right: number) {
-  const level = (x: number) =>
-    SUNRISE[1] - rise + 110 * ((x - SUNRISE[0]) / 500) ** 2 + rise * 0.016 * noise(x, rise, 130);
-  const thickness = (x: number) => rise * 0.072 * abs(sin((PI * (x - left)) / (right - left))) ** 0.7 + 0.5;
-  const hem: Point[] = [];
-  for (let start = left; start < right;) {
-    const span = min(right - start, 8 + thickness(start) * b.random(0.5, 1.1));
-    hem.push(
-      ...times(12, (i): Point => {
-        const x = start + (span * (1 - cos((i * PI) / 12))) / 2;
-        return [x, level(x) + span * 0.26 * sin((i * PI) / 12)];
-      }),
-    );
-    start += span;
-  }
-  const bank = [
-    ...hem,
-    ...times(40, (_, t): Point => [
-      lerp(right, left, t),
-      level(lerp(right, left, t)) - thickness(lerp(right, left, t)),
-    ]),
-  ];
-  const height: Field = (x, y) => (level(x) - y) / thickness(x);
-  const colour = (x: number, y: number, lift = 0) => CLOUD(altitude(x, y) * 0.56 - 0.05 + height(x, y) * 0.42 + lift);
-  b.wash(bank, (x, y) => fade(colour(x, y), step(0.95, 0.25, height(x, y))));
-  b.carve(bank, {
-    flow: contours((x, y) => y - level(x) - 2 * sin(x / 8)),
-    gap: 3.2,
-    length: 34,
-    colour: (x, y) => colour(x, y, b.random(-0.2, 0.02)),
-    width: (x, y) => 0.6 * (1 - height(x, y)),
+    leaf(b, ...along(twig, t), angle, 30, '#a0ec48', { width: 0.58, edge: 1.2 });
+  b.at(-10, 0, 1, -0.25, () => {
+    b.flat('6 -16!,7 -36,1 -52,-19 -56!,-9 -44,-7 -32,-6 -16!', '#90a4c8', 1.3);
+    b.fill('-1 -17!,-1 -34,-5 -48,-17 -55!,-9 -44,-7 -32,-5 -17!', '#ffffff');
+    b.solid(rect(-6, -16, 12, 24), '#a85c30');
+    b.flat(rect(-7, -19, 14, 5), GILT);
   });
-  b.cut(hem, 2 + rise / 260, (x, y) => colour(x, y, -0.24));
+  b.paint('-20 -2!,20 -2!,20 22,12 30,-12 30,-20 22', '#586838', { flow: 1.5, edge: 0.8 });
 }
 
 function wheelCross(b: Brush) {
@@ -206,7 +195,7 @@ function wheelCross(b: Brush) {
   b.solid(ribbon(arc(0, -170, 38, 38, 0, TAU), 13), stone(0.4));
   const cross =
     '-24 0!,-14 -150!,-22 -158,-54 -154!,-54 -186!,-22 -182,-13 -192,-16 -226!,16 -226!,13 -192,22 -182,54 -186!,54 -154!,22 -158,14 -150!,24 0!';
-  b.flat(move(cross, 4, -1), '#fcb070');
+  b.flat(move(cross, 5, -2), '#fcb070');
   b.solid(cross, (tone: number) => stone(tone * 0.7));
   for (const phase of [0, PI])
     b.line(
@@ -217,197 +206,368 @@ function wheelCross(b: Brush) {
   b.solid(oval(0, -170, 9), stone);
 }
 
+/** Amalia's small white stone, with its schooner and the morning's apple. */
+function amaliasStone(b: Brush) {
+  const stone = '-22 0!,-22 -36,-14 -50,0 -54,14 -50,22 -36,22 0!';
+  b.shadow(poly('-22 0,22 0,16 34,-40 34'), 0.4);
+  b.solid(stone, '#f4e8f0', { edge: 0.8, depth: 4, vary: 0.05 });
+  b.fill('-17 -20!,-15 -38,0 -48,15 -38,17 -20!', '#8478b8');
+  for (const part of [
+    '-14 -26,13 -26,9 -22,-11 -22',
+    '-6 -27,-6 -40,-11 -41,-14 -27',
+    '3 -27,3 -41,-3 -43,-5 -27',
+    '4 -27,4 -43,14 -28',
+  ])
+    b.fill(poly(part), '#fff8f0');
+  for (const level of [-14, -8]) times(5, (i) => b.fill(rect(-12 + i * 5, level, 3.4, 3.4), '#8478b8'));
+  ripeApple(b, 0, -60, 7.5, 0, 1);
+}
+
+/** A shut hymn book lying flat, with the middle of its near lower edge at x, y. */
+function hymnBook(b: Brush, x: number, y: number, cloth: Colour) {
+  b.at(x, y, 1, b.jitter(0.03), () => {
+    b.flat(poly('-27 -13,27 -13,19 -23,-33 -23'), b.lit(cloth, 0.3));
+    b.flat(poly('-27 0,-27 -13,-33 -23,-33 -11'), '#ffe8b0');
+    b.paint(rect(-27, -13, 54, 13), cloth, { edge: 0.8 });
+    if (b.chance(0.3)) b.fill(rect(-25, -10.5, 50, 8), '#d8b888');
+    else {
+      for (const band of [-21, -17, 16, 20]) b.fill(rect(band, -12, 1.4, 11), GILT);
+      b.fill(poly('-6 -6.5,0 -10,6 -6.5,0 -3'), GILT);
+    }
+  });
+}
+
+function hassock(b: Brush, x: number, y: number, wool: Colour) {
+  b.at(x, y, 1, b.jitter(0.05), () => {
+    b.solid('-62 -4,0 2,62 -4,66 -26,58 -50,0 -56,-60 -50,-66 -26', wool, { length: 4, vary: 0.3 });
+    for (const level of [-38, -6]) b.line(move(curve('-62 -2,0 3,62 -2'), 0, level), 2, GILT);
+    times(6, (i) => b.fill(move(poly('-8 0,0 -10,8 0,0 10'), i * 20 - 50, -21), i % 2 ? '#f8e8c8' : GILT));
+  });
+}
+
+/** The pewter collection plate, lined with moss, and the chapel key in the very middle. */
+function mossyPlate(b: Brush) {
+  b.shadow(oval(8, 9, 62, 24), 0.6);
+  b.solid(oval(0, 0, 60, 24), PEWTER, { depth: 8 });
+  b.flat(oval(0, 0, 46, 17), MOSS(0.1));
+  for (const [x, y] of b.scatter(oval(0, 0, 44, 15), 3.4, 2.6))
+    times(4, () => b.flick(x, y, -PI / 2 + b.jitter(1.4), 5, 1.5, MOSS(0.42 + 0.3 * noise(x, y, 12) + b.jitter(0.2))));
+  for (const [width, colour] of [
+    [6, b.ink],
+    [3.2, '#f0d8a8'],
+  ] as const) {
+    b.key(oval(-20, -1, 9, 6.5), width, colour);
+    for (const bar of ['-11 -2,30 -7', '19 -5,21 4', '26 -6,28 3']) b.line(bar, width, colour);
+  }
+}
+
+/** A piece of sack draped over somebody, creased along `folds`. */
+function sacking(b: Brush, outline: string, folds: readonly string[]) {
+  const sack = rough(shape(outline), 1.5, 14);
+  const { tone } = b.solid(sack, SACKING, { flow: -0.4, vary: 0.25 });
+  b.carve(sack, { flow: 1.2, gap: 3, length: 9, width: 0.3, colour: (x, y) => SACKING(0.25 + 0.4 * tone(x, y)) });
+  for (const fold of folds) {
+    b.cut(fold, 5, SACKING(0.12), 0.6);
+    b.cut(move(curve(fold), -3, -2), 2.6, SACKING(1), 0.6);
+  }
+}
+
+/** A round light of coloured glass. */
+function roundel(b: Brush, x: number, y: number) {
+  b.solid(oval(x, y, 58), STONE, { depth: 12 });
+  b.dot(x, y, 47);
+  times(16, (i) =>
+    b.flat(ribbon(arc(x, y, 38, 38, (i * TAU) / 16, ((i + 1) * TAU) / 16, 5), 15), i % 2 ? '#2878d0' : '#40c0c0', 1.6),
+  );
+  times(6, (i) => b.solid(oval(...polar(x, y, (i * TAU) / 6, 20), 12.5), i % 2 ? '#f04858' : '#fc8858', { edge: 2 }));
+  b.solid(oval(x, y, 11), GILT, { edge: 2 });
+  b.glow(x, y, 90, '#ff8060', 0.3);
+}
+
 export default scene(
-  { colour: '#ffc890', shade: '#38387c', ink: '#1c1630', from: 2.5 },
+  { colour: '#ffd090', shade: '#38307c', ink: '#1c1630', from: SUNRISE },
   {
     sky(b) {
-      const air = rect(-8, -8, 784, 850);
-      b.paint(air, (x, y) => DAWN(altitude(x, y)), {
+      b.paint(rect(104, 10, 560, 500), (x, y) => DAWN(altitude(x, y)), {
         flow: rays(...SUNRISE),
-        gap: 3.6,
-        length: 50,
-        drift: 20,
-        vary: 0.07,
+        gap: 3.2,
+        length: 44,
+        drift: 14,
+        vary: 0.05,
         edge: 0,
       });
-      for (const [x, y, radius] of [
-        [226, 150, 17],
-        [174, 156, 13],
-        [744, 26, 14],
-        [690, 20, 12],
-        [756, 64, 7],
-      ] as const) {
-        glint(b, x, y, radius, '#fff0c8');
-        b.dot(x, y, radius * 0.26, '#fff8e0');
-      }
     },
-    scallopedClouds(b) {
-      for (const [rise, left, right] of [
-        [790, -120, 420],
-        [780, 440, 900],
-        [742, -80, 330],
-        [716, 340, 860],
-        [690, -140, 250],
-        [652, 300, 700],
-        [620, 520, 900],
-        [560, 300, 860],
-        [520, -100, 300],
-        [500, 420, 900],
-        [470, -60, 420],
-        [430, 560, 900],
-        [420, -120, 240],
-        [384, 120, 520],
-        [350, 560, 860],
-        [340, -80, 300],
-        [300, 140, 520],
-        [280, 600, 880],
-        [236, -60, 230],
-        [220, 260, 520],
-        [210, 620, 860],
-        [196, -40, 160],
-        [164, 40, 400],
-        [130, -40, 200],
-        [104, 120, 380],
-      ] as const)
-        cloudBank(b, rise, left, right);
+    dappledClouds(b) {
+      const air = rect(104, 10, 560, 460);
+      const vapour: Field = (x, y) => {
+        const away = 900 / (HORIZON + 130 - y);
+        const [across, onward] = [((x - SUNRISE[0]) * away) / 420, away * 1.7 + (x * away) / 1500];
+        return (
+          0.62 * noise(across * 0.6 + 4, onward) + 0.34 * noise(across * 5, onward * 7) + 0.14 * noise(x, y, 16, 7)
+        );
+      };
+      const colour = (x: number, y: number) =>
+        CLOUD(altitude(x, y) * 0.46 + 0.06 + 0.42 * vapour(x, y + 7) - 0.12 * vapour(x, y - 4));
+      b.wash(air, (x, y) => fade(colour(x, y), step(0.04, 0.24, vapour(x, y))), 1);
+      b.carve(air, {
+        flow: -0.14,
+        gap: 2.6,
+        length: 20,
+        colour: (x, y) => b.lit(colour(x, y), b.jitter(0.1)),
+        width: (x, y) => 0.8 * step(-0.12, 0.2, vapour(x, y)),
+      });
     },
     farSkeins(b) {
-      skein(b, '24 516,110 484,220 462', 8, [0.66, 0.46], '#48284c');
-      skein(b, '46 536,140 530,290 520', 9, [0.64, 0.36], '#48284c');
-      skein(b, '280 616,340 590,430 578', 8, [0.36, 0.26], '#8c4054');
-      skein(b, '294 624,330 626,380 622', 5, [0.36, 0.26], '#8c4054');
-      skein(b, '672 540,720 506,770 492', 5, [0.5, 0.4], '#48284c');
-      skein(b, '690 556,730 566,774 590', 4, [0.5, 0.4], '#48284c');
+      skein(b, '400 372,500 346,640 330', 10, [0.46, 0.28], '#48284c');
+      skein(b, '420 384,510 394,620 396', 9, [0.42, 0.26], '#48284c');
+      skein(b, '140 402,200 386,290 378', 9, [0.26, 0.18], '#8c4054');
+      skein(b, '152 408,200 414,250 414', 6, [0.26, 0.18], '#8c4054');
     },
-    moor(b) {
+    geese(b) {
+      b.withLight({ from: 2.2 }, () => {
+        b.haze('#40244c', 0.32, () => {
+          goose(b, 600, 276, -0.17, -0.06, [0.9, -0.4]);
+          goose(b, 520, 160, -0.2, -0.1, [0.5, -0.85]);
+          goose(b, 196, 318, -0.22, -0.05, [0.95, -0.4]);
+        });
+        goose(b, 368, 226, -0.6, -0.08, [0.9, -0.66]);
+      });
+    },
+    bay(b) {
+      const [path, warmth] = [near(SUNRISE[0], HORIZON, 50, 200), near(...SUNRISE, 260, 90)];
+      b.dot(SUNRISE[0], HORIZON + 6, 22, '#fffff0');
       b.paint(
-        '-8 750!,80 742,220 782,340 776,480 750,776 760!,776 860!,-8 860!',
-        (x, y) => mix('#6c4888', '#e88c80', near(...SUNRISE, 170, 60)(x, y) + 0.2 * noise(x, y, 60, 10)),
-        { edge: 0 },
+        rect(104, HORIZON, 560, 70),
+        (x, y) => mix(mix('#f0a088', '#5890b0', (y - HORIZON) / 44), '#fff8c0', path(x, y) * (1 + noise(x, y, 14, 2))),
+        { gap: 2, vary: 0.2, edge: 0 },
       );
-      turf(b, rect(-8, 826, 784, 144), GRASS, { blade: [6, 26] });
-      b.haze('#44387c', 0.45, () => drystoneWall(b, '-8 836,300 832,776 836', 30, ROCKS.sandstone));
+      b.paint(
+        '100 524!,220 534,340 530,450 526,670 520!,670 600!,100 600!',
+        (x, y) => mix('#54488c', '#e08070', warmth(x, y) * 0.8 + 0.25 * noise(x, y, 50, 10)),
+        { flow: -0.2, edge: 0 },
+      );
     },
-    chapel(b) {
-      const lanternLight = near(470, 820, 130, 130);
-      b.withLight({ from: -2.9 }, () =>
-        b.onto(
-          () => chapel(b, CHAPEL_VIEW, { graveyard: false, time: [5, 40], shadows: 0 }),
-          () =>
-            b.relight((x, y) => max(0.2 + 1.2 * step(780, 360, y), 0.1 + lanternLight(x, y)), {
-              colour: '#ff9060',
-              dark: '#4c3c98',
-            }),
-        ),
-      );
+    roofsOfTheHaven(b) {
+      for (const [of, x, y, scale, yaw] of [
+        ['cooper', 540, 526, 2.4, 200],
+        ['smith', 462, 540, 2.7, 150],
+        ['sevenBoys', 626, 542, 3.4, 145],
+      ] as const)
+        b.haze('#885898', 0.3, () =>
+          house(b, view({ at: [x, y], scale, yaw, pitch: 8 }), { of, smoke: true, wind: -0.2, shadows: 0 }),
+        );
+    },
+    churchyard(b) {
+      const sunlight = near(290, 630, 220, 130);
+      turf(b, rect(104, 566, 560, 182), GRASS, {
+        blade: [4, 15],
+        tone: (x, y) => 0.36 * sunlight(x, y) - 0.08,
+        flowers: ['#fff0d8'],
+      });
+      b.haze('#583c84', 0.45, () => {
+        for (const foot of ['100 578,250 574,404 572', '452 572,560 574,670 578'])
+          drystoneWall(b, foot, 32, ROCKS.sandstone);
+      });
+      times(8, (_, t) => b.line(segment(lerp(406, 450, t), 572, lerp(406, 450, t), 536 + abs(t - 0.5) * 14), 1.3));
+      for (const level of [548, 567]) b.line(segment(404, level, 452, level), 1.3);
       flagstones(
         b,
-        loft([PORCH.point(-9, 0), PORCH.point(4, 0)], '270 970,600 970'),
-        4,
-        5,
-        ramp('#34244c #806078 #d8a088 #ffdca0'),
+        (u, v) => loft('408 572,384 610,320 670,250 746', '448 572,446 610,452 670,500 746')(abs(v) ** 1.4, u),
+        3,
+        9,
+        ramp('#44305c #a06c84 #eca888 #ffe0a0'),
       );
     },
     graves(b) {
       for (const [x, y, scale, kind] of [
-        [266, 850, 16, 'cross'],
-        [100, 850, 18, 'round'],
-        [330, 872, 19, 'pointed'],
-        [388, 866, 16, 'round'],
-        [752, 846, 20, 'pointed'],
+        [500, 594, 13, 'cross'],
+        [290, 592, 11, 'round'],
+        [626, 606, 15, 'round'],
+        [612, 680, 25, 'pointed'],
       ] as const) {
-        b.haze('#382c68', 0.4, () => gravestone(b, view({ at: [x, y], scale, yaw: -20 }), { kind }));
-        times(6, (_, t) => tuft(b, x + lerp(-22, 22, t), y + 4, 18, { tones: GRASS }));
+        const slant = (x - SUNRISE[0]) * 0.012 * scale;
+        b.shadow(
+          [
+            [x - scale, y],
+            [x + scale, y],
+            [x + scale * 1.3 + slant, y + scale * 2],
+            [x - scale * 1.3 + slant, y + scale * 2],
+          ],
+          0.4,
+        );
+        b.haze('#483078', 0.42, () => gravestone(b, view({ at: [x, y], scale, yaw: -20 }), { kind, shadows: 0 }));
       }
-      b.at(36, 920, 1, -0.05, () => wheelCross(b));
-      b.withLight({ from: -1 }, () => gravestone(b, view({ at: [712, 956], scale: 38, yaw: -20 }), { kind: 'amalia' }));
-      kirnApple(b, 710, 836, 12);
-    },
-    sleepingWatch(b) {
-      const doorway = PORCH.map(lancet(0, 0, 5.8, 9.4));
-      const [x, y] = PORCH.point(0, 0);
-      b.paint(doorway, (_, v) => mix('#201434', '#a85c38', step(y - 110, y + 10, v)), { flow: PI / 2 });
-      b.at(x, y, 1, 0, () => {
-        b.shadow(oval(-30, 24, 54, 9), 0.6);
-        b.clip(move(doorway, -x, -y), () => {
-          figure(b, CAST.ida, {
-            at: [0, 12],
-            size: 200,
-            pose: 'sit-up-in-bed',
-            facing: -20,
-            adjust: { lean: -30 },
-            expression: 'asleep',
-            head: { tilt: 18 },
-            shadow: false,
-          });
-          b.solid('-22 -16!,-14 -42,4 -44,34 -50,40 6!,-22 6!', SACKING, { vary: 0.3 });
-          b.shadow(rect(-50, -130, 100, 140), 0.35);
-          times(7, (i) => {
-            const left = -40 + b.jitter(2.5);
-            b.flat(rect(left, -8 - i * 8, 23, 8), nth(['#b03038', '#286858', '#34448c'], i));
-            b.fill(rect(left + 4, -5.5 - i * 8, 19, 3), '#f8e4b0');
-          });
-        });
-        b.at(-66, 20, 0.7, -0.45, () => boot(b));
-        b.at(-40, 33, 0.76, -0.3, () => boot(b));
-        b.solid('-46 -7!,-22 -20,2 -22,24 -4,10 12,-10 25!,-16 12,-26 6,-32 -2', '#2c4080', { flow: -0.55, vary: 0.3 });
-        b.line('-41 -9,-28 -4,-22 3,-12 9,-6 21', 2, '#78a8e0');
-        b.solid('-20 -24!,6 -30,34 -16,34 2,16 10!,6 -8', SACKING, { vary: 0.3 });
-        b.shadow(oval(30, 31, 23, 8), 0.5);
-        b.solid(oval(28, 28, 23, 9), '#a0a4c0');
-        for (const sprig of b.scatter(oval(28, 26, 16, 5), 3)) b.dot(...sprig, 2.4, GRASS(b.random(0.4, 0.8)));
-        b.key(oval(19, 24, 4.4, 3.4), 2.2, '#ffd860');
-        b.line('23 24,39 24!,39 29', 2.2, '#ffd860');
-        b.detail('sleeping-watch', rect(-92, -100, 152, 144));
-      });
-    },
-    wakefulSheep(b) {
-      b.shadow(oval(456, 915, 50, 8), 0.55);
-      b.withLight({ from: -2.6 }, () => sheep(b, 450, 914, 100, { pose: 'grazing' }));
+      b.at(206, 600, 0.86, 0, () => amaliasStone(b));
+      b.shadow(poly('130 690,160 690,130 744,96 744'), 0.45);
+      b.at(146, 690, 0.72, -0.04, () => wheelCross(b));
+      b.cast(640, [0.8, 0.4], () => sheep(b, 536, 640, -72, { pose: 'looking' }));
+      for (const [x, y] of points('128 696,146 698,164 696,192 604,222 604'))
+        tuft(b, x, y, (y - 540) / 6, { tones: GRASS });
+      wildFlower(b, 'harebell', 190, 744, 52, { stems: 7 });
+      wildFlower(b, 'daisy', 130, 746, 40, { stems: 6 });
+      b.glow(...SUNRISE, 190, '#ffa040', 0.6);
     },
     sexton(b) {
-      const pool = near(330, 920, 130, 50);
-      b.shine(rect(60, 830, 520, 138), (x, y) => 0.7 * pool(x, y), '#ffc050');
-      b.withLight({ from: [330, 700], colour: '#ffc060' }, () =>
-        b.onto(
-          () =>
-            figure(b, CAST.crake, {
-              at: [196, 950],
-              size: 370,
-              pose: 'hold-up',
-              facing: 158,
-              above: -2,
-              carry: false,
-              rightHand: [312, 722],
-            }),
-          () => b.relight((x) => 0.3 + 0.9 * step(166, 266, x)),
-        ),
+      b.shadow(poly('318 704,356 704,392 746,330 746'), 0.5);
+      const { project } = figure(
+        b,
+        { ...CAST.crake, coat: { ...CAST.crake.coat, cloth: b.lit(CAST.crake.coat.cloth, -0.4) } },
+        {
+          at: [336, 706],
+          size: 256,
+          pose: 'walk',
+          facing: 128,
+          carry: false,
+          adjust: { lean: 8 },
+          rightHand: [386, 584],
+          shadow: false,
+          between: ({ rightHand: [x, y] }) =>
+            halo(b, ...lantern(b, x, y + 48, 50, { lit: true, metal: METALS.iron }), 30, '#ffb850'),
+        },
       );
-      b.at(188, 806, 1, 0, () => {
+      b.at(...project(-9, 46, -5), [-0.68, 0.68], -0.05, () => {
         pocket(b);
-        b.detail('leafy-twig', rect(-54, -92, 102, 132));
+        b.detail('leafy-twig', rect(-50, -92, 124, 132));
       });
-      const flame = lantern(b, 316, 798, 80, { lit: true, metal: METALS.iron });
-      b.glow(...flame, 90, '#ff9830', 0.45);
-      halo(b, ...flame, 50, '#ffb850');
     },
-    dewyGrass(b) {
-      for (const [x, y] of points('10 970,60 976,250 976,290 980,600 976,640 980,760 976'))
-        tuft(b, x, y, 60, { tones: GRASS });
-      wildFlower(b, 'harebell', 50, 966, 80);
-      wildFlower(b, 'daisy', 630, 974, 64);
-      wildFlower(b, 'clover', 110, 976, 70);
-      times(8, (_, t) => tuft(b, t * 70, 928, 26, { tones: GRASS }));
-      times(8, (_, t) => tuft(b, 670 + t * 86, 966, 22, { tones: GRASS }));
-    },
-    geese(b) {
-      b.haze('#301c44', 0.38, () => {
-        goose(b, 724, 330, -0.19, 0.2, [0.6, -0.9]);
-        goose(b, 690, 226, -0.26, 0.16, [1, -0.45]);
-        goose(b, 630, 96, -0.36, 0.2, [0.55, -0.85]);
-        goose(b, 96, 376, -0.3, 0.15, [0.95, -0.55]);
+    porchWall(b) {
+      b.clipOut(ARCH, () => {
+        stonework(
+          b,
+          (u, v) => [lerp(-10, 778, u), lerp(-10, THRESHOLD + 4, v)],
+          11,
+          20,
+          (tone) => STONE(tone * 0.55),
+        );
+        for (const x of [66, 702]) roundel(b, x, 68);
       });
-      goose(b, 318, 244, -1.12, 0.16, [0.7, -0.8]);
+    },
+    archStones(b) {
+      const fromOpening = fromPath(ARCH);
+      const half = curve(`112 ${THRESHOLD},112 330!,142 200,238 86,384 18,420 4`);
+      const course = (from: number, to: number, out: number): Shape =>
+        times(6, (_, t) => polar(...along(half, lerp(from, to, t)), heading(half, lerp(from, to, t)) - PI / 2, out));
+      for (const side of [1, -1])
+        b.clip(rect(side > 0 ? -8 : 384, -8, 392, 760), () =>
+          times(18, (i) => {
+            const [from, to, tones, lift] = [i / 18, (i + 1) / 18, stained(b, STONE), b.jitter(0.07)];
+            const band = (inner: number, outer: number) =>
+              [...course(from, to, inner), ...course(to, from, outer)].map(([x, y]): Point => [
+                384 + (x - 384) * side,
+                y,
+              ]);
+            const face = band(14, i % 2 ? 46 : 60);
+            b.paint(face, (x, y) => tones(0.66 + lift - fromOpening(x, y) / 240), {
+              flow: i,
+              length: 8,
+              vary: 0.2,
+              edge: 1.2,
+            });
+            b.paint(band(-2, 14), (x, y) => tones((side > 0 ? 0.86 : 1.02) + lift - fromOpening(x, y) / 120), {
+              flow: i,
+              length: 8,
+            });
+            if (b.chance(0.3)) lichen(b, ...centre(face), b.random(4, 8), b.pick(['#d88c38', '#78a098']));
+          }),
+        );
+    },
+    notices(b) {
+      b.paint(rect(-8, 360, 74, 170), '#28585c', { flow: 1.5, edge: 3 });
+      for (const [x, y, tilt] of [
+        [28, 404, -0.06],
+        [32, 484, 0.08],
+      ] as const)
+        b.at(x, y, 1, tilt, () => {
+          paper(b, 48, 64, { lines: 7, colour: '#b898a0' });
+          b.dot(0, -27, 2.2, '#c03030');
+        });
+    },
+    bellRope(b) {
+      const sally = ribbon('738 300,739 370,738 440', (t) => 20 * step(-0.1, 0.12, t) * step(1.1, 0.88, t));
+      rope(b, '770 120,748 200,738 300,738 440,736 520,739 580', 6, '#c89868');
+      b.onto(
+        () => b.fill(sally, '#e8d0c8'),
+        () =>
+          times(10, (i) => b.line(segment(722, 300 + i * 17, 756, 282 + i * 17), 10, i % 2 ? '#c82838' : '#3058b0')),
+      );
+      b.shade(sally, (x) => step(732, 754, x));
+    },
+    tiles(b) {
+      const floor = rect(-8, THRESHOLD, 784, 230);
+      b.fill(floor, STONE(0.1));
+      b.clip(floor, () => {
+        times(24, (row) =>
+          times(19, (column) => {
+            const [across, inward] = [(column - 9 + (row % 2) / 2) * 0.9, row * 0.45];
+            const tile = points('-0.45 0,0 -0.45,0.45 0,0 0.45').map(([u, v]) => onFloor(across + u, inward + v));
+            b.paint(grow(tile, 0.95), b.lit(row % 2 ? '#b84838' : row % 4 ? '#e8bc84' : '#2c7880', b.jitter(0.2)), {
+              length: 8,
+              edge: 0,
+            });
+            if (row % 4 === 0) b.fill(grow(tile, 0.36), GILT);
+          }),
+        );
+        b.paint(poly('108 740,660 740,672 758,100 758'), STONE(0.86), { vary: 0.25 });
+        b.clipOut(DOORLIGHT, () => b.shade(floor, 0.8, { flow: 0 }));
+        const gleam = near(240, 760, 170, 170);
+        b.shine(DOORLIGHT, (x, y) => 0.75 * gleam(x, y), '#ffc060');
+        b.shade(floor, (x, y) => 0.6 * max(step(880, 990, y), step(460, 760, x)), { flow: 0 });
+      });
+    },
+    hymnBooks(b) {
+      b.shadow(poly('470 800,776 800,776 850,500 850'), 0.5);
+      for (const [x, count] of [
+        [730, 13],
+        [672, 11],
+        [614, 9],
+        [556, 8],
+        [498, 5],
+      ] as const)
+        times(count, (i) =>
+          hymnBook(b, x + b.jitter(4), 806 - i * 13, b.pick(['#a02838', '#1c6860', '#303c8c', '#a02838'])),
+        );
+    },
+    sleepingWatch(b) {
+      b.shade('290 868,420 850,740 850,776 920,560 916,360 906', 0.8, { flow: 0 });
+      hassock(b, 678, 876, '#206070');
+      hassock(b, 688, 830, '#344898');
+      hassock(b, 684, 786, '#a82840');
+      figure(
+        b,
+        { ...CAST.ida, shawl: { cloth: '#c09458', fringe: '#e8c488' } },
+        {
+          at: [540, 872],
+          size: 410,
+          pose: 'sit-up-in-bed',
+          facing: -74,
+          above: 16,
+          expression: 'asleep',
+          head: { tilt: 12, nod: -8, turn: 12 },
+          shadow: false,
+          leftHand: { to: [560, 888], grip: 'open', palm: 'up', nearer: 14 },
+          inFront: 'arms',
+          between: () =>
+            sacking(b, '600 800!,560 782!,530 796,490 808,446 814!,438 850,452 890!,500 884,548 888,596 878!,608 840', [
+              '556 790,548 830,560 884',
+              '548 794,520 836,514 884',
+              '530 802,494 830,480 876',
+            ]),
+        },
+      );
+      for (const shift of [0, 9])
+        b.line(move(curve('458 814,451 850,464 888'), shift, 0), shift ? 2.4 : 6, '#a83830', 0.8);
+      sacking(b, '612 738!,632 736,640 770,624 812,604 830!,588 822,570 808!,580 772', [
+        '616 742,596 776,584 814',
+        '626 746,618 786,602 824',
+      ]);
+      b.at(510, 922, 1, 0, () => mossyPlate(b));
+      b.detail('sleeping-watch', rect(290, 660, 460, 292));
+    },
+    darkLantern(b) {
+      b.shadow(poly('96 880,150 880,134 968,60 968'), 0.5);
+      lantern(b, 124, 884, 112, { lit: false, metal: METALS.brass });
+      b.shadow(poly('176 928,250 928,256 952,176 952'), 0.5);
+      b.at(214, 930, 1.3, 0, () => hymnBook(b, 0, 0, '#1c6860'));
     },
   },
 );
