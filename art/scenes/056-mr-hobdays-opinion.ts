@@ -1,8 +1,11 @@
+import { CAST } from '../cast/people';
+import { VARIANTS } from '../cast/variants';
+import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { contours, fromEdge, near, rays, rings, type Field } from '../medium/fields';
-import { abs, cos, fract, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fromEdge, near, rays, rings, type Field } from '../medium/fields';
+import { abs, cos, fract, hypot, lerp, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -22,46 +25,50 @@ import {
   rough,
   segment,
   shape,
-  SHEET,
   type Point,
 } from '../medium/shapes';
+import { cumulus } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
+import { boulder, crag, lichen } from '../motifs/rock';
+import { sheep } from '../motifs/sheep';
 import { sky } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
+import { tuft, turf } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { COASTS, HOUSES, LANDMARKS } from '../places/outdoors/map';
 import { HEATHERS, heatherSprig } from '../props/heather-sprig';
 
-const SKIN = ramp('#884058 #cc7c68 #f0b088 #fcd4a8 #fff0cc');
-const HAIR = ramp('#0c0c20 #1c1c38 #383c68 #8088b8');
-const JAM = ramp('#30081c #700c28 #b8102c #ec3430 #ff8c50');
+const JAM = ramp('#400828 #8c0c38 #d01840 #fc5048 #ffb070');
 const MOSS = ramp('#141434 #14383c #286440 #6c9c3c #c8d460');
+const BENT_GRASS = ramp('#30303c #6c6c30 #c09c34 #f4cc58 #fff0a0');
+const SLAB = ramp('#201c44 #484878 #8884a0 #c8b8ac #f8e4bc');
 const CHITIN = ramp('#140c1c #301c24 #5c3428 #a87048');
+const AMBER = ramp('#4c1c18 #a05014 #e08c20 #ffcc60');
+const FUR = ramp('#302020 #7c5428 #c89850 #fff0c0');
+const ROUGE = ramp('#600c20 #c8141c #fc3c20 #ff9060');
 const GLAZE = ramp('#7878b0 #c4c4dc #f8f0e0 #fffcf0');
 const [COBALT, SEPIA, GLEAM] = ['#2448a4', '#543038', '#fffcec'];
 
-interface Livery {
-  readonly bands: Ramp;
-  readonly fur: Ramp;
-}
-const AMBER: Livery = { bands: ramp('#4c1c18 #a84c10 #ec9018 #ffd060'), fur: ramp('#3c2020 #94581c #e0a040 #fff0b0') };
-const ROUGED: Livery = { bands: ramp('#700c20 #d81c1c #fc4828 #ff9c70'), fur: ramp('#600c24 #c8141c #fc4024 #ffa078') };
+const HORIZON = 236;
+const MOOR = shape('-8 290!,160 300,360 292,560 278,776 300!,776 968!,-8 968!');
+const LOCHAN = shape(
+  '600 392,680 384,800 388,800 680,620 706,470 684,380 636,440 600,500 566,420 536,440 500,540 480,590 452,520 436,570 418,650 408',
+);
+const SAUCER: Point = [186, 742];
+const SAUCER_TILT = 0.54;
+/** Where Ida marks the Kirn, and the three places from which she took a bearing. The last is north by west. */
+const KIRN: Point = [8500, 11800];
+const STATIONS = points('2900 6000,6000 3000,9600 6200');
 
-const FACE: Point = [392, 196];
-const SAUCER: Point = [296, 548];
-const SAUCER_TILT = 0.47;
-const MOOR = shape('-8 300!,120 326,260 366,520 350,660 316,776 280!,776 968!,-8 968!');
+const CLINGING_LEGS = ['44 20,60 36,76 42,92 58', '26 24,30 48,52 62,70 80', '8 20,-8 44,4 74,30 94'];
 
-const STANDING_LEGS = ['40 20,58 38,60 60,76 72', '22 24,18 44,28 66,20 84', '4 20,-16 38,-30 66,-58 82'];
-const TRAILING_LEGS = ['40 20,52 38,42 52,46 62', '22 24,24 44,10 58,6 72', '4 20,-6 42,-26 62,-46 76'];
-
-function beeLeg(b: Brush, joints: string, fur: Ramp) {
+function beeLeg(b: Brush, joints: string) {
   const knees = points(joints);
   times(3, (i) => {
     const bone = segment(...nth(knees, i), ...nth(knees, i + 1));
-    const girth = nth([7.5, 8, 4], i);
-    times(12, (k, t) => b.flick(...along(bone, t), heading(bone, t) + (k % 2 ? 0.8 : -0.8), girth + 1, 0.7, fur(0.7)));
+    const girth = nth([6, 7, 3.4], i);
+    times(12, (k, t) => b.flick(...along(bone, t), heading(bone, t) + (k % 2 ? 0.8 : -0.8), girth + 1, 0.7, FUR(0.7)));
     b.solid(
       ribbon(bone, (t) => girth * (0.5 + 0.5 * abs(sin(t * PI * (i === 2 ? 3 : 1))))),
       CHITIN,
@@ -92,65 +99,110 @@ function beeWing(b: Brush, angle: number, scale: number) {
   });
 }
 
-/** A honey bee about 210 long, facing right from her waist at x, y. */
-function bee(b: Brush, [x, y]: Point, scale: number, rotation: number, { livery = AMBER, flying = false } = {}) {
-  const { bands, fur } = livery;
-  const legs = flying ? TRAILING_LEGS : STANDING_LEGS;
-  b.at(x, y, scale, rotation, () => {
-    if (!flying) b.shade(oval(0, 72, 130, 34), near(0, 72, 78, 15), { flow: 0 });
-    b.at(13, -9, 1, -0.08, () => legs.forEach((leg) => beeLeg(b, leg, fur)));
-    beeWing(b, flying ? 1.45 : 0.62, 0.94);
+/** The rouged bee from the side, about 200 long and facing right from her waist, with her tongue in a flower. */
+function redBee(b: Brush) {
+  const powder: Field = (x, y) => step(26, 0, y + 14 * noise(x, y, 11) + 40 * step(-40, -110, x));
+  const dusted = (tones: Ramp, tone: number, x: number, y: number) => mix(tones(tone), ROUGE(tone), powder(x, y));
+  b.at(10, -10, 1, -0.1, () => CLINGING_LEGS.forEach((leg) => beeLeg(b, leg)));
+  beeWing(b, 0.72, 0.9);
+  const abdomen = shape('2 -4,-14 -24,-46 -28,-80 -14,-102 12,-108 38!,-82 46,-48 42,-14 28');
+  const form = b.form(abdomen);
+  const plate: Field = (x, y) => (190 - hypot(x + 170, y - 70)) / 19;
+  const gloss = near(-52, -12, 40, 9);
+  b.paint(
+    abdomen,
+    (x, y) => {
+      const tone = 0.56 + 0.42 * form.tone(x, y) + 0.3 * gloss(x, y);
+      return mix(
+        dusted(AMBER, tone, x, y),
+        CHITIN(tone * 0.8),
+        step(0.6, 0.95, fract(plate(x, y)) + plate(x, y) ** 2 * 0.02),
+      );
+    },
+    { flow: rays(-170, 70), length: 7, drift: 0.6, vary: 0.08 },
+  );
+  b.carve(abdomen, {
+    flow: rays(-170, 70),
+    gap: 1.4,
+    length: 8,
+    loose: true,
+    colour: (x, y) => dusted(FUR, 0.85 + 0.3 * form.tone(x, y), x, y),
+    width: (x, y) => 0.12 + 0.6 * step(0.3, 0.1, fract(plate(x, y))),
+  });
+  const thorax = shape('-8 -8,6 -27,32 -30,54 -16,58 6,44 26,14 28,-4 16');
+  b.coat(thorax, (x, y, tone) => dusted(FUR, 0.46 + tone * 0.42, x, y), {
+    flow: rays(70, -4),
+    length: 8,
+    gap: 1.5,
+    vary: 0.25,
+    edge: 0,
+  });
+  times(150, (_, t) => {
+    const [x, y] = along(thorax, t);
+    b.flick(x, y, rays(36, 0)(x, y) + b.jitter(0.3), b.random(3, 8), 0.8, dusted(FUR, b.random(0.6, 1), x, y));
+  });
+  CLINGING_LEGS.forEach((leg) => beeLeg(b, leg));
+  b.solid(oval(-3, 60, 7, 10), '#f8d068', { edge: 0.5 });
+  b.line('82 32,94 40,112 40', 2.4, '#642018');
+  b.line(curve('80 0,88 -16!,104 -18,116 -10'), 1.8, CHITIN(0.1));
+  b.coat('54 -2,64 -16,80 -12,89 8,85 36!,66 28', (_x, _y, tone) => FUR(0.42 + tone * 0.45), {
+    flow: rays(72, 10),
+    length: 6,
+    gap: 1.5,
+  });
+  b.solid('66 -7,75 -8,81 6,78 21,70 18,65 5', CHITIN, { vary: 0.04, edge: 0.6 });
+  b.cut('72 -4,76 2,77 9', 2.6, GLEAM, 0.9);
+  b.line(curve('86 6,98 -6!,112 -2,122 10'), 2, CHITIN(0.1));
+  beeWing(b, 0.12, 0.66);
+  beeWing(b, 0.36, 0.96);
+}
 
-    const abdomen = shape('-4 0,-20 -22,-52 -27,-88 -12,-110 12,-116 36,-94 47,-56 43,-22 28');
-    const form = b.form(abdomen);
-    const plate: Field = (u, v) => (190 - hypot(u + 170, v - 70)) / 21;
-    const gloss = near(-52, -12, 40, 9);
-    b.paint(
-      abdomen,
-      (u, v) => {
-        const tone = 0.58 + 0.45 * form.tone(u, v) + 0.3 * gloss(u, v);
-        return mix(bands(tone), CHITIN(tone * 0.6), step(0.72, 0.8, fract(plate(u, v)) + plate(u, v) ** 2 * 0.013));
-      },
-      { flow: rays(-170, 70), length: 7, drift: 0.6, vary: 0.08 },
+/** A honey bee from above, heading along `angle`, with her wings `spread` radians from her back. */
+function littleBee(b: Brush, [x, y]: Point, length: number, angle: number, spread: number) {
+  b.at(x, y, length / 40, angle, () => {
+    const bothSides = (draw: () => void) => [-1, 1].forEach((side) => b.at(0, 0, [1, side], 0, draw));
+    bothSides(() => {
+      for (const limb of ['9 3,13 8!,18 9', '6 4,6 10!,2 14', '3 4,-3 10!,-11 12', '17 1,21 3!,23 7'])
+        b.line(limb, 1.1, CHITIN(0.15));
+    });
+    const abdomen = shape('1 0,-3 -6,-12 -6.4,-22 0!,-12 6.4,-3 6');
+    b.solid(abdomen, (u, _) => mix(AMBER(0.7), CHITIN(0.5), step(-6, -16, u)), { edge: 0.5 });
+    b.clip(abdomen, () =>
+      times(4, (i) => {
+        b.line(arc(2 - i * 4, 0, 7, 9, 2, 4.3, 8), 1.6, CHITIN(0.15));
+        b.line(arc(0.7 - i * 4, 0, 7, 9, 2, 4.3, 8), 0.8, FUR(0.85));
+      }),
     );
-    b.carve(abdomen, {
-      flow: rays(-170, 70),
-      gap: 1.5,
-      length: 7,
-      loose: true,
-      colour: (u, v) => fur(0.85 + 0.3 * form.tone(u, v)),
-      width: (u, v) => 0.7 * step(0.24, 0.08, fract(plate(u, v))),
-    });
-
-    const thorax = oval(22, -2, 33, 31);
-    const baldPatch = near(22, -16, 15, 10);
-    b.coat(thorax, (u, v, tone) => fur(0.55 + tone * 0.45 - 0.5 * baldPatch(u, v)), {
-      flow: rays(24, -12),
-      length: 10,
-      edge: 0,
-    });
-    times(130, (_, t) =>
-      b.flick(
-        ...polar(22, -2, t * TAU, b.random(25, 31)),
-        t * TAU + b.jitter(0.3),
-        b.random(7, 13),
-        1,
-        fur(0.68 - 0.3 * sin(t * TAU) + b.jitter(0.15)),
-      ),
+    b.fill(oval(14.5, 0, 3.6, 5), CHITIN(0.25));
+    b.coat(oval(6, 0, 6.4, 6), (_u, _v, tone) => FUR(0.48 + tone * 0.4), { length: 3, edge: 0 });
+    bothSides(() =>
+      b.at(6, 3, 1, -spread, () => {
+        const wing = '0 0!,-10 -2,-21 0,-21 4,-10 5';
+        b.fill(wing, '#f4f4fc', 0.62);
+        b.key(wing, 0.4, SEPIA);
+      }),
     );
-    legs.forEach((leg) => beeLeg(b, leg, fur));
+  });
+}
 
-    if (!flying) b.line('82 38,94 52,104 70', 2.6, '#642018');
-    b.line(curve('80 2,94 -18!,112 -18,126 -6'), 2, CHITIN(0.1));
-    b.coat('54 0,66 -14,83 -8,91 12,85 42!,66 34', (_, __, tone) => fur(0.46 + tone * 0.5), {
-      flow: rays(72, 10),
-      length: 7,
-    });
-    b.solid('66 -4,75 -5,81 10,78 26,70 22,65 8', CHITIN, { vary: 0.04, edge: 0.6 });
-    b.cut('69 -1,69 6,71 13', 2.6, GLEAM, 0.9);
-    b.line(curve('86 8,104 -6!,120 2,130 18'), 2.4, CHITIN(0.1));
-    beeWing(b, flying ? 0.55 : 0.08, 0.68);
-    beeWing(b, flying ? 0.95 : 0.3, 1);
+/** A cushion of ling, `size` from its middle to its edge, with the sun on its left. */
+function ling(b: Brush, x: number, y: number, size: number, tones: Ramp, tone: number) {
+  b.shadow(oval(x + size * 0.5, y + size * 0.08, size * 1.2, size * 0.26), 0.5);
+  b.fill(b.blob(x, y - size * 0.24, size * 0.85, size * 0.27), mix(tones(0.1), MOSS(0.3), 0.5));
+  times(10 + size * 2.4, (_, t) => {
+    const across = b.jitter(1);
+    const root: Point = [x + across * size * 0.9, y - (1 - t) * size * 0.5 * sqrt(1 - across * across)];
+    const [angle, length] = [-PI / 2 + across * 0.6 + b.jitter(0.2), 2 + size * b.random(0.25, 0.45)];
+    const level = tone - across * 0.22 - t * 0.3 + b.jitter(0.12);
+    b.flick(...root, angle, length, 1.2 + size * 0.05, t > 0.8 ? MOSS(level + 0.3) : tones(level));
+    if (size > 18 && t <= 0.8)
+      times(4, (i, up) =>
+        b.dot(
+          ...polar(...root, angle + (i % 2 ? 0.12 : -0.12), length * lerp(0.4, 1, up)),
+          size * 0.036,
+          tones(level + 0.22),
+        ),
+      );
   });
 }
 
@@ -197,128 +249,24 @@ function bellHeather(b: Brush, line: string, size: number, tones: Ramp) {
   });
 }
 
-function plait(b: Brush, line: string) {
-  const path = curve(line);
-  const [tip, way] = [along(path, 1), heading(path, 1)];
-  times(40, () => b.flick(...tip, way + b.jitter(0.6), b.random(30, 62), 4, HAIR(b.random(0.7)), b.jitter(0.3)));
-  times(9, (i, t) =>
-    b.at(...along(path, 0.94 - t * 0.94), lerp(0.7, 1.15, t), heading(path, 1 - t) + (i % 2 ? -0.5 : 0.5), () =>
-      b.solid(oval(0, i % 2 ? 9 : -9, 27, 14), HAIR, { flow: 0, vary: 0.25 }),
-    ),
-  );
-  b.at(...tip, 1, way, () => {
-    for (const side of [-1, 1]) b.at(0, 0, [1, side], 0, () => b.solid('0 0!,-16 22,-4 36,12 26', '#f47c9c'));
-    b.solid(oval(0, 0, 7, 10), '#f47c9c');
-  });
-}
-
-/** One eye, swollen by its lens, about the middle of that lens. `side` is -1 on our left. */
-function magnifiedEye(b: Brush, side: number, gaze: Point) {
-  const lens = oval(0, 0, 92);
-  const facing = (text: string) => curve(text).map(([x, y]): Point => [x * side, y]);
-  const [upper, lower] = [facing('-62 16,-40 -24,4 -39,44 -24,68 6'), facing('68 6,42 36,0 45,-38 35,-62 16')];
-  const white = [...upper, ...lower];
-  const iris = ramp('#20242c #2c6054 #68a468 #e0b848');
-  b.paint(lens, (x, y) => SKIN(0.78 - 0.34 * step(58, 96, hypot(x, y)) - x / 700), {
-    flow: rings(0, 6),
-    vary: 0.05,
-    edge: 0,
-  });
-  b.cut(facing('-58 -12,-32 -44,8 -54,48 -38,68 -14'), 3.4, SKIN(0.2));
-  b.cut(facing('-40 48,0 58,46 47'), 2.4, SKIN(0.32));
-  b.wash(white, (_, y) => GLAZE(0.85 + y / 70));
-  b.clip(white, () => {
-    b.paint(oval(...gaze, 36), (x, y) => iris(1.35 - hypot(x - gaze[0], y - gaze[1]) / 34 + (y - gaze[1]) / 130), {
-      flow: rays(...gaze),
-      gap: 1.8,
-      vary: 0.35,
-      edge: 2.4,
-    });
-    b.dot(...gaze, 18);
-    b.shadow(ribbon(upper, 18), 0.3);
-    b.dot(gaze[0] - 13, gaze[1] - 13, 7.5, GLEAM);
-    b.dot(gaze[0] + 13, gaze[1] + 11, 3, GLEAM, 0.8);
-  });
-  b.line(lower, 2, SKIN(0.05));
-  b.cut(upper, 7.5);
-  times(9, (_, t) =>
-    b.flick(...along(upper, lerp(0.35, 0.95, t)), -PI / 2 + side * t * 1.1, 15, 2.6, b.ink, side * 0.4),
-  );
-  b.wash(lens, (x, y) => fade('#8ce0e0', 0.6 * step(66, 94, hypot(x, y))));
-  for (const radius of [76, 83]) b.cut(arc(0, 0, radius, radius, 0.1, 1.7), 2.2, GLEAM, 0.8);
-  b.cut(arc(0, 0, 76, 76, 3.3, 4.5), 11, GLEAM, 0.85);
-  metalRod(b, arc(0, 0, 94, 94, 0, TAU + 0.1, 90), 10);
-}
-
-function mossie(b: Brush) {
-  const head = shape('0 -220,160 -170,226 -30,212 90,140 190,0 240,-140 190,-212 90,-226 -30,-160 -170');
-  const form = b.form(head);
-  const cheeks = [near(-140, 122, 62, 44), near(140, 122, 62, 44)];
-  plait(b, '-214 -50,-270 -44,-330 -76');
-  plait(b, '214 -50,270 -30,326 -44');
-  for (const side of [-1, 1]) b.solid(oval(side * 228, 36, 26, 44), SKIN);
-  b.paint(head, (x, y) => mix(SKIN(0.58 + 0.4 * form.tone(x, y)), '#f0645c', 0.6 * nth(cheeks, x < 0 ? 0 : 1)(x, y)), {
-    flow: form.flow,
-    vary: 0.07,
-    edge: 1.6,
-  });
-  for (const side of [-1, 1])
-    b.at(0, 0, [side, 1], 0, () => {
-      const sweep = shape('0 -250!,170 -210,244 -90,240 10,218 20!,196 -62,120 -112,44 -134,0 -166!');
-      const sheen = near(90, -172, 80, 50);
-      b.clip(head, () => b.shadow(move(sweep, -4, 12), 0.25));
-      b.coat(sweep, (x, y) => HAIR(0.2 + 0.45 * sheen(x, y)), { flow: rings(20, 60), length: 60, vary: 0.12 });
-      b.carve(sweep, {
-        flow: rings(-30, 70),
-        gap: 7,
-        length: 70,
-        colour: side < 0 ? '#7870c0' : '#4868b8',
-        width: (x, y) => 0.1 + 0.5 * sheen(x, y),
-      });
-      times(5, (_, t) => b.flick(6 + t * 130, -168 + t * 46, 1.1, b.random(44, 62), 9, HAIR(0.15), -0.4));
-    });
-  for (const angle of [-2.9, -2.6, -2.3]) heatherSprig(b, [206, -84], angle, 130, nth(HEATHERS, 1), 4.4);
-  b.at(-170, -128, 1, -0.75, () => {
-    metalRod(b, segment(-34, 0, 34, 0), 9);
-    for (const x of [-24, 0, 24]) flower(b, x, 0, 13, ['#f890b0', '#fcd048'], { petals: 5, edge: 0.6 });
-  });
-  b.cut('-164 -92,-116 -112,-56 -100', 9, HAIR(0.2));
-  b.cut('50 -98,104 -108,160 -92', 9, HAIR(0.2));
-  b.shade('6 -10,26 40,56 96,40 122,0 124,22 90', 0.3, { colour: '#b04860' });
-  const tip = near(-4, 88, 34, 28);
-  b.wash(oval(0, 88, 64, 56), (x, y) => fade('#f4806c', 0.6 * tip(x, y)));
-  b.cut('-30 78,-42 96,-30 110,-16 108,0 116,16 108,30 110,42 96,30 78', 3.6, SKIN(0.02));
-  b.cut('-8 30,-10 64,-12 90', 9, SKIN(1), 0.8);
-  for (const [x, y] of b.scatter(oval(0, 98, 190, 42), 17, 13))
-    if (b.chance(0.55)) b.dot(x, y, b.random(1.2, 2.8), '#b4603c', 0.7);
-  for (const side of [-1, 1]) {
-    b.clip(head, () => b.shadow(ribbon(arc(side * 116 + 11, 15, 94, 94, 0, TAU, 80), 11), 0.3));
-    metalRod(b, segment(side * 208, -6, side * 236, -8), 8);
-  }
-  metalRod(b, '-26 -8,-14 -24,14 -24,26 -8', 9);
-  b.at(-116, 0, 1, 0, () => magnifiedEye(b, -1, [24, 17]));
-  b.at(116, 0, 1, 0, () => magnifiedEye(b, 1, [-14, 19]));
-}
-
-const charted = ([east, north]: Point): Point => [(east - 5600) * 0.029, (7200 - north) * 0.0205];
+const charted = ([east, north]: Point): Point => [(east - 5600) * 0.024, (7200 - north) * 0.0205];
 
 function chart(b: Brush) {
-  const sheet = rough(rect(-250, -250, 640, 460), 2, 30);
+  const sheet = rough(rect(-190, -210, 400, 410), 2, 30);
   const land = COASTS.ullasay.map(charted);
   const offshore = fromEdge(land);
-  const [ward, kirn] = [charted(LANDMARKS.ward), charted(LANDMARKS.kirn)];
+  const [ward, kirn] = [charted(LANDMARKS.ward), charted(KIRN)];
   const upland = near(...ward, 80, 74);
   const relief = ramp('#c4d874 #f4d878 #e4a878 #b484b8');
   b.shadow(move(sheet, 8, 14), 0.7);
   b.paint(sheet, '#fcecc0', { vary: 0.05 });
-  const sea = rect(-232, -232, 604, 424);
+  const sea = rect(-174, -194, 368, 378);
   b.paint(sea, (x, y) => mix('#58bcc4', '#d8ecd0', offshore(x, y) / 70), { vary: 0.05, edge: 1.4 });
   b.wash(
     sea,
     (x, y) => fade('#24788c', step(0.2, 0.08, fract(abs(offshore(x, y)) ** 0.6 / 1.7)) * step(70, 0, offshore(x, y))),
     0.5,
   );
-  times(11, (i) => b.fill(rect(-239, -232 + i * 40, 7, 20), SEPIA));
   for (const coast of [land, grow(COASTS.head.map(charted), 1.6)])
     b.paint(coast, (x, y) => relief(upland(x, y) * 1.1), { vary: 0.06, edge: 1.5 });
   for (const radius of [10, 26, 42])
@@ -350,17 +298,14 @@ function chart(b: Brush) {
         1.3,
         '#3888a0',
       );
-  b.at(196, 118, 1, 0, () => {
-    b.flat('-26 0!,28 -2!,18 14!,-18 14!', SEPIA);
-    b.flat('-16 -4!,-10 -36!,12 -54!,22 -6!', '#d0582c');
-  });
+  b.flat(poly('-140 -150,-130 -100,-140 -110,-150 -100'), SEPIA);
   b.dot(...kirn, 7, SEPIA);
-  for (const station of [[2700, 4700] as const, LANDMARKS.millLoch, LANDMARKS.longSand].map(charted)) {
-    b.line([station, between(station, kirn, 1.2)], 2.6, '#c01830');
+  for (const station of STATIONS.map(charted)) {
+    b.line([station, between(station, kirn, 1.2)], 4, '#c01830');
     b.flat(oval(...station, 5.5), GLEAM, 2);
   }
-  write(b, 'Ullasay', -222, -96, 36, { font: 'italic', colour: SEPIA, fit: 110 });
-  b.shade(rect(-60, -250, 50, 460), (x) => 0.3 * step(-10, -60, x));
+  write(b, 'N', -140, -156, 30, { font: 'sign', colour: SEPIA, align: 'centre' });
+  b.shade(rect(-60, -210, 50, 410), (x) => 0.3 * step(-10, -60, x));
 }
 
 function compass(b: Brush) {
@@ -375,7 +320,7 @@ function compass(b: Brush) {
     });
     times(90, (_, t) => b.flick(...polar(0, 0, t * TAU, radius - 9), t * TAU, 9, 1.6, METALS.brass(0.15)));
     b.paint(oval(0, 0, 103), '#fcf4d8', { flow: rings(0, 0), vary: 0.04, edge: 3 });
-    b.at(0, 4, 1, 0.3, () => {
+    b.at(0, 4, 1, -0.1, () => {
       times(65, (i, t) => b.line([polar(0, 0, t * TAU, i % 4 ? 91 : 85), polar(0, 0, t * TAU, 97)], 1.1));
       b.key(oval(0, 0, 52), 9, '#68bcc0');
       for (const [count, start, reach, colour] of [
@@ -393,7 +338,7 @@ function compass(b: Brush) {
         b.at(0, 0, 1, (i * PI) / 2, () => write(b, point, 0, -66, 23, { font: 'sign', align: 'centre' })),
       );
     });
-    b.at(0, 0, 1, -0.5, () => {
+    b.at(0, 0, 1, -0.3, () => {
       b.shadow(poly('4 -80,14 8,4 96,-6 8'), 0.4);
       b.flat(poly('0 -90,9 0,-9 0'), '#e02828');
       b.flat(poly('0 90,9 0,-9 0'), '#283058');
@@ -405,65 +350,175 @@ function compass(b: Brush) {
 }
 
 export default scene(
-  { colour: '#fff0b8', shade: '#482c78', ink: '#20122c', from: -2.4 },
+  { colour: '#ffe8a8', shade: '#482c78', ink: '#20122c', from: -2.6 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 400), ramp('#1c6cb4 #38a4d0 #98dcd8 #fcf0b8'), { wind: -0.3, swirl: 2, wisps: 1.6 });
-      b.paint(
-        '-8 250!,70 226,200 260,600 250,700 208,776 220!,776 420!,-8 420!',
-        (x, y) => mix('#b494d4', '#6c3c94', (y - 210) / 110 + 0.4 * noise(x, y, 40, 12)),
-        { flow: -0.2, vary: 0.25, edge: 0 },
-      );
+      const vapour = ramp('#6880b8 #a8a8cc #f0d8b8 #fff0c0 #fffcec');
+      sky(b, rect(-8, -8, 784, HORIZON + 16), ramp('#1c6cb4 #38a4d0 #98dcd8 #fcecb0 #ffd878'), {
+        sun: [0, 130],
+        wind: -0.2,
+        wisps: 1.4,
+      });
+      for (const [x, y, width, height] of [
+        [660, 130, 300, 104],
+        [110, 104, 250, 60],
+        [350, 60, 150, 44],
+        [716, 222, 170, 40],
+      ] as const)
+        cumulus(b, x, y, width, height, vapour);
     },
-    mossie: (b) => b.at(...FACE, 1, -0.11, () => mossie(b)),
-    moor(b) {
-      b.paint(MOOR, (x, y) => MOSS(0.24 + 0.22 * noise(x, y, 70)), { flow: -1.4, vary: 0.25, loose: true, edge: 0 });
-      for (const [x, y] of b.scatter(move(MOOR, 0, 30), 24, 26)) {
-        const mossy = near(660, 570, 150, 110)(x, y) > 0.35;
-        if (y > 520 && x > 60 && x < 540) continue;
-        if (mossy)
-          times(13, (_, t) =>
-            b.flick(
-              x,
-              y - 30,
-              t * TAU,
-              b.random(13, 21),
-              3.2,
-              MOSS(0.5 - 0.2 * sin(t * TAU + 0.7) + 0.25 * noise(x, y, 60)),
-            ),
-          );
-        else
-          heatherSprig(
-            b,
-            [x, y],
-            -PI / 2 + b.jitter(0.5),
-            b.random(60, 90) * lerp(0.6, 1.1, step(60, 220, abs(x - 410))),
-            b.pick(HEATHERS),
-            3.4,
-          );
+    distance(b) {
+      b.paint(rect(300, HORIZON, 480, 80), (_, y) => mix('#2468b8', '#40b4cc', (y - HORIZON) / 60), {
+        vary: 0.3,
+        edge: 0,
+      });
+      for (const [hill, dark, light] of [
+        [
+          '-8 190!,60 164,120 150,190 176,280 212,400 246,540 256,630 262,664 284!,650 310!,-8 310!',
+          '#7870b8',
+          '#e8b0b0',
+        ],
+        ['-8 226!,60 208,150 226,250 232,360 262,470 270,560 290!,-8 320!', '#5c489c', '#d888a8'],
+        ['-8 256!,90 248,220 270,330 272,440 300!,-8 320!', '#542c84', '#d8709c'],
+      ] as const) {
+        const slope = rough(shape(hill), 2.5, 18);
+        const crest = fromEdge(slope);
+        b.paint(
+          slope,
+          (x, y) =>
+            mix(dark, light, 0.2 + 0.7 * step(-26, 0, crest(x, y)) - x / 1300 + 0.24 * noise(x, y - x * 0.35, 70, 9)),
+          { flow: 0.3, gap: 2.2, length: 12, vary: 0.2, edge: 0 },
+        );
       }
     },
-    heatherBank(b) {
-      for (const [x, y] of b.scatter(rect(150, 412, 500, 70), 15, 22))
-        heatherSprig(b, [x, y], -PI / 2 + b.jitter(0.45), b.random(76, 108), b.pick(HEATHERS), 4.2);
+    moor(b) {
+      turf(b, MOOR, BENT_GRASS, { blade: [3, 26], tone: 0.04 });
     },
-    map: (b) => b.skewed([262, 826], [0.98, 0.1], [-0.14, 0.72], () => chart(b)),
-    blueTin(b) {
-      b.skewed([628, 636], [1, -0.16], [0.34, 0.62], () => {
-        const lid = shape('-86 -70!,86 -70!,100 -56,100 56,86 70!,-86 70!,-100 56,-100 -56');
-        b.shadow(move(lid, -4, 62), 0.7);
-        times(8, (_, t) =>
-          b.fill(move(lid, -15 * (1 - t), 44 * (1 - t)), t > 0.5 && t < 0.7 ? METALS.brass(0.6) : '#183478'),
-        );
-        b.paint(lid, (x, y) => mix('#58a0e4', '#2450ac', 0.5 + (x + y) / 260));
-        b.key(grow(lid, 0.86), 3, METALS.brass(0.8));
-        write(b, 'Lozenges', 8, 44, 30, { font: 'italic', align: 'centre', colour: '#f8e8b0' });
+    lochan(b) {
+      const water = ramp('#183c88 #2078c0 #50bcd8 #b8ecdc #fff4cc');
+      b.paint(rough(move(LOCHAN, -3, -6), 2, 8), '#5c3038', { flow: 1.5, length: 6, loose: true, edge: 0 });
+      b.paint(LOCHAN, (x, y) => water(0.8 - (y - 410) / 400 + 0.17 * noise(x, y, 90, 12)), {
+        length: 40,
+        vary: 0.06,
+        edge: 0,
+      });
+      b.carve(LOCHAN, { gap: 7, length: 30, colour: water(0.95), width: (x, y) => 0.3 * noise(x, y, 70, 20) });
+      b.clip(LOCHAN, () =>
+        b.clipOut(move(LOCHAN, 4, 20), () => b.carve(LOCHAN, { gap: 2.6, length: 22, width: 0.7, colour: '#68488c' })),
+      );
+      times(130, (_, t) => {
+        const [x, y] = along(LOCHAN, t);
+        if (noise(x, y, 40) > -0.1) tuft(b, x + b.jitter(8), y + b.jitter(3), (y - 300) / 11, { tones: MOSS });
       });
     },
+    ling(b) {
+      const [shore, clearing] = [fromEdge(LOCHAN), near(256, 540, 130, 110)];
+      for (const [x, y, size] of b.recede(rect(-20, 296, 810, 490), [5, 48], [1.5, 0.5])) {
+        const growth = noise(x + y, 50000 / (y - 170), 300, 60);
+        if (growth < b.random(-0.5, -0.2) || shore(x, y) < size * 0.3 || clearing(x, y) > 0.4) continue;
+        ling(
+          b,
+          x,
+          y,
+          size * b.random(0.8, 1.2),
+          nth(HEATHERS, 2 + 2 * noise(x, y, 200, 60)),
+          0.66 + 0.18 * noise(x, y, 260, 70),
+        );
+      }
+      boulder(b, 44, 420, 70, 40, { tones: SLAB });
+      for (const [x, y, length] of [
+        [520, 340, 24],
+        [556, 348, -26],
+        [640, 326, 20],
+      ] as const)
+        sheep(b, x, y, length, { pose: 'grazing' });
+    },
+    cloudShadows(b) {
+      const [far, close] = [near(260, 336, 330, 24), near(420, 740, 620, 90)];
+      b.shade(MOOR, (x, y) => 0.62 * step(0.3, 0.55, far(x, y) + close(x, y) + 0.14 * noise(x, y, 90, 14)), {
+        flow: 0,
+      });
+    },
+    surveyors(b) {
+      b.cast(572, [0.7, 0.1], () =>
+        figure(b, VARIANTS.mossieInSpectacles, {
+          at: [280, 572],
+          size: 340,
+          pose: 'point',
+          facing: 66,
+          carry: false,
+          leftFoot: [304, 568],
+          rightFoot: [272, 574],
+          head: { turn: -8, nod: -6 },
+          expression: 'calm',
+          wind: 0.3,
+          leftHand: { to: [368, 340], grip: 'point', palm: 'down' },
+        }),
+      );
+      b.cast(600, [0.7, 0.1], () =>
+        figure(b, CAST.ida, {
+          at: [150, 604],
+          size: 336,
+          pose: 'kneel-on-one',
+          facing: 68,
+          head: { nod: -16 },
+          expression: 'calm',
+          wind: 0.3,
+          inFront: 'near-arm',
+          leftHand: [240, 478],
+          rightHand: { to: [232, 456], grip: 'pinch' },
+          between: () => {
+            b.flat(poly('212 472,250 456,266 464,228 482'), '#fcf0d0');
+            b.line('212 474,228 484!,266 466', 2.4, '#286048');
+            b.line('224 440,242 466', 2.2, '#d02828');
+          },
+        }),
+      );
+      for (const [x, y] of points('84 610,126 622')) ling(b, x, y, 50, nth(HEATHERS, x), 0.7);
+      times(16, (_, t) => tuft(b, lerp(176, 320, t), lerp(612, 576, t) + b.jitter(5), 22, { tones: BENT_GRASS }));
+    },
+    beeLine(b) {
+      const flight = segment(396, 300, 610, 170);
+      for (const [t, length] of points('0.06 24,0.24 21,0.4 19,0.53 16,0.65 14,0.76 12,0.85 10,0.92 8,0.98 6')) {
+        b.glow(...along(flight, t), length * 1.1, '#ffd070', 0.9);
+        littleBee(b, along(flight, t), length, heading(flight, t), 1);
+      }
+    },
+    slab(b) {
+      const top = rough(poly('-20 690,70 650,250 644,380 690,500 770,560 870,540 990,-20 990'), 6, 30);
+      b.paint(poly('440 780,780 770,780 970,440 970'), (x, y) => MOSS(0.2 + 0.2 * noise(x, y, 50)), {
+        flow: -1.4,
+        loose: true,
+        edge: 0,
+      });
+      for (const [x, y] of b.scatter(poly('440 790,790 780,790 1010,540 1010'), 24, 30))
+        b.haze('#281858', 0.25, () =>
+          heatherSprig(b, [x, y], -PI / 2 + b.jitter(0.5), b.random(64, 96), b.pick(HEATHERS), 3),
+        );
+      crag(b, move(top, 16, 14), SLAB, { block: [40, 30], tone: 0.25 });
+      b.paint(top, (x, y) => SLAB(0.74 - (y - 650) / 800 + 0.14 * noise(x, y, 70, 30)), {
+        flow: 0.2,
+        length: 9,
+        vary: 0.25,
+        edge: 1.2,
+      });
+      b.clip(top, () => {
+        for (const { corners } of b.cells(top, 130, 70)) {
+          const joint = rough(poly(corners), 3, 14);
+          b.fill(joint, SLAB(b.random()), 0.22);
+          b.cut(joint, 2, SLAB(0.12));
+        }
+        for (const [x, y] of b.scatter(top, 36, 28))
+          if (b.chance(0.55)) lichen(b, x, y, b.random(6, 19), b.pick(['#f0a028', '#b4d0b0', '#e88420']));
+      });
+    },
+    map: (b) => b.at(368, 868, [0.74, 0.54], 0, () => b.at(0, 0, 1, -0.1, () => chart(b))),
     saucer(b) {
-      b.shadow(oval(SAUCER[0] + 20, SAUCER[1] + 36, 276, 126), 0.6);
-      b.solid(oval(SAUCER[0], SAUCER[1] + 11, 276, 131), GLAZE);
-      b.at(...SAUCER, [1, SAUCER_TILT], 0, () => {
+      b.at(...SAUCER, 0.53, 0, () => {
+        b.shadow(oval(44, 44, 280, 146), 0.6);
+        b.solid(oval(0, 14, 276, 150), GLAZE);
+      });
+      b.at(...SAUCER, [0.53, 0.53 * SAUCER_TILT], 0, () => {
         b.paint(oval(0, 0, 280), (x, y) => GLAZE(0.75 + (x + y) / 1100), { flow: rings(0, 0), vary: 0.04 });
         b.key(oval(0, 0, 272), 7, COBALT);
         b.key(oval(0, 14, 198), 4, COBALT);
@@ -477,76 +532,49 @@ export default scene(
       });
     },
     jam(b) {
-      const pool = shape(
-        '138 550,166 514,220 496,262 470,330 466,376 490,402 520,412 560,414 596,424 628,380 640,320 622,270 628,230 604,170 594',
-      );
-      const inset = fromEdge(pool);
-      const heap = near(290, 530, 90, 50);
-      const depth: Field = (x, y) => step(0, -20, inset(x, y)) * (0.8 + heap(x, y) + 0.3 * noise(x, y, 44, 28));
-      const slope: Field = (x, y) => (depth(x + 2, y + 2) - depth(x - 2, y - 2)) * 4;
-      b.fill(move(grow(pool, 1.04), 5, 6), '#f0506c', 0.45);
-      b.paint(pool, (x, y) => JAM(0.72 - 0.26 * depth(x, y) - 0.22 * slope(x, y)), {
-        flow: contours(depth),
-        length: 30,
-        vary: 0.05,
-      });
-      for (const [x, y] of points('300 492,246 522,352 530,296 548,206 560,338 584,268 588'))
-        b.at(x, y, 1, b.jitter(0.9), () => {
-          const rhubarb = rough(rect(-20, -10, 40, 20), 2.5, 12);
-          b.fill(move(rhubarb, 2, 5), JAM(0.1), 0.6);
-          b.paint(rhubarb, (_, v) => JAM(0.62 - v / 50), { vary: 0.22, length: 40, edge: 0 });
-          b.cut('-15 -8,-4 -9,8 -8', 2.4, '#ffd8d0');
+      b.at(SAUCER[0], SAUCER[1] + 4, 1, 0, () => {
+        const pool = b.blob(0, 0, 72, 38, 0.06);
+        const throughLight = near(26, 16, 44, 18);
+        b.fill(grow(pool, 1.09), '#fc8090', 0.6);
+        b.wash(pool, (x, y) => JAM(0.24 + 0.26 * hypot(x / 72, y / 38) ** 3 + 0.5 * throughLight(x, y)));
+        b.shadow(ribbon('10 -4,90 -40,176 -66', 9), 0.35);
+        b.solid(
+          ribbon('4 -10,50 -40,100 -66,150 -92', (t) => 6 + 12 * step(0.55, 0.9, t) * step(1.06, 0.92, t)),
+          METALS.tin,
+        );
+        b.at(-6, -4, 1, -0.4, () => {
+          b.solid(oval(0, 0, 28, 15), METALS.tin);
+          b.solid(oval(-4, 2, 25, 12), JAM, { from: 0.6, edge: 0, vary: 0.02 });
+          b.cut('-20 -1,-12 -6,0 -7', 3, GLEAM);
         });
-      b.carve(pool, {
-        flow: contours(depth),
-        gap: 7,
-        length: 34,
-        colour: GLEAM,
-        width: (x, y) => 0.5 * step(0.8, 1.3, slope(x, y)),
+        b.cut(arc(0, 0, 62, 30, 3, 4.2), 4.5, GLEAM, 0.9);
+        b.cut(arc(0, 0, 62, 31, 0.5, 1.2), 2, '#ffd8c0');
       });
-      for (const at of b.scatter(grow(pool, 0.85), 26, 18, 0.7)) b.dot(...at, b.random(0.6, 1.8), '#ffd8d0');
-      for (const [x, y, size] of [
-        [470, 730, 17],
-        [498, 752, 8],
-      ] as const) {
-        b.solid(b.blob(x, y, size, size * 0.66), JAM, { from: 0.9 });
-        b.dot(x - size * 0.35, y - size * 0.25, size * 0.17, GLEAM);
+    },
+    customers(b) {
+      for (const bearing of [0.1, 0.7, 1.15, 2.3, 2.8, 3.7, 4.2]) {
+        const at: Point = [SAUCER[0] + cos(bearing) * 88, SAUCER[1] + 2 + sin(bearing) * 52];
+        b.shadow(oval(at[0] + 6, at[1] + 6, 15, 9), 0.35);
+        littleBee(b, at, 44, bearing + PI + b.jitter(0.3), b.random(0.15, 0.45));
       }
     },
-    tallHeather(b) {
-      bellHeather(b, '-10 560,20 400,62 236', 40, nth(HEATHERS, 1));
-      bellHeather(b, '790 560,752 420,730 250', 40, nth(HEATHERS, 0));
-      bellHeather(b, '790 860,770 740,742 640', 42, nth(HEATHERS, 1));
-    },
-    pencil(b) {
-      b.at(404, 790, 1, 0.98, () => {
-        b.shadow(poly('0 0,40 -18,260 -18,260 0'), 0.45);
-        b.flat(poly('0 0,38 -10,38 10'), '#f4cc90');
-        b.fill(poly('0 0,13 -3.5,13 3.5'), '#c01830');
-        [0.3, 0.6, 0.82].forEach((tone, i) => b.paint(rect(37, -10 + i * 6.7, 230, 6.7), JAM(tone), { edge: 0.6 }));
-      });
-    },
-    compass: (b) => b.at(604, 866, 1.08, 0, () => compass(b)),
-    friends(b) {
-      bee(b, [236, 418], 0.8, 0.22);
-      bee(b, [128, 600], 1.12, -0.3);
-      bee(b, [96, 62], 0.56, 0.4, { flying: true });
-      bee(b, [664, 322], -0.72, -0.3, { flying: true });
-      bee(b, [672, 48], -0.46, -0.2, { flying: true });
-      bee(b, [388, 124], 0.46, -0.1);
+    compass: (b) => b.at(112, 908, 0.68, 0, () => compass(b)),
+    bellHeather(b) {
+      bellHeather(b, '800 800,772 560,744 350', 38, nth(HEATHERS, 0));
+      bellHeather(b, '740 990,716 740,684 470', 46, nth(HEATHERS, 1));
+      bellHeather(b, '660 1060,630 920,590 790', 44, nth(HEATHERS, 0));
+      bellHeather(b, '800 1080,776 940,750 820', 48, nth(HEATHERS, 2));
     },
     informant(b) {
-      for (const [x, y] of b.scatter(oval(520, 622, 70, 26), 7))
-        if (b.chance(0.5)) b.dot(x, y, b.random(0.6, 2), '#f03820');
-      bee(b, [562, 534], -1.5, -0.04, { livery: ROUGED });
-      for (const [x, y] of b.scatter(oval(560, 462, 70, 30), 8))
-        if (b.chance(0.4)) b.dot(x, y, b.random(0.8, 2), '#ff4828');
-      b.detail('red-bee', rect(368, 370, 380, 296));
+      b.at(592, 574, 0.98, -0.62, () => redBee(b));
+      for (const [x, y] of b.scatter(oval(520, 640, 50, 40), 9))
+        if (b.chance(0.3)) b.dot(x, y, b.random(0.6, 1.5), '#ff4828');
+      b.detail('red-bee', rect(468, 466, 230, 220));
     },
-    nearHeather(b) {
-      bellHeather(b, '-20 1010,14 880,30 760', 48, nth(HEATHERS, 0));
-      bellHeather(b, '820 1040,780 980,742 900', 48, nth(HEATHERS, 2));
+    afternoonSun(b) {
+      const slant = near(60, 380, 520, 300);
+      b.relight((x, y) => 0.88 + 0.44 * slant(x, y), { colour: '#ffb850' });
+      b.glow(-10, 140, 300, '#ffb048', 0.6);
     },
-    afternoonSun: (b) => b.shine(SHEET, (x, y) => 0.26 * step(700, 100, x) * step(260, 440, y), '#ffbc58'),
   },
 );
