@@ -1,21 +1,19 @@
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
-import { type Brush } from '../medium/brush';
+import type { Person } from '../figure/person';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { fromPath, near, type Field } from '../medium/fields';
-import { abs, atan2, clamp, cos, max, PI, round, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fromEdge, near, type Field } from '../medium/fields';
+import { abs, clamp, cos, lerp, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
-  along,
   arc,
   between,
-  bounds,
   centre,
-  curve,
+  distance,
   grow,
   heading,
-  inside,
   loft,
   move,
   oval,
@@ -28,33 +26,54 @@ import {
   rough,
   segment,
   shape,
+  type Point,
   type Shape,
 } from '../medium/shapes';
+import { boat } from '../motifs/boats';
+import { mackerel } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { scribble, write } from '../motifs/lettering';
+import { scribble } from '../motifs/lettering';
 import { drystoneWall, flagstones } from '../motifs/masonry';
-import { lichen } from '../motifs/rock';
+import { crag, lichen } from '../motifs/rock';
+import { calm, glitter } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { sky } from '../motifs/sky';
+import { surf } from '../motifs/surf';
 import { METALS, ROCKS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
-import { metalPlate, metalRod } from '../motifs/turned';
-import { bloom, wildFlower } from '../motifs/wild-flowers';
+import { tuft, turf } from '../motifs/turf';
+import { metalPlate } from '../motifs/turned';
+import { wildFlower } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
 import { chapel, gravestone } from '../places/outdoors/chapel';
+import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
+import { heapedCloud } from '../props/heaped-cloud';
 import { flyingStarling, starling } from '../props/starlings';
 
-const MAY_SKY = ramp('#1c6cb0 #2c98c4 #60c4d0 #c0e8d4 #fcf0c8');
-const MAY_CLOUD = ramp('#7488d0 #a8b0e4 #e4d0e0 #ffecd0 #fffdf4');
-const TURF = ramp('#0c2838 #14504c #2c8050 #7cb448 #dce474');
-const SQUILL = ramp('#2c3098 #4058d0 #6c8cf0 #a8c0fc #e8ecff');
+const MAY_SKY = ramp('#2050b0 #2878c8 #3c9cd0 #90d4d8 #f8f0cc');
+const MAY_CLOUD = ramp('#5878c0 #8c9cd8 #c8c4e0 #fcecd0 #fffdf0');
+const TURF = ramp('#0c2838 #14504c #2c8050 #84b840 #e8e870');
+const SQUILL = ramp('#242888 #3850d0 #6088f4 #a0c0fc #e8ecff');
 const EARTH = ramp('#241428 #502830 #8c4c34 #cc8850');
 const LICHENS = ['#f49820', '#f8b830', '#e87818', '#c8dcb0'];
-const LOOKING_UP = view({ eye: [17, -56, 3.5], target: [0, -7, 22], at: [296, 414], scale: 14.6 });
-const PORCH_FACE = LOOKING_UP.wall([0, -13], [5.5, -13]);
-const GABLE = poly('-5.5 0,-5.5 9,0 15,5.5 9,5.5 0');
-const TOWER_FACE = LOOKING_UP.wall([-7, -7], [7, -7]);
+
+const KIRKYARD = view({ eye: [-36, -68, 8], target: [0, -7, 22], at: [346, 392], scale: 12.4 });
+const PORCH_FACE = KIRKYARD.wall([0, -13], [5.5, -13]);
+const TOWER_FACE = KIRKYARD.wall([-7, -7], [7, -7]);
+const HORIZON = 536;
+const PATH = loft('336 676,352 716,420 770,440 850,430 975', '424 668,470 706,570 760,680 850,770 975');
+/** Where a point one unit above the ground throws its shadow. */
+const SHADOW_FALL: Point = [-0.8, -0.1];
+
+/** How tall Ida would stand on the ground at this level of the sheet. */
+const statureAt = (y: number) => (y - HORIZON) * lerp(0.55, 0.92, step(660, 860, y));
+
+/** Above 0 where the squill grows. The drifts broaden as they come nearer. */
+const drift: Field = (x, y) => {
+  const nearness = (y - 520) / 300;
+  return 0.14 + noise((x - 384) / nearness + 900, 420 / nearness + x * 0.1, 190, 62) + 0.25 * noise(x, y, 22, 7);
+};
 
 /** One six-pointed star of spring squill. */
 function squillStar(b: Brush, x: number, y: number, radius: number, tone: number) {
@@ -89,25 +108,62 @@ function crust(b: Brush, stone: Shape, count: number, radius: number) {
   );
 }
 
-/** A slab about 100 wide standing on 0, 0, with its thickness showing on the right. */
-function headstone(b: Brush, outline: string, colour: Colour, carving: (cut: Colour) => unknown) {
-  const slab = rough(outline, 1, 12);
-  b.shadow('-52 0,0 -10,110 -22,130 -8,56 8', 0.45);
-  b.paint(move(slab, 11, -1), b.lit(colour, -0.6));
-  b.paint(slab, (x, y) => b.lit(mix(colour, '#68906c', step(-50, 10, y) * 0.6), 0.25 * noise(x, y, 22, 60) - x / 300), {
-    flow: PI / 2,
-    vary: 0.12,
-  });
-  b.key(move(grow(slab, 0.88), 0.8, 0.8), 1.4, b.lit(colour, 0.6));
-  b.key(grow(slab, 0.88), 1.1, b.lit(colour, -0.6));
-  crust(b, slab, 9, 7);
-  carving(b.lit(colour, -0.85));
+const SLABS = {
+  round: '-46 0!,-46 -104!,-32 -136,0 -148,32 -136,46 -104!,46 0!',
+  pointed: '-44 0!,-44 -110,0 -168!,44 -110,44 0!',
+  shouldered: '-50 0!,-50 -116!,-38 -118!,-28 -138,0 -148,28 -138,38 -118!,50 -116!,50 0!',
+  cross: '-26 0!,-14 -110!,-48 -106!,-48 -142!,-14 -138!,-17 -180!,17 -180!,14 -138!,48 -142!,48 -106!,14 -110!,26 0!',
+};
+
+function wingedHourglass(b: Brush, colour: Colour) {
+  for (const way of [-1, 1])
+    b.at(0, -112, way, 0, () =>
+      times(5, (i) => leaf(b, 7, i, -0.5 + i * 0.3, 25 - i * 3, colour, { width: 0.3, edge: 0.6, bend: 0.1 })),
+    );
+  b.flat(poly('-8 -126,8 -126,1 -113,8 -100,-8 -100,-1 -113'), colour);
 }
 
-function epitaph(b: Brush, lines: readonly string[], y: number, size: number, colour: Colour) {
-  lines.forEach((line, i) =>
-    write(b, line, 0, y + i * size * 1.2, size, { font: 'sign', align: 'centre', colour, fit: 74 }),
+/** A lichened slab that faces the sun, with its shadow along the turf. */
+function headstone(b: Brush, [x, y]: Point, kind: keyof typeof SLABS, colour: Colour, lean: number) {
+  const size = statureAt(y) / 270;
+  const slab = rough(SLABS[kind], 1.4, 12);
+  b.shadow(
+    slab.map(([u, v]): Point => [x + (u * 0.8 + v) * size, y + (v * 0.1 - u * 0.22) * size]),
+    0.55,
   );
+  b.skewed([x, y], [size * 0.86, -size * 0.06], [-lean * size, size], () => {
+    for (const depth of [-15, -8]) b.paint(move(slab, depth, -1), b.lit(colour, -0.7), { edge: depth < -10 ? 1 : 0 });
+    b.paint(
+      slab,
+      (u, v) => b.lit(mix(colour, '#58806c', step(-60, 10, v) * 0.7), 0.25 * noise(u, v, 22, 60) + u / 220),
+      { flow: PI / 2, vary: 0.12 },
+    );
+    b.key(move(grow(slab, 0.86), -1, 1), 1.6, b.lit(colour, 0.6));
+    b.key(grow(slab, 0.86), 1.3, b.lit(colour, -0.6));
+    if (kind !== 'cross') {
+      wingedHourglass(b, b.lit(colour, 0.5));
+      times(4, (row) =>
+        scribble(b, -29 + (row % 2) * 6, -80 + row * 14, 58 - (row % 2) * 12, 11, b.lit(colour, -0.85)),
+      );
+    }
+    crust(b, slab, 8, 8);
+    times(10, (_, t) => tuft(b, t * 112 - 62, 6, b.random(14, 30), { tones: TURF }));
+  });
+}
+
+/** Two carved bands plaited along a straight line. */
+function plait(b: Brush, from: Point, to: Point, width: number, tones: Ramp) {
+  const crossings = round(distance(from, to) / width);
+  const across = heading([from, to], 0.5) + PI / 2;
+  for (const way of [-1, 1])
+    times(crossings, (i) => {
+      const band = times(12, (_, t) =>
+        polar(...between(from, to, (i + t) / crossings), across, way * cos(t * PI) * width * 0.5),
+      );
+      b.line(band, width * 0.42, tones(0.08));
+      b.line(band, width * 0.28, tones(0.6));
+      b.cut(move(band, 1.4, -1), width * 0.1, tones(0.9));
+    });
 }
 
 function appleBlossom(b: Brush) {
@@ -131,289 +187,246 @@ function appleBlossom(b: Brush) {
   }
 }
 
-function clods(b: Brush, heap: Shape) {
-  for (const [x, y] of b.scatter(heap, 9, 6))
-    b.solid(
-      b.blob(x, y, b.random(2, 8), b.random(2, 7), 0.6, 11),
-      b.chance(0.04) ? '#c8b0b0' : EARTH(0.55 + 0.3 * noise(x, y, 30, 16) + b.jitter(0.12)),
-      { edge: 0 },
-    );
-}
-
-/** A long drift of fair-weather cloud, curdled like a fleece and breaking up at its edges. */
-function fleece(b: Brush, course: string, depth: number) {
-  const spine = curve(course);
-  const [away, slope] = [fromPath(spine), heading(spine, 0.5)];
-  const mass: Field = (x, y) => 0.62 - away(x, y) / depth + 0.4 * noise(x, y + x * 0.3, 90, 40);
-  const thickness: Field = (x, y) =>
-    mass(x, y) + 0.34 * abs(noise(x, y + x * 0.2, 34, 22)) + 0.14 * abs(noise(x, y, 13, 10)) - 0.2;
-  const tone: Field = (x, y) => round(5 * (0.66 + 1.5 * (thickness(x, y) - thickness(x - 5, y - 10)))) / 5;
-  const box = bounds(spine);
-  const reach = rect(box.x - depth, box.y - depth, box.width + depth * 2, box.height + depth * 2);
-  b.wash(reach, (x, y) => fade(MAY_CLOUD(tone(x, y)), step(0, 0.04, thickness(x, y))), 0.5);
-  b.carve(reach, {
-    flow: slope,
-    gap: 3.2,
-    length: 26,
-    colour: (x, y) => MAY_CLOUD(tone(x, y) + b.jitter(0.22)),
-    width: (x, y) => 0.5 * step(-0.16, 0.1, thickness(x, y)),
-  });
-}
-
 export default scene(
-  { colour: '#fff0c4', shade: '#403c94', ink: '#1c1838', from: -2.2 },
+  { colour: '#ffe8b0', shade: '#38388c', ink: '#1c1838', from: -0.75 },
   {
-    sky(b) {
-      sky(b, rect(-8, -8, 784, 720), MAY_SKY, { wind: -0.4, swirl: 1.4 });
-      fleece(b, '-70 150,50 124,160 110,300 130', 70);
-      fleece(b, '-70 350,40 326,140 330,260 290', 84);
-      fleece(b, '-60 570,40 550,130 540,240 510', 56);
-      fleece(b, '360 300,520 270,660 220,830 150', 100);
-      fleece(b, '310 70,420 50,520 20,620 -50', 46);
-      fleece(b, '560 420,680 380,750 370,840 330', 76);
-      fleece(b, '640 520,720 500,830 490', 40);
-    },
-    murmuration(b) {
-      const stream = curve('-20 470,90 440,150 330,70 270,130 210,330 220,480 200,600 150');
-      times(500, (_, t) => {
-        const [x, y] = along(stream, t);
-        const spread = 24 + 14 * sin(t * 17);
-        const at = polar(x, y, b.random(TAU), spread * sqrt(b.random()));
-        const [span, bank] = [3.4 + t * t * 4, b.jitter(0.5)];
-        for (const wing of [-0.8, -2.3]) b.flick(...at, wing + bank, span * 1.15, span * 0.26, b.ink, cos(wing) * 0.4);
-        b.dot(...at, span * 0.2);
-      });
-    },
-    hills(b) {
-      turf(
+    sky: (b) => sky(b, rect(-8, -8, 784, 560), MAY_SKY, { wind: -0.3, wisps: 0.7 }),
+    clouds(b) {
+      mackerel(b, rect(-60, -70, 900, 300), ramp('#3878c8 #4890d8 #a4ccf0'), { size: 11, slant: -0.3 });
+      heapedCloud(
         b,
-        '-8 620!,80 600,300 610,560 590,690 548,776 560!,776 720!,-8 720!',
-        ramp('#403878 #7060a4 #a888b8 #d8b8b0'),
-        { blade: [1, 3] },
+        [
+          [690, 150, 62],
+          [610, 230, 58],
+          [760, 250, 74],
+          [540, 330, 44],
+          [660, 350, 92],
+          [440, 450, 56],
+          [780, 450, 70],
+          [550, 450, 68],
+          [670, 476, 44],
+        ],
+        MAY_CLOUD,
+        {
+          from: -1.1,
+          tone: (_, y) => -0.03 - 0.24 * step(400, 480, y),
+          density: (x, y) => step(486, 456, y + 14 * noise(x, y, 90, 9)),
+        },
       );
-      fields(b, loft('-8 636,200 630,560 630,776 600', '-8 700,300 700,560 700,776 700'), 12, 3);
-      drystoneWall(b, '-8 716,300 706,776 716', 42, ROCKS.sandstone);
+      heapedCloud(
+        b,
+        [
+          [60, 230, 50],
+          [150, 300, 48],
+          [10, 320, 56],
+          [90, 390, 60],
+        ],
+        MAY_CLOUD,
+        { tone: -0.08 },
+      );
+      cloudBank(b, '430 506,600 496,820 502', 16, ramp('#a0b0dc #e8e0e0 #fffcec'));
     },
-    turf: (b) => turf(b, rect(-8, 702, 784, 270), TURF, { blade: [5, 30] }),
-    chapel: (b) => chapel(b, LOOKING_UP, { graveyard: false, time: [11, 0] }),
+    bay(b) {
+      const water = rect(300, HORIZON, 480, 130);
+      calm(b, water, ramp('#142868 #184c98 #1c84b4 #48c4c0 #c8f4dc'), { tone: (_, y) => (y - 600) / 170 });
+      glitter(b, water, 750, { width: 70 });
+      b.haze('#88a8d8', 0.25, () => {
+        crag(b, poly('548 548,554 534,618 534,626 548'), ROCKS.sandstone, { block: [6, 10] });
+        b.paint('552 537!,570 525,598 522,620 536!', TURF(0.7), { edge: 0 });
+        turf(b, '-8 430!,120 440,320 480!,320 660!,-8 660!', ramp('#403878 #7060a4 #88a060 #d0d070'), {
+          blade: [1, 3],
+        });
+      });
+      surf(b, '544 549,630 549', 1.6);
+      boat(b, 716, 574, 30, { sail: '#c05830', colour: '#d83828' });
+    },
+    roofs(b) {
+      for (const [of, x, y, scale] of [
+        ['baker', 756, 648, 2.6],
+        ['weaver', 578, 648, 2.8],
+      ] as const)
+        house(b, view({ at: [x, y], scale, yaw: -30, pitch: 10 }), { of, smoke: false });
+      drystoneWall(b, '-8 660,300 650,560 662,776 690', [24, 38], ROCKS.sandstone);
+    },
+    turf: (b) => turf(b, '-8 656!,300 646,560 660,776 686!,776 968!,-8 968!', TURF, { blade: [3, 24], tone: 0.1 }),
+    chapel: (b) => chapel(b, KIRKYARD, { graveyard: false, time: [11, 0] }),
     weathering(b) {
-      const front = TOWER_FACE.rect(0, 0, 14, 44);
-      b.shade(TOWER_FACE.rect(0, 42.6, 14, 1.4), 0.6);
-      b.clipOut(PORCH_FACE.map(GABLE), () =>
-        b.clip(front, () => b.shade(TOWER_FACE.map(poly('7 15,14 9,14 0,7 0')), 0.7)),
-      );
-      b.shade(LOOKING_UP.wall([7, -7], [7, 7]).rect(0, 0, 14, 44), 0.3);
-      b.shade(LOOKING_UP.wall([7, 7], [16, 7]).map(poly('0 0,0 29,2.6 27,2.6 0')), 0.55);
-      b.shine(PORCH_FACE.map(GABLE), 0.3, '#ffd8a0');
-      for (const [u, v] of points('0.6 14,1 17,13 15,13.4 26,0.8 27,1 35,13 35,13 41,1 41,12.6 17'))
-        times(34, () => {
+      const gable = PORCH_FACE.map(poly('-5.5 0,-5.5 9,0 15,5.5 9,5.5 0'));
+      b.blend('overlay', () => {
+        b.clipOut(gable, () => b.fill(TOWER_FACE.rect(0, 9, 14, 35), '#f09858', 0.34));
+        b.fill(gable, '#f09858', 0.34);
+      });
+      const west = KIRKYARD.wall([-7, 7], [-7, -7]);
+      const naveFront = KIRKYARD.wall([-16, 7], [-7, 7]);
+      for (const [wall, width, height] of [
+        [west, 14, 35],
+        [naveFront, 9, 21],
+      ] as const)
+        for (const [u, v] of b.scatter(rect(0.3, 0.3, width - 0.6, height), 0.42, 0.3))
+          if (noise(u, v, 3.4, 3) + 0.6 * step(5, 0, v) > b.random(0.46, 0.6))
+            b.fill(
+              b.blob(...wall.point(u, v), b.random(1.2, 3), b.random(1, 2.4), 0.4),
+              v < 5 ? TURF(b.random(0.4, 0.9)) : b.pick(LICHENS),
+              0.6,
+            );
+      b.shade(west.rect(0, 0, 14, 44), (_, y) => 0.42 - y / 3000);
+      b.shade(TOWER_FACE.rect(0, 42.8, 14, 1.2), 0.6);
+      for (const [u, v] of points('0.6 15,1 17,13 15,13.4 26,0.8 27,1 35,13 35,13 41,1 41,12.6 17'))
+        times(30, () => {
           const [across, down] = [b.jitter(1) * b.random(1.3), b.jitter(2) * b.random(1.3)];
           const at = TOWER_FACE.point(clamp(u + across, 0.2, 13.8), v + down);
-          b.fill(b.blob(...at, b.random(1, 4.6 - abs(down)), b.random(1, 3), 0.4), b.pick(LICHENS), 0.9);
+          b.fill(b.blob(...at, b.random(1, 3.6 - abs(down)), b.random(1, 2.4), 0.4), b.pick(LICHENS), 0.9);
         });
-    },
-    rainPipe(b) {
-      const east = LOOKING_UP.wall([7, -7], [7, 7]);
-      const verdigris = ramp('#0c2c3c #146068 #28a09c #b0e8d0');
-      metalRod(b, [east.point(11, 0, 0.3), east.point(11, 27, 0.3)], 6, verdigris);
-      for (const v of [3, 10, 17, 27])
-        metalPlate(b, move(rect(-7, -4, 14, v > 20 ? 14 : 6), ...east.point(11, v, 0.3)), verdigris);
-    },
-    porch(b) {
-      for (const way of [-1, 1]) {
-        b.shade(
-          PORCH_FACE.map(
-            poly([
-              [0, 15],
-              [way * 5.5, 9],
-              [way * 5.5, 7.8],
-              [0, 13.6],
-            ]),
-          ),
-          0.6,
-        );
-        times(6, (i) =>
-          b.paint(
-            patch((u, v) => PORCH_FACE.point(way * u * 6.2, 15.9 - u * 6.7 - v * 1.2, 0.1), i / 6, 0, 1 / 6, 1),
-            mix('#fce4c0', '#e0a080', b.random(0.6)),
-          ),
-        );
-      }
-      for (const u of [-0.5, 0.6]) metalRod(b, arc(...PORCH_FACE.point(u, 5.9), 5, 6, 0, TAU), 1.8);
-      starling(b, ...PORCH_FACE.point(-3.4, 12, 0.3), -0.32);
     },
     watcher(b) {
       for (const u of [4.7, 9.3]) {
         const opening = TOWER_FACE.map(move('-2 0!,-2 4,0 6.6!,2 4,2 0!', u, 35.8));
         const [x, y] = TOWER_FACE.point(u, 35.8);
         const occupied = u > 7;
-        b.key(opening, 8, '#f8dcb8');
-        b.flat(opening, '#1c2848');
+        b.key(opening, 7, '#fce0b0');
+        b.flat(opening, '#1c2040');
         b.clip(opening, () => {
           if (occupied)
             figure(b, CAST.rendall, {
-              at: [x, y + 102],
-              size: 150,
+              at: [x, y + 68],
+              size: 112,
               pose: 'hands-clasped',
-              facing: -10,
+              facing: 30,
               head: { nod: 14 },
               expression: 'stern',
             });
-          times(occupied ? 3 : 8, (i) => b.flat(TOWER_FACE.rect(u - 2, 41.8 - i * 0.82, 4, 0.48), '#7894b4'));
+          times(occupied ? 2 : 8, (i) => b.flat(TOWER_FACE.rect(u - 2, 41.8 - i * 0.82, 4, 0.48), '#7894b4'));
         });
       }
-      b.detail('two-times', TOWER_FACE.rect(1.4, 18, 11.2, 25));
+      b.detail('two-times', TOWER_FACE.rect(1, 18, 12, 25));
     },
     path(b) {
-      flagstones(
-        b,
-        loft('176 750,270 752,372 756', '262 968,370 968,480 968'),
-        3,
-        9,
-        ramp('#1c4040 #706080 #b88c88 #e8b890 #fce4b8'),
-      );
-    },
-    farStones(b) {
-      b.at(424, 776, 0.62, 0.08, () =>
-        headstone(b, '-46 0!,-46 -110,0 -168!,46 -110,46 0!', '#a8b0c0', (cut) =>
-          epitaph(b, ['LOST', 'AT SEA'], -104, 20, cut),
-        ),
-      );
-      b.at(28, 742, 0.72, -0.06, () =>
-        headstone(
-          b,
-          '-24 0!,-14 -120!,-50 -116!,-50 -156!,-14 -152!,-18 -196!,18 -196!,14 -152!,50 -156!,50 -116!,14 -120!,24 0!',
-          '#e0c0a8',
-          (cut) => b.key(oval(0, -136, 9), 3, cut),
-        ),
-      );
-      gravestone(b, view({ at: [488, 762], scale: 27, yaw: 12, pitch: 4 }), { kind: 'amalia' });
+      flagstones(b, (u, v) => PATH(v ** 1.7, u), 4, 15, ramp('#2c5040 #907080 #d09c88 #f0c898 #fcecc0'));
+      for (const side of [0, 1])
+        times(70, (_, t) => {
+          const [x, y] = PATH(t, side + b.jitter(0.04));
+          tuft(b, x, y + 3, statureAt(y) * 0.06, { tones: TURF });
+        });
     },
     squill(b) {
-      const path = poly('172 730,378 730,466 968,278 968');
-      for (const [x, y, size] of b.recede(rect(-8, 744, 784, 226), [8, 38], [0.8, 0.42]))
-        if (!inside(path, x, y) && noise(x, y + x * 0.15, 130, 30) > b.random(-0.35, 0.1)) squillPlant(b, x, y, size);
+      const [ground, offPath] = [poly('-8 672,300 684,470 672,776 696,776 968,-8 968'), fromEdge(patch(PATH))];
+      b.wash(ground, (x, y) =>
+        fade(SQUILL(0.3 + 0.2 * noise(x, y, 40, 10)), 0.9 * step(0, 0.25, drift(x, y)) * step(2, 12, offPath(x, y))),
+      );
+      for (const [x, y, size] of b.recede(ground, [2.6, 11], [1.15, 0.62]))
+        if (offPath(x, y) > 3 && drift(x, y) > b.random(-0.16, 0.16)) {
+          const tone = 0.62 + 0.2 * noise(x, y, 50, 14) + b.jitter(0.2);
+          if (size < 5) b.dot(x, y - size, size * 0.42, SQUILL(tone));
+          else squillStar(b, x, y - size, size * 0.66, tone);
+        }
     },
-    stoneShadows(b) {
-      b.shade('150 900,250 860,330 846,372 856,366 880,290 930,190 968', 0.5, { flow: -0.4 });
-      for (const [x, y] of points('262 812,300 846,392 826,300 936,366 796,232 790')) {
-        tuft(b, x, y, (y - 720) * 0.13, { tones: TURF });
-        bloom(b, 'daisy', x + 4, y - 10, (y - 660) * 0.036);
-      }
+    sheep(b) {
+      b.shadow(oval(348, 701, 40, 5), 0.5);
+      sheep(b, 360, 704, 70, { pose: 'looking' });
+      b.detail('sheep-in-porch', rect(320, 618, 100, 94));
     },
-    latecomers(b) {
-      b.cast(790, [0.5, -0.1], () =>
+    stones(b) {
+      headstone(b, [596, 690], 'cross', '#e8c8a8', 0.05);
+      gravestone(b, view({ at: [222, 706], scale: 19, yaw: -24, pitch: 8 }), { kind: 'amalia' });
+      headstone(b, [160, 784], 'pointed', '#e0b098', 0.09);
+      headstone(b, [770, 800], 'round', '#b8c0c0', -0.06);
+    },
+    sexton(b) {
+      const crake: Person = { ...CAST.crake, build: { ...CAST.crake.build, stoop: 24, girth: 0.92 } };
+      let hat: Point = [0, 0];
+      b.cast(868, SHADOW_FALL, () => {
+        ({ hat } = figure(b, crake, {
+          at: [482, 864],
+          size: statureAt(864),
+          pose: 'stand',
+          facing: 42,
+          above: 6,
+          expression: 'stern',
+          adjust: { lean: 5, curl: 10 },
+          head: { turn: 2, nod: -20 },
+          rightHand: { to: [550, 712], grip: 'grip', palm: 'down' },
+          carry: false,
+          wind: -0.3,
+          leftHand: { to: [563, 715], grip: 'grip', palm: 'down' },
+          behind() {
+            wood(b, ribbon(segment(556, 718, 552, 830), 6.5), '#c88c4c', { angle: 1.6, knots: 0 });
+            wood(b, ribbon(segment(541, 718, 571, 719), 6.5), '#c88c4c', { knots: 0 });
+            const blade = shape('548 808!,557 808!,558 826!,570 827!,569 860,551 872,534 859,534 826!,547 826!');
+            metalPlate(b, blade, METALS.tin);
+            b.carve(blade, { flow: 1.5, colour: EARTH(0.6), width: (_, y) => step(836, 872, y) });
+          },
+        }));
+      });
+      b.at(hat[0] - 14, hat[1] - 9, 0.74, -0.5, () => appleBlossom(b));
+      b.detail('blossom', oval(hat[0] - 6, hat[1] - 10, 39));
+    },
+    ida(b) {
+      b.cast(930, SHADOW_FALL, () =>
         figure(
           b,
           { ...CAST.ida, hands: { left: '#faf3e2', right: '#faf3e2' } },
           {
-            at: [340, 790],
-            size: 184,
+            at: [668, 930],
+            size: statureAt(930) * 0.95,
             pose: 'hands-on-hips',
-            facing: 25,
-            above: -4,
-            head: { turn: 20, nod: -10 },
-            expression: 'cross',
+            facing: -128,
+            above: 8,
+            wind: -0.3,
+            head: { turn: 22, nod: -12 },
+            expression: 'stern',
           },
         ),
       );
-      sheep(b, 236, 772, 100, { pose: 'looking' });
-      b.detail('sheep-in-porch', rect(184, 684, 112, 94));
     },
-    spoilHeap(b) {
-      const heap = shape('470 968,500 915,570 886,660 880,740 900,790 968');
-      b.solid(heap, EARTH);
-      clods(b, heap);
-    },
-    sexton(b) {
-      const { hat } = figure(b, CAST.crake, {
-        at: [660, 926],
-        size: 560,
-        pose: 'hands-on-hips',
-        facing: -40,
-        above: 0,
-        expression: 'stern',
-        head: { turn: -8, nod: 5, tilt: -5 },
-        carry: false,
-        adjust: { lean: 4 },
-        wind: 0.25,
-        rightHand: { to: [528, 664], grip: 'grip', palm: 'down' },
-        behind() {
-          wood(b, ribbon(segment(524, 668, 532, 840), 13), '#c88c4c', { angle: 1.52, knots: 0 });
-          wood(b, ribbon(segment(496, 670, 554, 667), 13), '#c88c4c', { knots: 0 });
-          const blade = shape('524 800!,539 800!,542 836!,570 836!,572 900,536 922,498 904,494 840!,523 838!');
-          metalPlate(b, blade, METALS.tin);
-          b.cut('531 810,533 850,534 880', 6, METALS.tin(0.3));
-          b.carve(blade, { flow: 1.5, colour: EARTH(0.7), width: (x, y) => step(845, 910, y) + 0.3 * noise(x, y, 12) });
-          clods(b, oval(534, 916, 50, 16));
-        },
+    nearStone: (b) => headstone(b, [276, 892], 'shouldered', '#d89070', -0.07),
+    wheelCross(b) {
+      const stone = ramp('#0c1428 #1c3448 #386068 #88a490 #fcecb0');
+      b.at(78, 600, 1, 0.04, () => {
+        const cross = rough(
+          poly('-44 420,-28 34,-20 20,-88 27,-88 -27,-20 -20,-27 -92,27 -92,20 -20,88 -27,88 27,20 20,28 34,44 420'),
+          1.6,
+          14,
+        );
+        const weathered = (x: number, y: number) => stone(0.52 - y / 1500 + x / 500 + 0.14 * noise(x, y, 24, 50));
+        const wheel = ribbon(arc(0, 0, 60, 60, 0, TAU), 19);
+        for (const part of [wheel, cross]) b.paint(move(part, -13, 2), stone(0.14));
+        for (const part of [wheel, cross]) {
+          b.flat(move(part, 3, -2), stone(1));
+          b.paint(part, weathered, { flow: PI / 2, vary: 0.2, edge: 0.5 });
+        }
+        plait(b, [0, 40], [0, 400], 30, stone);
+        for (const angle of [0, PI, -PI / 2]) plait(b, polar(0, 0, angle, 24), polar(0, 0, angle, 82), 20, stone);
+        b.solid(oval(0, 0, 16), stone);
+        crust(b, cross, 22, 8);
       });
-      b.at(hat[0] + 8, hat[1] - 14, 1.2, 0.2, () => appleBlossom(b));
-      b.detail('blossom', oval(hat[0] + 10, hat[1] - 22, 46));
-    },
-    mendedCoat(b) {
-      for (const [x, y, angle, colour] of [
-        [626, 756, 0.14, '#9c8c48'],
-        [676, 778, -0.1, '#28503c'],
-      ] as const)
-        b.at(x, y, 1, angle, () => {
-          const mend = rect(-16, -18, 32, 36);
-          b.paint(mend, colour, { vary: 0.3 });
-          times(22, (_, t) =>
-            b.flick(
-              ...along(grow(mend, 0.82), t * 0.99),
-              atan2(along(mend, t)[1], along(mend, t)[0]),
-              7,
-              1.3,
-              '#f0e0b0',
-            ),
-          );
-        });
-      b.at(672, 700, 1, -0.06, () => {
-        for (const angle of [-0.25, 0.1])
-          b.at(0, 6, 1, angle, () => {
-            b.flat(rect(-4, -48, 8, 50), '#ecc888');
-            times(9, (i) => b.line(segment(-4, -44 + i * 5, i % 2 ? 0 : 2, -44 + i * 5), 0.7));
-          });
-        b.solid('-21 0!,21 0!,20 30,0 38,-20 30', '#4c7434', { depth: 6 });
-      });
-    },
-    manWhoWasRight(b) {
-      b.at(84, 968, 1.56, 0.06, () =>
-        headstone(b, '-50 0!,-50 -116!,-38 -118!,-28 -138,0 -148,28 -138,38 -118!,50 -116!,50 0!', '#d8a098', (cut) => {
-          for (const way of [-1, 1])
-            b.at(0, -116, way, 0, () =>
-              times(5, (i) =>
-                leaf(b, 7, i, -0.5 + i * 0.3, 25 - i * 3, '#f8dcc0', { width: 0.3, edge: 0.6, bend: 0.1 }),
-              ),
-            );
-          b.flat(poly('-8 -130,8 -130,1 -117,8 -104,-8 -104,-1 -117'), '#f8dcc0');
-          epitaph(b, ['GONE', 'BEFORE'], -80, 16, cut);
-          for (const y of [-48, -39]) scribble(b, -30, y, 60, 8, cut);
-        }),
-      );
-      starling(b, 104, 740, 1.05, { singing: true });
-    },
-    nearFlowers(b) {
-      for (const [x, y] of points('214 930,470 880,752 880')) wildFlower(b, 'primrose', x, y, 56);
-      for (const [x, y] of points(
-        '10 985,50 1000,96 996,140 1004,186 985,230 1000,270 990,500 1000,560 1010,690 1006,730 985,765 1000',
-      ))
-        squillPlant(b, x, y, b.random(54, 72));
-      b.flat(ribbon('426 884,440 898,446 918,466 930', 4.5), '#f07888');
-      b.shadow(oval(388, 932, 36, 6), 0.5);
-      starling(b, 378, 934, 0.8, { lean: 0.5 });
+      starling(b, 82, 508, 0.6, { singing: true });
     },
     cloudShadow(b) {
-      const sunlit = near(290, 560, 520, 420);
-      b.relight((x, y) => max(0.6 + 0.56 * sunlit(x, y), step(640, 420, y)), { colour: '#ffd890' });
+      const sunlit = near(470, 720, 330, 150);
+      b.relight(
+        (x, y) => 1 + 0.2 * sunlit(x, y) - 0.56 * step(790, 900, y - x * 0.2 + 50 + 24 * noise(x, y, 120, 30)),
+        { colour: '#ffd890', dark: '#3840a0' },
+      );
+    },
+    nearFlowers(b) {
+      for (const [x, y] of points('166 930,20 900')) wildFlower(b, 'primrose', x, y, 52);
+      for (const [x, y] of b.scatter(poly('-8 930,120 960,260 950,440 990,440 1020,-8 1020'), 30, 22))
+        squillPlant(b, x, y, b.random(44, 66));
     },
     starlings(b) {
-      for (const u of [0.5, 3, 10.4, 13.4]) starling(b, ...TOWER_FACE.point(u, 45, 0.5), u < 7 ? -0.24 : 0.24);
-      for (const [x, y] of points('590 126,620 170,640 110,676 150,690 70,734 120,744 36,630 30,540 40,450 50'))
-        flyingStarling(b, x, y, b.random(0.24, 0.34) + step(540, 760, x) * 0.5, -0.5 + b.jitter(0.5));
-      for (const [x, y] of points('36 40,124 28,84 84,220 36,26 212,538 96'))
-        flyingStarling(b, x, y, b.random(0.35, 0.6), -0.4 + b.jitter(0.4));
+      for (const u of [0.5, 3, 13.4]) starling(b, ...TOWER_FACE.point(u, 45, 0.5), u < 7 ? -0.2 : 0.2);
+      for (const [x, y, size, bank] of [
+        [530, 96, 0.62, -0.5],
+        [606, 44, 0.46, -0.2],
+        [470, 170, 0.36, -0.8],
+        [468, 40, 0.32, -0.3],
+        [716, 36, 0.36, 0.1],
+        [196, 140, 0.42, -0.6],
+        [120, 160, 0.28, -0.2],
+        [40, 30, 0.4, -0.3],
+        [236, 76, 0.26, -0.9],
+      ] as const)
+        flyingStarling(b, x, y, size, bank);
     },
   },
 );
