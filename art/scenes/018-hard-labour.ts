@@ -1,3 +1,4 @@
+import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
@@ -5,9 +6,9 @@ import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp } from '../medium/colour';
-import { near } from '../medium/fields';
-import { atan2, clamp, lerp, nth, PI, round, sin, sqrt, step, times } from '../medium/maths';
+import { fade, mix, ramp } from '../medium/colour';
+import { fromPath, near, rays, type Field } from '../medium/fields';
+import { atan2, clamp, cos, lerp, max, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -15,13 +16,12 @@ import {
   curve,
   distance,
   grow,
-  lengthOf,
   loft,
   move,
   oval,
   patch,
-  plane,
   points,
+  polar,
   poly,
   rect,
   ribbon,
@@ -29,123 +29,151 @@ import {
   segment,
   shape,
   type Point,
+  type Shape,
   type Surface,
 } from '../medium/shapes';
-import { standingGull } from '../motifs/birds';
-import { cloth } from '../motifs/cloth';
-import { cumulus, streak } from '../motifs/clouds';
-import { kettle, mug } from '../motifs/crockery';
-import { basket } from '../motifs/gear';
-import { gingham } from '../motifs/patterns';
+import { kettle } from '../motifs/crockery';
 import { boulder, crag } from '../motifs/rock';
-import { calm, reflect, ripples } from '../motifs/sea';
+import { calm, glitter } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { sky } from '../motifs/sky';
-import { smoke, steam } from '../motifs/smoke';
+import { smoke } from '../motifs/smoke';
 import { surf } from '../motifs/surf';
-import { ROCKS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
+import { METALS, ROCKS } from '../motifs/tones';
+import { fields, tuft } from '../motifs/turf';
 import { metalPlate } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
+import { chapel } from '../places/outdoors/chapel';
+import { view, type Spot, type View } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
+import { heapedCloud } from '../props/heaped-cloud';
 
-const PEAT = ramp('#180c20 #341820 #5c2c1c #905028 #cc8c4c #f4cc88');
-const EMERALD = ramp('#0c2c34 #14603c #38983c #94c440 #ece470');
-const MOOR = ramp('#2c2444 #5c4c3c #8c8434 #c8b040 #f8dc78');
-const LOCH = ramp('#183878 #2464b0 #4c9cdc #a0d4f0 #f4fcf4');
+const PEAT = ramp('#140c24 #2c1624 #54281c #8c4c24 #cc8840 #f8d088');
+const SWARD = ramp('#102834 #1c4c38 #4c7834 #a8a838 #f8dc70');
+const LING = ramp('#2c1c40 #5c3058 #94503c #d09040 #f4d070');
+const LOCH = ramp('#142468 #2058a8 #48a0d8 #b0e0e8 #fff8d8');
+const CLOUD = ramp('#405890 #7488b8 #b4b8c8 #fce8b8 #fffcec');
 const CURLEW = ramp('#2c1824 #684028 #b88450 #ecd0a0 #fff8e4');
-const PEARWOOD = '#f4c878';
+const PEARWOOD = '#f8d488';
 
-const SHORE = shape(
-  '-40 318,70 308,150 322,240 316,330 334,420 340,474 372,452 420,446 462,380 504,250 540,100 560,-40 560',
+const HORIZON = 226;
+const SUN: Point = [560, -70];
+/** The hillside in feet. The lip of the nearest bank is the y axis, and its face looks towards positive x. */
+const HILL = view({ eye: [0, 0, 8], target: [0, 10, 8], at: [384, HORIZON], scale: 80 }).moved([-0.9, 9, 0], -27);
+const BANK_DEPTH = 3.2;
+const SHADOW_FALL: Point = [-0.6, 0.14];
+const SHORE = rough(
+  '-40 326,60 316,130 330,190 318,270 312,370 318,420 334,350 346,300 364,200 372,110 404,-40 420',
+  3,
+  26,
 );
-const NEAR_LIP = '-10 668,140 648,320 634,520 596,780 566';
 
-/** One peat lying on x, y, `length` long. `wobble` is how far it is from square. */
-function peat(b: Brush, x: number, y: number, length: number, angle: number, dryness = b.jitter(0.12), wobble = 1.6) {
-  b.at(x, y, length / 50, angle, () => {
-    const corners = points('-25 -10,19 -10,19 2,-25 2,-18 -19,26 -19,26 -7').map(([u, v]): Point => [
-      u + b.jitter(wobble),
-      v + b.jitter(wobble),
-    ]);
-    for (const [face, tone] of [
-      [[0, 1, 2, 3], 0.38],
-      [[1, 5, 6, 2], 0.18],
-      [[0, 4, 5, 1], 0.64],
-    ] as const) {
-      const outline = face.map((corner) => nth(corners, corner));
-      if (length < 30) b.flat(outline, PEAT(tone + dryness), 0.8);
-      else b.paint(outline, PEAT(tone + dryness), { vary: 0.3, length: 4, edge: 0.7 });
-    }
-    b.cut(
-      [nth(corners, 0), between(nth(corners, 0), nth(corners, 1), 0.5), nth(corners, 1)],
-      1.2,
-      PEAT(0.88 + dryness),
+const statureAt = (spot: Spot) => 5.5 * HILL.scaleAt(spot);
+/** How far the nearest bank has swung towards positive x at each distance. */
+const swing = (y: number) => 0.012 * max(0, y - 9) ** 2;
+
+/** One peat, lying along x from the view's origin. `wobble` is how far it is from square, in feet. */
+function peat(b: Brush, v: View, { wobble = 0.05, rise = 0, dryness = b.jitter(0.1) } = {}) {
+  const corners = times(8, (i) => {
+    const [x, y, z] = [(i & 1) * 1.15, ((i >> 1) & 1) * 0.3, (i >> 2) * 0.24];
+    return v.point(
+      x * cos(rise) - z * sin(rise) + b.jitter(wobble),
+      y + b.jitter(wobble),
+      x * sin(rise) + z * cos(rise) + b.jitter(wobble),
     );
   });
+  const sides = [
+    [[0, 1, 5, 4], [0, -1, 0], 0.26],
+    [[2, 3, 7, 6], [0, 1, 0], 0.3],
+    [[0, 2, 6, 4], [-cos(rise), 0, -sin(rise)], 0.2],
+    [[1, 3, 7, 5], [cos(rise), 0, sin(rise)], 0.46],
+    [[4, 5, 7, 6], [-sin(rise), 0, cos(rise)], 0.6],
+  ] as const;
+  for (const [indices, normal, tone] of sides) {
+    if (!v.sees([0, 0, 0], normal)) continue;
+    const outline = indices.map((i) => nth(corners, i));
+    if (v.scaleAt() < 24) b.flat(outline, PEAT(tone + dryness), 0.4);
+    else b.paint(rough(poly(outline), wobble * 20, 7), PEAT(tone + dryness), { vary: 0.26, length: 6, edge: 0.6 });
+  }
 }
 
-/** A cut bank hanging from its lip, every spade stroke showing, with the wet floor at its foot. */
-function bank(b: Brush, line: string, heights: Point, floorDepth: number) {
-  const lip = curve(line);
-  const heightAt = (u: number) => lerp(...heights, sqrt(clamp(u)));
-  const face: Surface = (u, v) => {
-    const [x, y] = along(lip, clamp(u));
-    return [x, y + heightAt(u) * v];
-  };
-  const columns = round(lengthOf(lip) / (heightAt(0.5) * 0.19));
-  b.paint(rough(patch(face, 0, 0.5, 1, 0.5 + floorDepth, 40), 3, 18), (x, y) => PEAT(0.5 + 0.2 * noise(x, y, 60, 12)), {
-    vary: 0.22,
-    edge: 0,
-  });
-  b.fill(patch(face, 0, 0, 1, 1, 40), PEAT(0.08));
-  b.shadow(patch(face, 0, 1, 1, 0.14, 40), 0.5);
-  times(3, (tier) =>
-    times(columns + 1, (column) => {
-      const slant = tier % 2 ? -0.8 : 0.8;
-      const corner = (across: number, down: number) =>
-        face((column + across + slant * (down - 0.5) + b.jitter(0.05)) / columns, (tier + down + b.jitter(0.03)) / 3);
-      const stroke = [corner(0, 0), corner(0.92, 0), corner(0.92, 0.98), corner(0, 0.98)];
-      const tone = 0.56 - tier * 0.14 + b.jitter(0.06) + 0.1 * noise(...nth(stroke, 0), 110);
-      b.paint(rough([...stroke, nth(stroke, 0)], heightAt(0.5) / 90, 9), PEAT(tone), {
-        flow: 0.1,
-        length: 7,
-        vary: 0.24,
-        edge: 0,
-      });
-      b.cut(
-        [corner(0.1, 0), corner(0.1, 0.5), corner(0.1, 1)],
-        heightAt(0.5) / 60,
-        tier === 2 ? '#7c80b0' : PEAT(tone + 0.3),
-      );
-    }),
+/** A few peats stood on end against each other to dry. */
+function raising(b: Brush, spot: Spot) {
+  const [[x, y], foot] = [HILL.point(...spot), HILL.scaleAt(spot)];
+  b.shadow(oval(x - foot * 0.5, y + foot * 0.1, foot, foot * 0.2), 0.5);
+  b.fill(
+    [
+      [x - foot * 0.4, y],
+      [x, y - foot * 0.6],
+      [x + foot * 0.4, y],
+    ],
+    PEAT(0.08),
   );
-  times(columns * 3, (_, u) => {
-    const size = heightAt(u) * 0.15;
-    times(7, () =>
+  for (const turn of [340, 220, 20, 180, 60, 140, 100])
+    peat(b, HILL.moved(spot, turn + b.jitter(14), b.random(0.64, 0.9)).moved([-0.56, -0.15, 0]), {
+      rise: 0.9,
+      dryness: b.random(0.14),
+    });
+}
+
+/** A cut face: rusty and fibrous above, black as butter below, and polished in long strokes by the spade. */
+function cutFace(b: Brush, face: Surface, strokes: number) {
+  times(strokes, (i) => {
+    const u = 1 - (i + 1) / strokes;
+    const [top, foot] = [face(u, 0), face(u, 1)];
+    const [height, width] = [foot[1] - top[1], face(u + 1 / strokes, 0)[0] - top[0]];
+    const slope = (face(u + 1 / strokes, 0)[1] - top[1]) / width;
+    const lift = b.jitter(0.04);
+    const tone: Field = (x, y) => {
+      const down = (y - top[1] - (x - top[0]) * slope) / height;
+      const across = (x - lerp(top[0], foot[0], down)) / width;
+      return 0.66 - 0.58 * down + 0.13 * noise(x, down * 100, 150, 9) + 0.13 * (clamp(across) - 0.5) + lift;
+    };
+    b.paint(patch(face, u, 0, 1.1 / strokes, 1), (x, y) => PEAT(tone(x, y)), {
+      flow: 1.45,
+      length: height / 6,
+      vary: 0.12,
+      edge: 0,
+    });
+    const gleam = b.random(0.3, 0.6);
+    b.cut(
+      times(8, (_, t) => face(u + 0.8 / strokes, gleam + t * 0.4)),
+      height / 90,
+      '#9ca8e0',
+      b.random(0.3, 0.8),
+    );
+  });
+  times(strokes * 7, (_, t) => {
+    const [x, y] = face(1 - t, 0);
+    const size = (face(1 - t, 1)[1] - y) * 0.12 * (1 + 0.6 * noise(x, y, 18));
+    b.flick(x, y, 1.5 + b.jitter(0.3), size * 1.7, size / 4, PEAT(0.1), 0, 0.5);
+    if (b.chance(0.25)) b.flick(x, y, 1.5, size * b.random(2, 3.4), 0.9, PEAT(0.92), b.jitter(0.4));
+    times(6, () =>
       b.flick(
-        ...face(u + b.jitter(0.004), -0.04),
-        PI / 2 + b.jitter(0.9),
-        size * b.random(0.6, 1.5),
-        1 + size / 12,
-        EMERALD(b.random(0.2, 0.9)),
-        b.jitter(0.6),
+        x - size * 0.3 + b.jitter(3),
+        y - size * 0.2,
+        0.5 + b.jitter(0.9),
+        size * b.random(0.6, 1.3),
+        0.9 + size / 16,
+        (noise(x, y, 40) > 0 ? LING : SWARD)(b.random(0.3, 1)),
+        0.7,
       ),
     );
   });
-  return face;
 }
 
-/** Wet peats leaning in herringbone courses along the top of a bank. */
-function dyke(b: Brush, line: string, length: number, courses: number) {
-  const foot = curve(line);
-  b.shadow(ribbon(move(foot, length * 0.2, length * 0.2), length * 0.45), 0.4);
-  times(courses, (course) =>
-    times(lengthOf(foot) / (length * 0.46), (_, t) => {
-      const [x, y] = along(foot, lerp(course * 0.04, 1 - course * 0.04, course % 2 ? 1 - t : t));
-      peat(b, x, y - course * length * 0.46, length, (course % 2 ? 0.7 : -0.7) + b.jitter(0.14));
-    }),
-  );
+/** A neighbour's bank further off, hanging from its lip. */
+function farBank(b: Brush, line: string, height: number) {
+  const lip = curve(line);
+  const face: Surface = (u, v) => {
+    const [x, y] = along(lip, clamp(u));
+    return [x, y + (2 + height * sqrt(clamp(u))) * v];
+  };
+  b.paint(rough(patch(face, 0, 0.8, 1, 0.7, 40), 2, 18), PEAT(0.62), { vary: 0.3, edge: 0 });
+  for (const at of b.scatter(ribbon(move(lip, 0, -height * 0.24), height * 0.3), height * 0.36, height * 0.12))
+    peat(b, view({ at, scale: height * 0.4, yaw: 50 + b.jitter(20), pitch: 24 }), { dryness: b.random(0.2) });
+  cutFace(b, face, 34);
 }
 
 /** The narrow peat spade, with a wing on one side of its blade. */
@@ -173,34 +201,20 @@ function cutter(b: Brush, person: Person, at: Point, size: number, facing: numbe
   });
 }
 
-function carrier(b: Brush, person: Person, at: Point, size: number, facing: number, pose: 'carry' | 'bend') {
-  figure(b, person, { at, size, facing, pose, above: 14, between: ({ hand }) => peat(b, ...hand, size * 0.2, 0) });
-}
-
-/** A red-throated diver, low in the water. */
-function diver(b: Brush, x: number, y: number, scale: number) {
-  b.at(x, y, scale, 0, () => {
-    b.shadow(oval(0, 6, 34, 7), 0.4);
-    ripples(b, 0, 0, 56);
-    b.solid('-38 -4!,-16 -15,12 -14,30 -4,26 2!,-28 2!', '#544458');
-    for (const spot of b.scatter(oval(-4, -7, 22, 5), 4)) b.dot(...spot, 0.7, '#fffcec');
-    b.solid('16 -8!,20 -24,20 -36,30 -40,38 -36!,31 -28,31 -14,30 0!', '#a0a8c0');
-    b.fill('31 -28!,25 -20,26 -11!,32 -11!', '#c03020');
-    b.flat('36 -39!,52 -42!,37 -34!', b.ink);
-    b.dot(30, -35.5, 1.3, '#801018');
-  });
-}
-
-function wheatear(b: Brush, x: number, y: number) {
-  b.at(x, y, 1, 0, () => {
-    for (const leg of ['-3 -14,-4 0', '4 -14,6 0']) b.line(leg, 1.4);
-    b.solid('-32 -24!,-12 -28,2 -38,10 -47,20 -43,20 -30,12 -15,-4 -12,-16 -18,-32 -19!', (_, v) =>
-      mix('#fcb868', '#fff8e8', step(-30, -14, v)),
-    );
-    b.fill('-14 -27!,2 -38,10 -47,19 -44!,9 -38,3 -28', '#98a8c8');
-    for (const mark of ['6 -31,-2 -21,-24 -20!,-8 -29', '8 -38!,14 -42,27 -41!,14 -37']) b.fill(mark, b.ink);
-    b.dot(15, -40, 0.8, '#fffcec');
-  });
+/** Bog cotton with the sun behind it, blown to the left. */
+function cotton(b: Brush, x: number, y: number, height: number) {
+  const head = polar(x, y, -1.7 + b.jitter(0.25), height);
+  b.line(curve([[x, y], [lerp(x, head[0], 0.3), y - height * 0.55], head]), 0.4 + height / 90, SWARD(0.85));
+  times(height * 1.2, (_, t) =>
+    b.flick(
+      ...polar(...head, b.random(TAU), height * 0.04),
+      2.2 + t * 1.7 + b.jitter(0.5),
+      height * b.random(0.1, 0.3),
+      0.7 + height * 0.008,
+      CLOUD(0.3 + t * 0.9),
+      b.jitter(0.7),
+    ),
+  );
 }
 
 function curlew(b: Brush, x: number, y: number, scale: number, angle: number, beat: 'up' | 'down' = 'up') {
@@ -237,250 +251,320 @@ function curlew(b: Brush, x: number, y: number, scale: number, angle: number, be
 }
 
 export default scene(
-  { colour: '#fff2c0', shade: '#38347c', ink: '#1c1228', from: -2.1 },
+  { colour: '#ffecb0', shade: '#342c78', ink: '#1c1228', from: -0.8 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 270), ramp('#2468c0 #4ca0e0 #a0d8ec #fcf0d0'), { wisps: 0.8 });
-      cumulus(b, 560, 170, 380, 150);
-      cumulus(b, 90, 226, 250, 66);
-      streak(b, 330, 36, 240, 13, '#e0ecf8', '#fffcec');
-      calm(b, rect(-8, 236, 500, 60), LOCH, { tone: -0.2 });
-      b.haze('#88b0d8', 0.3, () => {
-        crag(b, poly('46 257,52 248,106 247,112 257'), ROCKS.sandstone, { block: [5, 8] });
-        b.paint('50 250!,66 241,90 239,108 249!', EMERALD(0.65), { edge: 0 });
+      sky(b, rect(-8, -8, 784, 250), ramp('#24609c #3c9cb8 #a0d8c4 #fce8a8 #ffd888'), {
+        sun: SUN,
+        wisps: 1.2,
+        wind: -0.2,
       });
-      surf(b, '44 258,114 258', 1.6);
-    },
-    ward(b) {
-      const hill = shape('200 290!,340 236,470 190,590 140,680 124,780 146!,780 330!');
-      const heather = ramp('#3c3078 #6c4898 #a868a4 #dca090');
-      b.paint(
-        hill,
-        (x, y) =>
-          mix(
-            heather(0.5 + 0.45 * noise(x + y * 1.6, y, 90, 60)),
-            MOOR(0.65),
-            step(190, 290, y + 30 * noise(x, y, 50, 20)),
-          ),
-        { flow: -0.35, vary: 0.2, edge: 0 },
+      const backlit = {
+        spread: 1.7,
+        from: (x: number, y: number) => atan2(SUN[1] - 90 - y, (SUN[0] - x) / 2),
+        tone: -0.12,
+      };
+      heapedCloud(
+        b,
+        [
+          [50, 70, 56],
+          [150, 124, 42],
+          [0, 150, 52],
+          [250, 166, 30],
+          [120, 172, 36],
+          [330, 178, 16],
+        ],
+        CLOUD,
+        { ...backlit, density: (_, y) => step(186, 172, y) },
       );
-      crag(b, poly('664 128,672 108,679 106,690 128'), ROCKS.granite, { block: [7, 5] });
-      fields(b, loft(curve('-10 272,120 266,260 268,380 262'), curve('-10 318,120 312,260 320,420 330')), 8, 3);
-      turf(b, '-10 306!,160 300,300 290,440 256,600 240,780 226!,780 680!,-10 680!', EMERALD, {
-        blade: [3, 13],
-        tone: (x, y) => 0.12 + 0.2 * noise(x, y, 160, 50),
-        flowers: ['#fffcec', '#fcc820'],
+      heapedCloud(
+        b,
+        [
+          [750, 50, 52],
+          [660, 104, 36],
+          [780, 124, 40],
+          [580, 132, 22],
+          [690, 138, 22],
+        ],
+        CLOUD,
+        { ...backlit, density: (_, y) => step(146, 134, y) },
+      );
+      cloudBank(b, '-40 186,160 186,400 182', 14, ramp('#7880b4 #c8b0c0 #fff0c8'));
+      cloudBank(b, '500 142,660 146,820 142', 12, ramp('#7880b4 #c8b0c0 #fff0c8'));
+      cloudBank(b, '300 210,460 204,640 196', 10, ramp('#b0a8c8 #f0d0b8 #fffcec'));
+    },
+    sea(b) {
+      const water = rect(-8, HORIZON, 784, 70);
+      calm(b, water, LOCH, { tone: (x) => 0.2 * near(440, 230, 130, 90)(x, 230) - 0.22 });
+      glitter(b, water, 450, { width: 70 });
+      b.haze('#88b0d8', 0.3, () => {
+        crag(b, poly('106 247,112 238,166 237,172 247'), ROCKS.sandstone, { block: [5, 8] });
+        b.paint('110 240!,126 231,150 229,168 239!', SWARD(0.65), { edge: 0 });
       });
-      const moor = shape('400 276!,600 236,780 220!,780 620!,440 640!,470 480,480 380');
-      const ling = ramp('#402448 #84406c #b86c60 #e0a848');
-      b.carve(moor, {
-        flow: -1.4,
-        gap: 2.6,
-        length: 8,
-        loose: true,
-        width: (x, y) => 0.35 + 1.4 * noise(x, y, 90, 26),
-        colour: (x, y) => ling(0.55 + 0.6 * noise(x + 200, y, 70, 24) + b.jitter(0.25)),
+      surf(b, '104 248,174 248', 1.4);
+    },
+    lowland(b) {
+      b.haze('#d8e0b0', 0.2, () => {
+        fields(b, loft('-10 266,90 274,220 264,340 274,520 262', '-10 322,120 320,260 320,520 326'), 11, 4);
+        chapel(b, view({ at: [236, 280], scale: 0.6, yaw: 130, pitch: 8 }), { graveyard: false });
       });
-      for (const [x, y] of points('560 204,600 190,700 196,736 176'))
-        sheep(b, x, y, b.pick([-17, 17]), { pose: 'grazing' });
+    },
+    moor(b) {
+      const hill = shape('-10 316!,200 310,380 296,500 256,620 206,710 184,780 180!,780 970!,-10 970!');
+      const fromRow = fromPath(segment(190, 940, 450, 610));
+      const heathery: Field = (x, y) => {
+        const nearness = max(60, y - 150) / 300;
+        return (
+          noise(x / nearness, 300 / nearness - x * 0.2, 190, 46) +
+          0.3 * noise(x, y, 14, 5) +
+          0.8 * step(380, 240, y) -
+          step(130, 50, fromRow(x, y))
+        );
+      };
+      const colour = (x: number, y: number, lift = 0) =>
+        mix(
+          mix(
+            SWARD(0.7 + lift + 0.2 * noise(x, y, 120, 30) - y / 6000),
+            LING(0.52 + lift + 0.3 * noise(x + y * 2, y, 90, 24)),
+            step(0, 0.3, heathery(x, y)),
+          ),
+          '#8874c0',
+          0.55 * step(340, 190, y),
+        );
+      b.paint(hill, (x, y) => colour(x, y, -0.05), { flow: -0.2, length: 10, vary: 0.18, edge: 0 });
+      for (const [x, y, height] of b.recede(rect(-10, 320, 790, 660), [4, 20], [0.9, 0.5]))
+        tuft(b, x, y, height, {
+          tones: (t) => colour(x, y, (t - 0.55) * 0.7),
+          blades: clamp(height * 0.6, 2, 9),
+          wind: -0.4,
+        });
+      for (const [x, y] of points('600 250,634 238,716 226,560 284'))
+        sheep(b, x, y, b.pick([-14, 14]), { pose: 'grazing' });
     },
     loch(b) {
-      b.fill(move(grow(SHORE, 1.02), 0, -2), PEAT(0.3));
-      calm(b, SHORE, LOCH, {
-        horizon: 200,
-        tone: (x, y) => -0.12 + 0.5 * near(390, 390, 120, 56)(x, y) + 0.35 * near(60, 330, 140, 22)(x, y),
+      b.fill(move(grow(SHORE, 1.02), 0, -3), SWARD(0.35));
+      calm(b, SHORE, LOCH, { horizon: HORIZON, tone: (x, y) => 0.16 * near(360, 326, 150, 36)(x, y) - 0.24 });
+      glitter(b, SHORE, 370, { width: 36 });
+      times(1400, () => {
+        const [x, y] = along(SHORE, b.random());
+        const size = (y - 260) / 70;
+        if (noise(x, y, 40) > -0.2)
+          b.dot(
+            x + b.jitter(8),
+            y + b.random(size * 7),
+            size * b.random(0.6, 1.1),
+            b.pick(['#fcc820', '#ffe450', '#f49c14', '#2c7038']),
+          );
       });
-      reflect(b, SHORE, (x) => 306 + x * 0.06, { depth: 46, alpha: 0.55 });
-      diver(b, 70, 436, 1);
-      diver(b, 160, 392, 0.7);
-      for (const [x, y] of points('20 372,44 378')) boulder(b, x, y, 38, 20, { tones: ROCKS.sandstone });
-      standingGull(b, 30, 358, 22);
-      const rim = times(110, (_, t) => along(SHORE, t)).sort((one, other) => one[1] - other[1]);
-      for (const [x, y] of rim) {
-        const height = lerp(12, 40, (y - 300) / 230) * b.random(0.7, 1.3);
-        if (noise(x, y, 50) < -0.15) tuft(b, x, y + 5, height, { tones: EMERALD });
-        else wildFlower(b, 'marigold', x + b.jitter(8), y + b.random(0.1, 0.7) * height, height);
-      }
-      for (const [x, y] of points('16 580,48 590')) wildFlower(b, 'iris', x, y, 92);
     },
-    farBank(b) {
-      dyke(b, '520 262,640 248,776 240', 15, 2);
-      bank(b, '400 298,520 280,640 268,780 262', [2, 36], 0.6);
-      cutter(b, islander(3, 'man'), [470, 284], 84, 70);
-      carrier(b, islander(8, 'woman'), [548, 312], 92, -60, 'carry');
-      cutter(b, CAST.fergus, [640, 308], 98, -70);
-      carrier(b, islander(5, 'girl'), [716, 308], 100, -50, 'carry');
-      presently(b, { at: [356, 312], size: 78, pose: 'graze', facing: -70 });
-    },
-    middleBank(b) {
-      dyke(b, '570 364,670 354,776 356', 24, 2);
-      bank(b, '470 410,560 384,660 374,780 376', [2, 62], 0.7);
-      carrier(b, islander(12, 'boy'), [668, 456], 150, 60, 'carry');
-      cutter(b, islander(21, 'man'), [742, 466], 155, -60);
-    },
-    nearBank(b) {
-      dyke(b, '-10 636,130 620,300 606,430 584', 44, 2);
-      bank(b, NEAR_LIP, [110, 140], 1.1);
-      figure(b, islander(21, 'woman'), {
-        at: [716, 566],
-        size: 190,
-        pose: 'sit-on-ground',
-        facing: -50,
-        above: 14,
-        expression: 'laugh',
-      });
-      times(26, () => b.solid(b.blob(b.random(780), b.random(770, 830), b.random(3, 8), 3.4, 0.4), PEAT, { edge: 0 }));
-      basket(b, 734, 796, 96, { depth: 0.74, colour: '#c88c38' });
-      for (const [x, y] of points('718 734,752 734,734 718')) peat(b, x, y, 54, b.jitter(0.7));
+    farBanks(b) {
+      farBank(b, '490 340,600 318,690 310,780 296', 16);
+      cutter(b, islander(3, 'man'), [610, 336], 50, 70);
+      figure(b, islander(8, 'woman'), { at: [660, 310], size: 48, pose: 'bend', facing: -70 });
+      cutter(b, CAST.fergus, [724, 326], 54, -70);
+      farBank(b, '370 420,480 390,620 372,780 362', 32);
+      figure(b, islander(5, 'girl'), { at: [560, 374], size: 96, pose: 'bend', facing: 70 });
+      cutter(b, islander('smith', 'man'), [664, 416], 108, -70);
     },
     cloudShadows(b) {
+      const patches = [near(740, 256, 190, 24), near(40, 296, 150, 14), near(-20, 560, 200, 50)];
       b.shade(
-        rect(380, 130, 400, 420),
-        (x, y) => 0.45 * step(0.3, 0.5, near(760, 214, 170, 34)(x, y) + near(560, 470, 90, 36)(x, y)),
+        rect(-8, 200, 784, 480),
+        (x, y) => 0.42 * step(0.25, 0.5, max(...patches.map((patch) => patch(x, y))) + 0.12 * noise(x, y, 50, 10)),
         { flow: -0.1 },
       );
-      b.shade([...move(curve(NEAR_LIP), 0, 8), [780, 840], [-10, 840]], (x, y) => 0.75 * near(200, 700, 170, 56)(x, y));
-      b.shine(rect(380, 580, 400, 200), (x, y) => 0.5 * near(560, 660, 170, 46)(x, y), '#ffb860');
     },
-    puddles(b) {
-      for (const [x, y, reach] of [
-        [376, 796, 60],
-        [10, 800, 30],
-      ] as const) {
-        const puddle = b.blob(x, y, reach, reach / 5, 0.3, 12);
-        b.fill(move(puddle, 0, -3), PEAT(0.05));
-        b.paint(puddle, (u, v) => LOCH(0.6 + 0.35 * noise(u, v, 50, 8)), { edge: 0 });
-      }
-      wheatear(b, 384, 790);
+    pony(b) {
+      b.shadow(oval(290, 452, 100, 7), 0.45);
+      presently(b, { at: [262, 452], size: 118, pose: 'graze', facing: -70, above: 12, cart: true });
     },
-    jess(b) {
-      b.cast(826, [0.3, 0.06], () =>
-        figure(b, CAST.jess, {
-          at: [206, 826],
-          size: 450,
-          pose: 'walk',
-          facing: 52,
-          above: 12,
-          expression: 'laugh',
-          carry: false,
-          wind: -0.4,
-          adjust: { lean: 12, twist: 16 },
-          head: { nod: -14, turn: -8 },
-          leftHand: { to: [372, 470], grip: 'open', palm: 'up' },
-          rightHand: [84, 500],
-          between: ({ rightHand }) => peat(b, rightHand[0] - 4, rightHand[1] + 14, 66, -0.5, 0.08),
-        }),
-      );
-    },
-    ida(b) {
-      b.cast(812, [0.3, 0.06], () =>
-        figure(b, CAST.ida, {
-          at: [556, 812],
-          size: 440,
-          pose: 'dig',
-          facing: 38,
-          above: 12,
-          expression: 'surprised',
-          wind: -0.4,
-          adjust: { lean: 14, curl: 4, twist: -20 },
-          head: { turn: -56, nod: -16, tilt: 8 },
-          rightHand: { to: [486, 470], grip: 'open', palm: 'forward' },
-          leftHand: [630, 590],
-          between: () => spade(b, [622, 520], [662, 812]),
-        }),
-      );
-      for (const [x, y] of points('480 756,548 762,510 730,586 704,534 686')) {
-        b.fill(b.blob(x, y, b.random(5, 9), b.random(7, 12), 0.5, 12), PEAT(0.58), 0.85);
-        times(7, () => b.dot(x + b.jitter(16), y + b.jitter(18), b.random(0.8, 2.4), PEAT(0.6)));
-      }
-    },
-    missile(b) {
-      for (const trail of ['350 456,352 424,372 400', '364 458,366 434,382 416', '338 446,340 412,362 386'])
-        b.cut(trail, 2.6, LOCH(0.1));
-      times(16, () => b.fill(b.blob(b.random(350, 420), b.random(400, 440), b.random(1, 3)), PEAT(b.random(0.1, 0.5))));
-      peat(b, 412, 398, 72, -0.25, 0.08, 0);
-    },
-    nearTurf(b) {
-      const edge = '-10 812,90 826,220 856,340 846,460 822,620 822,780 812';
-      turf(b, [...curve(edge), [780, 970], [-10, 970]], EMERALD, {
-        blade: [12, 20],
-        tone: (x, y) => 0.3 * near(570, 870, 200, 60)(x, y) - 0.24,
+    dinnerFire(b) {
+      smoke(b, '104 500,92 450,54 400,-10 350', 64, ramp('#8890c8 #d0d8f0 #fffcf0'));
+      figure(b, islander(21, 'woman'), {
+        at: [160, 518],
+        size: 150,
+        pose: 'kneel',
+        facing: -70,
+        above: 16,
+        expression: 'smile',
       });
-      times(46, (_, t) => tuft(b, ...along(move(curve(edge), 0, 8), t), b.random(12, 24), { tones: EMERALD }));
-    },
-    idasRow(b) {
-      b.shadow(poly('446 928,716 870,724 884,690 934'), 0.55);
-      times(7, (i) => {
-        const x = 436 + i * 36;
-        for (const [face, tone] of [
-          ['0 900,27 900,27 928,0 928', 0.4],
-          ['27 900,61 846,61 872,27 928', 0.12],
-          ['0 900,34 846,61 846,27 900', 0.6],
-        ] as const) {
-          const outline = move(poly(face), x, 0);
-          b.paint(outline, PEAT(tone), { length: 5, vary: 0.22 });
-          for (const fibre of b.scatter(grow(outline, 0.8), 8))
-            b.flick(...fibre, b.jitter(1), 4, 0.9, PEAT(tone + b.pick([-0.3, 0.25])));
-        }
-        b.line(segment(x, 900, x + 27, 900), 1.6, PEAT(0.9));
-      });
-      const [square, opening] = [poly('490 890,650 890,528 832'), poly('534 850,516 879,594 879')];
-      b.clipOut(move(opening, 3, 4), () => b.shadow(move(square, 3, 4), 0.7));
-      b.clipOut(opening, () => b.paint(square, PEARWOOD, { vary: 0.08 }));
-      b.key(opening);
-      times(23, (i) => b.line(segment(497 + i * 6, 890, 497.6 + i * 6, i % 4 ? 886 : 882), 0.8));
-      b.line('420 932,570 934,724 932', 1.5, '#fffcec');
-      for (const x of [420, 724]) wood(b, rect(x - 3, 920, 6, 26), PEARWOOD, { angle: PI / 2 });
-      b.detail('ida-peats', rect(414, 822, 318, 126));
-    },
-    fire(b) {
+      figure(b, CAST.mossie, { at: [40, 536], size: 176, pose: 'crouch', facing: 70, above: 16 });
+      b.fill(b.blob(104, 530, 30, 9), PEAT(0.1));
+      b.glow(104, 520, 54, '#ff7820', 0.8);
       const blaze = ramp('#c02410 #f87014 #fcc030 #fff4a0');
-      const tongues = (count: number, reach: number, height: number) =>
-        times(count, (_, t) =>
+      const tongues = (height: number) =>
+        times(22, (_, t) =>
           b.flick(
-            100 + b.jitter(reach * (1 - t * 0.4)),
-            930,
-            b.jitter(0.45) - PI / 2,
-            height * b.random(0.6, 1) * (1 - t * 0.5),
-            10 - t * 4,
+            104 + b.jitter(19 - t * 8),
+            532,
+            b.jitter(0.4) - 1.7,
+            height * b.random(0.6, 1) * (1 - t * 0.4),
+            4,
             blaze(t),
             b.jitter(0.5),
           ),
         );
-      smoke(b, '50 880,26 800,52 730,24 660', 46, ramp('#7c84b8 #c0c8e0 #fcf8ec'));
-      b.fill(b.blob(100, 924, 88, 30), PEAT(0.1));
-      for (const [x, y] of points('24 918,176 916')) boulder(b, x, y, 48, 34, { tones: ROCKS.sandstone });
-      tongues(40, 60, 100);
-      kettle(b, 100, 884, -120, ramp('#101428 #242c50 #405888 #88a8cc #f4f4e8'));
-      tongues(34, 50, 54);
-      for (const [x, angle] of [
-        [62, -0.45],
-        [140, 0.45],
-      ] as const)
-        peat(b, x, 944, 60, angle, -0.12);
-      for (const [x, y] of points('20 962,100 976,176 964')) boulder(b, x, y, 58, 34, { tones: ROCKS.sandstone });
-      times(18, () => b.dot(b.random(20, 180), b.random(800, 900), b.random(0.7, 1.6), blaze(0.7)));
-      steam(b, 182, 808, 50, { lean: -0.2 });
+      tongues(40);
+      kettle(b, 104, 518, -36, METALS.iron);
+      tongues(20);
+      for (const [x, y] of points('76 534,132 535,94 542,116 543'))
+        boulder(b, x, y, 18, 11, { tones: ROCKS.sandstone });
     },
-    dinner(b) {
-      cloth(b, plane('236 868,366 890,356 984,196 946'), gingham('#d83c34', 9), { folds: 3, depth: 0.3 });
-      mug(b, 256, 906, 36, { pattern: 'bands' });
-      for (const [x, y] of points('320 916,290 938')) {
-        b.shadow(oval(x + 4, y + 6, 27, 14));
-        b.solid(b.blob(x, y, 27, 15, 0.05), ramp('#784020 #d09848 #fce4a8'), { depth: 8 });
-        for (const score of ['-18 -4,0 -2,18 1', '5 -11,0 -2,-6 8']) b.cut(move(curve(score), x, y), 1.8, '#784020');
+    raisings(b) {
+      for (const at of points('452 438,504 436,566 432,426 472,486 470,536 460,372 502,448 516'))
+        raising(b, HILL.ground(...at));
+    },
+    trench(b) {
+      const floor: Shape = [...times(30, (_, t) => HILL.point(swing(t * 30), t * 30, -BANK_DEPTH + 0.3)), [800, 1100]];
+      b.paint(floor, (x, y) => PEAT(0.46 + 0.2 * noise(x, y, 60, 14)), { flow: -0.3, vary: 0.25, length: 9, edge: 0 });
+      const pool = rough(
+        '420 990,480 850,590 690,690 580,790 520,790 620,720 670,690 730,610 800,566 890,560 990',
+        5,
+        24,
+      );
+      const bankFoot = fromPath(times(30, (_, t) => HILL.point(swing(t * 30) + 0.35, t * 30, -BANK_DEPTH)));
+      for (const [x, y] of b.scatter(poly('600 880,776 650,776 968,590 968'), 26, 20))
+        if (b.chance(0.5)) tuft(b, x, y, b.random(12, 26), { tones: SWARD, wind: -0.3 });
+        else b.solid(b.blob(x, y, b.random(4, 10), 4, 0.4), PEAT, { edge: 0 });
+      b.paint(
+        pool,
+        (x, y) =>
+          mix(
+            PEAT(0.14),
+            LOCH(0.74 - (y - 560) / 640 + 0.22 * noise(x, y, 70, 13)),
+            step(16, 26, bankFoot(x, y) + 12 * noise(x, y, 40, 4)),
+          ),
+        { length: 26, vary: 0.08, edge: 0 },
+      );
+      for (const [x, y] of points('764 690,752 770,776 800')) wildFlower(b, 'marigold', x, y, (y - 400) / 8);
+    },
+    nearBank(b) {
+      const face: Surface = (u, v) => {
+        const y = 8 * 5 ** u - 9;
+        return HILL.point(swing(y) + v * 0.35 + 0.05 * sin(y * 2.3), y, -v * BANK_DEPTH);
+      };
+      cutFace(b, face, 40);
+    },
+    bogBirch(b) {
+      for (const [limb, width] of [
+        ['428 926,450 900,462 872,486 850', 8],
+        ['450 900,472 896,488 884', 4],
+        ['462 872,460 854,466 840', 3],
+      ] as const) {
+        b.solid(
+          ribbon(limb, (t) => width * (1 - t * 0.5)),
+          (_, y) => mix(PEAT(0.2), '#c8c0cc', step(926, 896, y)),
+        );
+        times(width, () => b.flick(...along(move(curve(limb), -2, -1), b.random()), 0.6, width * 0.7, 1.2));
       }
     },
-    flowers(b) {
-      for (const [x, y] of points('752 890,396 884,420 530')) wildFlower(b, 'cottonGrass', x, y, y / 13, { wind: 0.3 });
-      for (const [x, y] of points('756 990,384 1004,670 1020')) wildFlower(b, 'marigold', x, y, 84);
-      for (const [x, y] of points('196 972,480 990,560 996')) wildFlower(b, 'orchid', x, y, 58);
+    jesssPeats(b) {
+      times(34, (i) => {
+        const y = 24 - i * 0.47;
+        for (const layer of [0, 1])
+          peat(b, HILL.moved([swing(y) - 1.7 + b.jitter(0.3), y, layer * 0.24], b.jitter(34)), {
+            rise: layer * b.random(0.5),
+          });
+      });
+    },
+    idasRow(b) {
+      const [first, pitch, missing] = [-0.7, 0.78, 7];
+      for (const place of times(11, (i) => 10 - i).filter((place) => place !== missing)) {
+        const y = first + place * pitch;
+        b.shadow(HILL.floor().rect(-1.84, y - 0.1, 1.26, 0.36), 0.55);
+        peat(b, HILL.moved([-1.7, y, 0]), { wobble: 0, dryness: 0 });
+        b.line([HILL.point(-1.7, y, 0.24), HILL.point(-0.55, y, 0.24)], 1.2, PEAT(0.9));
+      }
+      b.line([HILL.point(-0.42, -1, 0.2), HILL.point(-0.42, 7.7, 0.2)], 1.4, '#fffcec');
+      wood(b, ribbon([HILL.point(-0.42, 7.7, 0), HILL.point(-0.42, 7.7, 0.6)], 4), PEARWOOD, { angle: PI / 2 });
+      const top = HILL.floor(0.28);
+      const [square, opening] = [
+        top.map(poly('-1.66 0.55,-0.56 0.55,-0.56 2.3')),
+        top.map(poly('-1.3 0.75,-0.74 0.75,-0.74 1.64')),
+      ];
+      b.clipOut(move(opening, -2, 3), () => b.shadow(move(square, -2, 3), 0.8));
+      b.clipOut(opening, () => b.paint(square, PEARWOOD, { vary: 0.08 }));
+      b.key(opening);
+      times(16, (i) =>
+        b.line([top.point(-0.56, 0.62 + i * 0.1), top.point(i % 4 ? -0.62 : -0.67, 0.62 + i * 0.1)], 0.8),
+      );
+      b.detail('ida-peats', top.rect(-1.9, 0.1, 1.6, 3.6));
+    },
+    ida(b) {
+      b.cast(700, SHADOW_FALL, () => b.clip(rect(80, 480, 140, 218), () => spade(b, [150, 552], [128, 706])));
+      for (const x of [120, 132, 144]) tuft(b, x, 704, 14, { tones: SWARD });
+      const spot: Spot = [-3, 3.1, 0];
+      const at = HILL.point(...spot);
+      b.cast(at[1], SHADOW_FALL, () =>
+        figure(b, CAST.ida, {
+          at,
+          size: statureAt(spot),
+          pose: 'kneel',
+          facing: 62,
+          above: 22,
+          expression: 'intent',
+          shadow: false,
+          adjust: { lean: 14 },
+          head: { nod: -8, turn: -12 },
+          leftHand: { at: [12, 40, 40], grip: 'point', palm: 'down' },
+          rightHand: { at: [-8, 43, 20], grip: 'pinch' },
+          holds: BELONGINGS.notebook,
+        }),
+      );
+    },
+    jess(b) {
+      b.cast(930, SHADOW_FALL, () =>
+        figure(b, CAST.jess, {
+          at: [660, 930],
+          size: 340,
+          pose: 'walk',
+          facing: -58,
+          above: 18,
+          expression: 'laugh',
+          carry: false,
+          wind: -0.3,
+          adjust: {
+            lean: -8,
+            twist: 20,
+            sway: 4,
+            leftFoot: { at: [7, 0, -10], splay: 30 },
+            rightFoot: { at: [-5, 0, 14] },
+          },
+          head: { nod: -8, turn: 6 },
+          rightHand: { at: [-10, 57, 4], grip: 'grip', palm: 'back', elbow: [1, -0.2, 0] },
+          leftHand: { at: [20, 97, -10], grip: 'grip', palm: 'forward', elbow: [1, -0.7, 0] },
+          inFront: 'hands',
+          between: ({ leftHand }) =>
+            b.at(...leftHand, 1, 0.35, () =>
+              peat(b, view({ at: [-30, 4], scale: 58, yaw: 24, pitch: 30 }), { wobble: 0, dryness: 0 }),
+            ),
+        }),
+      );
+    },
+    sunlight(b) {
+      const [sunlit, bearing] = [near(440, 540, 330, 200), rays(...SUN)];
+      b.relight((x, y) => 1 + 0.3 * sunlit(x, y) - 0.72 * step(630, 760, y - x * 0.95 + 30 * noise(x, y, 90, 40)), {
+        colour: '#ffc868',
+        dark: '#284888',
+      });
+      b.blend('screen', () =>
+        b.wash(rect(-8, -8, 784, 440), (x, y) =>
+          fade('#ffd890', 0.42 * step(-0.1, 0.6, noise(bearing(x, y) * 7, 5)) * step(500, 60, distance(SUN, [x, y]))),
+        ),
+      );
+    },
+    bogCotton(b) {
+      for (const [x, y] of b.scatter('-10 590,100 600,70 670,120 760,110 850,-10 880', 15, 11))
+        if (noise(x, y, 50, 30) > -0.15) cotton(b, x, y, (y - 470) * b.random(0.11, 0.16));
+      for (const [x, y] of points('10 900,70 950,130 990,20 990'))
+        tuft(b, x, y, 80, { tones: SWARD, blades: 24, wind: -0.3 });
+      for (const [x, y] of b.scatter(poly('0 890,110 900,160 1020,0 1040'), 30, 28)) cotton(b, x, y, b.random(60, 100));
+      for (const [x, y] of points('770 950,560 1000,740 1004')) wildFlower(b, 'marigold', x, y, 76);
     },
     curlews(b) {
-      curlew(b, 170, 140, 1.25, -0.08);
-      curlew(b, 520, 92, 0.72, 0.05, 'down');
-      curlew(b, 352, 170, 0.42, -0.35, 'down');
-      curlew(b, 706, 58, 0.44, -0.2);
+      curlew(b, 424, 128, 0.86, -0.2);
+      b.at(570, 44, [1, 0.6], -0.1, () => curlew(b, 0, 0, 0.56, 0, 'down'));
+      b.at(250, 44, [1, 0.7], 0.1, () => curlew(b, 0, 0, 0.4, 0));
     },
   },
 );
