@@ -6,8 +6,8 @@ import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays } from '../medium/fields';
-import { abs, clamp, lerp, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { fromPath, near, rays, type Field } from '../medium/fields';
+import { clamp, floor, fract, lerp, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -15,7 +15,6 @@ import {
   curve,
   grow,
   heading,
-  loft,
   move,
   oval,
   points,
@@ -24,34 +23,40 @@ import {
   rect,
   ribbon,
   rough,
+  segment,
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { cloth } from '../motifs/cloth';
 import { stormClouds, streak } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { cask } from '../motifs/gear';
 import { drystoneWall } from '../motifs/masonry';
-import { gingham } from '../motifs/patterns';
-import { pebble } from '../motifs/rock';
+import { crag, pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { swell } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { rainbow, sky } from '../motifs/sky';
+import { surf } from '../motifs/surf';
 import { tuft, turf } from '../motifs/turf';
 import { rain } from '../motifs/weather';
 import { wildFlower } from '../motifs/wild-flowers';
+import { wood } from '../motifs/wood';
 import { duster } from '../places/indoors/station-things';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+
+const HORIZON = 250;
+const EYE_HEIGHT = 9;
+/** Where the low sun throws a point one unit above the ground. */
+const SHADOW_FALL: Point = [1.15, -0.16];
+const sizeAt = (y: number) => (5.5 * (y - HORIZON)) / EYE_HEIGHT;
 
 const GRASS = ramp('#12383c #1c6040 #3c8c38 #8cbc38 #e0e068');
 const STONE = ramp('#2c2448 #64486c #a87880 #dcac94 #f8e0b8');
 const HAY = ramp('#48283c #8c5028 #cc8c34 #ecc060 #fff0a8');
 const HORN = ramp('#44303c #94704c #dcb878 #fff0c4');
 const LEATHER = ramp('#1c1428 #38222c #643828 #a87048');
-const MOORIT = ramp('#2c1830 #5c2c28 #9c5028 #d48c44 #f8d088');
+const MOORIT = ramp('#24142c #4c2430 #84442c #c8844c #fcdca0');
 const CREAM = ramp('#605484 #b098a8 #ecd4b0 #fff2d0 #fffcec');
 const GREY = ramp('#282848 #545478 #9490a4 #d0c8c4 #f8ecd8');
 const SOOT = ramp('#120e24 #241c34 #403040 #785858 #b89478');
@@ -63,9 +68,9 @@ interface Breed {
   readonly blaze: Ramp;
 }
 const BROWN: Breed = { wool: MOORIT, face: MOORIT, blaze: CREAM };
-const WHITE: Breed = { wool: CREAM, face: CREAM, blaze: CREAM };
 const BLACK: Breed = { wool: SOOT, face: SOOT, blaze: CREAM };
 const BLUE: Breed = { wool: GREY, face: SOOT, blaze: GREY };
+const NEWBORN: Breed = { wool: ramp('#785468 #c89868 #f4d494 #fff0c0 #fffcec'), face: CREAM, blaze: CREAM };
 const FOXY: Breed = { wool: CREAM, face: MOORIT, blaze: CREAM };
 
 const TWIN: Person = {
@@ -86,149 +91,199 @@ const WIFE: Person = {
   shawl: undefined,
 };
 
-/** Long crimped locks, laid from the belly up so that each hangs over the one below. */
-function fleece(b: Brush, body: ShapeLike, wool: Ramp) {
-  const form = b.coat(body, (_x, _y, tone) => wool(0.36 + tone * 0.35), { edge: 0 });
-  const size = 14 / b.scale ** 0.45;
-  for (const [x, y] of b.scatter(move(body, 0, -5), size * 0.95, size).reverse()) {
-    const level = clamp(0.52 + form.tone(x, y) * 0.42 + 0.14 * noise(x, y, 60), 0.15, 0.76) + b.jitter(0.06);
-    const fall = -x / 700 + 0.3 * noise(x, y, 55) + b.jitter(0.2);
-    const phase = b.random(TAU);
-    const crimp = (offset: number) =>
-      times(16, (_, t): Point => [offset * (1 - t * t * 0.7) + 1.8 * sin(t * 11 + phase), t * 30 - 6]);
-    b.at(x, y, (size / 15) * b.random(0.85, 1.2), fall, () => {
-      const lock = ribbon(crimp(0), (t) => 17 * sqrt(abs(sin(PI * t ** 0.8))));
-      b.fill(move(lock, 1.4, 2.6), wool(level - 0.3), 0.65);
-      b.fill(lock, wool(level));
-      for (const offset of [-5, -1.5, 2]) b.cut(crimp(offset), 1.4, wool(level + 0.17 - offset * 0.016));
-      b.cut(crimp(5), 1, wool(level - 0.16));
+/** Soft crimped staples, laid from the belly up so that each swells over the one below. */
+function fleece(b: Brush, body: ShapeLike, wool: Ramp, modelling: Field) {
+  const form = b.form(body, { depth: 100 });
+  const light: Field = (x, y) => clamp(0.5 + form.tone(x, y) * 0.42 - (y + 150) / 520 + modelling(x, y), 0.12, 0.88);
+  b.coat(body, (x, y) => wool(light(x, y) - 0.08), { edge: 0 });
+  const size = 10 / b.scale ** 0.55;
+  for (const [x, y] of b.scatter(body, size).reverse()) {
+    const level = light(x, y) + 0.05 * noise(x, y, 22, 70) + b.jitter(0.03);
+    b.at(x, y, (size / 10) * b.random(0.8, 1.25), -x / 420 + 0.4 * noise(x, y, 40), () => {
+      const staple = b.blob(0, 0, 7.5, 9.5, 0.18);
+      b.fill(move(staple, -1.4, 2.4), wool(level - 0.22), 0.5);
+      b.fill(staple, wool(level));
+      times(9, (_, across) => {
+        const [phase, start, lift] = [b.random(TAU), b.random(-11, -4), b.random(-0.08, 0.1) + across * 0.14];
+        const crimp = times(12, (__, t): Point => [lerp(-7, 7, across) + 1.3 * sin(t * 9 + phase), start + t * 16]);
+        b.cut(crimp, 1.2, wool(level + lift));
+      });
     });
   }
-}
-
-function ear(b: Brush, x: number, y: number, droop: number, face: Ramp) {
-  b.at(x, y, 1, droop, () => {
-    b.solid('-4 -7,20 -14,44 -10,58 0!,42 12,18 13,-4 7', face);
-    b.paint('6 0!,22 -6,38 -5,49 0!,36 7,20 7', (u) => mix('#a84860', '#f8b098', u / 44), { edge: 0 });
-  });
-}
-
-function muzzle(b: Brush, y: number) {
-  b.flat(move('-11 -5,0 -6,11 -5,7 2,0 7!,-7 2', 0, y), '#c87078');
-  b.cut(move('-6 -4,0 -5,5 -4', 0, y), 1.6, '#f8c8b8');
-  b.at(0, y, 1, 0, () => {
-    for (const side of [-1, 1]) b.cut(`${side * 12} -5,${side * 6} 0,0 6`, 2.8);
-    b.line('0 6,0 13', 1.3);
-    b.cut('-16 10,-8 16,0 13!,8 16,16 10', 2);
-  });
-}
-
-function eweHead(b: Brush, { wool, face, blaze }: Breed, horned: boolean) {
-  const [stripe, snout] = [near(0, 0, 10, 70), near(0, 54, 34, 24)];
-  for (const side of [-1, 1]) b.at(0, 0, side, 0, () => ear(b, 32, -20, 0.22, face));
-  b.coat(
-    '0 -52,26 -46,39 -20,37 4,27 32,22 56,0 71,-22 56,-27 32,-37 4,-39 -20,-26 -46',
-    (x, y, tone) => mix(face(0.46 + tone * 0.4), blaze(0.68 + tone * 0.4), step(0.35, 0.6, stripe(x, y) + snout(x, y))),
-    { flow: rays(0, 90), length: 8, gap: 1.7 },
-  );
-  for (const side of [-1, 1])
-    b.at(0, 0, side, 0, () => {
-      b.cut('15 2,21 -14,36 -17', 4, face(0.85));
-      b.cut('19 2,16 18,16 34', 3, face(0.15), 0.6);
-      b.flat('18 1!,22 -9,30 -11,37 -9!,33 0,26 3', '#e8a838', 2);
-      b.fill(oval(27.5, -5, 7, 5), b.ink);
-      b.cut('16 3,21 -9,30 -12,41 -9', 4.4);
-      b.dot(27 - side * 2.5, -7, 1.7, '#fffcec');
-      if (!horned) return;
-      const curl = curve('16 -40,28 -60,48 -67,66 -56,72 -36,66 -18');
-      b.solid(
-        ribbon(curl, (t) => 21 - 18 * t ** 1.3),
-        HORN,
-      );
-      times(20, (_, t) =>
-        b.at(...along(curl, t * 0.88), 0.85 - t * 0.62, heading(curl, t * 0.88), () =>
-          b.cut('0 -12,3 0,0 12', 2, HORN(0.12), 0.7),
-        ),
-      );
-    });
-  curls(b, '-26 -42,-14 -58,12 -58,27 -42,12 -30,0 -24,-12 -30', wool);
-  muzzle(b, 44);
 }
 
 /** A lamb's close curls. */
 function curls(b: Brush, body: ShapeLike, wool: Ramp) {
-  const form = b.solid(rough(body, 1.6, 5), (tone: number) => wool(0.14 + tone * 0.85));
-  for (const [x, y] of b.scatter(body, 6.5 / b.scale ** 0.5)) {
-    const [level, start] = [0.58 + form.tone(x, y) * 0.45, b.jitter(0.9)];
-    b.cut(arc(x, y, 3.4, 3.4, start - 0.6, start + 2.8, 9), 1.3, wool(level - 0.24));
-    b.cut(arc(x, y, 2.4, 2.4, start + 2.6, start + 5.6, 9), 1.7, wool(level + 0.22));
+  const form = b.coat(rough(body, 1.2, 5), (_x, _y, tone) => wool(0.56 + tone * 0.42), { length: 5, edge: 0.3 });
+  for (const [x, y] of b.scatter(body, 4.6 / b.scale ** 0.6)) {
+    const [level, start] = [0.58 + form.tone(x, y) * 0.42, b.jitter(0.9)];
+    b.cut(arc(x, y, 2.5, 2.5, start - 0.6, start + 2.6, 8), 1, wool(level - 0.17));
+    b.cut(arc(x, y, 1.8, 1.8, start + 2.6, start + 5.6, 8), 1.3, wool(level + 0.2));
   }
 }
 
-function leg(b: Brush, path: string, thigh: number, tones: Ramp, lift: number) {
-  const width = (t: number) => lerp(thigh, 11, step(0, 0.7, t)) + 3 * near(0.55, 0, 0.1)(t, 0);
-  b.solid(ribbon(path, width), (tone: number) => tones(tone * 0.8 + lift));
-  b.at(...along(path, 1), 1, 0, () => b.flat(poly('-6 -3,6 -3,9 7,2 7,1 2,0 7,-6 7'), '#382838'));
-}
+const FORELEG = [25, 20, 13, 15.5, 10, 9.5, 13, 11];
+const HIND_LEG = [38, 28, 16, 16, 10.5, 10, 13, 11];
 
-function lambHead(b: Brush, { wool, face, blaze }: Breed) {
-  const [cap, snout] = [near(0, -26, 12, 46), near(0, 30, 22, 20)];
-  for (const side of [-1, 1]) b.at(0, 0, side, 0, () => ear(b, 32, -18, 0.1 + side * 0.14, face));
+function leg(b: Brush, path: string, girths: readonly number[], tones: Ramp, lift: number, slim = 1) {
+  const width = (t: number) =>
+    slim * lerp(nth(girths, t * 7), nth(girths, min(7, floor(t * 7) + 1)), step(0, 1, fract(t * 7)));
+  const bone = curve(path);
+  b.at(...along(bone, 1), slim, heading(bone, 1) - PI / 2, () => {
+    b.flat('-6 -3!,6 -3!,10 8!,-6 8!', '#382838');
+    b.line('3 1,5 8', 1, '#907878');
+  });
   b.coat(
-    '0 -46,28 -38,40 -12,34 14,22 36,0 47,-22 36,-34 14,-40 -12,-28 -38',
-    (u, v, tone) => mix(face(0.56 + tone * 0.5), blaze(0.74 + tone * 0.4), step(0.4, 0.6, cap(u, v) + snout(u, v))),
-    { flow: rays(0, 40), length: 7, gap: 2 },
+    ribbon(
+      times(40, (_, t) => along(bone, t)),
+      width,
+    ),
+    (_x, _y, tone) => tones(lift + tone * 0.34),
+    { length: 6, edge: 0.5 },
   );
-  curls(b, '-36 -24,-24 -44,0 -51,24 -44,36 -24,16 -21,0 -12,-16 -21', wool);
-  for (const side of [-1, 1]) {
-    b.cut(`${side * 15} 0,${side * 12} 12,${side * 17} 28`, 4, face(0.35), 0.6);
-    b.fill(oval(side * 22, -4, 9.5, 9), face(0.86));
-    b.at(0, 0, side, 0, () => b.flat('15 1!,17 -8,24 -11,30 -7!,28 0,22 3', '#28182c'));
-    b.dot(side * 22 - 2, -6.5, 2.2, '#fffcec');
-  }
-  b.at(0, 21, 0.82, 0, () => muzzle(b, 0));
 }
 
-/** Faces right, or left if `scale` is negative, with its head turned to us and cocked. */
-function lamb(b: Brush, x: number, y: number, scale: number, breed: Breed, { cock = 0.15, leaping = false } = {}) {
-  const { wool, face } = breed;
-  b.at(x, y, scale, leaping ? -0.3 * Math.sign(scale) : 0, () => {
-    const legs = leaping
-      ? ['-30 -80,-52 -48,-80 -26', '30 -80,62 -62,56 -34', '-42 -82,-70 -58,-100 -44', '22 -78,50 -50,38 -26']
-      : ['-28 -78,-34 -40,-24 -8', '34 -78,40 -40,50 -8', '-44 -80,-56 -40,-56 -4', '20 -78,20 -38,16 -2'];
-    legs.forEach((path, i) => leg(b, path, i % 2 ? 22 : 30, face, i < 2 ? 0 : 0.2));
-    curls(b, '-54 -112,-72 -116,-86 -100,-86 -82,-76 -84,-70 -98,-54 -96', wool);
-    curls(b, '-62 -92,-50 -118,-10 -118,18 -124,34 -146,60 -136,56 -100,42 -68,10 -62,-20 -68,-50 -64', wool);
-    b.at(50, -144, 0.68, cock, () => lambHead(b, breed));
+/** The far pair and then the near pair, each hind leg before the fore. */
+function legs(b: Brush, paths: readonly string[], tones: Ramp, lift: number, slim = 1) {
+  paths.forEach((path, i) => leg(b, path, i % 2 ? FORELEG : HIND_LEG, tones, i < 2 ? lift - 0.22 : lift, slim));
+}
+
+function ear(b: Brush, root: Point, angle: number, face: Ramp) {
+  b.at(...root, 0.82, angle, () => {
+    b.coat('-2 -6,20 -13,42 -10,58 0!,42 11,18 12,-2 6', (_x, _y, tone) => face(0.58 + tone * 0.3), {
+      length: 6,
+      edge: 0.5,
+    });
+    b.paint('7 0!,22 -6,38 -5,50 0!,36 6,20 6', (u) => mix('#883850', '#f8b098', u / 40), { edge: 0 });
   });
 }
 
-function standingEwe(
-  b: Brush,
-  x: number,
-  y: number,
-  scale: number,
-  breed: Breed,
-  { horned = false, grazing = false } = {},
-) {
-  groundShadow(b, x, y, abs(scale) * 170);
-  b.at(x, y, scale, 0, () => {
-    b.at(0, 0, 1.5, 0, () =>
-      ['-50 -70,-54 -36,-46 -8', '56 -70,60 -36,62 -8', '-72 -70,-82 -36,-78 -4', '38 -70,38 -36,36 -2'].forEach(
-        (path, i) => leg(b, path, 24, breed.face, i < 2 ? -0.1 : 0.1),
+function horn(b: Brush, course: string, lift: number) {
+  const curl = curve(course);
+  b.solid(
+    ribbon(curl, (t) => 15 - 13 * t ** 1.4),
+    (tone: number) => HORN(tone + lift),
+  );
+  times(16, (_, t) =>
+    b.at(...along(curl, t * 0.85), 0.6 - t * 0.4, heading(curl, t * 0.85), () =>
+      b.cut('0 -12,3 0,0 12', 2.4, HORN(0.12), 0.6),
+    ),
+  );
+}
+
+/** In profile facing right, about the top of the neck. */
+function eweHead(b: Brush, { wool, face, blaze }: Breed, horned: boolean) {
+  const [offBlaze, snout, socket, cheek] = [
+    fromPath('26 -30,54 -16,92 6'),
+    near(98, 28, 22, 24),
+    near(40, -2, 15, 11),
+    near(26, 28, 30, 12),
+  ];
+  if (horned) horn(b, '26 -20,24 -44,4 -58,-18 -54', -0.2);
+  else ear(b, [12, -24], -3.2, face);
+  b.coat(
+    '-14 -8,2 -25,26 -28,50 -19,74 -5,92 7,99 19,95 29!,90 38,74 41,52 40,26 44,2 36,-14 16',
+    (x, y, tone) =>
+      mix(
+        face(0.5 + tone * 0.3 + 0.3 * socket(x, y) - 0.14 * cheek(x, y)),
+        blaze(0.62 + tone * 0.4),
+        step(11, 6, offBlaze(x, y)) + step(0.3, 0.7, snout(x, y)),
       ),
-    );
-    const neck = grazing ? '110 -196,164 -150,150 -110' : '100 -236,140 -200,132 -130';
-    fleece(b, `-146 -150,-116 -208,-30 -214,50 -214,${neck},92 -92,0 -86,-110 -96`, breed.wool);
-    b.at(grazing ? 150 : 128, grazing ? -78 : -216, 0.95, grazing ? -0.25 : -0.12, () => eweHead(b, breed, horned));
-  });
+    { flow: rays(120, 26), length: 7, gap: 1.5, edge: 0.5 },
+  );
+  b.cut('52 4,62 11,74 14', 3, face(0.2), 0.5);
+  b.cut('8 22,26 34,52 30', 2.4, face(0.12), 0.5);
+  b.flat('30 -5!,38 -8,46 -4,50 3!,41 4,33 1', '#c88428', 1.2);
+  b.cut('33 -4,40 -2,47 1', 6);
+  b.cut('26 -5,37 -8,46 -4,54 6', 3.2);
+  b.dot(42, -3.4, 1.4, '#fffcec');
+  b.fill('88 7,96 12,99 20,94 21,88 15', '#a86068');
+  b.cut('83 12,90 17,97 21', 3);
+  b.cut('98 21,95 29!,84 31,71 28', 1.9);
+  curls(b, '-16 -10,-2 -28,22 -33,32 -25,16 -16,2 0,-12 14', wool);
+  if (horned) horn(b, '16 -18,6 -40,-18 -48,-40 -36,-46 -14', 0.05);
+  ear(b, [10, -2], 2.5, face);
 }
 
-function groundShadow(b: Brush, x: number, y: number, reach: number) {
-  const pool = near(x + reach * 0.3, y - 3, reach, reach * 0.2);
-  b.shade(oval(x + reach * 0.3, y - 3, reach * 1.7, reach * 0.4), (u, v) => step(0.15, 0.6, pool(u, v)) * 0.8, {
-    flow: -0.1,
-  });
+function lambHead(b: Brush, { wool, face, blaze }: Breed, asleep = false) {
+  const [cap, snout] = [near(28, -26, 18, 10), near(60, 16, 14)];
+  ear(b, [6, -18], -2.6, face);
+  b.coat(
+    '-20 -4,-10 -23,12 -29,32 -20,44 -7,56 2,60 13,53 23,38 27,16 29,-8 22',
+    (x, y, tone) => mix(face(0.6 + tone * 0.38), blaze(0.7 + tone * 0.3), step(0.4, 0.7, cap(x, y) + snout(x, y))),
+    { flow: rays(70, 14), length: 5, gap: 1.6, edge: 0.5 },
+  );
+  curls(b, '-22 0,-12 -24,10 -31,24 -25,8 -17,-4 0,-14 16', wool);
+  b.fill(oval(26, -2, 10, 8), face(0.88), 0.8);
+  if (asleep) b.cut('17 -4,25 2,34 0', 2.8);
+  else {
+    b.flat('18 -4!,24 -8,31 -5,34 2!,27 4,21 1', '#28182c');
+    b.dot(28, -4, 1.7, '#fffcec');
+  }
+  b.fill('50 2,57 3,60 10,56 13,52 8', '#e08888');
+  b.cut('49 6,54 10,59 12', 1.8, '#582838');
+  b.cut('58 13,54 18!,46 20,38 16', 1.6, '#582838');
+  ear(b, [0, -6], 2.75, face);
+}
+
+const LAMB_LEGS = {
+  tottering: [
+    '-28 -80,-32 -56,-40 -40,-30 -10',
+    '30 -80,42 -44,56 -10',
+    '-44 -84,-52 -58,-66 -42,-70 -4',
+    '20 -80,23 -42,14 -2',
+  ],
+  leaping: ['-30 -80,-52 -48,-80 -26', '30 -80,62 -62,56 -34', '-42 -82,-70 -58,-100 -44', '22 -78,50 -50,38 -26'],
+};
+
+/** Faces right, or left if `scale` is negative, with its nose lifted. */
+function lamb(b: Brush, [x, y]: Point, scale: number, breed: Breed, gait: keyof typeof LAMB_LEGS = 'tottering') {
+  b.cast(y, SHADOW_FALL, () =>
+    b.at(x, y, scale, gait === 'leaping' ? -0.3 * Math.sign(scale) : 0, () => {
+      legs(b, LAMB_LEGS[gait], breed.face, 0.64, 1.12);
+      curls(b, '-52 -110,-68 -108,-80 -92,-80 -74,-72 -76,-66 -92,-52 -96', breed.wool);
+      curls(
+        b,
+        '-62 -92,-50 -113,-14 -113,16 -118,32 -144,58 -136,52 -102,40 -74,22 -60,6 -68,-22 -72,-40 -60,-58 -66',
+        breed.wool,
+      );
+      b.at(48, -144, 0.8, -0.3, () => lambHead(b, breed));
+    }),
+  );
+}
+
+const EWE_LEGS = [
+  '-66 -88,-68 -58,-75 -42,-66 -13',
+  '62 -84,67 -46,72 -13',
+  '-98 -88,-104 -56,-114 -38,-111 -5',
+  '34 -84,34 -42,31 -4',
+];
+const FOLDED_LEGS = ['-90 -74,-60 -60,-20 -58', '84 -86,124 -64,88 -54'];
+const EWE_TRUNK = '80 -78,40 -64,-20 -58,-70 -66,-110 -68,-136 -110,-134 -162,-98 -194,-30 -202,40 -198';
+const CARRIAGES = {
+  raised: { neck: '78 -214,108 -238,138 -206,128 -136', head: [128, -222], nod: 0.2 },
+  resting: { neck: '78 -214,108 -238,138 -206,128 -120', head: [126, -224], nod: 0.1 },
+  nuzzling: { neck: '96 -202,146 -198,154 -146,120 -106', head: [158, -180], nod: 0.56 },
+  grazing: { neck: '100 -176,154 -116,138 -76,108 -76', head: [150, -90], nod: 1 },
+} as const;
+
+function ewe(b: Brush, [x, y]: Point, scale: number, breed: Breed, carriage: keyof typeof CARRIAGES, horned = false) {
+  const { neck, head, nod } = CARRIAGES[carriage];
+  const resting = carriage === 'resting';
+  const [flank, shoulder, haunch] = [near(-58, -130, 22, 60), near(44, -160, 40, 46), near(-96, -165, 30, 40)];
+  b.cast(y, SHADOW_FALL, () =>
+    b.at(x, resting ? y + 54 * Math.abs(scale) : y, scale, 0, () => {
+      legs(b, resting ? FOLDED_LEGS : EWE_LEGS, breed.face, resting ? 0.7 : 0.42, 1.2);
+      fleece(
+        b,
+        `${EWE_TRUNK},${neck}`,
+        breed.wool,
+        (u, v) => 0.14 * shoulder(u, v) + 0.2 * haunch(u, v) - 0.14 * flank(u, v),
+      );
+      b.shadow(oval(head[0] - 8, head[1] + 16, 17, 24), 0.25);
+      b.at(head[0], head[1], 0.86, nod, () => b.at(0, 0, [0.88, 1], 0, () => eweHead(b, breed, horned)));
+    }),
+  );
 }
 
 /** A daffodil whose flower is at x, y, with its trumpet towards `gaze`. */
@@ -262,91 +317,102 @@ function daffodil(b: Brush, x: number, y: number, radius: number, gaze: number) 
   });
 }
 
-/** One of Lowrie's legs, toe up, running right from the heel into the hay. */
-function bootedLeg(b: Brush, x: number, y: number, angle: number) {
-  b.at(x, y, 0.8, angle, () => {
-    b.solid(poly('70 -13,124 -16,124 14,70 12'), '#28447c');
-    b.solid('68 -15!,82 -16!,83 14!,68 14!', CREAM);
-    times(6, (i) => b.line(`69 ${i * 5 - 13},82 ${i * 5 - 13}`, 1, CREAM(0.15)));
-    b.solid('0 12!,-2 -14,-5 -36,3 -46,14 -39,19 -20,30 -11,70 -15!,70 14!,28 11,12 14', LEATHER);
+/** One of Lowrie's sea boots, toe up, running right from the heel into the hay. */
+function boot(b: Brush, x: number, y: number, angle: number) {
+  b.shadow(oval(x + 34, y + 9, 42, 6), 0.6);
+  b.at(x, y, 0.72, angle, () => {
+    b.solid('0 12!,-2 -14,-5 -36,3 -46,14 -39,19 -20,30 -11,104 -16!,104 14!,28 11,12 14', LEATHER);
     b.flat('-7 13!,-7 -3!,-3 -5!,-8 -22,-9 -38,-2 -47!,-2 -34,1 -14,2 13!', '#d09858');
     for (const nail of points('-8 9,-8 2,-9 -22,-10 -30,-9 -38')) b.flat(oval(...nail, 1.6), '#e8e8f0', 0.5);
-    b.cut('32 -7,50 -8,67 -10', 3, '#d8a880');
+    b.cut('32 -7,50 -8,74 -10', 3, '#d8a880');
     b.cut('4 -41,10 -35,12 -26', 3, '#d8a880');
     for (const crease of [22, 28, 35]) b.flick(crease, -9, 1.9, 16, 1.4, b.ink, -0.4);
   });
 }
 
+function looseHay(b: Brush, area: ShapeLike, lie: number, gap: number, level = 0.7) {
+  for (const [x, y] of b.scatter(area, gap).reverse())
+    b.flick(x, y, lie + b.jitter(0.5), b.random(10, 22), 1.4, HAY(level + b.jitter(0.28)), b.jitter(0.5));
+}
+
 export default scene(
-  { colour: '#ffe8a8', shade: '#443884', ink: '#1c142c', from: -2.6 },
+  { colour: '#ffe098', shade: '#343c84', ink: '#1c142c', from: -2.7 },
   {
     shower(b) {
       const heavens = rect(-8, -8, 784, 290);
-      const squall = ramp('#20204c #38346c #584890 #8868a8 #d8a8b8');
-      const front = (x: number, y: number) => x - y * 0.45 + 24 * noise(x + y * 0.3, y, 14, 200);
-      sky(b, heavens, ramp('#2888b8 #70c8d0 #d8ecc8 #fff0b0'));
+      const squall = ramp('#20204c #38346c #584890 #9870ac #f0b8a8');
+      const front: Field = (x, y) => x - y * 0.4 + 26 * noise(x + y * 0.3, y, 22, 200);
+      sky(b, heavens, ramp('#2878b0 #60b8c8 #d8e4c0 #ffd890'));
       for (const [x, y, width] of [
-        [40, 96, 190],
-        [70, 168, 230],
-        [20, 214, 170],
+        [30, 92, 210],
+        [110, 176, 190],
+        [20, 212, 230],
       ] as const)
-        streak(b, x, y, width, 16, '#fff8e0', '#f8c878');
+        streak(b, x, y, width, 15, '#b890b8', '#fff0c0');
       b.wash(heavens, (x, y) =>
-        fade(squall(0.3 + y / 560 + 0.14 * noise(x + y * 0.3, y, 26, 260)), step(70, 190, front(x, y))),
+        fade(squall(0.42 + y / 700 - x / 3000 + 0.17 * noise(x + y * 0.3, y, 44, 300)), step(40, 220, front(x, y))),
       );
-      rain(b, poly('190 40,776 40,776 280,220 280'), { slant: 0.3, gap: 8, alpha: 0.4 });
-      stormClouds(b, rect(130, -20, 660, 84), squall);
+      rain(b, poly('190 40,776 40,776 280,220 280'), { slant: 0.3, gap: 9, alpha: 0.25 });
+      stormClouds(b, rect(60, -24, 730, 80), ramp('#20204c #443c78 #7c5c9c #d898a0 #ffe0b0'));
     },
-    rainbow: (b) => rainbow(b, 430, 390, 366, { width: 62, alpha: 0.9 }),
+    rainbow: (b) => rainbow(b, 850, 360, 390, { width: 58, alpha: 0.72 }),
     birds(b) {
-      flyingBird(b, 'oystercatcher', 404, 170, 76, { pose: 'up' });
-      flyingBird(b, 'oystercatcher', 478, 138, 70, { pose: 'down' });
-      flyingBird(b, 'oystercatcher', 70, 144, 62, { pose: 'down' });
-      flyingBird(b, 'gull', 256, 36, 70, { pose: 'up' });
-      flyingBird(b, 'gull', 724, 40, 84, { pose: 'glide' });
-      flyingBird(b, 'oystercatcher', 226, 208, 44, { pose: 'up' });
-      flyingBird(b, 'gull', 738, 146, 50, { pose: 'down' });
-      flyingBird(b, 'gull', 560, 150, 48, { pose: 'up' });
+      flyingBird(b, 'gull', 376, 130, 62, { pose: 'glide', rotation: -0.2 });
+      flyingBird(b, 'gull', 478, 158, 40, { pose: 'up' });
+      flyingBird(b, 'gull', 716, 150, 56, { pose: 'glide', rotation: 0.2 });
+      flyingBird(b, 'gull', 646, 166, 34, { pose: 'up' });
+      flyingBird(b, 'oystercatcher', 70, 140, 50, { pose: 'up' });
     },
-    sea: (b) => swell(b, rect(-8, 244, 420, 80), ramp('#1c3c74 #1c7890 #48b8b0 #e8f8d8'), { size: 0.5 }),
-    ward(b) {
-      const hill = '250 300!,380 246,500 204,590 186,690 204,776 190!,776 330!';
-      const heath = ramp('#382c68 #68448c #a86880 #d8a058');
-      b.paint(hill, (x, y) => heath((y - 170) / 150 + 0.3 * noise(x + y * 2, y, 90, 24)), {
-        flow: -0.3,
-        vary: 0.25,
-        edge: 0.6,
+    sea: (b) => swell(b, rect(-8, HORIZON, 420, 80), ramp('#1c3c74 #1c7890 #48b8b0 #e8f8d8'), { size: 0.5 }),
+    stacks(b) {
+      b.haze('#c0a8c8', 0.3, () => {
+        for (const rock of ['52 276,58 240,68 226,82 232,92 276', '100 272,104 252,113 248,120 272'])
+          crag(b, poly(rock), STONE, { block: [7, 18] });
       });
+      surf(b, '44 276,90 278,128 272', 3);
+    },
+    ward(b) {
+      const heath = ramp('#302860 #583c84 #a86078 #e8a850');
+      b.paint(
+        '210 300!,340 250,470 214,570 190,680 204,776 186!,776 330!',
+        (x, y) => heath((y - 176) / 110 + 0.26 * noise(x + y * 2, y, 90, 24)),
+        { flow: -0.3, vary: 0.25, edge: 0 },
+      );
     },
     pasture(b) {
-      const sunlit = near(330, 520, 420, 230);
-      turf(b, '-8 312!,120 304,260 280,500 270,776 262!,776 968!,-8 968!', GRASS, {
-        blade: [3, 22],
-        tone: (x, y) => 0.24 * sunlit(x, y) - 0.2 * step(720, 940, y),
+      const [onFold, onBank] = [near(360, 570, 340, 90), near(240, 880, 300, 90)];
+      turf(b, '-8 312!,120 304,260 284,500 274,776 262!,776 968!,-8 968!', GRASS, {
+        blade: [2, 20],
+        tone: (x, y) => 0.26 * onFold(x, y) + 0.34 * onBank(x, y),
         flowers: ['#fff8e8'],
       });
-      sheep(b, 752, 288, -30);
-      sheep(b, 40, 378, 50, { pose: 'grazing' });
-      sheep(b, 196, 362, -44, { pose: 'lying', fleece: '#9490a4' });
+      b.paint(
+        ribbon('352 342,318 366,344 400,318 440,322 490', (t) => 10 + t * 44),
+        '#e8bc80',
+        { edge: 0, vary: 0.3, loose: true },
+      );
+      sheep(b, 596, 292, -19);
+      sheep(b, 556, 316, 24, { pose: 'grazing' });
     },
     croft(b) {
-      house(b, view({ at: [418, 356], scale: 8.6, yaw: 18, pitch: 9, stretch: 1.15 }), {
+      house(b, view({ at: [364, 334], scale: 7, yaw: 24, pitch: 7, stretch: 1.15 }), {
         of: 'northEnd',
         smoke: true,
         wind: 0.6,
       });
-      b.line('446 374,452 306', 2.4, '#6c4028');
-      b.line('452 306,449 298,441 301,444 311', 2.4, '#6c4028');
-      cask(b, 424, 378, 32, { colour: '#a86838' });
+    },
+    showerShadow(b) {
+      const beyondWall: Field = (x, y) => step(340, 380, y + 14 * noise(x, y, 120, 24) + x * 0.03) * step(500, 470, y);
+      b.shade(rect(-8, 300, 784, 200), (x, y) => 0.5 * beyondWall(x, y), { flow: 0, colour: '#28588c' });
     },
     babyClothes(b) {
-      const line = curve('-8 262,110 280,244 258');
-      b.solid(ribbon('244 250,246 330,244 402', 6), '#8c6040');
+      const line = curve('-8 304,100 322,214 302');
+      b.cast(432, SHADOW_FALL, () => b.solid(ribbon('214 294,216 360,214 432', 5), '#8c6040'));
       b.line(line, 1.4);
       const gown = '-9 0!,0 3,9 0!,24 8!,21 16!,11 12!,20 34,28 54!,8 58,-13 55!,-10 32,-9 12!,-18 18!,-23 10!';
       for (const [t, size, colour] of [
-        [0.12, 1, '#fff8ec'],
-        [0.84, 0.8, '#f8b0b8'],
+        [0.14, 0.85, '#fff8ec'],
+        [0.85, 0.7, '#f8b0b8'],
       ] as const)
         b.at(...along(line, t), size, heading(line, t) - 0.1, () => {
           b.solid(gown, colour, { flow: 1.4 });
@@ -354,164 +420,139 @@ export default scene(
           times(7, (i) => b.dot(i * 5.4 - 9, 51, 1.3, '#5890d0'));
           for (const peg of [-8, 8]) b.flat(rect(peg - 1.2, -5, 2.4, 9), '#d8b078');
         });
-      for (const t of [0.25, 0.31, 0.69])
+      for (const t of [0.27, 0.33, 0.7])
         b.solid(move('-4 0!,4 0!,5 13,13 16,12 22,-2 21', ...along(line, t)), t < 0.5 ? '#f8b0b8' : '#fff8ec');
-      duster(b, 118, 307, 58, { as: 'pegged' });
-      b.detail('duster', rect(78, 264, 86, 84));
+      duster(b, 112, 346, 52, { as: 'pegged' });
+      b.detail('duster', rect(70, 304, 86, 84));
     },
-    haystack(b) {
-      const stack = '664 222!,706 246,752 300,778 380,774 462!,670 478,566 462!,558 384,580 304,624 246';
-      groundShadow(b, 670, 470, 130);
-      const form = b.solid(stack, HAY, { flow: rays(664, 170) });
-      for (const [x, y] of b.scatter(stack, 4, 9).reverse()) {
-        const level = 0.6 + form.tone(x, y) * 0.45 + 0.14 * sin(y / 8 + ((x - 664) / 60) ** 2) + b.jitter(0.2);
-        b.flick(x, y - 6, rays(664, 150)(x, y) + b.jitter(0.3), b.random(14, 28), 1.8, HAY(level), b.jitter(0.4));
-      }
-      for (const tether of [
-        '664 224,606 276,576 352',
-        '664 224,640 284,630 356',
-        '664 224,690 290,700 384',
-        '664 224,730 284,758 366',
-      ]) {
-        rope(b, tether, 3.4, '#8c4c30');
-        pebble(b, ...along(tether, 1), 11, '#a890a8');
-      }
-      rope(b, '590 290,660 308,744 292', 3.4, '#8c4c30');
-      times(16, (_, t) => b.flick(664, 230, -2.3 + t * 1.5, b.random(18, 30), 2.4, HAY(b.random(0.4, 1))));
-    },
-    boots(b) {
-      b.fill(rough(oval(622, 444, 30, 28), 4, 6), HAY(0.04));
-      groundShadow(b, 560, 478, 56);
-      bootedLeg(b, 524, 446, -0.1);
-      bootedLeg(b, 552, 476, -0.26);
-      for (const [x, y] of b.scatter('604 412,646 410,664 450,646 470,634 436', 3, 6))
-        b.flick(x, y - 8, 1.7 + b.jitter(0.5), b.random(14, 24), 1.8, HAY(b.random(0.25, 0.85)), b.jitter(0.5));
-      b.detail('boots', rect(506, 398, 132, 96));
+    gate(b) {
+      times(4, (i) => wood(b, ribbon(segment(280, 422 + i * 16, 376, 420 + i * 16), 6), '#58949c'));
+      wood(b, ribbon(segment(286, 470, 370, 421), 6), '#70acb0');
     },
     foldWall(b) {
-      b.shade('-8 486!,200 454,470 452!,490 466,220 474,-8 516!', 0.5, { flow: 0 });
-      drystoneWall(b, '-12 500,120 470,300 456,474 458', [84, 62], STONE);
-      drystoneWall(b, '690 520,740 540,790 574', [66, 84], STONE);
-    },
-    cloudShadow(b) {
-      const passing = near(130, 650, 260, 84);
-      b.shade(rect(-8, 500, 560, 300), (x, y) => 0.6 * step(0.25, 0.6, passing(x, y) + 0.12 * noise(x, y, 60, 16)), {
-        flow: -0.1,
-        colour: '#20547c',
-      });
-    },
-    breadAndCheese(b) {
-      groundShadow(b, 556, 706, 50);
-      cloth(b, loft('524 664,560 668,600 660', '494 706,550 716,612 704'), gingham('#c83830', 8), {
-        folds: 3,
-        depth: 0.3,
-      });
-      b.shadow(oval(562, 692, 44, 7), 0.5);
-      b.solid('516 686,522 668,542 660,562 668,566 686,542 693', ramp('#58281c #b06428 #f0b868'));
-      for (const x of [530, 541, 552]) b.flick(x, 666, 1.9, 16, 3.4, '#fce8b8', -0.3);
-      b.flat(poly('556 688,596 682,596 696,556 701'), '#f8dca0');
-      b.flat(poly('556 688,582 673,592 676,596 682'), '#fff4d0');
-      for (const at of points('500 714,540 722,606 712')) tuft(b, ...at, 15, { tones: GRASS });
-    },
-    straw(b) {
-      for (const [x, y] of b.scatter(oval(520, 616, 150, 26), 7, 5))
-        b.flick(x, y, b.jitter(0.6), b.random(12, 26), 1.6, HAY(b.random(0.4, 1)), b.jitter(0.4));
+      drystoneWall(b, '-14 570,60 520,160 494,280 482', [100, 68], STONE);
+      drystoneWall(b, '374 482,520 486,660 500,790 530', [68, 84], STONE);
+      for (const x of [274, 368]) b.cast(484, SHADOW_FALL, () => b.solid(rough(rect(x, 402, 15, 83), 1.4, 12), STONE));
     },
     twins(b) {
-      for (const [x, y, side] of [
-        [274, 392, 1],
-        [330, 392, -1],
-      ] as const)
+      for (const [x, side] of points('452 1,492 -1'))
         figure(b, TWIN, {
-          at: [x, y],
+          at: [x, 420],
           on: 'seat',
-          size: 215,
+          size: sizeAt(520),
           pose: 'sit',
-          facing: side * 14,
-          head: { tilt: side * 9, turn: 18 },
+          facing: side * 12 - 22,
+          head: { tilt: side * 9 },
           expression: 'smile',
-          shadow: false,
         });
     },
     wallDaffodils(b) {
       for (const [x, y] of points(
-        '14 462,36 448,58 460,84 444,150 430,172 440,130 442,206 428,226 436,378 424,398 432,416 420',
+        '124 474,142 468,160 470,250 458,264 464,404 460,420 468,390 470,20 512,44 496,62 500',
       ))
-        daffodil(b, x, y, 11, b.pick([0.3, 2.8]));
+        daffodil(b, x, y, b.random(7, 9), PI + b.jitter(0.9));
     },
+    haystack(b) {
+      const stack = '690 262,730 284,772 340,800 440,796 556!,690 576,584 556!,574 470,590 370,640 290';
+      b.shade(oval(730, 566, 150, 24), 0.7, { flow: 0 });
+      const form = b.solid(stack, HAY, { flow: rays(690, 200), edge: 0 });
+      for (const [x, y] of b.scatter(stack, 3, 7).reverse()) {
+        const courses = 0.1 * sin(y / 7 + ((x - 690) / 64) ** 2 + noise(x, y, 40));
+        const level = 0.6 + form.tone(x, y) * 0.3 - (x - 670) / 330 + courses + b.jitter(0.16);
+        b.flick(x, y - 8, rays(690, 180)(x, y) + b.jitter(0.26), b.random(14, 26), 1.5, HAY(level), b.jitter(0.4));
+      }
+      for (const tether of ['690 264,622 330,592 430', '690 264,660 340,648 444', '690 264,716 340,726 456']) {
+        rope(b, tether, 2.6, '#9c5c34');
+        pebble(b, ...along(tether, 1), 9, '#b898a0');
+      }
+      rope(b, '603 354,680 374,778 356', 2.6, '#9c5c34');
+      times(16, (_, t) => b.flick(690, 270, -2.3 + t * 1.5, b.random(16, 26), 2.2, HAY(b.random(0.4, 1))));
+    },
+    boots(b) {
+      b.fill(rough(oval(612, 548, 22, 24), 4, 6), HAY(0.02));
+      boot(b, 528, 540, -0.04);
+      boot(b, 556, 578, -0.24);
+      b.wash(oval(614, 548, 26, 28), (x) => fade(HAY(0.02), step(588, 616, x)));
+      looseHay(b, '582 508,630 504,664 540,660 570,620 566,612 530,586 522', 1.8, 2.4, 0.66);
+      looseHay(b, oval(640, 580, 50, 7), 3, 4);
+      b.detail('boots', rect(506, 494, 140, 104));
+    },
+    straw: (b) => looseHay(b, oval(290, 622, 150, 20), 0, 5),
     flock(b) {
-      standingEwe(b, 124, 528, 0.33, BROWN, { grazing: true });
-      standingEwe(b, -4, 636, 0.44, BLUE);
-      groundShadow(b, 264, 508, 26);
-      lamb(b, 262, 506, 0.33, BLACK, { cock: -0.3 });
-      groundShadow(b, 356, 546, 30);
-      lamb(b, 354, 540, -0.4, FOXY, { leaping: true });
+      lamb(b, [466, 530], 0.24, BLACK, 'leaping');
+      lamb(b, [500, 590], 0.31, FOXY);
+      ewe(b, [112, 552], -0.3, { ...BLACK, blaze: GREY }, 'grazing');
     },
     lambing(b) {
-      figure(b, WIFE, {
-        at: [440, 604],
-        size: 222,
-        pose: 'kneel',
-        facing: 52,
-        expression: 'intent',
-        adjust: { lean: 20 },
-        leftHand: [496, 542],
-        rightHand: [486, 556],
-      });
-      standingEwe(b, 548, 626, 0.42, FOXY, { horned: true });
-      figure(b, CAST.ida, {
-        at: [672, 644],
-        size: 226,
-        pose: 'kneel',
-        facing: -58,
-        head: { turn: 14, nod: -22 },
-        expression: 'talk',
-        adjust: { lean: 6 },
-        rightHand: [618, 508],
-        leftHand: [628, 520],
-      });
+      b.cast(614, SHADOW_FALL, () =>
+        figure(b, WIFE, {
+          at: [392, 614],
+          size: sizeAt(614),
+          pose: 'kneel',
+          facing: -56,
+          expression: 'intent',
+          adjust: { lean: 26 },
+          leftHand: [346, 580],
+          rightHand: [336, 556],
+        }),
+      );
+      ewe(b, [298, 630], -0.39, FOXY, 'raised', true);
+      b.cast(626, SHADOW_FALL, () =>
+        figure(b, CAST.ida, {
+          at: [186, 626],
+          size: sizeAt(626),
+          pose: 'kneel',
+          facing: 60,
+          head: { nod: -22 },
+          expression: 'talk',
+          adjust: { lean: 10 },
+          rightHand: [249, 527],
+          leftHand: [243, 522],
+        }),
+      );
     },
-    greyEwe: (b) => standingEwe(b, 740, 818, -0.62, { ...BLUE, face: GREY, blaze: CREAM }),
-    mother(b) {
-      groundShadow(b, 250, 890, 250);
-      b.at(220, 800, 1, 0, () => {
-        fleece(b, '-214 20,-190 -62,-110 -100,0 -96,90 -100,170 -60,170 56,0 74,-150 70', MOORIT);
-        fleece(b, '-196 20,-160 -34,-90 -40,-44 10,-56 70,-150 76', MOORIT);
-        fleece(b, '76 -50,104 -116,140 -150,200 -130,220 -50,208 26,160 66,96 36', MOORIT);
-        const underside = (x: number, y: number) => 0.5 * step(-10, 90, y + x * 0.08) * step(112, 92, y);
-        b.shade('-214 -30!,226 -60!,222 40,170 110!,-214 110!', underside, { flow: PI / 2 });
-        b.shade(oval(186, -56, 50, 66), near(190, -56, 30, 40), { flow: PI / 2 });
-      });
-      b.at(396, 672, 1.22, -0.2, () => eweHead(b, BROWN, true));
+    cloudShadow(b) {
+      const edge: Field = (x, y) => y + 16 * noise(x, y, 130, 30) + x * 0.06;
+      const depth: Field = (x, y) => step(648, 690, edge(x, y)) * step(880, 800, edge(x, y) - x * 0.12);
+      b.shade(rect(-8, 580, 784, 388), (x, y) => 0.8 * depth(x, y), { flow: -0.1, colour: '#1c4878' });
     },
-    climber(b) {
-      b.shade(oval(180, 716, 110, 30), near(180, 716, 70, 14), { colour: '#78302c' });
-      lamb(b, 166, 712, 1.12, WHITE, { cock: -0.16 });
+    rushes(b) {
+      for (const at of points('214 716,244 700,290 826,330 850,366 820,120 790,420 862'))
+        tuft(b, ...at, b.random(26, 42), { tones: GRASS, blades: 14 });
+      for (const at of points('306 862,384 872')) wildFlower(b, 'marigold', ...at, 40);
     },
-    newcomer(b) {
-      groundShadow(b, 580, 906, 80);
-      lamb(b, 574, 912, -1.02, BLACK, { cock: 0.3 });
+    restingEwes(b) {
+      ewe(b, [760, 690], -0.46, { ...BLUE, wool: CREAM }, 'raised');
+      ewe(b, [62, 752], 0.56, BLUE, 'resting', true);
+      lamb(b, [52, 671], 0.5, BLACK);
     },
+    bedding: (b) => looseHay(b, rough(oval(380, 920, 300, 30), 14, 50), 0, 6.5),
+    mother: (b) => ewe(b, [546, 912], -1.26, BROWN, 'nuzzling'),
+    newborn: (b) => lamb(b, [186, 920], 1.02, NEWBORN),
     sleeper(b) {
-      groundShadow(b, 340, 930, 80);
-      b.at(334, 930, 0.95, 0, () => {
-        leg(b, '40 -14,74 -10,96 -6', 20, CREAM, 0.2);
-        curls(b, '-70 -20,-56 -56,-10 -64,40 -60,64 -30,50 -2,-10 2,-54 0', CREAM);
-        curls(b, '-66 -18,-50 -44,-20 -40,-8 -14,-24 2,-54 2', CREAM);
-        b.at(46, -62, 0.7, 0.25, () => lambHead(b, FOXY));
-      });
+      b.cast(948, SHADOW_FALL, () =>
+        b.at(598, 948, -0.9, 0, () => {
+          leg(b, '20 -20,60 -10,94 -4', FORELEG, CREAM, 0.6);
+          curls(b, '-70 -20,-56 -52,-10 -60,30 -60,58 -62,64 -30,50 -2,-10 2,-54 0', CREAM);
+          leg(b, '-44 -14,-14 0,22 2', FORELEG, CREAM, 0.55);
+          curls(b, '-66 -18,-50 -42,-20 -38,-8 -14,-24 2,-54 2', CREAM);
+          b.at(58, -58, 0.78, 0.35, () => lambHead(b, FOXY, true));
+        }),
+      );
     },
-    foreground(b) {
-      for (const [x, y] of b.scatter(rect(0, 940, 768, 24), 30, 16)) tuft(b, x, y, 24, { tones: GRASS });
-      wildFlower(b, 'primrose', 470, 968, 62);
-      wildFlower(b, 'squill', 560, 976, 54);
-      wildFlower(b, 'daisy', 244, 970, 62);
+    nearGrass(b) {
+      for (const at of points('112 926,196 928,246 918,450 904,690 914,300 940,360 960,240 964'))
+        tuft(b, ...at, b.random(16, 26), { tones: GRASS });
     },
     nearDaffodils(b) {
-      for (const [x, y] of points('22 800,84 846,20 880,150 886,80 922,190 940,10 950'))
-        daffodil(b, x, y, b.random(30, 37), b.jitter(0.7));
-      for (const [x, y] of points('744 818,690 864,756 896,640 930,708 938'))
-        daffodil(b, x, y, b.random(30, 37), PI + b.jitter(0.7));
+      for (const at of points('16 790,58 822,10 862,44 904,-2 940,88 950'))
+        daffodil(b, ...at, b.random(22, 29), b.jitter(0.7));
+      for (const at of points('756 836,730 884,768 914,690 944,738 952'))
+        daffodil(b, ...at, b.random(24, 31), PI + b.jitter(0.7));
+    },
+    lowSun(b) {
+      const shaft = near(200, 560, 480, 520);
+      b.relight((x, y) => 0.68 + 0.52 * shaft(x, y), { colour: '#ffc060' });
     },
   },
 );
