@@ -1,9 +1,9 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
+import { figure, type Anchors } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, ramp, type Ramp } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
 import { atan2, cos, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -30,6 +30,7 @@ import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cloth } from '../motifs/cloth';
 import { cumulus } from '../motifs/clouds';
+import { leaf } from '../motifs/foliage';
 import { basket } from '../motifs/gear';
 import { writeAlong } from '../motifs/lettering';
 import { drystoneWall, stonework } from '../motifs/masonry';
@@ -171,25 +172,78 @@ function washing(b: Brush, from: Point, to: Point, garments: readonly Garment[],
   }
 }
 
-function hen(b: Brush, x: number, y: number, scale: number, tilt: number, feathers: Ramp) {
-  b.shadow(oval(x + 6, y, 26, 5), 0.5);
-  b.at(x, y, scale, 0, () => {
-    for (const shank of ['-4 -18,-7 -1!,2 0', '5 -18,7 -1!,15 0']) b.flat(ribbon(shank, 2.8), '#e89828');
-    b.at(0, -28, 1, tilt, () => {
-      times(5, (i) =>
-        b.flat(
-          ribbon(`-14 0,${-24 - i * 2} ${i * 3 - 16},${-26 - i * 4} ${i * 6 - 30}`, (t) => 9 * sin(0.4 + t * 2.6)),
-          feathers(0.1 + i * 0.12),
-        ),
-      );
-      b.flat('13 -32,13 -41,17 -38!,20 -44,22 -38!,27 -40,25 -31', '#e02c28');
-      b.flat(poly('26 -31,35 -27,26 -24'), '#f0a830');
-      b.solid('-26 -10,-8 -10,7 -14,13 -31,23 -34,28 -25,27 -4,16 13,-4 16,-20 6', feathers);
-      b.flat(oval(26, -20, 2.6, 4.4), '#e02c28');
-      times(5, (i) => b.flick(12 - i, i * 3 - 6, 2.8, 28 - i * 2, 2, feathers(i % 2 ? 0.95 : 0.1), 0.4));
-      b.dot(22, -28, 1.5);
+const HEN_CARRIAGES = {
+  staring: { neck: '14 -20,24 -44,30 -60,42 -62,47 -52,42 -38,42 -10', head: [38, -54], tilt: -0.35 },
+  pecking: { neck: '16 -20,40 -10,58 14,64 30,54 36,46 24,34 18', head: [57, 29], tilt: 1.1 },
+} as const;
+
+function hen(b: Brush, [x, y]: Point, scale: number, feathers: Ramp, carriage: keyof typeof HEN_CARRIAGES) {
+  const { neck, head, tilt } = HEN_CARRIAGES[carriage];
+  const feather = (at: Point, angle: number, length: number, tone: number, width = 0.3) =>
+    leaf(b, ...at, angle, length, feathers(tone), { width, edge: 0.5, bend: -0.15 });
+  b.shadow(oval(x + 10, y, 32, 5), 0.5);
+  b.at(x, y - 54 * Math.abs(scale), scale, 0, () => {
+    for (const shank of ['-8 26,-13 38!,-10 52', '6 26,5 38!,13 53']) {
+      b.flat(ribbon(shank, 3.6), '#e8a040');
+      for (const toe of [-0.25, 0.3, 3]) b.flick(...along(shank, 1), toe, 13, 3, '#b87028');
+    }
+    times(7, (_, t) => feather([-28, -4], -1.85 - t * 0.85, 48 - t * 12, 0.08 + b.random(0.25)));
+    const body = `-42 -20,-16 -16,${neck},28 20,8 34,-16 32,-36 12`;
+    const form = b.coat(body, (_x, _y, tone) => feathers(0.5 + tone * 0.4), { length: 9, edge: 0.6 });
+    for (const at of b.scatter(oval(0, 6, 33, 22), 7, 6))
+      b.cut(arc(...at, 4.4, 3.4, 1.2, 4, 8), 1.5, feathers(0.2 + 0.2 * form.tone(...at)));
+    times(6, (_, t) => feather([4, t * 17 - 6], 2.9 + t * 0.2, 40 - t * 10, 0.2 + t * 0.15, 0.22));
+    times(9, (i) => feather([6 + Math.floor(i / 3) * 6, (i % 3) * 7 - 6], 2.8, 17, b.random(0.45, 0.75), 0.5));
+    const toShoulder = atan2(-12 - head[1], 20 - head[0]);
+    times(22, () =>
+      b.flick(
+        head[0] - 4 + b.jitter(5),
+        head[1] + b.jitter(3),
+        toShoulder + b.jitter(0.26),
+        b.random(24, 46),
+        2.4,
+        feathers(b.random(0.55, 1)),
+      ),
+    );
+    b.at(head[0], head[1], 1, tilt, () => {
+      b.flat('-7 -6,-9 -13,-4 -11!,-2 -17,2 -11!,6 -15,7 -9!,10 -9,8 -3', '#d82c28', 0.7);
+      b.flat(poly('7 -3,17 1,7 3'), '#f0b040', 0.7);
+      b.fill('-1 -3,6 -4,8 3,8 11,3 11,1 4', '#d83830');
+      b.dot(2, -1, 2.6, '#f8d060');
+      b.dot(2.2, -1, 1.6);
     });
   });
+}
+
+/** Jess's overskirt, caught up by its hem in each hand and spread like a curtain. */
+function spreadSkirt(b: Brush, { leftHand, rightHand }: Anchors) {
+  const waist = curve('346 532,384 538,422 532');
+  const hem = curve([rightHand, [294, 618], [330, 660], [396, 676], [462, 658], [502, 610], leftHand]);
+  const flat = loft(waist, hem);
+  const pleat = (u: number) => sin(u * 40 + 1.6 * sin(u * 13));
+  const drape: Surface = (u, v) => {
+    const [x, y] = flat(u, v);
+    const held = (2 * u - 1) ** 2;
+    return [x + (u - 0.5) * 16 * sin(v * PI), y + 20 * held * sin(v * PI) + 6 * v * v * pleat(u) * (1 - held ** 3)];
+  };
+  b.shadow(move(patch(drape, 0.3, 0.8, 0.4, 0.2), 2, 8), 0.4);
+  times(168, (i) => {
+    const u = i / 168;
+    const dye = i % 8 < 4 ? '#e87c28' : '#70401f';
+    const strip = patch(drape, u, 0, Math.min(0.012, 1 - u), 1);
+    b.fill(strip, b.lit(dye, 0.24 * pleat(u + 0.03) - 0.16 + 0.2 * sin(u * 4.4)));
+  });
+  const outline = patch(drape, 0, 0, 1, 1, 90);
+  b.carve(outline, { flow: rays(392, 510), gap: 3.4, width: 0.22, colour: '#58281c', alpha: 0.4 });
+  for (const [from, to] of points('0 0.2,0 0.32,1 0.8,1 0.68'))
+    b.cut(
+      times(16, (_, t) => drape(lerp(from, to, t), 1 - 0.55 * t * t)),
+      3.4,
+      '#48201c',
+      0.5,
+    );
+  b.key(outline);
+  b.flat(ribbon(waist, 6), '#70401f');
 }
 
 /** A spread wing from a shoulder at 0, 0 to a tip at about 150, 0, with its feathers trailing downwards. */
@@ -312,36 +366,45 @@ export default scene(
       washing(b, [452, 378], [622, 368], ['drawers', 'sheet', 'jersey', 'duster']);
       washing(b, [26, 384], [134, 392], ['sock', 'duster', 'sheet']);
       figure(b, islander('cooper’s wife', 'woman'), {
-        at: [146, 452],
-        size: 70,
+        at: [148, 446],
+        size: 36,
         pose: 'reach-up',
         facing: -70,
         wind: 0.8,
       });
-      figure(b, islander('brae boy', 'boy'), { at: [342, 294], size: 60, pose: 'run', facing: 80 });
-      figure(b, CAST.rendall, { at: [386, 374], size: 62, pose: 'walk', facing: 30, wind: 0.8 });
+      figure(b, islander('brae boy', 'boy'), { at: [346, 290], size: 28, pose: 'run', facing: 80 });
+      figure(b, CAST.rendall, { at: [374, 396], size: 31, pose: 'walk', facing: 30, wind: 0.8 });
+    }),
+    cloudShadows: magnified((b) => {
+      const [west, east, sunlit] = [near(130, 250, 170, 70), near(680, 300, 120, 60), near(390, 320, 220, 110)];
+      b.blend('multiply', () =>
+        b.wash(rect(10, 140, 750, 300), (x, y) =>
+          fade('#5868b8', 0.42 * step(0.25, 0.7, west(x, y) + east(x, y) + 0.15 * noise(x, y, 70, 24))),
+        ),
+      );
+      b.shine(rect(10, 100, 750, 380), (x, y) => 0.2 * sunlit(x, y), '#ffe090');
     }),
     dyke: magnified((b) => drystoneWall(b, '10 640,200 640,420 632,600 636,760 630', 50, ROCKS.sandstone)),
     jessLine: magnified((b) => {
-      const line = curve('20 506,200 506,400 486,600 490,750 500');
+      const line = curve('20 496,200 508,400 513,600 500,750 484');
       rope(b, line, 3, '#f0dcb0');
       for (const [t, kind] of [
         [0.15, 'sheet'],
-        [0.285, 'sock'],
-        [0.32, 'sock'],
-        [0.83, 'quilt'],
+        [0.27, 'sock'],
+        [0.3, 'sock'],
+        [0.85, 'quilt'],
       ] as const)
         b.at(...along(line, t), 1.5, heading(line, t), () => {
           b.shadow(b.blob(30, 118, SPANS[kind] * 0.5, 8), 0.4);
           garment(b, kind);
         });
-      duster(b, 466, 520, 82, { as: 'pegged', angle: -0.04 });
+      duster(b, 492, 554, 92, { as: 'pegged', angle: -0.06 });
     }),
     jess(b) {
       b.shade(oval(420, 764, 150, 26), near(420, 764, 100, 15), { flow: 0 });
       figure(
         b,
-        { ...CAST.jess, legs: { ...CAST.jess.legs, hem: 0.5 } },
+        { ...CAST.jess, legs: { kind: 'skirt', cloth: '#f4e8d4', hem: 0.68 } },
         {
           at: [392, 766],
           size: 372,
@@ -351,41 +414,13 @@ export default scene(
           head: { turn: -18, nod: -10, tilt: 10 },
           expression: 'smile',
           carry: false,
-          rightHand: { to: [292, 556], grip: 'grip' },
-          leftHand: { to: [490, 574], grip: 'grip' },
+          rightHand: { to: [288, 556], grip: 'grip' },
+          leftHand: { to: [504, 558], grip: 'grip' },
           inFront: 'hands',
-          between: ({ leftHand, rightHand, project }) => {
-            const waist = curve([
-              rightHand,
-              project(-18, 56, 4),
-              project(-9, 62, 6),
-              project(0, 61, 8),
-              project(9, 62, 6),
-              project(18, 55, 4),
-              leftHand,
-            ]);
-            const hem = curve([
-              [rightHand[0] - 8, rightHand[1] + 70],
-              [322, 682],
-              [396, 700],
-              [474, 684],
-              [leftHand[0] + 34, leftHand[1] + 58],
-            ]);
-            const stripes = {
-              ground: '#f08428',
-              print: (_: Brush, lay: (flat: Point[], colour: Colour) => void, width: number, height: number) =>
-                times(15, (i) =>
-                  lay(
-                    patch((u, v) => [((i + 0.25 + u * 0.45) / 15) * width, v * height]),
-                    '#70401f',
-                  ),
-                ),
-            };
-            cloth(b, loft(waist, hem), stripes, { folds: 6, depth: 0.9 });
-          },
+          between: (anchors) => spreadSkirt(b, anchors),
         },
       );
-      b.detail('jess-line', rect(274, 390, 250, 310));
+      b.detail('jess-line', rect(272, 392, 400, 386));
     },
     yard: magnified((b) => {
       b.shadow(oval(224, 728, 50, 9), 0.5);
@@ -397,9 +432,10 @@ export default scene(
         }),
       );
       cloth(b, loft('180 682,198 688,218 690', '182 714,202 722,224 716'), gingham('#d04838', 5), { folds: 2 });
-      hen(b, 290, 764, 0.95, -0.1, ramp('#481c24 #a84420 #e08838 #f8c878'));
-      hen(b, 500, 756, -0.95, 0, PLUMAGE);
-      hen(b, 580, 706, -0.85, 0.8, ramp('#481c24 #a84420 #e08838 #f8c878'));
+      const russet = ramp('#381824 #8c3820 #d07430 #f8c878');
+      hen(b, [572, 706], -0.56, ramp('#181830 #40405c #9090a4 #f0e8dc'), 'pecking');
+      hen(b, [290, 768], 0.62, russet, 'staring');
+      hen(b, [492, 760], -0.64, PLUMAGE, 'staring');
       for (const [x, y] of points('132 690,344 800,450 800,636 680')) wildFlower(b, 'daisy', x, y, 34);
       b.solid(oval(540, 742, 7, 5.4), '#f8e4c8');
     }),
