@@ -2,59 +2,71 @@ import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { checks, gansey } from '../figure/cloths';
-import { figure } from '../figure/figure';
+import { figure, type Anchors, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, ramp, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { near, rays } from '../medium/fields';
-import { abs, hypot, lerp, max, nth, PI, sin, step, times } from '../medium/maths';
+import { abs, clamp, hypot, lerp, max, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
+  curve,
   loft,
   move,
   oval,
   patch,
-  plane,
   points,
   poly,
   rect,
   ribbon,
+  segment,
   shape,
   type Point,
   type Surface,
 } from '../medium/shapes';
-import { cloth } from '../motifs/cloth';
-import { flower } from '../motifs/foliage';
-import { basket, cask } from '../motifs/gear';
-import { candle, halo, lantern } from '../motifs/lamps';
-import { coil, rope } from '../motifs/rope';
-import { fish, shell } from '../motifs/shore-life';
+import { cask } from '../motifs/gear';
+import { halo, lantern } from '../motifs/lamps';
+import { paper } from '../motifs/papers';
+import { coil, netHeap, rope } from '../motifs/rope';
+import { fish } from '../motifs/shore-life';
 import { METALS } from '../motifs/tones';
 import { planks, wood } from '../motifs/wood';
+import { block } from '../places/indoors/joinery';
+import { view } from '../places/view';
+import { woolBall, woolStrand } from '../props/wool-ball';
 
 const TAN = ramp('#381c28 #7c3820 #b86828 #e8a448 #ffdc88');
 const BARKED = ramp('#28142c #5c2028 #9c3828 #d06838 #f8b068');
 const GREEN_TWINE = ramp('#0c2030 #144440 #28785c #70b078 #d8e8a0');
 const WOOL = ramp('#6c6494 #b4a0a8 #ecd8b4 #fff2d0 #fffae8');
-const BLACK_CLOTH = ramp('#100e24 #1c1830 #2c2640 #54404c #d09860');
 const GLASSES = [
   ramp('#08282c #0c6044 #28a868 #b8f098'),
   ramp('#101c50 #145890 #30a8c0 #c0f4e0'),
   ramp('#401418 #9c4414 #e89420 #ffe890'),
 ];
-const FLOOR_LEVEL = 520;
 const YULE_BLUE = '#2a58b0';
-/** The foot and height of each lantern. The last stands on the floor. */
-const LANTERNS = [
-  [410, 232, 104],
-  [150, 330, 80],
-  [650, 318, 84],
-  [730, 950, 104],
-] as const;
+
+const HORIZON = 300;
+const EYE_HEIGHT = 7.2;
+/** In feet from the foot of the gable's middle: the loft is 18 wide and runs south towards us. */
+const LOFT = view({ eye: [-4.5, -30, EYE_HEIGHT], target: [-4.5, 0, EYE_HEIGHT], at: [300, HORIZON], scale: 30 });
+const [EAVES, COLLAR, RIDGE] = [6, 10.6, 13.4];
+const GABLE = poly([
+  [-9, 0],
+  [9, 0],
+  [9, EAVES],
+  [0, RIDGE],
+  [-9, EAVES],
+]);
+const BARREL: Point = [402, 690];
+const FLAME: Point = [402, 520];
+const SMALL_LANTERNS = points('132 300,676 300');
+
+const footAt = (y: number) => (y - HORIZON) / EYE_HEIGHT;
 
 export const OLDEST_MAN: Person = {
   build: { frame: 'man', height: 0.95, girth: 0.92, stoop: 8 },
@@ -68,7 +80,7 @@ export const OLDEST_MAN: Person = {
 };
 
 /** A swag of herring net between two curves, gathered at both ends and corked along its foot. */
-function swag(b: Brush, head: string, foot: string, twine: Ramp, mesh: number, caught?: () => void) {
+function swag(b: Brush, head: string, foot: string, twine: Ramp, mesh: number) {
   const hang = loft(head, foot);
   const strand = (v: number, from = 0, to = 1) => times(40, (_, t) => hang(lerp(from, to, t), v));
   b.shadow(move(patch(hang), 0, 12), 0.4);
@@ -78,7 +90,6 @@ function swag(b: Brush, head: string, foot: string, twine: Ramp, mesh: number, c
     b.cut(strand(v + 0.07), mesh * 0.9, twine(0.02), 0.7);
     b.cut(strand(v, b.random(0.15), b.random(0.85, 1)), mesh * 1.1, twine(0.55), 0.85);
   });
-  caught?.();
   const columns = Math.round(420 / mesh);
   b.clip(patch(hang, 0, 0, 1, 1, 40), () => {
     for (const lay of [-0.3, 0.3])
@@ -91,19 +102,15 @@ function swag(b: Brush, head: string, foot: string, twine: Ramp, mesh: number, c
   });
   rope(b, foot, mesh * 0.36);
   times(11, (_, t) =>
-    b.solid(oval(...along(foot, 0.06 + t * 0.88), mesh * 0.7, mesh * 0.55), b.pick(['#e8a050', '#d87838', '#f0d8a0'])),
+    b.solid(
+      oval(...along(foot, 0.06 + t * 0.88 + b.jitter(0.015)), mesh * 0.7, mesh * 0.5),
+      b.pick(['#e8a050', '#d87838', '#f0d8a0']),
+    ),
   );
 }
 
 function glassFloat(b: Brush, x: number, y: number, radius: number, tones: Ramp, drop: number) {
-  rope(
-    b,
-    [
-      [x, y - radius - drop],
-      [x, y - radius],
-    ],
-    1.4 + radius / 16,
-  );
+  rope(b, segment(x, y - radius - drop, x, y - radius), 1.4 + radius / 16);
   b.at(x, y, radius / 30, 0, () => {
     const ember = near(x < 400 ? -8 : 8, 10, 22);
     b.paint(oval(0, 0, 30), (u, v) => tones(0.2 + 0.75 * ember(u, v)), { flow: (u, v) => rays(0, 0)(u, v) + PI / 2 });
@@ -121,24 +128,69 @@ function glassFloat(b: Brush, x: number, y: number, radius: number, tones: Ramp,
   });
 }
 
-/** The long shadow of whatever stands at x, y, thrown outwards from under the middle lantern. */
-function floorShadow(b: Brush, x: number, y: number, width: number) {
-  b.at(x, y, 1, rays(410, 500)(x, y), () =>
-    b.shade(oval(56, 0, 80, width), (u) => 0.75 * step(150, 10, u), { flow: 0 }),
+/** The long shadow of whoever is at `at`, thrown outwards from the barrel. */
+function floorShadow(b: Brush, at: Point, feetWide = 1.5) {
+  const [[x, y], [lampX, lampY]] = [LOFT.ground(...at), LOFT.ground(...BARREL)];
+  const reach = 6 / hypot(x - lampX, y - lampY);
+  const path = segment(x, y, x + (x - lampX) * reach, y + (y - lampY) * reach);
+  b.shade(LOFT.floor().map(ribbon(path, (t) => feetWide * (0.8 + t * reach * 0.7))), 0.72, { flow: rays(...BARREL) });
+}
+
+type Bearing = Omit<FigureOptions, 'at' | 'size'> & { readonly raised?: number };
+
+/** Someone at the meeting, in scale with the floor, gilded towards the lantern and blue away from it. */
+function member(b: Brush, person: Person, [x, y]: Point, { raised = 0, ...bearing }: Bearing) {
+  const size = 5.5 * footAt(y);
+  const lampward = clamp((FLAME[0] - x) / 90, -1, 1);
+  const across = (u: number) => ((u - x) * lampward) / (size * 0.13);
+  const box = rect(x - size * 0.6, y - size * 1.4, size * 1.2, size * 1.55);
+  b.withLight({ from: -PI / 2 + lampward * 1.4 }, () =>
+    b.onto(
+      () => figure(b, person, { at: [x, y - raised * footAt(y)], size, above: (y - 400) / 22, ...bearing }),
+      () => {
+        b.blend('multiply', () => b.wash(box, (u) => fade('#5854a8', 0.5 * step(0.5, -1.1, across(u)))));
+        b.shine(box, (u) => 0.26 * step(0, 1.1, across(u)), '#ffb850');
+      },
+    ),
   );
 }
 
-function woolBall(b: Brush, x: number, y: number, radius: number, colour: string) {
-  b.shadow(oval(x, y + radius * 0.9, radius * 1.1, radius * 0.35), 0.6);
-  b.solid(oval(x, y, radius), colour);
-  b.clip(oval(x, y, radius), () =>
-    b.at(x, y, radius / 20, b.random(PI), () =>
-      times(7, (i) => {
-        b.cut(arc(-24, 0, 8 + i * 4, 26, -1.3, 1.3), 1.3, b.lit(colour, 0.5));
-        b.cut(arc(18, -26, 22, 10 + i * 5.5, 0.9, 2.1), 1.3, b.lit(colour, -0.6));
-      }),
-    ),
+/** A slatted fish box whose middle stands at `at`. */
+function fishBox(b: Brush, at: Point, turn: number, height: number, colour: string, half = 1.1) {
+  const placed = LOFT.moved(LOFT.ground(...at), turn);
+  b.shadow(placed.floor().rect(-half - 0.15, -0.75, half * 2 + 0.3, 1.5), 0.55);
+  times(3, (i) =>
+    block(
+      b,
+      placed,
+      [
+        [-half, half],
+        [-0.6, 0.6],
+        [(i * height) / 3 + 0.04, ((i + 1) * height) / 3],
+      ],
+      b.lit(colour, b.jitter(0.15)),
+    ).draw(),
   );
+}
+
+/** A painted ladder-back, in the space of the figure who sits on it. */
+function kitchenChair(b: Brush, project: Anchors['project']) {
+  const paint = '#98e0dc';
+  const stick = (from: Point, to: Point, girth: number) => b.solid(ribbon([from, to], girth), paint);
+  const frame = (x: number) => {
+    stick(project(x, 9, 11.5), project(x, 9, -10.5), 6);
+    stick(project(x, 23, 11), project(x, 0, 12), 10);
+    b.solid(ribbon([project(x, 0, -12), project(x, 24, -10), project(x, 58, -14)], 10), paint);
+    b.solid(oval(...project(x, 59, -14), 7), paint);
+  };
+  frame(-11.5);
+  stick(project(-11.5, 11, -10.5), project(11.5, 11, -10.5), 6);
+  for (const up of [35, 44, 53]) stick(project(-11.5, up, -7 - up / 8), project(11.5, up, -7 - up / 8), 13);
+  b.paint(poly([project(-12, 24, -10), project(12, 24, -10), project(12, 24, 13), project(-12, 24, 13)]), '#e8c068', {
+    vary: 0.4,
+  });
+  frame(11.5);
+  stick(project(12, 23.5, -10), project(12, 23.5, 13), 8);
 }
 
 /** Half of the shawl's border: u runs from the arm down to the point, and v outwards to the hem. */
@@ -158,385 +210,291 @@ function border(b: Brush, band: Surface, redAt?: number) {
     b.fill([stitch(0, 0), stitch(1, 0), stitch(1, 1), stitch(0, 1)], b.lit(yarn, -0.14));
     for (const side of [0.1, 0.9]) b.line([stitch(side, 0), stitch(0.5, 0.95)], 1.5, b.lit(yarn, b.random(0.22)));
   });
-  if (redAt !== undefined) b.detail('red-diamond', oval(...band((redAt + 0.5) / count, 0.5), 48));
+  if (redAt !== undefined) b.detail('red-diamond', oval(...band((redAt + 0.5) / count, 0.5), 80));
+}
+
+/** Granny Yule's shawl from behind, hung from a nape at 190, 640. */
+function shawl(b: Brush) {
+  const shoulders = '190 640,236 632,286 660,318 704';
+  const back = shape(`${shoulders},334 760!,280 830,186 888!,90 830,32 764!,54 706,90 662,142 634`);
+  const fromNeck = rays(190, 560);
+  const form = b.solid(back, (tone: number) => WOOL(0.3 + tone * 0.6), { flow: fromNeck, vary: 0.06 });
+  const lace = loft('124 636,190 662,256 636', '-10 700,70 806,186 860,296 804,380 696');
+  b.clip(back, () =>
+    times(11, (row, v) => {
+      const wave = (u: number) => lace(u, v * 0.92 + 0.045 * abs(sin(u * PI * 9)));
+      b.line(
+        times(150, (_, u) => wave(u)),
+        row % 3 ? 1.2 : 3.4,
+        row % 3 ? WOOL(0.3) : '#b88c60',
+      );
+      times(45, (i) => {
+        const [x, y] = wave((i + 0.5) / 45);
+        if (i % 5 && i % 5 < 4) b.fill(oval(x, y + 8, 0.8 + v * 1.5, 1.6 + v * 1.8), WOOL(0.1 + 0.2 * form.tone(x, y)));
+      });
+    }),
+  );
+  border(b, loft('42 736,108 800,186 850', '14 832,84 890,186 950'));
+  border(b, loft('328 730,262 796,186 850', '352 826,286 888,186 950'), 2);
+  b.shade(
+    `${shoulders},352 826!,286 888,186 950!,84 890,14 832!,54 706,90 662,142 634`,
+    (x, y) =>
+      max(0, 0.36 * sin(fromNeck(x, y) * 19 + noise(x, y, 90)) * step(660, 780, y)) + 0.12 + 0.45 * step(300, 20, x),
+    { flow: fromNeck },
+  );
+  b.cut('232 635,284 662,316 706,334 762,348 820', 9, '#ffdc88');
 }
 
 export default scene(
-  { colour: '#ffd488', shade: '#302c70', ink: '#18122a', from: [410, 200] },
+  { colour: '#ffd488', shade: '#302c70', ink: '#18122a', from: FLAME },
   {
     roof(b) {
-      planks(b, plane('400 -200,400 110,-8 470,-300 -100'), 16, '#3c3868');
-      planks(b, plane('400 -200,400 110,776 440,1100 -100'), 16, '#3c3868');
+      for (const side of [-9, 9]) {
+        planks(b, (u, v) => LOFT.point(side * v, -26 * u, lerp(RIDGE, EAVES, v)), 13, '#3c64a8', { nails: false });
+        planks(b, (u, v) => LOFT.point(side, -22 * v, EAVES * u), 24, '#486888', { nails: false });
+      }
     },
     gable(b) {
-      b.clip(poly('400 90,776 400,776 600,-8 600,-8 420'), () =>
-        planks(b, plane('-8 80,-8 600,776 600,776 80'), 24, '#9c5c34', { nails: true }),
+      const wall = LOFT.wall([0, 0], [1, 0]);
+      b.clip(wall.map(GABLE), () =>
+        planks(b, (u, v) => wall.point(lerp(-9, 9, v), u * RIDGE), 22, '#d89c58', { nails: true }),
       );
-      for (const left of [338, 412]) {
-        planks(b, plane(`${left} 250,${left} 450,${left + 72} 450,${left + 72} 250`), 4, '#2c8870');
-        for (const y of [272, 410]) b.solid(rect(left + 4, y, 64, 7), METALS.iron);
+      for (const left of [-2.6, -0.55]) {
+        planks(b, (u, v) => wall.point(left + v * 2, lerp(2.4, 8.2, u)), 4, '#2c9078');
+        for (const up of [3.3, 7.2]) b.solid(wall.rect(left + 0.1, up, 1.8, 0.18), METALS.iron);
       }
-      wood(b, rect(326, 238, 170, 13), '#6c3c24');
-      wood(b, rect(322, 336, 178, 11), '#e0b070');
+      wood(b, wall.rect(-3, 8.2, 4.9, 0.4), '#6c3c24');
+      wood(b, wall.rect(-3.1, 5.5, 5.1, 0.34), '#e0b070');
     },
-    driedFish(b) {
-      for (const string of ['206 254,266 266,326 246', '496 246,552 264,606 250']) {
-        b.line(string, 1.2);
-        times(6, (_, t) => {
-          const [x, y] = along(string, 0.1 + t * 0.8);
-          fish(b, x, y + 22, 46, PI / 2 + b.jitter(0.1));
-        });
-      }
-    },
-    floor(b) {
-      b.clip(rect(-8, FLOOR_LEVEL, 784, 450), () =>
-        planks(b, plane('-20 520,-700 970,1500 970,800 520'), 30, '#a06c48', { joints: true, nails: true }),
-      );
-    },
-    rafters(b) {
-      for (const [apex, girth] of [
-        [90, 18],
-        [-10, 26],
-        [-150, 36],
-      ] as const)
-        for (const side of [-1, 1])
-          wood(
-            b,
-            ribbon(
-              [
-                [400, apex],
-                [400 + side * 440, apex + 360],
-              ],
-              girth,
-            ),
-            '#84482c',
-            { angle: side * 0.69 },
-          );
-      wood(b, rect(150, 64, 500, 24), '#9c5830');
-    },
-    farNets(b) {
-      swag(b, '-20 270,110 250,290 150', '-20 370,150 330,290 156', GREEN_TWINE, 8);
-      swag(b, '520 150,680 240,790 250', '520 156,650 320,790 360', BARKED, 8);
-    },
-    nearNets(b) {
-      swag(b, '-30 70,170 120,372 70', '-30 130,170 236,376 78', TAN, 11);
-      swag(b, '446 70,620 110,800 50', '442 78,630 222,800 130', TAN, 11);
-      swag(b, '-40 -30,110 -10,300 -20', '-40 40,120 96,310 -14', BARKED, 14, () => {
-        shell(b, 'starfish', 62, 32, 28, '#ffb868');
-        fish(b, 164, 34, 84, -0.2);
-      });
-      swag(b, '470 -20,650 -14,810 -30', '460 -14,650 84,810 20', GREEN_TWINE, 14, () => {
-        shell(b, 'scallop', 626, 32, 22, '#ffd0b0');
-        shell(b, 'starfish', 700, 30, 22, '#ff9070');
-      });
-    },
-    shadows(b) {
-      for (const at of points('290 616,520 636,626 650,730 690,50 690,140 566,200 530,690 548,560 524'))
-        floorShadow(b, ...at, 26);
-    },
-    standingRoom(b) {
-      b.haze('#583860', 0.3, () =>
-        points('56 506,190 504,240 492,294 494,520 492,580 496,626 506').forEach((at, i) =>
-          figure(b, islander(`bench ${i}`), {
-            at,
-            size: 178,
-            pose: 'hands-behind',
-            facing: at[0] < 400 ? 25 : -25,
+    shadowOfTheChair(b) {
+      const wall = b.snapshot();
+      b.onto(
+        () =>
+          figure(b, CAST.rendall, {
+            at: [572, 628],
+            size: 400,
+            pose: 'talk',
+            facing: -44,
+            head: { turn: -44 },
             shadow: false,
           }),
-        ),
+        () => b.wash(rect(420, 200, 280, 460), (x, y) => mix(wall(x, y), '#48284c', 0.62), 0.5),
       );
-      for (const left of [-8, 490]) wood(b, rect(left, 492, 334, 32), '#6c3c24');
     },
-    backRow(b) {
-      points('18 560,92 556,190 556,236 550,552 550,610 556,752 560').forEach((at, i) =>
-        figure(b, islander(`loft ${i}`, i % 2 ? 'woman' : 'man'), {
-          at,
-          size: 190,
-          pose: nth(['arms-folded', 'hands-clasped', 'think'] as const, i),
-          facing: at[0] < 400 ? 35 : -35,
-          expression: 'worried',
-        }),
+    floor: (b) =>
+      planks(b, (u, v) => LOFT.point(lerp(-9, 9, v), -21 * u), 26, '#c47c48', { joints: true, nails: false }),
+    trusses(b) {
+      for (const south of [0.2, 8.5, 14.6, 18.6]) {
+        const frame = LOFT.wall([0, -south], [1, -south]);
+        wood(b, frame.rect(-3.3, COLLAR, 6.6, 0.36, -0.9), '#f8b860');
+        wood(b, frame.rect(-3.3, COLLAR, 6.6, 0.36), '#80482c');
+        for (const side of [-1, 1]) {
+          const rafter = ribbon(segment(0, RIDGE, side * 9.2, EAVES - 0.16), 0.36);
+          wood(b, frame.rect(side * 8.8 - 0.2, 0, 0.4, EAVES), '#74402c', { angle: PI / 2 });
+          wood(b, frame.map(rafter, -0.5), '#f8b060', { angle: side * 0.69 });
+          wood(b, frame.map(rafter), '#74402c', { angle: side * 0.69 });
+        }
+      }
+    },
+    farNets(b) {
+      swag(b, '-20 290,190 256,372 176', '-20 400,210 324,378 180', GREEN_TWINE, 7);
+      swag(b, '520 140,660 196,800 220', '516 146,690 280,800 400', BARKED, 8);
+      const string = '376 180,450 204,530 176';
+      b.line(string, 1.2);
+      for (const t of [0.14, 0.25, 0.33, 0.5, 0.6, 0.79]) {
+        const [x, y] = along(string, t);
+        fish(b, x, y + 16, b.random(30, 38), PI / 2 + b.jitter(0.12));
+      }
+    },
+    floorShadows(b) {
+      for (const at of points('290 716,186 676,100 730,40 700,612 664,690 700,492 664,590 880,170 930,384 916,286 600'))
+        floorShadow(b, at);
+      b.shade(oval(...BARREL, 76, 28), 0.7);
+    },
+    backRows(b) {
+      const attitudes = ['hands-clasped', 'hands-behind', 'think', 'arms-folded'] as const;
+      points('250 530,322 536,654 536,716 548,552 544,150 560,226 566,288 562,590 532,760 590,66 590').forEach(
+        (at, i) =>
+          member(b, islander(`loft ${i + 1}`, i % 2 ? 'man' : 'woman'), at, {
+            pose: nth(attitudes, i),
+            facing: (at[0] < 400 ? 38 : -42) + b.jitter(20),
+            head: { turn: b.jitter(24), tilt: b.jitter(8) },
+            expression: 'calm',
+          }),
       );
-      figure(b, CAST.lowrie, {
-        at: [690, 548],
-        size: 200,
-        pose: 'wave',
-        facing: -35,
+    },
+    children(b) {
+      member(b, { ...islander('loft girl', 'girl'), hat: undefined, top: { cloth: '#a83830' } }, [356, 586], {
+        pose: 'hands-behind',
+        facing: 20,
+      });
+      member(b, islander('loft boy', 'boy'), [334, 612], { pose: 'sit-on-ground', facing: 40 });
+    },
+    leftSide(b) {
+      member(b, CAST.lowrie, [182, 608], {
+        pose: 'hands-clasped',
+        facing: 52,
+        head: { nod: 12 },
         expression: 'worried',
-        carry: false,
       });
-      figure(b, CAST.crake, { at: [140, 566], size: 215, pose: 'stand', facing: 45 });
+      member(b, CAST.crake, [104, 640], { pose: 'hands-behind', facing: 62 });
+      member(b, CAST.erland, [30, 694], { pose: 'arms-folded', facing: 44, expression: 'calm' });
+      fishBox(b, [182, 676], 40, 1.3, '#38749c');
+      member(b, islander('baker’s wife', 'woman'), [184, 676], { pose: 'sit', facing: 52, expression: 'calm' });
+      fishBox(b, [72, 740], 70, 1.35, '#c86040', 0.85);
+      member(b, islander('cooper', 'man'), [80, 738], { pose: 'sit-forward', facing: 92, expression: 'sad' });
     },
-    chair(b) {
-      figure(b, CAST.rendall, {
-        at: [400, 586],
-        size: 300,
+    rightSide(b) {
+      member(b, CAST.umphray, [606, 652], { pose: 'wave', facing: -58, expression: 'talk' });
+      member(b, CAST.jess, [680, 690], { facing: -62, expression: 'calm' });
+      member(b, CAST.fergus, [744, 738], { pose: 'arms-folded', facing: 110, head: { nod: -14 }, expression: 'cross' });
+    },
+    theChair(b) {
+      fishBox(b, [502, 660], -32, 1.1, '#3c8478');
+      member(b, CAST.rendall, [498, 660], {
         pose: 'talk',
-        facing: 32,
-        head: { nod: 6 },
+        facing: -44,
+        head: { nod: 12 },
         expression: 'stern',
+        raised: 1.1,
       });
-      floorShadow(b, 408, 616, 56);
-      cask(b, 404, 622, 128, { colour: '#a86030' });
-      cloth(b, loft('359 495,404 505,449 495', '350 540,404 566,458 540'), '#a83828', { folds: 5, fringe: 9 });
-      b.solid(oval(404, 494, 45, 12), '#c84c30');
-      b.flat(poly('372 490,398 486,406 499,378 503'), '#fff4d8');
-      candle(b, 426, 498, 40);
+      cask(b, ...BARREL, 134, { colour: '#b06834', tilt: 0.3 });
     },
     secretary(b) {
-      figure(b, CAST.ida, {
-        at: [532, 636],
-        size: 272,
+      member(b, CAST.ida, [262, 722], {
         pose: 'sit-and-read',
-        facing: -32,
-        above: 14,
-        head: { nod: -14, turn: 12 },
-        seat: 'stool',
+        facing: 62,
+        head: { nod: -8 },
+        seat: 'chair',
         expression: 'worried',
         holdsInBoth: BELONGINGS.book,
       });
     },
-    leftBenches(b) {
-      figure(b, CAST.umphray, { at: [274, 616], size: 250, pose: 'wave', facing: 42, above: 14, expression: 'talk' });
-      figure(b, CAST.erland, {
-        at: [50, 690],
-        size: 270,
-        pose: 'arms-folded',
-        facing: 30,
-        head: { turn: -50 },
-        above: 14,
-        expression: 'stern',
-      });
-      figure(b, islander('baker’s wife', 'woman'), {
-        at: [196, 660],
-        size: 250,
-        pose: 'hands-clasped',
-        facing: 60,
-        above: 14,
-      });
+    minutes(b) {
+      for (const [x, y, turn] of [
+        [432, 742, 0.3],
+        [462, 760, -0.5],
+      ] as const)
+        b.at(x, y, [1, 0.5], 0, () => b.at(0, 0, 1, turn, () => paper(b, 38, 50, { lines: 6 })));
     },
-    rightBenches(b) {
-      figure(b, CAST.jess, { at: [626, 650], size: 252, facing: -40, above: 14, expression: 'calm' });
-      figure(b, CAST.fergus, {
-        at: [730, 690],
-        size: 280,
-        pose: 'arms-folded',
-        facing: 10,
-        head: { turn: 45, nod: -14 },
-        above: 14,
-        expression: 'cross',
-        carry: false,
-      });
-    },
-    rug(b) {
-      times(11, (i) => {
-        const braid = arc(500, 806, 130 - i * 12, 62 - i * 5.7, 0, 2 * PI, 80);
-        const rag = nth(['#28508c', '#2c8870', '#dccba4', '#a83830', '#2c8870'], i);
-        b.fill(braid, b.lit(rag, -0.3));
-        rope(b, braid, 7, rag);
-      });
-    },
-    mossie(b) {
-      b.shade(oval(520, 812, 84, 34), near(520, 812, 50, 17));
-      const { hand } = figure(b, CAST.mossie, {
-        at: [514, 806],
-        size: 330,
-        pose: 'kneel',
-        facing: -32,
-        above: 18,
-        head: { turn: -20, tilt: 10 },
-        carry: false,
-      });
-      b.line([[430, 730], [452, 790], [474, 780], hand], 1.8, '#88b0f0');
-      woolBall(b, hand[0] + 6, hand[1] - 6, 14, YULE_BLUE);
+    spareNet(b) {
+      netHeap(b, '-30 790,20 776,66 800,90 880,80 980,-30 980', '#48a080');
     },
     oldestMan(b) {
       const pole = (from: Point, to: Point) => {
-        b.shadow(move(ribbon([from, to], 12), 8, 74), 0.35);
-        b.solid(ribbon([from, to], 12), '#f8e0b0');
-        for (const t of [0.34, 0.64])
-          times(4, (i) =>
-            rope(
-              b,
-              move(
-                [
-                  [-2, -8],
-                  [2, 8],
-                ],
-                ...between(from, to, t + i * 0.012),
-              ),
-              3,
-              '#b84830',
-            ),
-          );
+        b.solid(ribbon([from, to], 10), '#e8c488');
+        for (const t of [0.33, 0.63])
+          times(4, (i) => rope(b, move(segment(-1, -7, 1, 7), ...between(from, to, t + i * 0.012)), 2.6, '#b84830'));
       };
-      b.shade(oval(650, 890, 190, 70), near(650, 890, 120, 40));
-      const { project, head } = figure(b, OLDEST_MAN, {
-        at: [650, 884],
-        size: 400,
+      member(b, OLDEST_MAN, [614, 890], {
         pose: 'sit',
-        facing: -52,
-        above: 16,
-        seat: 'chair',
+        facing: -62,
         expression: 'asleep',
-        head: { nod: 14, tilt: 20, turn: 22 },
+        head: { nod: 20, tilt: 14, turn: 8 },
         adjust: { lean: -8 },
-        behind: (sitter) => pole(sitter.project(-14, 22, -42), sitter.project(-14, 22, 52)),
+        behind({ project }) {
+          pole(project(-13.5, 21, -36), project(-13.5, 21, 37));
+          kitchenChair(b, project);
+        },
+        between: ({ project }) => pole(project(13.5, 21, -36), project(13.5, 21, 37)),
       });
-      pole(project(14, 21, -42), project(14, 21, 52));
-      b.detail(
-        'oldest-man',
-        poly([
-          [510, head[1] - 50],
-          [764, head[1] - 50],
-          [764, 915],
-          [510, 915],
-        ]),
-      );
+      b.detail('oldest-man', rect(454, 558, 314, 376));
     },
-    workBasket(b) {
-      basket(b, 470, 980, 130, { handle: false });
-      woolBall(b, 470, 896, 22, '#b84830');
-      woolBall(b, 442, 912, 22, '#f0e0c0');
-      woolBall(b, 492, 914, 23, '#3c8860');
-      coil(b, 626, 956, 46);
+    mossie(b) {
+      member(b, CAST.mossie, [374, 934], {
+        pose: 'kneel',
+        facing: -68,
+        head: { nod: -6 },
+        expression: 'calm',
+        carry: false,
+        leftHand: [330, 866],
+        rightHand: [312, 858],
+        between: () => woolBall(b, 318, 855, 14, '#3c78d8'),
+      });
+    },
+    nearNets(b) {
+      swag(b, '-30 120,150 130,360 92', '-30 330,150 240,366 100', TAN, 10);
+      swag(b, '440 96,620 100,800 60', '436 102,640 200,800 170', TAN, 11);
+      swag(b, '-40 -30,110 -10,280 -20', '-40 150,110 110,290 -14', BARKED, 14);
+      swag(b, '500 -20,650 -14,810 -30', '490 -14,670 84,810 60', GREEN_TWINE, 14);
+    },
+    warp(b) {
+      b.shadow(oval(730, 950, 74, 28), 0.5);
+      coil(b, 726, 950, 58, { colour: '#58a088' });
+    },
+    granny(b) {
+      member(b, { ...CAST.grannyYule, shawl: { cloth: WOOL(0.6), fringe: WOOL(0.7) } }, [150, 1010], {
+        pose: 'knit',
+        facing: 150,
+        above: 14,
+        seat: 'stool',
+        head: { turn: -62, nod: -18 },
+        expression: 'asleep',
+        rightHand: [260, 796],
+        leftHand: [242, 782],
+        inFront: 'hands',
+        between() {
+          const sock = '264 780!,288 782!,289 816,300 830,295 843,271 836,266 812';
+          woolStrand(b, curve('286 780,300 808,306 838,316 852'), 1.4, '#5888e0');
+          b.solid(sock, WOOL);
+          b.clip(sock, () => times(7, (i) => b.line(`250 ${788 + i * 10},310 ${786 + i * 10}`, 4.6, YULE_BLUE)));
+          for (const needle of ['240 786,300 774', '258 804,290 758']) b.flat(ribbon(needle, 2.4), '#f8f0e0', 0.5);
+        },
+      });
     },
     lamplight(b) {
       const pools = [
-        near(410, 380, 190, 270),
-        near(150, 370, 110, 150),
-        near(650, 380, 120, 170),
-        near(620, 690, 130, 140),
-        near(460, 800, 110, 150),
-        near(720, 910, 130, 110),
-      ];
-      b.relight((x, y) => 0.3 + pools.reduce((sum, pool, i) => sum + pool(x, y) * (i ? 0.55 : 1.05), 0), {
-        dark: '#2c3088',
+        [near(410, 510, 240, 260), 1.12],
+        [near(...FLAME, 110), 0.3],
+        [near(132, 310, 120, 140), 0.5],
+        [near(676, 300, 110, 140), 0.5],
+        [near(600, 760, 170, 190), 0.52],
+        [near(400, 120, 420, 130), 0.3],
+        [near(290, 820, 180, 150), 0.46],
+      ] as const;
+      b.relight((x, y) => pools.reduce((sum, [pool, strength]) => sum + pool(x, y) * strength, 0.24), {
+        dark: '#3040a8',
       });
     },
+    shawl(b) {
+      b.at(160, 756, 0.6, -0.04, () => b.at(-190, -640, 1, 0, () => shawl(b)));
+      b.cut('187 690,191 702,187 716', 4.4, WOOL(0.8));
+      const kerchief = '125 724,152 716,180 726,182 744,168 762,150 784!,136 760,127 742';
+      b.shadow(move(kerchief, -4, 6), 0.4);
+      b.paint(kerchief, (x) => mix('#14142c', '#302230', step(125, 185, x)), { flow: 1.6, edge: 0 });
+      for (const fold of [
+        '136 712,150 734,178 744',
+        '160 692,164 720,180 740',
+        '140 744,146 760,150 778',
+        '166 750,160 762,153 776',
+      ])
+        b.cut(fold, 2, '#504870');
+    },
     lanterns(b) {
-      for (const [x, y, height] of LANTERNS) {
-        if (y < FLOOR_LEVEL)
-          rope(
-            b,
-            [
-              [x, y - height - 56],
-              [x, y - height + 2],
-            ],
-            3,
-          );
-        b.glow(x, y - height * 0.35, height * 1.5, '#ff9830', 0.7);
-        halo(b, x, y - height * 0.35, height * 0.9);
-        b.glow(...lantern(b, x, y, height, { metal: METALS.iron }), height * 0.4, '#ffe8a0', 0.9);
+      for (const [x, y] of SMALL_LANTERNS) {
+        rope(b, segment(x, y - 130, x, y - 24), 2);
+        b.glow(x, y, 90, '#ff9830', 0.7);
+        b.glow(...lantern(b, x, y + 22, 50, { metal: METALS.iron }), 24, '#ffe8a0', 0.9);
       }
+      b.glow(...FLAME, 140, '#ff9830', 0.55);
+      halo(b, ...FLAME, 76);
+      b.glow(...lantern(b, FLAME[0], 558, 92, { metal: METALS.brass }), 50, '#ffe8a0', 1);
     },
     floats(b) {
       (
         [
-          [44, 170, 36],
-          [262, 92, 30],
-          [100, 128, 24],
-          [548, 112, 33],
-          [728, 176, 36],
-          [672, 126, 22],
-          [330, 34, 24],
-          [420, 30, 20],
-          [36, 300, 19],
-          [300, 204, 19],
-          [516, 206, 18],
-          [740, 290, 18],
+          [44, 196, 30],
+          [100, 168, 20],
+          [236, 84, 24],
+          [560, 96, 27],
+          [730, 128, 30],
+          [330, 50, 25],
+          [672, 34, 20],
+          [62, 330, 14],
+          [290, 226, 13],
+          [604, 226, 14],
         ] as const
       ).forEach(([x, y, radius], i) => glassFloat(b, x, y, radius, nth(GLASSES, i), radius * 1.7));
-    },
-    grannysArm(b) {
-      b.solid('10 800,190 760,350 790,384 880,396 975!,-8 975!', BLACK_CLOTH, { flow: rays(190, 600), vary: 0.25 });
-      b.carve('10 800,190 760,350 790,384 880,396 975!,-8 975!', {
-        flow: rays(190, 600),
-        gap: 3,
-        length: 60,
-        width: (x, y) => 0.6 * sin(rays(190, 600)(x, y) * 44),
-        colour: '#585078',
-      });
-      for (const at of b.scatter('10 800,350 790,376 880,386 975!,-8 975!', 24))
-        flower(b, ...at, 4, ['#585078', '#8880a0'], { petals: 4 });
-      b.solid('310 760,350 744,372 716!,396 734!,384 784,346 812', BLACK_CLOTH);
-      const sock = '396 700!,430 694!,434 750,452 770,444 786,410 774,402 744';
-      b.solid(sock, WOOL);
-      b.clip(sock, () => times(6, (i) => b.line(`390 ${712 + i * 13},460 ${700 + i * 13}`, 6, YULE_BLUE)));
-      for (const needle of ['366 716,452 678', '384 668,440 712']) b.flat(ribbon(needle, 3), '#e8ecf4');
-      b.solid('372 718,376 700,390 690,402 694,398 702!,406 708,402 722,392 732', '#f0b890');
-      for (const y of [704, 711, 718]) b.flick(390, y, 0.1, 13, 1, '#8c4838');
-    },
-    shawl(b) {
-      const back = shape(
-        '190 630,250 646,300 668,328 712,346 760!,280 830,186 888!,80 830,2 764!,30 712,66 670,124 648',
-      );
-      const form = b.solid(back, (tone: number) => WOOL(0.3 + tone * 0.6), { flow: rays(190, 560), vary: 0.06 });
-      const lace = loft('124 636,190 662,256 636', '-40 700,60 806,186 860,300 804,390 696');
-      b.clip(back, () =>
-        times(11, (row, v) => {
-          const wave = (u: number) => lace(u, v * 0.92 + 0.045 * abs(sin(u * PI * 9)));
-          b.line(
-            times(150, (_, u) => wave(u)),
-            row % 3 ? 1.2 : 3.4,
-            row % 3 ? WOOL(0.3) : '#b88c60',
-          );
-          times(45, (i) => {
-            const [x, y] = wave((i + 0.5) / 45);
-            if (i % 5 && i % 5 < 4)
-              b.fill(oval(x, y + 8, 0.8 + v * 1.5, 1.6 + v * 1.8), WOOL(0.1 + 0.2 * form.tone(x, y)));
-          });
-        }),
-      );
-      border(b, loft('26 724,100 790,186 838', '-22 790,70 868,186 930'));
-      border(b, loft('326 718,264 786,186 838', '372 784,296 866,186 930'), 2);
-      const fromNeck = rays(190, 560);
-      b.shade(
-        '190 630,250 646,300 668,328 716,372 784!,296 866,186 930!,70 868,-22 790!,28 718,66 670,124 648',
-        (x, y) =>
-          max(0, 0.3 * sin(fromNeck(x, y) * 19 + noise(x, y, 90)) * step(660, 780, y)) + 0.45 * step(210, -20, x),
-        { flow: fromNeck },
-      );
-    },
-    lampOnShawl: (b) =>
-      b.blend('multiply', () =>
-        b.wash(oval(300, 710, 170), (x, y) => fade('#ffc060', 0.5 * step(170, 20, hypot(x - 300, y - 710)))),
-      ),
-    grannysHead(b) {
-      b.shadow(oval(196, 668, 56, 18), 0.45);
-      b.at(26, 80, 0.88, 0, () => {
-        b.solid(
-          '230 566,262 572,270 594,271 602!,283 620,272 626!,272 634,268 638!,268 650,250 658,220 644',
-          ramp('#8c5058 #d89070 #f8c498 #ffe4b8'),
-        );
-        b.dot(256, 626, 9, '#e87868', 0.45);
-        for (const crease of ['255 603,261 606,267 604', '270 637,264 637,259 634', '253 594,260 591,268 594'])
-          b.cut(crease, 1.8, '#583038');
-        for (const crease of ['269 622,262 628,259 640', '254 606,249 611', '256 611,261 613,266 611'])
-          b.cut(crease, 1, '#a86450');
-        b.coat('232 554,256 558,268 576,254 584,244 606,230 600', (_x, _y, tone) => WOOL(0.75 + tone * 0.3), {
-          edge: 0.4,
-        });
-        times(5, (i) => b.flick(262 - i * 4, 574 - i * 4, 2.3, 30, 1, WOOL(0.15), -0.2));
-        for (const tail of ['250 656!,274 664,290 686!,264 680', '248 656!,258 678,254 700!,242 680'])
-          b.solid(tail, BLACK_CLOTH);
-        b.solid(
-          '134 612,142 584,156 558,194 538,226 541,244 552!,230 586,232 624,254 656!,220 664,204 684,180 712!,168 676,156 650!,140 636',
-          BLACK_CLOTH,
-        );
-        b.solid(oval(251, 658, 8, 7), BLACK_CLOTH);
-        for (const fold of [
-          '226 556,214 600,240 650',
-          '196 552,192 606,232 650',
-          '156 648,190 654,228 654',
-          '150 590,172 604,174 634',
-          '186 662,184 680,181 700',
-        ])
-          b.cut(fold, 3.4, '#68608c');
-        b.cut('166 550,196 538,226 541,244 552', 4, '#f8b868');
-        b.cut('158 557,142 584,134 612,140 636', 3, '#9890d0');
-      });
     },
   },
 );
