@@ -26,15 +26,15 @@ import {
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { flower } from '../motifs/foliage';
-import { scribble, write, writeAlong } from '../motifs/lettering';
+import { write, writeAlong } from '../motifs/lettering';
 import { calm } from '../motifs/sea';
+import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
 import { planks } from '../motifs/wood';
 import { pocketWatch } from '../places/indoors/clocks';
 import { jigsawPiece } from '../places/indoors/jigsaw-pieces';
-import { prism } from '../places/indoors/lens';
-import { logbook, luggageLabel } from '../places/indoors/records';
+import { logbook } from '../places/indoors/records';
 import { crest, duster, fretsaw, GOLD } from '../places/indoors/station-things';
 
 const LAMP: Point = [490, 96];
@@ -106,7 +106,7 @@ function catFace(b: Brush) {
     '0 -72,46 -64,78 -34,92 8,88 36,56 66,0 80,-56 66,-88 36,-92 8,-78 -34,-46 -64',
     (x, y, tone) =>
       mix(GINGER(0.56 + tone * 0.3), BIB(0.7 + tone * 0.3), step(0.35, 0.55, chin(x, y) + nose(x, y) * 0.6)),
-    { flow: rays(0, 22), edge: 0 },
+    { flow: rays(0, 22), edge: 0.5 },
   );
   for (const side of [-1, 1])
     b.at(0, 0, side, 0, () => {
@@ -295,20 +295,17 @@ export default scene(
         (
           [
             ['1. Station', 'Ullasay Light'],
-            ['2. Date of death', ''],
-            ['3. By whom was the light kept?', ''],
+            ['2. Date of death', '14 March'],
+            ['3. By whom was the light kept?', 'Please see over'],
             ['4. Signed', 'Ida Pask'],
             ['5. Witness', ''],
           ] as const
         ).forEach(([question, answer], i) => {
           const y = i * 50 - 82;
           write(b, question, -126, y, 12.5, { font: 'print', colour: b.ink });
-          if (answer) write(b, answer, -112, y + 26, 25, { colour: '#203c94' });
+          if (answer) write(b, answer, -112, y + 26, 25, { colour: '#203c94', spacing: i === 1 ? 0.07 : 0 });
           times(50, (_, t) => b.dot(lerp(-126, 126, t), y + 30, 0.7));
         });
-        // Her two answers stay illegible, because the picture is seen before the letter tells what she decided.
-        scribble(b, -112, -7, 84, 22, '#203c94');
-        scribble(b, -112, 43, 226, 22, '#203c94');
         for (const tail of ['-104 160,-122 222,-108 216,-98 226,-88 160', '-100 160,-74 224,-66 212,-52 214,-84 156'])
           b.paint(poly(tail), '#28509c');
         b.solid(b.blob(-94, 166, 27, 26, 0.1, 14), WAX, { depth: 8 });
@@ -359,8 +356,8 @@ export default scene(
       pawPrint(b, 476, 800, -1.4, 0.95);
       pawPrint(b, 418, 786, -1.2, 0.9);
       pawPrint(b, 486, 738, -0.9, 0.85);
-      pawPrint(b, 456, 630, -1.9, 0.8);
-      pawPrint(b, 352, 648, -1.7, 0.9);
+      pawPrint(b, 468, 634, -1.9, 0.8);
+      pawPrint(b, 498, 564, -1.2, 0.45);
       b.detail('paw-print', rect(388, 708, 178, 122));
     },
     lamp(b) {
@@ -445,54 +442,51 @@ export default scene(
         ] as const
       ).forEach(([x, y, colour]) => jigsawPiece(b, x, y, 58, { colour, angle: b.jitter(1) }));
     },
-    catBody(b) {
-      const flank = '650 330,672 262,724 222,800 210!,800 590!,730 570,650 500';
-      lampShadow(b, flank, 24);
+    cat(b) {
+      const body =
+        '800 196!,800 580!,742 574,690 566,640 582,590 612,560 638,524 642,502 622,504 594,532 574,570 552,600 516,606 470,626 400,650 320,680 250,730 208';
+      const [sock, bib, underChin] = [near(520, 616, 62), near(640, 506, 50, 44), near(668, 440, 106, 100)];
+      const spine = fromPath('716 350,748 280,790 230');
+      const [shoulder, elbow] = [near(738, 510, 46, 40), fromPath('790 430,782 500,752 566')];
+      const offLeg = fromPath('520 614,600 566,690 530');
+      const tabby = (x: number, y: number) => {
+        const wobble = 1.3 * noise(x, y, 30);
+        return step(
+          0.1,
+          0.7,
+          y > 470 ? sin((y * 0.45 - x * 0.9) / 4.8 + wobble) : sin((y + ((x - 760) / 16) ** 2) / 5.6 + wobble),
+        );
+      };
+      lampShadow(b, body, 22);
       b.coat(
-        flank,
-        (x, y, tone) =>
-          GINGER(
-            0.5 +
-              tone * 0.3 -
-              0.3 * step(130, 70, hypot(x - 680, y - 410)) -
-              0.24 * step(0.1, 0.7, sin(hypot(x - 650, y - 420) / 6 + 1.6 * noise(x, y, 40))),
-          ),
-        { flow: rays(650, 420) },
-      );
-    },
-    paw(b) {
-      const foreleg = '790 450,790 550,720 566,650 588,586 612,560 640,524 644,500 622,502 592,530 570,570 556,640 500';
-      lampShadow(b, foreleg, 18);
-      b.coat(
-        foreleg,
+        body,
         (x, y, tone) => {
-          const reach = y * 0.5 - x * 0.86 + 6 * noise(x, y, 22);
-          return GINGER(
-            0.58 +
-              tone * 0.34 +
-              0.22 * step(-215, -170, reach) -
-              0.3 * step(0.1, 0.7, sin(reach / 4.6)) * step(-185, -205, reach),
+          const level =
+            tone * 0.3 +
+            0.16 * shoulder(x, y) -
+            0.3 * underChin(x, y) -
+            0.2 * step(20, 0, min(elbow(x, y), spine(x, y)));
+          return mix(
+            GINGER(0.58 + level - 0.32 * tabby(x, y)),
+            BIB(0.72 + level),
+            step(0.36, 0.5, sock(x, y) + bib(x, y)),
           );
         },
-        { flow: 2.6 },
+        { flow: (x, y) => lerp(1.9, 2.6, step(90, 30, offLeg(x, y))), depth: 50 },
       );
-      for (const toe of ['501 602,514 596,528 594', '508 630,520 616,536 608', '536 644,542 630,554 620'])
-        b.cut(toe, 3, GINGER(0.02));
-      for (const tip of points('503 618,521 640,550 642')) b.fill(b.blob(...tip, 7, 5, 0.3), INK, 0.85);
+      for (const toe of ['503 604,514 598,526 596', '510 630,520 618,533 611', '536 642,542 631,552 622'])
+        b.cut(toe, 2.6, BIB(0));
+      for (const tip of points('505 618,522 638,550 639')) b.fill(b.blob(...tip, 7, 5, 0.3), INK, 0.85);
     },
     catHead(b) {
-      b.at(672, 420, 0.98, 0.42, () => {
-        b.coat(
-          '-70 46,70 46,62 98,24 128,-20 130,-60 100',
-          (x, _y, tone) => mix(BIB(0.6 + tone * 0.35), GINGER(0.5 + tone * 0.3), step(26, 48, abs(x))),
-          { flow: rays(0, 20), edge: 0 },
-        );
+      b.at(676, 412, 0.88, 0.3, () => {
         b.shade(
-          ribbon('78 -50,98 10,84 60,40 96', (t) => 34 * sin(t * PI)),
-          0.6,
-          { colour: '#8c2c20', flow: rays(0, 22) },
+          ribbon('-56 -74,10 -82,78 -48,100 10,88 58', (t) => 46 * sin(t * PI)),
+          (x, y) => 0.8 * step(122, 84, hypot(x, y * 1.15)),
+          { colour: '#6c2028', flow: rays(0, 22) },
         );
-        b.solid(ribbon('-66 56,-36 82,0 90,36 82,66 56', 14), '#1c8c90');
+        b.solid(ribbon('-70 56,-42 88,0 98,44 88,76 54', 11), '#1c8c90');
+        b.solid(oval(0, 108, 7), METALS.brass);
         catFace(b);
       });
     },
@@ -527,10 +521,45 @@ export default scene(
       });
     },
     prism(b) {
-      prism(b, 330, 190, 110, 2.2);
+      const chart = b.snapshot();
+      const glass = ramp('#14505c #38a098 #a8e8d0 #fffff0');
+      ['#e83830', '#f88c28', '#fce048', '#58c058', '#3888e0', '#8048c0'].forEach((hue, i) =>
+        b.wash(
+          poly([
+            [330, 168 + i * 4],
+            [330, 172 + i * 4],
+            [170, 196 + i * 11],
+            [170, 185 + i * 11],
+          ]),
+          (x) => fade(hue, 0.85 * step(170, 270, x)),
+        ),
+      );
+      b.wash(poly('456 112,456 128,370 176,367 168'), (x) => fade('#fff8d8', 0.85 * step(456, 400, x)));
+      b.shadow(poly('312 140,330 228,314 238,298 152'), 0.35);
+      for (const [facet, tone, shift] of [
+        ['312 136,334 112,352 196,330 226', 0.3, 22],
+        ['334 112,362 128,380 218,352 196', 0.8, -26],
+        ['330 226,352 196,380 218', 0.12, 8],
+      ] as const) {
+        b.wash(
+          poly(facet),
+          (x, y) => mix(chart(x + shift, y + 6), glass(tone + 0.16 * sin((x - y * 0.2) / 4)), 0.66),
+          0.5,
+        );
+        b.key(poly(facet), 1.4, glass(0));
+      }
+      for (const ridge of ['334 113,352 196', '352 197,378 217', '352 197,332 224']) b.cut(ridge, 2.6, glass(1));
+      glint(b, 335, 116, 15);
     },
     label(b) {
-      luggageLabel(b, 610, 150, 112, ['Tap.', 'Do not', 'believe.'], { angle: 0.05 });
+      b.line('668 190,684 196,676 206,664 208', 1.6, CREAM);
+      b.at(616, 218, 1, -0.22, () => {
+        const card = poly('-56 -20,42 -20,58 -9,58 9,42 20,-56 20');
+        lampShadow(b, card, 5);
+        b.paint(card, '#f0cc84', { vary: 0.06 });
+        b.flat(oval(49, 0, 4.4), WAX);
+        write(b, 'Exaggerates.', -51, 5, 19, { colour: INK, fit: 92 });
+      });
     },
   },
 );
