@@ -1,85 +1,80 @@
 import { islander } from '../cast/islanders';
 import { checks, hoops } from '../figure/cloths';
-import { figure } from '../figure/figure';
-import { type Person } from '../figure/person';
-import { type Brush } from '../medium/brush';
+import { figure, type FigureOptions } from '../figure/figure';
+import type { Person } from '../figure/person';
+import { plus, towards } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { fromPath, near, rays, type Field } from '../medium/fields';
-import { abs, atan2, clamp, floor, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, clamp, exp, floor, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  asPath,
   between,
   bounds,
   curve,
   heading,
-  loft,
   move,
   oval,
   patch,
   points,
-  polar,
   poly,
   rect,
   ribbon,
   rotate,
-  segment,
+  rough,
   shape,
   type Point,
-  type ShapeLike,
   type Surface,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { cloth } from '../motifs/cloth';
-import { mist } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { cask } from '../motifs/gear';
 import { writeAlong } from '../motifs/lettering';
-import { gingham } from '../motifs/patterns';
 import { crag } from '../motifs/rock';
-import { coil } from '../motifs/rope';
-import { glitter, ripples, swell } from '../motifs/sea';
+import { glitter, swell } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
-import { sky, sun } from '../motifs/sky';
 import { foam, surf } from '../motifs/surf';
-import { FOAM, GRASSES, METALS, ROCKS } from '../motifs/tones';
+import { GRASSES, METALS, ROCKS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
-import { planks } from '../motifs/wood';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
-import { view } from '../places/view';
+import { view, type Spot } from '../places/view';
 
-const HORIZON = 612;
-const SUN: Point = [596, 584];
-const DAWN = ramp('#2c3478 #50509c #8068b4 #c488b4 #fcb478 #ffdc90');
-const BOTTLE_GREEN = ramp('#081c2c #0c3838 #125c48 #34906c #a8c8a0 #fff0d0');
-const FLAX = ramp('#443c84 #8474b4 #d4b4c0 #ffe8c0 #fffce8');
-const BARKED = ramp('#3c1838 #7c2838 #bc4830 #ec7c3c #ffbc70');
-const REEF = ramp('#060814 #0e1024 #1c1c38 #403458 #e89870');
-const HULL = ramp('#101438 #1c2c64 #30509c #6c80bc #f4b898');
-const SPAR = ramp('#28142c #64302c #a85c30 #e89c50 #ffdc98');
-const WEED = ramp('#301c20 #7c4c1c #c88824 #f8cc58');
-const MIST = ramp('#9478c4 #d090bc #f8a490 #fcbc84 #ffe4b4');
-const TARRED = '#2c1c38';
+const HORIZON = 606;
+const SUN: Point = [612, 604];
+const MIST = ramp('#20285c #3c4084 #6c5ca4 #a878b0 #e494a0 #fcb47c #ffdc94 #fff8d8');
+const CLEAR_SKY = ramp('#2c88a8 #70c0bc #d0e4b8 #ffe498 #ffb860');
+const BOTTLE_GREEN = ramp('#081c2c #0c3838 #125c4c #2c8c70 #90c8a8 #fff0d0');
+const FLAX = ramp('#443c7c #84689c #d09498 #fcc890 #ffecb8 #fffce8');
+const BARKED = ramp('#34183c #70243c #b43c2c #ec702c #ffb858');
+const REEF = ramp('#080a1c #14142c #242444 #4c3c64 #c88070');
+const HULL = ramp('#0c1030 #14204c #203c78 #4868a4 #e8a890');
+const SPAR = ramp('#20122c #4c2430 #8c482c #e08c44 #ffdc98');
+const WEED = ramp('#201424 #583418 #a86c1c #f0b848');
+const SPINDRIFT = ramp('#4c7c98 #a8a8c8 #f8d0b8 #fff8e4');
+const TARRED = '#281834';
 const GOLD = '#f4bc48';
 
-const NEAR_RAIL = curve('16 590,110 628,260 644,400 622,490 584,548 546');
-const FAR_RAIL = curve('16 590,44 562,150 560,280 560,420 548,548 542');
-const WATERLINE = curve('50 694,150 728,290 752,400 760,466 752');
-const FOREMAST = segment(388, 612, 362, 12);
-const MAINMAST = segment(190, 606, 158, 44);
+/** The ship's own space, in feet from the foot of her stem: x ahead, y to port and z up. */
+const SHIP = view({ eye: [0, -55, 9], target: [0, 0, 9], at: [478, HORIZON], scale: 17 }).moved([0, 0, 0], -54);
+const seen = (spot: Spot) => SHIP.point(...spot);
+const foremast = (z: number): Spot => [-20 - z * 0.05, -z * 0.03, z];
+const mainmast = (z: number): Spot => [-50 - z * 0.07, -z * 0.03, z];
+const bowsprit = (t: number) => towards([1, 0, 11.4], [19.5, 0, 17.4], t);
 
-const planking = loft(NEAR_RAIL, WATERLINE);
-/** The ship's side, stern to bow and rail to water, hollowed under the clipper bow and the counter. */
-const side: Surface = (u, v) => {
-  const [x, y] = planking(u, v);
-  return [x - sin(v * PI) * (16 * u ** 5 + 7 * (1 - u) ** 8), y];
-};
+/** A place on her starboard side: u from stern to stem, and v from the rail down to the water. */
+function onSide(u: number, v: number): Spot {
+  const fullness = (1 - max(0, (u - 0.55) / 0.45) ** lerp(3.2, 1.9, v)) * (1 - 0.4 * step(0.4, 0, u));
+  const sheer = 8 + 11 * (u - 0.4) ** 2;
+  return [lerp(-78, 0, u) + 4 * abs(1 - v) ** 1.8 * (u ** 6 - (1 - u) ** 6), -10.5 * fullness, sheer * (1 - v)];
+}
+const side: Surface = (u, v) => seen(onSide(u, v));
+const strakeLine = (v: number, from = 0, to = 1) => times(60, (_, t) => side(lerp(from, to, t), v));
+const WATERLINE = strakeLine(1);
 
 const COOK: Person = {
   build: { height: 1, frame: 'man', girth: 1.35 },
@@ -104,143 +99,214 @@ const seaman = (seed: number, jersey: Colour, kind: 'man' | 'boy' = 'man'): Pers
   top: { cloth: seed % 2 ? hoops(jersey, '#faf3e2', 6, 0.4) : jersey },
 });
 
-/** Canvas between two edges, creased from the corners at which it is strained. */
-function sail(b: Brush, canvas: Surface, tones: Ramp, strains: string, { cloths = 9, reefs = 0 } = {}) {
-  const outline = patch(canvas, 0, 0, 1, 1, 40);
-  const form = b.form(outline, { from: 0.2 });
-  const corners = points(strains);
-  const crease: Field = (x, y) =>
-    corners.reduce((sum, [u, v]) => {
-      const reach = hypot(x - u, y - v) + 1;
-      const fan = noise(((x - u) / reach) * 6 + u, ((y - v) / reach) * 6 + reach / 190);
-      return sum + fan * step(260, 10, reach);
-    }, 0);
-  const tone: Field = (x, y) => 0.64 + 0.44 * form.tone(x, y) + 0.36 * crease(x, y);
-  const flow = rays(...nth(corners, 0));
-  b.shadow(move(outline, -3, 1), 0.2);
-  b.paint(outline, (x, y) => tones(tone(x, y)), { flow, length: 34, vary: 0.07, edge: 0 });
-  b.carve(outline, { flow, gap: 3.4, length: 46, colour: tones(0.12), alpha: 0.5, width: (x, y) => 0.55 - tone(x, y) });
+const aboard = (b: Brush, person: Person, spot: Spot, options: Omit<FigureOptions, 'at' | 'size'>) =>
+  figure(b, person, {
+    at: seen(spot),
+    size: 5.9 * SHIP.scaleAt(spot),
+    above: -4,
+    wind: -0.6,
+    shadow: false,
+    ...options,
+  });
+
+/** The wind's line across the sheet: level low down, and lifting to the right aloft. */
+const drift: Field = (x, y) => y + (x - 384) * 0.42 * step(680, 60, y) + 20 * noise(x, y, 240, 200);
+const driftFlow: Field = (x, y) => atan2(drift(x, y) - drift(x + 1, y), drift(x, y + 1) - drift(x, y));
+
+function tatters(x: number, y: number, layer: number) {
+  const [u, v] = [x + layer * 431, drift(x, y) + layer * 170];
+  return 0.62 * noise(u, v, 250, 96) + 0.3 * noise(u, v, 110, 32) + 0.12 * noise(u, v, 46, 12);
+}
+
+/** A rag of mist blown along `course`, in front of whatever is painted. */
+function mistRag(b: Brush, course: string, depth: number, strength = 0.9) {
+  const spine = curve(course);
+  const [offSpine, { x: left, width }] = [fromPath(spine), bounds(spine)];
+  const density: Field = (x, y) =>
+    strength *
+    step(0.05, 0.9, sin(PI * clamp((x - left) / width)) * (1 + 0.6 * tatters(x, y * 2, 7)) - offSpine(x, y) / depth);
+  const tone: Field = (x, y) => 0.42 + x / 3000 + ((offSpine(x, y + 9) - offSpine(x, y - 9)) * (x - 300)) / 34000;
+  const area = ribbon(spine, depth * 3);
+  const pale = (level: number) => mix(MIST(level), '#e8e4f8', 0.42);
+  b.wash(area, (x, y) => fade(pale(tone(x, y)), density(x, y) * 0.9));
+  b.carve(area, {
+    flow: driftFlow,
+    gap: 3,
+    length: 80,
+    alpha: 0.6,
+    colour: (x, y) => pale(tone(x, y) + b.random(0.25)),
+    width: (x, y) => density(x, y) ** 0.5 * 0.5,
+  });
+}
+
+interface Canvas {
+  /** The two ends of the head, then of the foot. */
+  readonly corners: readonly [Spot, Spot, Spot, Spot];
+  /** How far the wind carries the cloth out of the flat. */
+  readonly blown: (u: number, v: number) => Spot;
+  readonly tone: Field;
+  readonly cloths: number;
+  readonly reefs?: readonly number[];
+}
+
+/** A sail with the dawn behind it, so that its seams and patches show dark. */
+function sail(b: Brush, tones: Ramp, { corners, blown, tone, cloths, reefs = [] }: Canvas) {
+  const canvas: Surface = (u, v) =>
+    seen(plus(towards(towards(corners[0], corners[1], u), towards(corners[2], corners[3], u), v), blown(u, v)));
+  const phase = b.random(90);
+  const strain = (across: number, up: number, seed: number) =>
+    noise(atan2(up, across) * 4.6 + seed, hypot(across, up) * 0.9) * step(0.95, 0.1, hypot(across, up));
+  const level: Field = (u, v) => tone(u, v) + 0.15 * (strain(u, 1 - v, phase) + strain(1 - u, 1 - v, -phase));
+  const outline = patch(canvas, 0, 0, 1, 1, 50);
   b.clip(outline, () => {
+    times(70, (column) =>
+      times(120, (row) =>
+        b.fill(patch(canvas, column / 70, row / 120, 0.04, 0.03, 1), tones(level(column / 70, row / 120))),
+      ),
+    );
+    times(cloths * 70, () => {
+      const [u, v] = [b.random(), b.random(0.92)];
+      b.cut(
+        times(6, (_, t) => canvas(u, v + t * 0.08)),
+        1.4,
+        tones(level(u, v + 0.04) + b.jitter(0.09)),
+      );
+    });
     times(cloths, (i) => {
-      b.fill(patch(canvas, i / cloths, 0, 1 / cloths, 1), tones(b.pick([0.25, 0.95])), b.random(0.16));
+      b.fill(patch(canvas, i / cloths, 0, 1 / cloths, 1), tones(b.pick([0.3, 0.95])), b.random(0.14));
       b.line(
         times(24, (_, v) => canvas(i / cloths, v)),
         0.8,
-        tones(0.1),
-        0.65,
+        tones(0.15),
+        0.55,
       );
     });
-    times(2, (i) => {
-      const mend = patch(
-        canvas,
-        floor(b.random(1, cloths - 2)) / cloths,
-        0.22 + i * 0.3 + b.random(0.1),
-        1.5 / cloths,
-        0.11,
-      );
-      b.fill(mend, b.pick(['#f4a460', '#c88c94', '#fce4bc']), 0.6);
-      mend.forEach((at, stitch) => stitch % 3 === 0 && b.dot(...at, 0.6, tones(0)));
-    });
-    times(reefs, (row) => {
-      const band = times(cloths * 2, (_, u) => canvas(u, 0.86 - row * 0.13));
-      b.line(band, 2.4, tones(0.25), 0.5);
-      for (const at of band) b.flick(...at, 1.9 + b.jitter(0.3), 13, 1.6, tones === FLAX ? '#6c4c70' : '#ffe4b8', 0.4);
-    });
+    const mend = patch(canvas, floor(b.random(1, cloths - 2)) / cloths, b.random(0.4, 0.6), 2 / cloths, 0.13);
+    b.fill(mend, tones(0.3), 0.35);
+    b.key(mend, 0.7, tones(0.1), 0.5);
+    for (const v of reefs) {
+      const band = times(cloths * 2, (_, u) => canvas(u, v));
+      b.line(band, 2.6, tones(0.25), 0.45);
+      for (const at of band) b.flick(...at, 2 + b.jitter(0.3), 10, 1.2, tones(0.08), 0.4);
+    }
+    b.key(outline, 6, tones(0.95), 0.55);
   });
-  b.key(outline, 1.4, TARRED);
+  b.key(outline, 1.2, TARRED);
 }
 
-function spar(b: Brush, path: ShapeLike, butt: number, tip = butt * 0.7) {
-  const width = (t: number) => lerp(butt, tip, t);
-  b.flat(ribbon(path, width), SPAR(0.35));
+function spar(b: Brush, from: Spot, to: Spot, butt: number, tip = butt * 0.6) {
+  const path = curve([seen(from), seen(to)]);
+  const width = (t: number) => lerp(butt * SHIP.scaleAt(from), tip * SHIP.scaleAt(to), t);
+  b.flat(ribbon(path, width), SPAR(0.28));
   b.fill(
-    ribbon(move(asPath(path), butt * 0.12, -butt * 0.1), (t) => width(t) * 0.55),
-    SPAR(0.62),
+    ribbon(move(path, width(1) * 0.2, width(1) * 0.16), (t) => width(t) * 0.5),
+    SPAR(0.58),
   );
-  b.cut(move(asPath(path), butt * 0.2, -butt * 0.18), butt * 0.2, SPAR(0.95));
+  b.cut(move(path, width(1) * 0.36, width(1) * 0.3), width(0.5) * 0.2, SPAR(0.95));
 }
 
-function shrouds(b: Brush, top: Point, from: number, to: number) {
-  const feet = times(4, (_, t) => side(lerp(from, to, t), 0));
-  times(20, (_, t) =>
-    b.line([between(nth(feet, 0), top, 0.08 + t * 0.84), between(nth(feet, 3), top, 0.08 + t * 0.84)], 0.9, TARRED),
+function cordage(b: Brush, from: Spot, to: Spot, sag = 0, width = 1.1) {
+  b.line(
+    times(20, (_, t) => seen(plus(towards(from, to, t), [0, 0, -sag * sin(t * PI)]))),
+    width,
+    TARRED,
   );
-  for (const foot of feet) {
-    b.line([top, foot, [foot[0], foot[1] + 38]], 1.5, TARRED);
-    for (const t of [0.015, 0.05]) b.flat(oval(...between(foot, top, t), 3.2), SPAR(0.5));
-  }
 }
 
-/** A torn ribbon of mist, apricot above and lilac beneath. */
-function mistRibbon(b: Brush, course: string, depth: number, alpha = 0.92) {
-  const spine = curve(course);
-  const { x: left, y: top, width } = bounds(spine);
-  const fullness = (x: number) => sin(PI * clamp((x - left) / width));
-  const crest = (x: number) =>
-    along(spine, clamp((x - left) / width))[1] -
-    depth * fullness(x) * (0.3 + 0.26 * noise(x, top, 70) + 0.2 * abs(noise(x, top, 26 + depth * 0.3)));
-  const sunk: Field = (x, y) => (y - crest(x)) / (depth * fullness(x) + 1);
-  const upper = times(width / 2, (_, t): Point => [left + t * width, crest(left + t * width)]);
-  const body = [...upper, ...upper.map(([x, y]): Point => [x, y + depth * 1.4 * fullness(x)]).reverse()];
-  const colour = (x: number, y: number) => MIST(0.92 - sunk(x, y) * 0.85);
-  b.wash(body, (x, y) => fade(colour(x, y), alpha * step(1.2, 0.35, sunk(x, y))), 1);
-  b.carve(body, {
-    flow: (x) => atan2(crest(x + 14) - crest(x - 14), 28),
-    gap: 3.2,
-    length: 60,
-    alpha,
-    colour: (x, y) => colour(x, y + depth * b.jitter(0.3)),
-    width: (x, y) => 0.75 - 0.5 * sunk(x, y),
+function shrouds(b: Brush, top: Spot, from: number, to: number) {
+  const [head, foot] = [seen(top), SHIP.scaleAt(onSide(to, 0))];
+  times(22, (_, t) =>
+    b.line(
+      [from, to].map((u) => between(side(u, 0), head, 0.1 + t * 0.82)),
+      0.8,
+      TARRED,
+    ),
+  );
+  times(4, (_, t) => {
+    const u = lerp(from, to, t);
+    b.line([head, side(u, 0)], 1.4, TARRED);
+    b.line([side(u, 0), side(u, 0.4)], 1.6, TARRED);
+    for (const up of [0.02, 0.06]) b.flat(oval(...between(side(u, 0), head, up), foot * 0.22), SPAR(0.55));
   });
-  b.cut(upper, 1.8, MIST(1), alpha);
 }
 
+/** Black rock, rimmed by the dawn and crusted with barnacles. */
 function tooth(b: Brush, outline: string, block: number) {
-  const rock = poly(outline);
+  const rock = rough(poly(outline), block * 0.12, block * 0.7);
   const { x, y, width, height } = bounds(rock);
-  crag(b, rock, REEF, { block: [block, block * 2.6], shear: -0.35 });
+  b.fill(rock, REEF(0.2));
   b.clip(rock, () => {
-    b.clipOut(move(rock, -block * 0.16, 1), () => b.fill(rock, '#f8a070', 0.75));
-    for (const [u, v] of b.scatter(rect(x, y + height * 0.55, width, height * 0.45), block * 0.24))
-      if (noise(u, v, 30, 16) > 0.3) b.key(oval(u, v, block * b.random(0.04, 0.08)), 1, b.pick(['#b89888', '#786488']));
+    crag(b, rock, REEF, { block: [block, block * 2.8], shear: 0.45 });
+    b.clipOut(rough(move(rock, x > SUN[0] - 60 ? 1.5 : -1.5, block * 0.18), 2, 9), () => b.fill(rock, '#fcb078', 0.85));
+    for (const [u, v] of b.scatter(rect(x, y + height * 0.4, width, height * 0.6), block * 0.22))
+      if (noise(u, v, 34, 14) > 0.4)
+        b.dot(u, v, block * b.random(0.03, 0.07), b.pick(['#b89888', '#786488', '#50487c']));
   });
 }
 
-/** A grey seal lying with head and tail lifted, facing left. */
-function seal(b: Brush, tones: Ramp, face = sealFace) {
-  const body = shape(
-    '-84 -66,-90 -38,-74 -8,-30 5,26 2,70 -14,100 -36,104 -48,78 -46,40 -58,-4 -64,-34 -70,-48 -88,-72 -88',
-  );
-  b.shadow(oval(-8, 2, 88, 11), 0.7);
-  for (const flipper of [
-    '94 -44,106 -70,122 -84!,122 -72,132 -70!,118 -50,102 -38',
-    '96 -46,120 -52,142 -50!,134 -42,140 -34!,116 -31,98 -34',
-  ])
-    b.solid(flipper, (tone: number) => tones(tone - 0.2));
-  const form = b.solid(body, tones, { from: -1.1 });
-  b.clip(body, () => {
-    for (const [x, y] of b.scatter(body, 9, 7))
-      if (noise(x, y, 26) > b.jitter(0.6))
-        b.fill(b.blob(x, y, b.random(1.4, 4.2), b.random(1, 2.4), 0.4), tones(0.14 + 0.2 * form.tone(x, y)), 0.7);
-    for (const fold of ['-88 -52,-66 -44,-40 -56', '-88 -40,-64 -32,-36 -46']) b.cut(fold, 1.8, tones(0.1), 0.7);
-    b.carve(body, {
-      flow: form.flow,
-      gap: 3,
-      length: 12,
-      colour: tones(1),
-      alpha: 0.6,
-      width: (x, y) => form.tone(x, y) * 0.5,
-    });
-    b.shade(body, (_, y) => step(-30, 6, y) * 0.55, { flow: 1.2 });
-    b.cut('-28 -64,6 -59,44 -52,80 -42', 4, '#ffe0b8', 0.8);
+function splash(b: Brush, x: number, y: number, height: number) {
+  times(30, (_, nearness) => {
+    const [throwOut, rise] = [b.jitter(height * 0.62), height * b.random(0.4, 1.15 - nearness * 0.45)];
+    times(44, (__, t) =>
+      b.dot(
+        x + throwOut * (0.25 + t * t) + b.jitter(t * 5),
+        y - rise * sin(t * 1.9) + b.jitter(t * 6),
+        lerp(3.6, 0.5, t ** 0.5),
+        SPINDRIFT(0.15 + nearness * 0.7 + t * 0.5),
+      ),
+    );
   });
-  b.solid('-42 -28,-24 -26,-6 -10,4 6!,-14 8,-34 -4', (tone: number) => tones(tone - 0.16), { from: -1.1 });
-  times(4, (i) => b.flick(-20 + i * 4.5, -2 - i * 1.2, 0.9, 11, 1.2));
-  b.at(-66, -80, 1, 0.16, () => face(b, tones));
+}
+
+const SEAL_TRUNK = '100 -58,92 -24,66 -2,10 7,-50 1,-94 -14,-122 -26,-120 -40,-90 -40,-50 -60,0 -71,34 -78';
+
+/** A grey seal hauled out facing right, staring up in profile or looking round at us. */
+function seal(b: Brush, tones: Ramp, gaze: 'up' | 'round') {
+  const head =
+    gaze === 'up' ? '50 -100,62 -120,82 -129,102 -128,120 -132,130 -124,124 -109,106 -92' : '52 -98,76 -112,98 -96';
+  const body = shape(`${SEAL_TRUNK},${head}`);
+  b.shadow(oval(-4, 4, 112, 13), 0.8);
+  for (const turn of [0.75, 0.05])
+    b.at(-114, -32, 1, turn, () => {
+      b.solid('4 -7,-18 -10,-42 -17!,-37 -6,-38 3,-43 13!,-18 9,4 7', (tone: number) => tones(tone - 0.2));
+      times(4, (i) => b.flick(-12, i * 2 - 3, PI + 0.3 - i * 0.2, 26, 1.1, tones(0.7)));
+    });
+  const form = b.form(body, { from: -0.9 });
+  const bib = near(92, -50, 36, 60);
+  const level: Field = (x, y) => 0.42 + 0.42 * form.tone(x, y) + 0.18 * bib(x, y);
+  b.paint(body, (x, y) => tones(level(x, y)), { flow: form.flow, gap: 1.8, length: 9, vary: 0.1 });
+  b.clip(body, () => {
+    for (const [x, y] of b.scatter(body, 6.5, 5)) {
+      const size = lerp(0.4, 1, step(-110, -60, y));
+      if (noise(x, y, 24, 15) > b.jitter(0.6))
+        b.fill(b.blob(x, y, size * b.random(1.4, 4.6), size * b.random(1, 2.6), 0.4), tones(level(x, y) - 0.26), 0.8);
+    }
+    for (const fold of ['46 -92,68 -78,100 -76', '36 -78,62 -63,98 -60', '24 -72,44 -54,70 -47']) {
+      b.cut(fold, 2.6, tones(0.08), 0.55);
+      b.cut(move(curve(fold), 0, 3), 2, tones(0.85), 0.5);
+    }
+    b.shade(body, (_, y) => step(-34, 6, y) * 0.6, { flow: 1.2 });
+    b.clipOut(move(body, -2, 3.4), () => b.fill(body, '#ffd8a0', 0.9));
+  });
+  b.solid('44 -34,62 -34,70 -14,90 0,92 8!,66 9,48 -8', (tone: number) => tones(tone * 0.8 - 0.06), {
+    from: -0.9,
+    edge: 0,
+  });
+  b.cut('43 -32,48 -8,66 9,92 8', 2);
+  times(4, (i) => b.flick(68 + i * 4, 1 - i * 1.6, 0.7, 12, 1.3));
+  if (gaze === 'round') return b.at(78, -102, 1.12, 0.16, () => sealFace(b, tones));
+  b.fill(rotate(oval(94, -117, 8, 6), -0.3), tones(0.2), 0.6);
+  b.fill(rotate(oval(94, -117, 5.4, 4.4), -0.3), b.ink);
+  b.dot(96, -119, 1.4, '#fff8e4');
+  b.dot(73, -112, 1.4, tones(0));
+  b.fill(rotate(oval(118, -118, 10, 7), -0.6), tones(0.8), 0.8);
+  b.fill('120 -131,127 -130,130 -123,124 -124', b.ink);
+  b.cut('127 -116,116 -109,104 -106', 1.8);
+  times(6, (i) => b.flick(119 - i, -118, 0.7 + i * 0.3, 25, 0.8, '#fff4dc', 0.3));
 }
 
 function sealFace(b: Brush, tones: Ramp) {
-  b.solid('-25 2,-21 -15,-3 -23,17 -18,26 -1,21 17,0 23,-19 18', (tone: number) => tones(tone + 0.05), {
+  b.solid('-25 2,-21 -15,-3 -23,17 -18,26 -1,21 17,0 23,-19 18', (tone: number) => tones(tone * 0.6 + 0.3), {
     from: -1.1,
     edge: 0,
   });
@@ -262,21 +328,6 @@ function sealFace(b: Brush, tones: Ramp) {
     });
   }
   b.fill('-12 2,-7 1,-2 2,-4 7,-7 9!,-10 7', b.ink);
-}
-
-/** A head in profile with its nose in the air and its eye shut. */
-function disdainfulFace(b: Brush, tones: Ramp) {
-  b.solid(
-    '-21 18,-25 0,-40 -14,-43 -25,-34 -30,-16 -27,4 -24,20 -12,26 8,6 22',
-    (tone: number) => tones(tone * 0.7 + 0.22),
-    { from: -1.1, edge: 0 },
-  );
-  b.line('-21 18,-25 0,-40 -14,-43 -25,-34 -30,-16 -27,4 -24,20 -12,25 2', 1);
-  for (const at of b.scatter('-14 -24,6 -21,22 0,10 16,2 -6', 6)) b.dot(...at, b.random(0.6, 1.9), tones(0.2), 0.7);
-  b.fill('-44 -24,-40 -30,-33 -29,-37 -23', b.ink);
-  b.cut('-41 -17,-31 -14,-22 -9,-18 -10', 1.6);
-  b.cut('-17 -19,-11 -14,-3 -15', 2.4);
-  times(5, (i) => b.flick(-33 + i, -20, 1.9 - i * 0.32, 22, 0.8, '#fff4dc', -0.3));
 }
 
 /** A shag in its spring crest, facing left, with its wings folded or hung out to dry. */
@@ -312,375 +363,378 @@ function shag(b: Brush, x: number, y: number, scale: number, drying = false) {
   });
 }
 
+/** A glazed and scored ham about 30 long, with its knuckle to the right. */
 function ham(b: Brush) {
-  b.flat('14 -2!,30 -2!,32 -5,36 -3,34 0!,36 3,32 5,30 2!,14 2!', '#fff8e4');
-  b.solid('-18 -14,-2 -15,12 -7,23 -4!,23 4!,12 7,-2 15,-18 14,-23 0', ramp('#681c20 #b84420 #ec8c34'));
-  b.flat(oval(-14, 0, 10, 14), '#fff0dc');
-  b.fill(oval(-14, 0, 7.6, 11.4), '#f0647c');
-  b.flat(oval(-14, 0, 2.4, 3), '#fff8e4', 0.5);
+  const joint = '-12 -10,0 -10,9 -5,17 -2.6!,17 2.6!,9 5,0 10,-12 10,-17 0';
+  b.flat('14 -1.4!,21 -1.4!,23 -3.4,25 -2,24 0!,25 2,23 3.4,21 1.4!,14 1.4!', '#f8e4c4', 0.5);
+  b.solid(joint, ramp('#501828 #98341c #d87030 #f8b868'), { edge: 0.6 });
+  b.clip(joint, () => {
+    for (const slant of [1, 2.1]) times(6, (i) => b.flick(i * 5 - 22 + slant * 9, -11, slant, 26, 0.6, '#581c20'));
+    b.flat(oval(-13, 0, 5.4, 10), '#fce0c0', 0.4);
+    b.fill(oval(-13.4, 0, 3.8, 7.8), '#dc6870');
+  });
 }
-
-/** A fore-and-aft sail's surface: across from leech to luff, then down, with a belly and a hollow foot. */
-function bellied(leech: string, luff: string): Surface {
-  const flat = loft(leech, luff);
-  return (u, v) => {
-    const [x, y] = flat(v, u);
-    return [x - 17 * sin(u * PI) * sin(v * PI) * v, y - 13 * sin(u * PI) * v * v];
-  };
-}
-
-/** Draws part of the ship, whose bow is snatched down by her cable. */
-const pitching = (b: Brush, draw: () => unknown) => b.at(292, 712, 0.99, 0.045, () => b.at(-300, -720, 1, 0, draw));
 
 export default scene(
-  { colour: '#ffdca8', shade: '#483880', ink: '#181430', from: -0.35 },
+  { colour: '#ffdca8', shade: '#403478', ink: '#181430', from: -0.2 },
   {
-    sky(b) {
-      sky(b, rect(-8, -8, 784, HORIZON + 12), DAWN, { sun: SUN, wind: -0.16 });
-      sun(b, ...SUN, 30);
+    clearSky(b) {
+      const [dawn, fromSun] = [near(...SUN, 130, 110), rays(...SUN)];
+      const heavens = rect(-8, -8, 784, HORIZON + 12);
+      b.paint(heavens, (x, y) => mix(CLEAR_SKY(y / HORIZON), '#ffc860', dawn(x, y)), {
+        flow: fromSun,
+        length: 50,
+        vary: 0.07,
+        edge: 0,
+      });
+      b.carve(heavens, {
+        flow: fromSun,
+        length: 90,
+        colour: '#fff8d8',
+        alpha: 0.7,
+        width: (x, y) => 0.6 * sin(fromSun(x, y) * 19) * step(460, 40, hypot(x - SUN[0], y - SUN[1])),
+      });
+      b.glow(...SUN, 90, '#fff0b0', 0.8);
+      b.dot(SUN[0], SUN[1] + 10, 31, '#fffce8');
+    },
+    tornMist(b) {
+      const heavens = rect(-8, -8, 784, HORIZON + 12);
+      const offTear = fromPath('630 640,640 480,650 330,720 190');
+      times(6, (layer, outer) => {
+        const into: Field = (x, y) => offTear(x, y) - 92 - layer * 78 + (110 + layer * 22) * tatters(x, y, layer);
+        const tone: Field = (x, y) =>
+          lerp(0.5, 0.16, outer) +
+          (y - 300) / 2600 +
+          0.36 * (1 - outer * 0.4) * exp(-max(0, into(x, y)) / 46) +
+          0.13 * tatters(x, y * 1.7, 9);
+        b.wash(heavens, (x, y) => fade(MIST(tone(x, y)), 0.94 * step(-8, 14, into(x, y))), 1.5);
+        b.carve(heavens, {
+          flow: driftFlow,
+          gap: 3.4,
+          length: 64,
+          alpha: 0.8,
+          colour: (x, y) => MIST(tone(x, y) + b.jitter(0.07)),
+          width: (x, y) => 0.6 * step(-50, 6, into(x, y)) * (outer < 1 ? step(260, 200, into(x, y)) : 1),
+        });
+      });
     },
     liftingMist(b) {
-      mistRibbon(b, '380 70,520 56,660 26,900 4', 36, 0.75);
-      mistRibbon(b, '-140 80,20 44,180 36,360 6', 34, 0.7);
-      mistRibbon(b, '-160 190,20 150,200 150,400 110', 54);
-      mistRibbon(b, '430 210,580 176,720 160,930 110', 58);
-      mistRibbon(b, '560 290,660 268,760 236,900 220', 44);
-      mistRibbon(b, '-120 340,60 316,220 300,340 270', 48);
-      mistRibbon(b, '360 390,540 356,720 346,930 296', 56);
-      mistRibbon(b, '-140 470,60 440,220 430,330 410', 44);
-      mistRibbon(b, '620 480,700 462,780 456,880 436', 34);
-      mistRibbon(b, '-140 560,60 536,300 546,560 530', 46);
+      mistRag(b, '470 330,600 262,700 236,860 170', 24);
+      mistRag(b, '620 372,720 334,860 300', 17);
+      mistRag(b, '600 150,720 92,860 50', 20);
+      mistRag(b, '640 476,730 452,860 440', 12);
+      mistRag(b, '280 600,440 596,590 606', 44);
     },
     sea(b) {
-      const water = rect(-8, HORIZON, 784, 360);
-      const sunPath = near(SUN[0], HORIZON, 170, 150);
+      const water = rect(-8, HORIZON, 784, 366);
+      const sunPath = near(SUN[0], HORIZON, 190, 170);
       swell(b, water, BOTTLE_GREEN, {
         size: 150,
-        steep: 1.2,
-        whitecaps: 0.12,
-        tone: (x, y) => 0.04 + 0.2 * sunPath(x, y),
+        steep: 1.3,
+        whitecaps: 0.15,
+        tone: (x, y) => 0.08 + 0.2 * sunPath(x, y),
       });
-      glitter(b, rect(440, HORIZON, 330, 230), SUN[0], { width: 56, colour: '#ffc488' });
+      b.wash(water, (x, y) => fade(MIST(0.38 + 0.4 * sunPath(x, HORIZON)), 0.9 * step(730, HORIZON - 20, y)));
+      glitter(b, rect(400, HORIZON, 376, 250), SUN[0], { width: 46, colour: '#ffe0a0' });
     },
     unlitTower(b) {
-      b.haze('#b888b8', 0.3, () =>
-        b.clip(rect(610, 400, 170, 240), () => {
-          crag(b, poly('634 622,644 596,662 580,720 572,780 578,780 628'), ROCKS.sandstone, { block: [9, 26] });
-          turf(b, '652 587!,676 573,722 566,780 568!,780 588!,716 586', GRASSES.spring, { blade: [1, 2] });
-          tower(b, view({ at: [716, 578], scale: 1.2, yaw: -20, pitch: 2 }), {
+      b.haze('#9868a8', 0.42, () =>
+        b.clip(rect(640, 400, 140, 214), () => {
+          crag(b, poly('660 614,668 590,682 578,730 571,780 576,780 618'), ROCKS.sandstone, { block: [8, 22] });
+          turf(b, '674 584!,692 573,732 567,780 568!,780 584!,726 582', GRASSES.spring, { blade: [1, 2] });
+          tower(b, view({ at: [718, 576], scale: 1.15, yaw: -20, pitch: 2 }), {
             lantern: 'curtained',
             beam: 0,
             shadows: 0,
           });
-          cottage(b, view({ at: [750, 579], scale: 1.3, yaw: -20, pitch: 2 }), { shadows: 0 });
+          cottage(b, view({ at: [748, 577], scale: 1.15, yaw: -20, pitch: 2 }), { shadows: 0 });
         }),
       );
-      mist(b, oval(730, 616, 150, 22), MIST(0.8), 1);
-      mistRibbon(b, '-90 630,0 612,80 622,190 600', 30);
+      mistRag(b, '630 618,720 606,860 600', 17);
     },
     farTeeth(b) {
-      b.haze('#a880b4', 0.3, () => tooth(b, '548 690,562 660,570 672,582 652,604 692', 8));
-      surf(b, '540 690,612 694', 4);
-      mist(b, oval(700, 684, 210, 62), MIST(0.72), 1.1);
-      mist(b, oval(0, 680, 150, 66), MIST(0.6), 1.1);
+      b.haze('#e0a8a0', 0.64, () => tooth(b, '520 656,530 630,544 644,552 622,574 646,584 638,604 658', 7));
+      surf(b, '510 657,560 659,612 659', 3);
+      b.haze('#c898b8', 0.6, () =>
+        tooth(b, '640 690,648 656,664 670,672 640,700 672,712 654,736 676,748 644,780 672,780 696', 10),
+      );
+      surf(b, '628 691,700 695,780 697', 4);
     },
-    reflection: (b) =>
-      pitching(b, () => {
-        const hull = fromPath(WATERLINE);
-        b.shade(rect(30, 690, 520, 160), (x, y) => step(80, 10, hull(x, y)) * step(30, 70, x) * 0.8, {
-          flow: 0,
-          colour: '#10244c',
+    mainsail(b) {
+      const [peak, clew]: readonly [Spot, Spot] = [
+        [-71, -11, 54],
+        [-82, -13, 13],
+      ];
+      b.haze(MIST(0.42), 0.2, () => {
+        sail(b, FLAX, {
+          corners: [peak, mainmast(41), clew, mainmast(13)],
+          blown: (u, v) => [0, 2.2 * sin(v * PI) * (1 - u), sin(u * PI) * v],
+          tone: (u, v) => 0.62 - 0.26 * sin(u * 3.6) - 0.14 * v + 0.08 * sin(u * 14 + v * 6),
+          cloths: 11,
+          reefs: [0.7, 0.82],
         });
-        foam(b, rect(-8, 670, 600, 150), WATERLINE, { reach: 34, colour: '#e8e8d0' });
-      }),
-    deck: (b) =>
-      pitching(b, () => {
-        planks(b, loft(FAR_RAIL, NEAR_RAIL), 11, '#e8ac70', { nails: false });
-        const bulwark = loft(FAR_RAIL, move(FAR_RAIL, 0, 17));
-        b.paint(patch(bulwark, 0, 0, 1, 1, 40), '#3c7c70');
-        times(34, (_, u) => b.line([bulwark(u, 0), bulwark(u, 1)], 2, '#1c3c48'));
-        spar(b, FAR_RAIL, 5, 5);
-        for (const at of points('340 606,320 616'))
-          times(9, (i) =>
-            b.flat(
-              move(poly('-15 0,-5 -8,19 -7,10 2'), at[0] + b.jitter(2), at[1] - i * 2.8),
-              mix('#48507c', '#a8a8cc', b.random()),
-            ),
-          );
-        coil(b, 140, 604, 17);
-        for (const [x, y] of points('190 606,388 612,112 614,424 600,484 580,212 612'))
-          b.shadow(ribbon(segment(x, y - 3, x - 64, y + 18), 13), 0.45);
-        cask(b, 212, 612, 34);
-      }),
-    foreAndAftSails: (b) =>
-      pitching(b, () => {
-        sail(b, bellied('157 62,110 110,44 146', '160 62,164 150,168 234'), BARKED, '44 146,168 234', { cloths: 6 });
-        sail(b, bellied('34 152,30 270,8 390,-26 486', '168 250,174 370,182 492'), FLAX, '-26 486,168 250', {
-          cloths: 10,
-          reefs: 3,
-        });
-        sail(b, bellied('222 214,232 320,224 430,204 522', '372 296,377 400,382 508'), BARKED, '204 522,372 296', {
-          cloths: 10,
-          reefs: 2,
-        });
-        for (const boom of ['170 250,26 144', '184 496,-30 488', '374 296,214 208', '384 512,198 526'])
-          spar(b, boom, 8);
-        spar(b, MAINMAST, 15, 5);
-        spar(b, FOREMAST, 17, 5);
-        for (const mast of [MAINMAST, FOREMAST])
-          times(9, (_, t) => b.cut(arc(...along(mast, 0.22 + t * 0.36), 9, 3, -0.4, PI + 0.4), 2, '#f8d8a0'));
-        cloth(b, loft('158 44,130 34,104 44,66 34', '159 62,130 54,104 56,66 36'), '#e03c30', { folds: 3 });
-        for (const at of points('28 146,216 209,168 236,159 60')) b.solid(oval(...at, 4, 5.5), SPAR);
-        for (const stay of ['159 56,260 50,363 26', '168 236,270 190,367 130', '160 70,90 104,28 146'])
-          b.line(stay, 1.1, TARRED);
-      }),
-    topsailsAback: (b) =>
-      pitching(b, () => {
-        const yards = [curve('288 74,446 46'), curve('258 170,486 128'), curve('232 290,526 234')];
-        times(2, (i) => {
-          const flat = loft(nth(yards, i), nth(yards, i + 1));
-          const pressed: Surface = (u, v) => {
-            const [x, y] = flat(u, v);
-            return [
-              x - sin(v * PI) * (6 + 12 * abs(u * 2 - 1)),
-              y - v * v * (14 * sin(u * PI) + 9 * abs(sin(u * TAU))),
-            ];
-          };
-          sail(b, pressed, FLAX, i ? '526 234,232 290' : '486 128,258 170', { cloths: 12 });
-          // The wind is on the wrong side, so the mast prints through the canvas.
-          const offMast: Field = (x, y) => x - 362 - y * 0.043;
-          b.shade(patch(pressed), (x, y) => 0.55 * step(-52, -5, offMast(x, y)) * step(-1, -6, offMast(x, y)), {
-            flow: 0.3,
-          });
-          b.cut([flat(0.49, 0.02), flat(0.49, 0.9)], 7, FLAX(1));
-        });
-        for (const yard of yards) {
-          spar(b, yard, 7, 7);
-          b.line([nth(yard, 0), along(MAINMAST, 0.56)], 0.9, TARRED);
-        }
-        cloth(b, loft('362 12,336 6,312 14,288 8', '363 36,338 30,314 38,292 32'), gingham('#1c7c64', 10), {
-          folds: 2,
-        });
-      }),
-    headsails: (b) =>
-      pitching(b, () => {
-        for (const stay of ['363 26,736 412', '372 216,664 462', '375 272,566 526']) b.line(stay, 1.5, TARRED);
-        sail(b, bellied('520 190,556 270,574 340,580 404', '522 190,620 294,726 402'), FLAX, '580 404', { cloths: 7 });
-        sail(b, bellied('444 278,484 340,500 400,502 452', '446 278,550 368,654 454'), BARKED, '502 452', {
+        sail(b, BARKED, {
+          corners: [mainmast(63), mainmast(63), peak, mainmast(43)],
+          blown: (u, v) => [0, sin(v * PI) * (1 - u), sin(u * PI) * v],
+          tone: (u) => 0.75 - 0.4 * u,
           cloths: 7,
         });
-        sail(b, bellied('396 302,420 370,428 430,420 484', '398 302,470 400,544 496'), FLAX, '420 484', { cloths: 6 });
-        for (const sheet of [
-          '580 404,560 470,520 500,500 560',
-          '502 452,498 500,470 520,462 560',
-          '420 484,416 520,402 552',
-        ])
-          b.line(sheet, 1.1, TARRED);
-        b.solid(oval(372, 216, 3.5), SPAR);
-        spar(b, '506 570,742 410', 15, 6);
-      }),
-    crew: (b) =>
-      pitching(b, () => {
-        const aboard = { size: 108, wind: -0.5, expression: 'surprised' } as const;
-        figure(b, seaman(2, '#1c7c64'), {
-          ...aboard,
-          at: [44, 598],
-          pose: 'haul',
-          facing: 60,
-          leftHand: [70, 546],
-          rightHand: [58, 560],
+        spar(b, mainmast(41), peak, 0.8);
+        spar(b, mainmast(13), clew, 0.9);
+        spar(b, mainmast(6), mainmast(67), 1.5, 0.4);
+        cordage(b, mainmast(62), foremast(54), 1);
+      });
+      b.at(...seen(mainmast(66.5)), 1, 0, () =>
+        b.solid('0 0!,-30 -5,-58 6,-84 4,-116 16!,-84 13,-58 18,-30 10,0 16!', '#ec4430'),
+      );
+    },
+    foresail(b) {
+      const [peak, clew]: readonly [Spot, Spot] = [
+        [-38, -3, 42],
+        [-43, -3, 13.5],
+      ];
+      sail(b, BARKED, {
+        corners: [peak, foremast(33), clew, foremast(13.5)],
+        blown: (u, v) => [0, 1.8 * sin(v * PI) * (1 - u), sin(u * PI) * v],
+        tone: (u, v) => 0.3 + 0.42 * sin(u * 2.6) * step(0, 0.7, v) + 0.1 * sin(u * 13 + v * 5),
+        cloths: 10,
+        reefs: [0.72, 0.84],
+      });
+      spar(b, foremast(13.2), clew, 0.8);
+      spar(b, foremast(6), foremast(60), 1.5, 0.5);
+      for (const x of [-25, -23, -21]) cordage(b, foremast(33), [x, 10, 9]);
+    },
+    topsailsAback(b) {
+      const yard = (z: number, half: number) =>
+        [
+          plus(foremast(z), [1 + half * 0.16, -half, -half * 0.1]),
+          plus(foremast(z), [1 - half * 0.16, half, half * 0.1]),
+        ] as const;
+      const yards = [yard(54, 10.5), yard(44.5, 14), yard(31, 17.5)];
+      times(2, (i) =>
+        sail(b, FLAX, {
+          corners: [...nth(yards, i), ...nth(yards, i + 1)],
+          // The wind is on the wrong side, so the cloth bags astern on each side of the mast.
+          blown: (u, v) => [
+            -3.8 * abs(sin(u * TAU)) ** 0.8 * sin(v * 2.8),
+            (0.5 - u) * 3.6 * sin(v * PI),
+            v * v * (1.6 * sin(u * PI) + abs(sin(u * TAU))),
+          ],
+          tone: (u, v) =>
+            0.52 +
+            0.2 * u +
+            sin(0.3 + v * 2.3) * 0.34 * sin(((u * 2) % 1) * 4.2 + 0.7 + 0.7 * (0.5 - v)) -
+            0.2 * step(0.24, 0, v) +
+            0.06 * sin(v * 19 - abs(u - 0.5) * 30),
+          cloths: 14 + i * 4,
+          reefs: i ? [0.22] : [],
+        }),
+      );
+      for (const [starboard, port] of yards) {
+        for (const arm of [starboard, port])
+          spar(b, towards(starboard, port, 0.5), towards(towards(starboard, port, 0.5), arm, 1.07), 0.7, 0.36);
+        cordage(b, starboard, onSide(0.22, 0), 2, 0.8);
+        times(17, (_, t) =>
+          b.flick(...seen(plus(towards(starboard, port, t), [0, 0, 0.35])), PI / 2, 10, 1.5, FLAX(0.75)),
+        );
+      }
+    },
+    headsails(b) {
+      for (const [hounds, out, hoist, clew, tones] of [
+        [45, 0.96, 0.36, [7.5, 0.6, 18.6], FLAX],
+        [35, 0.56, 0.2, [-1.5, -0.6, 16.6], BARKED],
+        [31, 0.08, 0.12, [-12, 1.5, 15.5], FLAX],
+      ] as const) {
+        const head = towards(foremast(hounds), bowsprit(out), hoist);
+        cordage(b, foremast(hounds), bowsprit(out), 0, 1.5);
+        sail(b, tones, {
+          corners: [head, head, clew, towards(head, bowsprit(out), 0.96)],
+          blown: (u, v) => [
+            0,
+            (1 - u) * (1.3 * sin(v * PI) + 0.45 * v * sin(v * TAU * 2)),
+            v * (0.9 * sin(u * PI) + 0.2 * sin(u * TAU * 2)),
+          ],
+          tone: (u, v) => 0.3 + 0.46 * u + 0.12 * v + 0.26 * (1 - u) * sin(v * 13 + u * 5),
+          cloths: 7,
         });
-        times(8, (i) => spar(b, [[74, 568], polar(74, 568, (i * TAU) / 8, 25)], 3));
-        b.key(oval(74, 568, 18), 5, TARRED);
-        b.key(oval(74, 568, 18), 3, SPAR(0.7));
-        const { hand } = figure(b, MASTER, {
-          ...aboard,
-          at: [112, 614],
-          pose: 'hold-up',
-          facing: 50,
-          expression: 'calm',
-        });
-        b.flat(oval(hand[0] + 1, hand[1] + 7, 5), GOLD);
-        b.dot(hand[0] + 1, hand[1] + 7, 3.4, '#fff8e4');
-        figure(b, seaman(3, '#2850a8'), { ...aboard, at: [424, 600], pose: 'run', facing: 75 });
-        figure(b, seaman(6, '#d83828'), { ...aboard, at: [484, 580], pose: 'point', facing: 60 });
-      }),
-    hull: (b) =>
-      pitching(b, () => {
-        const flow: Field = (x) => lerp(0.36, -0.5, x / 540);
-        const strake = (from: number, to: number) => patch(side, 0, from, 1, to - from, 60);
-        times(9, (i) => {
-          const lift = b.jitter(0.05) - i * 0.03;
-          b.paint(
-            strake(0.22 + i * 0.07, 0.29 + i * 0.07),
-            (x, y) => HULL(0.42 + lift + 0.42 * step(300, 530, x) + 0.12 * noise(x, y, 70, 30)),
-            { flow, length: 36, edge: 0.7 },
-          );
-          times(5, () => {
-            const u = b.random();
-            b.line([side(u, 0.22 + i * 0.07), side(u, 0.29 + i * 0.07)], 0.8);
-          });
-        });
-        b.paint(strake(0.8, 1), (x, y) => BARKED(0.3 + x / 1100 + 0.15 * noise(x, y, 40)), { flow });
-        b.paint(strake(0, 0.22), (x, y) => FLAX(0.45 + x / 1000 + 0.1 * noise(x, y, 50)), { flow, vary: 0.08 });
-        for (const v of [0.23, 0.8])
-          b.line(
-            times(50, (_, u) => side(u, v)),
-            3,
-            v < 0.5 ? GOLD : '#fce8cc',
-          );
-        times(9, (_, t) => {
-          const u = 0.05 + t * 0.66;
-          b.flat(patch(side, u, 0.11, 0.028, 0.07), '#7c2838');
-          b.flick(...side(u + 0.014, 0.2), PI / 2, b.random(20, 44), 4, '#d87038', 0, 0.55);
-        });
-        b.carve(strake(0.45, 0.8), {
-          flow: (x, y) => flow(x, y) + 0.6 * sin(x / 6 + y),
-          gap: 7,
-          length: 26,
-          colour: '#80d0b0',
-          alpha: 0.6,
-          width: (x, y) => 0.3 * noise(x, y, 60, 30),
-        });
-        spar(b, NEAR_RAIL, 6, 7);
-        spar(
-          b,
+        cordage(b, clew, [clew[0] * 0.6 - 10, 1, 9], 1.4);
+      }
+      spar(b, bowsprit(-0.1), bowsprit(1), 1.1, 0.34);
+    },
+    crew(b) {
+      const inboard = (u: number) => plus(onSide(u, 0), [0, 1.2, -1.7]);
+      const { hand } = aboard(b, MASTER, inboard(0.56), { pose: 'hold-up', facing: 50 });
+      b.flat(oval(hand[0], hand[1] + 4, 2.6), GOLD, 0.5);
+      aboard(b, seaman(2, '#1c7c64'), inboard(0.2), { pose: 'haul', facing: 60 });
+      const hauler = aboard(b, seaman(4, '#1c8c78'), inboard(0.8), { pose: 'haul', facing: -70 });
+      b.line([hauler.leftHand, hauler.rightHand, seen([-42, -3, 13.4])], 1.2, TARRED);
+      aboard(b, seaman(6, '#d83828'), inboard(0.962), {
+        pose: 'point',
+        facing: 65,
+        adjust: { lean: 18 },
+        expression: 'surprised',
+      });
+    },
+    hullShadow(b) {
+      const offHull = fromPath(WATERLINE);
+      b.shade(
+        rect(30, 660, 520, 200),
+        (x, y) => step(90, 10, offHull(x, y)) * step(30, 120, x) * step(520, 460, x) * 0.8,
+        { flow: 0, colour: '#103050' },
+      );
+      foam(b, rect(-8, 660, 620, 170), WATERLINE, { reach: 26, colour: '#d8d8e0' });
+    },
+    hull(b) {
+      const flow: Field = (x, y) => lerp(-0.3, 0.2, step(570, 750, y)) * step(0, 300, x);
+      const strake = (from: number, to: number) => patch(side, 0, from, 1, to - from, 90);
+      times(11, (i) => {
+        const [v, lift] = [0.22 + i * 0.056, b.jitter(0.05) - i * 0.022];
+        b.paint(
+          strake(v, v + 0.056),
+          (x, y) => HULL(0.42 + lift + 0.42 * step(330, 540, x) + 0.1 * noise(x, y, 70, 30)),
+          { flow, length: 36, edge: 0.7 },
+        );
+        times(5, () => b.flick(...side(b.random(), v), PI / 2, 8, 1));
+      });
+      b.paint(strake(0.83, 1), (x, y) => BARKED(0.16 + x / 1200 + 0.15 * noise(x, y, 40)), { flow });
+      b.paint(strake(0, 0.22), (x, y) => FLAX(0.2 + x / 900 + 0.07 * noise(x, y, 50)), { flow, vary: 0.08 });
+      for (const v of [0.075, 0.15]) b.line(strakeLine(v), 0.6, FLAX(0.1), 0.6);
+      b.line(strakeLine(0.23), 3, GOLD);
+      b.line(strakeLine(0.83), 2.4, '#ecd0c4');
+      times(10, (_, t) => {
+        const u = 0.1 + t * 0.78;
+        b.flat(patch(side, u, 0.15, 0.014, 0.05), '#501c34');
+        b.flick(...side(u + 0.007, 0.2), PI / 2, b.random(24, 54), 3.4, '#c86838', 0, 0.5);
+      });
+      b.carve(strake(0.5, 0.83), {
+        flow: (x, y) => flow(x, y) + 0.6 * sin(x / 6 + y),
+        gap: 6,
+        length: 26,
+        colour: '#70c8b0',
+        alpha: 0.6,
+        width: (x, y) => 0.34 * noise(x, y, 60, 30),
+      });
+      b.flat(
+        ribbon(strakeLine(0), (t) => 3 + t * 4),
+        SPAR(0.5),
+      );
+      b.cut(move(strakeLine(0), 0, -1.5), 1.6, SPAR(1));
+      b.solid(
+        ribbon(
           times(20, (_, v) => side(1, v)),
           8,
-          7,
-        );
-        writeAlong(
-          b,
-          'PRUDENCE',
-          times(20, (_, t) => side(0.6 + t * 0.27, 0.44)),
-          17,
-          { font: 'sign', colour: '#ffd870', shadow: b.ink },
-        );
-        times(7, (i, t) =>
-          leaf(b, ...side(0.99 - t * 0.08, 0.1 + t * 0.03), 2.5 + (i % 2 ? 0.6 : -0.6), 16, '#e09428', { edge: 0.6 }),
-        );
-        for (const stay of ['738 414,620 548,484 678', '660 466,580 560,500 628']) b.line(stay, 1.2, TARRED);
-        shrouds(b, along(MAINMAST, 0.65), 0.24, 0.33);
-        shrouds(b, along(FOREMAST, 0.56), 0.6, 0.69);
-        surf(b, WATERLINE, 7);
-      }),
-    manAloft: (b) =>
-      pitching(b, () => {
-        figure(b, seaman(5, '#14705c'), {
-          at: [362, 452],
-          size: 100,
-          pose: 'climb',
-          facing: 130,
-          shadow: false,
-          head: { turn: -50 },
-        });
-      }),
-    boyWithPotato: (b) =>
-      pitching(b, () => {
-        figure(b, seaman(7, '#d83828', 'boy'), {
-          at: [580, 516],
-          on: 'seat',
-          size: 116,
-          pose: 'sit-forward',
-          facing: 60,
-          shadow: false,
-          leftHand: [610, 478],
-          rightHand: [592, 510],
-          expression: 'laugh',
-        });
-        b.solid(b.blob(640, 522, 6, 4), '#b87840');
-        for (const trail of ['616 482,628 494,636 513', '622 482,634 494,641 512']) b.cut(trail, 1.4, '#fff8e4');
-      }),
-    cook: (b) =>
-      pitching(b, () => {
-        const { hat } = figure(b, COOK, {
-          at: [272, 641],
-          size: 158,
-          pose: 'carry',
-          facing: 28,
-          expression: 'worried',
-          head: { turn: 20 },
-          shadow: false,
-          leftHand: [292, 552],
-          rightHand: [264, 562],
-          inFront: 'hands',
-          between() {
-            const belt = arc(273, 572, 27, 10, -0.7, PI + 0.7, 40);
-            b.flat(ribbon(belt, 11), '#fff4dc');
-            for (const from of [3, 17, 31]) b.fill(ribbon(belt.slice(from, from + 6), 10), '#e03428');
-            b.at(278, 544, 1.15, -0.5, () => ham(b));
-          },
-        });
-        b.at(hat[0], hat[1] + 5, 1, -0.12, () =>
-          b.solid('-9 2!,-9 -8!,-14 -14,-8 -21,0 -22,9 -21,14 -14,9 -8!,9 2!', '#fff8ec'),
-        );
-        b.detail('cook', rect(226, 462, 98, 186));
-      }),
-    anchorChain: (b) =>
-      pitching(b, () => {
-        const chain = curve('474 636,500 690,520 740,530 786');
-        b.flat(oval(474, 636, 10, 11), '#d85030');
-        b.dot(474, 636, 6.5);
-        times(19, (i, t) =>
-          b.at(...along(chain, t), 1, heading(chain, t), () =>
-            metalRod(b, i % 2 ? segment(-6, 0, 6, 0) : arc(0, 0, 6.5, 4.2, 0, TAU), 2.6, METALS.copper),
-          ),
-        );
-        ripples(b, 530, 790, 74);
-        for (const [colour, spread] of [
-          ['#78b8b0', 1.1],
-          ['#ffd8b0', 0.95],
-          [FOAM, 0.8],
-        ] as const)
-          times(9, () => {
-            const [throwOut, rise] = [b.jitter(62) * spread, b.random(26, 66) * spread];
-            times(34, (_, t) =>
-              b.fill(
-                b.blob(
-                  530 + throwOut * (0.2 + t) + b.jitter(t * 5),
-                  790 - rise * sin(t * 2.2) + b.jitter(t * 6),
-                  lerp(4, 0.7, t ** 0.5),
-                ),
-                colour,
-              ),
-            );
-          });
-        surf(b, '494 790,530 797,566 790', 8);
-      }),
+        ),
+        SPAR,
+      );
+      writeAlong(b, 'PRUDENCE', strakeLine(0.36, 0.8, 0.945), 14, { font: 'sign', colour: '#ffd870', shadow: b.ink });
+      times(9, (i, t) =>
+        leaf(b, ...side(0.998 - t * 0.03, 0.11), 2.7 + (i % 2 ? 0.6 : -0.6), 15, '#d88820', { edge: 0.6 }),
+      );
+    },
+    rigging(b) {
+      cordage(b, bowsprit(0.97), onSide(1, 0.62), 0.2, 1.3);
+      cordage(b, bowsprit(0.56), onSide(1, 0.4), 0.1, 1.3);
+      shrouds(b, mainmast(41), 0.3, 0.4);
+      shrouds(b, foremast(32), 0.67, 0.75);
+      aboard(b, seaman(5, '#14705c'), towards(onSide(0.71, 0), foremast(32), 0.42), { pose: 'climb', facing: 125 });
+    },
+    boyWithPotato(b) {
+      const { hand } = aboard(b, seaman(7, '#d83828', 'boy'), plus(bowsprit(0.3), [0, -0.2, 0.3]), {
+        on: 'seat',
+        pose: 'sit-forward',
+        facing: 50,
+        head: { nod: 26 },
+        leftHand: { to: seen(plus(bowsprit(0.47), [0, 0, 0.6])), grip: 'open' },
+        rightHand: seen(plus(bowsprit(0.26), [0, -0.2, 0.4])),
+      });
+      const flight = curve([hand, [hand[0] + 26, hand[1] + 14], [hand[0] + 44, hand[1] + 52]]);
+      times(6, (_, t) =>
+        b.flick(...along(flight, 0.15 + t * 0.65), heading(flight, 0.15 + t * 0.65), 5, 1.2, SPAR(0.4)),
+      );
+      b.solid(b.blob(...along(flight, 1), 5, 3.8), '#a06838');
+    },
+    cook(b) {
+      const [x, y] = side(0.912, 0);
+      const { hat } = aboard(b, COOK, onSide(0.912, 0), {
+        pose: 'carry',
+        facing: 38,
+        expression: 'worried',
+        head: { nod: 10 },
+        leftHand: [x + 18, y - 66],
+        rightHand: { to: [x + 8, y - 58], nearer: 8 },
+        between() {
+          const belt = arc(x, y - 49, 17, 6, -0.7, PI + 0.7, 40);
+          b.flat(ribbon(belt, 7), '#fff4dc', 0.6);
+          for (const from of [3, 17, 31]) b.fill(ribbon(belt.slice(from, from + 7), 6.4), '#e03428');
+          b.at(x + 10, y - 66, 0.92, -0.75, () => ham(b));
+        },
+      });
+      b.at(hat[0], hat[1] + 3, 0.62, -0.12, () =>
+        b.solid('-9 2!,-9 -8!,-14 -14,-8 -21,0 -22,9 -21,14 -14,9 -8!,9 2!', '#fff8ec'),
+      );
+      b.detail('cook', rect(x - 48, y - 122, 100, 134));
+    },
+    anchorChain(b) {
+      const hawse = side(0.965, 0.34);
+      const chain = curve([hawse, [hawse[0] - 5, 710], [hawse[0] - 16, 786]]);
+      surf(b, WATERLINE, 6);
+      b.flat(oval(...hawse, 8, 9), '#d85030');
+      b.dot(...hawse, 5);
+      splash(b, hawse[0] - 16, 788, 66);
+      times(23, (i, t) =>
+        b.at(...along(chain, t), 1, heading(chain, t), () =>
+          metalRod(b, i % 2 ? '-5 0,5 0' : arc(0, 0, 5.4, 3.4, 0, TAU), 2.2, METALS.copper),
+        ),
+      );
+      splash(b, hawse[0] - 16, 792, 26);
+      surf(b, arc(hawse[0] - 16, 784, 34, 9, 0, PI), 4);
+    },
+    blowingMist(b) {
+      mistRag(b, '-300 650,-40 640,130 666,380 726', 84);
+      mistRag(b, '-200 560,20 520,150 490,290 470', 40, 0.8);
+      mistRag(b, '-160 400,20 340,150 312,300 280', 28, 0.7);
+      mistRag(b, '330 130,480 60,620 20,800 -20', 26, 0.7);
+      mistRag(b, '-120 80,60 30,220 14,420 -20', 30, 0.75);
+    },
     reef(b) {
-      foam(b, rect(-8, 740, 784, 228), '-8 880,150 872,320 920,440 930,560 866,680 810,776 800', { reach: 62 });
-      tooth(b, '586 836,606 760,626 716,640 720,660 776,684 742,706 722,724 728,742 776,764 748,780 756,780 860', 20);
-      surf(b, '576 838,660 850,776 862', 9);
-      shag(b, 632, 722, 0.72);
-      shag(b, 714, 728, 0.8, true);
+      foam(b, rect(-8, 720, 784, 248), '-8 830,150 840,320 880,440 890,520 830,640 800,776 800', {
+        reach: 58,
+        colour: '#f8e4d4',
+      });
+      splash(b, 548, 806, 104);
+      tooth(
+        b,
+        '516 846,530 790,524 752,548 764,574 800,580 742,574 690,596 696,630 750,650 776,664 740,668 716,694 722,722 770,738 748,740 722,780 750,780 880,640 872',
+        20,
+      );
+      surf(b, '504 844,570 862,660 874,776 880', 10);
+      shag(b, 588, 696, 0.6);
+      shag(b, 684, 722, 0.72, true);
     },
-    swimmingSeal(b) {
-      const tones = ramp('#1c1c38 #484868 #8c84a0 #e8c8b8');
-      b.solid('342 852!,346 822,366 808,386 822,394 852!,368 858', tones);
-      b.at(366, 818, -0.85, 0.1, () => sealFace(b, tones));
-      surf(b, '336 852,368 860,400 852', 4);
-    },
-    nearRocks(b) {
-      mist(b, oval(10, 748, 190, 40), MIST(0.45), 0.9);
-      tooth(b, '-8 968,-8 800,14 774,34 780,58 850,90 884,200 890,290 900,330 930,370 968', 28);
-      tooth(b, '400 968,428 900,446 884,470 926,540 922,660 916,730 880,756 842,776 850,776 968', 28);
-      for (const [x, y] of points('20 880,60 905,110 915,170 922,240 922,300 930,450 930,520 940,700 925,750 900'))
-        times(2, () => wrack(b, x + b.jitter(14), y, b.random(40, 60), PI / 2 + b.jitter(0.7), WEED));
-      for (const [x, y] of points('14 836,32 852,10 858,748 876,764 884,428 944,334 952'))
-        shell(b, 'limpet', x, y, b.random(6, 9));
-      shell(b, 'starfish', 206, 942, 19);
-      shag(b, 28, 782, -0.9);
+    sealRock(b) {
+      b.haze(MIST(0.3), 0.35, () => tooth(b, '-8 800,-8 716,14 700,40 744,52 726,84 764,98 754,136 800', 14));
+      mistRag(b, '-160 792,40 790,300 800', 36, 0.95);
+      tooth(b, '-8 968,-8 836,60 826,170 838,250 856,330 892,420 916,470 968', 28);
+      tooth(b, '510 968,536 936,610 920,676 900,690 866,722 880,750 900,776 884,776 968', 26);
     },
     seals(b) {
-      b.at(186, 904, -1.08, 0, () => seal(b, ramp('#1c1c40 #484c78 #8888a8 #d8bcb4 #fff0d4')));
-      b.at(598, 940, 1, 0, () => seal(b, ramp('#301c34 #744850 #b88464 #ecbc84 #fff0c8'), disdainfulFace));
+      b.at(100, 842, 0.62, 0.02, () => seal(b, ramp('#241c3c #58486c #a08898 #e4c8b8 #fff4dc'), 'up'));
+      b.at(226, 922, 1.06, 0.06, () => seal(b, ramp('#14183c #384070 #747ca4 #c8b4b8 #fff0d4'), 'up'));
+      b.at(664, 972, -0.94, 0.02, () => seal(b, ramp('#301c34 #744850 #b88464 #ecbc84 #fff0c8'), 'round'));
+    },
+    weed(b) {
+      for (const [x, y] of points('16 852,44 876,20 912,90 922,140 936,226 938,270 944,396 930,424 936,540 940'))
+        times(2, () => wrack(b, x + b.jitter(14), y, b.random(34, 50), PI / 2 + b.jitter(0.6), WEED));
+      for (const at of points('318 944,366 950,694 884,710 890,70 858,182 952'))
+        shell(b, 'limpet', ...at, b.random(4, 7));
     },
     gulls(b) {
-      flyingBird(b, 'gull', 650, 110, 104, { pose: 'up', rotation: -0.2 });
-      flyingBird(b, 'gull', 736, 84, 56, { pose: 'glide', rotation: 0.2 });
-      flyingBird(b, 'gull', 548, 104, 60, { pose: 'glide', rotation: -0.3 });
-      flyingBird(b, 'gull', 716, 300, 70, { pose: 'glide' });
-      flyingBird(b, 'gull', 236, 100, -56, { pose: 'up' });
+      b.haze(MIST(0.72), 0.2, () => {
+        flyingBird(b, 'gull', 660, 170, 104, { pose: 'up', rotation: -0.3 });
+        flyingBird(b, 'gull', 726, 286, 60, { pose: 'glide', rotation: -0.2 });
+        flyingBird(b, 'gull', 590, 96, 54, { pose: 'down', rotation: -0.3 });
+        flyingBird(b, 'gull', 50, 130, -56, { pose: 'glide', rotation: 0.2 });
+      });
     },
   },
 );
