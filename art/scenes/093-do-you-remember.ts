@@ -1,12 +1,15 @@
+import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, ramp, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { near, rings } from '../medium/fields';
 import { atan2, cos, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
+  along,
   arc,
   curve,
   move,
@@ -25,14 +28,17 @@ import {
   type Shape,
 } from '../medium/shapes';
 import { mug, teapot } from '../motifs/crockery';
-import { flower, leaf } from '../motifs/foliage';
+import { crate } from '../motifs/gear';
+import { halo } from '../motifs/lamps';
+import { rain } from '../motifs/weather';
 import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
-import { fretsaw, HANGING } from '../places/indoors/station-things';
+import { HANGING } from '../places/indoors/station-things';
 import { brickCourses } from '../props/brick-courses';
 import { ABEL_IN_HEALTH, wristBurn } from '../props/cradwell-folk';
+import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
 const RED = ramp('#48101c #981c20 #dc4028 #ffa070');
 const AMBER = ramp('#582818 #b06820 #eca430 #ffe898');
@@ -40,8 +46,22 @@ const BLACK = ramp('#100c1c #201c30 #3c3850 #a8a0b0');
 const PINE = ramp('#8c4c24 #dca050 #f8d888 #fff6d0');
 const [OUTLINE_PAINT, GLINT] = ['#f4e4c0', '#fff8dc'];
 const WINDOW = plane('-30 50,150 140,150 500,-30 570');
-const BENCH = poly('-8 606,596 590,742 968,-8 968');
-const SUN_SLOPE = 0.78;
+const BENCH = poly('-8 606,452 594,540 968,-8 968');
+const LAMP: Point = [372, 318];
+
+/** Abel in the winter of the elephant. */
+const YOUNG_ABEL: Person = {
+  ...ABEL_IN_HEALTH,
+  face: { ...ABEL_IN_HEALTH.face, lined: false },
+  hair: { colour: '#54382c', style: 'short' },
+  top: { ...ABEL_IN_HEALTH.top, rolledSleeves: true },
+  extras: [],
+};
+const DOT_AT_EIGHT: Person = {
+  ...VARIANTS.dotUnladen,
+  build: { height: 0.68, frame: 'child', girth: 1.2 },
+  legs: { ...CAST.dot.legs, hem: 0.62, stockings: '#38304c' },
+};
 
 /** The elephant faces right about 0, 0, and these four fields, which lock together, divide him. */
 const ELEPHANT = shape(
@@ -185,16 +205,15 @@ function elephantMarkings(b: Brush): void {
   b.fill(oval(-86, -14, 3, 6), PINE(0));
 }
 
-/** How much of a sunbeam crosses a point: the window's bars split the light into shafts. */
-function sunbeam(x: number, y: number): number {
-  const level = y - x * SUN_SLOPE;
-  return (
-    step(10, 30, level) *
-    step(480, 420, level) *
-    step(-0.4, 0.3, sin(level / 14 - 1.2)) *
-    step(700, 60, x) *
-    step(60, 160, x)
-  );
+/** Where the fretsaw belongs: a line painted round its frame and handle, with bare boards inside, and the nail. */
+function emptyOutline(b: Brush): void {
+  const line =
+    shape(`-48 -48!,28 -48,48 -39,54 -22,47 -5,27 2,-33 2!,-31 14,-28 30,-30 46,-40 52,-50 46,-52 30,-48 12,-48 -10!,
+  24 -10,37 -13,42 -23,38 -32,26 -36,-48 -36!`);
+  b.shadow(line, 0.3);
+  b.key(line, 1.7, OUTLINE_PAINT);
+  b.line(segment(37, -26, 43, -20), 2, b.ink, 0.6);
+  b.solid(oval(37, -26, 3), METALS.brass);
 }
 
 export default scene(
@@ -202,26 +221,34 @@ export default scene(
   {
     walls(b) {
       planks(b, (u, v) => [lerp(170, 776, v), lerp(-8, 720, u)], 13, '#2c6c70', { worn: 0.1 });
+      const cone = (x: number, y: number) =>
+        step(1.1, 0.6, Math.abs(x - LAMP[0]) / max(1, y - 262)) * step(296, 320, y) * step(760, 320, y);
+      b.wash(SHEET, (x, y) => fade('#f0a040', 0.6 * cone(x, y)));
       const side = plane('-30 -120,176 -8,176 640,-30 720');
       b.fill(patch(side), '#50303c');
       brickCourses(b, side, [5, 40], () => b.pick(['#a84c3c', '#c86c40', '#843c48']));
       wood(b, rect(166, -8, 16, 620), '#7c4828', { angle: PI / 2 });
     },
     window(b) {
-      const summer = ramp('#58b4d8 #b8e4e0 #fff0a0 #90c858');
-      b.paint(patch(WINDOW), (_, y) => summer((y - 80) / 460), { edge: 0 });
+      const dusk = ramp('#38488c #6888c0 #b8c8e0 #e8c8b8');
+      b.paint(patch(WINDOW), (_, y) => dusk((y - 60) / 330), { edge: 0, flow: 1.3 });
       b.clip(patch(WINDOW), () => {
-        for (const [x, y] of b.scatter('-20 60,150 130,120 220,40 290,-20 270', 15))
-          leaf(b, x, y, b.random(0.4, 2.6), 24, b.pick(['#58a048', '#98c850', '#38804c']), { width: 0.55 });
-        for (const [x, y] of points('40 190,84 216,124 176'))
-          b.at(x, y, 2.4, 0, () => b.solid('0 0,2 3,4 8,0 11,-4 8,-2 3', '#ecc848'));
-        for (const [x, top] of points('14 350,62 380,112 340'))
-          times(9, (i) => {
-            leaf(b, x, top + i * 24, i % 2 ? 0.2 : 2.9, 16 + i * 3, '#68a848', { width: 0.7 });
-            flower(b, x + (i % 2 ? -6 : 6), top + i * 19, 7 + i, [x === 62 ? '#e04858' : '#f890a8', '#fff0b0'], {
-              petals: 5,
-            });
-          });
+        b.solid('70 380!,92 290,102 236!,120 236!,130 290,156 380!', '#80689c', { edge: 0 });
+        b.paint(poly('-8 350,150 372,150 580,-8 580'), '#784868');
+        b.paint(poly('-8 300,20 304,20 280,38 282,38 308,110 322,150 376,-8 356'), '#485488');
+        for (const [x, y] of points('16 384,92 396,54 462')) b.flat(rect(x, y, 26, 36), AMBER(0.85));
+        for (const bough of ['-10 270,40 220,70 160,120 130', '30 228,80 214,140 180', '-10 190,20 140,30 80']) {
+          b.fill(
+            ribbon(bough, (t) => 8 - 6 * t),
+            '#302848',
+          );
+          times(7, (_, t) => b.flick(...along(bough, t), b.random(-2.2, -0.4), 36, 2.2, '#302848', b.jitter(0.5)));
+        }
+        rain(b, patch(WINDOW), { gap: 9, colour: '#e0ecff', alpha: 0.6 });
+        for (const [x, y] of b.scatter(patch(WINDOW), 24)) {
+          b.flick(x, y, -1.6, b.random(10, 30), 1.6, '#d8e8ff', b.jitter(0.2), 0.7);
+          b.fill(oval(x, y, 1.7, 2.4), GLINT);
+        }
       });
       times(5, (_, t) => b.flat(ribbon([WINDOW(t, 0), WINDOW(t, 1)], t === 1 ? 14 : 5), AMBER(0.2)));
       times(6, (i, t) => b.flat(ribbon([WINDOW(0, t), WINDOW(1.03, t)], i % 5 ? 5 : 15), AMBER(0.2)));
@@ -230,18 +257,19 @@ export default scene(
     },
     doorway(b) {
       const yard = rect(672, 250, 104, 470);
-      b.fill(yard, '#f8d8a0');
+      b.fill(yard, '#484878');
       brickCourses(b, plane('672 250,776 250,776 640,672 640'), [5, 44], () =>
-        b.pick(['#f09858', '#e88058', '#f8b070']),
+        b.pick(['#7868a0', '#8c6890', '#6070a8']),
       );
-      for (const [x, y] of b.scatter(rect(672, 590, 104, 70), 9))
-        leaf(b, x, y, b.random(-2.6, -0.6), 20, b.pick(['#38804c', '#78b048']));
-      for (const [x, y] of b.scatter(rect(672, 580, 104, 60), 18)) flower(b, x, y, 6, [GLINT, AMBER(0.6)]);
-      for (const [x, y] of b.scatter('680 240,790 240,780 340,720 370,682 430', 9))
-        leaf(b, x, y, b.random(0.6, 2.4), 22, b.pick(['#38804c', '#78b048', '#b8d860']));
-      const floor = plane('560 690,790 690,900 968,600 968');
+      b.flat(rect(700, 300, 48, 70), AMBER(0.85));
+      for (const bar of [segment(724, 300, 724, 370), segment(700, 334, 748, 334)]) b.line(bar, 3);
+      b.paint(rect(672, 620, 104, 80), (x, y) => mix('#5878b0', AMBER(0.9), step(0.1, 0.7, noise(x, y, 30, 5))), {
+        edge: 0,
+      });
+      b.clip(yard, () => rain(b, yard, { gap: 8, colour: '#e0ecff', alpha: 0.7 }));
+      const floor = plane('440 690,790 690,900 968,480 968');
       b.fill(patch(floor), '#50303c');
-      brickCourses(b, floor, [6, 14], () => b.pick(['#b85838', '#d87c48', '#984450']));
+      brickCourses(b, floor, [7, 14], () => b.pick(['#b85838', '#d87c48', '#984450']));
       wood(b, poly('656 232,776 232,776 252,676 252,676 700,656 700'), '#7c4828', { angle: PI / 2 });
     },
     patterns(b) {
@@ -252,98 +280,99 @@ export default scene(
       wheelPattern(b, 258, 204, 60, { tones: BLACK, teeth: 13, spokes: 4 });
       wheelPattern(b, 722, 170, 48, { tones: BLACK, teeth: 11, spokes: 3 });
       wheelPattern(b, 572, 14, 46, { tones: BLACK, teeth: 11, spokes: 4 });
-      wheelPattern(b, 580, 228, 38, { tones: RED, teeth: 9, spokes: 3 });
-      wheelPattern(b, 400, 300, 46, { tones: AMBER, teeth: 10, spokes: 4 });
       wheelPattern(b, 96, 30, 52, { tones: BLACK, teeth: 14, spokes: 5 });
     },
     tools(b) {
       const outlined = (part: Shape) => b.key(part, 7, OUTLINE_PAINT);
-      times(8, (i) =>
-        b.at(424 + i * 24, 508, 0.95, 0, () => gouge(b, 6 - i * 0.5, 66 - i * 3, nth([RED, AMBER], i), outlined)),
+      times(4, (i) =>
+        b.at(350 + i * 24, 470, 0.95, 0, () => gouge(b, 6 - i * 0.5, 66 - i * 3, nth([RED, AMBER], i), outlined)),
       );
       const callipers = [-1, 1].map((side) =>
-        ribbon(`428 368,${428 + side * 20} 394,${428 + side * 21} 424,${428 + side * 5} 446`, (t) => 8 - 5 * t),
+        ribbon(`624 528,${624 + side * 20} 554,${624 + side * 21} 584,${624 + side * 5} 606`, (t) => 8 - 5 * t),
       );
       const square = [rect(194, 292, 62, 10), rect(192, 288, 14, 84)];
       [...callipers, ...square].forEach(outlined);
       for (const leg of callipers) b.solid(leg, METALS.iron);
-      b.solid(oval(428, 369, 7), METALS.brass);
+      b.solid(oval(624, 529, 7), METALS.brass);
       square.forEach((part, i) => b.solid(part, i ? RED : METALS.tin));
-      const brace = curve('620 350,620 376!,638 382,638 412,620 418!,620 456');
+      const brace = curve('620 390,620 416!,638 422,638 452,620 458!,620 496');
       b.line(brace, 13, OUTLINE_PAINT);
-      outlined(oval(620, 346, 12, 8));
+      outlined(oval(620, 386, 12, 8));
       metalRod(b, brace, 5.5);
-      b.solid(oval(620, 346, 12, 8), RED);
-      fretsaw(b, 548, 366, 132, { outline: true, angle: HANGING });
-      b.detail('saw-outline', rect(456, 286, 148, 166));
+      b.solid(oval(620, 386, 12, 8), RED);
+      b.at(562, 300, 1.3, HANGING, () => emptyOutline(b));
+      b.detail('saw-outline', rect(468, 212, 156, 184));
+    },
+    box(b) {
+      b.shadow(poly('470 690,540 690,660 880,640 968,520 968'), 0.45);
+      crate(b, 540, 882, 140, 56, { colour: '#d8a860' });
     },
     abelAtTheBench(b) {
-      b.shade('250 600,270 470,316 440,310 390,346 376,368 420,360 460,392 500,400 600', 0.55);
-      figure(
-        b,
-        { ...ABEL_IN_HEALTH, top: { ...ABEL_IN_HEALTH.top, rolledSleeves: true } },
-        {
-          at: [240, 860],
-          size: 530,
-          pose: 'work-at-bench',
-          facing: 32,
-          expression: 'intent',
-          head: { nod: -6 },
-          rightHand: [262, 566],
-          leftHand: [330, 588],
-          inFront: 'arms',
-          shadow: false,
-          between() {
-            b.clip(BENCH, () => planks(b, plane('-60 606,600 588,760 968,-160 990'), 5, '#a85c2c', { joints: false }));
-            b.line(segment(596, 590, 742, 968), 4, AMBER(0.7));
-            b.at(352, 638, [0.96, 0.36], 0, () => {
-              b.shadow(oval(14, 36, 112), 0.6);
-              b.flat(oval(2, 22, 98), AMBER(0));
-              wheelPattern(b, 0, 0, 108, { tones: PINE, teeth: 18, spokes: 6 });
-            });
-            b.at(296, 577, 1.35, -1.22, () => gouge(b, 4, 84, RED, () => undefined));
-          },
+      figure(b, YOUNG_ABEL, {
+        at: [240, 892],
+        size: 530,
+        pose: 'work-at-bench',
+        facing: 42,
+        expression: 'smile',
+        head: { nod: 2, turn: -4 },
+        rightHand: { to: [250, 618], grip: 'flat', palm: 'down' },
+        leftHand: { to: [342, 612], grip: 'flat', palm: 'down' },
+        inFront: 'arms',
+        shadow: false,
+        between() {
+          b.clip(BENCH, () => planks(b, plane('-60 606,460 592,560 968,-160 990'), 5, '#8c4828', { joints: false }));
         },
-      );
+      });
     },
-    sunOnTheBench(b) {
-      const pool = near(340, 770, 320, 200);
-      const patchOfSun = plane('20 660,470 650,700 930,170 960');
-      b.shade(BENCH, (x, y) => 0.85 - 0.7 * pool(x, y), { flow: 0 });
-      times(4, (column) =>
-        times(3, (row) => b.shine(patch(patchOfSun, column / 4, row / 3, 0.225, 0.3), 0.5, '#ffb060')),
-      );
+    lampOnTheBench(b) {
+      const pool = near(340, 700, 230, 150);
+      b.shade(BENCH, (x, y) => (0.6 - 0.6 * pool(x, y)) * step(620, 660, y), { flow: 0 });
+      b.shine(BENCH, (x, y) => 0.6 * pool(x, y), '#ffb060');
+      b.line(segment(452, 594, 540, 968), 5, AMBER(0.4));
+    },
+    idaOnHerBox(b) {
+      figure(b, IDA_AT_TWELVE, {
+        at: [558, 818],
+        size: 545,
+        pose: 'stand',
+        facing: -62,
+        above: 14,
+        expression: 'smile',
+        head: { nod: -4, turn: 14 },
+        adjust: { lean: 30 },
+        leftHand: { to: [462, 640], grip: 'flat', palm: 'down' },
+        rightHand: { to: [424, 604], grip: 'open', palm: 'down' },
+      });
     },
     shavings(b) {
       for (const [x, y] of b.scatter(BENCH, 8))
         if (b.chance(noise(x, y, 70) * 0.9)) b.flick(x, y, b.random(TAU), 3.5, 1.4, PINE(b.random(0.4, 0.9)));
-      for (const [x, y] of points(
-        '176 634,206 646,478 612,24 742,60 752,150 736,540 902,572 916,40 946,690 930,752 880,616 780',
-      ))
+      for (const [x, y] of points('166 640,186 664,24 742,60 752,150 736,590 930,40 946,690 930,752 880,680 800'))
         shaving(b, x, y, lerp(14, 25, (y - 600) / 340));
       for (const [x, y, size] of [
-        [214, 690, 19],
         [122, 784, 24],
         [22, 800, -20],
-        [546, 876, 24],
+        [470, 800, 20],
         [632, 950, 22],
-        [456, 690, -15],
         [208, 956, 16],
         [742, 846, -14],
       ] as const)
         scroll(b, x, y, size);
     },
-    drawing(b) {
-      b.at(520, 700, [1, 0.6], 0, () =>
-        b.at(0, 0, 1, 0.16, () => {
-          b.shadow(rect(-46, -78, 134, 150), 0.5);
-          b.paint(rect(-50, -84, 134, 150), '#2c5ca0');
-          for (const radius of [8, 30, 38]) b.key(oval(10, 16, radius), 1.1, GLINT);
-          times(18, (i) =>
-            b.line([polar(10, 16, (i / 18) * TAU, i % 3 ? 38 : 8), polar(10, 16, (i / 18) * TAU, 44)], 1.1, GLINT),
-          );
-        }),
-      );
+    pencilCase(b) {
+      b.at(240, 800, 1, -0.1, () => {
+        b.shadow(poly('-70 0,80 0,84 26,-76 28'), 0.5);
+        wood(b, rect(-66, -4, 124, 22), PINE(0.36));
+        b.flat(poly('-66 -4,-58 -26,62 -26,58 -4'), AMBER(0));
+        ['#2c78c0', RED(0.7), '#48a858'].forEach((colour, i) =>
+          b.solid(rect(-56 - i * 2, -23 + i * 6, 90, 5), colour, { edge: 0.4 }),
+        );
+        wood(b, poly('-8 -5,-2 -27,112 -27,110 -5'), PINE(0.7));
+        b.cut(arc(98, -16, 4, 6, -1.4, 1.4), 2.4, PINE(0));
+      });
+    },
+    wheelInHand(b) {
+      b.at(350, 890, [1, 0.56], 0, () => wheelPattern(b, 0, 0, 112, { tones: RED, teeth: 18, spokes: 6 }));
     },
     gluePot(b) {
       b.shadow(oval(112, 700, 66, 17), 0.5);
@@ -361,9 +390,8 @@ export default scene(
     },
     varnishTins(b) {
       for (const [x, y, tones] of [
-        [566, 648, BLACK],
-        [512, 668, RED],
-        [590, 700, AMBER],
+        [478, 880, RED],
+        [494, 946, AMBER],
       ] as const)
         b.at(x, y, 1, 0, () => {
           b.shadow(oval(16, 6, 34, 10), 0.5);
@@ -373,7 +401,7 @@ export default scene(
         });
     },
     elephant(b) {
-      b.at(346, 800, [1.36, 1.16], -0.05, () => {
+      b.skewed([332, 694], [0.78, -0.03], [0.1, 0.56], () => {
         const eachPiece = (drop: number, draw: (field: Shape) => void) =>
           QUARTERS.forEach(({ field, shift, turn }) =>
             b.at(shift[0] + drop * 0.45, shift[1] + drop, 1, turn, () =>
@@ -406,54 +434,48 @@ export default scene(
         shaving(b, 50, -46, 20);
       });
     },
-    looseTools(b) {
-      const shadowed = (part: Shape) => b.shadow(move(part, 3, 3), 0.5);
-      b.at(618, 850, 1.6, 2.7, () => gouge(b, 5, 56, RED, shadowed));
-      b.at(300, 944, 1, -0.04, () => {
-        const rule = rect(-70, -8, 300, 16);
-        shadowed(rule);
-        b.paint(rule, AMBER(0.85));
-        times(49, (i) => b.line(segment(i * 6 - 64, -8, i * 6 - 64, i % 4 ? -3 : 3), 0.8));
-        b.solid(oval(80, 0, 10), METALS.brass);
-      });
-    },
     dot(b) {
-      figure(b, VARIANTS.dotUnladen, {
-        at: [796, 790],
-        size: 500,
+      const { leftHand } = figure(b, DOT_AT_EIGHT, {
+        at: [794, 748],
+        size: 510,
         pose: 'carry',
         facing: -128,
-        adjust: { lean: -7 },
-        leftHand: [704, 550],
+        adjust: { lean: -9 },
+        leftHand: [722, 552],
         inFront: 'near-arm',
-        between() {
-          b.solid(oval(684, 540, 72, 15), BLACK);
-          b.key(oval(684, 539, 67, 12), 1.4, AMBER(0.8));
-          teapot(b, 706, 538, -54, { pattern: 'flowers' });
-          mug(b, 664, 536, 24, { pattern: 'bands' });
-          times(3, (i) => b.solid(move(poly('-18 0,6 -7,20 1,-4 8'), 640 + b.jitter(3), 540 - i * 5), AMBER));
-          steam(b, 664, 506, 50);
-        },
+        between: () =>
+          b.at(160, 110, 0.8, 0, () => {
+            b.solid(oval(684, 540, 72, 15), BLACK);
+            b.key(oval(684, 539, 67, 12), 1.4, AMBER(0.8));
+            teapot(b, 706, 538, -54, { pattern: 'flowers' });
+            mug(b, 664, 536, 24, { pattern: 'bands' });
+            times(3, (i) => b.solid(move(poly('-18 0,6 -7,20 1,-4 8'), 640 + b.jitter(3), 540 - i * 5), AMBER));
+            steam(b, 664, 506, 50);
+          }),
       });
-      wristBurn(b, [723, 539], 12, 1);
-      for (const fold of ['760 590,744 670,728 748', '772 620,764 690,756 750']) b.cut(fold, 9, '#3454a8', 0.6);
-      b.detail('dot', rect(610, 430, 158, 160));
+      wristBurn(b, [leftHand[0] + 14, leftHand[1] - 4], 10, 1.2);
+      b.detail('dot', rect(638, 460, 130, 140));
     },
-    sunbeams(b) {
-      const lit = [near(240, 420, 420), near(360, 800, 340), near(740, 480, 160, 300)];
-      b.relight((x, y) => 0.45 + 0.65 * max(...lit.map((pool) => pool(x, y))));
-      const inAir = (x: number, y: number) => sunbeam(x, y) * step(650, 500, y);
-      b.blend('screen', () => b.wash(SHEET, (x, y) => fade('#ff9c48', 0.62 * inAir(x, y)), 1));
-      b.carve(SHEET, {
-        flow: Math.atan(SUN_SLOPE),
-        gap: 4,
-        length: 80,
-        width: (x, y) => 0.42 * inAir(x, y),
-        colour: '#ffdc90',
-        alpha: 0.4,
+    lamplight(b) {
+      const lit = [
+        near(380, 480, 270, 360),
+        near(280, 790, 300, 240),
+        near(730, 520, 120, 300),
+        near(40, 320, 150, 320),
+      ];
+      const core = near(LAMP[0], LAMP[1] + 70, 150, 170);
+      b.relight((x, y) => 0.3 + 0.78 * max(...lit.map((pool) => pool(x, y))) + 0.2 * core(x, y));
+    },
+    hangingLamp(b) {
+      b.at(...LAMP, 1, 0, () => {
+        times(27, (i) => b.key(oval(0, -76 - i * 9.4, i % 2 ? 1 : 3.4, 6), 2, METALS.brass(0.75)));
+        metalRod(b, '0 -72,-26 -56,-32 0,-22 34,0 40,22 34,32 0,26 -56,0 -72', 3);
+        b.at(0, 54, 1, 0, () => turnedMetal(b, '4 0,20 10,23 22,9 32,10 38'));
+        b.flat('-7 16!,-13 2,-7 -18,-6 -58!,6 -58!,7 -18,13 2,7 16!', GLINT);
+        b.solid('-54 -10!,-38 -32,-12 -44!,12 -44!,38 -32,54 -10!,0 -5', ramp('#f0a040 #ffe8a8 #fffbe8'));
+        b.fill('0 -6!,5 8,0 15,-5 8', AMBER(0.7));
       });
-      for (const [x, y] of b.scatter(SHEET, 17))
-        if (b.chance(inAir(x, y) * 0.7)) b.dot(x, y, b.random(0.6, 1.5), GLINT, 0.9);
+      halo(b, ...LAMP, 80);
     },
   },
 );
