@@ -1,15 +1,13 @@
-import { type Brush } from '../medium/brush';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { near, rings } from '../medium/fields';
-import { abs, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp } from '../medium/colour';
+import { fromPath, near, rays } from '../medium/fields';
+import { abs, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   curve,
-  distance,
-  grow,
   loft,
   move,
   oval,
@@ -22,406 +20,545 @@ import {
   ribbon,
   rough,
   segment,
+  shape,
   SHEET,
-  type Surface,
+  type Point,
 } from '../medium/shapes';
 import { cloth } from '../motifs/cloth';
 import { jug, teacup, teapot } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { basket } from '../motifs/gear';
+import { flagstones } from '../motifs/masonry';
 import { floral, gingham, stripes } from '../motifs/patterns';
-import { sky } from '../motifs/sky';
-import { steam } from '../motifs/smoke';
+import { rope } from '../motifs/rope';
 import { METALS } from '../motifs/tones';
 import { bottle, metalRod, turnedMetal } from '../motifs/turned';
-import { beam } from '../motifs/weather';
 import { wood } from '../motifs/wood';
 import { japannedTray } from '../places/indoors/cradwell';
-import { gearWheel } from '../places/indoors/station-things';
-import { glassCone } from '../places/outdoors/cradwell';
-import { view } from '../places/view';
 import { brickCourses } from '../props/brick-courses';
-import { wristBurn } from '../props/cradwell-folk';
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../props/dot-likeness';
+import { drapery } from '../props/drapery';
 
-const [WHITE, SKIN, RED] = ['#fff8ea', '#f8c8a2', '#c8382c'];
-const DRESS = ramp('#28387c #4068c4 #6090e4 #a8ccf8');
-const LINEN = ramp('#8890c4 #d4d4e8 #fcf4e4 #fffcf0');
-const HAIR = ramp('#601c1c #a8441c #dc7428 #ffc068');
-const FLESH = ramp('#c0706c #eca888 #fcd0ac #ffe8c8');
-const IRON = ramp('#0c2028 #144840 #287c58 #90c888');
-const COAL = ramp('#100c20 #30304c #8088b8');
-const FLOOR = plane('-60 640,828 640,1150 990,-382 990');
+const LEAVES = ramp('#0c3838 #1c6040 #58a040 #d0e468');
+const ENAMEL = ramp('#08242c #105040 #288858 #a0d890');
+const RED = ramp('#48101c #a01c24 #e04830 #ffb078');
+const COAL = ramp('#0c0a18 #201c34 #484868 #b0b8d8');
+const [DELFT, GLAZE, SUN, WICKER] = ['#2850a8', '#eef0ea', '#ffd070', '#dca050'];
+const archOf = (half: number): Point[] => [
+  ...segment(384 - half, 656, 384 - half, 204),
+  ...arc(384, 200, half, half - 20, PI, TAU, 60),
+  ...segment(384 + half, 204, 384 + half, 656),
+];
+const DOORWAY = archOf(138);
+const HORIZON = 370;
 
-function pail(b: Brush, x: number, y: number, size: number, tones: Ramp, load: 'water' | 'coal' | 'none'): void {
-  b.at(x, y, size / 100, 0, () => {
-    b.shadow(oval(14, 4, 52, 13), 0.5);
-    turnedMetal(b, load === 'coal' ? '36 0,26 12!,50 34,56 64,52 88' : '36 0,35 8!,49 84,52 88', tones, {
-      tilt: 0.3,
-      open: true,
-    });
-    if (load === 'water') {
-      b.paint(oval(0, -85, 45, 11), '#58a8d0');
-      times(22, () => b.flat(oval(b.random(-40, 8), -87 + b.jitter(7), b.random(3, 8)), LINEN(b.random(0.4, 1)), 0.3));
-    }
-    if (load === 'coal') {
-      for (const [u, v] of b.scatter('-44 -88,-18 -114,16 -116,48 -90,0 -78', 14, 10)) {
-        b.flat(
-          times(5, (i) => polar(u, v, i * 1.26 + b.jitter(0.4), 12)),
-          COAL(b.random(0.4)),
-        );
-        b.fill(move(poly('0 0,-10 -2,-4 -10,4 -8'), u, v), COAL(b.random(0.6, 1)));
-      }
-      metalRod(b, arc(0, -84, 54, -62, 0, PI), 5);
-    } else metalRod(b, arc(0, -80, 50, 52, 0, PI), 3.4, METALS.iron);
-  });
+/** A place on the floor, in feet to the right of the middle and in front of the back wall. */
+function onFloor(across: number, forward: number): Point {
+  const foot = 1066 / (14 - forward);
+  return [384 + across * foot, HORIZON + 3.76 * foot];
 }
 
-function hamper(b: Brush, x: number, y: number, width: number, height: number, colour: Colour): void {
-  b.shadow(rect(x + 6, y + 8, width + 6, height), 0.45);
-  b.flat(rect(x, y, width, height), b.lit(colour, -0.8));
-  b.clip(rect(x, y, width, height), () =>
-    times(height / 5, (row) =>
-      times(width / 18 + 2, (i) =>
-        b.flick(
-          x + i * 18 - (row % 2) * 9 - 4,
-          y + row * 5 + 3,
-          0,
-          20,
-          5.6,
-          b.lit(colour, 0.3 - i * 0.07 + b.jitter(0.15)),
-          0,
-        ),
+/** A tile 40 square about 0, 0, with a ship, a windmill, a tulip, a bird or a rosette. */
+function delftTile(b: Brush): void {
+  const blue = b.lit(DELFT, b.jitter(0.25));
+  b.fill(rect(-19.3, -19.3, 38.6, 38.6), mix(GLAZE, '#b8d0e8', b.random(0.5)));
+  times(4, (i) =>
+    b.at(0, 0, 1, (i * PI) / 2, () => {
+      b.fill('19.3 19.3!,10 19.3!,13 13,19.3 10!', blue);
+      b.flick(14, 14, -2.36, 6, 2.4, blue);
+    }),
+  );
+  b.pick([
+    () => ['-10 4!,11 3!,6 9!,-7 9!', '0 -12!,9 1!,0 2!', '-2 -8!,-2 2!,-9 2!'].forEach((part) => b.fill(part, blue)),
+    () => {
+      b.fill(poly('-5 11,-2 -3,2 -3,5 11'), blue);
+      times(4, (i) => b.flick(0, -3, 0.6 + (i * PI) / 2, 12, 3, blue));
+    },
+    () => {
+      b.fill('-6 -11!,-2 -7!,0 -12!,2 -7!,6 -11!,4 -1,-4 -1', blue);
+      for (const angle of [-2.4, -1.57, -0.74]) b.flick(0, 12, angle, 14, 2.6, blue);
+    },
+    () => b.fill('-13 -4!,-4 -1,-3 -10!,3 -3,7 -6,13 -4!,8 -1,3 6,-5 4', blue),
+    () => flower(b, 0, 0, 11, [blue, GLAZE]),
+  ])();
+  b.cut(segment(-16, -17, 6, -17), 1.4, '#ffffff', 0.8);
+}
+
+function coalLump(b: Brush, x: number, y: number, size: number): void {
+  const start = b.random(TAU);
+  const corners = times(6, (i) => polar(x, y, start + i * 1.05 + b.jitter(0.3), size * b.random(0.7, 1.25)));
+  const peak: Point = [x + b.jitter(size / 2), y + b.jitter(size / 3)];
+  b.flat(corners, COAL(0.1));
+  corners.forEach((corner, i) =>
+    b.fill([peak, corner, nth(corners, i + 1)], COAL(0.3 + (0.3 * (y - corner[1])) / size + b.jitter(0.14))),
+  );
+  b.flick(...peak, b.random(-2, 0), size * 0.8, 1.2, COAL(1));
+}
+
+/** A helmet scuttle, heaped, with its lip to the right. */
+function scuttle(b: Brush, tones = METALS.copper): void {
+  const body = shape('-62 -92!,-30 -74,20 -76,86 -112!,70 -66,40 -26,0 -14,-42 -26,-62 -58');
+  const [form, gleam, bounce] = [b.form(body), fromPath('62 -84,44 -54,20 -36'), fromPath('-52 -74,-44 -46,-24 -30')];
+  b.shadow(oval(-10, 4, 66, 16), 0.6);
+  turnedMetal(b, '42 0,34 8,24 22', tones);
+  b.flat('-62 -92!,-30 -112,30 -120,86 -112!,20 -66,-30 -66', tones(0.15));
+  for (const [x, y] of b.scatter('-52 -88,-26 -120,14 -132,66 -112,20 -74', 15)) coalLump(b, x, y, b.random(9, 16));
+  b.paint(
+    body,
+    (x, y) =>
+      tones(
+        0.3 +
+          0.2 * form.tone(x, y) +
+          0.14 * sin(x / 9 + y / 22) +
+          0.65 * step(15, 2, gleam(x, y)) +
+          0.4 * step(9, 0, bounce(x, y)),
       ),
+    { flow: form.flow, vary: 0.08, drift: 2 },
+  );
+  metalRod(b, '-62 -92,-30 -74,20 -76,86 -112', 5, tones);
+  metalRod(b, '-4 -62,-22 -116,-18 -160,4 -158,14 -128', 6);
+  b.solid(oval(-4, -60, 7), METALS.brass);
+}
+
+function bubble(b: Brush, x: number, y: number, radius: number): void {
+  b.dot(x, y, radius, '#e0f0ff', 0.22);
+  ['#ffb0d8', '#90f0e0', '#fff0a0'].forEach((hue, i) =>
+    b.cut(arc(x, y, radius, radius, i * 2.1, i * 2.1 + 2.9), 1.7, hue),
+  );
+  b.cut(arc(x, y, radius * 0.66, radius * 0.66, -1.5, -0.4), radius * 0.24, '#ffffff');
+}
+
+/** A full zinc pail, 92 high. */
+function pail(b: Brush): void {
+  turnedMetal(b, '38 0,45 46,52 92', METALS.tin, { tilt: 0.28, open: true });
+  b.paint(oval(0, -89, 47, 11), (x, _) => mix('#3888b0', '#fff0b8', step(-30, 40, x)), { edge: 0.5 });
+  for (const radius of [14, 26, 38]) b.cut(arc(0, -89, radius, radius * 0.22, radius, radius + 4), 1.2, GLAZE);
+  for (const x of [-52, 52]) b.solid(oval(x, -90, 4, 6), METALS.tin);
+}
+
+function wickerwork(b: Brush, corners: string, [columns, rows]: Point, tone: number): void {
+  const side = plane(corners);
+  b.flat(patch(side), b.lit(WICKER, -0.85));
+  b.clip(patch(side), () =>
+    times(rows, (row) =>
+      times(columns + 1, (i) => {
+        const [u, v] = [i - (row % 2) / 2, (row + 0.5) / rows];
+        b.cut([side(u / columns, v), side((u + 1) / columns, v)], 7, b.lit(WICKER, tone + b.jitter(0.18)));
+      }),
     ),
   );
-  b.solid(rect(x - 4, y - 3, width + 8, 12), colour);
-  for (const share of [0.2, 0.72]) {
-    b.paint(rect(x + width * share, y - 4, 10, height * 0.7), '#6c2c24');
-    b.key(rect(x + width * share - 2, y + height * 0.35, 14, 11), 2.4, '#f8d068');
-  }
+  rope(b, [side(0, 0), side(1, 0)], 7, b.lit(WICKER, tone));
 }
 
-/** Her head, about 100 high on 0, 0: one eyebrow up, a chipped tooth, and the hair being blown out of her eyes. */
-function dotsHead(b: Brush): void {
-  const tress = (outline: string, flow: number) => {
-    b.solid(outline, HAIR, { flow, edge: 0.5 });
-    b.carve(outline, { flow: rings(0, 6), gap: 3.4, length: 30, width: 0.25, colour: HAIR(0.2) });
-  };
-  tress('22 14,48 8,60 30,50 52,28 50', 0.9);
-  tress('-44 14,-48 -24,-28 -54,4 -60,36 -48,49 -18,44 20,0 30', 1.4);
-  for (const side of [-1, 1]) b.solid(oval(side * 38, 6, 6, 10), FLESH);
-  const face = '0 -44,28 -34,37 -6,36 18,24 39,2 49,-22 40,-35 19,-37 -6,-28 -34';
-  b.wash(face, (x, y) => FLESH(0.78 - 0.42 * step(8, 40, x) - 0.15 * step(30, 52, y)), 0.5);
-  b.key(face, 0.9, '#8c4840');
-  for (const side of [-1, 1]) {
-    const blush = near(side * 22, 17, 11);
-    b.wash(face, (x, y) => fade('#ec6460', 0.55 * blush(x, y)), 0.5);
-    b.at(side * 16, -2, [side, 1], 0, () => {
-      const eye = '-8 1!,-3 -4,4 -4,9 0!,3 4,-3 4';
-      b.fill(eye, WHITE);
-      b.clip(eye, () => {
-        b.dot(0, -0.5, 4.6, '#48784c');
-        b.dot(0, -0.5, 2.4);
-      });
-      b.dot(-side * 1.6, -1.8, 1.1, WHITE);
-      b.cut('-9 1.5,-3 -4,4 -4,11 0', 2.3, '#40202c');
-      b.cut('-6 6,1 7.5,8 4', 0.9, FLESH(0.15));
-    });
-    times(7, () => b.dot(side * b.random(7, 25), b.random(8, 15), 0.65, '#c87848'));
-  }
-  b.cut('-27 -11,-17 -12.5,-6 -9', 3.2, HAIR(0.15));
-  b.cut('7 -14,17 -22,28 -15', 3.2, HAIR(0.15));
-  b.cut('3 -2,4 7,7 14', 2.6, FLESH(0.3));
-  b.cut('-6 15,-3 18,1 19,7 15', 1.8, '#a85850');
-  b.fill('-11 29!,-3 26,1 26.6,5 25,14 24!,10 32,1 35', '#d85858');
-  b.fill('-8 29!,2 28,12 25.4!,8 30,1 31.6', WHITE);
-  b.cut('-12 29,2 28,15 23.5', 1.1, '#802838');
-  b.fill(poly('2.4 31.8,3 29.4,5.2 31.4'), '#802838');
-  b.cut('-2 40,4 41,10 38', 1.2, FLESH(0.2));
-  tress('-6 -48!,-14 -30,-30 -18,-38 4!,-45 -20,-30 -48', 2.2);
-  tress('-8 -50!,4 -35,26 -28,38 0!,46 -20,32 -48', 0.6);
-  for (const lock of [
-    '-6 -40,4 -28,22 -30,42 -44,60 -42',
-    '-6 -42,12 -38,30 -54,48 -62',
-    '-36 -12,-44 16,-38 38,-46 62',
-    '-38 -4,-37 24,-30 48',
-    '48 40,58 62,50 82,58 104',
-    '42 46,46 66,42 90',
-  ]) {
-    b.cut(lock, 5.4, HAIR(0.2));
-    b.cut(lock, 3, HAIR(0.8));
-  }
-}
-
-function hand(b: Brush, x: number, y: number, angle: number): void {
-  b.at(x, y, 1, angle, () => {
-    for (const finger of [
-      '12 9,26 12,35 11',
-      '14 3,30 5,41 4',
-      '14 -3,31 -2,43 -3',
-      '14 -8,29 -9,39 -10',
-      '4 -6,13 -17,23 -20',
-    ])
-      b.solid(
-        ribbon(finger, (t) => 8.5 - 4 * t ** 4),
-        SKIN,
-        { edge: 0.6 },
-      );
-    b.paint('-8 -9,8 -11,21 -9,22 2,19 12,6 11,-8 9', SKIN, { edge: 0, vary: 0.04 });
-  });
-}
+const atHerHead = (b: Brush, draw: () => void) => b.at(378, 236, 1.06, -0.05, draw);
 
 export default scene(
-  { colour: '#fff0c8', shade: '#303878', ink: '#201830', from: -2.6 },
+  { colour: '#ffecb8', shade: '#242c6c', ink: '#1c1630', from: -0.7 },
   {
-    wall(b) {
-      b.fill(SHEET, '#183848');
-      brickCourses(b, plane('-8 -8,776 -8,776 330,-8 330'), [15, 16], ({ at }) =>
-        mix('#38948c', '#1c5468', at[0] / 900 + b.random(0.3)),
-      );
-      times(17, (column) =>
-        times(7, (row) =>
-          b.at(column * 48, 352 + row * 48, 1, 0, () => {
-            b.paint(rect(-23.5, -23.5, 47, 47), b.lit(row ? '#f0e4c4' : '#b84830', b.jitter(0.14)), { edge: 0.4 });
-            times(4, (i) =>
-              leaf(b, 0, 0, ((i + ((row + column) % 2) / 2) * PI) / 2, 22, row ? '#3c8c88' : '#fcd898', { bend: 0 }),
-            );
-            b.dot(0, 0, 4, '#e88838');
+    yard(b) {
+      b.clip(DOORWAY, () => {
+        b.paint(DOORWAY, (_, y) => mix('#f8e890', '#f8c050', step(120, 380, y)), { edge: 0 });
+        brickCourses(b, plane('240 380,530 380,530 570,240 570'), [12, 22], () =>
+          b.pick(['#f8a858', '#f09050', '#ffc878']),
+        );
+        flagstones(b, plane('220 566,550 566,640 660,130 660'), 6, 4, ramp('#c88860 #f8d090 #fff4c8'));
+        for (const [x, y] of b.scatter(rect(240, 520, 290, 56), 8))
+          leaf(b, x, y, b.random(-2.6, -0.5), 20, LEAVES(b.random(0.45, 1)));
+        for (const [x, y] of b.scatter(rect(240, 496, 290, 60), 17))
+          flower(b, x, y, 6, [b.pick(['#f04838', GLAZE]), SUN]);
+        const crown = shape('230 90,384 50,470 110,486 220,500 300,440 370,300 380,226 340');
+        const deep = near(376, 250, 130, 130);
+        b.fill('270 190,370 130,460 190,466 310,380 370,280 330', LEAVES(0.1));
+        for (const [x, y] of b.shuffle(b.scatter(crown, 8.5)))
+          if (noise(x, y, 26) + deep(x, y) > -0.1)
+            leaf(b, x, y, b.random(0.5, 2.6), 19, LEAVES(1 - 0.95 * deep(x, y) + b.jitter(0.14)), { width: 0.55 });
+        for (const [x, y] of points('280 180,318 136,268 268,430 124,478 176,300 222,372 112'))
+          b.at(x, y, 1.8, b.jitter(0.2), () =>
+            b.solid('0 0,1.8 1.4,2.4 4.4,4.2 8,0 11.4,-4.2 8,-2.4 4.4,-1.8 1.4', '#f8d048', { edge: 0.3 }),
+          );
+      });
+    },
+    tiledWall(b) {
+      b.clipOut(DOORWAY, () => {
+        b.fill(rect(-8, -8, 784, 666), '#7888b0');
+        times(17, (row) => times(20, (column) => b.at(4 + column * 40, 636 - row * 40, 1, 0, () => delftTile(b))));
+      });
+      const jamb = archOf(152);
+      b.flat(ribbon(jamb, 32), '#583040');
+      times(86, (i, t) => {
+        const brick = ribbon([along(jamb, t - 0.005), along(jamb, t + 0.005)], i % 2 ? 30 : 38);
+        b.paint(brick, b.pick(['#b84c38', '#d06c40', '#98404c']), { edge: 0.6 });
+      });
+      b.line(archOf(135), 6, SUN);
+    },
+    quarryTiles(b) {
+      const floor = rect(-8, 656, 784, 312);
+      b.fill(floor, '#382030');
+      b.clip(floor, () =>
+        times(18, (row) =>
+          times(13, (column) => {
+            const [x, y] = [column - 6 + (row % 2) / 2, row / 2];
+            const tile = [onFloor(x - 0.485, y), onFloor(x, y - 0.485), onFloor(x + 0.485, y), onFloor(x, y + 0.485)];
+            if (abs(onFloor(x, y)[0] - 384) < 480)
+              b.paint(poly(tile), b.lit(row % 2 ? '#c84830' : '#443450', b.jitter(0.14)), { edge: 0 });
           }),
         ),
       );
-    },
-    floor(b) {
-      times(14, (column) =>
-        times(8, (row) =>
-          b.paint(
-            patch(FLOOR, column / 14, row / 8, 1 / 14, 1 / 8),
-            b.lit((row + column) % 2 ? '#d05438' : '#383050', b.jitter(0.16)),
-            { vary: 0.2 },
-          ),
-        ),
+      const sunlit = poly('246 656,522 656,690 968,110 968');
+      const herShadow = shape('330 858,440 862,470 900,500 980!,210 980!,270 900');
+      b.clipOut(herShadow, () => b.shine(sunlit, 0.95, '#ffc060'));
+      b.clipOut(herShadow, () =>
+        b.blend('screen', () => b.wash(sunlit, (_, y) => fade('#ffb848', 0.55 * step(1060, 620, y)))),
       );
-      b.shade(rect(-8, 500, 784, 230), (_, y) => 0.6 * step(500, 640, y) * step(730, 640, y));
-      b.shine(poly('190 700,470 690,660 930,260 960'), 0.55, '#ffc070');
-      b.shadow('290 850,420 820,560 870,660 950,500 950', 0.55);
+      b.shade(herShadow, 0.35, { flow: 0 });
+      b.shadow(oval(386, 866, 96, 15), 0.55);
     },
-    window(b) {
-      wood(b, rect(14, 92, 196, 262), '#f0e0c0', { angle: PI / 2 });
-      b.clip(rect(28, 106, 168, 232), () => {
-        sky(b, rect(20, 100, 190, 240), ramp('#3898d0 #88ccdc #ffd890'), { sun: [60, 160] });
-        glassCone(b, view({ at: [150, 310], scale: 1.7 }), {});
-        brickCourses(b, plane('20 286,200 286,200 340,20 340'), [8, 6], () => '#e07848');
-        const bough = curve('20 200,70 150,190 118');
-        b.line(bough, 4, '#684038');
-        times(40, (_, t) => leaf(b, ...along(bough, t), b.random(TAU), 26, b.pick(['#78b040', '#b8d050', '#408848'])));
-      });
-      for (const x of [82, 138]) b.flat(rect(x, 106, 5, 232), WHITE);
-      for (const y of [180, 258]) b.flat(rect(28, y, 168, 6), WHITE);
-      wood(b, rect(4, 346, 218, 14), '#d8a868');
-      bottle(b, 186, 347, 58, { tint: '#2858d0' });
+    shelf(b) {
+      b.shadow(rect(566, 344, 210, 24), 0.4);
+      wood(b, rect(566, 334, 210, 11), '#a06030');
+      jug(b, 604, 334, 58, { colour: '#f0c860', accent: '#a84820', pattern: 'bands' });
+      bottle(b, 658, 334, 64);
+      bottle(b, 684, 334, 46, { tint: '#c86018' });
+      for (const [x, y] of points('706 318,740 318,722 302')) b.solid(rect(x, y, 31, 16), '#f07868', { depth: 4 });
     },
     copper(b) {
-      b.flat(rect(-8, 530, 222, 200), '#583038');
-      brickCourses(b, plane('-8 530,214 530,214 730,-8 730'), [5, 11], () => mix('#d86838', '#903840', b.random()));
-      b.paint(poly('-8 492,196 492,222 528,222 540,-8 540'), '#b8a8b0');
-      b.at(104, 516, 1, 0, () => turnedMetal(b, '78 0,92 24,90 58,98 68', METALS.copper, { tilt: 0.22, open: true }));
-      b.paint(oval(104, 449, 88, 17), '#b0d4e4');
-      wood(b, ribbon(segment(110, 450, 190, 372), 10), '#e0b878');
-      for (const [x, y] of b.scatter('20 446,70 424,140 428,190 446,150 462,136 492,120 466,60 462', 6, 5))
-        b.flat(oval(x, y, 2 + 8 * b.random() ** 3), LINEN(b.random(0.4, 1)), 0.2);
-      b.solid('56 690!,56 610,106 580,156 610,156 690!', COAL);
-      b.flat('68 680!,68 616,106 594,144 616,144 680!', '#d83818');
-      ['#f88020', '#ffd860'].forEach((colour, layer) =>
-        times(7, (_, t) => b.flick(76 + t * 60, 682, -PI / 2, b.random(56, 80) - layer * 24, 13, colour)),
-      );
-      times(5, (i) => b.line(segment(76 + i * 15, 644, 76 + i * 15, 684), 4));
-      b.glow(106, 690, 110, '#ff6020', 0.35);
+      const [front, side] = [plane('-8 560,176 560,176 770,-8 770'), plane('176 560,222 520,222 680,176 770')];
+      b.shadow(poly('-8 760,176 760,226 676,214 790,-8 810'), 0.5);
+      for (const wall of [front, side]) b.flat(patch(wall), '#482434');
+      brickCourses(b, front, [4, 12], () => b.pick(['#a84038', '#c05c38', '#883448']));
+      brickCourses(b, side, [3, 12], () => b.pick(['#f09050', '#e07840']));
+      b.paint(poly('-8 516,224 516,180 562,-8 562'), '#d8c0a8');
+      b.at(92, 540, 1, 0, () => turnedMetal(b, '72 0,84 26,84 56,92 66', METALS.copper, { tilt: 0.2, open: true }));
     },
     mangle(b) {
-      b.shadow(oval(650, 728, 130, 18), 0.5);
-      for (const x of [540, 716]) {
-        for (const side of [-1, 1])
-          metalRod(b, move(curve(`0 560,${side * 16} 620,${side * 8} 680,${side * 28} 726`), x, 0), 13, IRON);
-        b.solid(rect(x - 12, 384, 24, 196), IRON);
+      b.shadow(oval(660, 738, 120, 20), 0.55);
+      metalRod(b, segment(580, 690, 730, 690), 8, ENAMEL);
+      for (const x of [580, 724]) {
+        for (const splay of [-1, 1])
+          metalRod(
+            b,
+            `${x} 580,${x + splay * 16} 630,${x + splay * 8} 690,${x + splay * 24} ${732 + splay * 8}`,
+            11,
+            ENAMEL,
+          );
+        b.solid(rect(x - 11, 430, 22, 160), ENAMEL);
       }
-      b.solid('524 400!,560 364,628 346,696 364,732 400!,628 392', IRON);
-      b.cut('548 386,628 360,708 386', 3, '#f8d068');
-      flower(b, 628, 376, 11, [RED, '#f8d068']);
-      metalRod(b, segment(628, 350, 628, 318), 9);
-      metalRod(b, segment(602, 318, 654, 318), 8);
-      for (const y of [412, 456])
-        b.paint(rect(552, y, 152, 42), (_x, down) => mix('#f4cc88', '#703824', step(0, 30, abs(down - y - 12))), {
-          flow: 0,
-        });
-      wood(b, poly('530 530,726 530,740 556,516 556'), '#c89050');
+      metalRod(b, segment(652, 372, 652, 410), 8);
+      metalRod(b, '624 368,652 374,680 368', 7);
+      b.solid('562 446!,576 420,614 412,652 394,690 412,728 420,742 446!,652 440', ENAMEL);
+      b.line('582 432,616 424,652 406,688 424,722 432', 1.6, SUN);
+      flower(b, 652, 424, 11, [RED(0.65), SUN]);
+      for (const y of [458, 498]) b.solid(rect(591, y, 122, 38), ramp('#6c3820 #d09850 #ffe8b0'), { flow: 0 });
       cloth(
         b,
-        loft('570 455,630 455,684 455', '556 640,620 660,690 630'),
+        loft('602 496,704 496', '596 664,650 676,706 660'),
         stripes([
-          [WHITE, 16],
-          ['#e06068', 5],
+          [GLAZE, 12],
+          ['#d84040', 5],
         ]),
-        { folds: 4 },
+        { folds: 3 },
       );
-      gearWheel(b, 722, 430, 25, { tones: METALS.brass });
       times(6, (i) =>
-        b.at(730, 500, 1, (i * TAU) / 6, () => metalRod(b, '0 0,22 -9,42 4,62 0', 7, ramp('#581020 #d03428 #ff9870'))),
+        metalRod(
+          b,
+          times(9, (_, t) => polar(738, 520, i * 1.047 + 0.5 * sin(t * 3), t * 66)),
+          7,
+          RED,
+        ),
       );
-      b.key(oval(730, 500, 63), 13);
-      b.key(oval(730, 500, 63), 9, RED);
-      b.solid(oval(730, 500, 12), METALS.brass);
+      metalRod(b, arc(738, 520, 68, 68, 0, TAU + 0.1, 70), 11, RED);
+      b.solid(oval(738, 520, 12), METALS.brass);
+      b.solid(ribbon(segment(700, 576, 674, 592), 13), WICKER);
     },
-    airer(b) {
-      for (const x of [250, 700]) b.line(segment(x, -8, x, 50), 3, '#e8c890');
-      b.shadow(poly('260 60,776 50,776 290,560 310,280 170'), 0.35);
-      wood(b, ribbon(segment(120, 44, 776, 30), 10), '#d8a060');
-      cloth(b, loft('520 30,600 29,690 27', '530 300,600 284,700 306'), WHITE, { folds: 5, depth: 1 });
-      cloth(b, loft('664 26,720 25,780 24', '660 226,720 244,780 230'), floral('#d84858', [WHITE, '#fcb060'], 26), {
-        folds: 3,
+    shadeIndoors(b) {
+      const pools = [near(400, 760, 400, 250), near(70, 630, 150, 170), near(660, 440, 150, 190)];
+      const spill = near(384, 420, 420, 300);
+      b.clipOut(DOORWAY, () =>
+        b.relight((x, y) => 0.08 + max(0.3 * spill(x, y), ...pools.map((pool) => 0.95 * pool(x, y))), {
+          dark: '#2c4c9c',
+          colour: '#ffd8a0',
+        }),
+      );
+    },
+    fireAndSuds(b) {
+      const firehole = shape('30 700!,30 640,76 610,122 640,122 700!');
+      b.glow(76, 690, 170, '#ff7020', 0.7);
+      b.key(firehole, 16, COAL(0.3));
+      b.paint(firehole, (_, y) => mix('#401020', '#e04818', step(610, 690, y)));
+      b.clip(firehole, () => {
+        ['#e84818', '#ff9828', '#ffe070'].forEach((heat, layer) =>
+          times(8, (i) =>
+            b.flick(
+              36 + i * 11.5,
+              712,
+              -1.57 + b.jitter(0.2),
+              b.random(64, 100) - layer * 20,
+              14 - layer * 3,
+              heat,
+              b.jitter(0.3),
+            ),
+          ),
+        );
+        for (const [x, y] of b.scatter(rect(30, 688, 92, 16), 10))
+          b.solid(b.blob(x, y, 7), RED(b.random(0.5)), { edge: 0.4 });
       });
-      cloth(b, loft('430 32,490 31,552 30', '440 136,500 156,560 170'), gingham('#e06830', 11), { folds: 3 });
-      cloth(
-        b,
-        loft('236 36,330 34,420 32', '240 150,320 106,420 104'),
-        stripes([
-          [WHITE, 20],
-          ['#4878d0', 6],
-          [WHITE, 4],
-          ['#4878d0', 2],
-        ]),
-        { folds: 5, fringe: 8 },
+      wood(b, ribbon(segment(76, 476, 22, 392), 10), '#e8c890', { angle: 1 });
+      const suds = rough(
+        '10 474,30 458,70 452,110 446,150 456,176 472,150 488,140 494,136 516,126 496,90 492,58 492,52 504,42 488',
+        3,
+        7,
       );
-      for (const x of [150, 190])
-        b.at(x, 36, 1, 0.05, () => b.solid('0 0!,20 0!,19 50,18 72,-8 84,-14 74,1 58', x < 160 ? RED : '#8c5ca0'));
+      drapery(b, suds, LINEN, { tone: 0.2 });
+      for (const [x, y] of b.scatter(suds, 7)) b.key(oval(x, y, b.random(1.5, 4.5)), 0.6, LINEN(0.25));
     },
-    morningLight(b) {
-      const pool = near(300, 440, 460, 560);
-      b.relight((x, y) => 0.45 + 0.8 * pool(x, y));
-      b.glow(384, 290, 230, '#b8f0d8', 0.6);
-      beam(b, 20, 130, 0.72, 760, { spread: 0.17, alpha: 0.3, colour: '#ffe0b0' });
+    airingRacks(b) {
+      for (const [x, y] of points('60 22,232 64,540 62,720 20')) rope(b, segment(x, -8, x, y), 3.4, '#d8b880');
+      cloth(b, loft('150 44,246 68', '150 232,236 214'), gingham('#e06030', 9, GLAZE), { folds: 3 });
+      drapery(b, '-12 2!,166 46!,168 130,150 226,160 290!,120 286,84 330,44 332,-12 384!', LINEN, {
+        folds: ['30 -80,28 180,4 390', '74 -80,72 180,52 360', '112 -90,114 170,94 340', '146 -60,142 160,128 310'],
+        breadth: 15,
+        flow: 1.62,
+        tone: (x) => x / 800 - 0.14,
+      });
+      for (const drop of [0, 7])
+        b.line(move(curve('-12 354,42 306,82 302,118 262,153 262'), 0, drop), 3 - drop / 5, RED(0.55), 0.85);
+      cloth(b, loft('524 66,604 48', '540 196,606 212'), floral('#a82840', [SUN, GLAZE], 14, '#58a060'), { folds: 3 });
+      drapery(
+        b,
+        '596 48!,730 16!,736 150,756 250!,730 258!,708 184!,690 206,640 208,624 194!,612 266!,588 260!,598 160',
+        LINEN,
+        {
+          folds: [
+            '620 -20,626 120,622 210',
+            '686 -50,696 110,708 200',
+            '650 36,644 110,650 190',
+            '724 150,734 200,744 256',
+          ],
+          breadth: 10,
+          flow: 1.55,
+        },
+      );
+      b.line('666 100,666 204', 1, LINEN(0.1));
+      times(4, (i) => b.flat(oval(671, 116 + i * 24, 2.4), SUN, 0.5));
+      for (const cuff of [
+        '588 248!,614 254!,611 272!,585 266!',
+        '727 246!,754 238!,758 256!,732 264!',
+        '642 204!,666 208,690 202!,686 220!,666 224,646 221!',
+      ])
+        drapery(b, cuff, LINEN);
+      drapery(b, '738 14!,776 6!,778 130,760 170,738 176,734 162,746 128', RED, { folds: ['756 14,760 80,758 140'] });
+      for (const rail of [segment(-10, 3, 262, 70), segment(778, 5, 510, 68)])
+        wood(
+          b,
+          ribbon(rail, (t) => 13 - 5 * t),
+          '#c88848',
+        );
     },
     steam(b) {
-      for (const [x, y] of points('60 446,120 440,176 456')) {
-        const cloud = near(x + 30, y - 110, 46, 110);
-        b.wash(oval(x + 30, y - 110, 130, 260), (u, v) =>
-          fade('#fff8f0', 0.26 * step(0.3, 0.55, cloud(u, v) * (1 + 0.9 * noise(u, v, 30)))),
-        );
-        steam(b, x, y, 190, { lean: 0.4 });
-      }
+      const rise = curve('90 462,120 416,176 378,208 320,214 250,250 180');
+      const offCourse = fromPath(rise);
+      const body = (x: number, y: number) =>
+        step(74, 14, offCourse(x, y)) * lerp(0.1, 0.92, step(170, 400, y)) * step(474, 432, y);
+      b.wash(rect(0, 100, 340, 380), (x, y) => fade('#c0c4ec', 0.9 * body(x, y)));
+      times(30, (i, t) => {
+        const [x, y] = polar(...along(rise, 1 - t * 0.94), i * 2.4, 24);
+        const radius = b.random(20, 32);
+        const billow = rough(oval(x, y, radius), 3.4, 11);
+        const form = b.form(billow);
+        b.wash(billow, (u, v) => fade('#fff4dc', step(-0.3, 0.7, form.tone(u, v)) * (0.08 + body(u, v))), 0.7);
+      });
+      for (const x of [40, 66, 96, 126, 152]) b.cut(`${x} 462,${x - 7} 442,${x + 6} 420,${x + 4} 394`, 5, GLAZE, 0.55);
     },
-    loadsBehind(b) {
-      b.shadow(oval(390, 862, 100, 15), 0.55);
-      hamper(b, 160, 690, 130, 76, '#c88c48');
-      times(3, (i) => pail(b, 222 + i * 2, 688 - i * 22, 78, METALS.tin, 'none'));
-      hamper(b, 590, 770, 190, 110, '#c8803c');
-      hamper(b, 616, 700, 150, 68, '#e8b868');
-      times(4, (i) => japannedTray(b, 684 + b.jitter(8), 692 - i * 10, 170, { tilt: 0.3 }));
-      teapot(b, 710, 664, 62, { pattern: 'flowers' });
-      times(3, (i) => teacup(b, 636 + i * 2, 668 - i * 17, 26, { pattern: 'bands' }));
-      pail(b, 536, 800, 84, METALS.iron, 'coal');
+    sunInTheDoor(b) {
+      const [bearing, reach] = [rays(540, 110), near(500, 170, 330, 480)];
+      const shaft = (x: number, y: number) =>
+        step(-0.2, 0.7, sin(bearing(x, y) * 21)) *
+        step(1.5, 1.7, bearing(x, y)) *
+        step(2.75, 2.5, bearing(x, y)) *
+        reach(x, y);
+      b.blend('screen', () => b.wash(SHEET, (x, y) => fade('#ffb050', 0.36 * shaft(x, y))));
+      b.glow(506, 190, 130, '#ffb040', 0.7);
     },
     skirt(b) {
-      for (const boot of [
-        '340 800!,370 800!,370 850,348 866,314 866,318 852,338 838',
-        '404 800!,434 800!,436 838,456 854,452 868,420 866,404 850',
-      ])
-        b.solid(boot, '#5c3430');
-      for (const x of [340, 418])
-        times(4, (i) => b.flick(x + (x < 384 ? -i : i) * 3, 832 + i * 5, x < 384 ? 0.4 : -0.4, 15, 1.8, '#e0b880'));
-      const skirt = loft('330 462,384 470,446 460', '268 800,384 826,500 796');
-      const full =
-        (surface: Surface, swell: number): Surface =>
-        (u, v) => {
-          const [x, y] = surface(u, v);
-          return [x + (u - 0.42) * swell * sin(PI * abs(v) ** 0.55), y];
-        };
-      const folded = cloth(b, full(skirt, 60), '#5a86dc', { folds: 7, depth: 1 });
-      for (const v of [0.92, 0.95])
+      b.at(350, 826, [-0.86, 1.05], 0.14, () => lacedBoot(b));
+      b.at(420, 824, 1.02, 0.08, () => lacedBoot(b));
+      drapery(b, '290 780!,486 780!,488 816,456 822,430 830,396 826,366 832,334 824,292 818', LINEN, { tone: -0.1 });
+      drapery(
+        b,
+        '334 432!,442 430!,476 484,490 580,496 700,504 800!,478 812,452 808,424 820,390 814,356 822,326 812,298 812,270 798!,282 690,290 570,304 486',
+        CORNFLOWER,
+        {
+          folds: [
+            '334 450,312 620,294 840',
+            '330 600,322 720,322 850',
+            '362 660,358 760,360 860',
+            '400 680,402 760,398 850',
+            '444 640,450 740,448 850',
+            '456 480,470 660,482 840',
+          ],
+          breadth: 12,
+          flow: rays(386, 100),
+        },
+      );
+      for (const rise of [0, 8])
         b.line(
-          times(80, (_, u) => folded(u, v)),
-          2.4,
-          DRESS(1),
+          move(curve('274 778,300 791,326 791,356 801,390 793,424 799,452 787,478 791,500 780'), 0, -rise),
+          1.6,
+          CORNFLOWER(0.12),
+          0.7,
         );
-      cloth(b, full(loft('344 466,384 472,430 466', '316 706,380 726,452 708'), 34), WHITE, { folds: 4, depth: 0.7 });
-      for (const x of [344, 356, 367]) wood(b, ribbon(segment(x, 580, x + b.jitter(7), 542), 7), '#d8a060');
-      b.solid('332 566!,380 568!,378 606,354 616,332 604', LINEN, { depth: 5 });
+      const apron = shape(
+        '346 438!,434 436!,458 500,466 610,472 728!,440 742,412 738,380 750,350 740,318 738!,322 620,328 510',
+      );
+      b.shadow(move(apron, -6, 8), 0.35);
+      drapery(b, apron, LINEN, {
+        folds: [
+          '356 440,342 580,340 780',
+          '376 444,372 600,376 790',
+          '402 444,408 560,410 780',
+          '424 440,442 580,446 840',
+          '426 540,426 640,430 760',
+        ],
+        breadth: 10,
+        flow: rays(386, 100),
+        tone: (x, y) => 0.12 - 0.3 * near(456, 560, 40, 60)(x, y),
+      });
+      for (const x of [366, 376, 388]) b.solid(ribbon(segment(x, 580, x + b.jitter(7), 546), 6), WICKER, { edge: 0.7 });
+      drapery(b, '354 566!,378 571,402 566!,402 604,380 618,356 606', LINEN, {
+        folds: ['372 572,374 594,384 612'],
+        breadth: 5,
+        tone: 0.06,
+      });
     },
     bodice(b) {
-      b.solid('366 280!,402 280!,406 326!,384 340,362 326!', FLESH);
-      b.shadow('366 296!,404 290!,404 312,384 316', 0.25);
-      b.solid('360 318!,384 332,408 316!,448 330,456 390,444 466!,384 474,330 466!,316 396,318 338', DRESS);
-      for (const strap of ['338 324,344 350,350 376', '430 322,426 350,420 376']) b.solid(ribbon(strap, 13), LINEN);
-      b.solid('342 368!,384 372,428 366!,434 406,424 466!,346 466!,336 408', LINEN, { depth: 14 });
-      for (const wing of ['362 312!,384 336!,366 348!,350 324!', '406 310!,384 336!,404 347!,418 322!'])
-        b.flat(wing, WHITE);
-      for (const y of [346, 360]) b.flat(oval(384, y, 2.6), WHITE);
-      b.key(grow('342 368!,384 372,428 366!,434 406,424 466!,346 466!,336 408', 0.88), 1, DRESS(0.6));
-      for (const x of [358, 372, 398, 412]) b.flick(x, 462, -PI / 2 + (x - 385) / 130, 42, 3, LINEN(0.15));
-      times(5, (i) => flower(b, 358 + i * 13.5, 388, 5, [DRESS(0.5), '#f88828'], { petals: 6 }));
-      b.solid(ribbon('328 460,384 468,446 458', 15), LINEN);
-      b.at(382, 256, 1.2, -0.08, () => dotsHead(b));
+      atHerHead(b, () => dotsNeck(b));
+      drapery(
+        b,
+        '352 296!,384 318!,404 296!,432 304,454 318,478 354,502 384!,470 414!,454 394!,449 410,441 442!,334 444!,327 410,324 394!,320 424!,276 412!,288 366,300 328,322 308',
+        CORNFLOWER,
+        {
+          folds: [
+            '326 326,331 360,327 410',
+            '440 322,443 356,449 400',
+            '312 340,304 376,292 410',
+            '322 376,308 396,296 404',
+            '452 340,468 372,484 396',
+            '340 390,344 420,350 446',
+          ],
+          breadth: 8,
+        },
+      );
+      for (const strap of ['334 304!,346 299!,364 352!,351 354!', '412 298!,423 301!,433 348!,422 350!'])
+        drapery(b, strap, LINEN, { tone: 0.1 });
+      drapery(b, '350 350!,392 352,434 345!,448 376,443 404,434 438!,354 440!,348 408,344 380', LINEN, {
+        folds: ['362 392,368 416,370 446', '424 392,416 416,412 446', '394 396,394 420,392 446'],
+        breadth: 6,
+        tone: (_, y) => 0.16 - 0.24 * step(380, 402, y),
+      });
+      drapery(b, '338 436!,318 428,306 440,320 448,336 444!,318 480,312 520!,324 514!,330 476', LINEN);
+      drapery(b, '332 432!,388 436,443 428!,446 442!,388 450,330 446!', LINEN, { tone: 0.1 });
+      for (const y of [328, 341]) b.flat(oval(387, y, 2.4), GLAZE, 0.5);
+      for (const collar of [
+        '352 291!,366 306,385 317!,368 330,352 320,343 301!',
+        '401 292!,397 306,385 317!,402 326,412 314,411 299!',
+      ])
+        drapery(b, collar, LINEN, { tone: 0.16 });
     },
-    armAkimbo(b) {
-      b.solid('270 400,298 408,288 432,322 462!,310 480!,268 452,256 430', FLESH);
-      hand(b, 314, 470, 0.55);
-      b.solid('330 328,334 366,304 414!,264 396!,292 348', DRESS);
-      for (const crease of ['318 346,306 368,290 388', '326 362,316 382,304 396']) b.cut(crease, 2.6, DRESS(0.25));
-      b.solid('266 386,308 404,304 422,280 418,258 402', DRESS);
+    head(b) {
+      atHerHead(b, () =>
+        dotsHead(b, {
+          mood: 'exasperated',
+          fallen: ['-52 28,-60 48,-52 66,-58 86,-50 98', '-42 30,-46 52,-38 68,-42 84'],
+        }),
+      );
     },
-    basketOnHip(b) {
-      b.at(492, 548, 1, 0.14, () =>
-        b.clip([[-140, -160], [140, -160], [74, -30], ...arc(0, 0, 58, 20, 0, PI), [-74, -30]], () =>
-          basket(b, 0, 0, 150, {
-            contents() {
-              b.solid(rough('-46 4,-36 -18,-6 -22,6 8', 3, 9), LINEN);
-              cloth(b, loft('-4 -18,20 -28,40 -16', '-6 12,22 12,48 2'), gingham('#d84858', 5), { folds: 3 });
-              cloth(b, loft('-34 -14,-14 -22,8 -10', '-46 6,-10 16,26 12'), WHITE, { folds: 4, depth: 1 });
-            },
+    basketOnHerHip(b) {
+      b.at(506, 560, 1, 0.13, () =>
+        b.clip('-100 -200!,100 -200!,84 -80!,77 -34,60 2,0 18,-60 2,-77 -34,-84 -80!', () =>
+          basket(b, 0, 0, 158, {
+            colour: WICKER,
+            depth: 0.52,
+            contents: () =>
+              b.at(0, 0, 1 / 1.58, 0, () => {
+                drapery(b, '-74 10,-72 -18,-56 -30!,-44 -52,-14 -50!,10 -60,40 -50!,64 -36,74 8,0 28', LINEN, {
+                  folds: [
+                    '-66 -34,-20 -30,20 -6',
+                    '0 -54,44 -34,62 0',
+                    '-74 -14,-30 -14,10 14',
+                    '-50 -56,-10 -42,20 -20',
+                  ],
+                  tone: -0.04,
+                });
+                drapery(b, '-72 10,-60 -8,-38 -6!,-18 -14,10 2,24 26,-30 26', ramp('#482868 #9068b8 #e0c8f0'), {
+                  folds: ['-56 -10,-26 2,-4 26', '-70 2,-44 10,-30 26', '-24 -14,0 4,14 26'],
+                  breadth: 5,
+                });
+              }),
           }),
         ),
       );
-      b.solid('484 400,514 390,542 432,540 466,522 522!,502 516!,506 448', FLESH);
-      hand(b, 511, 520, 2.05);
-      wristBurn(b, [517, 503], 19, 0.5);
-      b.solid('434 324,470 336,518 388!,486 414!,446 378', DRESS);
-      for (const crease of ['452 344,474 362,496 384', '448 362,462 382,482 396']) b.cut(crease, 2.6, DRESS(0.15));
-      b.solid('476 404,512 376,526 390,510 410,488 420', DRESS);
-      b.detail('dot', rect(250, 176, 330, 696));
-    },
-    loadsInFront(b) {
-      pail(b, 60, 836, 112, METALS.iron, 'coal');
-      pail(b, 150, 940, 140, METALS.copper, 'coal');
-      jug(b, 26, 968, 116, { pattern: 'bands' });
-      pail(b, 580, 944, 124, METALS.tin, 'water');
-      basket(b, 716, 968, 150, {
-        handle: true,
-        contents() {
-          b.solid(oval(20, -10, 24, 20), '#dc9440');
-          times(7, (_, t) =>
-            leaf(b, -18, 12, -2.6 + t * 1.7, 44, mix('#287848', '#a8d060', b.random()), { width: 0.6, edge: 0.6 }),
-          );
-          for (const [x, y] of points('6 4,24 6,38 0')) b.solid(oval(x, y, 10), RED);
-        },
+      cloth(b, loft('464 490,488 498,514 502', '462 574,484 590,510 566'), gingham('#209080', 7, GLAZE), {
+        folds: 2,
+        fringe: 6,
       });
-      for (const [x, y] of points('290 914,360 936,440 910'))
-        b.at(x, y, 1, b.jitter(1), () =>
-          b.solid('-22 -5,-14 -3,22 -6!,22 -2!,-2 0!,22 2!,22 6!,-14 3,-22 5', '#f0c888'),
-        );
+      const arm =
+        '474 404!,498 384!,516 404,540 436,562 464,574 474,584 490,585 508,580 514,577 509!,574 520,568 518!,564 523,558 518!,553 520,549 512,548 496!,540 502,534 499,540 486,542 476,520 458,492 434';
+      b.shadow(move(arm, -4, 6), 0.3);
+      bareLimb(b, arm, ['573 490,577 500,577 511', '565 493,568 505,568 519', '556 496,558 507,558 519']);
+      healedBurn(b, 547, 463, 15);
+      drapery(b, '462 404,480 386,500 374,509 388,494 404,474 420', CORNFLOWER, {
+        folds: ['504 380,486 396,466 412'],
+        breadth: 4,
+        tone: 0.16,
+      });
     },
-    coolCorners(b) {
-      const lit = near(330, 450, 430, 560);
-      b.blend('multiply', () => b.wash(SHEET, (x, y) => fade('#4850a8', 0.5 * step(0.7, 0.15, lit(x, y)))));
+    pailInHerHand(b) {
+      b.shadow('290 620,326 640,322 730,288 750', 0.35);
+      b.at(266, 722, 1, 0.03, () => pail(b));
+      metalRod(b, '217 630,228 586,268 562,308 588,321 633', 3.6, METALS.iron);
+      bareLimb(
+        b,
+        '280 416!,316 424!,312 452,299 490,285 526,287 540,291 556,286 564,282 560!,279 573,272 572!,267 576,262 572!,256 573,253 568!,248 564,250 548,260 524,266 484,272 446',
+        ['272 556,273 565,272 573', '263 555,262 564,262 573', '256 553,254 561,253 569', '280 544,281 552,282 562'],
+      );
+      drapery(b, '274 404,298 408,323 416,320 434,294 430,270 421', CORNFLOWER, {
+        folds: ['272 411,296 419,323 424'],
+        breadth: 4,
+        tone: 0.14,
+      });
+      b.detail('dot', rect(204, 168, 400, 712));
     },
-    sunOnDot: (b) =>
-      b.shine(oval(290, 430, 130, 260), (x, y) => 0.18 * step(130, 20, distance([x, y / 2], [290, 215])), '#ffb090'),
-    bubbles(b) {
-      for (const [x, y] of points('330 146,404 140,246 250,274 200,236 330,486 230,506 290,60 40')) {
-        const radius = b.random(8, 15);
-        b.fill(oval(x, y, radius), fade('#e0f8ff', 0.25));
-        b.key(oval(x, y, radius), 1, '#e0f8ff');
-        b.cut(arc(x, y, radius * 0.7, radius * 0.7, 3.3, 4.6), 2.6, WHITE);
-        b.cut(arc(x, y, radius * 0.8, radius * 0.8, 0, 1.6), 2.2, '#ffa0d0');
+    scuttles(b) {
+      b.at(52, 846, 0.82, 0, () => scuttle(b, METALS.iron));
+      b.at(186, 872, 0.74, 0, () => scuttle(b, METALS.brass));
+      b.at(84, 986, 1.22, 0, () => scuttle(b));
+      for (const [x, y] of points('206 930,232 946,190 952')) {
+        b.shadow(oval(x - 3, y + 9, 13, 5), 0.5);
+        coalLump(b, x, y, 11);
       }
+    },
+    hamperAndTrays(b) {
+      b.shadow(poly('560 900,600 860,600 968,540 968'), 0.4);
+      wickerwork(b, '572 776,612 846,612 1000,572 916', [3, 18], 0.3);
+      wickerwork(b, '572 776,780 776,780 846,612 846', [7, 10], 0.1);
+      wickerwork(b, '612 846,790 846,790 990,612 990', [6, 18], -0.3);
+      b.solid(rect(676, 842, 22, 130), '#803424', { depth: 4 });
+      metalRod(b, [...rect(672, 890, 30, 24), [672, 890]], 4);
+      times(3, (i) =>
+        b.solid(oval(686 + b.jitter(8), 812 - i * 9, 104, 30), nth([METALS.brass, RED, METALS.tin], i), { depth: 6 }),
+      );
+      japannedTray(b, 686, 780, 196, { tilt: 0.36 });
+      teapot(b, 716, 782, -84, { pattern: 'flowers' });
+      times(3, (i) => teacup(b, 630 + b.jitter(3), 792 - i * 17, 27, { accent: '#d04048', pattern: 'bands' }));
+    },
+    pegsAndBubbles(b) {
+      for (const [x, y] of points('300 924,472 910,410 944'))
+        b.at(x, y, 1, b.jitter(0.8), () => {
+          const peg = '-20 -4,-14 -3!,20 -4!,20 -1.4!,-2 0!,20 1.4!,20 4!,-14 3!,-20 4,-23 0';
+          b.shadow(move(peg, -2, 4), 0.5);
+          b.solid(peg, '#f0cc88', { edge: 0.7 });
+        });
+      for (const [x, y] of points('110 366,180 282,276 36,470 34,204 486,566 250')) bubble(b, x, y, b.random(7, 14));
     },
   },
 );
