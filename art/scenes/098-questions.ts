@@ -1,276 +1,455 @@
-import { CAST } from '../cast/people';
-import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
-import { type Person } from '../figure/person';
-import { type Brush } from '../medium/brush';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { near } from '../medium/fields';
-import { cos, lerp, nth, step, TAU, times } from '../medium/maths';
+import { lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
-  curve,
-  grow,
+  along,
+  heading,
+  lengthOf,
+  loft,
   move,
   oval,
-  plane,
+  patch,
   points,
   polar,
-  poly,
   rect,
   ribbon,
   rough,
-  segment,
-  type Point,
+  shape,
+  SHEET,
 } from '../medium/shapes';
-import { flock } from '../motifs/birds';
-import { streak } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { cobbles } from '../motifs/masonry';
-import { sky, sun } from '../motifs/sky';
-import { fields } from '../motifs/turf';
-import { glassCone } from '../places/outdoors/cradwell';
-import { view } from '../places/view';
+import { sky } from '../motifs/sky';
+import { view, type Face, type Spot } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, lacedBoot, LINEN } from '../props/dot-likeness';
+import { drapery } from '../props/drapery';
+import { heapedCloud } from '../props/heaped-cloud';
+import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
-const LEAVES = ramp('#0c3038 #18603c #4c9438 #a8c840 #f0e878');
-const PEAR = ramp('#6c5420 #c89420 #f8c838 #fff4a0');
-const BARK = ramp('#241830 #543438 #946040 #f0b060');
-const SUN: Point = [650, 150];
-const YOUNG_DOT: Person = {
-  ...VARIANTS.dotUnladen,
-  build: { height: 0.7, frame: 'child', girth: 1.1 },
-  hair: { ...CAST.dot.hair, style: 'plaits' },
-  legs: { ...CAST.dot.legs, hem: 0.62, stockings: '#f8ecd8' },
-  apron: undefined,
-};
+const LEAVES = ramp('#0c2c34 #18583c #4c9038 #b8cc48 #f8ec88');
+const BARK = ramp('#201428 #4c2c34 #885038 #f0a858');
+const PEAR = ramp('#685020 #b89420 #f4c838 #fff4a8');
+const BRICK = ramp('#482850 #8c3c4c #d86838 #fcac58');
+const SLATE = ramp('#302c60 #585494 #a888a8 #f0c0a0');
+const [CREAM, HAZE] = ['#fff4d8', '#f8c088'];
+const PAINTS = ['#188878', '#d83838', '#3060b8', CREAM, '#e878a0'];
+const SUN = [664, 232] as const;
+/** From the top of the tree, looking along the back lane, which runs between x = -12 and 0. */
+const TOWN = view({ eye: [0, 0, 46], target: [0, 100, 46], at: [600, 300], scale: 6.4 });
+const [PLOT, PLOTS, NEAREST] = [15, 11, 40];
 
-/** A pear that hangs by its stalk from x, y. */
-function pear(b: Brush, x: number, y: number, length: number): void {
-  const [ripeness, blush] = [b.random(0.45, 1.3), b.random(0.2, 0.8)];
-  b.at(x, y, [(length / 120) * b.random(0.9, 1.1), length / 120], b.jitter(0.28), () => {
-    const outline = '0 18,13 24,20 50,37 78,36 106,16 121,0 119,-18 121,-37 104,-36 78,-19 50,-12 24';
-    const cheek = near(-14, 90, 28, 34);
-    b.line('3 -4,-2 8,0 22', 4, BARK(0.4));
-    b.solid(outline, (tone: number) => mix(LEAVES(0.3 + tone * 0.7), PEAR(tone), step(0.2, 1, ripeness)), {
-      from: -0.7,
-    });
-    b.wash(outline, (u, v) => fade('#e85028', blush * cheek(u, v)));
-    for (const at of b.scatter(grow(outline, 0.9), 8)) b.dot(...at, 0.7, '#986020');
-    b.cut('17 62,26 80,27 96', 5, '#fffce0', 0.85);
-    b.dot(0, 118, 2.6, BARK(0.2));
-  });
-}
+const inTheHaze = (b: Brush, away: number, draw: () => void) => b.haze(HAZE, 0.45 * step(70, 260, away), draw);
 
-function leafSpray(b: Brush, x: number, y: number, length: number, tone: number): void {
-  times(5, (i) => {
-    const angle = i * 1.26 + x + b.jitter(0.4);
-    const foot = polar(x, y, angle, length * 0.22);
-    b.line([[x, y], foot], 1.3, LEAVES(0.6));
-    leaf(b, ...foot, angle, length * b.random(0.75, 1.1), LEAVES(tone + b.jitter(0.16) + 0.12 * cos(angle + 0.7)), {
-      width: 0.56,
-      edge: 0.7,
-    });
-  });
-}
-
-function bough(b: Brush, course: string, thick: number, thin: number): void {
-  const outline = rough(
-    ribbon(course, (t) => lerp(thick, thin, t)),
-    2,
-    20,
-  );
-  const { flow } = b.solid(outline, BARK, { from: -0.5, vary: 0.3 });
-  b.carve(outline, { flow, gap: 7, length: 26, colour: BARK(0.05), width: (x, y) => 0.2 + 0.25 * noise(x, y, 16) });
-}
-
-function wasp(b: Brush, x: number, y: number, angle: number): void {
-  b.at(x, y, 1.15, angle, () => {
-    const abdomen = '-2 0,-8 -5.5,-17 -4,-24 0!,-17 4,-8 5.5';
-    for (const side of [-1, 1])
-      b.at(0, 0, [1, side], 0, () => {
-        for (const limb of ['4 2,8 8,12 9', '2 2,0 9,-4 12', '11 1,16 3,19 7']) b.line(limb, 0.9);
-        b.flat('3 -2!,-4 -14,-15 -19,-12 -10', fade('#f0f8ff', 0.8), 0.5);
-      });
-    b.flat(abdomen, '#ffd020');
-    b.clip(abdomen, () => times(4, (i) => b.line(segment(-5 - i * 5, -7, -5 - i * 5, 7), 2.3)));
-    b.dot(3, 0, 4.6);
-    b.flat(oval(10, 0, 3, 4), '#e8a818');
-  });
-}
-
-function backYard(b: Brush, index: number): void {
-  const ground = poly('-56 0,56 0,62 120,-62 120');
-  b.paint(ground, nth(['#d8a070', '#88a848', '#c08878'], index), { vary: 0.25 });
-  b.shadow(poly('-56 0,56 0,30 34,-58 34'), 0.35);
-  b.flat(rect(-56, -70, 112, 70), '#884848');
-  for (const [x, y] of b.scatter(rect(-52, -68, 100, 64), 10, 5))
-    b.fill(rect(x, y, 8, 3), b.pick(['#e88448', '#a03c40', '#c85838']));
-  b.paint(poly('-58 -68,-54 -104,58 -104,58 -68'), '#605c9c');
-  times(5, (row) =>
-    times(11, (i) =>
-      b.flick(-54 + i * 10 + (row % 2) * 3, -99 + row * 7, 0, 9, 3, b.pick(['#9084b8', '#484884', '#d8a0a0'])),
+/** Bricks or slates, each a little different, on a face `width` by `height` feet. */
+function coursed(b: Brush, face: Face, width: number, height: number, colour: Colour): void {
+  b.fill(face.rect(0, 0, width, height), b.lit(colour, -0.35));
+  b.clip(face.rect(0, 0, width, height), () =>
+    times(height / 0.7 + 1, (row) =>
+      times(width / 1.5 + 2, (i) =>
+        b.fill(face.rect((i - (row % 2) / 2) * 1.5, row * 0.7, 1.38, 0.58), b.lit(colour, b.jitter(0.22))),
+      ),
     ),
   );
-  b.solid(rect(30, -124, 20, 26), '#c85838');
-  for (const x of [32, 42]) b.flat(rect(x, -133, 6, 9), '#f8b868');
-  for (const [x, y] of points('-40 -62,16 -62,16 -30')) {
-    b.flat(rect(x, y, 22, 23), '#fff0d0');
-    times(4, (i) => b.fill(rect(x + 2 + (i % 2) * 10, y + (i > 1 ? 12 : 2), 8, 9), index % 2 ? '#f8a838' : '#385488'));
-  }
-  b.flat(rect(-38, -32, 18, 32), nth(['#187058', '#3058a0', '#a82838'], index));
-  b.paint(poly('-60 -6,-53 -6,-58 120,-67 120'), '#b85040');
-  if (index % 2) {
-    b.line('-54 30,0 38,56 28', 0.9);
-    times(4, (i) =>
-      b.paint(
-        rough(rect(-42 + i * 23, 35, 18, b.random(18, 30)), 1.4, 9),
-        b.pick(['#fff8e8', '#fff8e8', '#f08898', '#78a8e8']),
-      ),
-    );
-    for (const at of b.scatter(rect(-46, 76, 92, 36), 17))
-      flower(b, ...at, 8, ['#287860', '#78b878', '#c8e098'], { petals: 5, edge: 0.4 });
-    return;
-  }
-  b.shadow(poly('-34 84,40 84,20 104,-54 104'), 0.4);
-  times(10, (i) => b.flat(rect(-34 + i * 7.4, 44, 7.4, 42), i % 2 ? '#fff4dc' : '#209088', 0.4));
-  b.paint(poly('-40 46,-34 28,42 28,46 46'), '#c03830');
-  times(4, (i) => b.at(-23 + i * 17, 68, 1, 0, () => b.fill('-5 0!,-5 -9,0 -14,5 -9,5 0!', b.ink)));
-  for (const [x, y] of points('-22 30,4 28,28 32,-10 72,16 106,-24 108'))
-    b.at(x, y, [b.pick([-1, 1]), 1], 0, () =>
-      b.flat('-11 -4!,0 -8,3 -13,7 -12,9 -10!,6 -8,4 -1,-3 -1', b.pick(['#fff8f0', '#b0b8e0']), 0.6),
-    );
+  b.key(face.rect(0, 0, width, height), 0.5);
 }
 
+function terraceHouse(b: Brush, y: number): void {
+  const back = TOWN.wall([-46, y], [-46, y + PLOT]);
+  coursed(b, back, PLOT, 18, BRICK(b.random(0.6, 0.85)));
+  for (const [u, v] of points('2 10.5,9 10.5,9 3')) {
+    b.flat(back.rect(u - 0.4, v - 0.4, 4.4, 5.8), CREAM, 0.4);
+    for (const [across, up] of points('0 0,2 0,0 2.7,2 2.7'))
+      b.fill(back.rect(u + across, v + up, 1.6, 2.3), b.pick(['#ffd858', '#485890', '#485890']));
+  }
+  b.flat(back.rect(2.4, 0, 3.2, 7), b.pick(PAINTS), 0.5);
+  coursed(b, TOWN.face([-45, y, 18], [0, 1, 0], [-12, 0, 8]), PLOT, 14.4, SLATE(b.random(0.36, 0.52)));
+  coursed(b, TOWN.wall([-59, y], [-53, y], 24), 6, 6, BRICK(0.3));
+  coursed(b, TOWN.wall([-53, y], [-53, y + 2.4], 24), 2.4, 6, BRICK(0.9));
+  for (const u of [0.8, 3.6])
+    b.solid(TOWN.wall([-59, y + 1], [-53, y + 1], 30).rect(u, 0, 1.3, 2.4), BRICK(0.9), { edge: 0.4 });
+}
+
+function pigeonLoft(b: Brush, x: number, y: number): void {
+  const [front, paint] = [TOWN.wall([x, y], [x + 9, y]), b.pick(PAINTS.slice(0, 3))];
+  const sideX = x < 0 ? x + 9 : x;
+  b.flat(TOWN.wall([sideX, y], [sideX, y + 4]).rect(0, 0, 4, 7), b.lit(paint, 0.3), 0.5);
+  times(9, (i) => b.flat(front.rect(i, 0, 1, 7), i % 2 ? CREAM : paint, 0.3));
+  times(4, (i) => b.fill(front.map(oval(1.5 + i * 2, 4.8, 0.65, 1)), b.ink));
+  b.paint(TOWN.floor(7).rect(x - 0.5, y - 0.5, 10, 5), SLATE(0.2), { edge: 0.5 });
+  times(4, (i) =>
+    front
+      .moved(0, 0, -b.random(3))
+      .on(b, 1 + i * 2.3, 7, () => b.fill('-1.1 -0.3!,0 -0.9,0.4 -1.5,1 -1.2!,0.6 -0.3,0 0', CREAM)),
+  );
+}
+
+/** A yard 32 feet long from `x`, with its near wall and the wall on the lane. */
+function backYard(b: Brush, x: number, y: number, use: 'washing' | 'pigeons' | 'cabbages' | 'flowers'): void {
+  const ground = TOWN.floor(0);
+  const at = (spot: Spot, draw: () => void) => b.at(...TOWN.point(...spot), TOWN.scaleAt(spot) / 10, 0, draw);
+  b.paint(ground.rect(x, y, 34, PLOT), use === 'cabbages' ? '#905840' : LEAVES(b.random(0.55, 0.72)), {
+    edge: 0,
+    vary: 0.25,
+  });
+  b.shadow(ground.rect(x, y + 9, 34, 6), 0.35);
+  if (use === 'pigeons') pigeonLoft(b, x + (x < 0 ? 19 : 4), y + 9);
+  if (use === 'cabbages' || use === 'flowers')
+    for (const [u, v] of b.scatter(rect(x + 2, y + 3, 30, 10), 1.6, 1.6, 0.3).reverse())
+      at([u, v, 1], () =>
+        flower(
+          b,
+          0,
+          0,
+          8,
+          use === 'cabbages' ? ['#388878', '#80c098', '#c8e8a8'] : [b.pick(['#f05038', '#f8b030', '#f888b0']), CREAM],
+          { tilt: 0.75 },
+        ),
+      );
+  if (use === 'washing') {
+    const line = TOWN.wall([x + 2, y + 7], [x + 32, y + 7]);
+    b.line([line.point(0, 8), line.point(30, 8)], 0.8);
+    for (const u of [0, 30]) b.fill(line.rect(u, 0, 0.3, 8.4), BARK(0.2));
+    times(6, (i) =>
+      b.solid(
+        line.map(
+          move(
+            b.pick([
+              '0.6 0!,3 0!,3.8 -4.4!,2.6 -4.4!,2 -1.6!,1.7 -4.5!,0.5 -4.5!',
+              '1 0!,3 0!,2.8 -1.6!,4.4 -4.8!,0.6 -5!,1.3 -1.6!',
+              '0 0!,4 0!,4.3 -4.6!,2 -4.3,0.4 -4.8!',
+              '0 0!,4 0!,4.4 -2!,3.2 -1.6!,3.3 -3.8!,0.9 -3.8!,0.8 -1.6!,-0.2 -2!',
+            ]),
+            1 + i * 4.8,
+            8,
+          ),
+        ),
+        b.pick([CREAM, CREAM, '#f8a8b8', '#78a8e8', '#e85040']),
+        { edge: 0.4 },
+      ),
+    );
+  }
+  const lane = x < 0 ? x + 34 : x;
+  if (use !== 'washing' || y > 110)
+    at([x + (use === 'pigeons' && x >= 0 ? 18 : b.random(8, 18)), y + 5, 0], () => {
+      b.line('0 0,0 -60', 7, BARK(0.2));
+      const tones = b.pick([LEAVES, LEAVES, ramp('#602838 #c05828 #f0a038 #ffe080')]);
+      for (const [u, v] of b.shuffle(b.scatter(b.blob(0, -84, 46, 42), 6)))
+        b.flick(u, v, b.random(TAU), 16, 9, tones(0.45 + (u - v - 84) / 150 + b.jitter(0.16)));
+    });
+  coursed(b, TOWN.wall([x, y], [x + 34, y]), 34, 4, b.pick([BRICK(0.25), BRICK(0.42), BRICK(0.5), '#b8a8c8']));
+  coursed(b, TOWN.wall([lane, y], [lane, y + PLOT]), PLOT, 4, BRICK(0.75));
+  for (const coping of [TOWN.floor(4).rect(x, y, 34, 0.9), TOWN.floor(4).rect(lane - 0.5, y, 1, PLOT)])
+    b.flat(coping, BRICK(1), 0.4);
+  at([x + b.random(4, 30), y, 3.4], () => {
+    for (const [u, v] of b.scatter(b.blob(0, 0, 38, 18), 5))
+      b.flick(u, v, b.random(TAU), 12, 7, LEAVES(0.45 - v / 60 + b.jitter(0.2)));
+  });
+}
+
+function bough(b: Brush, course: string, butt: number, tip: number): void {
+  const outline = rough(
+    ribbon(course, (t) => lerp(butt, tip, t)),
+    butt / 24,
+    44,
+  );
+  const { flow } = b.solid(outline, BARK, { vary: 0.22 });
+  if (butt > 14) b.carve(outline, { flow, gap: 6, length: 26, width: 0.25, colour: BARK(0.05), alpha: 0.7 });
+}
+
+/** A rosette of leaves on a spur. */
+function spur(b: Brush, x: number, y: number, size: number, tone: number): void {
+  const start = b.random(TAU);
+  times(5, (i) => {
+    const angle = start + i * 1.2 + b.jitter(0.4);
+    b.flick(x, y, angle, size * 0.4, size / 22, BARK(0.3));
+    leaf(
+      b,
+      ...polar(x, y, angle, size * 0.22),
+      angle + b.jitter(0.3),
+      size * b.random(0.75, 1.1),
+      b.chance(0.05) ? '#e89030' : LEAVES(tone + b.jitter(0.16) + 0.14 * Math.cos(angle + 0.6)),
+      { width: b.random(0.4, 0.62), edge: 0.4 },
+    );
+  });
+}
+
+/** A pear that hangs by its stalk from x, y. */
+function pear(b: Brush, x: number, y: number, height: number): void {
+  b.at(x, y, [(height / 100) * b.random(0.9, 1.1), height / 100], b.jitter(0.16), () => {
+    const outline = rough(
+      '0 18,11 24,17 44,31 66,30 88,16 101,0 103,-16 100,-29 88,-30 66,-16 44,-11 24',
+      1.8,
+      b.random(36, 60),
+    );
+    const [form, cheek, ripeness] = [b.form(outline), near(14, 72, 22), b.random(0.1, 0.8)];
+    b.line('0 0,3 10,0 22', 3.6, BARK(0.4));
+    b.paint(outline, (u, v) => mix(PEAR(0.56 + 0.5 * form.tone(u, v)), '#e85028', cheek(u, v) * ripeness), {
+      flow: form.flow,
+      vary: 0.06,
+      edge: 0.7 * b.hairline,
+    });
+    for (const at of b.scatter(outline, 9)) b.dot(...at, 0.7, BARK(0.6), 0.6);
+    b.cut('16 54,24 66,25 78', 4, CREAM, 0.8);
+  });
+}
+
+/** A branch in leaf, whose `fruit` hang at those shares of its length. `size` is that of a pear. */
+function fruitingBranch(b: Brush, course: string, size: number, tone: number, fruit: readonly number[] = []): void {
+  const count = (lengthOf(course) / size) * 1.7;
+  times(count, (_, t) => spur(b, ...polar(...along(course, t), b.random(TAU), size * 0.3), size * 0.66, tone - 0.2));
+  bough(b, course, size / 4.5, 2);
+  times(count / 2, (_, t) =>
+    spur(b, ...polar(...along(course, t), heading(course, t) + PI / 2, b.jitter(size * 0.2)), size * 0.6, tone + 0.08),
+  );
+  for (const t of fruit) pear(b, ...along(course, t), size * b.random(0.95, 1.15));
+}
+
+function wasp(b: Brush): void {
+  for (const x of [-1, 2, 5]) b.line(`${x} 1,${x * 1.6 - 1} 6!,${x * 2 - 3} 9`, 0.7, '#a06818');
+  const abdomen = shape('-3 0!,-8 -3,-15 0,-20 6!,-12 6,-6 3');
+  b.flat(abdomen, '#ffd820', 0.6);
+  b.clip(abdomen, () => times(4, (i) => b.line(`${-6.4 - i * 3.8} -4,${-5 - i * 3.4} 8`, 1.7)));
+  b.fill(oval(1.5, -0.5, 4.6, 3), b.ink);
+  b.flat(oval(8, 0.6, 2.2, 3), '#c89820');
+  b.line('8 -2,12 -6,16 -4', 0.7);
+  for (const angle of [-2.7, -2.25]) b.flick(2, -2, angle, 18, 4.4, '#f0e0c8', 0, 0.75);
+}
+
+/** A cock blackbird in song, with his feet at 0, 0. */
+function blackbird(b: Brush): void {
+  const plumage = ramp('#0c0c1c #201c38 #484068 #c08868');
+  for (const x of [-4, 8]) b.line(`${x - 4} -22,${x} -2!,${x + 7} 2`, 1.8, '#80502c');
+  b.flat('37 -75!,54 -83!,42 -72!,55 -72!,38 -66!', '#ffa818', 0.6);
+  b.coat(
+    '40 -74,30 -83,17 -78,8 -62,-14 -50,-36 -40,-76 -50!,-78 -38!,-36 -26,-10 -16,16 -22,33 -42,36 -60',
+    (_, __, tone) => plumage(0.3 + tone * 0.45),
+    { length: 7, edge: 0.4 },
+  );
+  b.solid('14 -52,-8 -50,-46 -26!,-12 -26,10 -34', plumage(0.3));
+  times(5, (i) => b.cut(`${6 - i * 2} ${-48 + i * 4},-16 ${-40 + i * 3},${-42 + i * 5} -27`, 1, plumage(0.7)));
+  b.dot(30, -73, 3, '#ffc020');
+  b.dot(30, -73, 1.9);
+}
+
+const atHerHead = (b: Brush, draw: () => void) => b.at(322, 168, 0.75, 0.04, draw);
+
 export default scene(
-  { colour: '#ffe090', shade: '#383070', ink: '#1c1828', from: SUN },
+  { colour: '#ffdc90', shade: '#38286c', ink: '#20142c', from: -0.35 },
   {
-    evening(b) {
-      sky(b, rect(-8, -8, 784, 250), ramp('#58a8b8 #f0d8a0 #ffb858 #f88050'), { sun: SUN });
-      sun(b, ...SUN, 32);
-      for (const [x, y] of points('250 34,460 150,400 64,520 40,700 70,540 120,180 150,730 24,744 156,300 186'))
-        streak(b, x, y, 170, 14, '#e8808c', '#fff0b8');
-      flock(b, oval(560, 80, 90, 40), { gap: 38, span: 16, colour: '#684068' });
+    sky(b) {
+      sky(b, rect(-8, -8, 784, 330), ramp('#286c9c #58a8b0 #c8dcb0 #ffd878 #fca058'), { sun: SUN });
+      for (const course of [
+        '400 120,560 96,790 110',
+        '470 186,600 176,720 160',
+        '520 40,660 44,790 20',
+        '690 214,740 204,800 208',
+      ])
+        cloudBank(b, course, 24, ramp('#a87898 #f8a868 #fff0b0'));
+      b.glow(...SUN, 170, '#ffa040', 0.9);
+      b.dot(...SUN, 27, '#fffbe0');
     },
     country(b) {
-      b.paint('-8 230!,120 200,300 222,480 196,640 212,776 196!,776 280!,-8 280!', '#9870a8', { edge: 0 });
-      b.haze('#ffc078', 0.22, () =>
-        fields(b, plane('-60 232,830 226,1100 520,-300 520'), 10, 7, [
-          '#78a840',
-          '#e8b848',
-          '#489058',
-          '#c87848',
-          '#b0c050',
-        ]),
-      );
-      const road = curve('470 500,600 420,690 366,570 316,560 282,640 252,636 228');
-      b.paint(
-        ribbon(road, (t) => lerp(50, 5, t ** 0.7)),
-        '#fff0cc',
-        { edge: 0.7 },
-      );
-      for (const [x, y] of points('700 268,716 272,660 300,740 330,756 336,590 384,510 350,730 420,570 250')) {
-        b.shadow(oval(x - 12, y + 4, 18, 4), 0.4);
-        const crown = (y - 170) / 20;
-        b.line(segment(x, y + 3, x, y - crown), 2.4, BARK(0.3));
-        times(6, (i) =>
-          b.solid(b.blob(...polar(x, y - crown * 1.7, i * 2.4, crown * 0.7), crown), LEAVES, { edge: 0.2 }),
-        );
-      }
-      b.haze('#f8b080', 0.2, () => {
-        for (const [x, y] of points('170 440,260 430')) glassCone(b, view({ at: [x, y], scale: 1.7, pitch: 15 }), {});
+      const crests = [
+        '-8 280,200 268,420 286,600 272,776 284',
+        '-8 304,240 312,460 296,620 306,776 318',
+        '-8 330,260 326,480 344,640 336,776 326',
+        '-8 366,260 376,480 366,640 378,776 388',
+        '-8 460,776 460',
+      ];
+      b.paint(rect(-8, 440, 784, 530), LEAVES(0.3), { edge: 0 });
+      times(4, (row) => {
+        const slope = loft(nth(crests, row), nth(crests, row + 1));
+        b.haze(mix('#9878b0', HAZE, row / 3), 0.8 - row * 0.2, () => {
+          times(11, (i) => {
+            const field = patch((u, v) => slope(u + v * (u - 0.7) * 0.3, v), i / 11, 0, 1 / 11, 1);
+            b.paint(field, nth(['#78a040', '#f0bc48', '#488848', '#d88840', '#b0c050'], i + row * 2), {
+              edge: 0,
+              flow: b.jitter(0.4),
+            });
+            b.key(field, 1 + row * 0.6, LEAVES(0.2));
+          });
+          times(row * 6, () => heapedCloud(b, [[...slope(b.random(), 0), 2 + row * 2.4]], LEAVES, { tone: -0.25 }));
+        });
       });
     },
-    farYards: (b) =>
-      b.haze('#f8b080', 0.14, () => times(11, (i) => b.at(i * 78, 490 + i * 2, 0.7, 0.025, () => backYard(b, i + 1)))),
-    nearYards(b) {
-      cobbles(b, plane('-8 570,776 590,776 968,-8 968'), 34, 26, ramp('#403868 #886888 #d8a088'));
-      times(6, (i) => b.at(i * 150 + 10, 716 + i * 4, 1.34, 0.025, () => backYard(b, i + 1)));
-    },
-    eveningHaze(b) {
-      b.wash(rect(-8, 380, 784, 590), (_x, y) =>
-        fade(mix('#ffd098', '#8878c0', step(480, 760, y)), 0.19 * step(380, 450, y)),
+    road(b) {
+      const road = ribbon('582 450,590 420,640 394,690 370,650 346,570 328,590 308,650 294,640 274', (t) =>
+        lerp(34, 2, t ** 0.55),
       );
+      b.key(road, 2.4, '#887050');
+      b.paint(road, '#fff0c0', { edge: 0 });
+      cobbles(b, TOWN.floor(0).surface(-12, NEAREST, 12, PLOT * PLOTS), 9, 120, ramp('#886080 #e0a888 #ffe8b0'));
+      b.wash(TOWN.floor(0).rect(-12, NEAREST, 12, PLOT * PLOTS), (_, y) => fade('#fff0c0', step(640, 440, y)));
     },
-    homingPigeons(b) {
-      for (const [x, y] of points('450 640,496 618,530 652,486 676'))
-        b.at(x, y, b.random(0.8, 1), b.jitter(0.4), () => {
-          b.flat('-2 -2!,4 -14,12 -20!,8 -2!', '#b0b8e0', 0.6);
-          b.flat('-20 -2!,-6 -2!,-10 -12,-10 -22!,2 -12,6 -3!,13 -6,19 -3!,12 1,2 6,-18 5!', '#fff8f0', 0.6);
-          b.dot(13, -3.4, 0.8);
+    roadside(b) {
+      for (const [x, y] of points('560 340,610 352,712 368,690 398,660 410,570 420,616 440,730 436,760 444,530 440'))
+        b.haze(HAZE, 0.2, () => heapedCloud(b, [[x, y - 4, (y - 296) / 11]], LEAVES, { tone: -0.25, spread: 1 }));
+      b.at(634, 398, 0.9, -0.2, () => {
+        b.solid('-16 -6!,-14 -18,-4 -22,5 -17,6 -6!', PEAR, { edge: 0.5 });
+        b.fill('8 -11,16 -11,20 -17!,24 -12!,20 -11,19 0!,17 -5,11 -5,8 0!', BARK(0.3));
+        b.flat(oval(-6, -3, 4), '#d83838');
+      });
+    },
+    glassworks(b) {
+      for (const [x, y, size] of [
+        [60, 440, 1.15],
+        [150, 430, 0.85],
+        [440, 412, 0.55],
+      ] as const)
+        b.haze(HAZE, 0.25, () =>
+          b.at(x, y, size, 0, () => {
+            const cone = shape('-52 0!,-34 -70,-12 -150!,12 -150!,34 -70,52 0!');
+            b.solid(cone, BRICK, { flow: 0, edge: 0.5 });
+            b.clip(cone, () =>
+              times(9, (i) => b.line(`-54 ${-i * 18},0 ${4 - i * 18},54 ${-i * 18}`, 1, BRICK(0.1), 0.5)),
+            );
+          }),
+        );
+      for (const [x, y] of b.scatter('-20 420!,380 416!,200 470!,-20 540!', 36, 24))
+        b.haze(HAZE, 0.2, () => heapedCloud(b, [[x, y, 20]], LEAVES, { tone: -0.2 }));
+    },
+    backYards(b) {
+      times(PLOTS, (i) => {
+        const plot = PLOTS - 1 - i;
+        const y = NEAREST + plot * PLOT;
+        inTheHaze(b, y, () => {
+          terraceHouse(b, y);
+          backYard(b, 34, y, 'cabbages');
+          backYard(b, 0, y, nth(['flowers', 'pigeons', 'cabbages', 'washing'] as const, plot));
+          backYard(b, -46, y, nth(['flowers', 'washing', 'pigeons', 'cabbages'] as const, plot));
+        });
+      });
+      for (const side of [-12, -2]) b.shadow(TOWN.floor(0).rect(side, NEAREST, side < -2 ? 1 : 2, PLOT * PLOTS), 0.3);
+      b.blend('multiply', () => b.wash(SHEET, (x, y) => fade('#6858a8', 0.45 * step(420, 1000, y - x * 0.25))));
+      const glare = near(SUN[0], 300, 330, 220);
+      b.blend('screen', () => b.wash(SHEET, (x, y) => fade('#ff9030', 0.36 * glare(x, y))));
+    },
+    idaDrawing(b) {
+      b.shadow(oval(526, 868, 26, 9), 0.45);
+      figure(b, IDA_AT_TWELVE, {
+        at: [540, 860],
+        size: 128,
+        pose: 'sit-on-ground',
+        facing: -40,
+        above: 30,
+        head: { nod: -30 },
+        between: ({ lap }) =>
+          b.at(...lap, 1, -0.3, () => {
+            b.flat(rect(-15, -9, 19, 14), CREAM);
+            b.line('-10 4,-8 -4,-2 -8', 0.8);
+          }),
+      });
+    },
+    pigeons(b) {
+      for (const [x, y] of points('440 200,492 176,546 206,590 184,534 150,716 470'))
+        b.at(x, y, b.random(0.7, 1), b.jitter(0.4), () => {
+          const beat = b.random(-22, -8);
+          b.flat(`2 0!,10 ${beat * 0.7},4 ${beat}!,-4 -2!`, '#c8c0e0', 0.4);
+          b.flat(
+            `14 -2!,9 -5,3 -2!,-4 ${beat * 0.8},-18 ${beat}!,-7 0!,-18 2!,-16 7!,0 5,9 2`,
+            b.pick([CREAM, '#8880b8', '#a098c8']),
+            0.5,
+          );
         });
     },
-    innerLeaves(b) {
-      for (const mass of [
-        '-30 120,70 170,110 380,70 560,190 760,260 980,-30 980',
-        '790 500,720 560,730 760,600 900,300 950,400 990,790 990',
-        '250 330,340 290,440 320,400 390,290 420',
-      ])
-        for (const [x, y] of b.scatter(mass, 36)) leafSpray(b, x, y, 22 + y / 34, 0.3 + 0.22 * noise(x, y, 90));
+    treeTop(b) {
+      fruitingBranch(b, '236 200,180 150,110 130,40 150', 40, 0.55, [0.4, 0.75]);
+      fruitingBranch(b, '244 120,290 60,360 36,430 44', 38, 0.7, [0.72, 0.92]);
+      fruitingBranch(b, '240 130,200 70,150 30', 38, 0.6, [0.6]);
+      fruitingBranch(b, '214 380,160 300,100 260,30 270', 42, 0.5, [0.55, 0.85]);
+      fruitingBranch(b, '246 100,240 50,256 6', 36, 0.7);
+      fruitingBranch(b, '190 540,260 490,330 486,390 504', 42, 0.58, [0.55, 0.85]);
+      fruitingBranch(b, '130 790,220 730,300 710,370 736', 58, 0.55, [0.5, 0.78]);
+      fruitingBranch(b, '196 470,130 420,60 410,10 430', 46, 0.5, [0.5]);
+      for (const [x, y] of b.scatter('-20 640,120 640,230 760,330 900,400 990,-20 990', 34))
+        spur(b, x, y, 40, 0.2 + x / 1200);
+      bough(b, '208 430,246 366,310 346,400 340,460 316', 26, 9);
+      bough(b, '150 690,230 630,320 610,400 620', 30, 9);
+      bough(b, '70 990,130 780,168 600,206 430,232 280,238 180,246 90', 92, 9);
+      fruitingBranch(b, '440 326,474 298,510 292,540 302', 36, 0.72, [0.15, 0.55]);
+      fruitingBranch(b, '270 618,340 610,410 622,446 646', 48, 0.62, [0.15, 0.55, 0.85]);
+      fruitingBranch(b, '176 560,120 520,50 530,-10 570', 56, 0.45, [0.35, 0.7]);
+      for (const [x, y] of b.scatter(ribbon('110 830,150 660,190 490', 30), 6))
+        if (noise(x, y, 22) > 0.3) b.dot(x, y, b.random(1, 3), '#98b088', 0.8);
     },
-    boughs(b) {
-      bough(b, '170 720,110 520,60 330,90 150,170 40', 44, 9);
-      bough(b, '200 680,360 610,540 540,780 500', 46, 16);
-      bough(b, '130 900,340 880,560 800,790 730', 50, 18);
-      bough(b, '318 290,380 262,450 258,510 236', 20, 6);
-      bough(b, '90 1000,170 760,260 540,320 340,322 200,300 90', 124, 8);
-      for (const [x, y] of points('196 690,270 500,140 800'))
-        times(4, (i) => b.key(b.blob(x, y, 3 + i * 3.6, 6 + i * 6), 2, BARK(i % 2 ? 0.8 : 0.05)));
-      for (const [x, y] of points('220 600,170 730,290 420,240 640'))
-        times(22, () => b.dot(x + b.jitter(12), y + b.jitter(18), b.random(1, 3.4), b.pick(['#88a878', '#b8c080'])));
+    dotAtEight(b) {
+      bareLimb(b, '372 316!,396 312,406 330,412 360,424 388!,410 394!,392 366,378 344', [], -0.06);
+      b.at(420, 398, 0.56, -0.2, () => lacedBoot(b));
+      bareLimb(b, '346 326!,372 320,380 338,376 370,372 404!,357 404!,352 370');
+      b.cut('364 340,369 343,374 341', 3, '#d86860');
+      b.at(364, 410, 0.58, 0.3, () => lacedBoot(b));
+      bareLimb(b, '346 232!,362 226!,372 256,384 280,396 288,400 298,390 299,376 293,356 266', [
+        '386 288,391 293,393 299',
+        '381 290,385 294,387 298',
+      ]);
+      drapery(
+        b,
+        '288 270!,346 268!,368 290,396 300,406 320!,386 324,374 334,352 338,336 354!,304 346,278 336,274 304',
+        CORNFLOWER,
+        {
+          folds: ['384 330,352 304,326 274', '350 346,322 314,306 274', '310 346,292 316,294 276'],
+          breadth: 6,
+          flow: 0.8,
+        },
+      );
+      b.at(322, 166, [0.5, 0.62], 0.04, () => dotsNeck(b));
+      drapery(
+        b,
+        '304 204!,322 214!,334 204!,352 210,366 232!,348 242!,347 272!,288 274!,292 244!,274 240!,276 220,288 208',
+        CORNFLOWER,
+        { folds: ['298 218,295 234,292 252', '312 240,310 258,310 278', '344 218,346 232,347 248'], breadth: 5 },
+      );
+      drapery(b, ribbon('287 272,318 275,348 270', 8), LINEN, { tone: 0.1 });
+      for (const y of [226, 240, 254]) b.flat(oval(326, y, 1.8), CREAM, 0.4);
+      for (const collar of ['305 200!,323 212!,312 221,299 210!', '334 201!,323 212!,335 218,341 208!'])
+        drapery(b, collar, LINEN, { tone: 0.2 });
+      bareLimb(
+        b,
+        '275 236!,291 242!,280 264,268 270,246 258,232 258,223 252,222 243,230 238,240 241,248 246,266 252!',
+        ['223 246,229 246,235 248', '225 252,230 251,235 253'],
+      );
+      atHerHead(b, () =>
+        dotsHead(b, {
+          mood: 'gazing',
+          child: true,
+          fallen: [
+            '-38 -4,-56 18,-66 40,-88 52',
+            '-36 10,-46 34,-56 54,-74 68',
+            '-42 -16,-62 4,-76 22,-96 28',
+            '-28 22,-36 44,-46 66',
+            '-42 0,-54 26,-70 46',
+          ],
+        }),
+      );
+      b.detail('girl-at-top', rect(212, 116, 250, 336));
     },
-    outerLeaves(b) {
-      for (const [x, y] of points(
-        '300 84,330 60,262 70,240 130,286 150,236 290,220 470,310 480,270 240,500 240,340 340,410 340,250 380,456 300',
-      ))
-        leafSpray(b, x, y, 30, 0.72);
-      for (const [x, y] of points(
-        '20 30,100 20,180 40,90 130,20 200,130 240,50 330,120 470,20 520,380 610,640 500,740 480,700 560,30 730,400 920,580 790,740 720,280 900,720 930,520 950,20 920',
-      ))
-        leafSpray(b, x, y, 42 + y / 36, 0.62);
-    },
-    pears(b) {
-      for (const [x, y] of points('272 156,262 250,480 256,420 350,370 356')) pear(b, x, y, 46);
-      for (const [x, y] of points('176 50,56 70,126 250,40 350,130 480,730 510,640 520,50 560'))
-        pear(b, x, y, 84 + y / 10);
-      for (const [x, y] of points('700 745,90 750,560 770')) pear(b, x, y, 178);
-    },
-    blackbird(b) {
-      const plumage = ramp('#0c0c1c #1c1c38 #404878 #c09068');
-      b.at(484, 548, 1.2, -0.08, () => {
-        for (const leg of ['-8 -26,-12 -14,-6 2,4 3,-6 2,-14 6', '10 -26,6 -14,14 -2,25 -2,14 -2,7 2'])
-          b.line(poly(leg), 3.2, '#302028');
-        b.solid('-26 -60!,-88 -102!,-100 -92,-104 -78!,-34 -32!', plumage);
-        times(3, (i) => b.cut(segment(-36, -56 + i * 6, -90 - i * 5, -98 + i * 8), 1.2, plumage(0.7)));
-        b.coat(
-          '-48 -50,-10 -74,18 -84,32 -102,52 -100,60 -84,50 -62,36 -34,4 -22,-26 -30',
-          (_x, _y, tone) => plumage(0.32 + tone * 0.4),
-          { flow: -0.5 },
-        );
-        times(7, (i) => b.cut(move(curve('20 -66,-10 -56,-50 -54'), -i, i * 3.6), 1.4, plumage(0.72)));
-        b.flat(poly('56 -95,80 -94,60 -87,77 -82,56 -82'), '#ffa018');
-        b.dot(45, -91, 4.4, '#ffc030');
-        b.dot(45, -91, 3);
-        b.dot(46, -92, 0.9, '#ffffff');
-      });
+    blackbird: (b) => b.at(486, 290, 0.68, -0.12, () => blackbird(b)),
+    nearBranches(b) {
+      fruitingBranch(b, '-30 20,40 30,110 -10', 84, 0.32, [0.4]);
+      fruitingBranch(b, '-30 680,50 690,130 740', 100, 0.36, [0.42]);
+      fruitingBranch(b, '60 980,180 860,290 820,380 840', 108, 0.42, [0.5, 0.82]);
+      fruitingBranch(b, '-30 900,50 930,120 990', 110, 0.25);
+      fruitingBranch(b, '820 900,750 820,670 800', 112, 0.5, [0.42, 0.9]);
     },
     wasps(b) {
-      b.fill(b.blob(566, 896, 22, 17, 0.3), '#985820');
-      b.paint(rough(oval(566, 897, 17, 12), 3, 5), '#fce8b0', { edge: 0, vary: 0.3 });
-      for (const [x, y] of points('540 890,600 868,650 620,206 130,104 880,700 860')) wasp(b, x, y, b.random(TAU));
-    },
-    girl(b) {
-      figure(b, YOUNG_DOT, {
-        at: [378, 254],
-        on: 'seat',
-        size: 310,
-        pose: 'sit',
-        facing: 82,
-        head: { turn: 22, nod: -6 },
-        wind: -0.5,
-        shadow: false,
-        rightHand: [328, 200],
-      });
-      b.detail('girl-at-top', rect(316, 116, 152, 204));
+      b.cut(
+        times(30, (_, t) => [400 + t * 40, 900 - t * 110 + 10 * sin(t * 9)]),
+        1,
+        CREAM,
+        0.6,
+      );
+      for (const [x, y, turn] of [
+        [328, 900, -0.9],
+        [684, 880, -0.4],
+        [44, 762, -1.2],
+        [444, 782, -0.5],
+      ] as const)
+        b.at(x, y, 1.05, turn, () => wasp(b));
     },
   },
 );
