@@ -1,324 +1,523 @@
-import { CAST } from '../cast/people';
-import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
-import { type Brush } from '../medium/brush';
-import { mix, ramp, type Colour } from '../medium/colour';
-import { rays } from '../medium/fields';
-import { nth, PI, sqrt, step, TAU, times } from '../medium/maths';
+import type { Brush } from '../medium/brush';
+import { noise } from '../medium/chance';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { near, rays } from '../medium/fields';
+import { lerp, min, nth, PI, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   curve,
   distance,
-  grow,
-  heading,
+  loft,
   move,
   oval,
+  patch,
   points,
   polar,
   poly,
   rect,
   ribbon,
-  rough,
   segment,
   SHEET,
   type Point,
+  type Surface,
 } from '../medium/shapes';
 import { flower, leaf } from '../motifs/foliage';
-import { write } from '../motifs/lettering';
-import { METALS } from '../motifs/tones';
-import { metalRod } from '../motifs/turned';
-import { wood } from '../motifs/wood';
-import { dahlia, ORANGE_DAHLIA, sweetPea } from '../props/garden-flowers';
-import { redBicycle } from '../props/red-bicycle';
+import { write, writeAlong } from '../motifs/lettering';
+import { pebble } from '../motifs/rock';
+import { sky } from '../motifs/sky';
+import { tuft, turf } from '../motifs/turf';
+import { wildFlower } from '../motifs/wild-flowers';
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../props/dot-likeness';
+import { drapery } from '../props/drapery';
+import { heapedCloud } from '../props/heaped-cloud';
+import { CROPS, type Crop } from '../props/seed-crops';
+import { seedRoundBicycle } from '../props/seed-round-bicycle';
 
-const [CREAM, RED, GOLD] = ['#fff4d8', '#d83030', '#f8c840'];
-const GREENS = ramp('#14483c #2c8440 #80bc48 #d8ec88');
+const [CREAM, GOLD, TILE, SLATE, HAZE] = ['#fff4d8', '#f8c840', '#d04830', '#545c9c', '#f8dcb0'];
+const [ROSE, GREEN, ORANGE, VIOLET] = ['#dc3c74', '#1c8458', '#f07818', '#6c48b8'];
+const GREENS = ramp('#0c3438 #206c40 #68ac40 #d8e878');
+const STOCKING = ramp('#884830 #e0a068 #fff0c0');
+
+/** The crests of the hills, from the skyline forwards. A row of fields lies between each and the next. */
+const CRESTS = [
+  '-30 196,90 168,230 190,380 206,520 196,660 204,800 186',
+  '-30 236,110 226,260 256,400 252,540 236,680 254,800 250',
+  '-30 322,100 296,250 322,400 344,550 322,680 316,800 340',
+  '-30 414,110 424,260 440,410 440,560 452,690 428,800 432',
+  '-30 574,120 560,270 580,420 600,560 584,690 590,800 570',
+  '-30 744,120 772,270 816,420 850,560 800,690 780,800 766',
+];
+/** In each row: where a field ends, as a share of the way across, its county's colour, and its crop if it is a packet. */
+const ROWS: readonly (readonly (readonly [end: number, county: Colour, crop?: Crop])[])[] = [
+  [
+    [0.14, ROSE, 'TULIPS'],
+    [0.26, ROSE],
+    [0.37, ROSE, 'TOMATOES'],
+    [0.49, GREEN, 'LEEKS'],
+    [0.6, GREEN, 'ONIONS'],
+    [0.73, GREEN],
+    [0.85, GREEN, 'MARROWS'],
+    [1, GREEN],
+  ],
+  [
+    [0.17, ROSE, 'RADISHES'],
+    [0.32, ROSE, 'POPPIES'],
+    [0.52, GREEN],
+    [0.67, GREEN, 'LETTUCE'],
+    [0.8, GREEN, 'PEAS'],
+    [1, GREEN],
+  ],
+  [
+    [0.2, ROSE, 'SWEET PEAS'],
+    [0.53, GREEN],
+    [0.68, GREEN, 'BEANS'],
+    [0.81, VIOLET, 'LUPINS'],
+    [0.935, VIOLET, 'ASTERS'],
+    [1, VIOLET],
+  ],
+  [
+    [0.2, ORANGE, 'CARROTS'],
+    [0.52, ORANGE],
+    [0.77, VIOLET],
+    [0.97, VIOLET, 'CORNFLOWERS'],
+  ],
+  [
+    [0.205, ORANGE, 'DAHLIAS'],
+    [0.47, ORANGE],
+    [0.76, VIOLET],
+    [0.975, VIOLET, 'PANSIES'],
+  ],
+];
 const ROAD = curve(
-  '-20 150,120 190,290 150,440 200,620 150,710 240,620 312,420 268,220 310,120 420,230 540,400 622,560 690,660 780,560 868,400 820,240 850,110 790,-20 850',
+  '790 850,690 818,606 790,582 700,584 610,560 540,580 460,680 428,752 418,760 350,700 314,560 318,430 336,392 296,420 252,510 234,536 206',
 );
+const [BROW, VERGE] = ['-8 742,150 772,400 836,600 872,776 868', '-8 846,150 884,330 930,520 956,776 950'];
 
-/** Each crop is drawn about 0, 0, to fill a packet's picture 90 across. */
-const CROPS = {
-  'SWEET PEAS'(b: Brush) {
-    for (const [x, y] of points('-22 -26,14 -30,28 -2,-4 -6,-26 10,10 20')) {
-      b.line(
-        [
-          [0, 48],
-          [x * 0.6, y + 26],
-          [x, y],
-        ],
-        1.8,
-        GREENS(0.4),
+function tree(b: Brush, x: number, y: number, size: number): void {
+  b.shadow(oval(x - size * 0.7, y + 1, size * 1.1, size * 0.3), 0.35);
+  b.line(segment(x, y, x, y - size), size / 4, '#50302c');
+  for (const [dx, dy] of points('0 -1.7,-0.45 -1.1,0.45 -1.15'))
+    b.solid(b.blob(x + dx * size, y + dy * size, size * 0.7), GREENS, { edge: 0, length: 4, vary: 0.3, loose: true });
+}
+
+/** A seed packet laid over the lie of the land. */
+function packetField(b: Brush, land: Surface, county: Colour, crop: Crop): void {
+  const [width, height] = [distance(land(0, 0.5), land(1, 0.5)), distance(land(0.5, 0), land(0.5, 1))];
+  const paleLabel = b.chance(0.5);
+  const picture = b.pick([
+    patch(land, 0.1, 0.31, 0.8, 0.58),
+    times(40, (i) => land(...polar(0.5, 0.6, (i / 40) * TAU, 0.31))).map(([x, y]): Point => [
+      lerp(land(0.5, 0.6)[0], x, 1.3),
+      y,
+    ]),
+  ]);
+  b.paint(patch(land), b.lit(county, b.jitter(0.25)), { edge: 0 });
+  b.key(patch(land, 0.06, 0.08, 0.88, 0.85), height / 90, CREAM);
+  b.fill(picture, b.pick(['#ffe488', '#fff0c0', '#b8e8e0']));
+  b.carve(picture, { flow: rays(...land(0.5, 0.62)), gap: 6, width: 0.35, colour: CREAM });
+  b.key(picture, height / 70, GOLD);
+  if (paleLabel) b.fill(patch(land, 0.06, 0.08, 0.88, 0.2), CREAM);
+  b.at(...land(0.5, 0.625), [min(width / 120, height / 100), height / 156], b.jitter(0.12), () => CROPS[crop](b));
+  writeAlong(
+    b,
+    crop,
+    times(20, (_, u) => land(u, 0.245)),
+    min(height / 6.4, (0.92 * width) / crop.length),
+    { font: 'sign', colour: paleLabel ? b.lit(county, -0.5) : CREAM },
+  );
+}
+
+/** A field in flower, in drills that follow the hill. */
+function nurseryField(b: Brush, land: Surface, county: Colour): void {
+  const bloom = county === GREEN ? GREENS(0.9) : county;
+  const ground = county === GREEN ? GREENS(0.6) : county === ORANGE ? '#f0a030' : '#9878d0';
+  b.paint(patch(land), ground, { edge: 0 });
+  b.clip(patch(land), () =>
+    times(15, (drill) => {
+      const course = times(44, (_, u) =>
+        land(u, drill / 9 - 0.55 * Math.sin(county === ORANGE ? u * 1.7 : 1.7 - u * 1.7)),
       );
-      sweetPea(b, x, y, 16, b.pick(['#f05890', '#b068d8', '#ffa8c0', '#e02858']));
+      for (const [x, y] of course) b.dot(x, y + y / 170, y / 190, GREENS(0.36));
+      for (const [x, y] of [...course, ...course])
+        b.dot(
+          x + b.jitter(2),
+          y + b.jitter(y / 210),
+          y / 250,
+          b.lit(county === ORANGE && drill % 3 ? GOLD : bloom, b.random(-0.2, 0.5)),
+        );
+    }),
+  );
+}
+
+function hedgerow(b: Brush, course: readonly Point[]): void {
+  for (const [x, y] of course) {
+    const size = (1.4 + y / 150) * b.random(0.8, 1.3);
+    b.fill(b.blob(x, y, size), GREENS(b.random(0.1, 0.3)));
+    b.fill(b.blob(x + size * 0.25, y - size * 0.35, size * 0.55), GREENS(b.random(0.45, 0.8)));
+  }
+}
+
+function house(b: Brush, walls: readonly Colour[], roof: Colour): void {
+  const [half, eaves, wall] = [b.random(8, 13), b.random(13, 23), b.pick(walls)];
+  b.shadow(oval(-10, 1, half + 12, 4), 0.35);
+  b.flat(rect(-half - 12, -eaves, 13, eaves), b.lit(wall, -0.4), 0.5);
+  b.flat(poly(`${-half} 0,${-half} ${-eaves},0 ${-eaves - 11},${half} ${-eaves},${half} 0`), wall, 0.5);
+  b.flat(rect(-11, -eaves - 16, 4, 8), TILE, 0.4);
+  b.flat(
+    poly(`${-half - 14} ${1 - eaves},-12 ${-eaves - 12},1 ${-eaves - 12},${-half} ${1 - eaves}`),
+    b.lit(roof, b.jitter(0.25)),
+    0.5,
+  );
+  for (const x of [-5.5, 2]) b.fill(rect(x, -eaves, 3.6, 5), '#304070');
+  b.fill(rect(-2, -7, 4.4, 7), b.pick([TILE, GREEN, SLATE]));
+}
+
+const LANDMARKS = {
+  spire(b: Brush) {
+    b.solid(rect(-9, -56, 19, 52), '#f0d8a8', { edge: 0.6 });
+    b.solid(poly('-11 -56,0.5 -100,12 -56'), SLATE, { edge: 0.6 });
+    b.flat(oval(1, -45, 5), CREAM);
+  },
+  castle(b: Brush) {
+    for (const [x, top] of points('-14 -46,-32 -56,14 -64')) {
+      b.solid(rect(x, top, x === -14 ? 30 : 19, -top), '#d8b8a8', { edge: 0.6 });
+      times(3, (i) => b.flat(rect(x + i * 7.4, top - 5, 4.4, 6), '#e8d0b8', 0.5));
+      b.fill(rect(x + 8, top + 8, 3, 8), b.ink);
+    }
+    b.flat(poly('23 -68,23 -86,40 -81,24 -76'), TILE, 0.6);
+  },
+  minster(b: Brush) {
+    b.solid(poly('-10 0,-10 -44,0 -56,10 -44,10 0'), '#e8c080', { edge: 0.6 });
+    flower(b, 0, -38, 6, [SLATE, TILE]);
+    for (const x of [-25, 10]) {
+      b.solid(move(poly('0 0,0 -76,3 -67,12 -67,15 -76,15 0'), x, 0), '#f0cc88', { edge: 0.6 });
+      for (const y of [-62, -44]) b.fill(move('5 12!,5 3,7.5 0!,10 3,10 12!', x, y), SLATE);
     }
   },
-  CARROTS(b: Brush) {
-    for (const side of [-1, 1, 0])
-      b.at(side * 17, -12, 1, -side * 0.2, () => {
-        times(7, (_, t) => leaf(b, 0, 0, -2.3 + t * 1.5, 34, GREENS(b.random(0.2, 0.8)), { width: 0.22 }));
-        b.solid('-10 0,0 -4,10 0,8 26,0 60!,-8 26', ORANGE_DAHLIA);
-        times(5, (i) => b.flick(-7 + i, 6 + i * 8, 0.1, 9, 1, '#a03818'));
-      });
+  windmill(b: Brush) {
+    b.solid('-14 -6!,-8 -54,0 -61,8 -54,14 -6!', CREAM, { edge: 0.7 });
+    times(4, (i) => b.at(0, -52, 1, 0.6 + (i * PI) / 2, () => b.flat(poly('0 0,38 0,38 9,9 8'), '#b85838', 0.7)));
   },
-  BEANS(b: Brush) {
-    times(4, (i) => leaf(b, 0, -28, -3.4 + i * 1.2, 36, GREENS(0.3), { width: 0.7 }));
-    times(4, (i, t) =>
-      b.at(-12 + t * 24, -30, 1, 0.4 - t * 0.8, () => {
-        b.solid('0 0!,8 20,8 54,-2 78!,-7 50,-6 20', GREENS);
-        if (i % 2) times(5, (k) => b.solid(oval(1, 18 + k * 10, 4, 5), '#f0b0b8'));
-      }),
-    );
-    for (const [x, y] of points('-28 -26,26 -30,4 -36')) sweetPea(b, x, y, 8, RED);
-  },
-  PANSIES(b: Brush) {
-    times(8, (i) => leaf(b, 0, 4, i * 0.8, 48, GREENS(0.4)));
-    for (const [x, y] of points('-19 -18,21 -10,-4 22')) {
-      const face = b.pick([GOLD, CREAM, '#c8a0f0']);
-      for (const side of [-8, 8]) b.solid(oval(x + side, y - 9, 13), '#6830a8');
-      for (const [u, v] of points('-10 2,10 2,0 11')) b.flat(oval(x + u, y + v, 12, 10), face, 0.5);
-      for (const [u, v] of points('-5 1,5 1,0 7')) b.dot(x + u, y + v, 5, '#381858');
-      b.dot(x, y + 2, 2.4, GOLD);
-    }
-  },
-  DAHLIAS(b: Brush) {
-    times(7, (i) => leaf(b, 0, 0, i * 0.9, 54, GREENS(0.35)));
-    dahlia(b, 0, 0, 38, ORANGE_DAHLIA);
-  },
-  RADISHES(b: Brush) {
-    for (const [x, y] of points('-24 8,24 8,0 18')) {
-      times(3, (i) => leaf(b, x, y - 10, -2 + i * 0.45, 42, GREENS(b.random(0.3, 0.7)), { edge: 0.5 }));
-      b.flick(x, y + 6, 1.5, 28, 5, CREAM);
-      b.solid(oval(x, y, 15), '#e02858');
-    }
-  },
-  ONIONS(b: Brush) {
-    for (const [x, y] of points('-18 4,17 16'))
-      b.at(x, y, 1, x / 90, () => {
-        times(4, (i) => b.flick(0, -18, -1.9 + i * 0.22, 42, 4, GREENS(0.2 + i * 0.12)));
-        b.solid('0 -28!,8 -16,23 0,16 20,0 25,-16 20,-23 0,-8 -16', '#e09838');
-        for (const bulge of [-14, -5, 6, 15])
-          b.cut(
-            [
-              [0, -22],
-              [bulge, 2],
-              [0, 24],
-            ],
-            1,
-            '#984820',
-          );
-      });
-  },
-  POPPIES(b: Brush) {
-    for (const [x, y] of points('-18 -16,22 -6,-4 22')) {
-      b.line(
-        [
-          [0, 50],
-          [x, y],
-        ],
-        2,
-        GREENS(0.4),
-      );
-      flower(b, x, y, 24, ['#e83028', '#f86848', '#281838'], { petals: 5, edge: 0.6 });
-    }
-  },
-  LETTUCE(b: Brush) {
-    times(4, (ring, inward) =>
-      times(7 - ring, (i) =>
-        b.solid(
-          rough(oval(...polar(0, 0, (i / (7 - ring)) * 2 * PI + ring, 28 - inward * 24), 18 - inward * 7), 2, 5),
-          GREENS(0.35 + inward * 0.6),
-        ),
-      ),
-    );
-  },
-  SUNFLOWERS(b: Brush) {
-    for (const angle of [0.8, 2.3]) leaf(b, 0, 14, angle, 48, GREENS(0.35), { width: 0.7 });
-    flower(b, 0, -4, 42, ['#f8a818', GOLD, '#683020'], { petals: 17, edge: 0.6 });
-    b.dot(0, -4, 17, '#582820');
-    times(60, (i, t) => b.dot(...polar(0, -4, i * 2.4, sqrt(t) * 15), 1, '#e09838'));
-  },
-  BEETROOT(b: Brush) {
-    times(5, (_, t) => {
-      leaf(b, 0, 4, -2.5 + t * 1.86, 54, GREENS(0.3), { edge: 0.5 });
-      b.flick(0, 4, -2.5 + t * 1.86, 46, 3, '#c02858', 0);
-    });
-    b.solid('0 -4,22 6,20 28,5 40,2 54!,-5 40,-21 26,-21 5', '#981c58');
-  },
-  CORNFLOWERS(b: Brush) {
-    for (const [x, y] of points('-20 -22,20 -20,0 2,-24 22,24 22')) {
-      b.line(
-        [
-          [0, 48],
-          [x, y],
-        ],
-        2,
-        GREENS(0.4),
-      );
-      flower(b, x, y, 19, ['#3060d8', '#70a0f8', '#402880'], { petals: 10, notched: true, edge: 0.5 });
-    }
+  marketHall(b: Brush) {
+    b.solid(rect(-22, -46, 44, 40), '#e89060', { edge: 0.6 });
+    b.solid('-18 -46!,-13 -62,0 -70!,13 -62,18 -46!', '#48b0a0', { edge: 0.6 });
+    b.flat(oval(0, -74, 3), GOLD);
+    times(4, (i) => b.fill(rect(-17 + i * 10, -41, 4.5, 10), CREAM));
   },
 };
-type Crop = keyof typeof CROPS;
 
-const COUNTIES: readonly { at: Point; colour: Colour; crops: readonly Crop[] }[] = [
-  { at: [0, 0], colour: '#d83870', crops: ['SWEET PEAS', 'RADISHES', 'POPPIES'] },
-  { at: [384, 0], colour: '#20885c', crops: ['BEANS', 'ONIONS', 'LETTUCE'] },
-  { at: [0, 480], colour: '#e86818', crops: ['CARROTS', 'DAHLIAS', 'SUNFLOWERS'] },
-  { at: [384, 480], colour: '#6040b0', crops: ['CORNFLOWERS', 'BEETROOT', 'PANSIES'] },
-];
-
-function seedPacket(b: Brush, crop: Crop, colour: Colour): void {
-  const pale = b.chance(0.35);
-  const vignette = b.pick([oval(0, 10, 50, 56), rect(-48, -44, 96, 108), '-48 64!,-48 -20,0 -46,48 -20,48 64!']);
-  b.shadow(rect(-56, -72, 122, 154), 0.55);
-  b.paint(rect(-60, -77, 120, 154), b.lit(colour, b.jitter(0.3)));
-  b.key(rect(-56, -73, 112, 146), 1.2, CREAM);
-  b.fill(vignette, mix(colour, b.pick([CREAM, '#d8f4f0', '#ffe898']), 0.8));
-  b.carve(vignette, { flow: rays(0, 10), gap: 7, width: 0.35, colour: CREAM });
-  b.key(vignette, 2, GOLD);
-  if (pale) b.flat(poly('-58 -69,58 -69,53 -59,58 -49,-58 -49,-53 -59'), CREAM);
-  write(b, crop, 0, -53, 16, { font: 'sign', colour: pale ? b.lit(colour, -0.5) : CREAM, align: 'centre', fit: 98 });
-  b.at(0, 11, [b.pick([-1, 1]), 1], b.jitter(0.25), () => CROPS[crop](b));
+function town(b: Brush, landmark: keyof typeof LANDMARKS, walls: readonly Colour[], roof: Colour): void {
+  tree(b, -48, -6, 13);
+  tree(b, 50, -4, 11);
+  LANDMARKS[landmark](b);
+  for (const [x, y] of b.scatter(oval(4, 12, 56, 20), 24, 13)) b.at(x, y, 0.9, 0, () => house(b, walls, roof));
 }
 
-function roundTree(b: Brush, x: number, y: number): void {
-  b.line(segment(x, y, x, y - 10), 3, '#583028');
-  b.solid(b.blob(x, y - 17, 11, 12), GREENS);
-}
-
-function marketTown(b: Brush, spired: boolean): void {
-  b.shadow(oval(4, 6, 68, 30), 0.5);
-  b.paint(b.blob(0, 0, 68, 30, 0.1), GREENS(0.7));
-  b.solid(rect(-9, -56, 20, 48), '#e8d0a8');
-  b.flat(poly(spired ? '-12 -56,1 -92,14 -56' : '-11 -54,-11 -66,-5 -66,-5 -61,7 -61,7 -66,13 -66,13 -54'), '#5868a8');
-  b.flat(oval(1, -45, 5), CREAM);
-  roundTree(b, -56, -2);
-  roundTree(b, 58, 0);
-  for (const [x, y] of points('-32 -8,30 -8,-44 14,44 16,-15 20,15 22'))
-    b.at(x, y, [1, b.random(0.9, 1.25)], 0, () => {
-      b.flat(rect(-13, -19, 26, 19), b.pick([CREAM, '#f8b8a0', CREAM, '#a8d8e0']));
-      b.paint(poly('-16 -18,-9 -31,9 -31,16 -18'), b.pick([RED, '#b85030', '#505898']));
-      for (const left of [-10, 5]) b.fill(rect(left, -14, 5, 6), '#304070');
-      b.fill(rect(-2.5, -10, 5, 10), '#883028');
-    });
-}
+const onTheBicycle = (b: Brush, draw: () => void) => b.at(338, 762, 1.1, 0.23, draw);
+const atHerHead = (b: Brush, draw: () => void) => b.at(-75, -353, 0.8, -0.4, draw);
 
 export default scene(
-  { colour: '#fff4c8', shade: '#30306c', ink: '#201830', from: -2.3 },
+  { colour: '#fff0b8', shade: '#30307c', ink: '#201830', from: -0.7 },
   {
-    hedgerows(b) {
-      b.fill(SHEET, GREENS(0.05));
-      for (const [x, y] of b.scatter(SHEET, 14)) b.flick(x, y, b.random(TAU), 16, 7, GREENS(b.random(0.15, 0.7)));
+    sky(b) {
+      sky(b, rect(-8, -8, 784, 230), ramp('#2888b8 #70c4cc #e8ecb8 #ffcc78'), { sun: [640, 96] });
+      const tones = ramp('#88a0c8 #e8d8d0 #fff8e0');
+      heapedCloud(
+        b,
+        [
+          [400, 130, 36],
+          [450, 156, 30],
+          [346, 160, 28],
+          [30, 150, 34],
+          [756, 172, 24],
+        ],
+        tones,
+      );
+      b.paint('-8 230!,-8 180!,140 186,300 170,440 184,580 172,776 182!,776 230!', '#a0a0c8', { edge: 0 });
+    },
+    sunflowerCompass(b) {
+      b.glow(640, 96, 190, '#ffb050', 0.7);
+      flower(b, 640, 96, 62, ['#f89818', '#ffd848', GOLD], { petals: 20, edge: 0.5 });
+      b.solid(oval(640, 96, 27), '#a05820');
+      [...'NESW'].forEach((quarter, i) => {
+        b.at(640, 96, 1, (i * PI) / 2, () => {
+          b.flat(poly('0 0,-8 -8,0 -64'), i ? SLATE : TILE, 0.6);
+          b.flat(poly('0 0,8 -8,0 -64'), CREAM, 0.6);
+        });
+        write(b, quarter, ...polar(640, 101, ((i - 1) * PI) / 2, 75), 15, {
+          font: 'sign',
+          align: 'centre',
+          colour: '#702830',
+        });
+      });
     },
     counties(b) {
-      for (const { at, colour, crops } of COUNTIES)
-        times(3, (row) =>
-          times(3, (column) =>
-            b.at(
-              at[0] + 66 + column * 126,
-              at[1] + 80 + row * 160 + b.jitter(8),
-              b.random(0.94, 1.04),
-              b.jitter(0.17),
-              () => seedPacket(b, nth(crops, row + column), colour),
-            ),
+      ROWS.forEach((fields, row) => {
+        const slope = loft(nth(CRESTS, row), nth(CRESTS, row + 1));
+        b.haze(HAZE, nth([0.3, 0.16, 0.06, 0, 0], row), () => {
+          fields.forEach(([end, county, crop], i) => {
+            const start = fields[i - 1]?.[0] ?? 0.025;
+            const land: Surface = (u, v) => {
+              const across = lerp(start, end, u);
+              return slope(
+                across + (v - 0.5) * (across - 0.55) * 0.09 + 0.012 * Math.sin(v * PI) * (row % 2 ? 1 : -1),
+                v,
+              );
+            };
+            if (i === 0) b.paint(patch(slope), GREENS(0.5), { edge: 0 });
+            b.seeded(`${row} ${i}`, () => (crop ? packetField(b, land, county, crop) : nurseryField(b, land, county)));
+            times(5, (_, t) => b.shadow(patch(land, 0, 0.72 + t * 0.22, 1, 0.28 - t * 0.22), 0.07));
+            hedgerow(
+              b,
+              times(26, (_, v) => land(0, v)),
+            );
+          });
+          hedgerow(
+            b,
+            times(200 - row * 16, (_, u) => slope(u, 0)),
+          );
+        });
+      });
+    },
+    river(b) {
+      const course = curve('310 300,262 274,230 316,254 372,200 422,90 418,-10 412');
+      const water = ribbon(course, (t) => 4 + t * 18);
+      b.key(water, 3, GREENS(0.15));
+      b.paint(water, '#48b4dc', { vary: 0.5, edge: 0 });
+      const mere = '400 900,430 846,560 796,680 780,790 764,790 900';
+      b.paint(mere, (x, y) => mix('#2880b8', '#a8e0e0', 0.5 + 0.5 * noise(x, y, 60, 8)), { vary: 0.3 });
+    },
+    road(b) {
+      const roads = [ROAD, '424 250,340 255,250 252,170 232,140 216', '130 214,106 262,104 296,170 310,196 350'].map(
+        (course) => ribbon(course, (_, __, y) => y / 24 - 4),
+      );
+      for (const chalk of roads) b.key(chalk, 4, GREENS(0.1));
+      for (const chalk of roads) b.paint(chalk, '#fff0d0', { edge: 0, vary: 0.12 });
+      for (const [x, y] of points(
+        '200 186,300 204,724 200,748 198,770 250,372 270,350 280,392 350,30 318,756 446,610 596,762 590,548 690,600 800',
+      ))
+        b.haze(HAZE, 0.3 * step(330, 180, y), () => tree(b, x, y, 3 + y / 46));
+      times(7, (i) => tree(b, 350 + b.jitter(8), 690 + i * 22, 15));
+    },
+    wood(b) {
+      for (const [x, y] of b.scatter(
+        '270 310,330 284,376 310,400 400,470 450,460 560,480 620,400 620,300 520,270 440',
+        23,
+        17,
+      ))
+        b.haze(b.pick([GREENS(0), '#185868', '#405818']), 0.45, () => tree(b, x, y, b.random(11, 15)));
+    },
+    towns(b) {
+      b.haze(HAZE, 0.12, () => {
+        b.at(136, 204, 0.62, 0, () => town(b, 'windmill', [CREAM], '#d8a050'));
+        b.at(526, 214, 0.62, 0, () => town(b, 'castle', [CREAM, '#f0d0a0'], SLATE));
+      });
+      b.at(700, 292, 0.86, 0, () => town(b, 'marketHall', ['#e88058', '#f0a878', CREAM], SLATE));
+      b.at(192, 380, 0.86, 0, () => town(b, 'spire', [CREAM, '#f8b8b8'], TILE));
+      b.at(546, 540, 1.1, 0, () => town(b, 'minster', [CREAM, '#f8d070', '#a8d8e0'], TILE));
+    },
+    morningLight(b) {
+      const valley = near(330, 560, 190, 200);
+      b.blend('multiply', () => b.wash(SHEET, (x, y) => fade('#305090', 0.34 * valley(x, y))));
+      const sunward = near(660, 150, 380, 260);
+      b.blend('screen', () => b.wash(SHEET, (x, y) => fade('#ff9830', 0.26 * sunward(x, y) * step(170, 210, y))));
+    },
+    title(b) {
+      const band = curve('40 78,130 54,230 62,330 44');
+      for (const tail of ['10 74!,50 68!,56 102!,16 112!,26 92!', '318 38!,362 34!,348 52!,368 66!,324 72!'])
+        b.solid(tail, TILE);
+      b.solid(ribbon(band, 36), CREAM, { depth: 7 });
+      writeAlong(b, 'The Four Counties', move(band, 0, 8), 26, { font: 'italic', colour: '#702830' });
+      for (const [x, y] of points('440 44,500 76,250 124,130 124'))
+        b.at(x, y, [1, b.random(0.45, 1)], b.jitter(0.9), () => {
+          b.fill('14 0!,6 -4!,0 -14,-16 -22!,-6 -3!,-26 -5!,-13 1!,-25 8!,-5 4!,-12 21!,2 13,7 3!', '#202c60');
+          b.dot(9, 1, 2.2, TILE);
+        });
+    },
+    hill(b) {
+      const lane = loft(BROW, VERGE);
+      b.paint(patch(lane), (x, y) => mix('#e0b080', '#fff0cc', 0.6 + 0.5 * noise(x, y - x / 4, 120, 10)), {
+        flow: 0.24,
+        edge: 0,
+      });
+      for (const v of [0.28, 0.36, 0.66, 0.74])
+        b.cut(
+          times(30, (_, u) => lane(u, v)),
+          3.4,
+          '#c09880',
+          0.6,
+        );
+      times(40, () => pebble(b, ...lane(b.random(), b.random(0.1, 1)), b.random(1.5, 4), '#e0c0a0'));
+      times(110, (_, t) => tuft(b, ...along(BROW, t), b.random(14, 28), { tones: GREENS, wind: -0.4 }));
+      times(40, (_, t) =>
+        flower(b, ...polar(...along(BROW, t), -1.57, b.random(4, 20)), 4.4, [b.pick([CREAM, TILE, GOLD]), GOLD]),
+      );
+      turf(b, [...curve(VERGE), [776, 990], [-8, 990]], GREENS, { blade: [16, 30], wind: -0.4 });
+      onTheBicycle(b, () => {
+        for (const hub of [-138, 138]) b.shadow(ribbon(arc(hub - 34, 106, 78, 17, 0, TAU, 50), 7), 0.45);
+        b.shadow('-170 110,-60 104,60 104,100 112,0 126,-40 150,-200 150', 0.4);
+      });
+    },
+    signpost(b) {
+      b.shadow(poly('706 940,716 946,620 968,590 968'), 0.4);
+      b.solid(rect(704, 786, 13, 160), CREAM);
+      b.solid(oval(710.5, 780, 9), TILE);
+      for (const [side, y, place] of [
+        [1, 808, 'MARLBY'],
+        [-1, 838, 'CRADWELL'],
+      ] as const)
+        b.at(704, y, 1, side * 0.06, () => {
+          b.solid(poly(`${-side * 30} -12,${side * 46} -12,${side * 58} 0,${side * 46} 12,${-side * 30} 12`), CREAM, {
+            depth: 3,
+          });
+          write(b, place, side * 10, 5, 14, { font: 'sign', align: 'centre', fit: 70 });
+        });
+    },
+    dust(b) {
+      heapedCloud(
+        b,
+        [
+          [30, 776, 20],
+          [70, 794, 17],
+          [104, 808, 12],
+          [132, 818, 7],
+        ],
+        ramp('#c8a8a0 #f8e4c8 #fffbe8'),
+        { density: 0.85 },
+      );
+    },
+    farLimbs(b) {
+      onTheBicycle(b, () => {
+        drapery(b, '50 -184!,100 -176,152 -168!,150 -148!,96 -144,46 -146!', STOCKING);
+        b.at(158, -158, 0.74, -1.36, () => lacedBoot(b));
+      });
+    },
+    bicycle: (b) => onTheBicycle(b, () => seedRoundBicycle(b, { spinning: true })),
+    dot(b) {
+      onTheBicycle(b, () => {
+        for (const string of [
+          '-92 -214,-130 -232,-166 -222,-204 -240,-240 -228',
+          '-92 -214,-124 -246,-160 -252,-190 -276',
+        ])
+          drapery(
+            b,
+            ribbon(string, (t) => 5 + 7 * t + 3 * Math.sin(t * 14)),
+            LINEN,
+            { tone: 0.2 },
+          );
+        bareLimb(b, '-14 -280!,14 -262,48 -241,62 -240,73 -232,72 -220,60 -217,46 -226,16 -236,-24 -254!', [
+          '62 -232,66 -226,65 -218',
+          '56 -230,60 -224,58 -218',
+        ]);
+        healedBurn(b, 40, -237, 9);
+        drapery(b, '-56 -308,-34 -302,-4 -280!,-20 -250!,-52 -268', CORNFLOWER, {
+          folds: ['-46 -296,-30 -280,-12 -270'],
+          breadth: 5,
+        });
+        drapery(b, '-8 -284,2 -277,-4 -260,-15 -247,-25 -253,-16 -267', CORNFLOWER, { tone: 0.2 });
+        drapery(b, '40 -152!,92 -130,146 -102!,138 -84!,84 -98,30 -114!', STOCKING);
+        b.at(148, -90, 0.78, -1.2, () => lacedBoot(b));
+        drapery(
+          b,
+          '30 -186!,66 -190,76 -176!,72 -164,80 -150!,70 -138,74 -122!,60 -114,58 -98!,42 -96,32 -82!,14 -88,-2 -80!,-14 -94!',
+          LINEN,
+          {
+            folds: ['30 -160,56 -152,84 -150', '26 -144,50 -130,78 -120', '20 -130,40 -110,60 -94'],
+            breadth: 5,
+            tone: 0.2,
+          },
+        );
+        drapery(
+          b,
+          '-90 -218!,-32 -222!,-4 -200,32 -194,60 -188!,58 -168,64 -150,52 -128,42 -108,20 -98,-6 -92,-34 -98,-62 -94!,-50 -122,-56 -148!,-88 -156,-102 -182',
+          CORNFLOWER,
+          {
+            folds: [
+              '70 -164,10 -178,-50 -206',
+              '60 -128,0 -152,-74 -200',
+              '30 -94,-20 -132,-84 -176',
+              '-14 -86,-34 -120,-56 -152',
+            ],
+            breadth: 9,
+            flow: rays(-110, -230),
+          },
+        );
+        drapery(b, '-58 -216!,-30 -222!,0 -204,40 -200!,30 -180,30 -160,10 -150,-8 -138!,-34 -170', LINEN, {
+          folds: ['36 -172,-6 -190,-40 -218', '10 -144,-24 -180,-50 -216'],
+          breadth: 6,
+          tone: 0.18,
+          flow: 0.6,
+        });
+        atHerHead(b, () => dotsNeck(b));
+        drapery(
+          b,
+          '-82 -304!,-50 -298!,-40 -312!,-26 -288,-14 -264,-22 -242,-30 -216!,-90 -212!,-98 -250,-102 -286',
+          CORNFLOWER,
+          { folds: ['-88 -270,-80 -240,-78 -208'] },
+        );
+        drapery(b, '-52 -278!,-22 -284!,-12 -264,-20 -242,-29 -218!,-56 -216!,-50 -250', LINEN, {
+          folds: ['-30 -258,-36 -236,-40 -212'],
+          breadth: 5,
+          tone: 0.2,
+        });
+        drapery(b, ribbon('-40 -310,-30 -297,-24 -282', 7), LINEN, { tone: 0.2 });
+        drapery(b, '-92 -221!,-28 -226!,-28 -215!,-92 -210!', LINEN, { tone: 0.2 });
+        bareLimb(b, '-50 -252!,-22 -238,16 -220,30 -221,42 -215,44 -203,36 -197,24 -199,13 -205,-24 -211,-64 -226!', [
+          '33 -213,38 -207,37 -198',
+          '27 -211,31 -205,30 -198',
+          '22 -208,25 -204,24 -199',
+        ]);
+        drapery(b, '-103 -282,-97 -298,-82 -305!,-64 -282,-42 -252!,-68 -226!,-92 -250', CORNFLOWER, {
+          folds: ['-86 -276,-76 -254,-58 -236', '-70 -278,-62 -262,-48 -250'],
+          breadth: 5,
+          tone: 0.06,
+        });
+        drapery(b, '-46 -257,-36 -249,-46 -232,-60 -219,-71 -227,-58 -240', CORNFLOWER, { tone: 0.22 });
+        drapery(b, ribbon('-82 -304,-62 -290,-50 -274', 8), LINEN, { tone: 0.2 });
+        for (const collar of [
+          '-81 -310!,-66 -304,-50 -298!,-58 -287,-74 -289,-87 -300!',
+          '-42 -317!,-43 -306,-50 -298!,-36 -297,-34 -309!',
+        ])
+          drapery(b, collar, LINEN, { tone: 0.25 });
+        atHerHead(b, () =>
+          dotsHead(b, {
+            mood: 'laughing',
+            fallen: [
+              '-44 10,-76 0,-100 4,-128 -12,-150 -8',
+              '-50 18,-78 9,-100 13,-134 -2',
+              '-50 28,-78 18,-98 22,-120 14',
+              '-40 -4,-68 -8,-92 -4,-118 -20',
+            ],
+          }),
+        );
+      });
+      b.detail('bicycle', rect(90, 310, 520, 590));
+    },
+    flyingSeeds(b) {
+      for (const trail of ['190 510,176 480,150 452', '170 506,140 500,116 530'])
+        times(14, (_, t) =>
+          b.at(...polar(...along(trail, t), b.random(TAU), t * 16), 1, b.random(PI), () =>
+            b.flat(oval(0, 0, 3, 1.7), b.pick([CREAM, GOLD]), 0.5),
           ),
         );
     },
-    river(b) {
-      const course = curve('380 -10,392 100,372 260,390 480,376 700,394 860,380 970');
-      b.paint(
-        ribbon(course, (t) => 18 + t * 16),
-        '#38a8dc',
-        { flow: PI / 2, vary: 0.35 },
-      );
-    },
-    hill(b) {
-      const meadow = '150 400,250 320,420 284,570 340,610 520,600 680,520 716,380 680,220 600,140 500';
-      b.shadow(move(meadow, 5, 7), 0.5);
-      b.paint(meadow, (x, y) => mix('#fcf0a0', '#88c858', step(40, 260, distance([x, y], [400, 470]))), {
-        flow: 0.42,
-        vary: 0.2,
-      });
-      b.carve(meadow, { flow: 0.42, gap: 13, length: 70, width: 0.2, colour: GREENS(0.6) });
-      for (const [x, y] of b.scatter(grow(meadow, 0.92), 34))
-        if (distance([x, y], [400, 500]) > 130)
-          flower(b, x, y, 7, [b.pick([CREAM, RED]), GOLD], { petals: 6, edge: 0.4 });
-      for (const [x, y] of points('548 372,572 392,538 402,586 470,594 500,570 492,584 640,500 340'))
-        roundTree(b, x, y);
-    },
-    road(b) {
-      const width = (_: number, x: number, y: number) => 22 + 26 * step(280, 60, distance([x, y], [380, 610]));
-      b.shadow(move(ribbon(ROAD, width), 4, 6), 0.55);
-      b.paint(ribbon(ROAD, width), '#fffaec', { edge: 1.6, vary: 0.08 });
-      times(130, (_, t) => b.flick(...along(ROAD, t), heading(ROAD, t), 11, 2.4, '#d87860'));
-    },
-    towns(b) {
-      points('130 180,610 160,112 410,664 770,236 850').forEach(([x, y], i) =>
-        b.at(x, y, 1.05, 0, () => marketTown(b, i % 2 === 0)),
-      );
-    },
-    flyingSeeds(b) {
-      for (const trail of ['330 440,300 396,262 366', '346 436,336 380,304 340', '366 430,378 370,356 318'])
-        times(6, (i, t) =>
-          flower(b, ...along(curve(trail), t), 3 + t * 9, [nth(['#f05890', '#f88020', '#8858d0'], i), GOLD], {
-            petals: 7,
-            edge: 0.5,
-          }),
+    verge(b) {
+      for (const [x, y] of points('680 966,720 956,756 964,640 976')) tuft(b, x, y, 54, { tones: GREENS });
+      for (const [x, y] of points('690 972,750 968')) wildFlower(b, 'poppy', x, y, 76, { stems: 4 });
+      for (const [x, y] of b.scatter('-8 856,110 886,300 940,560 956,600 980,-8 980', 30, 22)) {
+        const radius = lerp(12, 25, step(850, 970, y)) * b.random(0.8, 1.15);
+        times(2, () =>
+          leaf(b, x, y + radius, b.random(-3, 0), radius * 1.9, GREENS(b.random(0.2, 0.8)), { width: 0.26 }),
         );
-    },
-    signpost(b) {
-      b.solid(rect(222, 400, 7, 100), CREAM);
-      times(3, (i) =>
-        b.at(225, 410 + i * 17, [i % 2 ? -1 : 1, 1], b.jitter(0.15), () => {
-          b.flat(poly('0 -6,36 -6,45 0,36 6,0 6'), CREAM);
-          times(5, (letter) => b.fill(rect(6 + letter * 6, -2, 4, 4), b.ink));
-        }),
-      );
-    },
-    compass(b) {
-      b.shadow(oval(388, 906, 46), 0.5);
-      b.flat(oval(384, 900, 46), '#204888');
-      flower(b, 384, 900, 42, [GOLD, '#f89020', '#683020'], { petals: 16, edge: 0.5 });
-      times(4, (i) => b.at(384, 900, 1, (i * PI) / 2, () => b.flat(poly('-7 -7,0 -54,7 -7,0 0'), i ? CREAM : RED)));
-    },
-    dotOnTheBicycle(b) {
-      b.at(396, 558, 1.6, 0.4, () => {
-        b.shadow(oval(2, 38, 96, 6), 0.4);
-        for (const hub of [-55, 55])
-          for (const radius of [16, 22, 27]) b.cut(arc(hub, 0, radius, radius, radius, radius + 3.4), 1.2, GREENS(0.2));
-        for (const y of [-18, -2, 14, 28]) b.flick(-100, y, PI, b.random(30, 50), 2.6, CREAM, 0);
-        redBicycle(b);
-        b.line(poly('-55 0,-86 -41,-26 -43,-56 -41,-55 0'), 1.6);
-        wood(b, rect(-92, -72, 44, 30), '#985028');
-        times(6, (i) => {
-          const [x, y] = [-89 + (i % 3) * 13, i > 2 ? -56 : -69];
-          b.flat(rect(x, y, 12, 11), '#e0a058', 0.5);
-          b.dot(x + 6, y + 5.5, 1.4);
-        });
-        figure(
-          b,
-          { ...VARIANTS.dotUnladen, apron: undefined, legs: { ...CAST.dot.legs, hem: 0.72, stockings: CREAM } },
-          {
-            at: [-24, -64],
-            on: 'seat',
-            size: 185,
-            pose: 'sit',
-            facing: 76,
-            expression: 'laugh',
-            wind: -0.9,
-            shadow: false,
-            head: { turn: -38, nod: -14 },
-            leftHand: [26, -92],
-            rightHand: { to: [17, -88], nearer: 10 },
-            between: () => metalRod(b, '35 -56,34 -80,28 -90,12 -88', 3.4, METALS.tin),
-            adjust: { lean: -6, leftFoot: { at: [9, 16, 47], heel: -40 }, rightFoot: { at: [-12, 6, 44], heel: -40 } },
-          },
-        );
-      });
-      b.detail('bicycle', rect(250, 302, 304, 354));
+        b.pick([
+          () => flower(b, x, y, radius * 1.15, ['#e02c24', '#f86040', '#281838'], { petals: 5, edge: 0.6, tilt: 0.8 }),
+          () => flower(b, x, y, radius, [CREAM, GOLD], { petals: 15, edge: 0.4, tilt: 0.75 }),
+          () =>
+            flower(b, x, y, radius * 0.85, ['#3060d8', '#70a0f8', '#402880'], { petals: 10, notched: true, edge: 0.4 }),
+        ])();
+      }
     },
   },
 );
