@@ -1,62 +1,77 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { inOilskins } from '../cast/variants';
+import { inOilskins, VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
+import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp } from '../medium/colour';
+import { mix, ramp, type Colour } from '../medium/colour';
 import { near } from '../medium/fields';
-import { cos, lerp, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, floor, fract, lerp, min, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  arc,
-  between,
-  curve,
-  heading,
-  loft,
-  move,
-  oval,
-  patch,
-  points,
-  polar,
-  rect,
-  ribbon,
-  shape,
-  type Point,
-  type Surface,
-} from '../medium/shapes';
+import { along, arc, curve, move, oval, points, polar, rect, ribbon, shape, type Point } from '../medium/shapes';
 import { flock, flyingBird } from '../motifs/birds';
 import { streak } from '../motifs/clouds';
-import { net, rope } from '../motifs/rope';
-import { ripples, swell } from '../motifs/sea';
-import { sky } from '../motifs/sky';
-import { foam, surf } from '../motifs/surf';
-import { tuft, turf } from '../motifs/turf';
-import { view } from '../places/view';
-import { clinkerBoat } from '../props/clinker-boat';
-import { spreadWing } from '../props/spread-wing';
-import { trawler } from '../props/trawler';
+import { glitter, ripples } from '../motifs/sea';
+import { sun } from '../motifs/sky';
+import { smoke } from '../motifs/smoke';
+import { surf } from '../motifs/surf';
+import { turf } from '../motifs/turf';
+import { view, type Spot } from '../places/view';
+import { Diorama, stance, type Touch } from '../props/diorama';
+import { berthed, fittedBoat, grained, lugRig, seated } from '../props/diorama-boat';
+import { seaway } from '../props/diorama-sea';
+import { drivenClouds } from '../props/driven-clouds';
 
-const DAWN = ramp('#28348c #6c58b0 #d878a8 #fca8a0 #ffe0b0');
-const SEA = ramp('#10185c #1c2c94 #2c58c0 #7c8cdc #f8b4c4 #fff4e8');
+const HORIZON = 236;
+const SUN: Point = [668, 196];
+/** The height of the gutting quay above the sea, in feet. */
+const QUAY = 10;
+const BAY = view({ eye: [0, 0, 20], target: [0, 20, 20], at: [384, HORIZON], scale: 45 });
+const DAWN = ramp('#2c48a8 #6480d0 #c8a8d8 #fcc0b0 #fff0c0');
+const CLOUD = ramp('#484098 #7860b0 #c888b8 #ffc8a8 #fff4d8');
+const SEA = ramp('#10185c #182c90 #2858bc #6888dc #e8b0cc #ffe8d8');
+const SUNLIT_SEA = ramp('#28308c #6858b0 #d888b0 #ffb898 #ffe8b8 #fffce8');
 const PLUMAGE = ramp('#5858a8 #b0a8d8 #fce0e0 #fffcf4');
 const FLANKS = ['#f8b8d0', '#b0ecd8', '#c8b8f4', '#d8e8f4'].map((sheen) =>
   ramp(['#101c60', '#20689c', sheen, '#fffcf4', '#e4e4f0', '#9090c8']),
 );
 const HERRING = shape('50 0!,40 -7,14 -11.5,-16 -9,-38 -3!,-38 3!,-14 10,16 12,40 7');
 const TAIL = shape('-36 -3!,-54 -13!,-47 0!,-54 13!,-36 3!');
-const SHORE = '-8 446,120 440,260 428,420 420,776 412';
+const SHORE = '-8 326,90 312,220 290,380 266,520 246';
+const RUST = '#d8642c';
 
-const netSides = loft(
-  '448 486,400 540,312 620,282 730,350 826,500 858',
-  '650 506,674 560,716 640,716 750,640 836,500 858',
+const set = new Diorama(BAY, {
+  sun: [1, 0.12, 0.42],
+  skylight: '#a8a0d8',
+  bounce: '#c0a0b8',
+  sunlight: '#e0a070',
+  focus: [0, 18, QUAY],
+  reach: 20,
+  air: (colour, { spot }) => mix(colour, '#f0c0d0', 0.4 * step(60, 900, spot[1])),
+});
+const TROUGH = stance([-0.3, 12.7, QUAY], 53);
+const HAULER = berthed(
+  { length: 22, beam: 7.6, freeboard: 2.8, colour: '#18a090', trim: '#f87860' },
+  { at: BAY.ground(150, 452), course: 12, heel: 9 },
+  set,
 );
-/** u runs down the bag and v round it. */
-const bag: Surface = (u, v) => {
-  const [x, y] = netSides(u, 0.5 - 0.5 * cos(v * PI));
-  return [x, y + 30 * sin(v * PI) * (1 - u ** 3)];
-};
+const LADEN = berthed(
+  { length: 18, beam: 6.4, freeboard: 2.2, colour: '#f8f0dc', trim: '#3878c8' },
+  { at: BAY.ground(700, 372), course: 215, heel: 5 },
+  set,
+);
+const TRAWLER = stance(BAY.ground(262, 338), -10, 0.74);
+
+const gutter = (seed: number, scarf: Colour, blouse: Colour): Person => ({
+  ...islander(seed, 'woman'),
+  hat: { kind: 'headscarf', cloth: scarf },
+  top: { cloth: blouse, rolledSleeves: true },
+  apron: { cloth: '#5c5848', bib: true },
+  shawl: undefined,
+  coat: undefined,
+});
 
 function herring(b: Brush, x: number, y: number, length: number, angle: number, tone = 0) {
   const flank = b.pick(FLANKS);
@@ -94,286 +109,464 @@ function splash(b: Brush, x: number, y: number, height: number) {
   surf(b, arc(x, y - 1, height * 0.32, height * 0.07, 0, PI), height * 0.06);
 }
 
-/** Bill to the right before it is turned. `sweep` runs from 0, wings spread, to 1, shut like an umbrella. */
-function gannet(b: Brush, x: number, y: number, scale: number, angle: number, sweep: number) {
+/** Plunging, with its bill to the right before it is turned. `spread` is 0 when it is shut like an umbrella. */
+function gannet(b: Brush, x: number, y: number, scale: number, angle: number, spread: number) {
   b.at(x, y, scale, angle, () => {
+    const edge = b.hairline * 0.7;
     for (const side of [-1, 1])
-      b.at(0, 0, [1, side], 0, () =>
-        b.at(6, 5, [1.02, lerp(1.15, 0.8, sweep)], PI / 2 + sweep * 1.05, () => spreadWing(b, PLUMAGE, '#1c1838')),
-      );
-    const body = shape('64 -5!,52 -10,34 -9,8 -15,-28 -12,-52 -6,-84 0!,-52 6,-28 13,8 16,34 9,52 9,64 5!');
+      b.at(0, 0, [1, side * lerp(0.62, 1.5, spread)], 0, () => {
+        const wing = shape('20 4!,16 20,2 31!,-50 33,-128 24!,-70 17,-36 12,-30 4!');
+        b.solid(wing, (u, v) => mix(PLUMAGE(side > 0 ? 0.7 : 1), '#201c40', step(-62, -68, u + 3 * sin(v * 2))), {
+          edge,
+          flow: 0,
+        });
+        times(7, (_, t) => b.flick(-6 - t * 12, lerp(27, 10, t), PI - 0.04, lerp(62, 22, t), 1, PLUMAGE(0.2)));
+      });
+    const body = shape('64 -4.5!,52 -8,34 -8,8 -12,-28 -10,-52 -5,-88 0!,-52 5,-28 10,8 13,34 8,52 8,64 4.5!');
     b.coat(body, (u, _, tone) => mix(PLUMAGE(0.78 + tone * 0.4), '#f8bc58', step(22, 50, u) * 0.85), {
       flow: 0,
       length: 8,
-      edge: b.hairline * 0.7,
+      edge,
     });
-    b.flat('60 -6!,76 -4,94 1!,76 4.5,60 6!', '#c8dcec');
-    b.line('52 3,70 1,92 1', 0.9);
-    b.flat('52 -3!,62 -7!,62 6!,59 0!', '#1c1838');
-    b.flat(oval(56.5, -2.6, 2.5), '#e8f8ff', 0.6);
-    b.dot(56.8, -2.6, 1.1);
-    for (const side of [-3, 3])
-      b.cut(
-        [
-          [-38, side],
-          [-60, side],
-        ],
-        4,
-        '#282848',
-      );
+    b.flat('60 -5!,76 -3.4,92 1!,76 4,60 5!', '#c8dcec');
+    b.line('52 3,70 1,90 1', 0.9);
+    b.fill('52 -3!,62 -6!,62 5!,59 0!', '#1c1838');
+    b.dot(56.5, -2.6, 1.5, '#e8f8ff');
   });
 }
 
+const staved =
+  (colour: Colour, hoops: Colour) =>
+  ({ u, w, front }: Touch) => {
+    if (front && min(abs(abs(w - 0.5) - 0.42), abs(abs(w - 0.5) - 0.22)) < 0.032) return hoops;
+    const stave = grained(
+      mix(colour, '#683838', 0.15 + 0.2 * noise(floor(u * 20) * 5, 0)),
+      floor(u * 20),
+    )({ u: w, w: fract(u * 20) * 0.4 });
+    return mix(stave, '#301830', 0.7 * step(0.42, 0.49, abs(fract(u * 20) - 0.5)));
+  };
+
+/** Where each stands on the quay, its height in feet, its colour and what is in it. */
+const BARRELS = [
+  [-8.4, 22.4, 2.5, '#e0a868', 'lid'],
+  [-6.4, 22, 2.5, '#c88850', 'lid'],
+  [-7.6, 19.6, 2.5, '#e8b878', 'salt'],
+  [-3.6, 20.6, 1.3, '#38a098', 'fish'],
+  [-5, 18.4, 1.3, '#d85848', 'fish'],
+  [-6, 16.2, 1.3, '#58a060', 'fish'],
+  [8.2, 19.6, 2.5, '#d89858', 'salt'],
+  [3.35, 10.1, 2.5, '#e0a060', 'lid'],
+  [1.55, 9.35, 2.5, '#c88850', 'fish'],
+] as const;
+
+/** Along the trough from the far end: who, where, and how high a box she stands on. */
+const CREW = [
+  [gutter(11, '#f8f0e0', '#38887c'), 11.6, 2.2, 0],
+  [gutter(5, '#e84850', '#5868b8'), 9, 2.2, 0],
+  [gutter(21, '#48b0a8', '#b04878'), 6.4, 2.2, 0],
+  [gutter(8, '#f088a8', '#3868a8'), 8.2, -2.4, 0],
+  [CAST.grannyYule, 3.4, 2.25, 1.1],
+  [{ ...VARIANTS.idaInApron, hands: { left: '#faf3e2', right: '#faf3e2' } }, 0.5, 2.25, 0],
+] as const;
+
 export default scene(
-  { colour: '#ffe0d0', shade: '#383c9c', ink: '#161440', from: -2.7 },
+  { colour: '#ffe0c8', shade: '#383c9c', ink: '#161440', from: -0.5 },
   {
     dawn(b) {
-      sky(b, rect(-8, -8, 784, 390), DAWN);
-      b.at(384, 180, 1, -0.16, () => {
-        for (const [x, y] of b.scatter(rect(-420, -210, 840, 370), 250, 62))
-          streak(b, x, y, b.random(190, 320), b.random(16, 30), DAWN(y > 30 ? 0.42 : 0.7 + y / 800), '#ffc8b0');
+      const glow = near(...SUN, 360, 190);
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => DAWN((y / HORIZON) * 0.66 + glow(x, y) * 0.3),
+        cloud: (tone, x, y) => CLOUD(tone * 0.85 + glow(x, y) * 0.3),
+        cover: (x, y) => 0.06 - 0.2 * glow(x, y),
+        from: 1.1,
+        slant: 0.22,
+        stretch: 3.2,
       });
-      flock(b, rect(20, 200, 420, 90), { gap: 44, span: 13, colour: '#fff8f0' });
+      sun(b, ...SUN, 19);
+      for (const [x, y, width] of [
+        [720, 214, 170],
+        [616, 222, 130],
+        [640, 150, 170],
+      ] as const)
+        streak(b, x, y, width, 7, CLOUD(0.52), '#fff4d0');
     },
-    longSand(b) {
-      b.solid('-8 380!,-8 300!,70 282,170 304,300 326,500 340,776 330!,776 380!', '#9468b0', { edge: 0 });
-      turf(
-        b,
-        shape('-8 400!,-8 330!,110 326,260 336,420 346,776 350!,776 400!'),
-        ramp('#305c68 #58906c #a8b870 #f8dc98'),
-        { blade: [3, 6], flowers: ['#fff', '#f890b0'] },
-      );
-      b.paint(
-        '-8 460!,-8 366!,90 370,200 362,262 356,290 340!,314 342!,330 362,480 370,776 372!,776 460!',
-        (x, y) => mix('#fff4e0', '#f4b8b8', 0.35 + 0.5 * noise(x, y, 110, 14)),
-        { edge: 0, vary: 0.05 },
-      );
-      for (const [x, y] of b.scatter(rect(-8, 360, 784, 14), 22, 12))
-        if (x < 262 || x > 332) tuft(b, x, y, b.random(9, 16));
-      b.shade(ribbon(SHORE, 26), 0.25, { flow: 0, colour: '#c05890' });
-      for (const rut of ['296 342,276 366,238 392,222 432', '308 342,294 370,264 396,254 428'])
-        b.fill(
-          ribbon(rut, (t) => 2 + t * 3),
-          '#8c587c',
+    trawler() {
+      const rusted =
+        (paint: Colour, share: number) =>
+        ({ x, y }: Touch) =>
+          mix(paint, RUST, share * step(-0.6, 0.5, noise(x, y, 30, 18) + 0.5 * noise(x, y, 4, 30)));
+      const plating = (side: number, u: number, w: number) =>
+        TRAWLER(lerp(-25 - w * 4, 28 + w, u), side * 6.5 * (1 - abs(u * 2 - 1) ** 3.4), w * (4 + 16 * (u - 0.42) ** 2));
+      const fine = { edge: 0.55, sheer: 2 };
+      for (const side of [-1, 1])
+        set.surface(
+          (u, w) => plating(side, u, w),
+          [30, 3],
+          (touch) => (abs(touch.w - 0.82) < 0.04 ? '#f0c898' : rusted('#34304c', 0.9)(touch)),
+          { edge: 0.7 },
         );
-      times(11, (i, t) =>
-        b.dot(...along(move(curve('300 348,285 368,251 394,238 428'), (i % 2) * 4 - 2, 0), t), 1 + t * 0.8, '#8c587c'),
+      set.surface((u, w) => plating(w * 2 - 1, u, 0.92), [30, 1], '#e8c8a0', { edge: 0.5 });
+      set.box(TRAWLER, [-18, -3, 3], [-5, 3, 7.4], rusted('#8c6858', 0.8), fine);
+      set.box(TRAWLER, [-5, -3, 3], [2.5, 3, 14], rusted('#fff0dc', 0.35), fine);
+      set.box(TRAWLER, [-5.6, -3.5, 14], [3.1, 3.5, 14.7], '#34304c', fine);
+      times(3, (i) => set.box(TRAWLER, [i * 2.3 - 4.4, -3.1, 10.4], [i * 2.3 - 2.8, 0, 12.8], '#38487c', fine));
+      set.tube(
+        [TRAWLER(-10, 0, 7), TRAWLER(-11, 0, 21)],
+        2.7,
+        (touch) => (touch.u > 0.8 ? '#34304c' : rusted('#f0b860', 0.6)(touch)),
+        fine,
       );
-    },
-    sea(b) {
-      const water = [...curve(SHORE), ...points('776 968,-8 968')];
-      swell(b, water, SEA, {
-        size: 170,
-        steep: 1.2,
-        whitecaps: 0.2,
-        tone: (x, y) => 0.24 * near(120, 520, 260, 170)(x, y),
-      });
-      b.fill(ribbon(move(curve(SHORE), 0, 7), 16), '#68d8d0', 0.7);
-      surf(b, SHORE, 4);
-    },
-    shoal(b) {
-      b.haze('#2848b0', 0.5, () => {
-        for (const [x, y, size] of b.recede('-10 690,150 620,330 600,330 960,-10 970', [34, 76], [1.3, 0.5]))
-          herring(b, x, y, size, 2.9 + 0.4 * noise(x, y, 140));
-      });
-    },
-    trawler(b) {
-      b.shadow(oval(130, 488, 112, 9), 0.5);
-      trawler(b, 128, 482, 226, { casks: 2 });
-      b.detail('trawler', rect(8, 338, 304, 154));
-    },
-    boat(b) {
-      const crew = [
-        [inOilskins(islander(9, 'man'), 'olive'), [690, 650], -52, 0.62, 'talk'],
-        [CAST.lowrie, [574, 636], -58, 0.36, 'surprised'],
-        [inOilskins(islander(4, 'man'), 'tan'), [398, 612], 52, 0, 'laugh'],
-      ] as const;
-      const grips: (readonly [Point, number])[] = [];
-      clinkerBoat(
-        b,
-        view({ at: [740, 690], scale: 44, yaw: -14, pitch: 5, distance: 40 }),
-        { length: 20, beam: 7, freeboard: 4.3, colour: '#147c78', trim: '#f06858' },
-        {
-          heel: 6,
-          aboard: () => {
-            for (const [person, at, facing, share, expression] of crew) {
-              const grip: Point = [at[0] + Math.sign(facing) * 48, at[1] - 216];
-              const { hand } = figure(b, person, {
-                at,
-                size: 345,
-                pose: 'haul',
-                facing,
-                above: -4,
-                rightHand: grip,
-                leftHand: [grip[0] + Math.sign(facing) * 10, grip[1] + 12],
-                expression,
-                head: { turn: -facing * 0.42, nod: 18 },
-                shadow: false,
-              });
-              grips.push([hand, share]);
-            }
-          },
-        },
-      );
-      for (const [hand, share] of grips) {
-        const gathered: Surface = (u, v) => between(hand, bag(0.02, share + u * 0.38), v);
-        net(b, gathered, 5, 4, { colour: '#a04830', width: 1.8 });
-        for (const u of [0, 1]) rope(b, [hand, gathered(u, 1)], 5, '#d8884c');
+      for (const [x, height] of [
+        [20, 29],
+        [-21, 21],
+      ] as const) {
+        set.tube([TRAWLER(x, 0, 4), TRAWLER(x - 0.5, 0, height)], 0.55, '#c88c48', fine);
+        for (const foot of [x * 1.42, x * 0.1])
+          set.tube([TRAWLER(x - 0.5, 0, height - 1), TRAWLER(foot, 0, abs(foot) > 9 ? 7.5 : 14.5)], 0.14, '#302848', {
+            edge: 0,
+          });
       }
-      surf(b, '380 690,560 716,776 722', 6);
-    },
-    catch(b) {
-      const outline = patch(bag, 0, 0, 1, 1, 40);
-      foam(b, rect(180, 780, 596, 190), '300 800,400 860,520 872,700 820', { reach: 60 });
-      b.shadow(move(outline, 22, 14), 0.6);
-      b.fill(outline, '#242468');
-      const { tone } = b.form(outline);
-      for (const [x, y] of b.shuffle(b.scatter(patch(bag, 0.05, 0.14, 0.86, 0.72), 30, 17))) {
-        const lie = lerp(1.7, 0.2 + (500 - x) / 240, step(480, 700, y)) + 0.9 * noise(x, y, 110) + b.jitter(0.2);
-        herring(
-          b,
-          x,
-          y,
-          b.random(88, 112) * lerp(0.75, 1.05, step(460, 700, y)),
-          lie + (b.chance(0.4) ? PI : 0),
-          tone(x, y) * 0.35 - 0.03,
+      set.surface((u, w) => TRAWLER(-21.6 - w * lerp(8, 4, u), 0, lerp(9, 19 - w * 2, u)), [2, 2], '#b85030', fine);
+      for (const x of [7.6, 13])
+        set.turned(
+          stance(TRAWLER(x, -4, 4.2), 0, 1.75),
+          '0.8 0,1 1.25,0.8 2.5!,0 2.5',
+          ({ w }) => (abs(abs(w - 0.38) - 0.2) < 0.035 ? '#141830' : '#2058e0'),
+          { edge: 0.8, sheer: 1 },
         );
-      }
     },
-    net(b) {
-      const lit = near(450, 640, 250, 220);
-      b.shade(patch(bag, 0, 0, 1, 1, 40), (x, y) => 0.75 * step(0.75, 0.2, lit(x, y)), { colour: '#5040a8', gap: 4 });
-      for (const lay of [-1, 1])
-        times(26, (i) => {
-          const twine = times(60, (_, u): Point => [u, (i - (lay > 0 ? 13 : 0)) / 12 + lay * u * 1.1])
-            .filter(([, v]) => v >= 0 && v <= 1)
-            .map(([u, v]) => bag(u, v));
-          if (twine.length < 5) return;
-          b.line(twine, 2.5, '#582030');
-          b.line(move(twine, -0.5, -0.5), 1, '#e88850');
-        });
-      for (const edge of [
-        times(40, (_, u) => bag(u, 0)),
-        times(40, (_, u) => bag(u, 1)),
-        times(40, (_, v) => bag(0, v)),
-      ])
-        rope(b, edge, 6, '#d8884c');
-      for (const v of [0, 1]) {
-        const edge = times(40, (_, u) => bag(u, v));
-        for (const t of [0.1, 0.22, 0.34, 0.46, 0.58])
-          b.at(...along(edge, t), 1, heading(edge, t), () =>
-            b.solid('-11 -9!,0 -11,11 -9!,11 9!,0 11,-11 9!', '#f89838'),
+    boats() {
+      fittedBoat(set, HAULER);
+      fittedBoat(set, LADEN);
+      lugRig(set, LADEN, { sheet: -20 });
+    },
+    sea() {
+      const path = near(SUN[0], HORIZON, 190, 420);
+      const boil = near(160, 486, 130, 30);
+      const shoal = (x: number, y: number) => step(50, 0, y - 326 + x * 0.15) * step(560, 380, x);
+      seaway(set, {
+        foot: 720,
+        swell: 0.4,
+        colour: (tone, { x, y }) =>
+          mix(mix(SEA(tone - 0.05), SUNLIT_SEA(tone), path(x, y) * 1.25), '#70e0d0', shoal(x, y) * 0.6),
+        foam: PLUMAGE,
+        boats: [LADEN, HAULER],
+        broken: ({ x, y }) => boil(x, y),
+        mirror: 0.6,
+      });
+    },
+    quay(b) {
+      times(12, (row) => {
+        for (let x = -15 - b.random(2); x < 15;) {
+          const [width, north] = [b.random(1.6, 3), 8 + row * 1.6];
+          const stone = mix(b.pick(['#a87068', '#806880', '#b89878', '#887c80']), '#786098', b.random(0.4));
+          const wet = ({ spot }: Touch) =>
+            mix(
+              mix(stone, '#503868', 0.2 * noise(spot[0], spot[1], 0.5)),
+              '#b8c8f8',
+              0.6 * step(0.45, 0.52, noise(spot[0], spot[1], 2.6, 1.8)),
+            );
+          if (north < 25 + x * 0.2)
+            set.box(stance([x, north, QUAY]), [0, 0, -1], [width - 0.06, 1.54, b.jitter(0.03)], wet, { edge: 0.7 });
+          x += width;
+        }
+      });
+    },
+    trough() {
+      for (const y of [-1.7, 1.55])
+        times(3, (i) =>
+          set.box(TROUGH, [-7, y, 0.8 + i * 0.62], [13, y + 0.15, 1.4 + i * 0.62], grained('#885848', i + y)),
+        );
+      set.box(TROUGH, [12.9, -1.7, 0.8], [13.05, 1.7, 2.64], grained('#c08858'));
+      set.box(TROUGH, [-7, -1.55, 0.8], [12.9, 1.55, 2.4], '#303880');
+      times(5, (i) => set.box(TROUGH, [i * 4 - 3.4, -1.95, 0], [i * 4 - 3.05, -1.7, 2.7], grained('#604048', i)));
+      set.box(TROUGH, [2.4, 1.75, 0], [4.4, 3.4, 1.1], grained('#e8b878'));
+      for (const [, x, y] of CREW)
+        set.tube([TROUGH(x, y, 0), TROUGH(x, y, 4.8)], (t) => 1.7 - t, RUST, { kind: 'shadow' });
+    },
+    barrels() {
+      for (const [x, y, height, colour, contents] of BARRELS) {
+        const at = stance([x, y, QUAY], x * 40);
+        set.turned(
+          at,
+          height > 2 ? '0.76 0,0.94 1.25,0.78 2.5' : '0.76 0,0.88 0.65,0.96 1.3',
+          staved(colour, '#484068'),
+        );
+        const mouth = height > 2 ? 0.77 : 0.95;
+        set.tube((t) => at(mouth * cos(t * TAU), mouth * sin(t * TAU), height), 0.09, colour);
+        if (contents === 'salt')
+          set.turned(
+            at,
+            '0.76 2.4,0.4 2.7,0 2.95',
+            ({ spot }) => mix('#fff', '#c0c0e8', noise(spot[0], spot[1], 0.1)),
+            { edge: 0.4 },
+          );
+        else
+          set.turned(stance([x, y, QUAY + height - 0.14]), `${mouth} 0,0 0`, ({ spot }) =>
+            contents === 'fish'
+              ? '#303880'
+              : mix(
+                  grained(colour)({ u: spot[0] / 3, w: spot[1] }),
+                  '#402030',
+                  step(0.44, 0.5, abs(fract(spot[1] * 2.6) - 0.5)),
+                ),
           );
       }
-      surf(b, '290 790,360 838,500 860,640 840,720 780', 8);
     },
-    spill(b) {
-      const rent = shape('376 676!,420 650,476 660,512 700!,462 730,408 718');
-      b.fill(rent, '#202060');
-      b.clip(rent, () =>
-        b.scatter(rent, 24, 18).forEach(([x, y]) => herring(b, x, y - 20, 100, 2 + b.jitter(0.5), -0.15)),
+    morning(b) {
+      set.paint(b);
+      set.inset(b, [0, 190, 0], rect(560, HORIZON, 216, 90), () =>
+        glitter(b, rect(560, HORIZON, 216, 90), SUN[0], { width: 30 }),
       );
-      b.key(rent, 3.4, '#a04830');
-      times(22, (_, t) => b.flick(...along(rent, t), b.random(TAU), 18, 2.6, '#f09858', b.jitter(1)));
-      for (const [x, y, height] of [
-        [300, 836, 50],
-        [704, 840, 64],
-        [470, 930, 50],
-        [610, 930, 36],
-      ] as const)
-        splash(b, x, y, height);
-      for (const [x, y, length, angle] of [
-        [340, 560, 90, 3.7],
-        [262, 660, 104, 2.6],
-        [732, 700, 100, 0.9],
-        [706, 918, 124, -0.4],
-        [330, 918, 140, 3.3],
-        [384, 708, 112, 2.7],
-        [476, 736, 108, 1.35],
-        [430, 730, 124, 2.05],
-        [356, 770, 122, 2.35],
-        [470, 806, 128, 1.75],
-        [404, 822, 140, 1.95],
-        [548, 872, 150, 0.55],
-        [600, 650, 118, -0.6],
-      ] as const) {
-        b.at(x + 5, y + 8, 1, angle, () => b.shadow(oval(0, 0, length * 0.5, length * 0.15), 0.7));
-        herring(b, x, y, length, angle, 0.08);
+    },
+    longSand: (b) =>
+      set.inset(b, [0, 188, 0], rect(130, 170, 270, 170), () => {
+        for (const [hill, colour] of [
+          ['-8 240!,-8 150!,60 136,120 154,200 172,300 206,420 240!', '#9070b8'],
+          ['-8 240!,-8 176!,70 184,170 190,280 216,340 240!', '#60789c'],
+        ] as const)
+          b.paint(hill, (x, y) => b.lit(colour, 0.3 * step(0, 0.3, noise(x - y * 1.6, y, 44, 50)) - 0.1), {
+            edge: 0,
+            flow: 0.35,
+          });
+        b.paint(
+          [...curve(SHORE), ...points('500 236,-8 216')],
+          (x, y) => mix('#fff4e0', '#e8b0b8', 0.3 + 0.6 * noise(x, y + x * 0.15, 110, 12)),
+          { edge: 0, vary: 0.05, flow: -0.14 },
+        );
+        for (const dune of [
+          '-8 252!,-8 200!,40 198,74 212!,56 232,30 246',
+          '90 212!,150 200,260 214,400 226,512 238!,380 242,240 246,130 244,92 232',
+        ])
+          turf(b, shape(dune), ramp('#305c68 #58906c #a8b870 #f8dc98'), { blade: [2, 4] });
+        for (const rut of ['80 216,66 246,72 278,104 309', '86 216,79 246,92 276,130 305'])
+          b.fill(
+            ribbon(rut, (t) => 1.4 + t * 2.6),
+            '#94587c',
+          );
+        times(13, (i, t) =>
+          b.dot(
+            ...along(move(curve('80 226,73 248,82 277,116 306'), (i % 2) * 3 - 1.5, 0), t),
+            0.7 + t * 0.7,
+            '#94587c',
+          ),
+        );
+        surf(b, SHORE, 2.6);
+      }),
+    funnelSmoke(b) {
+      b.at(...BAY.point(...TRAWLER(-11, 0, 21)), 1, 0, () =>
+        smoke(b, '0 0,-6 -18,-26 -34,-60 -44', 14, ramp('#484070 #8c74a0 #e0b8c0')),
+      );
+      b.detail('trawler', rect(50, 204, 340, 150));
+    },
+    haul(b) {
+      [0.3, 0.42, 0.55, 0.68].forEach((u, i) => {
+        const grip = (shift: number) => BAY.point(...plus(HAULER.plank(-1, u + shift, 1), [0, 0, 1.1]));
+        const hand = i === 2 ? CAST.lowrie : inOilskins(islander(4 + i * 5, 'man'), i % 2 ? 'olive' : 'tan');
+        seated(b, set, HAULER, hand, HAULER.spot((u - 0.5) * 22, -1.6, 0.7), 6.2, {
+          on: 'ground',
+          pose: i % 2 ? 'dig' : 'haul',
+          facing: i < 2 ? 55 : -55,
+          leftHand: grip(0.03),
+          rightHand: grip(-0.03),
+        });
+      });
+      const bag = (u: number, v: number) =>
+        BAY.point(
+          ...plus(
+            towards(
+              HAULER.plank(-1, lerp(0.26, 0.72, u), 1),
+              HAULER.spot(lerp(-6, 7, u), -6 - 5 * sin(u * PI), 1.6),
+              v,
+            ),
+            [0, 0, (1 - v) * 0.7],
+          ),
+        );
+      times(300, () =>
+        herring(
+          b,
+          ...bag(b.random(0.04, 0.96), b.random(0.14, 1)),
+          b.random(16, 21),
+          b.jitter(0.9) + b.pick([0, PI]),
+          0.25,
+        ),
+      );
+      times(9, (_, u) =>
+        b.line(
+          times(12, (_i, v) => bag(u, v)),
+          0.9,
+          '#883828',
+        ),
+      );
+      times(4, (_, v) =>
+        b.line(
+          times(24, (_i, u) => bag(u, v)),
+          v ? 0.9 : 2,
+          '#883828',
+        ),
+      );
+      times(14, (_, u) => b.flat(oval(...bag(u, 1), 3.4, 2.4), '#f89838'));
+      seated(b, set, LADEN, islander(31, 'man'), LADEN.spot(-5, 0, 2), 6.2, { facing: -60 });
+    },
+    shoal(b) {
+      for (const [x, y] of b.scatter('304 400,420 350,620 330,600 400,400 440,310 470', 30, 17)) {
+        ripples(b, x, y, b.random(5, 10));
+        if (b.chance(0.45)) herring(b, x, y - 6, 14, b.random(-2.6, -0.5), 0.3);
       }
     },
     gannets(b) {
+      flock(b, rect(300, 60, 300, 150), { gap: 46, span: 13, colour: '#fff8f0' });
       for (const [x, y, span] of [
-        [350, 210, 60],
-        [716, 246, 66],
-        [40, 240, 50],
+        [70, 52, 86],
+        [700, 52, 70],
+        [214, 96, 44],
       ] as const)
         flyingBird(b, 'gannet', x, y, span, { pose: 'glide', rotation: b.jitter(0.5) });
-      gannet(b, 620, 92, 0.95, 2.5, 0.15);
-      gannet(b, 500, 268, 0.66, 1.75, 0.95);
-      gannet(b, 400, 64, 0.55, 2, 0.5);
-      gannet(b, 186, 168, 1.5, 1.25, 0.68);
-      gannet(b, 62, 596, 0.72, 1.4, 1);
-      splash(b, 72, 664, 54);
-      gannet(b, 196, 540, 0.5, 1.75, 1);
-      splash(b, 190, 584, 40);
+      for (const [x, y, scale, angle, spread] of [
+        [372, 102, 0.8, 1.2, 0.7],
+        [482, 216, 0.6, 1.42, 0.2],
+        [560, 84, 0.46, 1.75, 1],
+        [570, 300, 0.36, 1.62, 0],
+        [436, 356, 0.36, 1.5, 0],
+      ] as const)
+        gannet(b, x, y, scale, angle, spread);
+      for (const [x, y, height] of [
+        [438, 386, 30],
+        [512, 350, 36],
+        [352, 420, 40],
+      ] as const)
+        splash(b, x, y, height);
+    },
+    packed(b) {
+      for (const [x, y, height, , contents] of BARRELS) {
+        if (contents !== 'fish') continue;
+        const middle: Spot = [x, y, QUAY + height - 0.05];
+        b.at(...BAY.point(...middle), [1, min(0.72, (QUAY - height) / y)], 0, () => {
+          const foot = BAY.scaleAt(middle);
+          if (height > 2)
+            times(22, (i) => herring(b, ...polar(0, 0, (i / 22) * TAU, foot * 0.38), foot * 0.72, (i / 22) * TAU));
+          else
+            for (const at of b.shuffle(b.scatter(oval(0, 0, foot * 0.6, foot * 0.72), foot * 0.2)))
+              herring(b, ...at, foot * 0.75, b.jitter(0.8) + b.pick([0, PI]));
+        });
+      }
+    },
+    catch(b) {
+      const heap = b.scatter(rect(-5.5, -1.48, 18, 2.62), 0.3, 0.21).map(([x, y]) => ({ x, y, lift: b.random(0.3) }));
+      for (const { x, y, lift } of heap.sort((p, q) => q.x - p.x + (p.lift - q.lift) * 9)) {
+        const spot = TROUGH(x, y, 2.5 + lift * 0.6 + 0.25 * cos(y * 1.2));
+        herring(
+          b,
+          ...BAY.point(...spot),
+          BAY.scaleAt(spot) * b.random(0.85, 1.05),
+          0.7 * noise(x, y, 1.6) - 0.3 + b.jitter(0.25) + (b.chance(0.4) ? PI : 0),
+          lift * 2.2 - 0.5 + 0.16 * noise(x, y, 3),
+        );
+      }
+    },
+    sheen(b) {
+      const heap = BAY.outline([
+        TROUGH(-7, 1.6, 2.7),
+        TROUGH(13, 1.6, 2.7),
+        TROUGH(13, -1.6, 2.7),
+        TROUGH(-7, -1.6, 2.7),
+      ]);
+      const colours = ramp('#c4f8ec #ffffff #fff4f0 #ffe8f8 #d0c8fc');
+      b.blend('multiply', () =>
+        b.wash(heap, (x, y) => mix(colours(0.5 + 0.6 * noise(x, y, 190, 130)), '#fff0dc', step(440, 700, x))),
+      );
+    },
+    gutters(b) {
+      for (const [person, x, y, box] of CREW) {
+        const feet = TROUGH(x, y, box);
+        const foot = BAY.scaleAt(feet);
+        const hidden = BAY.outline([
+          TROUGH(-7, 1.7, 2.64),
+          TROUGH(13, 1.7, 2.64),
+          TROUGH(13, -1.7, 0),
+          TROUGH(-7, -1.7, 0),
+        ]);
+        const draw = () =>
+          figure(b, person, {
+            at: BAY.point(...feet),
+            size: foot * 5.5,
+            pose: 'work-at-bench',
+            facing: y > 0 ? 58 : -112,
+            above: 18,
+            adjust: { lean: x > 5 ? b.random(18, 34) : 10 },
+            head: box ? { turn: -12, nod: 0 } : { nod: 16 },
+            expression: box ? 'talk' : 'calm',
+            leftHand: { at: [3, 60, 24], grip: 'grip' },
+            rightHand: { at: [-7, 62, 21], grip: 'grip' },
+            inFront: 'hands',
+            between: ({ leftHand, rightHand }) => {
+              if (y < 0) return;
+              herring(b, leftHand[0] + foot * 0.08, leftHand[1] + foot * 0.08, foot * 0.95, -2.5, 0.2);
+              b.flick(...rightHand, -0.3, foot * 0.36, foot * 0.07, '#e8f0ff');
+            },
+          });
+        if (y > 0) b.clipOut(hidden, draw);
+        else draw();
+      }
+      b.cut('376 528,340 500,296 500,256 524,232 570', 1.6, '#fff4f0', 0.7);
+      for (const [x, y, angle] of [
+        [330, 497, 3.35],
+        [240, 552, 2],
+      ] as const)
+        herring(b, x, y, 46, angle, 0.2);
     },
     gull(b) {
-      ripples(b, 130, 890, 150);
-      b.at(122, 880, 1.3, 0, () => {
-        b.fill('42 -104!,66 -108!,62 -92,64 -76!,42 -82!', '#c84058');
-        for (const angle of [2.55, 3.15, 3.75])
-          b.at(58, -92, 0.72, angle, () =>
-            b.at(-26, 0, 1, 0, () => {
-              b.flat(TAIL, '#88b8e0');
-              b.paint('24 -4!,0 -9,-38 -3!,-38 3!,0 9,24 4!', (_, v) => mix('#fffcf4', '#48a0b8', step(-3, 7, v)));
-            }),
+      b.at(...BAY.point(3.2, 10.1, QUAY + 2.4), -0.95, 0, () => {
+        b.shadow(oval(20, 2, 44, 10), 0.5);
+        for (const x of [-8, 8]) {
+          b.flat(
+            ribbon(
+              [
+                [x - 2, -42],
+                [x, x * 0.3],
+              ],
+              3.6,
+            ),
+            '#f0a8a0',
           );
+          b.flat(move(shape('-3 -2!,17 -3!,14 1!,18 5!,8 5!'), x, x * 0.3), '#f0a8a0');
+        }
+        for (const [angle, length] of [
+          [-0.2, 0.5],
+          [0.32, 0.58],
+          [0.86, 0.54],
+        ] as const)
+          b.at(56, -125, length, angle, () => b.clip(rect(0, -30, 120, 60), () => herring(b, 36, 0, 128, PI, 0.1)));
         const body = shape(
-          '-88 -42!,-50 -40,-6 -50,2 -76,6 -104,28 -116,48 -104,52 -84,58 -60,60 -26,40 4,-30 6,-62 -16',
+          '-84 -62!,-44 -74,0 -88,12 -108,16 -132,34 -145,53 -137,56 -118,58 -98,48 -64,16 -38,-26 -40,-56 -54',
         );
-        b.coat(body, (_x, _y, tone) => PLUMAGE(0.72 + tone * 0.5));
+        b.coat(body, (_x, _y, tone) => PLUMAGE(0.8 + tone * 0.45), { length: 7 });
         times(4, (i) => {
           b.flat(
             ribbon(
               [
-                [-40, -26 - i * 3],
-                [-72 - i * 6, -38 - i * 6],
+                [-44, -62 - i * 2],
+                [-76 - i * 8, -64 - i * 3],
               ],
               (t) => 11 - 8 * t * t,
             ),
             '#20203c',
           );
-          b.dot(-68 - i * 6, -37 - i * 5.6, 1.8, '#fff');
+          b.dot(-72 - i * 8, -64 - i * 2.9, 1.7, '#fff');
         });
-        const wing = shape('26 -34,8 -50,-26 -48,-62 -38!,-40 -16,0 -10');
-        b.solid(wing, '#a0acd0');
-        times(5, (row) =>
-          times(5, (i) =>
-            b.at(row * 13 - 38 + b.jitter(2), i * 6 - 42 + row * 0.6, 1, i * 0.1, () => {
-              b.fill(oval(0, 0, 17 - row * 2, 4.4), PLUMAGE(0.2 + row * 0.05 - i * 0.025));
-              b.cut(arc(0, 0, 17 - row * 2, 4.4, 1, 4.4), 1.4, '#fff4f0');
-            }),
-          ),
-        );
-        b.flat('44 -106!,62 -114,78 -116,82 -108!,66 -106,46 -93!', '#fcc030');
-        b.flat('46 -92!,62 -80,76 -72!,62 -70,46 -80!', '#fcc030');
-        b.dot(66, -74, 2.6, '#e03828');
-        b.flat(oval(31, -101, 5.4), '#fff4b0');
-        b.dot(32, -101, 2.2);
-        b.line('23 -109,31 -108,39 -104', 1.6);
-        for (const bulge of ['36 -76,47 -66,48 -52', '26 -68,35 -58,35 -48']) b.cut(bulge, 1.8, PLUMAGE(0.25));
-        surf(b, '-60 0,-10 9,54 2', 5);
-        b.detail('greedy-gull', rect(-92, -136, 214, 148));
+        const wing = shape('28 -76,10 -91,-26 -85,-66 -70!,-36 -54,6 -53');
+        b.solid(wing, '#a8b4d8', { flow: -0.15 });
+        for (const [x, y] of b.scatter(oval(-14, -69, 34, 12), 11, 6))
+          b.cut(arc(x, y, 11, 3.4, 1, 4.2), 1.2, '#f8f0f8');
+        b.flat('50 -137!,68 -142,82 -143,85 -136!,70 -135,52 -126!', '#fcc030');
+        b.flat('52 -124!,66 -114,77 -105!,64 -106,53 -115!', '#fcc030');
+        b.dot(68, -109, 2.2, '#e03828');
+        b.flat(oval(39, -133, 3.2), '#fff4b0');
+        b.dot(39.4, -133, 1.5);
+        for (const bulge of ['40 -112,49 -100,47 -86', '30 -106,38 -96,37 -86']) b.cut(bulge, 1.5, PLUMAGE(0.3));
+        b.detail('greedy-gull', rect(-100, -168, 232, 180));
       });
-    },
-    scales(b) {
-      times(130, () =>
-        b.dot(
-          ...polar(500, 700, b.random(TAU), b.random(190, 280)),
-          b.random(0.8, 2.4),
-          b.pick(['#fff', '#ffd0dc', '#c0f0ec']),
-        ),
-      );
     },
   },
 );
