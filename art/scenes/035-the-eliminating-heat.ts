@@ -1,135 +1,97 @@
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
+import { plus } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Colour } from '../medium/colour';
-import { near } from '../medium/fields';
-import { lerp, PI, times } from '../medium/maths';
+import { mix, ramp, type Colour } from '../medium/colour';
+import { abs, cos, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { along, heading, move, oval, points, poly, rect, ribbon, rotate, rough, type Point } from '../medium/shapes';
+import { between, bounds, loft, oval, points, poly, rect, ribbon, segment, shape, type Point } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { cumulus } from '../motifs/clouds';
 import { teapot } from '../motifs/crockery';
-import { crag } from '../motifs/rock';
+import { boulder, crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
-import { ripples, swell } from '../motifs/sea';
+import { ripples } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
-import { sky } from '../motifs/sky';
-import { foam, surf } from '../motifs/surf';
-import { FOAM, ROCKS } from '../motifs/tones';
+import { surf } from '../motifs/surf';
+import { fields } from '../motifs/turf';
 import { headland } from '../places/outdoors/island';
-import { view } from '../places/view';
-import { clinkerBoat, hullOf, LARCH, type BoatDesign, type Hull } from '../props/clinker-boat';
+import { view, type Spot } from '../places/view';
+import { LARCH } from '../props/clinker-boat';
+import { Diorama, stance, type Touch } from '../props/diorama';
+import { berthed, boatName, fittedBoat, lugRig, seated, type Boat } from '../props/diorama-boat';
+import { bowSpray, seaway } from '../props/diorama-sea';
+import { drivenClouds } from '../props/driven-clouds';
 import { AFTER_YOU, BY_ALL_MEANS, GUNN_PAINT } from '../props/gunn-boats';
-import { lugSail, TAN } from '../props/lug-sail';
-import { theLoaf } from '../props/the-loaf';
+import { havenInLittle } from '../props/haven-in-little';
 
-const HORIZON = 138;
-const SEA = ramp('#0c1c5c #123c8c #1468ac #18a4a8 #88dcc0 #fffce8');
-const CLOUD = ramp('#5c84c4 #a4c0e4 #e8f0f0 #fffdf0');
+const HORIZON = 196;
+const BAY = view({ eye: [0, 0, 24], target: [0, 50, 24], at: [384, HORIZON], scale: 24 });
+const DEEPS = ramp('#081850 #0c3080 #1858b0 #3890d0 #98d4e8 #e8f8f0');
+const SHOALS = ramp('#083c60 #087484 #18a8a0 #58d4b0 #b8f0cc #f8fce0');
+const FOAM = ramp('#4880c0 #98c8e4 #e8f4f0 #fffcec');
+const CLOUD = ramp('#6888c8 #a0bce4 #e4ecf0 #fffae8 #fffdf4');
+const TURF = ramp('#187050 #38a048 #88c444 #d8dc68');
+const CLIFF = ramp('#281c40 #64345c #a85454 #e4905c #fcdca0');
+const HAZE = '#b8dcec';
 
-interface Entry {
-  readonly at: Point;
-  /** Sheet units to a foot. */
-  readonly scale: number;
-  /** Degrees: 0 to the right, 90 away from us. */
-  readonly course: number;
-  readonly sheet: number;
-  readonly sail?: Colour;
-  readonly hoist?: number;
-  /** Paints on the sail, before the crew. */
-  readonly onSail?: () => unknown;
-}
+const set = new Diorama(BAY, {
+  sun: [-0.72, -0.85, 0.6],
+  skylight: '#8c9cd0',
+  bounce: '#b0c0d0',
+  sunlight: '#b89c60',
+  focus: [0, 120, 0],
+  reach: 115,
+  air: (colour, { spot }) => mix(colour, HAZE, 0.4 * step(60, 1200, spot[1])),
+});
 
-/** The nine boats in front, from the farthest: x, y, scale, course, sheet, hull and sail. */
-const FLEET = [
-  [632, 204, 4, 170, 25, '#f8f0dc', '#e88840'],
-  [200, 232, 4.8, 195, 30, '#f08828', '#e8a860'],
-  [714, 236, 5.2, 150, 25, '#e85c88', '#c85030'],
-  [128, 280, 5.8, 200, 30, '#f8f0dc', '#d05830'],
-  [66, 352, 6.8, 205, 35, '#58c058', '#e88840'],
-  [700, 346, 6.6, 45, -35, '#f8a830', '#f0b068'],
-  [590, 402, 7.6, 25, -25, '#a860c8', '#d05830'],
-  [322, 398, 7.6, 5, -20, '#f8f0dc', '#f0b068'],
-  [440, 440, 8.6, 12, -20, '#f07830', '#b84028'],
-] as const;
-
-function wake(b: Brush, { view: sea, length, waterline, gunwale }: Hull) {
-  const foot = sea.scaleAt();
-  b.carve(move(gunwale, foot * 1.3, foot * 2.6), { gap: 3.4, width: 0.8, colour: SEA(0.05), alpha: 0.7, loose: true });
-  for (const side of [-1, 1])
-    times(foot * 5, () => {
-      const [from, spread] = [b.random(1.25), b.random() ** 2];
-      const furrow = times(10, (_, t) => {
-        const aft = from + t * 0.16;
-        const [, abeam] = waterline(side, 1 - Math.min(0.5, aft));
-        return sea.point(
-          length * (0.44 - aft),
-          abeam + side * (0.3 + spread * (0.8 + aft * 2.4)) + 0.16 * noise(aft * 6, spread * 5),
-          0,
-        );
-      });
-      b.cut(furrow, foot * b.random(0.08, 0.3) * (1.4 - from), SEA(b.random(0.72, 1.2) - from * 0.12), 0.9);
-    });
-}
-
-function bowWave(b: Brush, { view: sea, waterline }: Hull) {
-  const foot = sea.scaleAt();
-  const side = sea.eye[1] > 0 ? 1 : -1;
-  surf(b, sea.path(times(24, (_, u) => waterline(side, u))), foot * 0.22);
-  times(foot * 4, () => {
-    const [x, y] = waterline(side, b.random(0.5, 0.9));
-    b.dot(...sea.point(x, y + side * b.random(0.8, 2.4), b.random(1.4)), b.random(0.5, 0.6 + foot * 0.07), FOAM);
-  });
-}
-
-function racer(
-  b: Brush,
-  design: BoatDesign,
-  { at, scale, course, sheet, sail = TAN, hoist, onSail }: Entry,
-  crew: (hull: Hull) => unknown,
-): Hull {
-  const sea = view({ at, scale, pitch: lerp(8, 23, (at[1] - HORIZON) / 600), distance: 70 }).moved([0, 0, 0], course);
-  const heel = Math.sign(sheet) * 9;
-  wake(b, hullOf(sea, design, { heel }));
-  const hull = clinkerBoat(b, sea, design, {
-    heel,
-    rudder: true,
-    nameAt: 'quarter',
-    aboard: (own) => {
-      lugSail(b, own, { sheet, colour: sail, pennant: design.colour, hoist });
-      onSail?.();
-      // Legs reach below the floorboards, and would show under the hull.
-      const rail = sea.path(times(20, (_, u) => own.plank(course < 90 ? -1 : 1, u, 0.9)));
-      b.clipOut([...rail, ...move(rail, 0, scale * 8).reverse()], () => crew(own));
-    },
-  });
-  bowWave(b, hull);
-  return hull;
-}
-
-/** The sun in the belly of a near sail, the curved shadow of its mast, and twenty years of darning. */
-function weatheredSail(b: Brush, [x, y]: Point, darns: string) {
-  b.at(x, y, 1, 0.12, () => {
-    const belly = near(4, 10, 40, 54);
-    b.shine(oval(4, 10, 76, 96), (u, v) => 0.75 * belly(u, v));
-    for (const [u, v] of points(darns)) {
-      const darn = rotate(rough(rect(u, v, b.random(20, 36), b.random(22, 40)), 2, 12), b.jitter(0.4));
-      b.paint(darn, b.pick(['#b04424', '#9c3c24', '#f0ac68']), { flow: PI / 2, edge: 0.5 });
-      times(22, (_, t) => b.at(...along(darn, t), 1, heading(darn, t), () => b.line('0 -2.4,0 2.4', 0.9, '#ffe8bc')));
-    }
-    b.fill(
-      ribbon('48 -70,32 -10,42 50,80 108', (t) => 5 + t * 6),
-      '#8c3420',
-      0.45,
-    );
-  });
-}
-
-const seat = ({ view: sea, spot }: Hull, ahead: number, abeam = 0): Point => sea.point(...spot(ahead, abeam, 1.5));
+/** The nine boats in front, from the farthest: x, y, course, hull and sail. */
+const FLEET = (
+  [
+    [584, 270, 60, '#f8f0dc', '#e88840'],
+    [704, 262, 70, '#f08828', '#c85030'],
+    [470, 270, 45, '#e85c88', '#e8a860'],
+    [646, 290, 55, '#f8f0dc', '#d05830'],
+    [742, 322, 62, '#58c058', '#e88840'],
+    [346, 306, 30, '#f8a830', '#b84028'],
+    [512, 332, 42, '#a860c8', '#f0b068'],
+    [578, 378, 40, '#f8f0dc', '#c04830'],
+    [402, 396, 20, '#f07830', '#d86830'],
+  ] as const
+).map(([x, y, course, colour, sail]) => ({
+  sail,
+  boat: berthed(
+    { length: 16, beam: 5.6, freeboard: 1.9, colour, trim: '#fff4dc' },
+    { at: BAY.ground(x, y), course, heel: -5, size: lerp(1.15, 0.85, (y - 250) / 150) },
+    set,
+  ),
+}));
+const MOTHER = berthed(
+  { length: 10, beam: 6, freeboard: 2.4, colour: '#28985c', trim: '#fce4c0', name: 'MOTHER' },
+  { at: BAY.ground(672, 494), course: 6, size: 1.1 },
+  set,
+);
+const RED = berthed(
+  { ...AFTER_YOU, inside: LARCH, freeboard: 2.4 },
+  { at: BAY.ground(248, 706), course: 52, heel: -12, lift: 2 },
+  set,
+);
+const BLUE = berthed(
+  { ...BY_ALL_MEANS, inside: LARCH, freeboard: 2.4 },
+  { at: BAY.ground(540, 838), course: 35, heel: -12, lift: 2 },
+  set,
+);
+const [ERLAND, FERGUS, HELMSWOMAN] = [RED.spot(-3, -0.3, 1.9), BLUE.spot(-3, -0.3, 1.9), MOTHER.spot(-2.2, 0, 1.9)];
+const [RED_HELM, BLUE_HELM, MOTHERS_HELM] = [
+  plus(ERLAND, [-1.7, -0.9, 0.9]),
+  plus(FERGUS, [-0.5, -1, 1]),
+  plus(HELMSWOMAN, [-0.6, -0.8, 1.2]),
+];
+const SHELF = MOTHER.spot(3.4, -2, 2.9);
+const LOAF = BAY.ground(96, 338);
+const LOAF_RADIUS = 34;
 
 function oldSister(seed: number, shawl: Colour): Person {
   const woman = islander(seed, 'woman');
@@ -142,22 +104,38 @@ function oldSister(seed: number, shawl: Colour): Person {
   };
 }
 
-/** Returns the outline round the line, from the sternpost to where it enters the sea. */
-function tautLine(b: Brush, { view: sea, sternpost }: Hull, [x, y]: Point): Point[] {
-  const post = sea.point(...sternpost);
-  b.cut(
-    [
-      [x, y],
-      [x + (x - post[0]) * 0.3, y + (y - post[1]) * 0.3],
-    ],
-    4,
-    SEA(0.7),
-    0.7,
+/** u runs round the islet, and w up its cliffs and over its dome. */
+function loaf(u: number, w: number): Spot {
+  const [east, north] = [cos(u * TAU), sin(u * TAU)];
+  const [cliff, dome] = [Math.min(1, w / 0.4), max(0, w - 0.4) / 0.6];
+  const buttress =
+    0.1 * abs(noise(east * 3, north * 3)) + 0.05 * abs(noise(east * 9 + w, north * 9)) + 0.012 * noise(u * 60, w * 30);
+  const radius = LOAF_RADIUS * (0.94 - cliff * 0.08 + buttress * step(0.22, 0, dome)) * (1 - dome);
+  const brow = 9 + 3 * noise(east * 1.6, north * 1.6) * step(0.5, 0, dome);
+  const hummocks = 0.8 * noise(east * radius, north * radius, 14) * step(0, 0.2, dome);
+  return plus(LOAF, [east * radius, north * radius, cliff * brow - 1 + 17 * (1 - (1 - dome) ** 2.3) + hummocks]);
+}
+
+function turf({ w, spot: [x, y, z] }: Touch): Colour {
+  if (w < 0.36) return CLIFF(0.4);
+  const bloom = step(0.62, 0.72, noise(x, y + z, 0.7) * 0.6 + noise(x, y, 8) * 0.5 + 0.4 * step(0.6, 0.4, w));
+  return mix(
+    TURF(0.42 + 0.3 * noise(x, y, 13) - 0.34 * step(0.25, 0.5, noise(x * 0.16, z * 1.1)) - (x - LOAF[0]) / 130),
+    w < 0.52 ? '#ff98c0' : '#fff8d8',
+    bloom,
   );
-  ripples(b, x, y, 30, { tilt: 0.4 });
-  rope(b, [post, [x, y]], 5, '#fcd888');
-  b.solid(oval(...post, 7, 5), '#fcd888');
-  times(14, () => b.flick(x + b.jitter(5), y + 3, b.jitter(1.3) - PI / 2, b.random(8, 20), 2.6, FOAM, b.jitter(0.6)));
+}
+
+/** Returns the outline round the line, from the sternpost to where it enters the sea. */
+function tautLine(b: Brush, { plank }: Boat, [x, y]: Point): Point[] {
+  const post = BAY.point(...plank(0, 0, 1.1));
+  b.cut([between(post, [x, y], 0.9), between(post, [x, y], 1.4)], 4, DEEPS(0.7), 0.7);
+  ripples(b, x, y, 26, { tilt: 0.4 });
+  rope(b, [post, [x, y]], 3.8, '#fcd888');
+  b.solid(oval(...post, 6, 4), '#fcd888');
+  times(14, () =>
+    b.flick(x + b.jitter(5), y + 3, b.jitter(1.3) - PI / 2, b.random(6, 16), 2.2, FOAM(1), b.jitter(0.6)),
+  );
   return [...oval(...post, 36, 16), ...oval(x, y, 20)];
 }
 
@@ -165,179 +143,175 @@ export default scene(
   { colour: '#fff0c0', shade: '#283c88', ink: '#121a3c', from: -2.6 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#2870c4 #68b4e0 #d8f0e4'));
-      for (const [x, y, width, height] of [
-        [330, 84, 230, 70],
-        [640, 104, 300, 96],
-        [40, 50, 170, 50],
-        [480, 128, 130, 30],
-      ] as const)
-        cumulus(b, x, y, width, height, CLOUD);
-    },
-    sea(b) {
-      const shoal = near(400, 360, 300, 130);
-      swell(b, rect(-8, HORIZON, 784, 830), SEA, {
-        size: 130,
-        steep: 1.25,
-        whitecaps: 0.24,
-        tone: (x, y) => 0.2 * shoal(x, y) - 0.05 + 0.08 * noise(x + y, y, 260, 110),
+      const blue = ramp('#2068c4 #58a8e4 #d0f0e8');
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => blue(y / HORIZON + (384 - x) / 2400),
+        cloud: CLOUD,
+        cover: () => 0.04,
+        from: -2.1,
+        slant: -0.12,
+        stretch: 1.5,
       });
     },
-    theHead: (b) =>
-      b.clip(rect(-8, -8, 240, 190), () =>
-        b.haze('#a8d0e8', 0.2, () =>
-          headland(b, view({ at: [120, 156], scale: 0.26, yaw: 35, pitch: 3, distance: 4000, stretch: 1.4 }), {
-            enlarge: 3,
-          }),
-        ),
-      ),
-    loaf(b) {
-      foam(b, rect(170, 270, 460, 120), '226 310,310 334,400 340,490 334,576 310', { reach: 30 });
-      theLoaf(b, 400, 308, 350);
-      for (const outcrop of [
-        '188 330,198 300,214 292,228 332',
-        '388 178,396 160,412 160,420 178',
-        '270 244,282 224,306 216,312 234',
-        '500 226,508 208,530 220,538 238',
-      ])
-        crag(b, rough(poly(outcrop), 2, 8), ROCKS.sandstone, { block: [10, 14] });
-      surf(b, '182 330,208 335,234 332', 4);
-      b.line('300 282,380 258,470 246,410 216,398 184', 2.6, '#e0d090', 0.8);
-      for (const [x, y, span, pose] of [
-        [196, 36, 50, 'glide'],
-        [482, 34, 56, 'up'],
-        [528, 52, 30, 'glide'],
-      ] as const)
-        flyingBird(b, 'gull', x, y, span, { pose });
-      b.line('404 168,404 112', 2.4, '#503040');
-      b.flat('404 112!,386 116,366 112!,376 123!,364 134!,386 136,404 132!', '#e83830');
-      for (const [x, y, length, pose] of [
-        [356, 200, 24, 'looking'],
-        [440, 226, -26, 'grazing'],
-        [336, 240, 26, 'lying'],
-        [500, 250, 24, 'grazing'],
-      ] as const)
-        sheep(b, x, y, length, { pose });
+    boats() {
+      for (const { boat, sail } of FLEET) {
+        fittedBoat(set, boat);
+        lugRig(set, boat, { sheet: -18, colour: sail });
+      }
+      fittedBoat(set, MOTHER, MOTHERS_HELM);
+      lugRig(set, MOTHER, { sheet: -32, colour: '#f0b888', clew: 0.42, peak: 1.05 });
+      set.box(stance(SHELF), [-0.9, -0.5, -0.2], [0.9, 0.5, 0], LARCH);
+      fittedBoat(set, RED, RED_HELM);
+      lugRig(set, RED, { sheet: -30, peak: 0.88, colour: '#b83c24' });
+      fittedBoat(set, BLUE, BLUE_HELM);
+      lugRig(set, BLUE, { sheet: -34, peak: 0.88, colour: '#c87430' });
     },
-    fleet(b) {
-      FLEET.forEach(([x, y, scale, course, sheet, colour, sail], place) => {
-        const hands = place === FLEET.length - 1 ? 7 : 2;
-        racer(b, { length: 17, beam: 6, colour, trim: '#fff4dc' }, { at: [x, y], scale, course, sheet, sail }, (hull) =>
-          times(hands, (i, t) =>
-            figure(b, islander(place * 7 + i, hands > 2 ? 'boy' : 'man'), {
-              at: seat(hull, lerp(hands > 2 ? 5 : -1, -5, t)),
-              on: 'seat',
-              size: scale * 7.5,
-              pose: 'row-pull',
-              facing: course < 90 ? 70 : -70,
-              shadow: false,
+    loaf: () => set.surface(loaf, [260, 70], turf, { edge: 0.7 }),
+    sea() {
+      const offshore = ({ spot: [x, y] }: Touch) => hypot(x - LOAF[0], y - LOAF[1]) - LOAF_RADIUS;
+      const sandy = (touch: Touch) =>
+        step(110, 30, offshore(touch)) +
+        step(0, 0.8, noise(touch.x + touch.y, touch.y, 520, 190)) * 0.6 +
+        step(250, 205, touch.y);
+      seaway(set, {
+        swell: 0.8,
+        colour: (tone, touch) => mix(DEEPS(tone - 0.08), SHOALS(tone - 0.04), sandy(touch)),
+        foam: FOAM,
+        boats: [RED, BLUE, MOTHER, ...FLEET.map(({ boat }) => boat)],
+        broken: (touch) => step(20, -2, offshore(touch)),
+        whitecaps: 0.55,
+        mirror: 0.36,
+      });
+    },
+    race: (b) => set.paint(b),
+    ullasay: (b) =>
+      set.inset(b, BAY.ground(384, 222), rect(200, 60, 576, 162), () => {
+        const ward = shape('470 200!,540 160,610 118,668 96,720 108,776 126!,776 200!');
+        b.paint(ward, (x, y) => b.lit('#9488cc', 0.26 * noise(x + y * 1.4, y, 50, 40) + (680 - x) / 600), {
+          edge: 0,
+          flow: -0.4,
+        });
+        b.fill(ribbon('360 211,420 209,600 211,780 213', 6), '#fcecc8');
+        b.flat(ribbon('366 208,404 207,446 205', 3), '#c86858', 0.4);
+        times(7, (i) => b.line(segment(384 + i * 8, 209, 384 + i * 8, 202), 1, '#fff'));
+        b.haze(HAZE, 0.2, () => {
+          fields(b, loft('440 200,540 170,660 152,790 150', '430 207,600 209,800 211'), 10, 3, [
+            '#48a048',
+            '#88c048',
+            '#d8cc60',
+            '#2c8858',
+          ]);
+          havenInLittle(b, [664, 208], 0.62);
+          b.clip(rect(210, 60, 172, 160), () =>
+            headland(b, view({ at: [308, 208], scale: 0.17, yaw: 20, pitch: 2, distance: 4000, stretch: 1.6 }), {
+              enlarge: 4,
             }),
+          );
+        });
+      }),
+    cliffs(b) {
+      const level = (w: (u: number) => number) =>
+        BAY.path(times(90, (_, t) => lerp(0.6, 1.01, t)).map((u) => loaf(u, w(u))));
+      const foot = level(() => 0.02);
+      crag(b, [...foot, ...level((u) => 0.39 + 0.035 * noise(u * 30, 0)).reverse()], CLIFF, {
+        block: [15, 30],
+        tone: (x, y) => 0.82 - x / 900 - 0.3 * step(325, 372, y),
+      });
+      surf(b, foot, 4);
+      for (const skerry of ['236 378,242 352,254 346,262 360,280 366,286 378', '8 400,20 380,40 376,62 400']) {
+        crag(b, poly(skerry), CLIFF, { block: [11, 14] });
+        const { x, y, width, height } = bounds(poly(skerry));
+        surf(b, segment(x - 4, y + height, x + width + 4, y + height), 4);
+      }
+    },
+    turningMark(b) {
+      const [x, y] = BAY.point(...loaf(0, 1));
+      b.at(x, y + 2, 1, 0, () => {
+        b.line('0 0,0 -44', 1.8, '#503040');
+        b.solid('0 -44!,-12 -41,-26 -44!,-19 -36!,-27 -28!,-12 -27,0 -30!', '#e83830');
+        b.solid('-8 2!,-5 -6,0 -10,5 -6,8 2!', CLIFF);
+      });
+      for (const [u, w] of points('0.8 0.66,0.83 0.62,0.72 0.7,0.9 0.72,0.77 0.56'))
+        sheep(b, ...BAY.point(...loaf(u, w)), b.pick([-12, 12]), { pose: 'grazing' });
+      for (const [u, w] of points('0.73 0.5,0.86 0.52,0.92 0.58,0.81 0.47'))
+        boulder(b, ...BAY.point(...loaf(u, w)), b.random(14, 24), 9, { tones: CLIFF });
+    },
+    crews(b) {
+      FLEET.forEach(({ boat }, place) => {
+        const hands = place === FLEET.length - 1 ? 7 : 1;
+        times(hands, (i) =>
+          seated(
+            b,
+            set,
+            boat,
+            islander(place * 7 + i, hands > 1 ? 'boy' : 'man'),
+            boat.spot((hands - i) * 1.35 - 6, -1.3, 2),
+            6.4,
+            { facing: 70 },
           ),
         );
       });
     },
     oldSisters(b) {
-      const tub = { length: 9.5, beam: 6, freeboard: 1.9, colour: '#28884c', trim: '#fce4c0', name: 'MOTHER' };
-      const { gunwale } = racer(
-        b,
-        tub,
-        { at: [676, 548], scale: 17.5, course: 14, sheet: -30, sail: '#e8a878', hoist: 1.05 },
-        (hull) => {
-          const seated = { on: 'seat', size: 138, above: 18, shadow: false } as const;
-          figure(b, oldSister(3, '#8c48a8'), {
-            ...seated,
-            at: seat(hull, -2.6),
-            pose: 'drink',
-            facing: 50,
-            holds: BELONGINGS.cup,
-          });
-          figure(b, oldSister(6, '#e05880'), {
-            ...seated,
-            at: seat(hull, 0.4),
-            pose: 'knit',
-            facing: -10,
-            holdsInBoth: BELONGINGS.knitting,
-          });
-        },
-      );
-      const sock = ribbon('684 506,686 524,684 542,696 549', 10);
-      b.flat(sock, '#fff4dc');
-      b.clip(sock, () => times(6, (i) => b.fill(rect(674, 508 + i * 8, 30, 4), '#e03830')));
-      for (const needle of ['668 494,694 509', '700 493,675 509']) b.flat(ribbon(needle, 2), '#fff', 0.6);
-      b.solid(rect(718, 512, 36, 5), LARCH);
-      teapot(b, 736, 512, 22);
-      b.detail('old-sisters', [...move(gunwale, 0, -54), ...move(gunwale, 0, 34)]);
+      const knitter = MOTHER.spot(0.6, -1, 1.9);
+      seated(b, set, MOTHER, oldSister(3, '#8c48a8'), HELMSWOMAN, 7.4, {
+        facing: 60,
+        above: 16,
+        rightHand: BAY.point(...MOTHERS_HELM),
+      });
+      seated(b, set, MOTHER, oldSister(6, '#e05880'), knitter, 7.4, {
+        pose: 'knit',
+        facing: -30,
+        above: 16,
+        holdsInBoth: BELONGINGS.knitting,
+      });
+      b.at(...BAY.point(...knitter), 1, 0, () => {
+        const sock = ribbon('-10 -16,-9 -2,-10 12,-1 17', 8);
+        b.flat(sock, '#fff4dc');
+        b.clip(sock, () => times(6, (i) => b.fill(rect(-20, i * 6 - 15, 30, 3), '#e03830')));
+      });
+      boatName(b, set, MOTHER, -1, 0.08, 0.38);
+      teapot(b, ...BAY.point(...SHELF), 19);
+      b.detail('old-sisters', oval(...BAY.point(...MOTHER.spot(0, 0, 2)), 94, 64));
     },
-    brothers(b) {
-      const seated = {
-        on: 'seat',
-        size: 205,
-        pose: 'row-pull',
-        adjust: { lean: 4 },
-        above: 18,
-        shadow: false,
-      } as const;
-      const red = racer(
-        b,
-        AFTER_YOU,
-        {
-          at: [244, 752],
-          scale: 22,
-          course: 50,
-          sheet: -42,
-          sail: '#dc7030',
-          hoist: 0.9,
-          onSail: () => weatheredSail(b, [196, 514], '-54 -62,-16 -8,-66 6'),
-        },
-        (hull) => {
-          const at = seat(hull, -3, 0.6);
-          const { leftHand } = figure(
-            b,
-            { ...CAST.erland, hat: undefined },
-            {
-              ...seated,
-              at,
-              facing: 55,
-              expression: 'worried',
-              rightHand: hull.view.point(...hull.tiller),
-              leftHand: [at[0] + 68, at[1] - 122],
-            },
-          );
-          b.at(...leftHand, 1, 0, () => {
+    erland(b) {
+      const cap = BAY.point(...plus(ERLAND, [2.7, 0, 2.7]));
+      seated(b, set, RED, { ...CAST.erland, hat: undefined }, ERLAND, 6.8, {
+        facing: 40,
+        above: 20,
+        expression: 'worried',
+        head: { turn: 16 },
+        rightHand: BAY.point(...RED_HELM),
+        leftHand: cap,
+        inFront: 'hands',
+        between: ({ leftHand }) =>
+          b.at(...leftHand, 0.66, -0.1, () => {
             b.solid('-3 -12!,14 -16,32 -10,42 6!,26 2,14 8,-1 10!', GUNN_PAINT.erland, { edge: 1.8 });
             b.solid(oval(43, 9, 5.5), GUNN_PAINT.erland);
-            b.solid(rect(-4, -13, 7, 24), b.lit(GUNN_PAINT.erland, 0.2));
-          });
-        },
-      );
-      const blue = racer(
-        b,
-        BY_ALL_MEANS,
-        {
-          at: [556, 852],
-          scale: 23,
-          course: 46,
-          sheet: -42,
-          sail: '#dc7030',
-          hoist: 0.84,
-          onSail: () => weatheredSail(b, [510, 614], '-44 -62,-60 4'),
-        },
-        (hull) => {
-          const at = seat(hull, -3.2, -0.7);
-          figure(b, CAST.fergus, {
-            ...seated,
-            at,
-            facing: -70,
-            leftHand: hull.view.point(...hull.tiller),
-            rightHand: { to: [at[0] - 70, at[1] - 84], grip: 'open', palm: 'up' },
-          });
-        },
-      );
-      b.detail('taut-lines', [...tautLine(b, red, [36, 880]), ...tautLine(b, blue, [290, 930])]);
+          }),
+      });
+    },
+    fergus(b) {
+      seated(b, set, BLUE, CAST.fergus, FERGUS, 7, {
+        facing: -50,
+        above: 22,
+        leftHand: BAY.point(...BLUE_HELM),
+        rightHand: { to: BAY.point(...plus(FERGUS, [-2.4, 0, 2.5])), grip: 'open', palm: 'up' },
+      });
+    },
+    fuss(b) {
+      for (const boat of [RED, BLUE]) {
+        boatName(b, set, boat, -1, 0.08, 0.32);
+        bowSpray(b, set, boat, -1, 2.2, FOAM);
+        surf(b, BAY.path([boat.spot(-9.8, 0, 0.75), boat.spot(-7, -0.3, 0.65)]), 5, { under: FOAM(0.3) });
+      }
+      b.detail('taut-lines', [...tautLine(b, RED, [24, 846]), ...tautLine(b, BLUE, [190, 930])]);
     },
     terns(b) {
-      flyingBird(b, 'tern', 48, 690, 84, { pose: 'up', rotation: -0.2 });
-      flyingBird(b, 'tern', 716, 640, 74, { pose: 'down', rotation: -0.2 });
+      flyingBird(b, 'tern', 706, 606, 64, { pose: 'glide', rotation: -0.2 });
+      flyingBird(b, 'gull', 440, 64, 56, { pose: 'glide' });
+      flyingBird(b, 'gull', 190, 44, 40, { pose: 'up' });
     },
   },
 );
