@@ -2,70 +2,96 @@ import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
+import { figure, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
+import { plus, through, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { near, rays, rings } from '../medium/fields';
-import { atan2, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { rays, type Field } from '../medium/fields';
+import { abs, atan2, cos, floor, fract, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
-  arc,
   curve,
   heading,
   lengthOf,
   loft,
   move,
   oval,
-  patch,
-  plane,
   points,
   poly,
   rect,
   ribbon,
-  rough,
-  segment,
   shape,
   type Point,
 } from '../medium/shapes';
-import { cumulus } from '../motifs/clouds';
 import { jug, plate, teacup, teapot } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
-import { stonework } from '../motifs/masonry';
-import { boulder, pebble } from '../motifs/rock';
-import { rope } from '../motifs/rope';
-import { swell } from '../motifs/sea';
+import { pebble } from '../motifs/rock';
 import { dulse } from '../motifs/seaweed';
 import { fish, shell } from '../motifs/shore-life';
-import { sky } from '../motifs/sky';
-import { METALS } from '../motifs/tones';
 import { fields } from '../motifs/turf';
-import { metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
-import { lampPost } from '../places/outdoors/pier';
-import { view } from '../places/view';
-import { clinkerBoat, LARCH, type BoatDesign, type Hull } from '../props/clinker-boat';
-import { AFTER_YOU, BY_ALL_MEANS, type Brother } from '../props/gunn-boats';
+import { view, type Spot } from '../places/view';
+import { LARCH } from '../props/clinker-boat';
+import { Diorama, stance, type Touch } from '../props/diorama';
+import { berthed, boatName, fittedBoat, grained, lugRig, seated } from '../props/diorama-boat';
+import { seaway } from '../props/diorama-sea';
+import { drivenClouds } from '../props/driven-clouds';
+import { AFTER_YOU, BY_ALL_MEANS } from '../props/gunn-boats';
 import { gunnBucket } from '../props/gunn-bucket';
-import { lugSail } from '../props/lug-sail';
 import { regattaCup } from '../props/regatta-cup';
 
-const DEEP = ramp('#082448 #08505c #0c8874 #38bc94 #a8ecb4 #f8ffd8');
-const KELP = ramp('#302818 #7c5414 #c88c18 #f4c438 #fff098');
-const OLIVE = ramp('#0c3030 #28582c #6c8c24 #b8c03c #f0f090');
-const SEAL = ramp('#141c3c #38486c #7c8898 #d0ccb8 #fff8dc');
+const HORIZON = 186;
+const CUT = 540;
+/** The height of the pier above the water, in feet. */
+const DECK = 13;
+const HARBOUR = view({ eye: [0, 0, 14], target: [0, 44, 14], at: [384, HORIZON], scale: 25 });
+const SEA_BED = view({ eye: [0, 0, 7], target: [0, 20, 7], at: [384, 690], scale: 40 });
+const DEEP = ramp('#06204c #084868 #0c7c80 #30b49c #a0e8bc #f8ffd8');
+const HARBOUR_WATER = ramp('#083868 #0c6898 #20a8b8 #78dcd4 #e0fcf0');
+const KELP = ramp('#683014 #b86014 #ec9418 #fcc040');
+const OLIVE = ramp('#18482c #48782c #90a830 #d0d050');
+const SEAL = ramp('#283048 #586478 #a0a4a4 #f0e8d0');
+const PIER = ramp('#402c54 #743c50 #a45c54 #cc9470');
 const MACKEREL = ramp('#0c3868 #18a0a8 #b8ecec #ffffff #f0d0d8');
-const PIER = ramp('#301c48 #6c3458 #a85058 #d87c60');
-const FLAGS = ['#e42c30', '#fffaf0', '#1c48b0', '#ff8c20', '#18985c', '#f06ca8'];
+const FLAGS = ['#e42c30', '#fffaf0', '#1c48b0', '#f86818', '#18985c', '#f06ca8'];
 const WHITE = '#fffaf0';
 
-const surfaceAt = (x: number) => 474 + 5 * sin(x / 27) + 3 * sin(x / 61 + 1);
-const SURFACE = times(160, (_, t): Point => [lerp(-8, 776, t), surfaceAt(lerp(-8, 776, t))]);
+const SURFACE = times(160, (_, t): Point => [lerp(-8, 776, t), CUT + 4 * sin(t * 27) + 3 * sin(t * 13 + 1)]);
 const BELOW = [...SURFACE, ...points('776 968,-8 968')];
-const deckAt = (x: number) => lerp(282, 226, x / 768);
-const sizeAt = (x: number) => lerp(98, 132, x / 768);
+const shaft: Field = (x, y) => noise(atan2(x - 900, y + 100) * 17, 3);
+const depths = (x: number, y: number) => DEEP(0.62 - 0.36 * step(CUT, 830, y) + 0.12 * shaft(x, y) + (x - 384) / 3400);
+
+const above = new Diorama(HARBOUR, {
+  sun: [-0.25, -0.8, 0.8],
+  skylight: '#909cd0',
+  bounce: '#90c0c8',
+  sunlight: '#b8a068',
+  focus: [0, 60, 5],
+  reach: 40,
+});
+const below = new Diorama(SEA_BED, {
+  sun: [0.6, -0.25, 1],
+  skylight: '#98b0b8',
+  bounce: '#7890a0',
+  sunlight: '#c0a870',
+  focus: [0, 26, 3],
+  reach: 18,
+  air: (colour, { spot, x, y }) => mix(colour, depths(x, y), 1 - Math.exp((21 - spot[1]) / 15)),
+});
+/** x runs along the pier's edge towards us, and y back from it. */
+const QUAY = stance([12, 53, 0], -36);
+const RED = berthed({ ...AFTER_YOU, freeboard: 2.3 }, { at: [-10.4, 53, 0], course: -48, heel: -4, size: 0.86 }, above);
+const BLUE = berthed(
+  { ...BY_ALL_MEANS, freeboard: 2.3 },
+  { at: [-2.3, 53.6, 0], course: -55, heel: -4, size: 0.86 },
+  above,
+);
+const POLE_TIP: Spot = [6.2, 48.6, 6.6];
+const POLE_HEEL = QUAY(4.6, 0, 5.8);
+const LANDING = stance([10.4, 44.6, 0]);
 
 const BAKER: Person = {
   build: { height: 1, frame: 'man', girth: 1.35 },
@@ -76,93 +102,107 @@ const BAKER: Person = {
   boots: { kind: 'bare' },
 };
 
-function bunting(b: Brush, course: string, size: number) {
-  const cord = curve(course);
-  const first = b.random(6);
-  b.line(cord, 1.2);
-  times(lengthOf(cord) / (size * 1.1), (i, t) =>
-    b.at(...along(cord, t), size / 20, heading(cord, t), () => {
-      const blown = b.random(-11, -4);
-      const flag = shape(
-        i % 3
-          ? [
-              [-9, 0, 1],
-              [9, 0, 1],
-              [4, 13],
-              [blown, 27, 1],
-              [-7, 12],
-            ]
-          : [
-              [-9, 0, 1],
-              [9, 0, 1],
-              [8, 11],
-              [9 + blown, 22, 1],
-              [-9 + blown, 21, 1],
-              [-10, 10],
-            ],
+/** A string of flags, which the breeze holds out to the left. */
+function bunting(from: Spot, to: Spot, count: number, size: number, droop = 0) {
+  const cord = (t: number) => plus(towards(from, to, t), [0, 0, -size * sin(PI * t)]);
+  above.tube(cord, size * 0.05, '#302848', { kind: 'window', edge: 0 });
+  times(count, (i) => {
+    const flag = (u: number, w: number) =>
+      plus(
+        cord((i + 0.5 + (w - 0.5) * 0.92 * (1 - u)) / count),
+        [-u * 1.05, 0.14 * sin(u * 7 + i) - 0.2 * u, 0.1 * sin(u * 6 + i * 2) * u - droop * u],
+        size,
       );
-      const device = nth(FLAGS, first + i) === WHITE ? nth(FLAGS, 0) : WHITE;
-      b.paint(flag, nth(FLAGS, first + i), { flow: 1.8 });
-      b.clip(flag, () => {
-        if (i % 3 === 0) for (const quarter of points('-21 0,-1 11')) b.fill(rect(...quarter, 20, 11), device);
-        if (i % 3 === 1) b.dot(-1, 8, 3.6, device);
-        b.shadow(ribbon('7 0,2 12,-4 28', 5), 0.25);
-      });
-    }),
+    above.surface(flag, [12, 1], ({ u }) => mix(nth(FLAGS, i + count), '#303878', 0.25 * sin(u * 7 + i)), {
+      kind: 'window',
+      edge: 0.7,
+    });
+  });
+}
+
+function flagstaff(foot: Spot, height: number, size: number, device: (touch: Touch) => Colour) {
+  above.tube([foot, plus(foot, [0, 0, height])], size * 0.06, WHITE);
+  above.surface(
+    (u, w) =>
+      plus(foot, [-u * size, 0.1 * size * sin(u * 9 + w * 2) * u, height - size * (w * 0.6 + 0.04 * sin(u * 8))]),
+    [24, 6],
+    device,
+    { sheer: 1.4 },
   );
 }
 
-function racer(b: Brush, design: BoatDesign, x: number, helmsman: (seat: Point) => unknown) {
-  clinkerBoat(b, view({ at: [x, 474], scale: 17, pitch: 5, stretch: 1.25 }).moved([0, 0, 0], 228), design, {
-    dry: true,
-    rudder: true,
-    aboard: (hull) => {
-      // The sail is carried high, so that its foot clears the helmsman's face.
-      const spot: Hull['spot'] = (ahead, abeam, up) => hull.spot(ahead, abeam, up > 2 ? up + 1.3 : up);
-      const belly = near(x - 6, 304, 74, 96);
-      b.onto(
-        () => lugSail(b, { ...hull, spot }, { sheet: -30, colour: '#f48430', pennant: design.colour, hoist: 0.5 }),
-        () => {
-          const area = rect(x - 100, 232, 210, 146);
-          b.shade(area, (u, v) => 0.7 * step(0.55, 0.1, belly(u, v)), { colour: '#a83030', flow: rings(x - 60, 304) });
-          b.shine(area, (u, v) => 0.5 * step(0.55, 1, belly(u, v)));
-        },
-      );
-      b.clip(rect(0, 0, 768, 466), () => helmsman(hull.view.point(...hull.spot(-4.4, 0, 1.1))));
-    },
+/** A stalk, and a hand of ruffled straps that twist as the tide takes them. */
+function kelp(b: Brush, x: number, y: number, height: number) {
+  const tones = b.chance(0.62) ? KELP : OLIVE;
+  const crown: Spot = [x + b.jitter(0.3), y, height * b.random(0.1, 0.26)];
+  below.tube([[x, y, -0.2], crown], 0.1, tones(0.2), { edge: 0.3 });
+  times(b.random(3, 6), (_, fan) => {
+    const [length, phase, breadth, tone] = [
+      height * b.random(0.5, 0.82),
+      b.random(TAU),
+      b.random(0.2, 0.42),
+      b.jitter(0.2),
+    ];
+    const [lean, drift, twist] = [lerp(-0.34, 0.2, fan), b.jitter(1), b.random(2, 6)];
+    const strap = (u: number, w: number) => {
+      const across = (w * 2 - 1) * breadth * (0.1 + sin(PI * u ** 0.7) ** 0.6) * step(1.02, 0.9, u);
+      const turn = 1.1 * sin(phase + u * twist);
+      const ruffle =
+        (w * 2 - 1) ** 2 * breadth * 0.36 * sin(u * length * 8 + w * 4 + 2 * sin(u * 11)) * step(0, 0.2, u);
+      return plus(crown, [
+        lean * length * u ** 1.3 + 0.4 * sin(u * 7 + phase) * u + across * cos(turn) - ruffle * sin(turn),
+        drift * u + across * sin(turn) + ruffle * cos(turn),
+        length * u,
+      ]);
+    };
+    below.surface(
+      strap,
+      [y < 32 ? 90 : 30, 4],
+      ({ u, w }) => tones(0.3 + tone + u * 0.45 + 0.3 * step(0.04, 0.5, abs(w - 0.5))),
+      { sheer: 1.2, edge: 0.75 * step(36, 20, y) },
+    );
   });
 }
 
-/** One long ruffled blade, which the tide carries to the right. */
-function kelpBlade(b: Brush, [x, y]: Point, length: number, lean: number, width: number, tones: Ramp) {
-  const [phase, tone] = [b.random(TAU), b.jitter(0.14)];
-  const rib = times(length / 2.5, (_, t): Point => [
-    x + lean * length * t * t + (sin(t * 9 + phase) - sin(phase)) * length * 0.06 * t ** 0.5,
-    y - length * t,
-  ]);
-  const breadth = (t: number) => 3 * (1 - t) + width * sin(PI * t * 0.995) ** 0.55 * step(0.08, 0.3, t);
-  const blade = ribbon(rib, (t) => breadth(t) * (1 + 0.13 * sin((t * length) / 2.6 + 2 * sin(t * 17))));
-  b.wash(blade, (u, v) => tones(0.22 + tone + (0.62 * (y - v)) / length + 0.16 * noise(u, v, 50, 26)));
-  b.fill([...blade.slice(0, rib.length), ...[...rib].reverse()], tones(0.1), 0.3);
-  times(length / 8, (_, t) => {
-    for (const side of [-1, 1])
-      b.flick(
-        ...along(rib, t),
-        heading(rib, t) + side * 1.1,
-        breadth(t) * 0.52,
-        1.9,
-        tones(t * 0.5 + b.pick([0.05, 0.55])),
-        side * 0.3,
-        0.75,
-      );
-  });
-  b.cut(rib, width * 0.14, tones(0.85 + tone));
-  b.key(blade, 0.8, tones(0));
-}
+/** From tail to nose: x, y, z and girth. */
+const SEAL_BODY = [
+  [7.3, 20.6, 5.7, 0.3],
+  [6.6, 20.4, 5.3, 0.75],
+  [5.7, 20.2, 5.15, 1.3],
+  [4.75, 20, 5.4, 1.55],
+  [3.95, 19.8, 5.95, 1.3],
+  [3.5, 19.6, 6.5, 0.92],
+  [3.1, 19.5, 6.92, 0.84],
+  [2.72, 19.4, 7.1, 0.5],
+  [2.48, 19.35, 7.17, 0.34],
+] as const;
 
-function kelpGrove(b: Brush, [x, y]: Point, height: number, blades: number, tones: Ramp) {
-  for (const t of b.shuffle(times(blades, (_, share) => share)))
-    kelpBlade(b, [x + (t - 0.5) * 30, y], height * b.random(0.68, 1), lerp(-0.16, 0.26, t), 16 + height * 0.045, tones);
+/** An edible crab from above, with its claws folded before it. */
+function crab(b: Brush, colour: Colour) {
+  b.shadow(oval(-6, 12, 58, 34), 0.45);
+  for (const side of [-1, 1])
+    b.at(0, 0, side, 0, () => {
+      times(4, (i) =>
+        b.flat(
+          ribbon(
+            curve([
+              [24, -i * 4],
+              [56 - i * 5, -i * 13 - b.random(8), 1],
+              [74 - i * 6, 20 - i * 16],
+            ]),
+            (t) => 8 - t * 6.5,
+          ),
+          b.lit(colour, -0.2),
+        ),
+      );
+      b.solid(ribbon('28 8,44 20,40 34', 10), colour);
+      b.flat('24 32!,6 36!,20 40!,8 47!,28 47!', '#302030');
+      b.solid('46 30,34 26,21 32,25 48,42 44', b.lit(colour, 0.25));
+    });
+  times(17, (_, t) => b.flat(oval(38 * cos(t * PI), 22 * sin(t * PI), 4.4), b.lit(colour, 0.3), 0.6));
+  b.solid('-39 0,-26 -18,0 -25,26 -18,39 0,26 17,0 22,-26 17', colour);
+  for (const groove of ['-12 -12,-7 -2,-13 8', '12 -12,7 -2,13 8']) b.cut(groove, 1.8, b.lit(colour, -0.6));
+  for (const x of [-5, 5]) b.dot(x, 24, 1.8);
 }
 
 function mackerel(b: Brush, at: Point, length: number, course: number) {
@@ -172,95 +212,6 @@ function mackerel(b: Brush, at: Point, length: number, course: number) {
       times(9, (_, t) => b.flick(lerp(-28, 24, t), lerp(-6, -12, t ** 0.5), 1, 9, 2.8, '#0c1c40', 0.9));
     }),
   );
-}
-
-/** Swims to the right and turns its face to us, about the middle of its body. */
-function seal(b: Brush) {
-  const flipper = (x: number, y: number, scale: number, angle: number, tone: number) =>
-    b.at(x, y, scale, angle, () => {
-      b.solid('-8 -11,24 -15,58 -22!,55 -11,59 -5,54 2,57 9,52 14,54 22!,22 14,-8 11', (level: number) =>
-        SEAL(level * 0.6 + tone),
-      );
-      times(4, (_, t) => b.flick(18, lerp(-6, 6, t), lerp(-0.2, 0.24, t), 37, 1.6, SEAL(0)));
-    });
-  const body = shape(
-    '-150 -74,-112 -48,-60 -42,0 -50,56 -44,92 -46,122 -62,156 -56,174 -30,168 2,140 26,100 52,40 72,-30 62,-92 22,-136 -26,-160 -58',
-  );
-  flipper(-146, -60, 0.95, -1.75, 0);
-  flipper(-148, -60, 1, -2.85, 0.1);
-  flipper(92, 40, 0.85, 0.9, 0);
-  const { tone, flow } = b.form(body, { depth: 56 });
-  const belly = near(40, 36, 120, 40);
-  const level = (x: number, y: number) => 0.3 + 0.36 * tone(x, y) + 0.62 * belly(x, y) + 0.25 * step(90, 150, x);
-  b.paint(body, (x, y) => SEAL(level(x, y)), { flow, edge: 1.5, vary: 0.2, length: 11, gap: 2.2 });
-  b.clip(body, () => {
-    for (const [x, y] of b.scatter(body, 9, 7.5))
-      if (x < 108 && noise(x, y, 40) > b.random(-0.7, 0.4))
-        b.fill(
-          b.blob(x, y, b.random(1.4, 5), b.random(1.2, 3), 0.35),
-          SEAL(level(x, y) + (level(x, y) < 0.45 ? 0.3 : -0.36)),
-          0.8,
-        );
-    b.wash(
-      body,
-      (x, y) =>
-        fade(
-          DEEP(0.92),
-          0.8 * step(0.12, 0.04, Math.abs(noise(x, y, 34, 50))) * step(0.15, 0.7, tone(x, y)) * step(125, 95, x),
-        ),
-      0.5,
-    );
-    b.wash(body, (x, y) => fade(DEEP(0.45), 0.6 * step(-0.2, -0.9, tone(x, y))));
-  });
-  for (const fold of ['104 -26,104 2,122 24', '90 -18,90 10,104 32']) b.cut(fold, 1.6, SEAL(0.25));
-  flipper(52, 30, 1.05, 2.15, 0.12);
-  for (const [x, y] of points('54 26,-140 -54')) {
-    const joint = near(x, y, 19);
-    b.wash(body, (u, v) => fade(SEAL(level(u, v) - 0.08), step(0.2, 0.7, joint(u, v))));
-  }
-  for (const [x, y] of points('128 -32,160 -35')) {
-    b.fill(oval(x, y + 1, 10.5, 9), SEAL(0.25), 0.6);
-    b.cut(arc(x, y, 10, 12, 3.7, 5.7), 2.4, SEAL(0.95));
-    b.fill(oval(x, y, 7.4, 6.6), '#10102c');
-    b.dot(x - 2, y - 3, 2.3, WHITE);
-  }
-  b.solid(oval(149, 3, 11, 8), SEAL(0.8));
-  for (const side of [-1, 1]) {
-    b.solid(oval(149 + side * 10, -7 - side, 13, 10.5), SEAL(0.92), { edge: 0.6 });
-    times(5, (_, t) => {
-      b.dot(149 + side * (9 + 6 * sin(t * 9) ** 2), -11 + t * 9, 0.9);
-      b.flick(149 + side * 16, -10 + t * 8, PI / 2 - side * lerp(1.7, 0.95, t), 32, 1.1, WHITE, side * 0.3);
-    });
-  }
-  b.fill('140 -19,148 -21,157 -20,153 -13,149 -9!,144 -13', '#10102c');
-}
-
-function crab(b: Brush, colour: Colour) {
-  b.shadow(oval(0, 24, 56, 9), 0.5);
-  for (const side of [-1, 1])
-    b.at(0, 0, side, 0, () => {
-      times(4, (i) =>
-        b.flat(
-          ribbon(
-            curve([
-              [20, 4],
-              [52 - i * 7, -2 + i * 5, 1],
-              [62 - i * 11, 22 + i * 2],
-            ]),
-            (t) => 7 - t * 5.5,
-          ),
-          b.lit(colour, -0.15),
-        ),
-      );
-      b.solid(ribbon('24 -6,44 -16,44 -32', 9), colour);
-      b.solid('38 -28,32 -42,34 -62!,42 -46!,52 -62!,56 -42,50 -29', b.lit(colour, 0.2));
-    });
-  b.solid('-35 -2,-26 -16,0 -21,26 -16,35 -2,20 14,0 18,-20 14', colour);
-  times(11, (_, t) => b.dot(lerp(-27, 27, t), -5 - 10 * sin(PI * t), 1.5, b.lit(colour, 0.7)));
-  for (const x of [-8, 8]) {
-    b.flat(oval(x, -22, 3.6), WHITE);
-    b.dot(x, -22.5, 2);
-  }
 }
 
 function anemone(b: Brush, x: number, y: number, radius: number, colour: Colour) {
@@ -287,316 +238,411 @@ function sunken(b: Brush, [x, y]: Point, slant: number, draw: () => unknown) {
   for (const at of b.scatter(bank, 17, 10)) pebble(b, ...at, b.random(2, 5), b.pick(['#c86078', '#486888', '#f8e8d0']));
 }
 
-function towedBucket(b: Brush, owner: Brother, stern: Point, at: Point) {
-  const eye = gunnBucket(b, view({ at, scale: 50, yaw: -18 }), owner, {
-    axis: [stern[0] - at[0], -30, at[1] - stern[1]],
-  });
-  rope(b, [stern, eye], 3.2, '#fce8b0');
+function onlooker(b: Brush, person: Person, x: number, back: number, options: Partial<FigureOptions>) {
+  const feet = QUAY(x, back, DECK);
+  const [at, size] = [HARBOUR.point(...feet), HARBOUR.scaleAt(feet) * 5.2];
+  above.inset(b, plus(feet, [0, -1.5, 0]), oval(...at, size * 0.7, size * 1.5), () =>
+    figure(b, person, { at, size, facing: b.random(-70, -25), head: { nod: 16 }, above: 2, wind: -0.7, ...options }),
+  );
 }
 
 export default scene(
-  { colour: '#fff6c8', shade: '#243880', ink: '#12183a', from: -2.1 },
+  { colour: '#fff6c8', shade: '#243880', ink: '#12183a', from: -1.9 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 310), ramp('#1868cc #48a8ec #c0ecf4 #fff8dc'), { wind: -0.2 });
-      for (const [x, y, width] of [
-        [120, 120, 300],
-        [640, 96, 320],
-      ] as const)
-        cumulus(b, x, y, width, 76, ramp('#68a0dc #b8dcf4 #fffdf0'));
-      const ward = shape('-8 300!,-8 170!,110 140,250 104,350 116,500 150,776 130!,776 300!');
-      b.paint(ward, (x, y) => b.lit('#a098d8', 0.3 * noise(x + y, y, 70, 20)), { edge: 0 });
-      b.haze('#e0f4d0', 0.52, () =>
-        fields(b, loft('-20 176,200 160,480 166,790 136', '-60 300,300 290,830 250'), 11, 4, [
+      const blue = ramp('#1868cc #48a8ec #c0ecf4');
+      drivenClouds(b, {
+        horizon: HORIZON + 20,
+        clear: (_, y) => blue(y / HORIZON),
+        cloud: ramp('#78a8e0 #b8dcf4 #fffdf0 #fffdf0'),
+        cover: () => -0.04,
+        from: -1.9,
+        slant: 0.1,
+        stretch: 1.6,
+      });
+      b.paint(
+        '-8 230!,-8 160!,110 130,250 112,350 130,500 170,776 180!,776 230!',
+        (x, y) => b.lit('#a098d8', 0.3 * noise(x + y, y, 70, 20)),
+        { edge: 0 },
+      );
+      b.haze('#e0f4d0', 0.3, () =>
+        fields(b, loft('-20 172,200 160,480 172,790 180', '-60 230,300 230,830 230'), 12, 3, [
           '#2c8448',
           '#58a444',
-          '#1c6c50',
           '#a8b848',
         ]),
       );
     },
-    flagstaffs(b) {
-      lampPost(b, view({ at: [470, deckAt(470)], scale: 15 }));
-      b.solid(ribbon('22 290,22 60', 6), WHITE);
-      bunting(b, '22 70,240 112,470 84', 19);
-      bunting(b, '470 84,630 66,790 14', 21);
-      bunting(b, '-20 4,240 46,520 30,720 -24', 33);
-    },
-    backRow(b) {
-      times(27, (i, t) => {
-        const x = lerp(10, 764, t) + b.jitter(9);
-        figure(b, islander(370 + i, i % 2 ? 'man' : 'woman'), {
-          at: [x, deckAt(x) - 5],
-          size: sizeAt(x) * b.random(0.86, 1),
-          pose: nth(['look-out', 'point', 'hands-behind', 'wave', 'think'] as const, i),
-          adjust: { lean: b.random(24) },
-          facing: (250 - x) / 8 + b.jitter(35),
-          head: { nod: 6 },
-          wind: -0.6,
-        });
-      });
-    },
     pier(b) {
-      const wall = plane(`-8 ${deckAt(0)},776 ${deckAt(768)},776 452,-8 440`);
-      b.paint(ribbon(segment(-8, deckAt(0) - 4, 776, deckAt(768) - 4), 12), '#f8d0a0', { edge: 0 });
-      stonework(b, wall, 17, 10, PIER);
-      b.shade(patch(wall, 0, 0, 1, 1), (x, y) => 0.15 + 0.5 * step(280, 430, y) * step(660, 590, x));
-      b.paint(rough(poly('-20 408,610 408,660 436,790 436,790 458,-20 458'), 6, 14), '#182c3c', {
-        flow: PI / 2,
-        edge: 0,
+      times(10, (course) => {
+        for (let x = -62 - b.random(2); x < 12;) {
+          const [length, tone] = [b.random(2, 3.6), b.random(0.25, 0.75) + (course === 9 ? 0.4 : 0)];
+          const stone = ({ spot: [east, , up] }: Touch) => {
+            const weathered = mix(
+              PIER(tone + 0.16 * noise(east, up, 0.9, 0.4)),
+              '#f0a838',
+              0.5 * step(0.55, 0.7, noise(east, up, 2.2) + 0.3 * noise(east, up, 0.25)) * step(6, 10, up),
+            );
+            return mix(
+              mix(weathered, '#402c60', 0.5 * step(11, 3, up)),
+              mix('#1c3038', '#68602c', 0.4 + 0.6 * noise(east, up, 0.3, 0.45)),
+              step(2.4, 1.6, up + 0.4 * noise(east, up, 1.4)),
+            );
+          };
+          above.box(
+            QUAY,
+            [x, b.jitter(0.07) - (course === 9 ? 0.3 : 0), course * 1.3 - 0.02],
+            [x + length - 0.07, 6, course * 1.3 + 1.24],
+            stone,
+            { edge: 0.5 },
+          );
+          x += length;
+        }
       });
-      for (const at of b.scatter(poly('-8 400,620 400,652 440,-8 440'), 5, 8))
-        b.flick(...at, PI / 2, b.random(6, 16), 2, OLIVE(b.random(0.35)));
-      times(18, (i) => b.paint(patch(wall, i / 18, 0, 1 / 18, 0.06), b.lit('#e8a888', b.jitter(0.2))));
-    },
-    frontRow(b) {
-      for (const [person, x, pose, facing] of [
-        [CAST.crake, 232, 'hands-behind', -40],
-        [CAST.grannyYule, 270, 'hands-clasped', -20],
-        [CAST.lowrie, 306, 'point', -55],
-        [CAST.umphray, 486, 'look-out', -50],
-        [CAST.rendall, 528, 'arms-folded', -30],
-        [CAST.jess, 730, 'hands-on-hips', -40],
-      ] as const)
-        figure(b, person, {
-          at: [x, deckAt(x)],
-          size: sizeAt(x),
-          pose,
-          facing,
-          head: { nod: 14 },
-          wind: -0.6,
-          expression: person === CAST.jess ? 'laugh' : undefined,
-        });
-      figure(b, CAST.ida, {
-        at: [634, deckAt(634)],
-        size: 132,
-        pose: 'read',
-        holdsInBoth: BELONGINGS.letter,
-        facing: -50,
-        expression: 'worried',
-        wind: -0.6,
-      });
-      cask(b, 584, deckAt(584), 54, { tilt: 0.08 });
-      regattaCup(b, 584, deckAt(584) - 54, 62, { tilt: 0.08 });
-      for (const x of [20, 48, 76])
-        figure(b, islander(x, 'boy'), {
-          at: [x, deckAt(x)],
-          on: 'seat',
-          size: 108,
-          pose: 'sit-forward',
-          facing: 40 - x / 2,
-          shadow: false,
-        });
-    },
-    harbour: (b) =>
-      swell(b, rect(-8, 436, 784, 56), ramp('#0c4880 #1888b0 #48d0cc #c0f8e8 #ffffff'), {
-        size: 50,
-        horizon: 380,
-        whitecaps: 0.3,
-      }),
-    water(b) {
-      const shaft = (x: number, y: number) => noise(atan2(x - 60, y + 100) * 15, 3);
-      const colour = (x: number, y: number) =>
-        DEEP(0.66 - (y - 474) / 720 + 0.17 * shaft(x, y) - 0.1 * step(400, 768, x));
-      b.wash(BELOW, colour);
-      b.carve(BELOW, {
-        flow: rays(60, -100),
-        gap: 4,
-        length: 60,
-        width: 0.5,
-        colour: (x, y) => b.lit(colour(x, y), b.jitter(0.16)),
-      });
-    },
-    steps(b) {
-      times(5, (i) => {
-        const [x, y] = [i ? 728 + i * 10 : 674, 456 - i * 20];
-        stonework(b, plane(`${x} ${y},790 ${y},790 ${y + 22},${x} ${y + 22}`), i ? 2 : 4, 1, (tone) =>
-          PIER(tone + 0.35),
-        );
-        b.flat(rect(x - 2, y - 2, 120, 5), '#fcd8a8');
-      });
-      figure(b, VARIANTS.mossieInSpectacles, {
-        at: [702, 455],
-        size: 165,
-        pose: 'kneel',
-        adjust: { lean: 68 },
-        head: { nod: -22, turn: 24 },
-        facing: -70,
-        leftHand: [678, 446],
-        rightHand: [662, 442],
-      });
-      wood(b, poly('646 440,680 440,684 494,642 494'), LARCH, { angle: PI / 2, knots: 0 });
-      b.flat(oval(663, 494, 21, 5), '#e0fcf8');
-    },
-    wallFittings(b) {
-      for (const x of [150, 386]) b.shadow(move(shape('-60 310!,70 272!,104 330,122 408!,-70 408!'), x, 0), 0.4);
-      for (const [x, y] of points('34 338,540 376')) metalRod(b, arc(x, y, 8, 9, 0, TAU), 3.4, METALS.tin);
-      rope(b, '540 384,543 410,552 440', 3, '#d8b070');
-      b.shadow(oval(744, 370, 22), 0.4);
-      times(8, (i) => b.flat(ribbon(arc(738, 364, 16, 16, (i * TAU) / 8, ((i + 1) * TAU) / 8), 10), nth(FLAGS, i % 2)));
-    },
-    boats(b) {
-      const seated = { on: 'seat', size: 140, shadow: false, wind: -0.7 } as const;
-      racer(b, AFTER_YOU, 150, (at) =>
-        figure(b, CAST.erland, { ...seated, at, pose: 'sit', facing: -50, head: { nod: -32 } }),
-      );
-      racer(b, BY_ALL_MEANS, 386, (at) => {
-        const { rightHand } = figure(b, CAST.fergus, {
-          ...seated,
-          at,
-          size: 156,
-          pose: 'sit-and-read',
-          facing: -55,
-          head: { nod: 8 },
-        });
-        b.at(...rightHand, 1, 0.6, () => b.solid('-7 -12!,7 -12!,6 18!,-18 18!,-16 11,-6 7!', '#583828'));
-      });
-    },
-    greasyPole(b) {
-      b.shadow(ribbon('776 262,560 320', 9), 0.4);
-      b.solid(
-        ribbon('780 246,660 258,524 274', (t) => 14 - t * 6),
-        '#fce0a0',
-      );
-      for (const x of [570, 596, 668, 700, 742]) b.flick(x, 332 - x * 0.105, PI / 2, b.random(9, 17), 3.4, WHITE);
-      b.line('532 272,532 290', 1.6, WHITE);
-      b.solid('529 288!,536 288!,538 300,549 318,544 334,522 334,516 318,527 300', '#d86834');
-      b.flat(oval(533, 327, 13, 9), WHITE);
-      b.fill(oval(533, 327, 10, 6.5), '#f07888');
-      b.dot(533, 327, 2.4, WHITE);
-      b.at(618, 310, 0.96, 1.85, () =>
-        figure(b, BAKER, {
-          at: [0, 68],
-          size: 140,
-          pose: 'run',
-          facing: -25,
-          expression: 'surprised',
-          shadow: false,
-          leftHand: { to: [34, -84], grip: 'open' },
-          rightHand: { to: [-58, -44], grip: 'open' },
-          leftFoot: [8, 66],
-          rightFoot: [-44, 50],
-        }),
-      );
-      b.at(720, 300, 1, 0.6, () => b.solid('-9 10!,-9 0!,-15 -8,-6 -15,6 -15,15 -8,9 0!,9 10!', WHITE));
-      b.detail('greasy-pole', rect(508, 240, 236, 136));
-    },
-    finishingMark(b) {
-      b.line('30 470,27 380', 3, WHITE);
-      b.solid('27 378!,14 386,-4 394!,14 402,28 406!', nth(FLAGS, 4));
-      b.fill(poly('19 383,12 387,12 401,20 404'), WHITE);
-      b.solid(oval(30, 474, 15, 17), '#ff8c20');
-    },
-    waterline(b) {
-      b.wash([...SURFACE, ...points('776 520,-8 520')], (_, y) => fade(DEEP(0.55), 0.4 * step(520, 496, y)));
-      b.fill(ribbon(move(SURFACE, 0, 4), 6), DEEP(0.8), 0.7);
-      b.fill(
-        ribbon(SURFACE, (_, x) => 3.6 + 2.4 * noise(x, 0, 14)),
-        WHITE,
-      );
-    },
-    sunOnTheUnderside(b) {
-      b.wash(
-        rect(-8, 484, 784, 50),
-        (x, y) => fade(DEEP(0.95), step(0.1, 0.03, Math.abs(noise(x, y, 60, 12))) * step(530, 480, y) * 0.8),
-        0.5,
-      );
-    },
-    farKelp(b) {
-      times(9, (_, t) =>
-        b.haze(DEEP(0.27), 0.72, () =>
-          kelpGrove(b, [lerp(20, 750, t) + b.jitter(20), 890], b.random(200, 330), 3, OLIVE),
+      times(6, (i) =>
+        above.box(LANDING, [i ? 4.1 + i * 0.6 : 0, 0, i * 0.85 - 0.6], [9, 2.4, i * 0.85 + 1.1], ({ spot }) =>
+          PIER(0.85 + 0.2 * noise(spot[0], spot[2], 0.5)),
         ),
       );
     },
-    seaBed(b) {
-      const bed = rough(shape('-8 850!,160 862,380 850,600 866,776 846!,776 968!,-8 968!'), 4, 30);
-      b.paint(bed, (x, y) => mix(DEEP(0.42), '#fce4a0', step(830, 920, y) * (0.85 + 0.3 * noise(x, y, 60, 9))), {
-        edge: 0,
-      });
-      for (const [x, y] of b.scatter(bed, 34, 22))
-        pebble(b, x, y, b.random(3, 7), b.pick(['#b06878', '#587888', '#f8e8d0']));
-      for (const [x, y, width] of [
-        [40, 900, 150],
-        [440, 872, 130],
-        [720, 900, 170],
-        [590, 866, 100],
-      ] as const)
-        boulder(b, x, y, width, width * 0.48, { tones: ramp('#201c50 #58347c #b05890 #f4a0a8') });
+    flags() {
+      for (const [x, height, colour] of [
+        [2, 8.6, 0],
+        [-6, 9.6, 2],
+        [-22, 9.4, 3],
+        [-42, 9.6, 4],
+      ] as const) {
+        const staff = QUAY(x, 4, DECK);
+        flagstaff(staff, height, 3.4, ({ u, w }) =>
+          abs(u - abs(w - 0.5) * 0.6 - 0.3) < 0.12 ? WHITE : nth(FLAGS, colour),
+        );
+        if (colour) bunting(plus(staff, [0, 0, height - 0.4]), plus(staff, [7, -2, 4.6]), 7, 1.25, 0.6);
+      }
+      bunting([2, 40, 21.4], [-15, 40, 20.2], 14, 1.1, 0.9);
+      bunting(QUAY(-0.5, -0.5, 12.4), QUAY(-12, -0.5, 12.4), 9, 1.05, 0.9);
+      bunting(QUAY(-34, -0.5, 12.4), QUAY(-54, -0.5, 12.4), 12, 1.2, 0.9);
     },
-    groves(b) {
-      kelpGrove(b, [22, 860], 290, 5, KELP);
-      kelpGrove(b, [150, 870], 220, 4, OLIVE);
-      kelpGrove(b, [470, 850], 260, 5, OLIVE);
-      kelpGrove(b, [600, 850], 270, 4, KELP);
-      kelpGrove(b, [734, 860], 330, 5, KELP);
+    finishingLine() {
+      const line = (t: number): Spot => [lerp(-13.6, 5.2, t), 45.6, 0.14];
+      above.tube(line, 0.09, WHITE, { edge: 0.5 });
+      times(18, (i) =>
+        above.tube(
+          [line((i + 0.3) / 18), line((i + 0.8) / 18)],
+          (t) => 0.2 + 0.22 * sin(t * PI),
+          i % 2 ? WHITE : '#28b070',
+        ),
+      );
+      for (const end of [0, 1]) {
+        above.turned(stance(line(end)), '0.3 -0.4,0.62 0.1,0.5 0.7,0.1 1', ({ u }) =>
+          floor(u * 8) % 2 ? WHITE : '#18985c',
+        );
+        flagstaff(line(end), 3.4, 1.5, ({ u, w }) => ((floor(u * 2.99) + floor(w * 1.99)) % 2 ? WHITE : '#18985c'));
+      }
+    },
+    greasyPole() {
+      above.tube([POLE_HEEL, POLE_TIP], (t) => lerp(0.6, 0.34, t), grained('#f8d890'), { gloss: 0.8 });
+      above.box(QUAY, [4, -0.35, 5.1], [5.3, 0, 6.5], '#384058');
+      for (const t of [0.07, 0.27])
+        above.tube([towards(POLE_HEEL, POLE_TIP, t), towards(POLE_HEEL, POLE_TIP, t + 0.035)], 0.7, '#384058');
+      above.tube([QUAY(4.6, 0, 3), towards(POLE_HEEL, POLE_TIP, 0.29)], 0.3, LARCH);
+    },
+    boats() {
+      for (const boat of [RED, BLUE]) {
+        fittedBoat(above, boat, boat.spot(-6, 1, 3.2));
+        lugRig(above, boat, { sheet: 16, clew: 0.46, peak: 1.04, colour: boat === RED ? '#b83c24' : '#c06c2c' });
+      }
+      seaway(above, {
+        foot: CUT + 24,
+        swell: 0.2,
+        colour: (tone) => HARBOUR_WATER(tone),
+        foam: ramp('#88d8d8 #fffcf0'),
+        mirror: 0.62,
+      });
+    },
+    harbour: (b) => b.clip(rect(-8, -8, 784, CUT + 20), () => above.paint(b)),
+    backRow(b) {
+      times(40, (i, t) =>
+        onlooker(
+          b,
+          islander(370 + i, i % 2 ? 'man' : 'woman'),
+          lerp(-56, 7, t ** 0.85) + b.jitter(0.4),
+          b.random(1, 3),
+          { pose: nth(['look-out', 'point', 'hands-behind', 'wave', 'think'] as const, i) },
+        ),
+      );
+    },
+    frontRow(b) {
+      for (const [person, x, pose] of [
+        [CAST.crake, -13, 'hands-behind'],
+        [CAST.grannyYule, -10, 'hands-clasped'],
+        [CAST.lowrie, -7.4, 'point'],
+        [CAST.umphray, -4.4, 'look-out'],
+        [CAST.rendall, -1.8, 'arms-folded'],
+        [CAST.jess, 5, 'hands-on-hips'],
+      ] as const)
+        onlooker(b, person, x, 0.3, { pose });
+      onlooker(b, CAST.ida, 2.8, 0.3, { pose: 'read', holdsInBoth: BELONGINGS.letter, expression: 'worried' });
+      const [x, y] = HARBOUR.point(...QUAY(0.5, 0.1, DECK));
+      cask(b, x, y, 46, { tilt: 0.04 });
+      regattaCup(b, x, y - 46, 46, { tilt: 0.04 });
+    },
+    brothers(b) {
+      seated(b, above, RED, CAST.erland, RED.spot(-3.6, 0, 2), 5.4, { facing: 55, head: { nod: -34 }, wind: -0.7 });
+      seated(b, above, BLUE, CAST.fergus, BLUE.spot(-3.6, 0, 2.2), 5.8, {
+        pose: 'sit-and-read',
+        facing: 50,
+        inFront: 'hands',
+        between: ({ rightHand }) =>
+          b.at(...rightHand, -0.9, -0.7, () => b.solid('-7 -12!,7 -12!,6 18!,-18 18!,-16 11,-6 7!', '#583828')),
+      });
+      for (const boat of [RED, BLUE]) boatName(b, above, boat, -1, 0.72, 0.97);
+    },
+    baker(b) {
+      b.at(...HARBOUR.point(...POLE_TIP), 0.8, 0, () => {
+        b.line('6 0,6 18', 1.6, WHITE);
+        b.solid('3 16!,10 16!,12 28,23 46,18 62,-4 62,-10 46,1 28', '#d86834');
+        b.flat(oval(7, 55, 13, 9), WHITE);
+        b.fill(oval(7, 55, 10, 6.5), '#f07888');
+      });
+      const [x, y] = HARBOUR.point(...towards(POLE_HEEL, POLE_TIP, 0.62));
+      b.at(x, y - 4, 1, 0.5, () =>
+        figure(b, BAKER, {
+          at: [0, 0],
+          size: 118,
+          pose: 'dance',
+          facing: -55,
+          expression: 'surprised',
+          shadow: false,
+          leftHand: { to: [44, -108], grip: 'open' },
+          rightHand: { to: [-40, -120], grip: 'open' },
+          leftFoot: [0, 0],
+          rightFoot: [-48, -30],
+        }),
+      );
+      b.at(x + 88, y - 104, 0.8, 0.9, () => b.solid('-9 10!,-9 0!,-15 -8,-6 -15,6 -15,15 -8,9 0!,9 10!', WHITE));
+      b.detail('greasy-pole', rect(x - 96, y - 140, 210, 192));
+    },
+    water(b) {
+      b.paint(BELOW, depths, { flow: rays(900, -100), gap: 4, length: 60, edge: 0 });
+    },
+    seaBed(b) {
+      const sand = ({ spot: [x, y] }: Touch) =>
+        mix(
+          mix('#d8c488', '#a09870', 0.5 + 0.5 * sin(y * 7 + 3 * noise(x, y, 2))),
+          '#fffcd8',
+          step(0.12, 0.03, abs(noise(x, y, 1.5))),
+        );
+      below.surface((u, w) => SEA_BED.ground(lerp(-20, 788, u), lerp(980, 740, w)), [2, 20], sand, { edge: 0 });
+      for (const [x, y, size] of [
+        [-9.4, 22.6, 1.7],
+        [9.4, 22, 1.5],
+        [-3.4, 24.4, 1.2],
+        [1.6, 28, 1.6],
+        [7, 27, 1.3],
+        [-8, 31, 2],
+      ] as const) {
+        const rock = stance([x, y, 0], b.random(360), size);
+        const mould = (u: number, w: number) => {
+          const [east, north, up] = [cos(u * TAU) * cos(w * 1.57), sin(u * TAU) * cos(w * 1.57), sin(w * 1.57)];
+          const reach = 0.9 + 0.3 * abs(noise(east + x, north + up)) + 0.06 * noise(east * 4, north * 4 + up * 3);
+          return rock(east * reach, north * reach, up * reach * 0.8);
+        };
+        below.surface(mould, [40, 14], ({ spot }) =>
+          mix(
+            '#784890',
+            '#f888a8',
+            step(0, 0.15, noise(spot[0], spot[2], 0.6, 0.4) + 0.4 * noise(spot[0], spot[2], 0.12)),
+          ),
+        );
+      }
+    },
+    kelpGroves(b) {
+      times(30, () => {
+        const y = b.random(31, 58);
+        kelp(b, b.jitter(y * 0.5), y, b.random(9, 14));
+      });
+      for (const [x, y, height] of [
+        [-10.6, 24, 11],
+        [-8.6, 21.4, 10.4],
+        [-7.4, 26, 11],
+        [-5.6, 24, 9.6],
+        [-4, 27, 11],
+        [-2.4, 24.4, 8.6],
+        [-0.6, 26, 9],
+        [11.4, 24, 10.6],
+        [9.9, 20.4, 6],
+        [12, 28, 11],
+        [-5.1, 22, 9],
+        [-5.75, 22.2, 6],
+        [-0.8, 22, 8.4],
+        [-3.9, 22.3, 5],
+        [-9, 28, 12],
+        [-5.8, 29, 12],
+        [-2, 29, 11.6],
+        [1.4, 30, 9],
+        [3.6, 26, 5],
+      ] as const)
+        kelp(b, x, y, height);
+    },
+    seal() {
+      const spine = (t: number): Spot => {
+        const [x, y, z] = through(SEAL_BODY, t);
+        return [x, y, z];
+      };
+      const hide = ({ u, spot, normal }: Touch) =>
+        SEAL(
+          0.6 -
+            0.42 * (normal[2] + normal[0] * 0.5) -
+            0.36 *
+              step(0.3, 0.45, noise(spot[0], spot[2], 0.24, 0.16) + 0.3 * noise(spot[0], spot[2])) *
+              step(0.8, 0.6, u),
+        );
+      below.tube(spine, (t) => through(SEAL_BODY, t)[3] * max(0.4, step(1.03, 0.95, t)), hide, { gloss: 0.3 });
+      for (const [root, reach, spread] of [
+        [spine(0.03), [0.7, 0, 0.85], [0.4, 0, -0.25]],
+        [spine(0.03), [1.1, -0.3, 0.15], [0, 0, 0.42]],
+        [
+          [4.3, 19.25, 5.45],
+          [0.65, -0.4, -0.9],
+          [0.3, 0, 0.2],
+        ],
+      ] as const)
+        below.surface(
+          (u, w) =>
+            plus(
+              plus(root, reach, u * (1 - 0.1 * abs(sin(w * 4 * PI)))),
+              spread,
+              (w * 2 - 1) * (0.35 + 0.55 * sin(u * 2)),
+            ),
+          [8, 16],
+          ({ u, w }) => SEAL(0.55 - 0.5 * u * step(0.3, 0.5, abs(fract(w * 4) - 0.5))),
+          { edge: 0.6 },
+        );
+    },
+    underneath: (b) => b.clip(BELOW, () => below.paint(b)),
+    sealsFace(b) {
+      b.at(...SEA_BED.point(2.48, 19.35, 7.17), 1, 0, () => {
+        b.fill(oval(2, -2, 3.2, 3.8), '#181830');
+        b.fill(oval(22, 0, 4.2, 3.6), '#10102c');
+        b.dot(21, -1.2, 1.2, WHITE);
+        b.cut('0 5,8 9,17 10', 1.3);
+        times(5, (_, t) => b.flick(7, 3, lerp(0.9, 2.1, t), 22, 0.9, WHITE, -0.4));
+        for (const [x, y] of points('-4 -16,3 -32,-5 -52,2 -78')) b.key(oval(x, y, b.random(2, 5)), 1, WHITE);
+      });
     },
     buckets(b) {
-      towedBucket(b, 'erland', [252, 402], [524, 796]);
-      towedBucket(b, 'fergus', [488, 402], [684, 780]);
-      for (const [x, length, lean] of [
-        [470, 130, 0.3],
-        [556, 190, -0.14],
-        [628, 140, 0.3],
-        [712, 190, -0.12],
+      for (const [owner, at] of [
+        ['erland', [106, 862]],
+        ['fergus', [282, 872]],
       ] as const)
-        kelpBlade(b, [x, 872], length, lean, 24, lean > 0 ? KELP : OLIVE);
-      b.detail('buckets', rect(440, 664, 280, 156));
+        below.inset(b, [0, 23.4, 0], oval(at[0], at[1], 150), () =>
+          b.haze(DEEP(0.4), 0.14, () => {
+            const [x, y] = gunnBucket(b, view({ at, scale: 42, yaw: 18 }), owner, { axis: [1, -0.2, 0.8] });
+            b.wash(
+              ribbon(
+                [
+                  [x, y],
+                  [x + 20, y - 70],
+                ],
+                2.6,
+              ),
+              (_, v) => fade('#fce8b0', step(y - 70, y - 26, v)),
+            );
+          }),
+        );
+      b.detail('buckets', rect(70, 744, 300, 160));
     },
     shoal(b) {
       for (const [course, length, distance] of [
-        ['130 520,300 540,480 510,760 520', 40, 0.55],
-        ['250 566,420 560,560 596,770 556', 44, 0.5],
-        ['760 512,620 520,500 548,420 536', 62, 0.1],
-        ['780 566,680 548,570 570,470 596', 76, 0],
-        ['750 640,690 600,600 616,530 654', 88, 0],
+        ['60 600,220 640,380 596,560 600', 34, 30],
+        ['120 690,260 700,400 650,520 640', 40, 25],
+        ['700 830,570 826,484 760,400 716', 40, 25],
+        ['640 626,520 590,420 620,330 680', 56, 20],
+        ['470 690,400 720,330 722,230 680', 60, 20],
       ] as const) {
         const path = curve(course);
-        times(lengthOf(path) / length + 1, (_, t) => {
-          const [x, y] = along(path, t);
-          b.haze(DEEP(0.35), distance, () =>
-            mackerel(b, [x + b.jitter(10), y + b.jitter(11)], length * b.random(0.85, 1.1), heading(path, t)),
-          );
-        });
-      }
-    },
-    seal(b) {
-      b.at(212, 660, 1.02, 0.14, () => seal(b));
-      for (const [x, y] of points('398 588,384 570,392 548,378 526,110 520,124 502')) {
-        const radius = b.random(3, 7);
-        b.key(oval(x, y, radius), 1.2, WHITE);
-        b.cut(arc(x, y, radius * 0.6, radius * 0.6, 3, 5), 1.6, WHITE);
+        below.inset(b, [0, distance, 0], rect(0, CUT, 768, 330), () =>
+          times((lengthOf(path) / length) * 1.4, (_, t) => {
+            const [x, y] = along(path, t);
+            b.haze(depths(x, y), (distance - 20) / 18, () =>
+              mackerel(b, [x + b.jitter(10), y + b.jitter(18)], length * b.random(0.85, 1.1), heading(path, t)),
+            );
+          }),
+        );
       }
     },
     lostCrockery(b) {
-      for (const at of points('130 880,560 900,764 956,10 964'))
-        dulse(b, ...at, b.random(44, 70), b.jitter(0.4) - PI / 2);
-      b.at(330, 872, 1, 0.5, () => {
-        const rust = ramp('#201830 #683030 #b86030 #e8a860');
-        for (const iron of [segment(0, 0, 0, -118), arc(0, -44, 54, 46, 0.1, PI - 0.1), segment(-34, -100, 34, -100)])
-          metalRod(b, iron, 10, rust);
-        metalRod(b, arc(0, -130, 12, 12, 0, TAU), 5, rust);
-        for (const side of [-1, 1]) b.at(0, 0, side, 0, () => b.solid(poly('-68 -32,-56 -66,-38 -36'), rust));
-        for (const [x, y] of points('0 -30,0 -76,-24 -100,-40 -12'))
-          times(6, () => b.flat(oval(x + b.jitter(6), y + b.jitter(9), b.random(1.8, 3.4)), '#f4e8c8', 0.5));
+      for (const at of points('20 950,366 900,750 956')) dulse(b, ...at, b.random(44, 64), b.jitter(0.4) - PI / 2);
+      b.at(0, 0, 0.72, 0, () => {
+        sunken(b, [640, 1232], -0.4, () => plate(b, 6, -26, 50, { tilt: 0.9, middle: 'ship' }));
+        sunken(b, [880, 1250], -1.15, () => jug(b, 22, 24, 70, { pattern: 'bands', accent: '#d04838' }));
+        sunken(b, [740, 1304], 0.36, () => teapot(b, 0, 6, 84, { pattern: 'flowers' }));
+        sunken(b, [290, 1310], -0.3, () => teacup(b, 0, 0, 38, { pattern: 'spots', within: '#d8d098' }));
       });
-      sunken(b, [190, 898], -0.4, () => plate(b, 6, -26, 50, { tilt: 0.9, middle: 'ship' }));
-      sunken(b, [318, 938], 0.36, () => teapot(b, 0, 6, 76, { pattern: 'flowers' }));
-      sunken(b, [630, 936], -1.15, () => jug(b, 22, 24, 70, { pattern: 'bands', accent: '#d04838' }));
-      sunken(b, [216, 942], -0.3, () => teacup(b, 0, 0, 32, { pattern: 'spots', within: '#d8d098' }));
     },
     bedLife(b) {
-      b.at(480, 922, 0.95, -0.08, () => crab(b, '#ec5828'));
-      b.at(98, 932, 0.66, 0.15, () => crab(b, '#f08838'));
+      b.at(392, 928, [0.62, 0.46], -0.1, () => crab(b, '#d86838'));
+      b.at(102, 934, [0.44, 0.34], 0.2, () => crab(b, '#e08848'));
       for (const [x, y, colour] of [
-        [24, 842, '#ff7898'],
-        [66, 852, '#ffb060'],
-        [704, 838, '#ff9058'],
-        [746, 850, '#f8e0f0'],
+        [22, 892, '#ff7898'],
+        [56, 906, '#ffb060'],
+        [704, 906, '#ff9058'],
+        [742, 898, '#f8e0f0'],
       ] as const)
-        anemone(b, x, y, 24, colour);
-      shell(b, 'starfish', 706, 926, 26, '#d84888');
-      shell(b, 'scallop', 562, 944, 14);
+        anemone(b, x, y, 19, colour);
+      shell(b, 'starfish', 636, 938, 19, '#d84888');
+      shell(b, 'scallop', 298, 946, 11);
+    },
+    mossie(b) {
+      b.at(...HARBOUR.point(...LANDING(0, 0.8, 1.1)), 1, 0, () => {
+        b.at(122, -12, 1, -PI / 2, () =>
+          figure(b, VARIANTS.mossieInSpectacles, {
+            at: [0, 0],
+            size: 205,
+            facing: -84,
+            above: 0,
+            shadow: false,
+            carry: false,
+            adjust: { lean: 2, curl: 10 },
+            leftHand: [-20, -100],
+            rightHand: [-20, -104],
+            leftFoot: [30, -26],
+          }),
+        );
+        wood(b, poly('-32 -22,8 -20,4 30,-44 30'), LARCH, { angle: 1.8, knots: 0 });
+        wood(b, poly('8 -20,14 10,4 68,4 30'), b.lit(LARCH, -0.4), { angle: 1.8, knots: 0 });
+        b.flat(rect(-44, 30, 48, 42), LARCH);
+        const glass = rect(-40, 38, 40, 30);
+        b.flat(glass, '#48384c');
+        b.clip(glass, () => {
+          b.paint(oval(-20, 51, 15, 17), '#f4c8a4');
+          b.paint('-38 56!,-38 36!,-2 36!,-2 56!,-8 45,-20 41!,-32 45', '#282030');
+          b.cut('-20 53,-22 58,-19 59', 1.1, '#b07058');
+          for (const x of [-27, -13]) {
+            b.dot(x, 59, 3.4, '#f09890', 0.6);
+            b.flat(oval(x, 51.5, 3.2, 2), WHITE, 0.5);
+            b.key(oval(x, 51, 5.6), 1.4, '#a86818');
+            b.dot(x - 1.2, 51.8, 1.7);
+          }
+          b.fill(oval(-20, 63, 2.6, 2), '#a04048');
+          b.fill(poly('-12 38,-3 38,-30 68,-39 68'), WHITE, 0.25);
+        });
+      });
+    },
+    sunbeams(b) {
+      b.blend('screen', () =>
+        b.wash(BELOW, (x, y) => fade('#c8f8b0', 0.3 * step(0.1, 0.6, shaft(x, y)) * step(900, CUT, y))),
+      );
+      b.wash(
+        [...SURFACE, ...points('776 600,-8 600')],
+        (x, y) => fade(DEEP(0.95), step(0.1, 0.03, abs(noise(x, y, 60, 12))) * step(CUT + 50, CUT, y) * 0.8),
+        0.5,
+      );
+      b.fill(ribbon(move(SURFACE, 0, 4), 6), DEEP(0.8), 0.7);
+      b.fill(
+        ribbon(SURFACE, (_, x) => 3 + 2 * noise(x, 0, 14)),
+        WHITE,
+      );
     },
   },
 );
