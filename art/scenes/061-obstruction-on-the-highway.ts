@@ -1,125 +1,199 @@
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { figure } from '../figure/figure';
-import type { Brush } from '../medium/brush';
+import { dot, minus, place, scaled, towards, unit, type Knot, type Vec } from '../figure/space';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { asField, fromPath, near, rays, type Amount, type Field } from '../medium/fields';
-import { exp, lerp, PI, sin, step, times } from '../medium/maths';
+import { mix, ramp, type Ramp } from '../medium/colour';
+import { fromPath, near, rings, type Field } from '../medium/fields';
+import { abs, clamp, exp, hypot, lerp, max, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  arc,
-  curve,
-  grow,
-  heading,
-  inside,
-  move,
-  oval,
-  points,
-  polar,
-  rect,
-  ribbon,
-  rough,
-  segment,
-  shape,
-  type Point,
-  type ShapeLike,
-} from '../medium/shapes';
+import { arc, curve, loft, move, oval, points, polar, rect, ribbon, rough, shape, type Point } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { streak } from '../motifs/clouds';
 import { crate } from '../motifs/gear';
 import { boulder } from '../motifs/rock';
-import { calm, reflect, ripples } from '../motifs/sea';
-import { fish, shell } from '../motifs/shore-life';
-import { sky } from '../motifs/sky';
-import { tuft, turf } from '../motifs/turf';
-import { headland } from '../places/outdoors/island';
+import { glitter, reflect, ripples } from '../motifs/sea';
+import { shell } from '../motifs/shore-life';
+import { fields } from '../motifs/turf';
+import { chapel } from '../places/outdoors/chapel';
+import { house } from '../places/outdoors/households';
+import { tideBoard } from '../places/outdoors/wade';
 import { view } from '../places/view';
 import { fringedFeather } from '../props/migrant-perched';
+import { lump, lumpsIn, posed, sculpture, seenAt, within, type Lump, type Touch } from '../props/sculpture';
+import type { Brush } from '../medium/brush';
 
-const HORIZON = 318;
-const MORNING = ramp('#2c5c9c #5890c4 #a4c8dc #f8dcc4 #fcc098');
-const STEEL = ramp('#183460 #285888 #4888ac #90c4d0 #fce8d4');
-const SETTS = ramp('#381838 #782c40 #b44c44 #dc7c5c #f8c098');
-const WRACK = ramp('#301c20 #744018 #c08018 #f0b830 #fff0a0');
-const FLANNEL = ramp('#504478 #9884a8 #d8ac98 #f4d8a4 #fff2d0 #fffef4');
-const DAPPLE = ramp('#1c2444 #445478 #8490a8 #d0ccc8 #fff4e0');
-const SEA = rect(-8, HORIZON, 784, 330);
-/** The road comes down from the island on the left, passes under the pup, and turns away to the Head. */
-const ROAD = shape(
-  '-8 446!,120 452,260 474,340 520,420 580,560 570,640 510,664 450,630 404,622 376,664 354,706 336!,726 337!,690 358,672 376,712 404,764 450,790 520!,790 980!,-8 980!',
-);
-const PUP = shape(
-  '190 590,310 560,430 566,540 606,610 630,654 618,684 646,658 712,580 776,450 812,300 818,170 800,118 730',
-);
+const MORNING = ramp('#24549c #4484c0 #88bcd4 #f0dcb0 #ffc068');
+const VAPOUR = ramp('#6870a8 #9890b8 #e0b0a0 #ffdca0 #fffae0');
+const STEEL = ramp('#10284c #1c4c7c #3880a8 #80b8cc #f0dcc0 #fff0c0');
+const SETTS = ramp('#301430 #6c2438 #ac4038 #dc7450 #ffc890');
+const WRACK = ramp('#281820 #6c3c14 #b87814 #f0b428 #fff0a0');
+const FLANNEL = ramp('#403458 #7c6c98 #bca4ac #ecd0a8 #fff0cc #fffef4');
+const DAPPLE = ramp('#10142c #2c3858 #586884 #98a0ac #e0d4c0 #fff8e0');
+const HERRING = ramp('#0c2450 #185c88 #48a8b0 #d8f0e8 #fffaf0 #e8c0c8 #8080b0');
 
-/** A high wisp of ice cloud, combed out from a spine. */
-function maresTail(b: Brush, spine: string, spread: number) {
-  const path = curve(spine);
-  times(260, () => {
-    const t = b.random();
-    const [x, y] = along(path, t);
-    const off = b.jitter(1) * b.random();
-    b.flick(
-      x,
-      y + off * spread * 0.7 * sin(PI * t),
-      heading(path, t) + off * 0.3,
-      spread * b.random(0.6, 1.6),
-      b.random(2, 7),
-      mix('#fffaec', '#f4a8a8', 0.3 + off),
-      -0.25 * t,
-      0.42,
+const HORIZON = 290;
+const EYE_HEIGHT = 3.9;
+const ROAD_WIDTH = 4.7;
+const SUN: Point = [668, 176];
+const SUNWARD = unit([0.5, -0.85, 0.12]);
+const SHADOW_FALL: Point = [-0.55, 0.2];
+const SEA = rect(-8, HORIZON, 784, 680);
+const CROWN_OF_THE_ROAD = curve('300 322,296 334,200 360,132 400,186 456,284 534,356 630,400 790,420 1060');
+const PUPS_HEAD = posed([196, 716], 1.04, { facing: 17, above: 3, roll: -24, nearer: 80 });
+const MOTHERS_HEAD = posed([506, 440], 0.39, { facing: -52, above: 10, roll: -8, nearer: 30 });
+
+/** Sheet units to a foot, for whatever stands at the level y. */
+const footAt = (y: number) => (y - HORIZON) / EYE_HEIGHT;
+
+/** A place on the road, `across` feet to the right of its crown. */
+function onRoad(across: number, y: number): Point {
+  const next = max(
+    1,
+    CROWN_OF_THE_ROAD.findIndex(([, level]) => level >= y),
+  );
+  const [[x0, y0] = [0, 0], [x1, y1] = [0, 1]] = CROWN_OF_THE_ROAD.slice(next - 1);
+  return [lerp(x0, x1, (y - y0) / (y1 - y0)) + across * footAt(y), y + across ** 2 * footAt(y) * 0.012];
+}
+
+function morningSky(b: Brush) {
+  const air = rect(-8, -8, 784, HORIZON + 12);
+  const glare = near(...SUN, 200, 130);
+  b.paint(air, (x, y) => MORNING(y / 360 + x / 5000 + 0.42 * glare(x, y)), {
+    flow: (_, y) => 0.2 * step(HORIZON, 0, y),
+    length: 40,
+    vary: 0.07,
+    edge: 0,
+  });
+  b.carve(air, { flow: rings(...SUN), gap: 5, length: 30, colour: '#fff8d8', width: (x, y) => 0.6 * glare(x, y) ** 3 });
+  for (const [x, y, size] of b.recede(rect(-40, -10, 840, 240), [26, 9], [0.85, 0.36])) {
+    const cover = noise(x + 90, y - x * 0.2, 300, 56) + 0.3 * noise(x, y, 60, 30) - 0.75 * glare(x, y);
+    if (cover < b.random(-0.12, 0.1)) continue;
+    const width = size * clamp(0.6 + cover * 2, 0.4, 1.5);
+    times(9, (_, t) =>
+      b.flick(
+        x - width / 2 + b.jitter(width * 0.3) + t * 4,
+        y + (t - 0.5) * width * 0.3,
+        0.16 + b.jitter(0.1),
+        width * b.random(0.8, 1.4),
+        width * lerp(0.26, 0.12, t),
+        VAPOUR(0.15 + t * 0.85 + b.jitter(0.08)),
+        -0.12,
+      ),
+    );
+  }
+  b.glow(...SUN, 110, '#ffa040', 0.8);
+  b.dot(...SUN, 27, '#fffef0');
+  for (const [x, y, width] of [
+    [706, 208, 190],
+    [560, 236, 210],
+    [730, 258, 150],
+    [610, 142, 120],
+  ] as const)
+    streak(b, x, y, width, 10, '#d09490', '#fff4c8');
+}
+
+function water(b: Brush) {
+  const ripple: Field = (x, y) => noise(x / (30 + abs(y - HORIZON) * 0.22), 30 * Math.log(30 + abs(y - HORIZON)));
+  const sunPath = near(SUN[0], 330, 150, 260);
+  const tone: Field = (x, y) =>
+    0.72 - 0.4 * step(HORIZON, 560, y) + 0.14 * sunPath(x, y) + 0.19 * ripple(x, y) + 0.08 * noise(x, y, 160, 30);
+  b.paint(SEA, (x, y) => STEEL(tone(x, y)), { length: 40, vary: 0.07, edge: 0 });
+  b.carve(SEA, {
+    gap: 4.4,
+    length: 44,
+    colour: (x, y) => STEEL(tone(x, y) + 0.25),
+    width: (x, y) => 0.6 * ripple(x, y),
+  });
+  glitter(b, rect(400, HORIZON, 380, 400), SUN[0], { width: 34 });
+}
+
+function island(b: Brush) {
+  const ward = shape('-8 150!,50 134,130 146,230 190,340 226,450 262,560 292!,-8 300!');
+  const heather = ramp('#585090 #8870a0 #c0909c #f0c090');
+  b.paint(
+    rough(ward, 3, 30),
+    (x, y) => heather(0.2 + (y - 130) / 330 + x / 1500 + 0.3 * noise(x - y * 1.4, y, 50, 70)),
+    { flow: 0.45, vary: 0.07, edge: 0 },
+  );
+  b.haze('#f0c8a0', 0.25, () =>
+    fields(b, loft('-20 206,150 222,330 262,520 296', '-20 330,150 330,340 324,540 304'), 7, 4),
+  );
+  b.haze('#e8c0b0', 0.2, () => {
+    const from = (at: Point, scale: number) => view({ at, scale, yaw: -32, pitch: 3 });
+    chapel(b, from([452, 292], 1.3), { graveyard: false, shadows: 0 });
+    (['weaver', 'yules', 'gunns', 'cooper', 'pilot', 'baker', 'sisters'] as const).forEach((of, i) =>
+      house(b, from(i < 2 ? [486 + i * 28, 294 + i * 4] : [322 + i * 31, 316 - i * 1.8], 1.15), {
+        of,
+        smoke: i % 2 === 1,
+        shadows: 0,
+      }),
+    );
+    house(b, from([44, 262], 2.3), { of: 'halcrows', smoke: true });
+    tideBoard(b, from([28, 328], 5.4));
+    times(46, (_, t) =>
+      boulder(b, lerp(550, -10, t), lerp(305, 336, step(0, 0.7, t)) + b.jitter(2), b.random(12, 28), b.random(4, 9), {
+        tones: b.pick([SETTS, WRACK]),
+      }),
     );
   });
 }
 
 function paving(b: Brush) {
-  b.fill(move(ROAD, -2, 7), SETTS(0.08));
-  b.paint(ROAD, (_, y) => SETTS(lerp(0.55, 0.1, step(340, 620, y))), { edge: 0 });
-  for (let y = 348; y < 1010; y += 1 + (y - HORIZON) ** 1.3 * 0.0105) {
-    const width = (y - HORIZON) * 0.135 + 2;
-    const depth = 1 + (y - HORIZON) ** 1.3 * 0.0105;
-    for (let x = -b.random(width); x < 810; x += width) {
-      const level = y - ((x - 400) / 400) ** 2 * depth * 0.9;
-      if (!inside(ROAD, Math.max(x, 0), Math.min(level, 960))) continue;
-      const stone = rough(
-        points('-.44 -.3,-.3 -.46,.3 -.46,.45 -.3,.47 .3,.32 .46,-.32 .46,-.47 .3').map(([u, v]) => [
-          x + (u + (v * (x - 400)) / 1400 + b.jitter(0.025)) * width,
-          level + (v + b.jitter(0.05)) * depth,
-        ]),
-        depth * 0.04,
-        14,
+  const verge = (side: number) => times(90, (_, t) => onRoad((side * ROAD_WIDTH) / 2, lerp(324, 1040, t ** 1.6)));
+  const bed = [...verge(-1), ...verge(1).reverse()];
+  b.paint(
+    rough([...verge(-1.24), ...verge(1.24).reverse()], 4, 14),
+    (x, y) => WRACK(0.16 + 0.14 * noise(x, y, 12, 5)),
+    { edge: 0, loose: true },
+  );
+  b.wash(bed, (_, y) => SETTS(lerp(0.6, 0.06, step(330, 600, y))));
+  for (let y = 326; y < 990;) {
+    const depth = 1 + (y - HORIZON) ** 1.6 * 0.00115;
+    for (let left = -ROAD_WIDTH / 2 - b.random(0.12); left < ROAD_WIDTH / 2 - 0.15;) {
+      const width = b.random(0.3, 0.5);
+      const stone = shape(
+        points('.04 .25,.16 .07,.5 .04,.85 .07,.97 .25,.97 .75,.85 .94,.5 .96,.15 .94,.03 .75').map(([u, v]) =>
+          onRoad(left + (u + b.jitter(0.025)) * width, y + (v + b.jitter(0.05)) * depth),
+        ),
       );
-      const [tone, stain] = [b.random(0.46, 0.76), b.pick(['#c85848', '#e08850', '#8c5c88', '#d87080'])];
+      const [x, level] = onRoad(left + width / 2, y + depth / 2);
+      const tone = b.random(0.44, 0.68) + 0.14 * step(700, 380, y);
+      const stain = b.pick(['#c85040', '#e08848', '#7c5484', '#d06874']);
+      const wet = step(0.1, 0.5, noise(x, y, 130, 44));
       const colour = (u: number, v: number) =>
-        mix(SETTS(tone - ((v - level) / depth) * 0.3 + 0.08 * noise(u, v, 12, 6)), stain, 0.28);
-      if (width < 30) b.fill(stone, colour(x, level));
-      else {
-        b.solid(shape(stone), colour, { depth: depth * 0.25, flow: 0, length: 9, edge: 0.7 });
-        b.flick(
-          x - width * 0.36,
-          level - depth * 0.28,
-          -0.1,
-          width * b.random(0.2, 0.5),
-          depth * 0.07,
-          '#ffe8d8',
-          0.1,
-          0.8,
+        mix(
+          mix(SETTS(tone - ((v - level) / depth) * 0.34 + 0.09 * noise(u, v, 9, 4)), stain, 0.26),
+          '#c0d0ec',
+          wet * 0.6 * step(0.2, -0.4, (v - level) / depth + 0.3 * noise(u, v, 14, 4)),
         );
-      }
+      if (depth < 7) b.fill(stone, colour(x, level));
+      else b.solid(stone, colour, { depth: depth * 0.25, flow: 0, length: 8, edge: 0.5 });
+      b.cut(
+        [0.3, 0.75, 0.93].map((u, i) => onRoad(left + u * width, y + depth * (0.12 + i * i * 0.04))),
+        0.6 + depth * 0.06,
+        '#ffe0b0',
+        b.random(0.3, 1),
+      );
+      left += width;
     }
+    y += depth;
   }
 }
 
-function post(b: Brush, [x, y]: Point) {
-  b.at(x, y, (y - HORIZON) / 170, 0, () => {
-    b.shadow('-5 0!,5 3!,44 -6!,38 -9!', 0.35);
-    b.solid(rect(-6, -100, 12, 102), '#fff4e4');
-    b.solid('-6 -80!,-6 -100!,0 -106!,6 -100!,6 -80!', '#242440');
-    times(9, () => b.flick(b.jitter(6), -12, PI / 2 + b.jitter(0.6), 18, 3.4, WRACK(b.random(0.3, 0.8))));
-  });
+function weedAlongTheVerges(b: Brush) {
+  for (let y = 336; y < 960; y += footAt(y) * 0.028)
+    for (const side of [-1, 1]) {
+      const [x, level] = onRoad(side * (ROAD_WIDTH / 2 + b.random(-0.08, 0.42)), y);
+      const foot = footAt(y);
+      const shift = b.jitter(0.22);
+      if (b.chance(0.1))
+        boulder(b, x + side * foot * 0.3, level + foot * 0.14, foot * 0.7, foot * 0.28, { tones: SETTS });
+      b.at(x, level, [foot / 170, foot / 300], 0, () =>
+        b.at(0, 0, 1, PI / 2 - side * b.random(0.3, 1.7), () => wrackFrond(b, (tone) => WRACK(tone + shift))),
+      );
+    }
 }
 
 function sack(b: Brush, [x, y]: Point, size: number, colour: string) {
@@ -130,162 +204,270 @@ function sack(b: Brush, [x, y]: Point, size: number, colour: string) {
   });
 }
 
-function mother(b: Brush) {
-  const back = shape('10 4!,30 -30,80 -40,130 -26,166 2!,90 10');
-  const neck = shape(
-    '-44 4!,-42 -30,-46 -56,-66 -62,-84 -70,-88 -84,-76 -95,-50 -108,-22 -120,8 -114,30 -88,42 -46,60 4!,6 13',
-  );
-  for (const part of [back, neck]) {
-    const { tone, flow } = b.form(part);
-    const throat = near(-40, -30, 44, 50);
-    b.paint(part, (x, y) => DAPPLE(0.46 + 0.34 * tone(x, y) + 0.3 * throat(x, y)), { flow, vary: 0.06 });
-    b.clip(part, () => {
-      for (const [x, y] of b.scatter(part, 10))
-        if (b.chance(0.72))
-          b.fill(b.blob(x, y, b.random(1.4, 5) * (y < -70 ? 0.4 : 1), b.random(1.2, 3), 0.45), DAPPLE(0.08), 0.8);
-    });
-  }
-  b.cut('-66 -97,-44 -108,-20 -115,2 -111', 3.4, '#fff8ec', 0.85);
-  b.cut('48 -30,80 -35,118 -26', 3, '#fff8ec', 0.8);
-  for (const fold of ['-44 -52,-20 -46,10 -56', '-42 -32,-10 -24,26 -36']) b.cut(fold, 1.8, DAPPLE(0.15), 0.7);
-  b.solid(oval(-68, -76, 16, 11), DAPPLE(0.8), { edge: 0 });
-  b.cut('-48 -102,-36 -107,-23 -101', 2, DAPPLE(0.15));
-  b.flat('-88 -86,-80 -93,-74 -88,-80 -78,-86 -77', '#201c30');
-  b.cut('-83 -70,-66 -65,-48 -70', 2);
-  b.fill(oval(-36, -94, 10, 9), DAPPLE(0.75));
-  b.fill(oval(-36, -94, 8, 7), '#100c20');
-  b.dot(-39, -97, 2.1, '#ffffff');
-  b.flick(-6, -94, 1.3, 7, 2.2);
-  times(7, (i, t) => b.flick(-70 + (i % 3) * 4, -79 + t * 8, lerp(0.3, 1.9, t), 28, 1, '#fffaf0', 0.35));
-  b.cut('-58 3,-20 14,30 14,70 8,120 10,176 2', 4, '#f4fcf4');
-}
+/** The ends of five toes, fanned from a wrist. */
+const toesOf = ([x, y, z]: Knot, angle: number, length: number, fan: number, nearer = 0): Vec[] =>
+  times(5, (_, t) => [...polar(x, y, angle + (t - 0.5) * fan, length * (0.9 + 0.4 * (t - 0.5) ** 2)), z + nearer]);
 
-/** Each crease has a dark groove with a lit roll of fat before it. */
-function creased(creases: readonly string[]): Field {
-  const folds = creases.map((crease) => ({ groove: fromPath(crease), roll: fromPath(move(curve(crease), 15, 0)) }));
-  return (x, y) =>
-    folds.reduce(
-      (sum, { groove, roll }) => sum - 0.27 * exp(-((groove(x, y) / 7) ** 2)) + 0.1 * exp(-((roll(x, y) / 9) ** 2)),
-      0,
-    );
-}
+const flipper = (wrist: Knot, toes: readonly Vec[]): Lump[] =>
+  toes.map((toe) => lump(wrist, [...toe, wrist[3] * 0.36], 3));
 
-function fur(b: Brush, outline: ShapeLike, flow: Amount, modelling: Field, edge = 1.1) {
-  const { tone } = b.form(outline, { from: -2.2 });
-  const lie = asField(flow);
-  const level: Field = (x, y) => 0.6 + 0.27 * tone(x, y) + 0.07 * noise(x, y, 30) + modelling(x, y);
-  b.coat(outline, (x, y) => FLANNEL(level(x, y)), { flow, gap: 2.2, length: 15, vary: 0.05, edge });
-  for (const [x, y] of b.scatter(grow(outline, 0.95), 8)) {
-    const angle = lie(x, y) + b.jitter(0.3);
-    b.flick(x, y + 2, angle, 12, 1.3, FLANNEL(level(x, y) - 0.2), 0.35, 0.7);
-    times(2, (i) =>
-      b.flick(x - i, y - i * 2, angle + i * 0.1, b.random(8, 14), 1.7, FLANNEL(level(x, y) + 0.13), 0.35),
-    );
-  }
-}
+/** Sun on the back, a bright rim where it comes through the hair, and shade in the creases. */
+const daylight = ({ normal, open }: Touch) =>
+  0.36 * dot(normal, SUNWARD) + 0.3 * (1 - normal[2]) ** 2 * step(-0.2, 0.5, dot(normal, SUNWARD)) - 0.42 * (1 - open);
 
-/** A flipper with its wrist at 0, 0, reaching to the right. */
-function flipper(b: Brush, outline: string, toes: string, clawed: boolean) {
-  b.shade(move(outline, 8, 8), (x) => 0.6 * step(0, 50, x));
-  const { tone } = b.form(outline);
-  const skin = (x: number, y: number) => FLANNEL(0.72 + 0.2 * tone(x, y) - 0.42 * step(30, 120, x));
-  b.wash(outline, (x, y) => fade(skin(x, y), step(-16, 14, x)));
-  b.carve(outline, {
-    flow: rays(-60, 0),
-    gap: 3,
-    length: 12,
-    width: (x) => 0.5 * step(-16, 10, x),
-    colour: (x, y) => b.lit(skin(x, y), b.pick([-0.14, 0.4])),
-  });
-  b.clip(rect(6, -90, 200, 180), () => b.key(outline, 1.8, (x, _y) => fade(FLANNEL(0), step(0, 30, x))));
-  for (const [x, y] of points(toes)) {
-    b.cut(
-      [
-        [x * 0.42, y * 0.4 + 3],
-        [x * 0.72, y * 0.8 + 6],
-        [x, y + 7],
-      ],
-      2.6,
-      FLANNEL(0.05),
-      0.75,
-    );
-    if (clawed) b.flick(x - 8, y, y / 110, 20, 4.4, '#302840', 0.25);
-  }
-}
-
-function pupsEye(b: Brush, side: number) {
-  const x = side * 52;
-  const socket = near(x, -4, 33, 31);
-  b.wash(oval(x, -4, 62), (u, v) => fade('#8c7c98', socket(u, v) * 0.85));
-  b.cut(
+function pup(b: Brush) {
+  const paws = (
     [
-      [x + side * 8, 8],
-      [x + side * 19, 34],
-      [x + side * 20, 62],
+      [[378, 752, 116, 21], 0.3, 66, 0.72, 6],
+      [[632, 722, -14, 19], -1.08, 88, 0.66, 0],
+      [[634, 746, 26, 19], -0.2, 92, 0.7, 10],
+    ] as const
+  ).map(([wrist, angle, length, fan, nearer]) => ({ wrist, angle, toes: toesOf(wrist, angle, length, fan, nearer) }));
+  const tips = paws.flatMap(({ toes }) => toes);
+  const folds = [
+    '292 640,322 690,324 760,296 826',
+    '326 640,346 670,350 704',
+    '520 668,538 730,522 812',
+    '566 690,578 740,568 792',
+    '604 712,610 744,604 772',
+  ].map((fold) => ({ groove: fromPath(fold), roll: fromPath(move(curve(fold), -11, 0)) }));
+  const nose = place(PUPS_HEAD, [0, -12, 124]);
+  const fromNose = (at: Vec) => hypot(...minus(at, nose));
+  sculpture(
+    b,
+    [
+      lump([330, 738, 0, 98], [420, 734, 0, 106]),
+      lump([470, 748, 0, 88], [570, 752, 0, 48], 24),
+      lump([570, 752, 0, 44], [628, 736, 4, 26], 16),
+      lump([262, 736, 36, 92], undefined, 10),
+      ...lumpsIn(PUPS_HEAD, [
+        lump([0, 0, 0, 78], undefined, 9),
+        lump([-24, -18, 6, 62], [24, -18, 6, 62], 12),
+        lump([0, -6, 40, 38], [0, -17, 88, 25], 18),
+        lump([0, -48, 50, 26], [0, -50, 80, 17], 8),
+        lump([-18, -30, 90, 23], undefined, 7),
+        lump([18, -30, 90, 23], undefined, 5),
+      ]),
+      lump([338, 728, 76, 32], [378, 752, 116, 21], 12),
+      ...paws.flatMap(({ wrist, toes }) => flipper(wrist, toes)),
     ],
-    10,
-    '#a894a8',
-    0.55,
+    {
+      gap: 1.9,
+      ruffle: 0.26,
+      edge: FLANNEL(0.15),
+      grain({ at }) {
+        const lie = towards(
+          unit(minus(at, nose)),
+          [1, 0.3 + 0.7 * noise(at[0], at[1], 24), 0],
+          step(130, 220, fromNose(at)),
+        );
+        return scaled(
+          lie,
+          lerp(3, 13, step(30, 170, fromNose(at))) * (tips.some((tip) => hypot(...minus(at, tip)) < 44) ? 0.4 : 1),
+        );
+      },
+      colour(touch, lift) {
+        const { at, normal } = touch;
+        const [x, y] = at;
+        const [across, up, ahead] = within(PUPS_HEAD, at);
+        const slack = folds.reduce(
+          (sum, { groove, roll }) => sum - 0.2 * exp(-((groove(x, y) / 5) ** 2)) + 0.07 * exp(-((roll(x, y) / 8) ** 2)),
+          0,
+        );
+        const locks = (0.1 * noise(x, y - x * 0.3, 20, 7) + 0.06 * noise(x, y, 40)) * step(90, 170, fromNose(at));
+        const tone =
+          0.54 +
+          daylight(touch) +
+          slack +
+          locks +
+          lift * 0.11 +
+          (0.11 + 0.1 * normal[0] - 0.08 * normal[1]) * step(150, 90, fromNose(at));
+        const socket = step(31, 12, hypot(abs(across) - 36, up - 10)) * step(30, 50, ahead);
+        const tear =
+          step(10, 2, abs(abs(across) - 47 + up * 0.25)) * step(-40, 0, up) * step(12, 0, up) * step(30, 50, ahead);
+        const bare = tips.reduce((most, tip) => max(most, step(50, 4, hypot(...minus(at, tip)))), 0);
+        const dusky = max(0.9 * step(74, 14, fromNose(at)), 0.6 * socket, 0.36 * tear, 0.66 * bare);
+        return mix(
+          mix(FLANNEL(tone), '#e08c68', 0.5 * step(0.45, 1, normal[1])),
+          mix(DAPPLE(tone - 0.3), '#705458', 0.35),
+          dusky,
+        );
+      },
+    },
   );
-  b.at(x, -6, [side, 1], 0, () => {
-    b.flat('-23 10,-20 -11,-4 -23,15 -18,25 2,16 19,-4 22', '#100c1c', 2);
-    b.cut(arc(0, 0, 17, 16, 0.3, 2.5), 5, '#50406c');
-    b.cut('-24 -14,-6 -30,18 -24,30 -4', 2.6, FLANNEL(0.9));
-    times(3, (i) => {
-      b.dot(-16 + i * 6, -42 - (i % 2) * 5, 1.8, '#584868');
-      b.flick(-16 + i * 6, -42 - (i % 2) * 5, -1.6 + i * 0.3, 30, 1.2, '#584868', 0.4);
-    });
-  });
-  b.fill(oval(x - 7, -16, 7, 5.6), '#ffffff');
-  b.cut(arc(x, -6, 15, 15, -1.3, -0.2), 3.4, '#88b8e0');
-  b.dot(x + 9, 4, 2.2, '#d8e8f8');
+  for (const { wrist, angle, toes } of paws)
+    for (const [x, y] of toes) {
+      b.cut(
+        [
+          [lerp(wrist[0], x, 0.45), lerp(wrist[1], y, 0.45) + 3],
+          [x, y + 5],
+        ],
+        1.5,
+        FLANNEL(0.05),
+        0.55,
+      );
+      b.flick(x, y, angle, 15, 3, '#282038', 0.25);
+    }
 }
 
 function pupsFace(b: Brush) {
-  const [bridge, chin] = [near(0, 14, 22, 30), near(0, 96, 70, 18)];
-  fur(
-    b,
-    '0 -104,62 -92,106 -48,122 14,104 72,54 104,0 112,-54 104,-104 72,-122 14,-106 -48,-62 -92',
-    rays(0, 30),
-    (x, y) => 0.17 - 0.26 * bridge(x, y) - 0.15 * chin(x, y),
-    0,
-  );
-  for (const side of [-1, 1]) pupsEye(b, side);
-  b.coat(oval(0, 80, 29, 18), (_x, _y, tone) => FLANNEL(0.62 + tone * 0.25), { edge: 0.4, length: 7 });
-  b.flat('-17 70,0 62,17 70,10 83,-10 83', '#582038');
-  b.fill(oval(0, 80, 9, 4.5), '#e8808c');
-  const snout = near(0, 36, 34, 30);
+  const roll = -0.42;
   for (const side of [-1, 1]) {
-    b.coat(oval(side * 27, 51, 32, 24), (x, y, tone) => FLANNEL(0.66 + tone * 0.26 - 0.6 * snout(x, y)), {
-      flow: rays(0, 36),
-      length: 7,
-      gap: 1.7,
-      vary: 0.04,
-      edge: 0,
-    });
-    b.cut(
-      [
-        [0, 60],
-        [side * 14, 73],
-        [side * 36, 75],
-        [side * 56, 62],
-      ],
-      2.8,
-      '#484060',
-    );
-  }
-  b.solid('0 19,18 19,25 28,15 43,0 52!,-15 43,-25 28,-18 19', '#383048');
-  b.line('0 50,0 64', 2.6);
-  b.cut('-16 25,-4 22,10 23', 3.4, '#c0c0e0');
-  for (const side of [-1, 1])
-    b.at(0, 0, [side, 1], 0, () => {
-      b.cut('16 27,8 33,4 44', 5.4, '#0c0818');
-      times(12, (i) => {
-        const [x, y] = [22 + (i % 4) * 8, 46 + (i >> 2) * 8 - (i % 4)];
-        b.dot(x, y, 1.5, '#484060');
-        b.flick(x, y, -0.2 + i * 0.06, b.random(60, 104), 1.4, i % 3 ? '#fffef8' : '#585070', 0.3);
+    b.at(...seenAt(PUPS_HEAD, [side * 37, 12, 68]), [side > 0 ? 0.74 : 0.94, 0.94], roll, () => {
+      b.at(0, 0, side, 0, () => {
+        b.flat('-19 9!,-15 -8,-2 -16,13 -11,20 4!,11 14,-4 15', '#100c1c', 2);
+        b.cut(arc(0, 0, 12, 11, 0.4, 2.4), 4, '#50384c');
+        b.cut('-14 14,0 18,16 13', 1.4, '#fff8e8', 0.8);
+        b.cut('-21 -4,-10 -19,8 -20,22 -6', 2, FLANNEL(0.3), 0.7);
       });
+      b.cut(arc(0, 0, 11, 10, -2.7, -1.2), 4, '#5880b8', 0.85);
+      b.fill(oval(6, -6, 3.8, 3), '#fffdf0');
     });
+    times(3, (i) => {
+      const root = seenAt(PUPS_HEAD, [side * (24 + i * 4), 42 + (i % 2) * 4, 62]);
+      b.dot(...root, 1.5, '#584868');
+      b.flick(...root, roll - PI / 2 + side * (0.1 + i * 0.3), 20, 0.9, '#584868', side * 0.4);
+    });
+  }
+  b.at(...seenAt(PUPS_HEAD, [0, -14, 112]), 1, roll, () => {
+    b.line('0 12,0 27', 2.2, '#282038');
+    b.solid('0 -12,14 -11,19 -3,11 9,0 16!,-11 9,-19 -3,-14 -11', '#383048');
+    b.cut('-9 -8,2 -10,13 -7', 2.6, '#c0c4e0');
+    for (const side of [-1, 1])
+      b.at(0, 0, [side > 0 ? 0.86 : -1.08, 1], 0, () => {
+        b.cut('0 25,10 33,23 37,35 41', 2.6, '#382c48');
+        b.cut('13 -5,6 0,3 10', 4.6, '#0c0818');
+        times(12, (i) => {
+          const [x, y] = [15 + (i % 4) * 6, 14 + (i >> 2) * 7 - (i % 4) * 1.5];
+          b.dot(x, y, 1.1, '#382c48');
+          b.flick(x, y, -0.15 + i * 0.06, b.random(44, 84), 1.1, i % 3 ? '#fffef8' : '#484060', 0.35);
+        });
+      });
+  });
+}
+
+/** Hauled out on the weed, with her head and tail up. */
+function mother(b: Brush) {
+  const paw: Knot = [548, 548, 56, 11];
+  sculpture(
+    b,
+    [
+      lump([580, 506, 0, 55], [660, 506, -10, 53]),
+      lump([680, 508, -10, 46], [768, 488, -20, 15], 20),
+      lump([566, 500, 6, 50], [520, 450, 22, 30], 20),
+      ...lumpsIn(MOTHERS_HEAD, [
+        lump([0, 0, 0, 74], undefined, 20),
+        lump([0, 4, 30, 54], [0, -14, 118, 31], 20),
+        lump([-17, -28, 116, 26], [17, -28, 116, 26], 8),
+        lump([0, -46, 40, 30], [0, -54, 104, 16], 5),
+      ]),
+      lump([578, 520, 42, 18], paw, 6),
+      ...flipper(paw, toesOf(paw, 2.75, 32, 0.7)),
+    ],
+    {
+      grain: () => [6, 2, 0],
+      colour(touch, lift) {
+        const {
+          at: [x, y, z],
+          normal,
+        } = touch;
+        const fine = lerp(0.45, 1, step(20, 80, hypot(x - 490, y - 445)));
+        const blotch = step(0.24, 0.36, noise(x + z * 0.4, y + z * 0.3, 15, 11) * fine + 0.3 * noise(x, y, 4));
+        const gloss = clamp(dot(normal, unit([0.25, -0.78, 0.57]))) ** 36;
+        const tone =
+          0.4 +
+          daylight(touch) * 0.8 +
+          0.3 * step(-0.5, 0.5, normal[1] - normal[0] * 0.7) -
+          0.34 * blotch +
+          0.4 * gloss +
+          lift * 0.05 -
+          0.2 * step(0.6, 1, normal[1]);
+        return mix(DAPPLE(tone), '#c88838', 0.35 * step(0.4, 1, normal[1]));
+      },
+    },
+  );
+  b.at(...seenAt(MOTHERS_HEAD, [46, 20, 54]), 1, 0, () => {
+    b.fill(oval(0, 0, 9, 7.6), DAPPLE(0.75), 0.6);
+    b.flat('-7 3!,-3 -4,3 -5,7 0!,2 5', '#100c1c');
+    b.dot(1.6, -2, 1.4, '#ffffff');
+    b.flick(20, 0, 1.3, 5, 2);
+  });
+  b.at(...seenAt(MOTHERS_HEAD, [4, -10, 144]), 1, 0, () => {
+    b.fill('-4 -6,4 -6,7 -1,1 7,-4 3', '#201c30');
+    b.cut('0 13,12 16,28 11', 1.8);
+    times(9, (i, t) => b.flick(8 + (i % 3) * 3, 4 + t * 7, lerp(0.2, 1.3, t), 26, 0.8, '#fffaf0', 0.35));
+    times(4, (_, t) => b.flick(-4, 7, lerp(3, 2.3, t), 18, 0.8, '#fffaf0', -0.35));
+  });
+}
+
+/** Lying limp on its side, 200 long. */
+function herring(b: Brush) {
+  const sag = (x: number) => 7 * sin((x + 20) / 46);
+  const limp = (outline: string) => shape(outline).map(([x, y]): Point => [x, y + sag(x)]);
+  const body = limp('-100 1!,-80 -12,-36 -20,20 -17,72 -5!,72 4!,24 16,-34 20,-78 13');
+  const tail = limp('68 -4!,86 -12,106 -16!,92 0!,104 17!,84 11,68 4!');
+  for (const part of [body, tail]) b.shadow(move(part, -5, 7), 0.85);
+  for (const fin of [tail, limp('-22 -18!,-4 -27!,12 -17!'), limp('-8 18!,10 25!,10 16!')])
+    b.paint(fin, '#6888a8', { vary: 0.5, edge: 0.7 });
+  const tone: Field = (x, y) => (y - sag(x) + 20) / 40 + 0.06 * noise(x, y, 9, 4);
+  b.paint(body, (x, y) => HERRING(tone(x, y)), { drift: 1, vary: 0.06, length: 8 });
+  b.clip(body, () => {
+    for (const [x, y] of b.scatter(rect(-56, -28, 126, 56), 6, 4.4, 0.15))
+      b.cut(arc(x, y, 3.4, 2.8, -1.3, 1.3, 7), 0.9, b.lit(HERRING(tone(x, y)), b.pick([-0.35, 0.7])));
+  });
+  b.cut('-66 -20,-58 -6,-66 10', 2, '#a04858');
+  b.cut('-100 -6,-92 -2,-84 0', 1.4);
+  b.flick(-58, 4, 0.35, 24, 6, '#88a0b8');
+  b.flat(oval(-82, -10, 5, 4.2), '#f8e0a0');
+  b.dot(-82, -10, 2.5);
+}
+
+function haltedCart(b: Brush) {
+  const size = footAt(458) * 5;
+  b.shade(oval(170, 448, 150, 30), near(170, 448, 80, 12), { flow: 0 });
+  b.cast(458, SHADOW_FALL, () =>
+    presently(b, {
+      at: [216, 458],
+      size,
+      pose: 'stand',
+      facing: 26,
+      above: 8,
+      inCart({ seat }) {
+        crate(b, seat[0] - 52, seat[1] + 10, 40, 40, { colour: '#d8a058' });
+        sack(b, [seat[0] - 52, seat[1] - 44], 38, '#f0dcb0');
+        const aboveTheBoards = rect(0, 0, 400, seat[1] + 19);
+        b.clip(aboveTheBoards, () =>
+          figure(b, CAST.jess, {
+            at: seat,
+            on: 'seat',
+            size: size * 0.92,
+            pose: 'sit-forward',
+            facing: 26,
+            expression: 'smile',
+          }),
+        );
+      },
+    }),
+  );
+}
+
+function ruling(b: Brush) {
+  b.cast(
+    536,
+    SHADOW_FALL,
+    () =>
+      figure(b, CAST.rendall, {
+        at: [364, 540],
+        size: footAt(540) * 5.2,
+        pose: 'hands-on-hips',
+        facing: -36,
+        adjust: { lean: 3, curl: 8 },
+        head: { nod: 12, turn: -10 },
+        expression: 'stern',
+        wind: 0.35,
+      }),
+    0.6,
+  );
 }
 
 function turnstone(b: Brush, x: number, y: number, scale: number, stoop: number) {
@@ -359,213 +541,81 @@ function weedBank(b: Brush, area: string, frond: number, lie: number) {
 }
 
 export default scene(
-  { colour: '#fff0c8', shade: '#3c3c80', ink: '#201834', from: -2.5 },
+  { colour: '#ffe8b0', shade: '#3c3480', ink: '#201834', from: -0.7 },
   {
-    sky(b) {
-      sky(b, rect(-8, -8, 784, HORIZON + 12), MORNING, { wisps: 0 });
-      maresTail(b, '-60 176,70 170,170 140,220 106', 56);
-      maresTail(b, '190 214,300 204,420 166,480 150', 48);
-      maresTail(b, '560 150,680 132,770 90', 52);
-      maresTail(b, '-40 70,60 66,170 26', 46);
-      maresTail(b, '400 70,490 56,570 14', 36);
-      for (const [x, y, width] of [
-        [70, 232, 260],
-        [330, 262, 240],
-        [720, 190, 200],
-        [180, 288, 200],
-      ] as const)
-        streak(b, x, y, width, 13, '#d8a0b0', '#fff0d0');
-    },
+    morningSky,
     geese(b) {
-      points('236 78,276 56,316 40,356 24,280 98,326 112,372 120,660 40,716 26,524 140').forEach(([x, y], i) =>
-        flyingBird(b, 'goose', x, y, -54, { pose: i % 3 ? 'up' : 'down' }),
-      );
-    },
-    sea: (b) => calm(b, SEA, STEEL, { horizon: HORIZON, tone: (x, y) => 0.16 * noise(x, y, 120, 14) }),
-    head(b) {
-      b.clip(rect(300, -8, 480, 360), () =>
-        b.haze('#f0d0c8', 0.1, () =>
-          headland(b, view({ at: [600, 332], scale: 0.62, yaw: 68, pitch: 2, distance: 2600, stretch: 1.2 }), {
-            enlarge: 3.9,
-            tide: 0.4,
-          }),
+      b.haze('#282048', 0.45, () =>
+        points('334 148,384 130,436 92,490 66,540 46,400 176,462 186').forEach(([x, y], i) =>
+          flyingBird(b, 'goose', x, y, -46 + i, { pose: i % 3 ? 'up' : 'down' }),
         ),
       );
-      b.line(segment(511, 180, 511, 253), 1.5, '#786080');
-      reflect(b, rect(330, 350, 450, 150), 350, { depth: 110, alpha: 0.4 });
     },
+    water,
+    island,
     boats(b) {
-      boat(b, 222, 340, 36, { sail: '#c85828', colour: '#284878' });
-      boat(b, 168, 327, 20, { sail: '#e08840', colour: '#a03030' });
+      reflect(b, rect(340, 322, 220, 70), 316, { depth: 60, alpha: 0.5 });
+      boat(b, 596, 318, 44, { sail: '#c85828', colour: '#284878' });
+      boat(b, 738, 302, 26, { sail: '#b85030', colour: '#a03030' });
     },
-    islandShore(b) {
-      turf(b, '-8 322!,60 330,150 362,240 410,300 470!,-8 470!', ramp('#303c28 #68702c #b09c38 #e8c860'), {
-        blade: [4, 12],
-      });
+    skerries(b) {
+      b.shade(oval(660, 600, 240, 60), near(660, 596, 150, 26), { flow: 0 });
+      ripples(b, 660, 580, 190, { tilt: 0.22, colour: '#e8f8f4' });
+      boulder(b, 44, 712, 120, 40, { tones: SETTS });
+      weedBank(b, '-20 700,30 706,90 706,60 722,-20 722', 44, 1.4);
       for (const [x, y, width] of [
-        [176, 392, 50],
-        [226, 418, 60],
-        [280, 450, 64],
-        [318, 490, 60],
-      ] as const)
-        boulder(b, x, y, width, width * 0.5, { tones: SETTS });
-      for (const [x, y] of points('10 336,50 340,96 352')) tuft(b, x, y, 26, { tones: WRACK });
-    },
-    weedAlongTheRoad(b) {
-      weedBank(b, '608 380,624 370,636 410,664 460,644 516,630 516,640 460,612 414', 22, 2.6);
-      weedBank(b, '680 370,720 392,780 424,780 480,710 410', 24, 0.4);
-      for (const [x, y, width] of [
-        [590, 396, 34],
-        [744, 384, 44],
-        [380, 540, 60],
-        [566, 566, 56],
-      ] as const)
-        boulder(b, x, y, width, width * 0.45, { tones: SETTS });
-      weedBank(b, '290 480,350 506,420 560,560 556,620 510,620 580,400 600', 40, -1.4);
+        [752, 368, 70],
+        [700, 374, 44],
+        [452, 392, 46],
+      ] as const) {
+        b.shadow(oval(x - 4, y + 5, width * 0.6, 5), 0.4);
+        boulder(b, x, y, width, width * 0.3, { tones: SETTS });
+        times(width, () =>
+          b.flick(x + b.jitter(width * 0.5), y - 4, PI / 2 + b.jitter(0.9), 7, 1.8, WRACK(b.random(0.1, 0.8))),
+        );
+      }
     },
     paving,
-    posts(b) {
-      for (const at of points('696 340,672 349,644 360,620 378,630 410')) post(b, at);
-    },
-    porters(b) {
-      figure(b, CAST.lowrie, {
-        at: [660, 400],
-        size: 86,
-        pose: 'carry-on-shoulder',
-        facing: -70,
-        between: ({ rightShoulder }) => crate(b, rightShoulder[0] + 16, rightShoulder[1] + 6, 20, 15),
-      });
-      const { back } = figure(b, CAST.ida, {
-        at: [716, 466],
-        size: 138,
-        pose: 'carry-on-back',
-        facing: -105,
-        head: { turn: 50 },
-      });
-      sack(b, [back[0] + 12, back[1]], 44, '#f0dcb0');
-    },
+    weedAlongTheVerges,
     mother(b) {
-      b.shade(oval(500, 512, 110, 20), 0.6, { flow: 0 });
-      ripples(b, 490, 502, 130, { tilt: 0.2, colour: '#e8f8f4' });
-      b.at(492, 498, [0.84, 0.9], -0.04, () => mother(b));
+      weedBank(b, '500 556,560 530,700 526,780 540,770 566,640 578,540 574', 40, 1.3);
+      b.shadow(oval(624, 558, 112, 13), 0.7);
+      b.at(640, 566, 1.14, 0, () => b.at(-626, -560, 1, 0, () => mother(b)));
     },
-    cart(b) {
-      b.shade(oval(130, 484, 160, 13), 0.7, { flow: 0 });
-      presently(b, {
-        at: [186, 486],
-        size: 180,
-        pose: 'graze',
-        facing: 52,
-        above: 4,
-        cart: true,
-        inCart({ seat }) {
-          crate(b, seat[0] - 44, seat[1] + 14, 44, 40, { colour: '#d8a058' });
-          sack(b, [seat[0] - 42, seat[1] - 44], 42, '#f0dcb0');
-          figure(b, CAST.jess, {
-            at: seat,
-            on: 'seat',
-            size: 180,
-            pose: 'sit-forward',
-            facing: 50,
-            expression: 'laugh',
-          });
-        },
-      });
+    haltedCart,
+    ruling,
+    pupsShadow(b) {
+      const pool = near(350, 836, 280, 40);
+      b.shade(oval(350, 836, 440, 90), (x, y) => 1.15 * step(0.15, 0.7, pool(x, y)), { flow: 0 });
     },
-    ruling(b) {
-      b.shadow('310 552,350 536,440 540,400 562', 0.5);
-      figure(b, CAST.rendall, {
-        at: [354, 552],
-        size: 240,
-        pose: 'hands-on-hips',
-        facing: -34,
-        head: { nod: 12 },
-        adjust: { lean: 10 },
-        expression: 'stern',
-        wind: 0.3,
-      });
-    },
-    weedBehindThePup(b) {
-      weedBank(b, '-20 560,50 556,110 600,90 680,-20 700', 66, -0.4);
-      weedBank(b, '700 700,740 670,800 650,800 730,730 730', 70, 3);
-    },
-    pup(b) {
-      const pool = near(430, 790, 330, 50);
-      b.shade(oval(430, 790, 400, 90), (x, y) => 1.5 * pool(x, y), { flow: 0 });
-      const webbed = '-14 -22,30 -22,72 -34,108 -32,106 -14,96 0,106 14,106 32,72 32,30 22,-14 22';
-      for (const [x, y, angle] of [
-        [644, 650, -1.42],
-        [656, 664, -0.72],
-      ] as const)
-        b.at(x, y, 0.92, angle, () => flipper(b, webbed, '100 -26,92 -10,92 6,100 22', true));
-      const creases = [
-        '344 574,380 640,378 720,344 790',
-        '384 580,410 620,412 668',
-        '470 690,520 706,556 740',
-        '596 660,600 704,580 752',
-        '622 632,640 662,638 700',
-      ];
-      const folds = creased(creases);
-      const underside = (x: number, y: number) => -0.3 * step(720, 820, y + step(480, 680, x) * 90);
-      fur(
-        b,
-        PUP,
-        (x, y) => lerp(0.3, -0.25, step(580, 800, y)) - 0.7 * step(520, 680, x) + 0.3 * noise(x, y, 36),
-        (x, y) => 0.03 + folds(x, y) + underside(x, y),
-        0,
-      );
-      b.clip(PUP, () =>
-        creases.forEach((crease) => b.cut(rough(move(curve(crease), 5, 0), 2, 7), 3.4, FLANNEL(0.2), 0.6)),
-      );
-    },
-    weedOnHisBack(b) {
+    pup,
+    pupsFace,
+    weedOnHisFlank(b) {
       for (const [x, y, size, angle] of [
-        [452, 572, 0.92, 1.35],
-        [456, 572, 0.7, 0.75],
+        [424, 630, 0.8, 1.75],
+        [428, 630, 0.86, 0.85],
       ] as const)
-        b.at(x, y, size, angle, () => wrackFrond(b, (tone) => WRACK(tone - 0.04)));
-    },
-    foreFlippers(b) {
-      const paw = '-16 -30,30 -34,80 -36,112 -26,112 -4,102 16,86 34,40 32,-16 28';
-      const toes = '110 -27,111 -12,106 3,98 16,88 28';
-      b.shade(oval(468, 770, 56, 36), (x, y) => 0.6 * near(468, 770, 40, 26)(x, y));
-      const armpit = near(452, 690, 34, 20);
-      b.shade(oval(452, 690, 70, 44), (x, y) => 0.6 * armpit(x, y), { colour: '#a07888' });
-      b.at(420, 704, 0.95, 0.62, () => flipper(b, paw, toes, true));
-      b.at(170, 774, [-0.9, 0.7], -0.25, () => flipper(b, paw, toes, true));
-    },
-    pupsHead(b) {
-      const under = near(262, 678, 128, 126);
-      b.clip(PUP, () => b.shade(PUP, (x, y) => step(0.3, 0.6, under(x, y)) * 0.75, { colour: '#8070a0' }));
-      b.at(224, 658, 1.06, -0.2, () => {
-        pupsFace(b);
-      });
+        b.at(x, y, size, angle, () => wrackFrond(b, WRACK));
     },
     nearWeed(b) {
-      weedBank(b, '-30 920,50 930,130 960,220 990,-30 990', 110, -0.5);
-      weedBank(b, '600 990,700 950,800 880,800 990', 110, -2.4);
-      weedBank(b, '380 990,420 970,520 970,560 990', 90, -2.6);
+      weedBank(b, '-30 860,20 880,70 940,130 990,-30 990', 100, -0.9);
+      weedBank(b, '660 990,730 950,800 880,800 990', 110, -2.4);
       for (const [kind, x, y, radius] of [
-        ['mussel', 386, 930, 19],
-        ['limpet', 196, 916, 15],
-        ['winkle', 470, 856, 10],
-        ['starfish', 470, 916, 26],
-        ['winkle', 60, 936, 12],
-        ['scallop', 716, 930, 20],
+        ['mussel', 690, 944, 17],
+        ['limpet', 736, 930, 13],
+        ['starfish', 56, 916, 30],
+        ['winkle', 580, 936, 9],
       ] as const)
         shell(b, kind, x, y, radius);
     },
     toll(b) {
-      b.shadow(oval(322, 884, 104, 15), 0.55);
-      fish(b, 316, 864, 208, -0.06, ramp('#14305c #28789c #a0d0dc #f8f8f0 #f0d8dc'));
-      b.detail('toll', rect(202, 818, 226, 90));
+      b.at(282, 902, [0.95, 0.95], 0.08, () => herring(b));
+      b.detail('toll', rect(174, 858, 222, 88));
     },
     turnstones(b) {
-      turnstone(b, 580, 906, -1.3, -0.12);
-      turnstone(b, 90, 908, 1.15, 0.12);
-      turnstone(b, 712, 792, -0.85, -0.1);
-      turnstone(b, 150, 540, 0.55, 0.4);
-      turnstone(b, 690, 530, -0.5, 0.5);
+      turnstone(b, 478, 932, -1.05, 0.5);
+      turnstone(b, 668, 894, -0.9, 0.1);
+      turnstone(b, 46, 684, 0.62, 0.1);
     },
   },
 );
