@@ -1,19 +1,20 @@
+import { made } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure, type FigureOptions } from '../figure/figure';
-import type { Person } from '../figure/person';
-import type { Brush } from '../medium/brush';
+import { knot, type Cloth } from '../figure/model';
+import { minus, place, plus, turned, unit, UPRIGHT, type Vec } from '../figure/space';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays, rings, type Field } from '../medium/fields';
-import { atan2, hypot, lerp, min, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, lightness, mix, ramp } from '../medium/colour';
+import { fromPath, near, rings, type Field } from '../medium/fields';
+import { abs, atan2, cos, fract, hypot, lerp, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
-  distance,
+  curve,
   heading,
   oval,
   patch,
@@ -22,421 +23,505 @@ import {
   rect,
   ribbon,
   rough,
-  segment,
-  SHEET,
   type Point,
   type Surface,
 } from '../medium/shapes';
 import { mug } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
 import { lantern } from '../motifs/lamps';
+import { flagstones } from '../motifs/masonry';
+import { swell } from '../motifs/sea';
+import { sheep } from '../motifs/sheep';
 import { steam } from '../motifs/smoke';
+import { surf } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
-import { station } from '../places/outdoors/station';
+import { GREEN, limewash, SANDSTONE } from '../places/outdoors/materials';
+import { place as outdoorPlace } from '../places/outdoors/site';
+import { wallParts } from '../places/outdoors/solids';
+import { cottage, gate } from '../places/outdoors/station';
 import { view } from '../places/view';
 import { galleryLadder } from '../props/gallery-ladder';
-import { distantMigrant, flyingMigrant } from '../props/migrant-flying';
 import { perchedMigrant } from '../props/migrant-perched';
+import { wheelingMigrant, wheelingSpark } from '../props/migrant-wheeling';
 import { regattaCup } from '../props/regatta-cup';
+import { posed } from '../props/sculpture';
+import type { Person } from '../figure/person';
+import type { PoseName } from '../figure/poses';
+import type { Fitting } from '../figure/trunk';
+import type { Brush } from '../medium/brush';
 
-/** The tower's axis, off the corner of the sheet. Everything upright leans away from it. */
-const AXIS: Point = [880, 1210];
-const FLOOR_RADIUS = 570;
-const RAIL_RADIUS = 650;
-const GRASS = ramp('#184848 #287050 #789840 #d8b050');
-const IRON = ramp('#100c24 #24244c #485080 #c89868 #ffe0a0');
-const PLATES = ramp('#181838 #303868 #505c94 #8890b8 #e0c098');
-const LANTERNS = points(
-  '430 496,222 410,636 396,316 280,530 262,740 330,290 640,450 690,680 520,226 790,620 150,120 240,196 570,230 96,716 170,440 110',
-);
-const POOLS = LANTERNS.map((at) => near(...at, 52)).concat(near(440, 410, 92));
-const lanternLight: Field = (x, y) =>
+const GRASS = ramp('#0c3040 #186050 #4c9448 #c0c058');
+const FLAGS = ramp('#402848 #886070 #c89878 #f0d0a0');
+const IRON = ramp('#0c0c24 #1c2048 #384070 #b08058 #ffe0a0');
+const PLATES = ramp('#141c48 #1c4068 #307088 #78a8a8');
+const SPARKS = ramp('#383078 #785898 #c06850 #f09830 #ffd058 #fffadc');
+const FLAMES = ramp('#c82810 #f87018 #ffc838 #fff8c8');
+const [COPPER, TIN, ENAMEL, BRASS, BEECH] = ['#ec8040', '#d0d8e4', '#3878c8', '#f0b838', '#f0cc88'];
+
+const CAMERA = view({ eye: [-16, -31, 30], target: [32, -17, 0], at: [384, 530], scale: 19 });
+const FIRE: Point = [486, 580];
+const LANTERNS = points('596 838,330 470,272 560,690 480,420 440,500 380,752 900');
+const POOLS = [
+  near(...FIRE, 170, 120),
+  near(570, 800, 110, 70),
+  near(200, 470, 90, 90),
+  ...LANTERNS.map((at) => near(...at, 54, 38)),
+];
+const firelight: Field = (x, y) =>
   min(
-    1.25,
+    1.2,
     POOLS.reduce((sum, pool) => sum + pool(x, y), 0),
   );
+const sizeAt = (at: Point) => 6.1 * CAMERA.scaleAt(CAMERA.ground(...at));
 
-const DOWN = view({ target: [8, -36, 0], at: [0, 900], scale: 16.6, yaw: -97, pitch: 89, distance: 62, stretch: 0.8 });
+type Instrument = (fitting: Fitting) => void;
+/** A thing to paint, and the ground that it stands on. */
+type Turn = readonly [at: Point, draw: (b: Brush) => unknown];
 
-/** The yard is widened to hold everybody. */
-const widened = (b: Brush, draw: () => unknown) => b.at(900, 0, [1.52, 1], 0, draw);
-
-type Instrument = 'pan' | 'tin' | 'lids' | 'drum' | 'tray' | 'bell' | 'horn' | 'colander' | 'anvil';
-
-/** Draws about a spot on the ground, leaning as an upright thing does when seen from the gallery. */
-function standingAt(b: Brush, [x, y]: Point, draw: () => unknown) {
-  b.at(x, y, lerp(0.72, 1, y / 900), (atan2(y - AXIS[1], x - AXIS[0]) + PI / 2) * 0.5, draw);
-}
-
-function longShadow(b: Brush, at: Point) {
-  const lamp = LANTERNS.reduce((best, next) => (distance(next, at) < distance(best, at) ? next : best));
-  const away = atan2(at[1] - lamp[1], at[0] - lamp[0]);
-  b.shadow(
-    ribbon([polar(...at, away, -10), polar(...at, away, 84)], (t) => 34 * sin(PI * t) ** 0.5),
-    0.45,
+function spoon({ model, skeleton }: Fitting, target: Vec) {
+  const { grasp } = skeleton.arms.right;
+  const way = unit(minus(target, grasp));
+  model.tube(
+    made('spoon', BEECH),
+    points('-3 1,8 1,14 1,18 2.6,22 .4').map(([reach, girth]) => knot(plus(grasp, way, reach), girth)),
   );
 }
 
-function player(b: Brush, person: Person, options: Partial<FigureOptions>) {
-  return figure(b, person, {
-    at: [0, 0],
-    size: 170,
-    above: 48,
-    head: { nod: -30 },
-    expression: 'laugh',
-    carry: false,
-    shadow: false,
-    ...options,
-  });
-}
+/** Held by its handle in the left hand, and beaten with the right. */
+const pan =
+  (metal: Cloth, radius: number, depth: number): Instrument =>
+  (fitting) => {
+    const { grasp } = fitting.skeleton.arms.left;
+    const held = turned({ ...UPRIGHT, origin: grasp }, fitting.seenFrom * 180 + 38, 8, fitting.seenFrom > 0 ? -14 : 14);
+    const bowl = turned({ ...held, origin: place(held, [0, 11 + radius, 0]) }, 0, 90);
+    fitting.model.rod(made('handle', '#483040'), place(held, [0, -4, 0]), place(held, [0, 11, 0]), 1.3);
+    fitting.model.lathe(made('pan', metal, 'gloss'), bowl, [
+      [0, radius, radius, 0],
+      [-depth * 0.8, radius * 0.95, radius * 0.95, 0],
+      [-depth, radius * 0.8, radius * 0.8, 0],
+      [-depth, 0, 0, 0],
+    ]);
+    fitting.model.tube(
+      made('rim', '#ffe8b8'),
+      times(17, (_, t) => knot(place(bowl, [radius * cos(t * TAU), 0, radius * sin(t * TAU)]), 0.7)),
+    );
+    spoon(fitting, plus(bowl.origin, [0, 8, 0]));
+  };
 
-function din(b: Brush, [x, y]: Point, radius: number) {
-  times(6, (_, t) => {
-    const angle = lerp(-2.9, -0.25, t);
-    b.flick(...polar(x, y, angle, radius + 3), angle, radius * 0.35 + 5, 2.4, '#fff0b0');
-  });
-}
-
-function disc(b: Brush, [x, y]: Point, radius: number, tones: Ramp) {
-  b.flat(oval(x + 1.5, y + 3, radius), tones(0.25));
-  b.paint(oval(x, y, radius), (u, v) => tones(0.68 + 0.26 * sin(2 * atan2(v - y, u - x))), {
-    flow: rings(x, y),
-    gap: 1.6,
-    drift: 1,
-    vary: 0.06,
-  });
-  b.key(oval(x, y, radius * 0.72), 0.9, tones(0.25));
-}
-
-function beater(b: Brush, hand: Point, angle: number) {
-  const end = polar(...hand, angle, 24);
-  b.flat(ribbon([hand, end], 2.8), '#f0c880');
-  b.flat(oval(...end, 4.6), '#f8e0a8');
-}
-
-function drum(b: Brush) {
-  b.solid('-25 -34!,-25 -10,0 4,25 -10,25 -34!', '#d02c28');
-  b.line(
-    times(9, (i, t): Point => [lerp(-24, 24, t), (i % 2 ? -12 : -30) + 15 * sin(PI * t)]),
-    1.4,
-    '#fff0c8',
+const lids: Instrument = ({ model, skeleton, seenFrom }) =>
+  [skeleton.arms.left, skeleton.arms.right].forEach(({ grasp }, i) =>
+    model.lathe(made('lid', TIN, 'gloss'), turned({ ...UPRIGHT, origin: grasp }, seenFrom * 180 + (i ? 40 : -40), 70), [
+      [3, 0, 0, 0],
+      [2, 2, 2, 0],
+      [0, 1.5, 1.5, 0],
+      [-1, 6, 6, 0],
+      [-3, 9, 9, 0],
+    ]),
   );
-  b.flat(oval(0, -35, 26, 20), '#2858a8');
-  b.solid(oval(0, -35, 22, 16.5), '#fce8b8');
+
+const drum: Instrument = (fitting) => {
+  const laced: Cloth = (across, up) => (abs(abs(fract(across / 9) - 0.5) * 30 - up) < 1.8 ? '#fff0c8' : '#d02c28');
+  const shell = turned({ ...UPRIGHT, origin: [0, 46, 20] }, 0, 10);
+  fitting.model.lathe(made('drum', laced), shell, [
+    [7, 12, 12, 0],
+    [-8, 12, 12, 0],
+  ]);
+  fitting.model.rod(made('skin', '#fce8b8'), place(shell, [0, 6, 0]), place(shell, [0, 8, 0]), 12.6);
+  fitting.model.rod(made('stick', BEECH), fitting.skeleton.arms.left.grasp, [2, 56, 24], 1);
+  spoon(fitting, [-8, 100, 34]);
+};
+
+const flared =
+  (profile: string, nod: number): Instrument =>
+  ({ model, skeleton }) =>
+    model.lathe(
+      made('brass', BRASS, 'gloss'),
+      turned({ ...UPRIGHT, origin: skeleton.arms.left.grasp }, 0, nod),
+      points(profile).map(([reach, girth]) => [reach, girth, girth, 0]),
+    );
+
+const mallet: Instrument = ({ model, skeleton }) => {
+  const { grasp, elbow } = skeleton.arms.right;
+  const swing = turned({ ...UPRIGHT, origin: grasp }, 0, grasp[1] - elbow[1] > 9 ? -20 : 62);
+  model.rod(made('haft', BEECH), place(swing, [0, -6, 0]), place(swing, [0, 18, 0]), 1.2);
+  model.rod(made('head', '#c88848'), place(swing, [0, 20, -7]), place(swing, [0, 20, 7]), 4.6);
+};
+
+const INSTRUMENTS = {
+  saucepan: pan(COPPER, 8.5, 10),
+  milkPan: pan(ENAMEL, 7.5, 9),
+  fryingPan: pan(COPPER, 11, 3.5),
+  colander: pan((across, up) => (sin(across * 1.7) + sin(up * 1.7) > 1.2 ? '#282040' : TIN), 11, 8),
+  lids,
+  drum,
+  bell: flared('-4 1.2,7 1.2,9 4.5,16 6,22 10', 40),
+  foghorn: flared('-12 1,4 2.4,20 5,30 11', 66),
+  tray(fitting) {
+    const held = turned({ ...UPRIGHT, origin: fitting.skeleton.arms.left.grasp }, fitting.seenFrom * 180, -14, 12);
+    const japanned: Cloth = (u, v) => (v < 2.4 ? BRASS : abs(v - 7) < 1.8 && sin(u * 1.2) > 0 ? '#fcd8d0' : '#a01c30');
+    fitting.model.lathe(made('tray', japanned), turned({ ...held, origin: place(held, [0, 13, 0]) }, 0, 90), [
+      [0, 0, 0, 0],
+      [1, 11, 14, 0],
+    ]);
+    spoon(fitting, place(held, [0, 18, 0]));
+  },
+  anvil(fitting) {
+    fitting.model.rod(made('block', '#8c5830'), [0, 0, 34], [0, 22, 34], 10);
+    fitting.model.box(made('anvil', '#586088'), UPRIGHT, [0, 26, 34], [3.4, 4, 5]);
+    fitting.model.box(made('anvil', '#a0acc8'), UPRIGHT, [0, 33, 33], [4.6, 3, 10]);
+    fitting.model.tube(made('anvil', '#a0acc8'), [
+      [0, 33, 42, 3.2],
+      [0, 35, 56, 0.3],
+    ]);
+    mallet(fitting);
+  },
+  mallet,
+  music: ({ model, skeleton: { arms } }) =>
+    model.rod(made('music', '#fff8e0'), arms.right.grasp, plus(arms.right.grasp, [-9, 18, 3]), 1.8),
+} as const satisfies Record<string, Instrument>;
+
+/** A pose, and where the left and right hands are in it. */
+const MANNERS = {
+  steady: ['stand', [12, 60, 22], [-16, 70, 18]],
+  marching: ['walk', [14, 66, 24], [-20, 80, 10]],
+  aloft: ['wave', [24, 90, 12], [-21, 98, 6]],
+  capering: ['dance', [27, 88, 10], [-20, 98, 8]],
+  drumming: ['hands-on-hips', [12, 62, 14], [-17, 78, 16]],
+  blowing: ['look-out', [0, 95, 17], [-10, 57, 3]],
+  swinging: ['walk', [10, 62, 22], [-22, 96, -6]],
+  striking: ['walk', [16, 60, -10], [-6, 70, 24]],
+  conducting: ['wave', [32, 90, 14], [-25, 104, 10]],
+} as const satisfies Record<string, readonly [PoseName, Vec, Vec]>;
+
+type Player = readonly [Person, keyof typeof INSTRUMENTS, keyof typeof MANNERS, x: number, y: number, facing: number];
+
+/** An islander in the brightest thing that they own. */
+function inColours(seed: number | string, kind: 'man' | 'woman' | 'boy' | 'girl', cloth: string): Person {
+  const person = islander(seed, kind);
+  return { ...person, top: { ...person.top, cloth, sleeves: cloth }, shawl: undefined };
 }
 
-/** Someone playing, about their own feet. `side` is 1 if they are turned to the right and -1 if to the left. */
-function bandsman(b: Brush, person: Person, instrument: Instrument, side: number) {
-  const tall = person.build.height;
-  const low = instrument === 'drum' || instrument === 'anvil';
-  const holding: Point = [side * b.random(28, 36) * tall, (low ? -62 : -b.random(84, 122)) * tall];
-  const striking: Point = [-side * b.random(26, 36) * tall, -b.random(96, 124) * tall];
-  const anchors = player(b, person, {
-    pose: b.pick(['walk', 'dance', 'wave']),
-    facing: side * b.random(12, 42),
-    expression: person === CAST.rendall || person === CAST.crake ? 'stern' : b.pick(['laugh', 'smile', 'talk']),
-    leftHand: side > 0 ? holding : striking,
-    rightHand: side > 0 ? striking : holding,
-  });
-  const [held, free] = side > 0 ? [anchors.leftHand, anchors.rightHand] : [anchors.rightHand, anchors.leftHand];
-  const aloft: Point = [held[0] + side * 4, held[1] - 24];
-  if (instrument === 'lids') {
-    for (const hand of [held, free]) {
-      disc(b, hand, 14, METALS.brass);
-      b.dot(...hand, 3);
-      din(b, hand, 14);
-    }
-    return;
-  }
-  if (instrument === 'horn')
-    return b.at(...anchors.mouth, 1, side * 1, () =>
-      turnedMetal(b, '2 0,4 30,9 52,20 66', METALS.brass, { tilt: 0.5, open: true }),
-    );
-  if (instrument === 'bell') {
-    b.at(...held, 1, side * 0.5, () =>
-      turnedMetal(b, '3 0,3 10!,11 14,14 30,22 42', METALS.brass, { tilt: 0.55, open: true }),
-    );
-    b.dot(held[0] + side * 22, held[1] - 36, 4);
-    return din(b, [held[0] + side * 20, held[1] - 36], 22);
-  }
-  beater(b, free, -PI / 2 + side * 0.8);
-  if (instrument === 'drum') return b.at(side * 14, 2, 1, side * 0.15, () => drum(b));
-  if (instrument === 'anvil')
-    return b.at(side * 44, -12, [side, 1], 0.25, () => {
-      b.solid('-24 -34!,14 -34!,14 -31!,38 -31!,24 -21,8 -18!,7 -8!,18 2!,-18 2!,-8 -8!,-9 -18!,-24 -24!', '#485078', {
-        edge: 1.4,
-      });
-      b.flat('-24 -32!,-22 -42!,14 -42!,38 -32!', '#d8e0f0');
-      din(b, [0, -30], 10);
-    });
-  if (instrument === 'tray') {
-    b.flat(oval(...aloft, 20, 26), '#e8b040');
-    b.flat(oval(...aloft, 17, 23), '#a01c30');
-    times(5, (i) => b.dot(...polar(...aloft, (i / 5) * TAU, 6), 4, '#fcd8d0'));
-  } else {
-    b.line([held, aloft], 4, IRON(0.2));
-    disc(b, aloft, b.random(14, 18), instrument === 'pan' ? METALS.copper : METALS.tin);
-    if (instrument === 'colander') for (const hole of b.scatter(oval(...aloft, 11), 4.5, 4.5, 0)) b.dot(...hole, 1);
-  }
-  din(b, aloft, 19);
-}
+const BAND: readonly Player[] = [
+  [inColours(22, 'man', '#2c68b8'), 'fryingPan', 'aloft', 468, 426, -30],
+  [islander(3, 'woman'), 'saucepan', 'steady', 560, 420, -50],
+  [islander(4, 'man'), 'milkPan', 'aloft', 606, 408, -40],
+  [inColours('pilot', 'man', '#3878c8'), 'foghorn', 'blowing', 690, 410, 70],
+  [inColours(5, 'woman', '#d03838'), 'lids', 'capering', 452, 492, -20],
+  [islander(26, 'man'), 'drum', 'drumming', 516, 484, -35],
+  [CAST.rendall, 'saucepan', 'steady', 580, 500, -55],
+  [islander(9, 'man'), 'bell', 'aloft', 636, 490, 10],
+  [CAST.crake, 'milkPan', 'steady', 736, 520, -70],
+  [islander(24, 'girl'), 'saucepan', 'aloft', 614, 562, -12],
+  [islander('lobsterman', 'man'), 'tray', 'capering', 670, 596, -30],
+  [inColours(13, 'woman', '#c83058'), 'fryingPan', 'marching', 742, 636, -85],
+  [CAST.grannyYule, 'saucepan', 'steady', 306, 556, 70],
+  [inColours(41, 'boy', '#188890'), 'lids', 'capering', 420, 616, 25],
+  [islander('smith', 'man'), 'anvil', 'swinging', 250, 700, 60],
+  [CAST.jess, 'fryingPan', 'capering', 396, 770, 140],
+  [inColours(12, 'man', '#f0e0c0'), 'drum', 'drumming', 664, 716, -100],
+  [inColours(17, 'woman', '#d85828'), 'saucepan', 'aloft', 744, 830, -130],
+  [inColours(21, 'woman', '#e87838'), 'saucepan', 'aloft', 650, 404, -20],
+  [islander(7, 'woman'), 'lids', 'aloft', 742, 440, -40],
+  [inColours(25, 'boy', '#6840a0'), 'milkPan', 'marching', 418, 528, 30],
+  [inColours(19, 'woman', '#2858b0'), 'milkPan', 'marching', 366, 640, 115],
+  [islander(33, 'girl'), 'saucepan', 'capering', 604, 654, -160],
+  [islander('twin', 'boy'), 'colander', 'marching', 586, 956, -60],
+  [islander('twin', 'boy'), 'saucepan', 'aloft', 668, 966, -110],
+];
 
-function flagRunner(b: Brush, child: Person, side: number, colours: readonly [string, string]) {
-  const grip: Point = [side * 16, -82];
-  player(b, child, {
-    pose: 'run',
-    facing: side * 60,
-    ...(side > 0 ? { leftHand: grip } : { rightHand: grip }),
-    behind() {
-      const flag: Surface = (u, v) => [
-        side * (24 - u * 74 - v * 4),
-        -128 + (v - 0.5) * 40 * (1 - u * 0.9) + 7 * sin(u * 7),
-      ];
-      times(12, (column) =>
-        b.fill(
-          patch(flag, column / 12, 0, 0.09, 1),
-          b.lit(colours[column % 6 < 3 ? 0 : 1], 0.25 * sin(column * 0.6 + 1.5)),
-        ),
-      );
-      b.key(patch(flag));
-      b.flat(ribbon(segment(side * 14, -64, side * 25, -150), 2.8), '#f0c880');
+function play(b: Brush, [person, instrument, manner, x, y, facing]: Player, options: Partial<FigureOptions> = {}) {
+  const [pose, left, right] = MANNERS[manner];
+  figure(
+    b,
+    { ...person, extras: [...(person.extras ?? []), INSTRUMENTS[instrument]] },
+    {
+      at: [x, y],
+      size: sizeAt([x, y]),
+      pose,
+      facing,
+      above: lerp(18, 32, step(380, 900, y)),
+      head: { nod: -8 },
+      expression: person.face.expression ?? b.pick(['laugh', 'smile']),
+      leftHand: { at: left, grip: 'grip', palm: 'in', elbow: [0.7, -1, 0] },
+      rightHand: { at: right, grip: 'grip', palm: 'in', elbow: [0.7, -1, 0] },
+      carry: false,
+      wind: b.jitter(0.4),
+      ...options,
     },
-  });
+  );
 }
 
-function mallet(b: Brush, hand: Point, angle: number) {
-  b.at(...hand, 1, angle, () => {
-    b.flat(rect(-6, -2.2, 36, 4.4), '#fce8b8', 1.2);
-    b.solid(rect(26, -14, 17, 28), '#8c4424', { edge: 1.4 });
-    for (const y of [-9, 9]) b.line(segment(26, y, 43, y), 2, '#fce8b8');
-  });
+function flagRunner(b: Brush, child: Person, at: Point, colour: string) {
+  b.at(...at, sizeAt(at) / 170, 0, () =>
+    figure(b, child, {
+      at: [0, 0],
+      size: 170,
+      pose: 'run',
+      facing: -70,
+      above: 24,
+      head: { nod: -14 },
+      carry: false,
+      shadow: false,
+      rightHand: [-24, -88],
+      behind() {
+        const flag: Surface = (u, v) => [-36 + u * 66 + v * 7, -150 + (v - 0.5) * 36 * (1 - u * 0.9) + 7 * sin(u * 7)];
+        times(12, (column) =>
+          b.fill(
+            patch(flag, column / 12, 0, 0.09, 1),
+            b.lit(column % 6 < 3 ? colour : '#fff4dc', 0.25 * sin(column * 0.6 + 1.5)),
+          ),
+        );
+        b.key(patch(flag));
+        b.flat(ribbon('-22 -76,-37 -172', 2.8), BEECH);
+      },
+    }),
+  );
 }
 
 function gunns(b: Brush) {
-  b.at(0, 0, 1.2, 0.1, () => {
-    const erland = player(b, CAST.erland, {
-      at: [-68, 4],
-      size: 184,
-      pose: 'walk',
-      facing: 24,
-      leftHand: [-30, -134],
-      head: { nod: -22 },
-    });
-    const fergus = player(b, CAST.fergus, {
-      at: [72, 6],
-      size: 190,
-      pose: 'hands-on-hips',
-      facing: -30,
-      rightHand: { to: [30, -96], grip: 'grip', nearer: 10 },
-    });
-    cask(b, 0, 20, 40, { colour: '#8c6444', tilt: 0.6 });
-    regattaCup(b, 0, -14, 104, { tilt: 0.45 });
-    mallet(b, erland.leftHand, -0.3);
-    mallet(b, fergus.rightHand, -3);
-    din(b, [-6, -76], 24);
-    b.detail('cup-gong', rect(-96, -160, 200, 184));
-  });
+  play(b, [CAST.erland, 'mallet', 'swinging', 500, 800, 50]);
+  cask(b, 566, 808, 44, { colour: '#8c6444', tilt: 0.45 });
+  regattaCup(b, 566, 768, 92, { tilt: 0.42 });
+  play(b, [CAST.fergus, 'mallet', 'striking', 654, 832, -66]);
+  times(3, (i) => b.cut(arc(566, 724, 34 + i * 10, 26 + i * 10, -2.3, -0.8), 2.4, '#fff0b0'));
 }
 
 function conductor(b: Brush) {
-  cask(b, 0, 0, 62, { colour: '#8c6444', tilt: 0.6 });
-  const { rightHand } = player(b, CAST.umphray, {
-    at: [0, -56],
-    size: 184,
-    pose: 'wave',
-    facing: 10,
-    rightHand: [-44, -180],
-    leftHand: { to: [48, -168], grip: 'open' },
-    expression: 'talk',
+  cask(b, 372, 450, 56, { colour: '#8c6444', tilt: 0.4 });
+  play(b, [CAST.umphray, 'music', 'conducting', 372, 396, 24], { size: 124, expression: 'talk' });
+}
+
+function cocoaFire(b: Brush) {
+  b.at(...FIRE, 1, 0, () => {
+    b.glow(0, -14, 110, '#ff7818', 0.8);
+    b.fill(oval(0, 0, 30, 14), FLAMES(0.1));
+    times(13, (i) => b.solid(b.blob(32 * cos(i * 0.483), 16 * sin(i * 0.483), 7, 5), '#885058'));
+    times(40, (_, t) =>
+      b.flick(
+        b.jitter(24 - t * 14),
+        6,
+        -PI / 2 + b.jitter(0.3),
+        b.random(26, 70 - t * 36),
+        9,
+        FLAMES(t),
+        b.jitter(0.5),
+      ),
+    );
+    b.at(-14, 6, 0.8, 0, () => turnedMetal(b, '16 0,24 10,23 24', METALS.copper, { tilt: 0.5, open: true }));
+    b.fill(oval(-14, -12, 15, 6.5), '#683020');
+    steam(b, -14, -14, 44);
+    for (const [x, y] of points('18 36,34 30,4 40')) mug(b, x, y, 11, { tilt: 0.5 });
+    times(26, () => b.flick(b.jitter(24), b.random(-96, -50), -1.4, 5, 1.6, FLAMES(0.9)));
   });
-  b.flat(ribbon([rightHand, polar(...rightHand, -2, 30)], 6), '#fff8e0');
 }
-
-function cocoa(b: Brush) {
-  player(b, islander('baker', 'man'), { at: [-26, -14], pose: 'work-at-bench', facing: 40 });
-  b.glow(10, 14, 60, '#ff6818', 0.9);
-  times(14, (i) => b.flick(10, 12, (i / 14) * TAU, 34, 8, i % 2 ? '#ffc838' : '#f06018', 0.3));
-  b.at(10, 16, 1, 0, () => turnedMetal(b, '16 0,24 10,23 24', METALS.copper, { tilt: 0.7, open: true }));
-  b.fill(oval(10, -6, 19, 12), '#683020');
-  steam(b, 10, -8, 44);
-  for (const [x, y] of points('52 10,46 32,-28 34')) mug(b, x, y, 15, { tilt: 0.6 });
-}
-
-function rhubarbLeaf(b: Brush) {
-  b.line('0 0,24 0', 4.4, '#e03858');
-  b.solid(rough('20 0!,19 -13,33 -18,47 -10,56 0!,47 10,33 18,19 13', 1.6, 5), b.pick(['#287858', '#489050']));
-  times(5, (_, t) => b.flick(20, 0, (t - 0.5) * 2, 30 - 26 * Math.abs(t - 0.5), 1.4, '#e8a088'));
-}
-
-function stormLantern(b: Brush) {
-  b.shadow(oval(0, 9, 15, 10), 0.7);
-  b.glow(...lantern(b, 0, 10, 44, { metal: IRON }), 20, '#ffb840', 0.9);
-}
-
-const BAND: readonly (readonly [Person, Instrument, x: number, y: number, side: number])[] = [
-  [islander(3, 'woman'), 'pan', 470, 170, 1],
-  [islander(4, 'man'), 'tin', 544, 150, -1],
-  [islander(24, 'girl'), 'pan', 534, 222, -1],
-  [islander(5, 'woman'), 'lids', 580, 226, -1],
-  [islander('pilot', 'man'), 'horn', 664, 190, -1],
-  [islander(25, 'boy'), 'pan', 644, 270, 1],
-  [islander(7, 'woman'), 'pan', 236, 250, 1],
-  [CAST.crake, 'tin', 180, 316, -1],
-  [islander(26, 'man'), 'drum', 300, 200, -1],
-  [islander(9, 'man'), 'bell', 474, 300, 1],
-  [CAST.rendall, 'pan', 600, 350, -1],
-  [islander('lobsterman', 'man'), 'tray', 690, 456, 1],
-  [CAST.grannyYule, 'pan', 276, 366, -1],
-  [islander(41, 'boy'), 'lids', 336, 530, 1],
-  [islander(12, 'man'), 'drum', 636, 572, -1],
-  [islander(13, 'woman'), 'pan', 716, 556, -1],
-  [CAST.jess, 'pan', 290, 540, -1],
-  [islander('twin', 'boy'), 'colander', 540, 622, 1],
-  [islander('smith', 'man'), 'anvil', 360, 640, 1],
-  [islander(27, 'girl'), 'tin', 470, 626, 1],
-  [islander(17, 'woman'), 'lids', 390, 756, 1],
-  [islander(19, 'woman'), 'pan', 322, 800, -1],
-  [islander(21, 'woman'), 'tin', 130, 196, -1],
-  [islander(22, 'man'), 'pan', 186, 160, 1],
-];
 
 function crowd(b: Brush) {
-  const turns: (readonly [Point, () => unknown])[] = [
-    ...BAND.map(([person, instrument, x, y, side]) => [[x, y], () => bandsman(b, person, instrument, side)] as const),
-    [[440, 450], () => gunns(b)],
-    [[392, 236], () => conductor(b)],
-    [[252, 872], () => cocoa(b)],
-    [[240, 706], () => flagRunner(b, VARIANTS.mossieInSpectacles, -1, ['#e02828', '#fff4dc'])],
-    [[190, 490], () => flagRunner(b, islander('twin', 'boy'), -1, ['#2868d0', '#fff4dc'])],
-    [[80, 280], () => flagRunner(b, islander(31, 'girl'), -1, ['#e02828', '#58a8f0'])],
-    [[690, 318], () => flagRunner(b, islander(32, 'boy'), 1, ['#18a078', '#fff4dc'])],
+  const runner = (child: Person, at: Point, colour: string): Turn => [at, () => flagRunner(b, child, at, colour)];
+  const turns: Turn[] = [
+    ...BAND.map((player): Turn => [[player[3], player[4]], () => play(b, player)]),
+    [[566, 814], gunns],
+    [[372, 450], conductor],
+    [
+      [556, 630],
+      () =>
+        figure(
+          b,
+          {
+            ...islander('baker', 'man'),
+            apron: { cloth: '#fff4e0', bib: true },
+            extras: [(fitting) => spoon(fitting, [-10, 50, 60])],
+          },
+          { at: [556, 630], size: sizeAt([556, 630]), pose: 'work-at-bench', facing: -110, above: 26, shadow: false },
+        ),
+    ],
+    runner(VARIANTS.mossieInSpectacles, [170, 660], '#e02828'),
+    runner(inColours(31, 'girl', '#2858b0'), [238, 560], '#2868d0'),
+    runner(islander(32, 'boy'), [522, 384], '#18a078'),
   ];
-  for (const [at] of turns) longShadow(b, at);
-  turns.push(...LANTERNS.map((at) => [at, () => stormLantern(b)] as const));
-  for (const [at, draw] of turns.sort((p, q) => p[0][1] - q[0][1])) b.seeded(at.join(), () => standingAt(b, at, draw));
+  for (const at of LANTERNS) {
+    b.glow(at[0], at[1] - 12, 46, '#ffa030', 0.9);
+    b.shadow(oval(...at, 9, 4), 0.7);
+    lantern(b, ...at, sizeAt(at) * 0.24, { metal: METALS.iron });
+  }
+  for (const [at, draw] of [...turns, [FIRE, cocoaFire] as const].sort((p, q) => p[0][1] - q[0][1])) {
+    const away = atan2((at[1] - FIRE[1]) * 1.8, at[0] - FIRE[0]);
+    b.seeded(at.join(), () => {
+      if (at === FIRE) return draw(b);
+      b.withLight({ from: [FIRE[0], FIRE[1] - 110] }, () =>
+        b.cast(
+          at[1],
+          [cos(away) * 0.7, sin(away) * 0.42 + 0.06],
+          () =>
+            b.recolour(
+              (colour) => mix(colour, b.lit(colour, 0.2), firelight(...at) * step(0.1, 0.4, lightness(colour))),
+              () => draw(b),
+            ),
+          0.55,
+        ),
+      );
+    });
+  }
+  b.detail('cup-gong', rect(436, 606, 262, 250));
+}
+
+const yardWall = outdoorPlace((s) => {
+  gate(s.moved([58, -12.5, 0], 90), 7, GREEN);
+  for (const run of ['58 28,58 -9', '58 -16,58 -37,10 -37'])
+    s.inOrder(wallParts(s, points(run), 3.4, limewash(), SANDSTONE));
+});
+
+function theSound(b: Brush) {
+  b.paint(rect(-8, -8, 784, 80), (x, y) => mix('#241c60', '#8858a0', y / 70 + 0.4 * noise(x, y, 150, 16)), { edge: 0 });
+  swell(b, rect(-8, 62, 784, 220), ramp('#0c0c30 #141850 #20306c #385890 #7890c0'), { size: 60, whitecaps: 0.12 });
+  b.paint(
+    rough('-8 30!,90 14,220 34,380 52,500 72!,300 84,120 100,-8 104!', 3, 24),
+    (x, y) => mix('#101838', '#284858', 0.4 + noise(x, y, 60, 12)),
+    { edge: 0 },
+  );
+  times(17, (_, t) => {
+    const [x, y] = [lerp(210, 440, t) + b.jitter(5), lerp(80, 68, t) + b.jitter(5)];
+    b.glow(x, y, 11, '#ff8830', 0.8);
+    b.fill(rect(x - 1, y - 1, 2.4, 2.8), '#ffe090');
+  });
+}
+
+function yard(b: Brush) {
+  const brink = '-8 216!,130 200,300 216,460 200,620 224,776 262!';
+  b.haze('#5060b0', 0.4, () => surf(b, brink, 5));
+  b.onto(
+    () => {
+      turf(b, rough(`${brink},776 968!,-8 968!`, 4, 26), GRASS, {
+        blade: [4, 16],
+        tone: (x, y) => 0.25 * noise(x, y, 90, 30),
+      });
+      for (const [x, y, length] of [
+        [500, 270, -34],
+        [546, 280, -38],
+        [452, 256, 30],
+        [680, 292, -36],
+      ] as const)
+        sheep(b, x, y, length, { pose: 'looking' });
+      flagstones(b, (u, v) => CAMERA.point(lerp(58, 8, v), lerp(-7, -31, u)), 12, 27, FLAGS);
+      yardWall(b, CAMERA, { shadows: 0 });
+      b.withLight({ from: -0.5 }, () => cottage(b, CAMERA.moved([25.5, 0, 0]), { smoke: false, shadows: 0 }));
+    },
+    () =>
+      b.relight((x, y) => 0.2 + 0.08 * noise(x, y, 70) + 1.35 * firelight(x, y), {
+        colour: '#ff8820',
+        dark: '#4840b8',
+      }),
+  );
+}
+
+function windows(b: Brush) {
+  const front = CAMERA.wall([25.5, -8.5], [42.5, -8.5]);
+  for (const middle of [-9, 9]) {
+    b.glow(...front.point(middle, 5), 60, '#ff9028', 0.6);
+    times(6, (pane) =>
+      b.flat(front.rect(middle - 1.4 + (pane % 2) * 1.4, 3 + (pane >> 1) * 1.2, 1.4, 1.2), '#ffd860', 1.2),
+    );
+  }
+}
+
+/** One skein of the flock, swelling from the first size and breadth to the second as it comes nearer. */
+function skein(b: Brush, course: string, count: number, sizes: Point, breadths: Point, tone: number) {
+  const path = curve(course);
+  const fromCourse = fromPath(path);
+  b.blend('screen', () =>
+    b.wash(rect(-8, -8, 784, 490), (x, y) =>
+      fade('#a04878', tone * 0.5 * step(70, 0, fromCourse(x, y)) * step(480, 240, y)),
+    ),
+  );
+  times(count, (i, share) => {
+    const t = share * 0.62 + 0.38 * share ** 7;
+    const angle = heading(path, t);
+    const off = (fract(i * 0.618) * 2 - 1) * b.random(0.35, 1) * (0.72 + 0.28 * sin(t * 15)) + 0.2 * sin(t * 11);
+    const at = polar(...along(path, t), angle + PI / 2, off * lerp(...breadths, t));
+    const size = lerp(...sizes, t * t) * b.random(0.7, 1.2);
+    const level = tone - 0.25 * abs(off) + b.jitter(0.12);
+    b.flick(...at, angle + PI, size * 130, 0.5 + size * 3, SPARKS(level), 0.1, 0.35);
+    wheelingSpark(
+      b,
+      posed(at, size, { facing: 90 - (angle * 180) / PI + b.jitter(12), above: b.random(18, 56) }),
+      b.random(-0.5, 1.1),
+      SPARKS,
+      level,
+    );
+  });
 }
 
 function gallery(b: Brush) {
-  const floor = oval(...AXIS, FLOOR_RADIUS);
-  const outwards = (x: number, y: number) => hypot(x - AXIS[0], y - AXIS[1]);
-  b.shade(oval(...AXIS, 720), (x, y) => 0.9 * step(720, 570, outwards(x, y)), { flow: rings(...AXIS) });
-  b.paint(floor, (x, y) => PLATES(0.2 + 0.55 * step(390, 540, outwards(x, y)) + 0.16 * noise(x, y, 30)), {
-    flow: rings(...AXIS),
-    vary: 0.08,
-  });
-  times(40, (i) => {
-    const angle = (i / 40) * TAU;
-    b.line([polar(...AXIS, angle, 200), polar(...AXIS, angle, FLOOR_RADIUS)], 2, IRON(0.05));
-    times(12, (rivet) => {
-      const [x, y] = polar(...AXIS, angle + 0.018, 280 + rivet * 24);
-      b.dot(x, y, 3, IRON(0.1));
-      b.dot(x + 0.8, y + 0.8, 1.7, IRON(0.9));
+  const [x, y] = [-150, 1150];
+  const edge = (angle: number, rise = 0): Point => [x + (790 + rise * 0.1) * cos(angle), y - rise + 372 * sin(angle)];
+  const hoop = (rise: number) => times(60, (_, t) => edge(lerp(-1.5, -0.15, t), rise));
+  const outwards: Field = (u, v) => hypot((u - x) / 790, (v - y) / 372);
+  b.at(0, 0, [0.86, 1], 0, () => {
+    b.shade(oval(x, y, 1200, 570), (u, v) => 0.8 * step(1.42, 1, outwards(u, v)), { flow: 0.3 });
+    b.paint(
+      oval(x, y, 790, 372),
+      (u, v) => PLATES(0.1 + 0.8 * step(0.66, 1.02, outwards(u, v)) + 0.14 * noise(u, v, 50, 16)),
+      { flow: rings(x, y + 500), vary: 0.1 },
+    );
+    times(9, (_, t) => {
+      const rim = edge(lerp(-1.4, -0.5, t));
+      b.line([[x, y], rim], 2, IRON(0));
+      times(16, (rivet) =>
+        b.flat(oval(...between([x + 10, y], [rim[0] + 10, rim[1] + 2], 0.97 - rivet * 0.035), 2.6, 2), IRON(0.75)),
+      );
     });
-  });
-  const hoop = (radius: number, width: number) =>
-    metalRod(b, arc(...AXIS, radius, radius, PI, PI * 1.5, 90), width, IRON);
-  hoop(FLOOR_RADIUS, 14);
-  hoop(lerp(FLOOR_RADIUS, RAIL_RADIUS, 0.36), 4);
-  hoop(lerp(FLOOR_RADIUS, RAIL_RADIUS, 0.66), 5);
-  hoop(RAIL_RADIUS, 13);
-  times(5, (i) => {
-    const angle = 3.62 + i * 0.215;
-    metalRod(b, [polar(...AXIS, angle, FLOOR_RADIUS - 6), polar(...AXIS, angle, RAIL_RADIUS)], 10, IRON);
-    b.solid(oval(...polar(...AXIS, angle, RAIL_RADIUS + 3), 13), IRON);
+    metalRod(b, hoop(0), 12, IRON);
+    metalRod(b, hoop(58), 6, IRON);
+    metalRod(b, hoop(112), 13, IRON);
+    for (const angle of [-1.33, -1.02, -0.71, -0.4]) {
+      metalRod(b, [edge(angle), edge(angle, 116)], 12, IRON);
+      b.solid(oval(...edge(angle, 122), 16, 14), IRON);
+    }
   });
 }
 
+function ladder(b: Brush) {
+  const [heel, tip]: [Point, Point] = [
+    [-20, 826],
+    [400, 930],
+  ];
+  galleryLadder(b, heel, tip, [-34, 62], 7, 14);
+  const sitters = [
+    ['fieldfare', 0.15, 126],
+    ['starling', 0.34, 104],
+    ['robin', 0.5, -80],
+    ['goldcrest', 0.64, 54],
+    ['goldcrest', 0.73, -52],
+    ['redwing', 0.89, -114],
+  ] as const;
+  sitters.forEach(([kind, share, length], i) =>
+    perchedMigrant(b, kind, between([heel[0], heel[1] - 4], tip, share), length, {
+      fluffed: true,
+      asleep: i === 0 || i === 4,
+      lean: nth([-0.2, -0.1, -0.3], i),
+    }),
+  );
+  b.detail('ladder-birds', rect(4, 740, 420, 214));
+}
+
 export default scene(
-  { colour: '#ffd080', shade: '#40308c', ink: '#1c1030', from: [430, 560] },
+  { colour: '#ffc870', shade: '#40308c', ink: '#1c1030', from: -1.2 },
   {
-    yard(b) {
-      turf(b, SHEET, GRASS, { blade: [6, 9], tone: (x, y) => 0.25 * noise(x, y, 70) });
-      widened(b, () => station(b, DOWN, { beam: 0, smoke: false, shadows: 0, washing: [] }));
-    },
-    night(b) {
-      b.relight((x, y) => 0.12 + 1.5 * lanternLight(x, y) + 0.5 * step(260, 60, x) * (0.6 + noise(x, y, 90)), {
-        colour: '#ff8020',
-        dark: '#5838a8',
-      });
-      b.wash(SHEET, (x, y) => fade('#30209c', 0.36 * step(0.6, 0, lanternLight(x, y)) * step(40, 200, x)));
-      for (const at of [...LANTERNS, [440, 420] as const]) {
-        const pool = near(...at, 52);
-        b.wash(oval(...at, 120), (x, y) => fade('#f07820', 0.6 * pool(x, y)));
-        b.carve(oval(...at, 90), {
-          flow: rays(...at),
-          gap: 4,
-          length: 16,
-          colour: (x, y) => mix('#e86820', '#ffe078', pool(x, y)),
-          width: (x, y) => pool(x, y) * 0.9,
-        });
-      }
-    },
-    windows(b) {
-      const front = DOWN.wall([25.5, -8.5], [42.5, -8.5]);
-      widened(b, () => {
-        for (const middle of [-9, 9]) {
-          b.glow(...front.point(middle, 5), 50, '#ff9028', 0.7);
-          times(6, (pane) =>
-            b.flat(front.rect(middle - 1.4 + (pane % 2) * 1.4, 3 + (pane >> 1) * 1.2, 1.4, 1.2), '#ffd060', 1.6),
-          );
-        }
-      });
-    },
-    rhubarb(b) {
-      b.paint(b.blob(566, 470, 88, 104, 0.05), '#402440', { flow: rings(566, 470), edge: 0 });
-      for (const [x, y] of b.scatter(oval(568, 492, 56, 84), 30, 26))
-        times(3, (i) => b.at(x, y, b.random(0.7, 0.95), -2.6 + i * 0.85 + b.jitter(0.3), () => rhubarbLeaf(b)));
-    },
+    theSound,
+    yard,
+    windows,
     crowd,
-    wheelingBirds(b) {
-      for (const stream of [
-        '170 980,90 760,50 520,20 340',
-        '-10 200,60 60,300 20,520 16,780 50',
-        '40 980,10 800,0 640',
-      ])
-        times(34, (_, t) => {
-          const [x, y] = along(stream, t);
-          distantMigrant(
-            b,
-            [x + b.jitter(36), y + b.jitter(26)],
-            b.random(14, 30),
-            heading(stream, t) + b.jitter(0.2),
-            b.pick(['#ffd070', '#ffa840', '#fff0b0']),
-            '#703018',
-          );
-        });
-      for (const [kind, x, y, length, course] of [
-        ['fieldfare', 90, 866, 124, -1.2],
-        ['snowBunting', 66, 640, 84, -1.1],
-        ['redwing', 50, 390, 76, -1],
-        ['snowBunting', 700, 44, 66, 0.2],
-        ['redwing', 56, 56, 76, -0.5],
-      ] as const) {
-        const gloom = near(x, y, length * 0.7);
-        b.shade(oval(x, y, length * 1.3), (u, v) => 0.9 * gloom(u, v));
-        flyingMigrant(b, kind, [x, y], length, {
-          heading: course,
-          beat: [0.9, -0.9],
-          glow: '#ffc848',
-          fromAbove: kind !== 'redwing',
-        });
-      }
+    flock(b) {
+      skein(b, '790 40,620 20,470 30', 70, [0.08, 0.1], [30, 20], 0.5);
+      skein(b, '790 110,560 84,300 108,100 150,-20 250', 240, [0.09, 0.15], [44, 40], 0.62);
+      skein(b, '790 230,620 170,400 176,200 230,80 340,24 480,30 620', 330, [0.12, 0.3], [54, 96], 0.88);
     },
-    gallery: (b) => b.withLight({ from: AXIS }, () => gallery(b)),
-    ladder(b) {
-      const [foot, top]: [Point, Point] = [
-        [400, 980],
-        [810, 736],
-      ];
-      galleryLadder(b, foot, top, [46, 70], 8, 17);
-      (['redwing', 'robin', 'fieldfare', 'goldcrest', 'starling'] as const).forEach((kind, i) =>
-        b.at(...between(foot, top, 0.8 - i * 0.16), 1, -0.5, () =>
-          perchedMigrant(b, kind, [0, -4], i % 2 ? -96 : -128, { fluffed: true, asleep: i === 2, lean: -0.25 }),
-        ),
-      );
-      b.detail('ladder-birds', rect(396, 700, 370, 258));
+    nearBirds(b) {
+      wheelingMigrant(b, 'redwing', posed([246, 150], 0.95, { facing: -80, above: -40, roll: -20 }), 0.3);
+      wheelingMigrant(b, 'fieldfare', posed([690, 84], 1, { facing: -84, above: -40, roll: 10 }), 0.3);
     },
+    gallery,
+    ladder,
   },
 );
