@@ -1,10 +1,15 @@
+import { made } from '../cast/belongings';
+import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
-import type { Brush } from '../medium/brush';
+import { VARIANTS } from '../cast/variants';
+import { checks } from '../figure/cloths';
+import { figure, type FigureOptions } from '../figure/figure';
+import { knot } from '../figure/model';
+import { dot, plus, towards, unit } from '../figure/space';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { fromEdge, near, rays, rings, type Field } from '../medium/fields';
-import { abs, cos, hypot, lerp, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { mix, ramp, type Ramp } from '../medium/colour';
+import { near, rays, type Field } from '../medium/fields';
+import { abs, atan2, cos, hypot, lerp, max, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -17,13 +22,11 @@ import {
   oval,
   patch,
   points,
-  polar,
   rect,
   ribbon,
   rough,
   shape,
   type Point,
-  type Shape,
   type Surface,
 } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
@@ -32,88 +35,111 @@ import { leaf } from '../motifs/foliage';
 import { drystoneWall } from '../motifs/masonry';
 import { rope } from '../motifs/rope';
 import { glitter, swell } from '../motifs/sea';
-import { sheep } from '../motifs/sheep';
-import { sky } from '../motifs/sky';
+import { smoke } from '../motifs/smoke';
 import { ROCKS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
-import { metalRod } from '../motifs/turned';
+import { beam } from '../motifs/weather';
+import { headland } from '../places/outdoors/island';
+import { view } from '../places/view';
+import { lump, lumpsIn, posed, sculpture, type Lump } from '../props/sculpture';
 import { OLDEST_MAN } from './008-minutes-of-a-meeting';
+import type { Person } from '../figure/person';
+import type { Fitting } from '../figure/trunk';
+import type { Brush } from '../medium/brush';
 
-const EARTH = ramp('#1c1028 #3c2038 #66362c #9c5c34 #d89858');
+const EARTH = ramp('#181028 #34203c #5c3430 #945830 #e0a050');
 const STRAW = ramp('#301828 #74401c #c08028 #f0bc48 #fff0a8');
-const RED = ramp('#38102c #8c1c40 #d0405c #f4847c #ffd0b0');
-const BLUE = ramp('#140c30 #302470 #5848a8 #9080d4 #dcc8f0');
-const GOLD = ramp('#4c2430 #a86828 #e4ac40 #fcdc78 #fff8c8');
-const GINGER = ramp('#3c1824 #8c4018 #d07c24 #f0b050 #ffe8a0');
+const RED = ramp('#30102c #801c38 #c83c50 #f08070 #ffd0a8');
+const BLUE = ramp('#140c2c #2c2060 #54408c #9078b8 #e8c8d8');
+const GOLD = ramp('#40202c #986028 #d8a040 #f8d470 #fff8c8');
 const SCARLET = ramp('#600c24 #c01018 #f43014 #ff7828 #ffd070');
 const MOSS = ramp('#0c2030 #184838 #3c7830 #88ac34 #e0dc68');
-const MOOR = ramp('#402458 #7c3048 #b84824 #e4802c #f8c058');
-const VAPOUR = ramp('#2c2860 #504488 #8468a8 #c894a0 #f8c890 #fff0c8 #fffcec');
-const SMOKE = ramp('#54588c #8c9cc0 #c8d4e0 #fff8e8');
-const STEEL = ramp('#181830 #404868 #8898b8 #f0f0e8');
+const EVENING = ramp('#185880 #3890a0 #90c8b0 #f4e098 #ffb050');
+const VAPOUR = ramp('#20204c #383870 #605488 #a07890 #f0b070 #fff0b8');
+const SMOKE = ramp('#60689c #98a8c8 #d8dcdc #fff4d0');
+const IVORY = ramp('#786c98 #c8bcc0 #fff4dc #ffffff');
 const SKINS = [RED, GOLD, BLUE, GOLD, RED, BLUE, GOLD];
 
-const HORIZON = 392;
-/** Where the furrows would meet. */
-const VANISHING: Point = [300, 400];
-const FIELD = shape('-8 446!,300 440,776 452!,776 968!,-8 968!');
-const BANK = shape('780 640!,716 672,660 740,600 812,548 890,500 970!,780 970!');
+const SEA_LEVEL = 286;
+/** Where the furrows would meet. The field falls towards the sea, so this is below the sea's own horizon. */
+const VANISHING: Point = [250, 352];
+const EYE_HEIGHT = 3.9;
+const SUN: Point = [110, 136];
+const SUNWARD = unit([-0.66, -0.62, 0.42]);
+const FIELD = shape('-8 404!,300 398,776 404!,776 968!,-8 968!');
+const BRINK = '780 730,720 760,660 820,612 890,574 970';
 
-const ridges: Field = (x, y) => sin(((x - VANISHING[0]) / (abs(y - VANISHING[1]) + 14)) * 6.5);
+const sizeAt = (y: number) => (5.5 * (y - VANISHING[1])) / EYE_HEIGHT;
+const ridges: Field = (x, y) => sin(((x - VANISHING[0]) / (abs(y - VANISHING[1]) + 14)) * 9);
 
-/** Billows heaped within an outline, small at its edge. Each melts into the mass on the side away from the sun. */
-function thunderhead(b: Brush, outline: Shape, size: number, tone: Field) {
-  const form = b.form(outline);
-  const depth = fromEdge(outline);
-  const mass: Field = (x, y) => tone(x, y) + 0.13 * form.tone(x, y) + 0.1 * noise(x, y + x * 0.4, 150, 70);
-  const rim = times(70, (_, t) => [...along(outline, t), size * b.random(0.25, 0.6)] as const);
-  const heart = b
-    .scatter(outline, size * 1.1)
-    .filter(([x, y]) => depth(x, y) < -size * 0.4)
-    .map(([x, y]) => [x, y, size * b.random(0.6, 1.5)] as const);
-  b.wash(outline, (x, y) => VAPOUR(mass(x, y)));
-  for (const [x, y, radius] of rim)
-    b.paint(b.blob(x, y, radius, radius * 0.9, 0.1), (u, v) => VAPOUR(mass(u, v)), {
-      flow: rings(x, y),
-      vary: 0.04,
-      edge: 0,
-    });
-  for (const [x, y, radius] of heart) {
-    const sunward: Field = (u, v) => ((x - u) * 0.65 + (y - v) * 0.75) / radius;
-    const phase = b.random(TAU);
-    const billow = times(90, (_, t) =>
-      polar(x, y, t * TAU, radius * (0.88 + 0.14 * abs(sin(t * TAU * 4.5 + phase + sin(t * TAU * 2))))),
-    );
-    const colour = (u: number, v: number, lift = 0) => VAPOUR(mass(u, v) + 0.24 * sunward(u, v) - 0.05 + lift);
-    b.wash(billow, (u, v) => fade(colour(u, v), step(-0.8, 0.1, sunward(u, v))));
-    b.carve(billow, {
-      flow: rings(x + radius * 0.2, y + radius * 0.3),
-      gap: 3.4,
-      width: 0.36,
-      colour: (u, v) => colour(u, v, b.jitter(0.08)),
+function westernSky(b: Brush) {
+  const air = rect(-8, -8, 784, SEA_LEVEL + 14);
+  const glare = near(...SUN, 210, 120);
+  b.paint(air, (x, y) => EVENING(y / 320 + 0.4 * glare(x, y)), { flow: -0.08, length: 40, vary: 0.07, edge: 0 });
+  b.glow(...SUN, 130, '#ffc060', 0.9);
+  b.glow(...SUN, 90, '#fff8d8', 1);
+  b.carve(air, {
+    flow: rays(...SUN),
+    gap: 5,
+    length: 70,
+    colour: '#fff8d0',
+    alpha: 0.7,
+    width: (x, y) => glare(x, y) * (0.2 + 0.6 * noise(atan2(y - SUN[1], x - SUN[0]), 0, 0.2)),
+  });
+}
+
+/** A long shower cloud, slate above and gilded beneath, laid in with a loaded brush. */
+function showerCloud(b: Brush, course: string, depth: number) {
+  const spine = curve(course);
+  const heaps = times(40 + depth * 0.4, () => {
+    const t = b.random();
+    const [x, y] = along(spine, t);
+    const body = depth * sin(PI * t) ** 0.6;
+    return [x, y + b.random(-0.7, 0.3) * body, 8 + body * b.random(0.2, 0.42)] as const;
+  });
+  for (const [x, y, radius] of heaps.sort((p, q) => q[1] - p[1])) {
+    const gilding = 0.46 + 0.34 * step(760, 60, hypot(x - SUN[0], (y - SUN[1]) * 2));
+    const tone = b.random(0.06, 0.32) + y / 1100;
+    times(radius * 4, (_, up) => {
+      const across = b.jitter(1) * sin(PI * lerp(0.16, 0.94, up));
+      const length = radius * b.random(0.7, 1.5);
+      b.flick(
+        x + across * radius * 2 - length / 2,
+        y + (0.5 - up) * radius * 1.3,
+        0.05 - across * 0.16,
+        length,
+        lerp(2.4, 3 + radius * 0.16, up),
+        VAPOUR(tone + gilding * (1 - up) ** 2.6 * (1 - across * 0.6) + b.jitter(0.03)),
+        -0.2,
+      );
     });
   }
 }
 
-/** Damp smoke, rolling over on itself as it climbs. */
-function reek(b: Brush, course: Shape) {
-  times(64, (i, share) => {
-    const t = (1 - share) ** 1.25;
-    const radius = lerp(15, 44, t) * b.random(0.6, 1.1);
-    const [x, y] = polar(...along(course, t), b.random(TAU), lerp(12, 40, t));
-    const tone: Field = (u, v) => 0.5 + (x - u + y - v) / radius / 3.6;
-    const density = lerp(0.95, 0.5, t);
-    b.wash(b.blob(x, y, radius, radius, 0.12, 12), (u, v) =>
-      fade(mix(SMOKE(tone(u, v)), '#ffa050', 0.7 * step(430, 530, v)), density * step(0.1, 0.6, tone(u, v))),
+function harrows(b: Brush) {
+  for (const [x, y, length] of [
+    [170, 302, 70],
+    [206, 314, 96],
+    [150, 326, 60],
+  ] as const) {
+    times(36, () => b.flick(x + b.jitter(length * 0.6) - 8, y + b.random(-1, 4), 0, 16, 2, '#fffcec'));
+    times(length / 8, (_, t) =>
+      b.at(x + (t - 0.5) * length, y, b.random(0.35, 0.85), 0, () =>
+        b.fill(rough('-12 1!,-2 -8,4 -13!,7 -5,12 1!', 1.5, 4), '#201838'),
+      ),
     );
-    if (i % 2)
-      b.cut(
-        times(40, (_, s) => polar(x, y, 2 + s * 8, radius * (0.95 - s * 0.8))),
-        2.2,
-        SMOKE(1),
-        density,
-      );
-  });
+    times(22, () =>
+      b.flick(x - length * 0.4 + b.jitter(7), y, -1.3 + b.jitter(0.5), b.random(5, 17), 1.6, '#fffcec', 0.4),
+    );
+  }
+}
+
+function moor(b: Brush) {
+  const rust = ramp('#403058 #684050 #985838 #c08840 #d8b860');
+  const slope = rough('470 400!,540 350,620 310,700 270,780 254!,780 410!', 3, 20);
+  b.haze('#9080a8', 0.15, () =>
+    turf(b, slope, rust, { blade: [2, 6], tone: (x, y) => -0.16 + 0.25 * noise(x, y + x * 0.4, 90, 22) }),
+  );
 }
 
 function tongueOfFlame(b: Brush, x: number, y: number, height: number, tone: number) {
@@ -132,38 +158,49 @@ function clod(b: Brush, x: number, y: number, radius: number, tone: number) {
   b.fill(grow(lump, 0.6, [x - radius * 0.8, y - radius * 0.7]), EARTH(tone + 0.2));
 }
 
-/** Skin with the earth still on it, in coordinates where a potato is about 100 long. */
-function skin(b: Brush, outline: Shape, tones: Ramp, tone = 0) {
-  const form = b.form(outline, { depth: 40 });
-  const [sunX, sunY] = polar(0, 0, b.lightAngle(), 20);
-  const sheen = near(sunX * 1.2, sunY, 24, 15);
-  const offset = b.random(900);
-  const level: Field = (x, y) =>
-    0.44 + tone + 0.46 * form.tone(x, y) + 0.22 * sheen(x, y) + 0.06 * noise(x + offset, y, 20);
-  b.paint(outline, (x, y) => tones(level(x, y)), { flow: form.flow, length: 12, vary: 0.09, edge: 0 });
-  b.carve(outline, {
-    flow: form.flow,
+/** Skin with the earth still on it. `size` is the potato's length. */
+function tuber(b: Brush, lumps: readonly Lump[], size: number, tones: Ramp, tone = 0) {
+  sculpture(b, lumps, {
     gap: 3,
-    length: 7,
-    colour: EARTH(0.45),
-    alpha: 0.55,
-    width: (x, y) => 1.3 * noise(x + offset, y, 30) - 0.1 - form.tone(x, y) * 0.4,
+    grain: () => [size * 0.025, size * 0.02, 0],
+    edge: EARTH(0.05),
+    colour({ at: [x, y], normal, open }, lift) {
+      const sun = dot(normal, SUNWARD);
+      const level =
+        0.36 +
+        tone +
+        0.36 * sun +
+        0.2 * max(0, sun) ** 8 -
+        0.4 * (1 - open) +
+        0.06 * noise(x, y, size * 0.14) +
+        lift * 0.06;
+      const soil = step(0.2, 0.5, noise(x, y, size * 0.3) + 0.4 * noise(x, y, 3) + normal[1] * 0.3);
+      return mix(tones(level), EARTH(level + 0.15), soil * 0.62);
+    },
   });
-  for (const [x, y] of b.scatter(grow(outline, 0.9), 10))
-    b.dot(x, y, b.random(0.4, 1.1), tones(level(x, y) + b.pick([-0.25, 0.25])));
-  b.key(outline, b.hairline * 1.3);
 }
 
 function potato(b: Brush, x: number, y: number, length: number, tones: Ramp, tone = 0) {
-  b.shadow(oval(x + length * 0.16, y + length * 0.2, length * 0.54, length * 0.3), 0.6);
-  b.at(x, y, length / 100, b.jitter(0.7), () => {
-    const outline = rough(b.blob(0, 0, b.random(46, 60), b.random(32, 39), 0.05, 14), 2.6, 46);
-    skin(b, outline, tones, tone + b.jitter(0.05));
-    for (const [u, v] of b.scatter(grow(outline, 0.86), 36, 30))
-      b.at(u, v, b.random(0.5, 1), 1.3 + b.jitter(0.6), () => {
-        b.fill(b.blob(0, 0, 9, 5), tones === GOLD ? RED(0.6) : tones(0.25), 0.3);
-        b.cut(arc(0, 2, 7, 3, -2.9, -0.2, 10), 2.6, tones(0.12));
-        b.cut(arc(0, 4.4, 5, 2.6, -2.9, -0.2, 10), 1.6, tones(0.85 + tone));
+  const lie = b.jitter(40);
+  const knob = (across: number) => lump([across, b.jitter(12), b.random(10), b.random(17, 25)], undefined, 12);
+  b.shadow(oval(x + length * 0.2, y + length * 0.24, length * 0.58, length * 0.24), 0.75);
+  tuber(
+    b,
+    lumpsIn(posed([x, y], length / 100, { roll: lie }), [
+      lump([-16, 0, 0, b.random(27, 34)], [b.random(12, 26), 0, 0, b.random(23, 30)]),
+      knob(-26),
+      knob(24),
+    ]),
+    length,
+    tones,
+    tone + b.jitter(0.05),
+  );
+  if (length < 30) return;
+  b.at(x, y, length / 100, (lie * PI) / 180, () => {
+    for (const [u, v] of b.scatter(oval(0, 0, 38, 22), 30, 22))
+      b.at(u, v, b.random(0.5, 0.9), 1.3 + b.jitter(0.6), () => {
+        b.dot(0, 2, 2.6, tones(0.08));
+        b.cut(arc(0, 2, 8, 5, -2.9, -0.2, 10), 2, tones(0.8 + tone));
       });
   });
 }
@@ -226,62 +263,159 @@ function fullKishie(b: Brush, x: number, y: number, scale: number) {
   );
 }
 
-/** Russet tweed, a crimson knob, roots for a moustache, and a limpet off the seaweed manure for a sun helmet. */
+/** A potato, stout and choleric, with roots for a moustache and a field mushroom for a sun helmet. */
 function potatoMajor(b: Brush) {
-  const body = shape('-34 -48,10 -52,42 -36,62 -6,64 24,48 50,26 61,4 60,-22 61,-48 46,-63 16,-57 -18');
-  b.shadow(oval(22, 44, 72, 26), 0.7);
-  skin(b, body, GINGER);
-  for (const flow of [0.8, -0.8])
-    b.carve(body, { flow: (x) => flow + x / 200, gap: 4, length: 8, width: 0.2, colour: GINGER(0.12), alpha: 0.6 });
-  for (const [x, y] of points('-8 -4,-10 15,-8 34')) {
-    b.cut(arc(x, y, 6, 5, 0.2, 2.9, 10), 1.8, GINGER(1));
-    b.dot(x, y, 2.8, GINGER(0.04));
+  b.shadow(oval(34, 58, 92, 24), 0.85);
+  tuber(
+    b,
+    [lump([0, 12, 0, 54], [4, 16, 0, 56]), lump([-48, 4, 10, 17], undefined, 8), lump([52, 12, 14, 16], undefined, 8)],
+    110,
+    (tone) => mix(GOLD(tone), EARTH(tone + 0.3), 0.45),
+    0.06,
+  );
+  for (const [x, y] of points('-10 10,-12 28,-9 46')) {
+    b.cut(arc(x, y, 6, 5, 0.2, 2.9, 10), 1.8, GOLD(0.9));
+    b.dot(x, y, 2.8, GOLD(0.04));
   }
-  b.at(-2, -60, 0.86, -0.06, () => {
-    skin(b, shape('-30 -32,4 -40,34 -28,44 4,42 26,10 40,-26 36,-46 20,-41 -4'), RED, 0.03);
+  b.at(-2, -56, 1, -0.06, () => {
+    tuber(
+      b,
+      [lump([0, -6, 0, 35]), lump([-19, 12, 8, 23], [15, 12, 8, 24], 8), lump([-7, 2, 38, 10], undefined, 4)],
+      40,
+      RED,
+      0.14,
+    );
     for (const side of [-1, 1]) {
-      const x = side * 17 - 4;
-      b.fill(oval(x, -8, 9, 6), RED(0.25), 0.7);
-      b.cut(arc(x, -7, 8, 7, 0.3, 2.8, 10), 2, RED(0.9));
-      b.dot(x, -8, 3.4);
-      b.dot(x - 1, -9, 1, '#fff8e0');
-      times(6, (i) => b.flick(x - side * (9 - i * 2), -13 - i, -PI / 2 + side * 1.1, 13, 2, '#fff0d0', b.jitter(0.4)));
+      const x = side * 15 - 6;
+      b.cut(arc(x, -8, 7, 6, 0.3, 2.8, 10), 1.8, RED(0.2));
+      b.dot(x, -9, 2.8);
+      times(6, (i) => b.flick(x - side * (8 - i * 2), -12 - i, -PI / 2 + side * 1.1, 12, 2, '#fff0d0', b.jitter(0.4)));
       times(22, () => {
         const t = b.random();
         const root = rough(
           curve([
-            [-4 + side * 2, 10],
-            [-4 + side * lerp(5, 24, t), lerp(20, 11, t)],
-            [-4 + side * lerp(7, 46, t), b.random(30, 42)],
+            [-6 + side * 2, 12],
+            [-6 + side * lerp(5, 22, t), lerp(21, 13, t)],
+            [-6 + side * lerp(7, 42, t), b.random(28, 40)],
           ]),
           1,
           6,
         );
-        b.cut(root, 4.2, GINGER(0.25));
-        b.cut(root, 2.8, mix('#fffbe8', '#e0c8a0', b.random()));
+        b.cut(root, 3.6, GOLD(0.2));
+        b.cut(root, 2.6, mix('#fffbe8', '#e0c8a0', b.random()));
       });
     }
-    b.solid(b.blob(-5, 4, 11, 9.5, 0.08), (t: number) => RED(0.15 + t * 0.7));
-    b.dot(-9, 0, 2.2, RED(1));
-    const limpet = shape('-56 -17!,-42 -32,-32 -56,-2 -70,28 -57,40 -34,57 -19!,28 -22,0 -25,-28 -21');
-    b.shadow('-40 -20,0 -28,38 -22,36 -14,0 -19', 0.5);
-    b.solid(rough(limpet, 1.2, 5), ramp('#8c7ca8 #e0d4d0 #fff8e4 #ffffff'), { flow: rays(-2, -74) });
-    b.clip(limpet, () => {
-      times(13, (_, t) =>
-        b.cut(
-          [
-            [-2, -72],
-            [lerp(-66, 66, t), -10],
-          ],
-          2,
-          '#9c8494',
-          0.7,
-        ),
-      );
-      for (const reach of [22, 38]) b.line(arc(-2, -74, reach * 1.6, reach, 0.4, 2.8), 1.2, '#c0a080', 0.8);
-    });
+    b.shadow('-36 -22,0 -28,35 -22,34 -12,0 -18,-35 -13', 0.5);
+    b.solid(rough('-56 -15!,-40 -34,0 -42,40 -34,58 -11!,30 -20,0 -23,-30 -21', 0.8, 6), IVORY, { flow: rays(0, -70) });
+    b.solid('-5 -76,-5 -86,0 -89,5 -86,5 -76', IVORY);
+    b.solid('-36 -32!,-34 -56,-20 -74,0 -80,20 -74,34 -56,37 -31!,0 -35', IVORY, { flow: rays(0, -96) });
+    for (const seam of ['0 -79,-16 -62,-19 -36', '0 -79,11 -62,14 -36']) b.cut(seam, 1.2, IVORY(0.15));
+    rope(b, '-37 -35,-18 -39,0 -40,18 -39,37 -34', 7, STRAW(0.75));
   });
-  b.detail('potato-major', shape('-54 -110,0 -126,56 -100,72 20,30 68,-30 68,-72 20'));
+  b.detail('potato-major', oval(0, -36, 90, 118));
+}
+
+function chairPoles({ model }: Fitting) {
+  for (const side of [-1, 1]) model.rod(made('pole', '#d8a868'), [side * 16, 21, -34], [side * 16, 21, 30], 1.3);
+}
+
+function stick({ model, skeleton }: Fitting) {
+  model.rod(made('stick', '#582c20', 'gloss'), plus(skeleton.arms.right.grasp, [0, 4, 0]), [-9, 0, 40], 1);
+}
+
+/** A fat mitten of lint, with a thumb and one finger let out. */
+function bandage({ model, skeleton }: Fitting) {
+  const { elbow, wrist, grasp } = skeleton.arms.right;
+  model.tube(
+    made('bandage', (across, up) => (sin(up * 3 + across * 0.5) > 0.8 ? '#c8bcb8' : '#fffaec')),
+    [knot(towards(wrist, elbow, 0.3), 2.8), knot(wrist, 2.7), knot(towards(wrist, grasp, 0.6), 3.5), knot(grasp, 2.2)],
+  );
+}
+
+function inTheField(b: Brush, person: Person, at: Point, options: Partial<FigureOptions>) {
+  b.cast(
+    at[1],
+    [0.95, 0.3],
+    () => figure(b, person, { at, size: sizeAt(at[1]), wind: 0.4, carry: false, ...options }),
+    0.65,
+  );
+}
+
+function oldestMan(b: Brush) {
+  const underHisRug: Person = {
+    ...OLDEST_MAN,
+    build: { ...OLDEST_MAN.build, height: 0.9, stoop: 28 },
+    legs: { kind: 'skirt', cloth: checks('#b03428', '#284838', 7, '#f0c860'), hem: 0.88 },
+    extras: [chairPoles, stick],
+  };
+  inTheField(b, underHisRug, [530, 650], {
+    pose: 'sit',
+    seat: 'chair',
+    facing: -80,
+    above: 12,
+    expression: 'squint',
+    adjust: { lean: -15, curl: 24 },
+    head: { nod: -16, turn: -16 },
+    leftHand: { at: [7, 38, 21], grip: 'loose', palm: 'down', elbow: [0.6, -1, -0.4] },
+    rightHand: { at: [-8, 48, 30], grip: 'grip', palm: 'in', elbow: [0.3, -1, 0] },
+  });
+}
+
+function ida(b: Brush) {
+  inTheField(b, { ...CAST.ida, extras: [bandage] }, [270, 596], {
+    pose: 'kneel',
+    facing: 52,
+    above: 16,
+    expression: 'sad',
+    adjust: { hips: [0, 19, -8], lean: 14, curl: 6 },
+    head: { nod: -14, turn: 16 },
+    leftHand: { to: [346, 532], grip: 'loose', palm: 'up' },
+    rightHand: { at: [-8, 26, 12], grip: 'point', palm: 'down' },
+  });
+  potato(b, 348, 523, 26, GOLD, 0.2);
+  fullKishie(b, 366, 640, 0.34);
+}
+
+function fastEnd(b: Brush) {
+  inTheField(b, CAST.erland, [72, 440], {
+    pose: 'dig',
+    facing: -70,
+    between({ leftHand, rightHand }) {
+      const shoulder = between(rightHand, leftHand, 2.3);
+      b.line([rightHand, shoulder], 2.6, STRAW(0.7));
+      times(4, (i) => b.flick(shoulder[0] - 4 + i * 3, shoulder[1] - 2 + i, 2.1, 18, 1.4, b.ink));
+    },
+  });
+  inTheField(b, CAST.jess, [150, 458], { pose: 'bend', facing: -80 });
+  fullKishie(b, 122, 556, 0.24);
+  inTheField(b, VARIANTS.mossieInSpectacles, [56, 556], { pose: 'crouch', facing: 70 });
+}
+
+function fire(b: Brush) {
+  smoke(b, '690 450,684 400,700 340,716 270,760 190,830 130', 130, SMOKE);
+  b.shine(oval(684, 480, 140, 50), near(684, 480, 70, 24), '#ff9030');
+  b.glow(684, 452, 90, '#ff7020', 0.7);
+  b.paint(b.blob(684, 472, 42, 14), EARTH(0.1), { edge: 0 });
+  for (const [reach, tone] of [
+    [1, 0.44],
+    [0.76, 0.7],
+    [0.5, 0.95],
+  ] as const)
+    times(9, (_, t) =>
+      tongueOfFlame(b, 682 + (t - 0.5) * 56 * reach, 474, reach * (24 + 44 * sin(t * PI)) * b.random(0.7, 1.1), tone),
+    );
+  times(50, () =>
+    b.flick(
+      684 + b.jitter(38),
+      480 + b.jitter(7),
+      b.random(-PI, 0),
+      b.random(9, 22),
+      1.8,
+      b.pick([EARTH(0), STRAW(0.4), SCARLET(0.8)]),
+      b.jitter(1),
+    ),
+  );
+  inTheField(b, islander('smith', 'man'), [738, 450], { pose: 'hands-behind', facing: -50 });
 }
 
 function waxcap(b: Brush, x: number, y: number, scale: number, lean: number, open: boolean) {
@@ -330,263 +464,110 @@ function haulm(b: Brush, line: string, size: number) {
 }
 
 export default scene(
-  { colour: '#ffe4a0', shade: '#48307c', ink: '#201028', from: -2.6 },
+  { colour: '#ffdc90', shade: '#40307c', ink: '#201028', from: -2.75 },
   {
-    sky: (b) =>
-      sky(b, rect(-8, -8, 784, HORIZON + 20), ramp('#14508c #2484a8 #68c0b8 #e8e4a8 #ffd078'), {
-        wind: -0.2,
-        sun: [-40, 330],
-      }),
+    westernSky,
     clouds(b) {
-      for (const [x, y] of points('10 326,60 362,-10 268')) streak(b, x, y, 170, 11, VAPOUR(0.48), VAPOUR(0.9));
-      thunderhead(
-        b,
-        shape('110 350!,150 300,160 250,206 214,230 150,300 140,340 220,400 350!,260 356'),
-        26,
-        (x, y) => 0.7 - step(170, 370, y) * 0.3 - step(220, 380, x) * 0.2,
-      );
-      streak(b, 220, 362, 280, 13, VAPOUR(0.3), VAPOUR(0.62));
-      thunderhead(
-        b,
-        shape('290 390,320 290,386 240,376 160,430 110,440 44,520 14,600 40,650 100,730 84,810 130,810 400,520 420'),
-        40,
-        (x, y) => 0.7 - step(120, 380, y) * 0.36 - step(470, 740, x) * 0.3,
-      );
+      for (const [x, y, width] of [
+        [520, 232, 200],
+        [600, 256, 190],
+        [660, 204, 220],
+        [30, 222, 150],
+        [230, 250, 130],
+      ] as const)
+        streak(b, x, y, width, 11, VAPOUR(0.66), VAPOUR(0.92));
+      showerCloud(b, '-120 128,60 120,260 104', 36);
+      showerCloud(b, '220 130,420 100,620 84,900 40', 104);
+      showerCloud(b, '-120 60,80 40,300 0', 52);
     },
     sea(b) {
-      const water = rect(-8, HORIZON, 420, 70);
-      swell(b, water, ramp('#142c70 #1c58a0 #3890b8 #a0dcd0'), { size: 0.4, whitecaps: 0.1 });
-      glitter(b, water, 10, { width: 60 });
-      times(12, (i) => {
-        const [x, y] = [112 + i * 8 + b.jitter(3), 400 + (i % 3) * 3];
-        b.cut(
-          [
-            [x - 14, y + 1],
-            [x + 14, y + 1],
-          ],
-          4,
-          '#fffcec',
-        );
-        b.fill(
-          [
-            [x - 5, y],
-            [x + 2, y - b.random(5, 11)],
-            [x + 5, y],
-          ],
-          '#201838',
-        );
-      });
+      const water = rect(-8, SEA_LEVEL, 784, 120);
+      swell(b, water, ramp('#14245c #1c4c88 #3884a4 #a0d0c0'), { size: 36, whitecaps: 0.12 });
+      glitter(b, water, SUN[0], { width: 40, colour: '#ffe090' });
     },
-    moor(b) {
-      b.paint(
-        '330 420!,450 372,560 330,640 290,700 282,776 300!,776 440!',
-        (x, y) => mix('#48347c', '#9c5c88', 0.4 + noise(x + y * 2, y, 110, 30)),
-        { flow: -0.3, edge: 0 },
-      );
-      const moor = shape('170 452!,270 420,380 384,500 370,640 356,776 326!,776 470!');
-      const tone: Field = (x, y) => 0.6 + 0.42 * noise(x, y + x * 0.16, 130, 22);
-      b.paint(
-        moor,
-        (x, y) => mix(MOOR(tone(x, y)), '#5c3068', 0.8 * step(0.25, 0.4, noise(x + 300, y + x * 0.2, 70, 10))),
-        { flow: -0.18, vary: 0.2, edge: 0 },
-      );
-      for (const [x, y] of b.scatter(moor, 15, 8))
-        b.cut(arc(x, y + 3, 5, 3, -3, 0, 6), 1.8, MOOR(tone(x, y) + b.pick([-0.3, 0.25])));
-      for (const [x, y] of points('716 372,748 392,420 400')) sheep(b, x, y, -17, { pose: 'grazing' });
-      drystoneWall(b, '-8 452,300 444,780 458', [12, 28], ROCKS.sandstone);
+    sunbeams(b) {
+      for (const angle of [0.75, 1.1, 1.5, 1.95])
+        beam(b, ...SUN, angle, 250, { spread: 0.1, colour: '#fff4c0', alpha: 0.35 });
     },
+    harrows,
+    wade(b) {
+      const road = curve('486 313,524 318,556 329,600 332');
+      b.line(move(road, 0, 4), 2.4, '#fffcec');
+      b.line(move(road, 0, 1.5), 5, '#583038');
+      b.line(road, 3.4, '#d87858');
+      b.line('324 233,324 274', 1.1, '#786080');
+    },
+    theHead: (b) =>
+      b.clip(rect(200, 60, 560, 270), () =>
+        b.haze('#b898a8', 0.18, () =>
+          headland(b, view({ at: [372, 312], scale: 0.3, yaw: 68, pitch: 2, distance: 2600, stretch: 1.2 }), {
+            enlarge: 4.4,
+            tide: 0.9,
+          }),
+        ),
+      ),
+    moor,
+    wall: (b) => drystoneWall(b, '-8 408,300 402,780 412', [26, 36], ROCKS.granite),
     furrows(b) {
-      const tone: Field = (x, y) => 0.74 - 0.44 * step(560, 800, y) + 0.3 * ridges(x, y) + 0.08 * noise(x, y, 50, 20);
+      const tone: Field = (x, y) => 0.72 - 0.4 * step(480, 860, y) + 0.27 * ridges(x, y) + 0.08 * noise(x, y, 50, 20);
       b.paint(FIELD, (x, y) => EARTH(tone(x, y)), { flow: rays(...VANISHING), vary: 0.22, edge: 0 });
-      for (const [x, y, size] of b.recede(FIELD, [4, 26], [1.5, 0.9]))
+      for (const [x, y, size] of b.recede(FIELD, [3, 24], [1.5, 0.9]))
         clod(b, x, y, size * b.random(0.15, 0.55), tone(x, y) + b.jitter(0.1));
-      for (const [x, y, size] of b.recede(rect(0, 470, 768, 200), [6, 26], [1.6, 0.8]))
-        if (ridges(x, y) > 0.7 && hypot(x - 400, y - 540) > 90 && b.chance(0.55))
-          potato(b, x, y, size, b.pick(SKINS), 0.1);
+      for (const [x, y, size] of b.recede(rect(0, 450, 768, 310), [8, 40], [1.5, 0.7]))
+        if (ridges(x, y) > 0.7 && b.chance(0.5)) potato(b, x, y, size, b.pick(SKINS), 0.14);
     },
     unliftedRows(b) {
-      for (const [x, y, size] of b.recede('-8 454!,190 452!,110 520!,-8 580!', [5, 17], [0.6, 0.3]))
-        if (ridges(x, y) > 0.1)
-          leaf(b, x, y, b.random(-PI, 0), size * 1.2, MOSS(b.random(0.3, 1)), { width: 0.6, edge: 0.4 });
+      for (const [x, y, size] of b.recede('290 408!,776 414!,776 450!,620 470!,420 490!', [4, 13], [0.5, 0.25]))
+        if (ridges(x, y) > 0)
+          leaf(b, x, y, b.random(-PI, 0), size * 1.2, MOSS(b.random(0.35, 1)), { width: 0.6, edge: 0.3 });
     },
-    fastEnd(b) {
-      b.cast(508, [0.9, 0.08], () => {
-        figure(b, CAST.erland, {
-          at: [178, 508],
-          size: 94,
-          pose: 'dig',
-          facing: -70,
-          shadow: false,
-          between: ({ leftHand, rightHand }) =>
-            b.line([between(leftHand, rightHand, 0.5), [150, 510]], 2.4, STRAW(0.8)),
-        });
-        figure(b, CAST.jess, { at: [232, 506], size: 98, pose: 'bend', facing: -70, shadow: false });
-      });
-      fullKishie(b, 262, 508, 0.12);
-    },
-    fire(b) {
-      reek(b, curve('694 520,684 450,706 380,700 310,734 240,800 180'));
-      b.shine(oval(690, 560, 170, 70), near(690, 560, 90, 36), '#ff9030');
-      b.glow(690, 510, 130, '#ff7020', 0.7);
-      b.paint(b.blob(694, 546, 66, 24), EARTH(0.1), { edge: 0 });
-      for (const [reach, tone] of [
-        [1, 0.5],
-        [0.76, 0.76],
-        [0.5, 1],
-      ] as const)
-        times(9, (_, t) =>
-          tongueOfFlame(
-            b,
-            692 + (t - 0.5) * 90 * reach,
-            550,
-            reach * (40 + 74 * sin(t * PI)) * b.random(0.7, 1.1),
-            tone - 0.08,
-          ),
-        );
-      times(60, () =>
-        b.flick(
-          694 + b.jitter(58),
-          556 + b.jitter(12),
-          b.random(-PI, 0),
-          b.random(14, 34),
-          2.6,
-          b.pick([EARTH(0), EARTH(0.2), STRAW(0.4), SCARLET(0.8)]),
-          b.jitter(1),
-        ),
-      );
-      times(30, () => b.flick(696 + b.jitter(44), b.random(370, 480), -1.2, 6, 1.8, SCARLET(b.random(0.7, 1))));
-    },
-    ida(b) {
-      b.shade(oval(346, 572, 100, 26), near(346, 572, 56, 13), { flow: 0 });
-      b.cast(
-        572,
-        [0.8, 0.1],
-        () =>
-          figure(
-            b,
-            { ...CAST.ida, hands: { right: '#faf3e2' } },
-            {
-              at: [322, 572],
-              size: 290,
-              pose: 'crouch',
-              facing: 55,
-              head: { nod: -26 },
-              shadow: false,
-              leftHand: { to: [394, 470], grip: 'open', palm: 'up' },
-              rightHand: { to: [352, 520], nearer: 14 },
-              between: ({ leftHand: [x, y] }) => potato(b, x + 2, y - 11, 28, RED, 0.15),
-            },
-          ),
-        0.6,
-      );
-    },
-    oldestMan(b) {
-      const pole = (from: Point, to: Point) => {
-        b.solid(ribbon([from, to], 9), '#f8e0b0');
-        for (const t of [0.34, 0.62])
-          times(4, (i) => rope(b, move(points('-1 -6,1 6'), ...between(from, to, t + i * 0.012)), 2.6, '#b84830'));
-      };
-      b.shade(oval(540, 642, 190, 44), near(540, 642, 110, 22), { flow: 0 });
-      b.cast(
-        646,
-        [0.8, 0.1],
-        () => {
-          const { project } = figure(b, OLDEST_MAN, {
-            at: [536, 642],
-            size: 420,
-            pose: 'sit',
-            facing: -58,
-            seat: 'chair',
-            expression: 'squint',
-            head: { nod: -6, turn: 4 },
-            shadow: false,
-            rightHand: [436, 476],
-            behind: (sitter) => {
-              pole(sitter.project(-14, 22, -26), sitter.project(-14, 22, 30));
-              b.at(...sitter.rightHand, 1, 0.16, () =>
-                b.solid(ribbon('-18 -4,-14 -16,-2 -14,0 10,0 80,0 164', 6), '#482028'),
-              );
-            },
-          });
-          pole(project(14, 21, -26), project(14, 21, 38));
-        },
-        0.6,
-      );
-    },
-    fork(b) {
-      b.at(84, 610, 1, -0.07, () => {
-        const ash = (t: number) => GINGER(0.1 + t * 0.85);
-        b.solid(ribbon('0 -150,0 -260,0 -380', 17), ash, { flow: PI / 2, length: 60, vary: 0.25 });
-        for (const side of [-1, 1])
-          b.at(0, 0, side, 0, () => b.solid(ribbon('3 -366,12 -392,27 -412,28 -446', 10), ash));
-        b.solid(ribbon('-34 -442,0 -443,34 -442', 15), ash);
-        metalRod(b, '0 -196,0 -160,0 -124', 20, STEEL);
-        for (const tine of [
-          '0 -128,-36 -118,-44 -80,-44 0',
-          '0 -128,36 -118,44 -80,44 0',
-          '-12 -126,-15 -70,-15 0',
-          '12 -126,15 -70,15 0',
-        ])
-          metalRod(b, tine, 8, STEEL);
-        for (const y of [-184, -160, -368]) b.dot(0, y, 2.4, STEEL(0.1));
-      });
-      standingGull(b, 64, 160, 88);
-    },
+    fastEnd,
+    fire,
+    ida,
+    oldestMan,
     gulls(b) {
-      flyingBird(b, 'gull', 262, 92, 140, { pose: 'up', rotation: 0.2 });
-      flyingBird(b, 'gull', 590, 226, -120, { pose: 'glide', rotation: -0.2 });
-      flyingBird(b, 'gull', 700, 40, -90, { pose: 'glide', rotation: 0.1 });
-      flyingBird(b, 'gull', 486, 104, -64, { pose: 'up' });
-      flyingBird(b, 'gull', 160, 160, 50, { pose: 'glide' });
-      flyingBird(b, 'gull', 92, 28, 56, { pose: 'glide', rotation: 0.2 });
-      flyingBird(b, 'gull', 346, 36, 46, { pose: 'up' });
+      flyingBird(b, 'gull', 560, 96, -130, { pose: 'up', rotation: -0.1 });
+      flyingBird(b, 'gull', 690, 50, -84, { pose: 'glide', rotation: 0.1 });
+      flyingBird(b, 'gull', 230, 180, -50, { pose: 'glide' });
+      b.shadow(oval(724, 702, 44, 7), 0.7);
+      b.at(712, 702, -1, 0, () => standingGull(b, 0, 0, 88));
     },
-    fullBasket: (b) => fullKishie(b, 664, 770, 0.7),
     bank(b) {
-      turf(b, BANK, MOSS, { blade: [16, 34], tone: (x, y) => -0.08 + 0.2 * noise(x, y, 60, 40) });
-      times(40, (_, t) =>
-        tuft(b, ...along('780 646,716 678,660 746,600 818,548 896,506 970', t), b.random(22, 44), {
-          tones: MOSS,
-          wind: 0.3,
-        }),
-      );
+      turf(b, `${BRINK}!,780 970!`, MOSS, { blade: [16, 34], tone: (x, y) => -0.08 + 0.2 * noise(x, y, 60, 40) });
+      times(40, (_, t) => tuft(b, ...along(BRINK, t), b.random(22, 44), { tones: MOSS, wind: 0.3 }));
     },
     spiltBasket(b) {
-      b.shade(oval(230, 790, 300, 110), near(220, 780, 200, 60));
-      b.at(226, 690, 1.32, 1.86, () => kishie(b, 0.6, () => undefined));
-      rope(b, '150 566,96 610,70 700,84 790,40 830,-10 820', 9, '#d8a858');
+      b.shade(oval(210, 850, 300, 110), near(190, 846, 190, 54));
+      b.at(150, 762, 1.08, 1.86, () => kishie(b, 0.6, () => undefined));
     },
     spill(b) {
       points(
-        '236 650,206 690,262 690,190 738,244 730,306 716,368 700,350 748,292 762,226 782,420 690,530 720,572 752,400 770,540 790,160 826,338 808,262 836',
+        '150 742,122 768,180 764,142 796,112 812,204 790,250 798,304 810,166 826,222 834,364 824,286 850,536 846,354 870,124 872,204 882',
       ).forEach(([x, y], i) =>
-        potato(b, x, y, lerp(62, 104, (y - 650) / 200) * b.random(0.9, 1.08), nth(SKINS, i), i < 4 ? -0.14 : 0),
+        potato(b, x, y, lerp(58, 88, (y - 760) / 130) * b.random(0.85, 1.1), nth(SKINS, i), i < 3 ? -0.1 : 0.06),
       );
     },
-    major: (b) => b.at(456, 812, 0.98, 0.26, () => potatoMajor(b)),
+    major: (b) => b.at(452, 838, 0.9, 0.16, () => potatoMajor(b)),
     nearestPotatoes(b) {
-      haulm(b, '120 970,50 900,20 810', 50);
+      haulm(b, '90 980,36 920,14 850', 46);
       for (const [x, y, length, tones] of [
-        [372, 880, 112, BLUE],
-        [170, 900, 128, RED],
-        [284, 930, 138, GOLD],
-        [470, 936, 120, RED],
-        [70, 950, 116, BLUE],
-        [384, 962, 60, GOLD],
+        [290, 912, 104, RED],
+        [540, 920, 84, BLUE],
+        [170, 944, 116, GOLD],
+        [396, 946, 108, BLUE],
+        [462, 908, 66, RED],
+        [490, 954, 58, GOLD],
       ] as const)
-        potato(b, x, y, length, tones);
+        potato(b, x, y, length, tones, 0.05);
     },
     waxcaps(b) {
       for (const [x, y, scale, lean, open] of [
-        [742, 706, 0.5, 0.1, true],
-        [704, 730, 0.46, -0.2, false],
-        [668, 800, 0.62, -0.2, true],
-        [748, 812, 0.8, 0.14, false],
-        [612, 872, 0.62, -0.25, false],
-        [690, 930, 1.35, -0.06, true],
-        [750, 964, 0.9, 0.16, false],
-        [590, 966, 0.8, -0.18, true],
-        [646, 968, 0.55, 0.05, false],
+        [748, 790, 0.5, 0.1, true],
+        [712, 812, 0.42, -0.2, false],
+        [660, 880, 0.55, -0.25, false],
+        [716, 930, 1.05, -0.06, true],
+        [756, 962, 0.7, 0.16, false],
+        [634, 960, 0.66, -0.18, true],
       ] as const)
         waxcap(b, x, y, scale, lean, open);
     },
