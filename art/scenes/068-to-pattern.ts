@@ -3,393 +3,471 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
-import type { Person } from '../figure/person';
-import type { Brush } from '../medium/brush';
+import { dot, unit } from '../figure/space';
 import { noise } from '../medium/chance';
-import { ramp } from '../medium/colour';
-import { rings } from '../medium/fields';
-import { abs, clamp, cos, lerp, nth, PI, sin, step, times } from '../medium/maths';
+import { fade, lightness, mix, ramp } from '../medium/colour';
+import { fromPath, near } from '../medium/fields';
+import { lerp, nth, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
+  along,
   between,
+  curve,
   heading,
   move,
   oval,
-  plane,
   points,
   polar,
   rect,
   ribbon,
-  rotate,
+  rough,
   SHEET,
   type Point,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { coil, rope } from '../motifs/rope';
+import { boat } from '../motifs/boats';
 import { flagstones } from '../motifs/masonry';
+import { boulder } from '../motifs/rock';
+import { coil, rope } from '../motifs/rope';
 import { swell } from '../motifs/sea';
-import { SEAS } from '../motifs/tones';
-import { sky } from '../motifs/sky';
+import { sheep } from '../motifs/sheep';
+import { foam, surf } from '../motifs/surf';
+import { ROCKS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
-import { around } from '../places/outdoors/solids';
-import { cottage } from '../places/outdoors/station';
-import { tower } from '../places/outdoors/tower';
-import { view } from '../places/view';
+import { house } from '../places/outdoors/households';
+import { limewash, SANDSTONE } from '../places/outdoors/materials';
+import { place } from '../places/outdoors/site';
+import { around, wallParts } from '../places/outdoors/solids';
+import { cottage, oilStore } from '../places/outdoors/station';
+import { view, type Spot } from '../places/view';
+import { GALLERY, lanternHead, nearSide, revolved, shaft, type Lighting } from '../props/lantern-head';
 import { broom, hayRake, lashing, LIVERIES, paintedOar, spar } from '../props/perch-timber';
+import type { Person } from '../figure/person';
+import type { Brush } from '../medium/brush';
 
-const VAPOUR = ramp('#4c64c8 #849ce4 #b8c4f4 #f0dce0 #fff0d0 #fffdf4');
-const GRASS = ramp('#143040 #286840 #60a038 #b8cc48 #f0e888');
-const PERCH_COLOURS = ['#f4d08c', '#e0ac60', '#c8c4c8', '#fce8b8'];
+const COBALT = ramp('#0c1c60 #143c9c #1c6cc0 #38b0c8 #e8fcf0');
+const GRASS = ramp('#143840 #2c6c40 #6ca038 #c0c848 #f8e488');
+const GLASS = ramp('#102858 #1c5c84 #38a0a0 #a8e4c8 #fffce0');
+const PERCH_COLOURS = ['#f4d08c', '#e0ac60', '#c8c4c0', '#fce8b8'];
 
-/** The middle of the gallery on the sheet, about which the whole tower leans. */
-const HUB: Point = [400, 276];
-const LEAN = 0.1;
-const FROM_THE_YARD = view({ eye: [0, -44, 4], target: [0, 0, 52], at: [0, 0], scale: 11.6, stretch: 0.69 });
-/** The lantern is seen less steeply than the shaft, or the gallery would hide it. */
-const FROM_FURTHER_OFF = view({ target: [0, 0, 52], at: [0, -40], scale: 11.4, pitch: -14, stretch: 0.92 });
+const GULLS_EYE = {
+  target: [10.6, -2.6, GALLERY],
+  at: [566, 384],
+  scale: 19.5,
+  yaw: -14,
+  pitch: 41,
+  distance: 40,
+} as const;
+const CAMERA = view(GULLS_EYE);
+/** The lantern is a little squat, so that its vane is in the picture. */
+const ALOFT = view({ ...GULLS_EYE, stretch: 0.87 });
+/** How uprights lean on the gallery, in radians. */
+const LEAN = -0.14;
+/** The yard is dropped and shrunk a little, to give the height its due. */
+const GROUND_LEVEL = -4;
+const YARD = CAMERA.moved([0, 0, GROUND_LEVEL], 0, 0.72);
+const SUN = unit([-0.62, -0.72, 0.4]);
 
-/** A place by the tower on the sheet. A `turn` of 0 is towards us, and 0.25 to the right. */
-const aloft = (radius: number, z: number, turn: number): Point =>
-  nth(move(rotate([FROM_THE_YARD.point(...around(radius, z, turn))], LEAN, [0, 0]), ...HUB), 0);
-const onRib = (turn: number, out: number) =>
-  aloft(lerp(9.4, 28.5 - 3.5 * cos(turn * 2 * PI), out), 51.6 + out * 2, turn);
+type Timber = keyof typeof LIVERIES | 'rake' | 'broom';
+/** Anticlockwise from the gap on the near side, which is still to be filled. */
+const RIBS: readonly Timber[] = [
+  'red',
+  'broom',
+  'white',
+  'rake',
+  'orange',
+  'pink',
+  'rake',
+  'green',
+  'red',
+  'rake',
+  'sky',
+  'rake',
+  'orange',
+  'white',
+  'rake',
+  'red',
+  'green',
+  'rake',
+  'pink',
+  'orange',
+  'rake',
+  'white',
+];
+const turnOfRib = (index: number) => lerp(0.09, 0.895, index / (RIBS.length - 1));
 
-const RIBS = (
-  [
-    'white',
-    'rake',
-    'green',
-    'rake',
-    'red',
-    'broom',
-    'orange',
-    'rake',
-    'pink',
-    'green',
-    'rake',
-    'red',
-    'rake',
-    'white',
-    'orange',
-    'rake',
-    'red',
-    'green',
-    'rake',
-    'pink',
-    'orange',
-    'rake',
-    'red',
-    'rake',
-    'sky',
-  ] as const
-).map((kind, i, all) => ({
-  kind,
-  turn: lerp(0.088, 0.912, i / (all.length - 1)) - 0.028 * sin((i / (all.length - 1)) * 2 * PI),
-}));
+/** A spot by the gallery. A `turn` of 0 is towards us, and 0.25 to the right. */
+const aloft = (radius: number, turn: number, rise = 0): Spot => around(radius, GALLERY + rise, nearSide(CAMERA) + turn);
+const onRib = (turn: number, radius: number) => CAMERA.point(...aloft(radius, turn, (radius - 10) * 0.14));
 
-/** A cloud running before the wind: billows at its head, and long tatters behind. */
-function scud(b: Brush, x: number, y: number, length: number, thickness: number) {
-  b.at(x, y, 1, -0.42, () => {
-    times(30, () => {
-      const v = b.random(-0.5, 0.6) * thickness;
-      b.flick(
-        b.jitter(length * 0.4),
-        v,
-        PI,
-        length * b.random(0.7, 1.4),
-        b.random(2, thickness * 0.2),
-        VAPOUR(0.5 - v / thickness / 1.6 + b.jitter(0.1)),
-        b.jitter(0.06),
-      );
+const sunlit =
+  (b: Brush): Lighting =>
+  (paint, [x, , z], normal) => {
+    const underGallery = z < GALLERY - 1 ? step(36, 40, z + x * 0.9) : 0;
+    const facing = dot(normal, SUN) * (1 - underGallery);
+    const shaded = mix(b.lit(paint, -0.62), '#6878d8', 0.3 * lightness(paint) ** 2);
+    return mix(
+      mix(shaded, '#e8b090', 0.3 * lightness(paint) * step(0.2, 0.9, normal[0])),
+      b.lit(paint, (facing - 0.55) * 0.5 + 0.5 * step(0.93, 1, facing)),
+      step(0, 0.5, facing),
+    );
+  };
+
+function timber(b: Brush, kind: Timber, butt: Point, tip: Point, girth: number) {
+  if (kind === 'rake') hayRake(b, butt, between(butt, tip, 0.94), girth * 0.72);
+  else if (kind === 'broom') broom(b, butt, tip, girth);
+  else paintedOar(b, butt, tip, girth, LIVERIES[kind]);
+}
+
+/** The causeway and the island's shore, with more timber on its way. */
+function theWade(b: Brush) {
+  const road = curve('610 40,604 90,660 150,730 200,800 300');
+  const shore = curve('440 -20,500 26,600 52,690 44,790 70');
+  const ashore = fromPath(road);
+  b.wash(rect(400, -8, 380, 420), (x, y) =>
+    fade(
+      mix('#40c8c0', '#f0e0a0', step(44, 10, ashore(x, y))),
+      0.8 * step(120, 10, ashore(x, y) + 30 * noise(x, y, 60, 14)),
+    ),
+  );
+  surf(b, move(shore, 0, 8), 4);
+  b.paint(ribbon(shore, 22), '#f0d098', { edge: 0 });
+  turf(b, [...move(shore, 0, -5), [790, -20]], GRASS, { blade: [2, 3] });
+  b.paint(ribbon('608 50,618 26,650 8,660 -10', 10), '#e0b880', { edge: 0 });
+  times(700, () =>
+    b.flick(
+      ...polar(...along(road, b.random()), b.random(TAU), b.random(10, 27)),
+      b.jitter(0.5),
+      7,
+      2.6,
+      b.pick(['#d89820', '#885018', '#f0c040']),
+    ),
+  );
+  b.paint(
+    ribbon(road, (t) => lerp(13, 24, t)),
+    '#c85844',
+    { vary: 0.45, length: 4, edge: 0.6 },
+  );
+  times(9, (_, t) => {
+    const [x, y] = along(road, lerp(0.06, 0.9, t));
+    b.line(
+      [
+        [x + 9, y - 4],
+        [x + 9, y - 14],
+      ],
+      2,
+      '#fff8e8',
+    );
+    b.dot(x + 9, y - 14, 1.3);
+  });
+  house(b, view({ at: [690, 30], scale: 1.7, yaw: -24, pitch: 24 }), { of: 'halcrows', smoke: false });
+  (['red', 'rake', 'white', 'orange'] as const).forEach((kind, i) => {
+    const at = along(road, 0.16 + i * 0.19);
+    const { rightShoulder } = figure(b, islander(50 + i), {
+      at,
+      size: 28 + i * 2,
+      pose: 'carry-on-shoulder',
+      facing: 60,
+      above: 20,
     });
-    for (const [rise, tone] of [
-      [0.7, 0.72],
-      [0.2, 0.6],
-      [-0.3, 0.42],
-    ] as const)
-      times(length / 22, (_, share) => {
-        const t = 1 - share;
-        const swelling = sin(PI * lerp(0.2, 0.88, t) ** 1.7);
-        const radius = thickness * (0.14 + swelling * b.random(0.24, 0.6)) * (0.8 + rise * 0.4);
-        const [u, v] = [lerp(-0.7, 0.55, t) * length + b.jitter(14), -rise * thickness * swelling];
-        const billow = times(80, (__, s): Point => {
-          const [across, down] = polar(0, 0, s * 2 * PI, radius * (0.88 + 0.16 * abs(sin(s * 9 * PI + u))));
-          return [u + across * (across < 0 ? 2.2 : 1.15), v + down];
-        });
-        b.paint(billow, (run, level) => VAPOUR(tone + (0.42 * (v - level) + 0.06 * (run - u)) / radius), {
-          flow: rings(u - radius * 0.5, v + radius),
-          vary: 0.08,
-          edge: 0,
-        });
-      });
+    timber(b, kind, polar(...rightShoulder, 0.6, 10), polar(...rightShoulder, 0.6, -26), 1.7);
   });
 }
 
-function pulley(b: Brush, at: Point, scale: number, angle: number) {
-  b.at(...at, scale, angle, () => {
-    b.key(oval(0, 25, 5, 7), 3, '#303858');
-    b.solid(oval(0, 0, 14, 19), '#c87030');
-    rope(b, '0 -22,0 0,0 20', 5, '#f4dca4');
-    b.flat(oval(0, 0, 4), '#f8c848');
+function headland(b: Brush) {
+  const brink = curve('-20 740,50 680,170 650,300 600,470 590,560 610,660 596,790 560');
+  const offshore = fromPath(brink);
+  swell(b, SHEET, COBALT, {
+    horizon: -300,
+    size: 84,
+    whitecaps: 0.3,
+    tone: (x, y) => 0.34 * step(170, 10, offshore(x, y)) - 0.14 + 0.2 * noise(x + y, y, 260, 110),
+  });
+  const underThePerches = near(340, 420, 400, 200);
+  b.wash(SHEET, (x, y) =>
+    fade(COBALT(0.2 + 0.3 * step(170, 10, offshore(x, y))), 0.64 * step(0.1, 0.5, underThePerches(x, y))),
+  );
+  foam(b, SHEET, move(brink, 0, -18), { reach: 44 });
+  for (const [x, y, width] of [
+    [14, 194, 60],
+    [56, 210, 44],
+  ] as const) {
+    const waterline = curve([
+      [x - width * 0.6, y - 4],
+      [x, y + 3],
+      [x + width * 0.6, y - 4],
+    ]);
+    foam(b, oval(x, y, width + 40, 50), waterline, { reach: 26 });
+    boulder(b, x, y, width, width * 0.44, { tones: ROCKS.sandstone });
+    surf(b, waterline, 4);
+  }
+  theWade(b);
+  for (const drop of [-16, 2])
+    times(34, (_, t) =>
+      boulder(b, ...along(move(brink, b.jitter(8), drop + b.jitter(7)), t), b.random(26, 52), b.random(14, 26), {
+        tones: ROCKS.sandstone,
+      }),
+    );
+  turf(b, rough([...brink, [790, 980], [-20, 980]], 5, 22), GRASS, {
+    blade: [3, 7],
+    tone: (x, y) => 0.04 + 0.2 * noise(x, y, 80, 40),
+  });
+  for (const [x, y, length] of [
+    [24, 764, 22],
+    [64, 712, -20],
+    [140, 690, 20],
+  ] as const)
+    sheep(b, x, y, length, { pose: 'grazing' });
+}
+
+const yard = place((s) => {
+  s.inOrder(wallParts(s, points('58 -9,58 21,-50 21,-50 -34'), 3.4, limewash(), SANDSTONE));
+  oilStore.on(s.moved([-38, 10, 0], 0, 0.72), {});
+  cottage.on(s.moved([27, 0, 0], 0, 0.9), { smoke: true });
+});
+
+function tower(b: Brush) {
+  b.shade(
+    ribbon([YARD.point(0, 0), YARD.point(70, 34)], (t) => lerp(130, 80, t)),
+    0.5,
+    { flow: -0.4 },
+  );
+  revolved(
+    b,
+    CAMERA,
+    [
+      [8.9, GROUND_LEVEL - 0.8],
+      [8.9, GROUND_LEVEL],
+      [8, GROUND_LEVEL + 0.3],
+    ],
+    () => '#b87860',
+    sunlit(b),
+  );
+  shaft(b, CAMERA, sunlit(b), GROUND_LEVEL, 8.2);
+  const onShaft = (turn: number, z: number) => CAMERA.point(...around(7.2, z, nearSide(CAMERA) + turn));
+  for (const turn of [-0.2, -0.14, -0.08])
+    b.shadow(
+      ribbon(
+        times(20, (_, t) => onShaft(turn + t * 0.07, lerp(44, 29, t))),
+        (t) => 4 + 9 * step(0.6, 0.9, t),
+      ),
+      0.36,
+    );
+  for (const [radius, z, width, height, colour] of [
+    [8.2, GROUND_LEVEL, 2.8, 7, '#248858'],
+    [7.9, 10.5, 1.6, 3.4, '#284880'],
+    [7.6, 21, 1.6, 3.4, '#284880'],
+    [7.2, 40.2, 1.6, 2.8, '#284880'],
+  ] as const) {
+    const wall = CAMERA.face([0, -radius, z], [1, 0, 0], [0, 0.02, 1]);
+    b.flat(wall.rect(-width / 2 - 0.35, -0.3, width + 0.7, height + 0.8), '#e8b890');
+    times(2, (half) => b.flat(wall.rect((half - 1) * width * 0.5 + 0.05, 0, width * 0.44, height), colour));
+  }
+}
+
+function perches(b: Brush) {
+  RIBS.forEach((kind, i) =>
+    timber(b, kind, onRib(turnOfRib(i), 9), onRib(turnOfRib(i), 17), CAMERA.scaleAt(aloft(14, turnOfRib(i))) * 0.4),
+  );
+  RIBS.slice(1).forEach((_, i) =>
+    times(4, (row) => {
+      const radius = 10.7 + row * 0.75;
+      const girth = CAMERA.scaleAt(aloft(radius, turnOfRib(i))) * 0.17;
+      const ends = [onRib(turnOfRib(i) - 0.003, radius), onRib(turnOfRib(i + 1) + 0.003, radius)] as const;
+      spar(b, ...ends, girth, b.pick(PERCH_COLOURS));
+      lashing(b, onRib(turnOfRib(i), radius), girth * 1.3, heading(ends, 0.5));
+    }),
+  );
+}
+
+/** Erland has both hands full, and Fergus has got out his saw. */
+function gunns(b: Brush) {
+  b.at(...CAMERA.point(...aloft(8.2, -0.045)), 0.94, LEAN, () => {
+    b.shadow(oval(8, 2, 78, 12), 0.6);
+    figure(b, CAST.fergus, {
+      at: [0, 0],
+      size: 180,
+      pose: 'kneel',
+      facing: -84,
+      above: 24,
+      shadow: false,
+      expression: 'talk',
+      adjust: {
+        hips: [0, 14, -8],
+        lean: 76,
+        curl: -22,
+        leftFoot: { at: [8, 14, -48], heel: 130 },
+        rightFoot: { at: [-4, 26, -40], heel: 160 },
+      },
+      head: { nod: -52, turn: 22 },
+      leftHand: { at: [12, 1, 34], grip: 'flat', palm: 'down' },
+      rightHand: { at: [-8, 36, 50], grip: 'grip' },
+      behind: ({ rightHand }) => b.at(...rightHand, 1, 2.5, () => belonging(b, 'handsaw', { at: [0, 0], size: 190 })),
+    });
+    const oar = [
+      [48, 22],
+      [34, -166],
+    ] as const;
+    figure(b, CAST.erland, {
+      at: [-2, -34],
+      on: 'seat',
+      size: 166,
+      pose: 'sit',
+      facing: 14,
+      above: 18,
+      expression: 'calm',
+      rightHand: between(...oar, 0.42),
+      leftHand: between(...oar, 0.58),
+      between: () => paintedOar(b, ...oar, 6.4, LIVERIES.orange),
+    });
+  });
+}
+
+/** With her left hand and her teeth. */
+function idaLashing(b: Brush) {
+  const knot = onRib(turnOfRib(1), 10.1);
+  const { leftHand, mouth } = figure(
+    b,
+    { ...CAST.ida, hands: { right: '#faf3e2' } },
+    {
+      at: CAMERA.point(...aloft(8, turnOfRib(1) - 0.004)),
+      size: 150,
+      pose: 'kneel',
+      facing: 52,
+      above: 22,
+      expression: 'intent',
+      adjust: { lean: 8 },
+      head: { nod: -10 },
+      leftHand: [knot[0] + 4, knot[1] - 56],
+      rightHand: { at: [-14, 46, 20], grip: 'flat' },
+    },
+  );
+  b.line([mouth, leftHand], 1.4, '#fce8b8');
+  b.line([leftHand, knot], 1.6, '#fce8b8');
+  lashing(b, knot, 12, 0.4);
+}
+
+/** Oars and rakes waiting their turn, and the sexton's grey prunings. */
+function timberPile(b: Brush) {
+  b.shadow('104 912,180 880,226 900,236 926,140 952', 0.45);
+  (['green', 'red', 'rake', 'white', 'sky', 'pink'] as const).forEach((kind, i) =>
+    timber(b, kind, [196 + i * 7 + b.jitter(8), 880 + i * 8], [98 + i * 7, 906 + i * 8 + b.jitter(3)], 3.4),
+  );
+  times(8, (i) => spar(b, [130 + b.jitter(4), 876 + i], [176 + b.jitter(4), 872 - i], 1.8, '#c8c8c0'));
+  lashing(b, [153, 874], 5, -0.2);
+}
+
+function tackle(b: Brush) {
+  const block = onRib(turnOfRib(RIBS.length - 1), 13.4);
+  const load: Point = [block[0] + 80, 690];
+  const [lowrie, grip]: [Point, Point] = [
+    [304, 858],
+    [290, 816],
+  ];
+  coil(b, 286, 866, 9, { tilt: 0.6 });
+  b.cast(lowrie[1], [0.9, -0.4], () =>
+    figure(b, CAST.lowrie, {
+      at: lowrie,
+      size: 62,
+      pose: 'haul',
+      facing: -70,
+      above: 30,
+      leftHand: grip,
+      rightHand: [293, 824],
+    }),
+  );
+  rope(b, [[block[0] - 6, block[1]], grip], 1.8, '#fce8b8');
+  b.line([grip, [293, 840], [286, 864]], 1.2, '#fce8b8');
+  rope(b, [block, load], 2.8, '#fce8b8');
+  b.solid(oval(block[0], block[1] + 16, 9, 13), '#c87030');
+  b.flat(oval(block[0], block[1] + 16, 2.6), '#f8c848');
+  for (const [kind, angle] of [
+    ['rake', 3.05],
+    ['white', -0.42],
+    ['red', 2.62],
+  ] as const)
+    timber(b, kind, polar(...load, angle, -70), polar(...load, angle, 96), 5.8);
+  lashing(b, load, 12, -0.4);
+}
+
+/** Everybody else, handing timber from the gate to the tackle. */
+function chain(b: Brush) {
+  const line = curve('770 868,690 892,600 924,500 944,400 950,300 936');
+  const folk: readonly Person[] = [
+    islander(3, 'woman'),
+    islander('pilot', 'man'),
+    CAST.rendall,
+    islander('smith', 'man'),
+    islander(41, 'boy'),
+    CAST.jess,
+    islander('cooper', 'man'),
+    CAST.umphray,
+    CAST.crake,
+    VARIANTS.mossieInSpectacles,
+    islander('baker', 'man'),
+    islander(17, 'woman'),
+  ];
+  const loads: readonly Timber[] = ['sky', 'rake', 'red', 'white', 'rake', 'orange'];
+  loads.forEach((kind, pair) => {
+    const hands = [0, 1].map((second) => {
+      const at = along(line, (pair * 2 + second * 0.86 + 0.2) / 11.1);
+      const grip: Point = [at[0] + (second ? 7 : -7), at[1] - 28];
+      const pose = b.pick(['carry', 'walk', 'work-at-bench'] as const);
+      b.cast(at[1], [0.9, -0.4], () =>
+        figure(b, nth(folk, pair * 2 + second), {
+          at,
+          size: lerp(54, 60, pair / 5),
+          pose,
+          facing: second ? 60 : -50,
+          above: 32,
+          wind: 0.6,
+          leftHand: grip,
+          rightHand: grip,
+        }),
+      );
+      return grip;
+    });
+    const [middle, lie] = [between(nth(hands, 0), nth(hands, 1), 0.5), heading(hands, 0.5)];
+    timber(b, kind, polar(...middle, lie, -34), polar(...middle, lie, 48), 2.6);
   });
 }
 
 export default scene(
-  { colour: '#fff0c4', shade: '#3848a8', ink: '#181c40', from: -2.9 },
+  { colour: '#fff0c0', shade: '#3848a8', ink: '#181c40', from: -2.7 },
   {
-    sky: (b) => sky(b, SHEET, ramp('#1434a8 #1850cc #2878e0 #58b0ec #d8f0dc'), { wind: -0.42, swirl: 1.6, wisps: 0.9 }),
-    racingClouds(b) {
-      for (const [x, y, length, thickness] of [
-        [70, 60, 150, 46],
-        [340, 30, 110, 30],
-        [720, 100, 150, 44],
-        [716, 450, 170, 58],
-        [50, 400, 170, 50],
-        [60, 600, 190, 54],
-        [730, 580, 130, 34],
-        [36, 266, 110, 34],
-        [70, 690, 130, 24],
-        [580, 20, 80, 22],
-      ] as const)
-        scud(b, x, y, length, thickness);
+    headland,
+    boat(b) {
+      surf(b, '10 122,50 120,96 116', 3);
+      boat(b, 70, 112, 62, { sail: '#d86030', colour: '#fff0d8', tilt: 0.5 });
     },
-    yard(b) {
-      swell(b, rect(-8, 716, 300, 70), SEAS.day, { size: 0.5, whitecaps: 0.6 });
-      turf(b, '-8 764!,380 760,776 800!,776 968!,-8 968!', GRASS, {
-        blade: [8, 26],
-        tone: (x, y) => 0.25 * noise(x, y, 90, 24),
-      });
-    },
-    path: (b) => flagstones(b, plane('270 826,410 838,560 975,170 975'), 5, 5, ramp('#6c4c74 #b8847c #e8bc94 #fce4b4')),
-    lantern: (b) =>
-      b.at(...HUB, 1, LEAN, () =>
-        b.clip(rect(-76, -300, 152, 250), () => tower(b, FROM_FURTHER_OFF, { lantern: 'bare', shadows: 0 })),
-      ),
-    ida(b) {
-      figure(
+    path: (b) =>
+      flagstones(
         b,
-        { ...CAST.ida, hands: { right: '#faf3e2' } },
-        {
-          at: aloft(8.2, 52, 0.17),
-          size: 118,
-          pose: 'lean-on-rail',
-          facing: 70,
-          above: -16,
-          shadow: false,
-          wind: 0.6,
-          expression: 'worried',
-        },
-      );
-    },
-    rail(b) {
-      times(15, (_, t) => b.line([aloft(9.6, 52, lerp(-0.35, 0.35, t)), aloft(9.9, 57, lerp(-0.35, 0.35, t))], 2.4));
-      for (const z of [54.5, 57])
-        b.line(
-          times(60, (_, t) => aloft(9.9, z, lerp(-0.36, 0.36, t))),
-          2.6,
-        );
-    },
-    ribs(b) {
-      RIBS.slice(1).forEach(({ turn }, i) => {
-        for (const out of [0.14, 0.26, 0.38, 0.5])
-          spar(
-            b,
-            onRib(nth(RIBS, i).turn - 0.003, out + b.jitter(0.012)),
-            onRib(turn + 0.003, out + b.jitter(0.012)),
-            4,
-            b.pick(PERCH_COLOURS),
-          );
-      });
-      for (const { kind, turn } of RIBS) {
-        if (kind === 'broom') continue;
-        const rib = [onRib(turn, -0.1), onRib(turn, kind === 'rake' ? 0.86 : 1)] as const;
-        const girth = FROM_THE_YARD.scaleAt(around(20, 52, turn)) * 0.66;
-        if (kind === 'rake') hayRake(b, ...rib, girth * 0.78);
-        else paintedOar(b, ...rib, girth, LIVERIES[kind]);
-        for (const out of [0.14, 0.26, 0.38, 0.5]) lashing(b, onRib(turn, out), girth * 0.7, heading(rib, 0.5));
-      }
-    },
-    station(b) {
-      const galleryEdge = times(41, (_, t) => FROM_THE_YARD.point(...around(9.85, 52, lerp(-0.27, 0.27, t))));
-      b.at(...HUB, 1, LEAN, () => {
-        cottage(b, FROM_THE_YARD.moved([25.5, 0, 0]), { smoke: true, wind: 0.8, shadows: 0 });
-        b.clipOut([...galleryEdge, [170, 10], [170, -300], [-170, -300], [-170, 10]], () =>
-          tower(b, FROM_THE_YARD, { shadows: 0 }),
-        );
-      });
-    },
-    shadowsOnTheShaft(b) {
-      const onShaft = (z: number, turn: number) => aloft(lerp(10.6, 7, (z / 49) ** 0.85), z, clamp(turn, -0.17, 0.2));
-      const thrown = (turn: number, out: number) => onShaft(47 - out * 24, turn + out * 0.1);
-      times(8, (i) => {
-        const turn = i * 0.045 - 0.24;
-        b.shadow(
-          ribbon(
-            times(30, (_, t) => thrown(turn, t)),
-            (t) => (i % 2 ? 5 + 17 * step(0.6, 0.95, t) : 5 + 36 * step(0.93, 0.96, t)),
-          ),
-          0.36,
-        );
-      });
-      for (const out of [0.2, 0.34, 0.48])
-        b.shadow(
-          ribbon(
-            times(40, (_, t) => thrown(lerp(-0.22, 0.13, t), out)),
-            3,
-          ),
-          0.3,
-        );
-      b.shade([...times(20, (_, t) => onShaft(t * 48, 0.07)), ...times(20, (_, t) => onShaft(48 - t * 48, 0.2))], 0.2, {
-        flow: 0.5,
-      });
-      b.shine(
-        [...times(20, (_, t) => onShaft(t * 48, -0.04)), ...times(20, (_, t) => onShaft(48 - t * 48, -0.2))],
-        (x, y) => 0.5 * step(440, 340, x + y * 0.22),
-        '#ffc060',
-      );
-    },
-    oddPerch(b) {
-      broom(b, [512, 262], [730, 372], 9.4);
-      lashing(b, [524, 268], 13, 0.5);
-      b.line('524 272,532 294,522 310,534 328', 2, '#f4dca4');
-      b.detail('odd-perch', rect(510, 250, 246, 162));
-    },
-    gunns(b) {
-      const [x, y] = aloft(9.8, 52, -0.02);
-      figure(b, CAST.fergus, {
-        at: [x - 2, y + 2],
-        size: 176,
-        pose: 'lie',
-        facing: 80,
-        above: 10,
-        shadow: false,
-        expression: 'talk',
-        head: { turn: -50 },
-        rightHand: [x - 56, y - 66],
-        between: ({ rightHand }) =>
-          b.at(...rightHand, 1, 2.7, () => belonging(b, 'handsaw', { at: [0, 0], size: 190 })),
-      });
-      figure(b, CAST.erland, {
-        at: [x + 4, y - 18],
-        on: 'seat',
-        size: 156,
-        pose: 'sit',
-        facing: 30,
-        above: -10,
-        shadow: false,
-        rightHand: [x + 38, y - 44],
-        leftHand: [x + 52, y - 80],
-        between: () => paintedOar(b, [x + 22, y], [x + 96, y - 186], 8.5, LIVERIES.orange),
-      });
-    },
+        (u, v) => YARD.point(lerp(-26, 60, u), lerp(-10, -21, v)),
+        30,
+        4,
+        ramp('#6c4c74 #c09078 #ecc498 #fce8b8'),
+      ),
+    yard: (b) => yard(b, YARD, { wind: -0.4 }),
+    tower,
+    timberPile,
+    chain,
+    tackle,
+    perches,
+    lantern: (b) =>
+      lanternHead(b, ALOFT, {
+        lighting: sunlit(b),
+        glass: GLASS,
+        bars: '#202848',
+        curtained: true,
+        onGallery: () => [idaLashing(b), gunns(b)],
+      }),
+    sunshine: (b) => b.relight((x, y) => 1.14 - 0.32 * step(200, 1000, x + y * 0.3), { colour: '#ffc070' }),
+    oddPerch: (b) => b.detail('odd-perch', oval(...onRib(turnOfRib(1), 13.6), 92, 56)),
     gulls(b) {
-      flyingBird(b, 'gull', 548, 88, 58, { pose: 'glide', rotation: -0.4 });
-      flyingBird(b, 'gull', 40, 160, 66, { pose: 'up', rotation: -0.4 });
-      flyingBird(b, 'gull', 78, 36, 70, { pose: 'glide', rotation: -0.3 });
-    },
-    hoist(b) {
-      const [head, hook]: readonly [Point, Point] = [
-        [200, 290],
-        [160, 470],
-      ];
-      rope(b, [onRib(0.78, 0.5), head], 4);
-      for (const dx of [-7, 7]) rope(b, move([head, hook], dx, 0), 3.4);
-      pulley(b, head, 0.8, 0.22);
-      hayRake(b, [300, 500], [30, 590], 8);
-      paintedOar(b, [20, 570], [330, 530], 11, LIVERIES.green);
-      paintedOar(b, [290, 470], [14, 640], 11, LIVERIES.red);
-      paintedOar(b, [30, 606], [320, 478], 11, LIVERIES.orange);
-      rope(b, [hook, [156, 546]], 5);
-      pulley(b, hook, 1.1, 0.15);
-      lashing(b, [156, 550], 24, -0.35);
-    },
-    secondLine(b) {
-      rope(b, '566 330,580 430,592 520', 3.6);
-      paintedOar(b, [730, 470], [424, 606], 10.5, LIVERIES.sky);
-      hayRake(b, [470, 620], [700, 440], 8.4, '#f09838');
-      lashing(b, [594, 527], 18, -0.55);
-    },
-    lowrie(b) {
-      coil(b, 140, 900, 24);
-      b.cast(888, [0.9, -0.12], () =>
-        figure(b, CAST.lowrie, {
-          at: [226, 888],
-          size: 190,
-          pose: 'haul',
-          facing: -80,
-          above: -8,
-          head: { nod: -30 },
-          expression: 'intent',
-          leftHand: [196, 742],
-          rightHand: [196, 718],
-          between: () => rope(b, '208 296,196 718!,196 742!,164 820,142 896', 3.6),
-        }),
-      );
-    },
-    chain(b) {
-      const handOn = (
-        person: Person,
-        at: Point,
-        size: number,
-        facing: number,
-        hands: readonly [Point, Point],
-        load?: () => void,
-      ) =>
-        b.cast(at[1], [0.9, -0.08], () =>
-          figure(b, person, {
-            at,
-            size,
-            pose: 'carry',
-            facing,
-            above: -6,
-            wind: 0.7,
-            head: { nod: -10 },
-            expression: 'talk',
-            rightHand: hands[0],
-            leftHand: hands[1],
-            between: () => load?.(),
-          }),
-        );
-      for (const [x, y] of points('376 871,480 894,600 952')) b.shadow(oval(x, y, 38, 6), 0.4);
-      const rake = [
-        [480, 806],
-        [300, 752],
-      ] as const;
-      const oar = [
-        [790, 846],
-        [492, 832],
-      ] as const;
-      handOn(CAST.crake, [372, 872], 166, 60, [between(...rake, 0.54), between(...rake, 0.44)]);
-      handOn(CAST.umphray, [476, 896], 184, -55, [between(...rake, 0.28), between(...rake, 0.12)], () =>
-        hayRake(b, ...rake, 5.6),
-      );
-      handOn(islander('cooper', 'man'), [596, 954], 224, 40, [between(...oar, 0.64), between(...oar, 0.52)], () =>
-        paintedOar(b, ...oar, 9, LIVERIES.orange),
-      );
-      handOn(CAST.jess, [716, 1040], 310, -60, [between(...oar, 0.44), between(...oar, 0.3)], () =>
-        spar(b, oar[0], between(...oar, 0.44), 9, LIVERIES.orange[0]),
-      );
-    },
-    timberPile(b) {
-      b.shadow(oval(380, 944, 190, 20), 0.5);
-      times(9, (i) => spar(b, [250 + b.jitter(10), 900 + i * 2], [390 + b.jitter(10), 918 - i * 2], 3.6, '#a8a8a0'));
-      lashing(b, [320, 909], 12, 0);
-      paintedOar(b, [170, 966], [530, 924], 11, LIVERIES.pink);
-      paintedOar(b, [560, 972], [160, 934], 12, LIVERIES.red);
-    },
-    mossie(b) {
-      figure(b, VARIANTS.mossieInSpectacles, {
-        at: [56, 948],
-        size: 270,
-        pose: 'haul',
-        facing: 55,
-        above: -6,
-        wind: 0.6,
-        head: { nod: -18 },
-        leftHand: [100, 806],
-        rightHand: [88, 830],
-        between: () => rope(b, '156 564,144 680,100 806!,88 830!,96 900,120 970', 3.4),
-      });
+      flyingBird(b, 'gull', 500, 130, -80, { pose: 'glide', rotation: -0.2 });
+      flyingBird(b, 'gull', 140, 40, 70, { pose: 'up', rotation: 0.1 });
+      flyingBird(b, 'gull', 716, 500, -64, { pose: 'up' });
     },
   },
 );
