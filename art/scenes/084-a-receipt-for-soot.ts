@@ -1,12 +1,11 @@
 import { CAST } from '../cast/people';
 import { inWinter } from '../cast/variants';
 import { figure } from '../figure/figure';
-import { type Person } from '../figure/person';
-import { type Brush } from '../medium/brush';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rays, rings, type Amount, type Field } from '../medium/fields';
-import { abs, atan2, cos, hypot, lerp, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, exp, hypot, lerp, max, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -14,9 +13,7 @@ import {
   between,
   curve,
   distance,
-  grow,
   heading,
-  lengthOf,
   move,
   oval,
   points,
@@ -24,29 +21,36 @@ import {
   poly,
   rect,
   ribbon,
+  rotate,
+  rough,
   segment,
   shape,
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
-import { streak } from '../motifs/clouds';
-import { leaf } from '../motifs/foliage';
-import { boulder, shingle } from '../motifs/rock';
-import { calm, glitter } from '../motifs/sea';
-import { glint, sky } from '../motifs/sky';
-import { steam } from '../motifs/smoke';
+import { flyingBird } from '../motifs/birds';
+import { cask } from '../motifs/gear';
+import { crag } from '../motifs/rock';
+import { rope } from '../motifs/rope';
+import { fish } from '../motifs/shore-life';
+import { smoke, steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
-import { metalRod } from '../motifs/turned';
+import { glass, metalRod, turnedMetal } from '../motifs/turned';
 import { snowCap } from '../motifs/weather';
 import { wood } from '../motifs/wood';
+import { house } from '../places/outdoors/households';
+import { view } from '../places/view';
+import { drivenClouds } from '../props/driven-clouds';
+import { banded, chop, lace, modelledSea } from '../props/winter-sea';
 
-const FROST = ramp('#2c68b0 #68a8dc #b0dcec #fce8d0');
+const FROST = ramp('#0c3060 #146c88 #40a8a0 #b8dca0 #ffd878');
+const SEA = ramp('#0c2450 #105070 #208890 #78c8b0');
+const REEK = ramp('#181630 #3c3050 #745460 #b8805c #ecb870 #ffecc0');
+const TREACLE = ramp('#180c10 #401c10 #884010 #f0a838');
+const [COLD_STONE, WARM_STONE] = [ramp('#141840 #343c7c #687cb8 #d0e4f8'), ramp('#381828 #984830 #e89448 #ffe0a0')];
 const IRON = ramp('#100c24 #242444 #484c74 #98a8c8');
 const FLAME = ramp('#a81c1c #f05818 #fca428 #fff0a0');
 const SALT_FISH = ramp('#784020 #cc8c40 #f4d08c #fff4d4');
-const OCHRE_REEK = ramp('#58241c #c0701c #f8c448 #fff0b0');
-const ROSE_REEK = ramp('#582060 #b04080 #f08898 #ffdcc8');
-const GREEN_REEK = ramp('#1c5050 #4c9050 #a8cc60 #f0f8b8');
 const WHITE_FUR = ramp('#7880b8 #c8c8e0 #fcf4e4 #fffdf4');
 const GINGER = ramp('#6c2014 #c05418 #f09030 #fcd078');
 const SOOT = ramp('#0c0a20 #1c1c38 #383860 #7878a8');
@@ -182,7 +186,7 @@ function watchingCat(b: Brush, fur: Fur, head: 'away' | 'sniffing') {
   );
   tail(b, '0 -14,44 -2,84 -22,92 -70,78 -110,92 -138', fur);
   if (head === 'away') b.at(2, -182, 1, b.jitter(0.25), () => backOfHead(b, fur));
-  else b.at(6, -182, 1, -0.55, () => sniffingHead(b, fur));
+  else b.at(6, -180, 1, -0.2, () => sniffingHead(b, fur));
 }
 
 /** The same cat from the side, facing right. */
@@ -215,7 +219,72 @@ function sittingCat(b: Brush, fur: Fur, head: 'turned' | 'sniffing') {
     b.solid(oval(30, -128, 8), METALS.brass);
   }
   if (head === 'turned') b.at(22, -186, 1, -0.12, () => face(b, fur));
-  else b.at(26, -186, 1, -0.6, () => sniffingHead(b, fur));
+  else b.at(26, -184, 1, -0.28, () => sniffingHead(b, fur));
+}
+
+const flankStripes: Field = (x, y) => lerp(x / 3.8, y / 3, step(-80, -50, y));
+const socks: Field = (_, y) => step(-34, -18, y);
+
+/** Walking to the right, with its tail up. */
+function walkingCat(b: Brush, fur: Fur, carrying?: () => unknown) {
+  tail(b, '-84 -108,-112 -140,-112 -190,-120 -226,-100 -246', fur);
+  b.haze(b.light.shade, 0.25, () => {
+    furry(b, '-78 -90,-36 -84,-26 -54,-40 -30,-26 -16,-14 -10,-20 -2,-42 -4,-62 -32', fur, flankStripes, PI / 2, socks);
+    furry(b, '32 -80,68 -80,52 -40,38 -18,46 -8,36 -2,18 -8,26 -42', fur, flankStripes, PI / 2, socks);
+  });
+  furry(
+    b,
+    '-94 -110,-60 -132,0 -124,50 -132,84 -152,118 -126,104 -88,90 -62,102 -22,118 -10,112 0,90 -2,72 -34,56 -58!,10 -52,-46 -62!,-66 -44,-96 -30,-98 -14,-86 -6,-94 2,-116 -2,-120 -38,-102 -64',
+    fur,
+    flankStripes,
+    (_, y) => lerp(0.1, 1.5, step(-90, -50, y)),
+    (x, y) => socks(x, y) + step(84, 100, x),
+  );
+  b.at(112, -142, 0.86, 0.08, () => {
+    carrying?.();
+    face(b, fur);
+  });
+}
+
+/** Up on its hind legs, with its forepaws on something 190 high to its right. */
+function reachingCat(b: Brush, fur: Fur) {
+  const bands: Field = (x, y) => (y - x * 0.5) / 3.8;
+  tail(b, '-36 -70,-76 -50,-112 -64,-122 -104', fur);
+  furry(b, '0 -90,36 -80,38 -50,20 -20,42 -10,36 -2,2 -4,4 -40', fur, bands, PI / 2, socks);
+  furry(
+    b,
+    '4 -214,-14 -166,-42 -112,-46 -66,-26 -38,-32 -10,-20 2,12 2,12 -10,-4 -18,16 -58,30 -92,52 -140,64 -168!,92 -180,112 -186,108 -202,82 -200,50 -210',
+    fur,
+    bands,
+    1.9,
+    (x, y) => socks(x, y) + step(84, 96, x),
+  );
+  b.at(40, -232, 0.88, -0.2, () => sniffingHead(b, fur));
+}
+
+/** Held under the arms at the origin, and hanging to its full length. */
+function danglingCat(b: Brush, fur: Fur) {
+  const bands: Field = (_, y) => y / 3.8;
+  const belly = near(4, 40, 24, 110);
+  tail(b, '0 140,-6 200,12 246,44 252', fur);
+  furry(
+    b,
+    '-36 -30,-42 30,-50 90,-58 134,-46 168,-48 200,-58 218,-40 226,-26 206,-20 164!,2 160,24 162!,38 192,52 212,70 204,58 186,56 156,60 124,48 80,40 20,36 -30',
+    fur,
+    bands,
+    PI / 2,
+    (x, y) => belly(x, y) + step(184, 198, y),
+  );
+  for (const leg of ['-44 -22,-20 -24,4 4,22 30,14 44,-2 38,-24 12', '22 -26,46 -26,70 -4,90 16,84 32,66 26,44 6'])
+    furry(
+      b,
+      leg,
+      fur,
+      (x, y) => (x + y) / 4.4,
+      0.8,
+      (_, y) => step(10, 22, y),
+    );
+  b.at(2, -52, 1.04, 0.1, () => face(b, fur));
 }
 
 const CAT_POSES = {
@@ -223,41 +292,32 @@ const CAT_POSES = {
   backSniffing: (b: Brush, fur: Fur) => watchingCat(b, fur, 'sniffing'),
   sniffing: (b: Brush, fur: Fur) => sittingCat(b, fur, 'sniffing'),
   turned: (b: Brush, fur: Fur) => sittingCat(b, fur, 'turned'),
+  walking: walkingCat,
+  thieving: (b: Brush, fur: Fur) => walkingCat(b, fur, () => fish(b, 8, 48, 190, 0.12)),
+  reaching: reachingCat,
 };
 
-type Cat = readonly [x: number, y: number, scale: number, keyof typeof FURS, keyof typeof CAT_POSES];
+const HORIZON = 410;
+const HEARTH: Point = [392, 716];
+const firelight = near(HEARTH[0], HEARTH[1] + 24, 290, 130);
+/** How tall Ida would be, standing on the beach at the level `y`. */
+const sizeAt = (y: number) => (y - HORIZON) * 1.16;
 
-function cats(b: Brush, crowd: readonly Cat[]) {
-  for (const [x, y, scale, fur, pose] of crowd)
-    b.seeded(`${x} ${y}`, () =>
-      b.at(x, y, scale, 0, () => {
-        b.shadow(oval(-6, 10, 100, 24), 0.55);
-        CAT_POSES[pose](b, FURS[fur]);
-      }),
-    );
+/** `build` is 1 for a grown cat facing right, and negative for one facing left. */
+type Cat = readonly [x: number, y: number, build: number, keyof typeof FURS, keyof typeof CAT_POSES];
+
+/** The shadow of something `width` across, thrown away from the fire. */
+function fireShadow(b: Brush, x: number, y: number, width: number) {
+  const [dx, dy] = [(x - HEARTH[0]) * 0.5, (y - HEARTH[1]) * 0.3];
+  for (const reach of [0, 0.25, 0.5])
+    b.shadow(oval(x + dx * reach, y + dy * reach, width * (0.5 + reach * 0.3), width * 0.1 + abs(dy) * reach), 0.4);
 }
 
-/** Smoke that rolls up `course` in curls, swelling to `width`. */
-function reek(b: Brush, course: string, width: number, tones: Ramp) {
-  const path = curve(course);
-  const girth = (t: number) => width * lerp(0.3, 1, t);
-  const wisp = (phase: number, reach: number) =>
-    times(50, (_, s) =>
-      polar(...along(path, s * reach), 0, width * (0.24 * cos(phase * 3) * (1 - s * 0.5) + 0.04 * sin(s * 12 + phase))),
-    );
-  times(34, () => b.cut(wisp(b.random(TAU), b.random(0.2, 0.4)), b.random(8, 20), tones(b.random(0.3, 0.9)), 0.8));
-  for (let t = 1, side = 1; t > 0.22; t -= (girth(t) * 0.12) / lengthOf(path), side = -side) {
-    const radius = girth(t) * b.random(0.2, 0.36);
-    const [x, y] = polar(...along(path, t), 0, side * girth(t) * b.random(0.12, 0.4));
-    const tone = b.random(0.6, 0.86) - t * 0.5;
-    const billow = times(90, (_, s) =>
-      polar(x, y, s * TAU, radius * (1 + 0.13 * abs(sin(s * PI * 8 + x)) + 0.08 * sin(s * TAU * 2 + y))),
-    );
-    const shading = (u: number, v: number) => tones(tone + ((u - x) * 0.12 - (v - y) * 0.24) / radius);
-    b.paint(billow, shading, { flow: rings(x, y), edge: 0, vary: 0.08, loose: true });
-    const whorl = times(70, (_, s) => polar(x, y, PI / 2 - side * s * 13, radius * 0.95 * (1 - s * 0.95)));
-    b.cut(move(whorl, 0, 2), radius * 0.1, tones(tone - 0.3), 0.7);
-    b.cut(whorl, radius * 0.08, tones(tone + 0.38));
+function cats(b: Brush, crowd: readonly Cat[]) {
+  for (const [x, y, build, fur, pose] of crowd) {
+    const scale = (build * sizeAt(y)) / 880;
+    fireShadow(b, x, y, abs(scale) * 190);
+    b.seeded(`${x} ${y}`, () => b.at(x, y, scale, 0, () => CAT_POSES[pose](b, FURS[fur])));
   }
 }
 
@@ -306,199 +366,310 @@ function fishBones(b: Brush) {
   b.flat(oval(4, 109, 4), WHITE_FUR(0.8));
 }
 
-/** A cauldron on its fire, with the middle of its mouth at the origin, 200 across. */
-function cauldron(b: Brush, brew: Ramp) {
-  const blaze = (count: number, spread: number, tallest: number) =>
-    times(count, () => {
-      const [x, height, sway] = [b.jitter(spread), b.random(0.45, 1) * tallest, b.random(TAU)];
-      times(3, (_, heat) => {
-        const tongue = times(20, (__, t): Point => [
-          x * (1 + t * 0.2) + 6 * t * sin(t * 7 + sway),
-          164 - t * height * (1 - heat * 0.45),
-        ]);
-        b.fill(
-          ribbon(tongue, (t) => (46 - heat * 28) * sqrt(t) * (1 - t)),
-          FLAME(0.25 + heat * 0.7),
-        );
-      });
-    });
-  blaze(22, 96, 150);
-  const belly = shape('-90 4!,-106 50,-88 106,0 134,88 106,106 50,90 4!');
-  b.solid(belly, IRON, { from: -2.2 });
-  b.carve(belly, {
-    flow: rings(0, -160),
-    width: (_, y) => 0.8 * step(50, 140, y),
-    colour: (_, y) => FLAME((y - 70) / 130),
-  });
-  metalRod(b, arc(0, 44, 105, 16, 0, PI), 4, IRON);
-  times(11, (_, t) => b.dot(-cos(0.3 + t * 2.54) * 102, 34 + sin(0.3 + t * 2.54) * 16, 2.2, IRON(0.9)));
-  for (const side of [-1, 1]) metalRod(b, arc(side * 104, 34, 11, 17, 0, TAU), 5, IRON);
-  b.paint(oval(0, 0, 94, 17), (x, y) => brew(0.25 + 0.4 * noise(x, y, 26, 4)));
-  metalRod(b, arc(0, 0, 96, 18, 0, TAU, 60), 8, IRON);
-  for (const [x, y] of b.scatter(oval(0, 2, 78, 10), 30, 10)) {
-    const radius = b.random(4, 11);
-    b.key(oval(x, y, radius * 1.6, radius * 0.4), 1, brew(0.9));
-    b.solid(arc(x, y, radius, radius, PI, TAU), brew, { edge: 0.5, from: -2 });
-  }
-  for (const x of [-46, 0, 46]) steam(b, x, 0, 70, { colour: brew(1), lean: -x / 300 });
-  for (const x of [-52, -38, 30])
-    b.solid(
-      ribbon(segment(x, 13, x - 2, b.random(36, 66)), (t) => 7 * sqrt(1 - t ** 8)),
-      OCHRE_REEK,
-      { edge: 0.5 },
-    );
-  for (const log of ['-112 176,10 150', '116 174,-6 152', '-30 184,30 150']) wood(b, ribbon(log, 17), '#6c4038');
-  blaze(13, 70, 76);
-  b.glow(0, 140, 170, '#fc6818', 0.55);
-  times(30, () => b.dot(b.jitter(130), b.random(-10, 130), b.random(0.7, 1.8), FLAME(b.random(0.6, 1))));
-}
+/** The middle and radius of each eddy in the smoke, and the radians through which it turns. */
+const EDDIES = [
+  [432, 400, 30, 4],
+  [312, 392, 34, -4.5],
+  [392, 290, 48, 6],
+  [200, 316, 52, -6.5],
+  [290, 170, 66, 7],
+  [66, 250, 62, -7],
+  [140, 66, 64, 6.5],
+] as const;
 
-function paddle(b: Brush, top: Point, tip: Point) {
-  wood(b, ribbon([top, tip], 7), '#d8a868', { angle: heading([top, tip], 0.5), knots: 0 });
-}
-
-/** Someone stirring, with a scarf tied over the nose. */
-function stirrer(b: Brush, person: Person, at: Point, size: number, facing: number, tip: Point, wool: Colour) {
-  const way = Math.sign(facing);
-  const top: Point = [at[0] + way * size * 0.14, at[1] - size * 0.8];
-  const { eyes, unit } = figure(b, inWinter(person, wool), {
-    at,
-    size,
-    facing,
-    pose: 'work-at-bench',
-    above: 2,
-    expression: 'worried',
-    head: { nod: -12 },
-    leftHand: between(top, tip, 0.2),
-    rightHand: between(top, tip, 0.45),
-    between: () => paddle(b, top, tip),
-  });
-  b.at(...eyes, (way * unit) / 4, 0, () => {
-    for (const angle of [2.5, 3.3]) leaf(b, -32, 10, angle, 26, wool, { edge: 0.9 });
-    const scarf = shape('-34 3!,-10 8,8 4,19 8!,18 26,4 46!,-20 32,-34 16!');
-    b.solid(scarf, wool);
-    for (const spot of b.scatter(grow(scarf, 0.85), 9)) b.dot(...spot, 1.8, '#fcf0d8');
-  });
-}
-
-/** A dolly peg gripping whatever is at the origin, head upwards. */
-function clothesPeg(b: Brush) {
-  b.solid(
-    '-7 10!,-6 -22,-3.5 -28!,-6.5 -34,0 -40,6.5 -34,3.5 -28!,6 -22,7 10!,3 10!,1.4 -14!,-1.4 -14!,-3 10!',
-    ramp('#b87830 #f8dc98 #fff8dc'),
-    { edge: 1.3, flow: PI / 2 },
+/** Where a place in the smoke would lie if the eddies were unwound. */
+function unwound(x: number, y: number): Point {
+  return EDDIES.reduce<Point>(
+    ([u, v], [cx, cy, radius, turn]) => {
+      const out = hypot(u - cx, v - cy);
+      return out > radius * 2.4
+        ? [u, v]
+        : polar(cx, cy, atan2(v - cy, u - cx) - turn * exp(-((out / radius) ** 2) * 1.5), out);
+    },
+    [x, y],
   );
 }
 
-const BEACH = poly('-8 500,776 484,776 968,-8 968');
-const TOP_RAIL = curve('-12 26,380 44,780 96');
+function reek(b: Brush) {
+  const area = rect(-8, -8, 560, 540);
+  /** From -1 on the plume's lower edge to 1 on its upper. */
+  const across: Field = (x, y) => {
+    const [u, v] = unwound(x, y);
+    const rise = max(0, 530 - v);
+    return (u - HEARTH[0] + rise ** 2 / 560) / (88 - rise * 0.34 + rise ** 2 / 560);
+  };
+  const density: Field = (x, y) => {
+    const side = across(x, y);
+    const strand = noise(side * 7, y / 260);
+    return step(1.3, 0.6, abs(side) + 0.2 * strand) * (0.25 + 0.75 * step(560, 300, y + 90 * strand));
+  };
+  for (const course of ['396 500,380 380,300 230,160 60,20 -140', '380 500,310 350,170 240,-40 160,-200 120'])
+    smoke(b, course, 230, (level) => REEK(0.12 + level * 0.66));
+  const tone: Field = (x, y) => {
+    const side = across(x, y);
+    return 0.26 + 0.6 * step(40, 560, y) + 0.26 * noise(side * 3.4, y / 500) + 0.08 * min(1, side * side);
+  };
+  b.wash(area, (x, y) => fade(REEK(banded(tone(x, y), 10)), 0.94 * density(x, y)), 0.5);
+  b.carve(area, {
+    flow: contours(across),
+    gap: 3.4,
+    length: 40,
+    width: (x, y) => 0.56 * density(x, y),
+    colour: (x, y) => REEK(tone(x, y) + b.random(-0.14, 0.24)),
+  });
+}
+
+function blaze(b: Brush, count: number, spread: number, tallest: number) {
+  times(count, () => {
+    const [x, height, sway] = [b.jitter(spread), b.random(0.4, 1) * tallest, b.random(TAU)];
+    times(3, (_, heat) => {
+      const reach = height * (1 - heat * 0.45);
+      const tongue = times(20, (__, t): Point => [
+        x * (1 + t * 0.2) - reach * 0.3 * t * t + 5 * t * sin(t * 7 + sway),
+        160 - t * reach,
+      ]);
+      b.fill(
+        ribbon(tongue, (t) => (38 - heat * 22) * sqrt(t) * (1 - t)),
+        FLAME(0.3 + heat * 0.7),
+      );
+    });
+  });
+}
+
+/** The cauldron on its fire, with the middle of its mouth at the origin, 200 across. */
+function cauldron(b: Brush) {
+  b.paint(oval(0, 160, 112, 18), (x, y) => FLAME(0.3 + 0.5 * noise(x, y, 8, 4)), { edge: 0 });
+  blaze(b, 30, 92, 150);
+  for (const side of [-1, 1]) b.at(0, 0, side, 0, () => b.solid('56 110!,82 98!,88 166!,76 168!', IRON));
+  const belly = shape('-88 4!,-106 50,-88 104,0 130,88 104,106 50,88 4!');
+  b.solid(belly, (tone: number) => IRON(tone * 0.55), { from: -0.8 });
+  b.carve(belly, {
+    flow: rings(0, -160),
+    width: (_, y) => 0.8 * step(56, 140, y),
+    colour: (_, y) => FLAME((y - 76) / 130),
+  });
+  metalRod(b, arc(0, 46, 105, 20, 0, PI), 4, IRON);
+  times(11, (_, t) => b.dot(-cos(0.3 + t * 2.54) * 102, 36 + sin(0.3 + t * 2.54) * 20, 2, IRON(0.8)));
+  for (const side of [-1, 1]) metalRod(b, arc(side * 102, 32, 9, 15, 0, TAU), 4.5, IRON);
+  b.paint(oval(0, 0, 94, 22), (x, y) => TREACLE(0.36 + 0.3 * sin(hypot(x - 24, y * 4.2) / 5 + noise(x, y, 20, 6) * 2)));
+  metalRod(b, arc(0, 0, 96, 23, 0, TAU, 60), 7, IRON);
+  for (const [x, y] of b.scatter(oval(-10, 3, 72, 13), 30, 11)) {
+    const radius = b.random(3, 9);
+    b.key(oval(x, y, radius * 1.5, radius * 0.4), 0.8, TREACLE(0.9));
+    b.solid(arc(x, y, radius, radius, PI, TAU), TREACLE, { edge: 0.5, from: -1 });
+    b.dot(x + radius * 0.3, y - radius * 0.6, radius * 0.18, '#fff4d0');
+  }
+  for (const x of [-54, -44, 26])
+    b.solid(
+      ribbon(segment(x, 17, x - 2, b.random(40, 70)), (t) => 6 * sqrt(1 - t ** 8)),
+      TREACLE(0.75),
+      { edge: 0.5 },
+    );
+  for (const log of ['-116 176,0 152', '112 178,6 154', '-36 188,24 152'])
+    b.solid(ribbon(log, 15), (x, y) =>
+      mix('#48282c', FLAME(0.4), step(0.2, 0.6, noise(x, y, 9, 3)) * step(110, 30, abs(x))),
+    );
+  blaze(b, 16, 66, 72);
+  b.glow(0, 146, 170, '#fc6818', 0.55);
+  times(60, () => b.flick(b.random(-170, 90), b.random(-60, 130), -2.3, b.random(2, 7), 1.3, FLAME(b.random(0.6, 1))));
+}
+
+function pole(b: Brush, path: ShapeLike, width: number, colour: Colour) {
+  wood(b, ribbon(path, width), colour, { angle: heading(path, 0.5), knots: 0 });
+}
+
+/** A striped stocking hung from the origin, and dripping oil into a jar whose foot is 150 below. */
+function strainer(b: Brush) {
+  b.at(-6, 150, 1, 0, () =>
+    glass(b, '20 0,28 14,28 36,12 52,10 60', { tint: '#f0b050', density: 0.12, liquid: TREACLE(0.5), level: 0.5 }),
+  );
+  b.at(-6, 92, 1, 0, () => turnedMetal(b, '5 0,18 14', METALS.copper, { open: true }));
+  b.solid(
+    '-7 -4!,15 -4!,14 22,12 38,16 50,4 60,-12 66,-17 58,-2 44,-4 22',
+    (_, y) => mix(sin(y / 1.8) > 0 ? '#d83848' : '#fcecd0', TREACLE(0.5), 0.7 * step(30, 70, y)),
+    { flow: 0 },
+  );
+  b.line('-7 64,-6 80', 2, TREACLE(0.7));
+}
+
+/** A clothes peg with its jaws shut on whatever is at the origin. */
+function clothesPeg(b: Brush) {
+  for (const side of [-1, 1])
+    b.at(0, 0, side, 0, () =>
+      b.flat(poly('1.5 9,5.5 7,6.5 -14,12 -42,8 -43,0.4 -18,0.4 -7,3 -3,3 2'), side < 0 ? '#e8b060' : '#fce0a0', 1),
+    );
+  b.line('0 -17!,7 -9!', 1.6, IRON(0.5));
+  b.flat(oval(0, -17, 3.4), IRON(1));
+  b.dot(0, -17, 1.3);
+}
+
+const BEACH = [...curve('-8 560,160 530,380 490,560 462,776 446'), ...points('776 968,-8 968')];
+const RACK_RAIL = curve('470 150,630 118,790 76');
 
 export default scene(
-  { colour: '#ffe0a0', shade: '#38489c', ink: '#18142c', from: [420, 560] },
+  { colour: '#ffd890', shade: '#303888', ink: '#18142c', from: [392, 640] },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 460), FROST);
-      for (const [x, y] of points('240 300,540 240,30 330,600 404,220 396,480 330'))
-        streak(b, x, y, 190, 9, '#98a8dc', '#fff0d8');
+      const clouds = ramp('#203468 #486090 #a098a8 #ffdca8');
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => FROST(y / 470 + x / 5000),
+        cloud: (tone) => clouds(tone),
+        cover: (x, y) => 0.3 * near(500, 50, 120, 70)(x, y) - 0.06,
+        from: 0.7,
+        slant: 0.22,
+        stretch: 2,
+      });
     },
     bay(b) {
-      calm(b, rect(-8, 430, 784, 90), ramp('#2c68a8 #68b4d0 #e0f0e8'));
-      b.solid('-8 440!,-8 350,90 362,200 404,290 440!', ramp('#6870b8 #a8b4e0 #fcf0ec'), { edge: 0 });
-      glitter(b, rect(600, 430, 176, 60), 724);
+      modelledSea(b, rect(-8, HORIZON, 640, 156), {
+        horizon: HORIZON,
+        eye: 5,
+        lens: 900,
+        height: (across, away) =>
+          0.7 * chop(across, away / 1.4) + 1.1 - 1.7 * abs(sin(Math.log(away - across * 0.6) * 6)),
+        colour: ({ across, away, height }, x, y) =>
+          mix(
+            SEA(banded(0.3 + height * 0.4, 9)),
+            '#c8e0ec',
+            lace(across, away / 1.5, 1.2 * step(0.5, 1.1, height) + 0.8 * step(520, 570, y + x * 0.18)),
+          ),
+      });
+    },
+    headland(b) {
+      const snow = ramp('#283070 #5060a8 #98a0d0 #f8d8c8');
+      const ridges: Field = (x, y) => abs(noise(x + y * 0.9, y, 70, 110)) + 0.3 * abs(noise(x + y, y, 22, 30));
+      b.paint(
+        rough('490 420!,550 366,600 340,650 292,696 262!,730 284,790 276!,790 440!', 4, 22),
+        (x, y) => snow(banded(0.56 + 1.1 * (ridges(x, y) - ridges(x + 5, y)) + (340 - y) / 500, 6)),
+        { edge: 0, flow: -0.6, vary: 0.06 },
+      );
+      const cliffTop = curve('500 412,540 392,620 396,700 408,790 410');
+      b.haze(snow(0.3), 0.25, () =>
+        crag(b, [...cliffTop, ...points('790 470,560 470,480 446')], ramp('#181838 #483860 #a06878'), {
+          block: [9, 22],
+        }),
+      );
+      snowCap(b, cliffTop, 5, snow);
+      house(b, view({ at: [690, 388], scale: 2.3, yaw: -24, pitch: 4 }), {
+        of: 'smith',
+        snow: true,
+        night: true,
+        wind: -2,
+      });
     },
     shingle(b) {
-      shingle(b, BEACH, { size: [5, 22], colours: ['#88a0d0', '#b8cce8', '#6874b0', '#e0e8f4', '#a890b8'] });
-      const warmth = near(400, 650, 380, 80);
-      b.shine(BEACH, warmth, '#fc8c28');
+      const stone = (x: number, y: number, tone: number) =>
+        mix(COLD_STONE(tone + 0.06 * step(680, 480, y) - 0.05), WARM_STONE(tone + 0.1), firelight(x, y) * 1.5);
+      b.wash(BEACH, (x, y) => stone(x, y, 0.14));
+      for (const [x, y, size] of b.recede(BEACH, [4, 30], [0.9, 0.42])) {
+        const [radius, tone, cast] = [
+          size * b.random(0.34, 0.66),
+          b.random(0.3, 0.66),
+          b.pick(['#b06888', '#489098', '#8878b8', '#c8a888']),
+        ];
+        const outline = rotate(b.blob(x, y, radius, radius * 0.58, 0.15), b.jitter(0.3));
+        b.fill(move(outline, 0, radius * 0.14), stone(x, y, 0.02));
+        b.fill(outline, (_, down) => mix(stone(x, y, tone + (0.3 * (y - down)) / radius), cast, 0.18));
+        if (b.chance(0.5)) b.cut(arc(x, y, radius * 0.8, radius * 0.44, -2.6, -0.7), radius * 0.12, stone(x, y, 0.95));
+      }
     },
-    smoke(b) {
-      reek(b, '690 536,664 420,706 320,650 200,690 20', 200, GREEN_REEK);
-      reek(b, '142 532,160 420,90 310,160 190,70 40', 210, ROSE_REEK);
-      reek(b, '402 516,376 410,402 320,340 200,400 20', 230, OCHRE_REEK);
+    reek,
+    gullsLeaving(b) {
+      flyingBird(b, 'gull', 430, 44, 76, { pose: 'up', rotation: -0.4 });
+      flyingBird(b, 'gull', 520, 82, 60, { pose: 'glide', rotation: -0.3 });
     },
     fishRack(b) {
-      for (const pole of ['10 600,22 -8', '764 590,750 -8']) wood(b, ribbon(pole, 17), '#80583c', { angle: PI / 2 });
-      wood(b, ribbon(TOP_RAIL, 16), '#94643c', { angle: 0.09 });
-      snowCap(b, move(TOP_RAIL, 0, -7), 6);
-      times(44, () => b.flick(...along(move(TOP_RAIL, 0, 4), b.random()), PI / 2, b.random(14, 36), 3.4, '#ecf8ff'));
-      times(12, (i, t) =>
-        b.at(
-          ...along(TOP_RAIL, 0.06 + t * 0.88 + b.jitter(0.008)),
-          b.random(0.78, 1.1) * b.pick([-1, 1]),
-          b.jitter(0.12),
-          () => (i === 10 ? fishBones : splitFish)(b),
+      fireShadow(b, 752, 770, 50);
+      pole(b, '752 770,742 -8', 17, '#80583c');
+      rope(b, '744 20,520 138', 4, '#e0c088');
+      pole(b, RACK_RAIL, 14, '#94643c');
+      snowCap(b, move(RACK_RAIL, 0, -6), 5);
+      times(22, () => b.flick(...along(move(RACK_RAIL, 0, 4), b.random()), PI / 2, b.random(12, 30), 3, '#ecf8ff'));
+      for (const turn of ['732 76,754 100', '732 102,754 74']) rope(b, turn, 6, '#e0c088');
+      [0.05, 0.18, 0.34, 0.47, 0.62, 0.76, 0.95].forEach((t, i) =>
+        b.at(...along(RACK_RAIL, t), b.random(0.7, 0.95) * b.pick([-1, 1]), b.random(0.1, 0.3), () =>
+          (i === 4 ? fishBones : splitFish)(b),
         ),
       );
-      b.at(672, 74, -0.28, 0, () => sittingCat(b, FURS.dinnerJacket, 'turned'));
-    },
-    rackFooting(b) {
-      for (const [x, y] of points('4 612,26 618,760 604')) boulder(b, x, y, 44, 30, { tones: SILVER });
-    },
-    helpers(b) {
-      stirrer(b, CAST.erland, [60, 616], 240, 50, [150, 520], '#5c3c98');
-      stirrer(b, CAST.ida, [250, 636], 310, 48, [356, 506], '#2c8c84');
-      stirrer(b, CAST.jess, [728, 612], 250, -40, [664, 520], '#3858b0');
-    },
-    firelight: (b) => b.shine(BEACH, (_, y) => 0.4 * step(110, 0, abs(y - 630)), '#fc9030'),
-    sideCauldrons(b) {
-      b.at(140, 522, 0.68, 0, () => cauldron(b, ROSE_REEK));
-      b.at(694, 526, 0.6, 0, () => cauldron(b, GREEN_REEK));
-    },
-    missUmphray(b) {
-      const [top, tip]: [Point, Point] = [
-        [504, 360],
-        [440, 506],
-      ];
-      const { eyes, mouth } = figure(b, CAST.umphray, {
-        at: [562, 650],
-        size: 390,
-        pose: 'stand',
-        carry: false,
-        facing: -52,
-        above: 2,
-        expression: 'stern',
-        head: { nod: -16 },
-        adjust: { lean: -5 },
-        rightHand: between(top, tip, 0.15),
-        leftHand: between(top, tip, 0.45),
-        between: () => paddle(b, top, tip),
-      });
-      const [x, y] = between(eyes, mouth, 0.3);
-      b.at(x - 9, y, 0.98, -1, () => clothesPeg(b));
-      b.detail('clothes-peg', rect(x - 56, y - 62, 124, 112));
-    },
-    greatCauldron: (b) => b.at(404, 506, 1.02, 0, () => cauldron(b, OCHRE_REEK)),
-    coldShade: (b) => b.shade(rect(-8, 690, 784, 280), (_, y) => 0.55 * step(690, 860, y), { flow: 0 }),
-    rime(b) {
-      for (const [x, y] of b.scatter(rect(0, 740, 768, 220), 30, 20)) {
-        times(5, () => b.flick(x, y, b.random(-PI, 0), b.random(4, 10), 1.1, '#e0f4ff'));
-        if (b.chance(0.25)) glint(b, x + 9, y + 6, 6, '#ffffff');
-      }
+      b.at(664, 102, -0.36, -0.1, () => sittingCat(b, FURS.black, 'turned'));
     },
     farCats: (b) =>
       cats(b, [
-        [36, 700, 0.42, 'sandy', 'backSniffing'],
-        [660, 690, -0.4, 'black', 'back'],
-        [112, 712, 0.42, 'black', 'back'],
-        [734, 706, -0.45, 'calico', 'sniffing'],
-        [196, 716, 0.44, 'white', 'sniffing'],
-        [590, 750, -0.5, 'sandy', 'backSniffing'],
-        [462, 764, 0.54, 'black', 'back'],
+        [690, 520, -1.1, 'white', 'walking'],
+        [700, 616, -1, 'dinnerJacket', 'walking'],
       ]),
-    middleCats: (b) =>
-      cats(b, [
-        [52, 836, 0.66, 'dinnerJacket', 'turned'],
-        [160, 840, 0.62, 'tabby', 'backSniffing'],
-        [700, 836, -0.64, 'white', 'turned'],
-        [530, 872, -0.68, 'silver', 'sniffing'],
-      ]),
-    sundries: (b) => cats(b, [[306, 930, 1.3, 'sundries', 'turned']]),
+    idaRemovingACat(b) {
+      fireShadow(b, 196, 660, 100);
+      figure(b, inWinter(CAST.ida), {
+        at: [196, 660],
+        size: sizeAt(660),
+        pose: 'walk',
+        facing: -66,
+        carry: false,
+        expression: 'stern',
+        wind: -0.4,
+        adjust: { lean: -6 },
+        leftHand: [122, 468],
+        rightHand: [108, 462],
+        inFront: 'near-arm',
+        between() {
+          b.at(108, 460, -0.44, 0.06, () => danglingCat(b, FURS.sundries));
+          b.solid(oval(90, 477, 6, 7), '#3f8a84');
+        },
+      });
+    },
+    cauldron: (b) => b.at(HEARTH[0], 530, 1.16, 0, () => cauldron(b)),
+    fumes(b) {
+      b.key(oval(426, 535, 18, 5), 1.4, TREACLE(0.9));
+      for (const x of [340, 384, 440]) steam(b, x, 530, 90, { lean: -0.2, colour: REEK(1) });
+    },
+    missUmphray(b) {
+      const [top, tip]: [Point, Point] = [
+        [560, 450],
+        [424, 534],
+      ];
+      fireShadow(b, 604, 736, 130);
+      const { eyes, mouth } = figure(b, CAST.umphray, {
+        at: [604, 736],
+        size: sizeAt(736),
+        pose: 'stand',
+        carry: false,
+        facing: -64,
+        above: 2,
+        expression: 'stern',
+        wind: -0.15,
+        head: { nod: -16 },
+        leftHand: between(top, tip, 0.08),
+        rightHand: between(top, tip, 0.36),
+        between: () => b.clip(rect(400, 400, 200, 134), () => pole(b, [top, between(top, tip, 1.1)], 8, '#d8a868')),
+      });
+      const [x, y] = between(eyes, mouth, 0.3);
+      b.at(x - 8, y - 1, 0.8, -0.85, () => clothesPeg(b));
+      b.detail('clothes-peg', rect(x - 50, y - 58, 116, 104));
+    },
+    liverBarrel(b) {
+      fireShadow(b, 730, 812, 130);
+      cask(b, 732, 812, 132, { colour: '#a06c40', tilt: 0.28 });
+    },
+    stocking(b) {
+      fireShadow(b, 56, 790, 80);
+      for (const leg of ['4 786,66 622', '112 796,52 622']) pole(b, leg, 6, '#a87850');
+      b.at(60, 640, 1, 0, () => strainer(b));
+    },
     nearCats: (b) =>
       cats(b, [
-        [86, 1030, 0.92, 'calico', 'backSniffing'],
-        [630, 1020, 0.94, 'tabby', 'back'],
-        [470, 956, -0.52, 'kitten', 'turned'],
-        [750, 1040, -0.8, 'black', 'turned'],
+        [200, 772, 1, 'white', 'turned'],
+        [634, 826, 1.04, 'silver', 'reaching'],
+        [448, 840, -0.9, 'black', 'back'],
+        [262, 900, 1, 'tabby', 'backSniffing'],
+        [346, 920, -0.6, 'kitten', 'turned'],
+        [630, 950, -1.02, 'calico', 'thieving'],
+        [100, 950, 1.04, 'sandy', 'sniffing'],
       ]),
+    fireOnEverything(b) {
+      const warmth = near(HEARTH[0], 720, 250, 190);
+      b.relight((x, y) => 1 - 0.24 * step(520, 800, y) + 0.56 * warmth(x, y), { colour: '#ff9030' });
+    },
   },
 );
