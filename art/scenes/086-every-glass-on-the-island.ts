@@ -1,15 +1,16 @@
-import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { near, rays, rings } from '../medium/fields';
-import { cos, fract, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type ColourField, type Ramp } from '../medium/colour';
+import { fromEdge, near, rays } from '../medium/fields';
+import { cos, exp, floor, fract, hypot, lerp, nth, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
+  arc,
   centre,
+  curve,
   heading,
   move,
   oval,
@@ -19,9 +20,9 @@ import {
   poly,
   rect,
   ribbon,
+  rotate,
   segment,
   shape,
-  SHEET,
   type Point,
   type Shape,
   type Surface,
@@ -30,51 +31,75 @@ import { streak } from '../motifs/clouds';
 import { bowl } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { candle, flame, halo } from '../motifs/lamps';
-import { write, writeAlong } from '../motifs/lettering';
+import { write } from '../motifs/lettering';
+import { drystoneWall } from '../motifs/masonry';
+import { sheep } from '../motifs/sheep';
 import { shell } from '../motifs/shore-life';
-import { glint, moon, sky } from '../motifs/sky';
+import { glint, moon, sky, stars } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
-import { snowfall } from '../motifs/weather';
 import { wood } from '../motifs/wood';
+import { block, onFace } from '../places/indoors/joinery';
 import { star } from '../places/indoors/lantern-room';
 import { greatLens } from '../places/indoors/lens';
 import { duster, gearWheel } from '../places/indoors/station-things';
-import { view } from '../places/view';
+import { around, hoop, rod } from '../places/indoors/turnery';
+import { view, type Spot } from '../places/view';
 import { GUNN_PAINT } from '../props/gunn-boats';
 
 const GILT = ramp('#582418 #a86020 #e8a838 #fcdc78 #fff8d0');
-const SILVERING = ramp('#fff6cc #ffd070 #f09868 #b86890 #6884b0 #a8d4dc #487c9c');
-const CASTS = ['#c8f4e8', '#ffc0c8', '#e8ecff', '#ffe0a0', '#5888b0'];
-const STRIPS = 25;
-const SOAP_STRIP = 13;
-const FLAME: Point = [70, 345];
+const MAHOGANY = ramp('#200c20 #501820 #983c28 #f8b070');
+const SILVERING = ramp('#141c50 #204888 #3888b0 #98d8dc #f8fff4');
+const BLAZE = ramp('#fffef0 #fff4b8 #ffd050 #f89028 #d84838 #803070');
+const IRON_FLOOR = ramp('#281440 #681c40 #b83030 #f07838 #ffd078');
+const PINE = '#e0a050';
 
-/** The hollow of the screen, bowed like the staves of a barrel: u across and v down. */
-const screen: Surface = (u, v) => {
-  const side = sin((u - 0.5) * 2.3) / sin(1.15);
-  return [478 + side * (238 + 40 * sin(v * PI)), lerp(138 - 84 * side ** 2, 590 + 62 * side ** 2, v)];
+const FLAME: Point = [104, 320];
+const ROOM = view({ at: FLAME, target: [0, 0, 6.7], scale: 56, pitch: 13, distance: 22 });
+const STRIPS = 46;
+const SOAP_STRIP = 17.5;
+
+/** A place on the screen, which is bowed round the flame like the staves of a barrel: u from the far end, v down. */
+const onScreen = (u: number, v: number, behind = 0): Spot =>
+  around(8.5 + 0.7 * sin(v * PI) + behind, lerp(1.5, 0.12, u), lerp(10.2 + 1.4 * u ** 3, 2.1, v));
+const screen: Surface = (u, v) => ROOM.point(...onScreen(u, v));
+
+const fromSecondFlame = fromEdge('452 440,392 404,380 330,412 250,446 190,456 130!,496 196,524 280,530 360,506 420');
+
+/** What the screen shows if all its strips are true: a second flame, ringed by the prisms. */
+const image: ColourField = (x, y) => {
+  const out = fromSecondFlame(x, y);
+  const prisms = SILVERING(0.34 + 0.1 * sin((y - 0.0009 * (x - 250) ** 2) / 5) + 0.34 * noise(x + y * 0.7, y, 90, 400));
+  return mix(BLAZE(round((out + 66) / 10) / 11), prisms, step(14, 46, out));
 };
-const strip = (i: number, from = 0, to = 1) => patch(screen, i / STRIPS, from, 1 / STRIPS, to - from, 24);
 
-function helpersInTheGlass(b: Brush) {
-  const ground = (x: number, y: number) =>
-    SILVERING(hypot((x - 470) / 620, (y - 345) / 290) + 0.1 * noise(x, y, 30, 120));
-  b.paint(SHEET, ground, { flow: PI / 2, edge: 0 });
-  figure(b, CAST.erland, { at: [352, 775], size: 560, facing: -15, expression: 'stern', carry: false });
-  figure(b, CAST.fergus, { at: [455, 690], size: 590, facing: 20, expression: 'talk', carry: false });
-  figure(b, CAST.umphray, {
-    at: [612, 750],
-    size: 600,
-    facing: -20,
-    head: { nod: -12 },
-    expression: 'stern',
-    carry: false,
+/** Looking-glass, with the light sliding across it. */
+const silvered =
+  (phase: number): ColourField =>
+  (x, y) => {
+    const gleam = noise(x + y * 0.9, phase, 44) + 0.4 * noise(x + y * 0.9, phase, 9);
+    return mix(SILVERING(0.6 + round(gleam * 3) * 0.13), '#ffd878', 0.7 * step(0.2, 0.9, noise(x, y + phase, 130)));
+  };
+
+function mirrorStrip(b: Brush, i: number) {
+  const joints = [0, b.random(0.16, 0.34), b.random(0.42, 0.58), b.random(0.66, 0.84), 1];
+  times(4, (tier) => {
+    const [top, foot] = [nth(joints, tier), nth(joints, tier + 1)];
+    const piece = patch(screen, i / STRIPS, top, 1 / STRIPS, foot - top, 10);
+    const [aside, slip, cast] = [b.jitter(9), b.jitter(20), b.pick(['#a8f4d8', '#ffb0c0', '#e8ecff', '#4870b0'])];
+    b.wash(piece, (x, y) => mix(image(x + aside, y + slip), cast, 0.12), 0.5);
+    b.clip(piece, () => {
+      const [x, y] = screen(i / STRIPS, b.random(top, foot));
+      for (const drop of [0, 12]) b.flick(x - 10, y + drop, -0.9, 54, 9 - drop / 2, '#ffffff', 0, 0.5);
+    });
+    b.key(piece, 0.8, '#282048', 0.8);
+    b.cut(
+      times(10, (_, t) => screen((i + 0.14) / STRIPS, lerp(top, foot, t))),
+      1.4,
+      '#f0fff4',
+      0.85,
+    );
   });
-  b.wash(rect(190, 290, 580, 380), (x, y) => fade(ground(x, y), step(295, 330, y)));
-  figure(b, VARIANTS.mossieInSpectacles, { at: [425, 990], size: 810, facing: 8, expression: 'smile', carry: false });
-  figure(b, CAST.lowrie, { at: [290, 1110], size: 590, facing: 30, carry: false });
-  figure(b, CAST.ida, { at: [592, 1030], size: 600, facing: 22, expression: 'smile', carry: false });
 }
 
 function cockle(b: Brush, radius: number, colour: Colour) {
@@ -93,263 +118,312 @@ function acanthus(b: Brush, size: number) {
   flower(b, 0, 0, size * 0.3, [GILT(0.85), GILT(0.5), GILT(0.2)], { petals: 8, edge: 0.6 });
 }
 
-/** An empty frame about 0, 0, with `ornament` repeated round its moulding. */
-function emptyFrame(
+/** A frame about 0, 0, with `ornament` repeated round its moulding. `depth` is the way that its thickness shows. */
+function frame(
   b: Brush,
   sight: Shape,
   width: number,
+  depth: Point,
   tones: Ramp,
   count: number,
   ornament: (i: number) => unknown,
 ) {
   const loop = [...sight, nth(sight, 0)];
   const course = times(220, (_, t) => along(loop, fract(t * 1.015 + 0.1)));
-  b.shadow(ribbon(move(course, 11, 13), width * 1.15), 0.65);
-  b.fill(ribbon(move(course, 3, 5), width), tones(0.05));
+  times(5, (i, t) => b.fill(ribbon(move(course, depth[0] * (1 - t), depth[1] * (1 - t)), width), tones(i ? 0.28 : 0)));
   metalRod(b, course, width, tones);
   times(count, (i) => b.at(...along(loop, i / count), 1, heading(loop, i / count), () => ornament(i)));
 }
 
+/** Draws something lying on the cutting table. */
+function lying(b: Brush, x: number, y: number, angle: number, draw: () => unknown) {
+  b.at(x, y, [1, 0.62], 0, () => b.at(0, 0, 1, angle, draw));
+}
+
 export default scene(
-  { colour: '#ffe8a8', shade: '#38286c', ink: '#1c142c', from: FLAME },
+  { colour: '#ffe8a8', shade: '#30246c', ink: '#1c142c', from: FLAME },
   {
     night(b) {
-      sky(b, SHEET, ramp('#141850 #283c88 #3870a0 #283c78'), { wind: 0.4 });
-      for (const [x, y] of points('300 34,620 26,400 84,570 74,170 18,750 14'))
-        streak(b, x, y, 190, 20, '#6860a8', '#c8d8f8');
-      moon(b, 462, 36, 24, { phase: 0.25 });
-      snowfall(b, rect(-8, -8, 784, 600), { gap: 24, wind: 0.6 });
-      for (const lean of [-1, 1])
-        times(11, (i) => metalRod(b, segment(i * 130 - 250, -10, i * 130 - 250 + lean * 330, 570), 5, METALS.iron));
+      sky(b, rect(-8, -8, 784, 420), ramp('#101448 #203888 #3878b0'), { wind: 0.4 });
+      stars(b, rect(-8, -8, 784, 300), { gap: 26 });
+      for (const [x, y] of points('330 22,560 40,680 116,190 14')) streak(b, x, y, 190, 16, '#5858a8', '#c8d8f8');
+      moon(b, 688, 70, 26, { phase: 0.3 });
     },
-    parapet(b) {
-      b.paint(rect(-8, 560, 784, 130), '#287870', { flow: PI / 2 });
-      metalRod(b, segment(-8, 560, 776, 560), 12);
+    unlitHill(b) {
+      const snow = ramp('#202868 #4058a8 #88a8dc #d0e4f8');
+      b.paint(
+        [...curve('-8 330,300 300,600 250,700 206,780 196'), ...points('780 640,-8 640')],
+        (x, y) => snow(0.72 - (y - 200) / 900 + 0.18 * noise(x + y * 2, y, 160, 26)),
+        { flow: -0.25, edge: 0 },
+      );
+      drystoneWall(b, '600 340,700 300,780 290', [10, 8], snow);
+      b.haze(snow(0.5), 0.3, () => {
+        sheep(b, 720, 268, -26, { pose: 'grazing' });
+        sheep(b, 668, 286, 34, { pose: 'lying' });
+        sheep(b, 632, 392, -46, { pose: 'looking' });
+      });
     },
-    vents(b) {
-      for (const x of [200, 306, 566]) gearWheel(b, x, 622, 17, { teeth: 40, spokes: 8 });
+    panesAndParapet(b) {
+      times(24, (i) => {
+        for (const lean of [-1, 1])
+          rod(
+            b,
+            ROOM,
+            times(20, (_, t) => around(12, -0.2 + i * 0.2 + lean * (t - 0.5) * 0.7, lerp(2.6, 15, t))).filter(
+              ([, y]) => y > -1,
+            ),
+            0.09,
+            METALS.iron,
+          ).draw();
+      });
+      times(14, (i) => {
+        const [left, right] = [around(12, 2.2 - i * 0.18, 0), around(12, 2.02 - i * 0.18, 0)];
+        const plate = ROOM.wall([left[0], left[1]], [right[0], right[1]]);
+        b.paint(plate.rect(0, 0, 2.16, 2.6), '#184858', { flow: PI / 2 });
+        b.paint(plate.rect(0.25, 0.35, 1.66, 1.9), '#207870', { flow: PI / 2 });
+        onFace(b, plate, 1.08, 1.2, () => gearWheel(b, 0, 0, 42, { teeth: 40, spokes: 8 }));
+      });
+      rod(b, ROOM, hoop(12, 2.6, -0.3, 2.2), 0.24, METALS.brass).draw();
     },
     floor(b) {
-      const plate = ramp('#f88c48 #d04430 #8c2438 #481c48');
-      b.paint('-8 690!,380 640,776 680!,776 968!,-8 968!', (x, y) => plate(hypot((x - 400) / 560, (y - 680) / 300)), {
-        flow: rings(70, 200),
-      });
-      times(8, (row) =>
-        times(17, (i) =>
-          b.at((i + (row % 2) / 2) * (50 + row * 5), 672 + row * 26 + row * row * 2, [1, 0.5], 0, () => {
-            b.fill(move(star(13 + row * 1.5), 0, 4), '#f8a060');
-            b.fill(star(13 + row * 1.5), '#401830');
-          }),
-        ),
-      );
-    },
-    reflectedLight: (b) =>
-      b.carve(oval(470, 730, 240, 56), {
-        flow: rays(478, 420),
-        gap: 8,
-        length: 110,
-        colour: '#ffc860',
-        alpha: 0.55,
-        width: near(470, 725, 220, 50),
-      }),
-    trestles(b) {
-      for (const u of [0.03, 0.27, 0.73, 0.97]) {
-        const [x, y] = screen(u, 1);
-        b.shadow(oval(x + 16, y + 72, 34, 7), 0.6);
-        wood(b, rect(x - 9, y, 18, 72), u < 0.5 ? GUNN_PAINT.erland : GUNN_PAINT.fergus, { angle: PI / 2 });
+      const plates = [...ROOM.path(hoop(12, 0, 2.2, -0.3)), ...points('776 968,-8 968')];
+      const thrownBack = (x: number, y: number) => {
+        const [east, north] = ROOM.ground(x, y);
+        const out = hypot(east, north);
+        const spoke = step(-0.2, 0.3, noise(Math.atan2(north, east) * 17, 0));
+        return (
+          0.2 + step(9.4, 7.8, out) * (0.3 + exp(-(((x - 430) / 190) ** 2)) * (0.16 + 0.3 * spoke) * step(860, 620, y))
+        );
+      };
+      b.paint(plates, (x, y) => IRON_FLOOR(thrownBack(x, y)), { flow: rays(...ROOM.point(0, 0, 0)), vary: 0.08 });
+      for (let radius = 2.6; radius < 11.6; radius += 1.1) {
+        b.key(ROOM.outline(hoop(radius + 0.55, 0, 0, TAU, 90)), 1, IRON_FLOOR(0.15));
+        const count = floor(radius * 5.6);
+        times(count, (i) =>
+          onFace(
+            b,
+            ROOM.floor(),
+            ...polar(0, 0, (i / count) * TAU, radius),
+            () => {
+              b.fill(move(star(32), 0, 7), IRON_FLOOR(0.9), 0.6);
+              b.fill(star(30), IRON_FLOOR(0.05));
+            },
+            0.4,
+          ),
+        );
       }
     },
-    mirrors(b) {
-      b.clip(patch(screen, 0, 0, 1, 1, 40), () => helpersInTheGlass(b));
-      const image = b.snapshot();
-      times(STRIPS, (i) => {
-        const joints = [0, b.random(0.34, 0.42), b.random(0.56, 0.62), 1];
-        times(3, (tier) => {
-          const piece = strip(i, nth(joints, tier), nth(joints, tier + 1));
-          const [slip, cast] = [(i % 2 ? 1 : -1) * b.random(1, 3.2), b.pick(CASTS)];
-          b.wash(piece, (x, y) => mix(image(x, y + slip), cast, 0.14), 0.5);
-          b.clip(piece, () => {
-            if (tier === 1) {
-              b.fill(piece, nth(['#186c70', '#40307c', '#882c58', '#205890'], b.random(4)));
-              flame(
-                b,
-                ...screen((i + 0.5) / STRIPS, 0.54 + b.jitter(0.022)),
-                b.random(22, 36) + 24 * sin(((i + 0.5) / STRIPS) * PI),
-              );
-            }
-            const [x, y] = screen(
-              i / STRIPS,
-              nth(joints, tier) + (tier === 2 ? b.random(0.38, 0.44) : b.random(0.06, 0.12)),
-            );
-            if (tier !== 1)
-              for (const drop of [0, 12]) b.flick(x - 10, y + drop, -0.8, 64, 8 - drop / 2.5, '#ffffff', 0, 0.55);
-          });
-          b.key(piece, 1, '#283050');
-        });
-        b.cut(
-          times(24, (_, v) => screen((i + 0.1) / STRIPS, v)),
-          1.4,
-          '#f0fff4',
-          0.8,
-        );
+    trestles(b) {
+      times(6, (i, u) => {
+        const [x, y, z] = onScreen(u, 1, 0.1);
+        b.shadow(ROOM.floor().map(oval(x + 0.3, y, 0.7, 0.4)), 0.6);
+        block(
+          b,
+          ROOM,
+          [
+            [x - 0.17, x + 0.17],
+            [y - 0.17, y + 0.17],
+            [0, z],
+          ],
+          i % 2 ? GUNN_PAINT.erland : GUNN_PAINT.fergus,
+        ).draw();
       });
     },
+    mirrors: (b) => times(STRIPS, (i) => mirrorStrip(b, i)),
     soapStrip(b) {
-      const piece = patch(screen, (SOAP_STRIP - 0.2) / STRIPS, 0.58, 1.4 / STRIPS, 0.42, 12);
+      const piece = patch(screen, (SOAP_STRIP - 1.3) / STRIPS, 0.5, 2.6 / STRIPS, 0.42, 12);
       const [x, y] = centre(piece);
       b.flat(piece, (u, v) => mix('#fffcf0', '#a0d0e0', 0.5 + 0.5 * sin((u + v) / 17)));
       b.clip(piece, () => {
-        write(b, 'SHAVING', x + 3, y - 68, 12, { font: 'sign', colour: '#204090', align: 'centre' });
         [...'SOAP'].forEach((letter, i) =>
-          write(b, letter, x, y - 35 + i * 30, 34, { font: 'sign', colour: '#c81c30', align: 'centre' }),
-        );
-        for (const [dx, dy] of points('-10 68,8 72,17 62')) b.key(oval(x + dx, y + dy, 7), 1.2, '#3060b0');
-      });
-      b.detail('shaving-glass', rect(x - 45, y - 95, 90, 190));
-    },
-    ribs(b) {
-      for (const u of [0, 1])
-        wood(
-          b,
-          ribbon(
-            times(30, (_, v) => screen(u, v)),
-            14,
-          ),
-          '#e0a050',
-          { angle: PI / 2 },
-        );
-      for (const v of [0, 1]) {
-        wood(
-          b,
-          ribbon(
-            times(40, (_, u) => screen(lerp(-0.03, 1.03, u), v)),
-            22,
-          ),
-          '#e0a050',
-        );
-        times(STRIPS, (i) => {
-          const [x, y] = screen((i + 0.5) / STRIPS, v);
-          b.solid(b.blob(x, y + (v ? -11 : 11), 6, 4.5), '#f4e4c4');
-          b.dot(x, y + (v ? 3 : -3), 1.8, '#703020');
-        });
-      }
-      for (const [u, v] of points('0.08 0.2,0.56 0.1,0.92 0.3,0.1 0.7,0.58 0.33'))
-        glint(b, ...screen(u, v), 17, '#fffdf0');
-      duster(b, 700, 108, 84, { as: 'hung' });
-    },
-    lens(b) {
-      const v = view({ at: FLAME, eye: [3, -15, 6.7], target: [0, 0, 6.7], scale: 59 });
-      b.seeded('prisms', () => greatLens(b, v, { state: 'unlit' }));
-      const seaGreen = b.snapshot();
-      b.seeded('prisms', () => greatLens(b, v));
-      b.wash(
-        rect(0, 0, 262, 580),
-        (x, y) => fade(seaGreen(x, y), 0.2 + 0.75 * step(70, 190, hypot((x - FLAME[0]) * 0.7, y - FLAME[1]))),
-        0.5,
-      );
-      flame(b, FLAME[0], FLAME[1] + 22, 70);
-      b.carve(poly('130 320,330 170,330 520,130 370'), {
-        flow: rays(...FLAME),
-        gap: 9,
-        length: 90,
-        colour: '#fff0b0',
-        alpha: 0.7,
-        width: (x) => 0.3 * step(320, 150, x),
-      });
-    },
-    idaWithPutty(b) {
-      b.shadow('640 770,700 752,790 790,770 830', 0.5);
-      const { hand } = figure(b, VARIANTS.idaInApron, {
-        at: [700, 778],
-        size: 370,
-        pose: 'work-at-bench',
-        facing: -118,
-        rightHand: [632, 510],
-        leftHand: [622, 580],
-        expression: 'intent',
-      });
-      b.solid(b.blob(hand[0] - 6, hand[1] - 4, 7, 6), '#f4e4c4');
-    },
-    mossieBehindTheCandle(b) {
-      figure(b, VARIANTS.mossieInSpectacles, {
-        at: [384, 752],
-        size: 370,
-        pose: 'kneel',
-        facing: 70,
-        adjust: { lean: 26 },
-        head: { nod: -22 },
-        leftHand: { to: [470, 618], grip: 'point' },
-        expression: 'talk',
-      });
-      halo(b, ...candle(b, 514, 730, 100), 34);
-    },
-    chevalFrame(b) {
-      b.at(128, 800, 1, -0.42, () => {
-        const mahogany = ramp('#280c20 #601c24 #a04430 #f0a878');
-        for (const side of [-1, 1]) {
-          metalRod(b, segment(side * 90, -10, side * 132, -10), 8);
-          b.at(side * 116, 200, 1, 0, () =>
-            turnedMetal(b, '10 0,8 90,14 110,7 124,12 170,7 196,12 206,12 220,5 228,11 240,2 256', mahogany),
-          );
-        }
-        emptyFrame(b, shape('-88 200!,-88 -70!,-60 -122,0 -142,60 -122,88 -70!,88 200!'), 24, mahogany, 46, () =>
-          b.fill(poly('-6 0,0 -3.5,6 0,0 3.5'), '#f8d890'),
-        );
-        b.at(0, -156, 1, 0, () => acanthus(b, 44));
-      });
-    },
-    paintedFrames(b) {
-      for (const [x, y, angle, width, height, tones, petal] of [
-        [120, 880, 0.28, 190, 130, '#102860 #2050a8 #3880d0 #88c0f0', '#fff0e0'],
-        [700, 896, -0.22, 150, 160, '#0c3838 #187860 #30a880 #a0e8c0', '#f87890'],
-        [480, 935, 0.12, 200, 130, '#303050 #8088a8 #c8d4e0 #ffffff', '#6888d8'],
-      ] as const)
-        b.at(x, y, 1, angle, () =>
-          emptyFrame(b, rect(-width / 2, -height / 2, width, height), 28, ramp(tones), 18, () => {
-            for (const turn of [0.3, PI + 0.3]) leaf(b, 0, 0, turn, 19, '#b8d868');
-            flower(b, 0, 0, 10, [petal, '#e04048', '#ffd860'], { petals: 6 });
+          write(b, letter, ...screen(SOAP_STRIP / STRIPS, 0.6 + i * 0.072), 28, {
+            font: 'sign',
+            colour: '#c81c30',
+            align: 'centre',
           }),
         );
+        for (const [dx, dy] of points('-10 62,0 72,4 56')) b.key(oval(x + dx, y + dy, 5), 1.2, '#3060b0');
+      });
+      b.detail('shaving-glass', rect(x - 48, y - 95, 96, 190));
     },
-    glaziersTools(b) {
-      bowl(b, 712, 896, 78, { pattern: 'bands', within: '#d8c098', tilt: 0.5 });
-      metalPlate(b, poly('706 856,722 826,734 834,722 862'), METALS.tin);
-      b.solid(ribbon('728 830,738 812,746 798', 11), '#c87838');
-      times(3, (i) =>
-        b.at(704 + i * 6, 922 + i * 11, 1, -0.3 + i * 0.14, () =>
-          b.flat(rect(-54, -5, 108, 10), (x) => SILVERING(0.5 + 0.4 * sin(x / 22 + i * 2))),
-        ),
+    ribs(b) {
+      for (const v of [0, 1]) {
+        rod(
+          b,
+          ROOM,
+          times(40, (_, u) => onScreen(u * 1.02, v)),
+          0.36,
+          PINE,
+        ).draw();
+        times(STRIPS, (i) =>
+          b.solid(b.blob(...screen((i + 0.5) / STRIPS, v ? 0.98 : 0.02), 4.4, 3.4), '#f4e4c4', { edge: 0.5 }),
+        );
+      }
+      rod(
+        b,
+        ROOM,
+        times(30, (_, v) => onScreen(1.01, lerp(-0.04, 1.04, v))),
+        0.32,
+        PINE,
+      ).draw();
+    },
+    lens(b) {
+      b.seeded('prisms', () => greatLens(b, ROOM, { state: 'unlit' }));
+      const seaGreen = b.snapshot();
+      b.seeded('prisms', () => greatLens(b, ROOM));
+      b.wash(
+        rect(0, 0, 460, 680),
+        (x, y) => fade(seaGreen(x, y), 0.15 + 0.8 * step(70, 200, hypot((x - FLAME[0]) * 0.9, y - FLAME[1]))),
+        0.5,
       );
+      flame(b, FLAME[0], FLAME[1] + 22, 66);
+    },
+    sparkles(b) {
+      b.glow(456, 340, 230, '#ff9830', 0.35);
+      for (const [u, v] of points('0.36 0.14,0.56 0.08,0.86 0.2,0.7 0.36'))
+        glint(b, ...screen(u, v), b.random(12, 22), '#fffdf0');
+    },
+    idaWithPutty(b) {
+      b.shadow('540 684,600 666,720 690,680 716', 0.5);
+      figure(b, VARIANTS.idaInApron, {
+        at: [586, 684],
+        size: 312,
+        pose: 'stand',
+        carry: false,
+        facing: -112,
+        above: 12,
+        adjust: { lean: 6 },
+        head: { nod: -12, turn: 14 },
+        rightHand: { to: [510, 404], grip: 'flat', palm: 'forward' },
+        leftHand: { to: [506, 494], grip: 'pinch' },
+        expression: 'intent',
+      });
+    },
+    mossieBehindTheCandle(b) {
+      const stand = ROOM.moved(ROOM.ground(470, 750), 20);
+      b.shadow(stand.floor().rect(-0.6, -0.7, 1.8, 1.2), 0.5);
+      block(
+        b,
+        stand,
+        [
+          [-0.55, 0.55],
+          [-0.45, 0.45],
+          [0, 1.2],
+        ],
+        '#c88848',
+        {
+          front: (side) => [0.4, 0.8].map((z) => b.line(side.map(segment(0, z, 1.1, z)), 1.6)),
+          ends: (side) => [0.4, 0.8].map((z) => b.line(side.map(segment(0, z, 0.9, z)), 1.6)),
+        },
+      ).draw();
+      b.shadow(oval(326, 762, 70, 12), 0.55);
+      figure(
+        b,
+        { ...VARIANTS.mossieInSpectacles, boots: { kind: 'laced' } },
+        {
+          at: [332, 758],
+          size: 350,
+          pose: 'kneel-on-one',
+          facing: 70,
+          above: 10,
+          head: { nod: -20 },
+          rightHand: { to: [410, 606], grip: 'point' },
+          expression: 'talk',
+        },
+      );
+      halo(b, ...candle(b, ...stand.point(0, 0, 1.2), 58), 30);
+    },
+    chevalFrame(b) {
+      b.skewed([716, 836], [0.66, 0.1], [0, 1], () => {
+        b.shadow(oval(20, 4, 150, 18), 0.5);
+        metalRod(b, segment(-112, -30, 112, -30), 13, MAHOGANY);
+        for (const side of [-1, 1])
+          b.at(side * 116, 0, 1, 0, () => {
+            metalRod(b, '-34 14,-22 -10,0 -24,22 -18,34 -4', 14, MAHOGANY);
+            metalRod(b, segment(-side * 30, -236, side * 18, -236), 8);
+            b.at(0, -20, 1, 0, () =>
+              turnedMetal(b, '12 0,9 90,16 110,8 124,13 170,8 196,13 206,13 226,5 234,12 246,2 262', MAHOGANY),
+            );
+          });
+        frame(b, shape('-84 -62!,-84 -370!,-58 -418,0 -438,58 -418,84 -370!,84 -62!'), 24, [-12, 0], MAHOGANY, 56, () =>
+          b.fill(poly('-6 0,0 -3.5,6 0,0 3.5'), '#f8d890'),
+        );
+        b.at(0, -454, 1, 0, () => acanthus(b, 50));
+      });
+    },
+    offcuts(b) {
+      for (const [x, y] of points('716 900,744 936,690 884,540 786,568 770'))
+        lying(b, x, y, b.random(TAU), () => b.flat(poly('-22 -4,22 -8,-8 9'), silvered(x)));
+    },
+    cuttingTable(b) {
+      const top = poly('-8 752,250 790,640 852,700 968,-8 968');
+      const lamplit = near(260, 800, 330, 150);
+      b.shadow(move(top, 14, -6), 0.4);
+      wood(b, top, '#b87038', { angle: 0.15 });
+      b.paint(poly('-8 768,622 866,672 968,-8 968'), (x, y) => mix('#0c2c44', '#208868', lamplit(x, y)), {
+        flow: 0.15,
+      });
+    },
+    paintedFrame(b) {
+      lying(b, 56, 838, 0.5, () => {
+        b.shadow(rect(-90, -64, 206, 160), 0.4);
+        frame(b, rect(-84, -62, 168, 124), 26, [8, 14], ramp('#102860 #2050a8 #3880d0 #88c0f0'), 16, () => {
+          for (const turn of [0.3, PI + 0.3]) leaf(b, 0, 0, turn, 18, '#b8d868');
+          flower(b, 0, 0, 9, ['#fff0e0', '#e04048', '#ffd860'], { petals: 6 });
+        });
+      });
     },
     giltFrame(b) {
-      b.at(300, 858, 1, 1.2, () => {
-        emptyFrame(b, oval(0, 0, 76, 112), 32, GILT, 9, () => acanthus(b, 27));
-        times(48, (i) => b.flat(oval(60 * cos((i * TAU) / 48), 96 * sin((i * TAU) / 48), 4), GILT(0.85), 0.6));
-        b.at(0, -134, 1, 0, () => {
-          acanthus(b, 48);
-          b.at(0, -12, 1, 0, () => cockle(b, 22, GILT(0.75)));
-        });
+      lying(b, 120, 936, 0.1, () => {
+        b.shadow(oval(10, 20, 140, 108), 0.5);
+        b.wash(arc(0, 0, 112, 80, -1.7, 1.7), silvered(5), 0.5);
+        frame(b, oval(0, 0, 116, 84), 30, [2, 18], GILT, 10, () => acanthus(b, 26));
+        times(52, (i) => b.flat(oval(100 * cos((i * TAU) / 52), 68 * sin((i * TAU) / 52), 4), GILT(0.85), 0.6));
       });
     },
-    shellFrame(b) {
-      b.at(530, 862, 1.08, 0.2, () => {
-        emptyFrame(b, oval(0, 0, 84, 68), 32, ramp('#582048 #b05878 #e898a0'), 16, (i) => {
-          cockle(b, 19, nth(['#fff0dc', '#f8b0b0', '#fcd8a0'], i));
-          shell(b, 'winkle', 13, 16, 7, nth(['#88c8d0', '#f8f0e0'], i));
+    glassBeingCut(b) {
+      lying(b, 350, 906, 0.24, () => {
+        const pieces = [
+          rect(-84, -70, 92, 140),
+          ...times(5, (i) => rotate(rect(14 + i * 19, -70 + b.jitter(7), 13, 140), i * 0.05)),
+        ];
+        pieces.forEach((piece, i) => {
+          b.shadow(move(piece, 4, 9), 0.6);
+          b.fill(move(piece, 1, 4), '#58c8a8');
+          b.wash(piece, silvered(i * 30), 0.5);
+          b.key(piece, 0.8);
         });
-        b.flat(ribbon('-84 52,0 76,84 52', 22), '#fff4dc');
-        writeAlong(b, 'A Present from Port Averil', '-82 57,0 80,82 57', 11.5, { font: 'italic', colour: '#283888' });
-      });
-    },
-    handGlass(b) {
-      b.at(128, 880, 1, -1.1, () => {
-        b.solid('-5 36!,5 36!,7 70,13 100,0 114,-13 100,-7 70', METALS.tin);
-        emptyFrame(b, oval(0, 0, 28, 35), 11, METALS.tin, 20, () => b.dot(0, 0, 2.2, '#ffffff'));
-      });
-      for (const [x, y] of points('290 850,335 835,318 880,500 836,540 828,580 730,596 712'))
-        b.at(x, y, 1, b.random(TAU), () =>
-          b.flat(poly('-20 -3,20 -7,-10 8'), (u) => mix('#fffce8', '#70c0d0', 0.5 + u / 40)),
+        wood(b, rect(-24, -86, 17, 176), '#e8b060', { angle: PI / 2, knots: 0 });
+        times(17, (i) => b.line(segment(-7, i * 10 - 80, i % 2 ? -12 : -16, i * 10 - 80), 0.9));
+        metalRod(b, '-34 -20,-48 6', 8);
+        b.solid(
+          ribbon('-46 2,-76 56', (t) => 8 + 7 * sin(t * 2.6)),
+          MAHOGANY,
         );
+      });
+    },
+    cockleFrame(b) {
+      b.shadow('150 836,250 830,310 868,190 866', 0.55);
+      b.at(196, 764, [0.8, 0.86], 0.05, () => {
+        wood(b, oval(0, 0, 58, 72), '#483040', { angle: PI / 2, knots: 0 });
+        b.flat(poly('-50 0,-20 22,4 10,46 44,0 70,-50 50'), silvered(9));
+        frame(b, oval(0, 0, 58, 72), 30, [7, 2], ramp('#582048 #b05878 #e898a0'), 14, (i) => {
+          cockle(b, 18, nth(['#fff0dc', '#f8b0b0', '#fcd8a0'], i));
+          shell(b, 'winkle', 13, 15, 6, nth(['#88c8d0', '#f8f0e0'], i));
+        });
+        wood(b, rect(-74, 58, 148, 42), '#a84858', { knots: 0 });
+        b.flat(rect(-66, 63, 132, 32), '#fff4dc');
+        ['A Present from', 'Port Averil'].forEach((line, i) =>
+          write(b, line, 0, 77 + i * 14, 14, { font: 'italic', colour: '#283888', align: 'centre' }),
+        );
+      });
+    },
+    putty(b) {
+      duster(b, 530, 930, 104, { as: 'flat', angle: 0.4, tilt: 0.6 });
+      bowl(b, 560, 912, 92, { pattern: 'bands', within: '#d8c098', tilt: 0.42 });
+      metalPlate(b, poly('552 872,570 842,583 850,570 878'), METALS.tin);
+      b.solid(ribbon('576 847,587 828,596 812', 11), '#c87838');
+      for (const [x, y] of points('300 856,436 886')) glint(b, x, y, 14, '#fffdf0');
     },
   },
 );
