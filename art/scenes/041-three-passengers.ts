@@ -1,60 +1,111 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
+import { figure, type Anchors } from '../figure/figure';
+import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { mix, ramp, type Colour } from '../medium/colour';
 import { near } from '../medium/fields';
-import { abs, cos, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, floor, fract, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  arc,
-  loft,
-  move,
-  oval,
-  patch,
-  plane,
-  points,
-  polar,
-  poly,
-  rect,
-  ribbon,
-  segment,
-  shape,
-  type Point,
-  type Surface,
-} from '../medium/shapes';
+import { arc, oval, points, polar, poly, rect } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
-import { cloth, patterned } from '../motifs/cloth';
-import { cumulus } from '../motifs/clouds';
-import { pot } from '../motifs/crockery';
-import { cask } from '../motifs/gear';
 import { scribble, write } from '../motifs/lettering';
-import { flagstones } from '../motifs/masonry';
-import { floral, stripes, tartan } from '../motifs/patterns';
-import { coil, net, rope } from '../motifs/rope';
 import { calm } from '../motifs/sea';
-import { dulse } from '../motifs/seaweed';
-import { shell } from '../motifs/shore-life';
-import { sky, sun } from '../motifs/sky';
+import { sky } from '../motifs/sky';
 import { smoke } from '../motifs/smoke';
-import { METALS, ROCKS } from '../motifs/tones';
-import { glass, metalRod } from '../motifs/turned';
-import { planks, wood } from '../motifs/wood';
-import { luggageLabel } from '../places/indoors/records';
 import { dispatchCase } from '../places/indoors/station-things';
-import { steamer } from '../places/outdoors/steamer';
-import { view } from '../places/view';
+import { village } from '../places/outdoors/island';
+import { view, type Spot } from '../places/view';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { berthed, grained, planking } from '../props/diorama-boat';
+import { bodyShadow, coursed, enter, hoopedCask, transfer, type Player } from '../props/diorama-dressing';
+import { GLOVED_MAJOR } from '../props/gloved-major';
+import { heapedCloud } from '../props/heaped-cloud';
 
-const CREAM = '#fff2d0';
-const STRAP = '#7c3c20';
-const LEATHER = ramp('#401820 #8c4020 #cc7c34 #f4bc68');
-const ENAMEL = ramp('#6c74b0 #b8c0dc #f8f0e0 #fffef4');
-const PIER_STONE = ramp('#7c4460 #c87868 #f0b080 #fcd8a0 #fff4cc');
-/** u runs down from the deck to the pier, and v from the far side to the near. */
-const GANGWAY = loft(segment(716, 338, 196, 628), segment(764, 366, 250, 672));
+const [CREAM, STRAP, TEAK, NAVY, RED, BRASS] = ['#fff2d8', '#7c3c20', '#c06c30', '#1c2850', '#e84428', '#f8c850'];
+const PIER_STONE = ramp('#5c3050 #b06058 #e09870 #f4c490 #fce8b8');
+const HARBOUR = ramp('#0c3060 #08789c #18b8b8 #78ecd0 #f0ffe8');
+
+/** In feet above the water. */
+const [PIER, DECK, BOAT_DECK] = [1.6, 7.4, 14.9];
+const QUAYSIDE = view({ eye: [0, 0, 12], target: [0, 20, 12], at: [384, 300], scale: 45 });
+/** The steamer's own feet: x towards her bow from the gangway, and y inboard from her starboard side. */
+const SHIP = stance([9.6, 26, 0], -60);
+const PIER_EDGE = -6.4;
+const onPier = (x: number, y: number) => QUAYSIDE.ground(x, y, PIER);
+const GANGWAY_FOOT = onPier(236, 716);
+/** `t` runs up from the pier, and `side` is feet away from the viewer. */
+const onGangway = (t: number, side = 0, up = 0) =>
+  plus(towards(GANGWAY_FOOT, SHIP(0, 0.3, DECK + 0.2), t), [-side * 0.4, side * 0.9, up]);
+
+const set = new Diorama(QUAYSIDE, {
+  sun: [-0.72, -0.72, 0.85],
+  skylight: '#7c84cc',
+  bounce: '#a89cb0',
+  sunlight: '#c8a448',
+  focus: [0, 38, 10],
+  reach: 38,
+  air: (colour, { spot }) => mix(colour, '#d0ecf0', 0.4 * step(35, 170, spot[1])),
+});
+
+const PASSENGERS: readonly Player[] = [
+  {
+    person: GLOVED_MAJOR,
+    spot: onGangway(0.82),
+    pose: 'stand',
+    carry: false,
+    facing: -42,
+    head: { nod: 2 },
+    expression: 'stern',
+    rightHand: { to: [596, 392], grip: 'grip' },
+  },
+  {
+    person: CAST.wintle,
+    spot: onGangway(0.5),
+    pose: 'point',
+    facing: -58,
+    wind: 0.8,
+    adjust: { lean: 8, leftFoot: { at: [4, 4, -13], heel: 25 }, rightFoot: { at: [-4, -3, 14] } },
+  },
+  {
+    person: CAST.stroud,
+    spot: onGangway(0.17),
+    pose: 'walk',
+    facing: -55,
+    head: { nod: 14 },
+    wind: 0.4,
+    carry: 'right',
+    expression: 'intent',
+  },
+];
+const SMALLEST_BOY: Player = {
+  person: { ...islander(3, 'boy'), top: { cloth: CREAM, neck: 'collar', braces: '#b82c30' } },
+  spot: onPier(204, 712),
+  pose: 'hands-behind',
+  facing: 80,
+  head: { nod: -24 },
+  expression: 'talk',
+};
+const FAR_WATCHERS: readonly Player[] = [
+  { person: CAST.umphray, spot: onPier(128, 508), pose: 'look-out', facing: 60 },
+  { person: CAST.rendall, spot: onPier(84, 520), pose: 'hands-clasped', facing: 50 },
+  { person: CAST.fergus, spot: onPier(122, 596), pose: 'lean-on-rail', facing: 60 },
+  { person: CAST.erland, spot: onPier(58, 612), pose: 'lean-on-rail', facing: 60, expression: 'worried' },
+];
+const NEAR_WATCHERS: readonly Player[] = [
+  { person: CAST.ida, spot: onPier(40, 940), pose: 'lean-on-rail', facing: 122, head: { nod: -14 } },
+  {
+    person: VARIANTS.mossieInSpectacles,
+    spot: onPier(164, 946),
+    pose: 'hands-behind',
+    facing: 125,
+    adjust: { lean: 16 },
+    head: { nod: -22 },
+  },
+];
+const PORTER = onPier(356, 944);
 
 /** Hotel labels, each about 40 across. */
 const LABELS = {
@@ -96,197 +147,142 @@ const LABELS = {
 };
 
 interface Trunk {
-  /** The nearest bottom corner: the front runs to the right of it and the end to the left. */
-  readonly at: Point;
-  readonly size: readonly [width: number, height: number, depth: number];
+  /** Length, depth and height in feet. */
+  readonly size: Spot;
   readonly colour: Colour;
-  readonly turn?: number;
-  readonly lean?: number;
   readonly dome?: number;
-  readonly cover?: 'slats' | 'stripes' | 'wicker';
   readonly name?: string;
   readonly labels?: readonly (keyof typeof LABELS)[];
 }
 
-function wicker(b: Brush, width: number, height: number, colour: Colour) {
-  b.fill(rect(0, -height, width, height), b.lit(colour, -0.7));
-  times(height / 4.5 + 1, (row) =>
-    times(width / 16 + 2, (column) =>
-      b.flick(column * 16 - (row % 2) * 8 - 4, -row * 4.5, 0, 17, 4.8, b.lit(colour, b.random(-0.15, 0.45))),
-    ),
+function trunk(b: Brush, at: Stance, { size: [length, depth, height], colour, dome = 0.04, name, labels = [] }: Trunk) {
+  const [x, y, wide, high] = [length / 2, depth / 2, length * 70, height * 70];
+  const front = transfer(b, [wide, high], (side) => {
+    side.paint(rect(-2, -2, wide + 4, high + 4), colour, { flow: 0 });
+    if (name)
+      write(side, name, wide / 2, high * 0.72, 24, { font: 'sign', align: 'centre', fit: wide * 0.52, colour: CREAM });
+    labels.forEach((label, i) =>
+      side.at(wide * lerp(0.22, 0.78, (i + 0.5) / labels.length), high * 0.64, 1.05, b.jitter(0.35), () =>
+        LABELS[label](side),
+      ),
+    );
+  });
+  const lid = (along: number, over: number, proud = 0) =>
+    at(along, -(y + proud) * cos(over * PI), height + (dome + proud) * sin(over * PI));
+  set.box(at, [-x, -y, 0], [x, y, height], colour);
+  set.panel(at(-x, -y - 0.01, 0), at(x, -y - 0.01, 0), at(-x, -y - 0.01, height), front);
+  set.surface(
+    (u, w) => lid(lerp(-x, x, u), w),
+    [1, 14],
+    ({ w }) => (dome > 0.1 && fract(w * 4 + 0.12) < 0.24 ? '#e8b060' : colour),
+    { gloss: 0.15 },
   );
-}
-
-/** One upright side of a trunk, from its bottom left corner. */
-function trunkSide(b: Brush, width: number, height: number, colour: Colour, cover: Trunk['cover']) {
-  const side = rect(0, -height, width, height);
-  b.paint(side, (x, y) => b.lit(colour, 0.14 * noise(x, y, 30) - 0.22 - (y / height) * 0.36), { flow: 0 });
-  b.clip(side, () => {
-    if (cover === 'wicker') wicker(b, width, height, colour);
-    if (cover === 'stripes') times(width / 13 + 1, (i) => b.fill(rect(i * 13, -height, 5, height), '#b82c30', 0.85));
-    if (cover === 'slats')
-      for (const level of [0.14, 0.62]) {
-        wood(b, rect(0, -height * level, width, 8), '#dca458', { knots: 0 });
-        times(width / 15, (i) => b.dot(8 + i * 15, 4 - height * level, 1.2, STRAP));
-      }
-    b.shadow(rect(0, -height * 0.76, width, 4), 0.6);
-    metalRod(b, segment(0, -height * 0.78, width, -height * 0.78), 2.6);
-    for (const [x, y] of [
-      [0, 0],
-      [width, 0],
-      [0, -height],
-      [width, -height],
-    ] as const) {
-      b.solid(oval(x, y, 13), METALS.brass, { edge: 0.7 });
-      times(8, (i) => b.dot(...polar(x, y, ((i + 0.5) / 8) * TAU, 8.5), 1, STRAP));
-    }
-  });
-  b.key(side, 1.3);
-}
-
-function trunk(
-  b: Brush,
-  { at, size: [width, height, depth], colour, turn = 0.42, lean = 0, dome = 0, cover, name, labels = [] }: Trunk,
-) {
-  const across: Point = [cos(turn), -sin(turn) * 0.36];
-  const back: Point = [-sin(turn), -cos(turn) * 0.36];
-  const lid: Surface = (u, v) => [
-    across[0] * width * u + back[0] * depth * v,
-    across[1] * width * u + back[1] * depth * v - height - dome * sin(v * PI),
-  ];
-  const sunny = b.lit(colour, 0.42);
-  b.at(...at, 1, lean, () => {
-    b.shadow(move([lid(-0.04, 0), lid(1.08, 0), lid(1.08, 1), lid(-0.04, 1)], 3, height + 11), 0.55);
-    b.paint(patch(lid), sunny, { flow: -0.15 });
-    if (dome)
-      times(7, (i) =>
-        b.paint(patch(lid, 0, 0.6 - i * 0.1, 1, 0.1), i % 3 === 1 ? '#ecb868' : b.lit(colour, 0.6 - i * 0.07), {
-          flow: -0.15,
-          edge: 0.5,
-        }),
-      );
-    for (const u of [0.14, 0.8]) b.flat(patch(lid, u, 0, 0.06, dome ? 0.7 : 1), b.lit(STRAP, 0.35));
-    if (dome)
-      b.paint(
-        times(16, (_, v) => lid(0, v)),
-        b.lit(colour, -0.3),
-      );
-    b.skewed([back[0] * depth, back[1] * depth], [-back[0], -back[1]], [0, 1], () => {
-      trunkSide(b, depth, height, colour, cover);
-      metalRod(b, arc(depth / 2, -height * 0.55, 17, 13, 0, PI), 4);
-      b.shadow(rect(0, -height, depth, height), 0.42);
+  set.box(at, [-x - 0.02, -y - 0.03, height * 0.76], [x + 0.02, y + 0.02, height * 0.76 + 0.06], BRASS, { edge: 0.5 });
+  set.box(at, [-0.11, -y - 0.07, height * 0.76 - 0.14], [0.11, -y, height * 0.76 + 0.14], BRASS);
+  for (const end of [-1, 1]) {
+    const strap = end * x * 0.66;
+    set.surface((u, w) => towards(at(end * x, 0, height), lid(end * x, u), w), [14, 1], colour);
+    set.surface((u, w) => lid(strap + (w - 0.5) * 0.18, u, 0.04), [14, 1], STRAP, { edge: 0.5 });
+    set.box(at, [strap - 0.09, -y - 0.05, 0], [strap + 0.09, -y, height], STRAP, { edge: 0.5 });
+    set.box(at, [strap - 0.12, -y - 0.07, height * 0.45], [strap + 0.12, -y, height * 0.45 + 0.14], BRASS, {
+      edge: 0.5,
     });
-    b.skewed([0, 0], across, [0, 1], () => {
-      trunkSide(b, width, height, colour, cover);
-      for (const u of [0.14, 0.8]) {
-        b.shadow(rect(width * u + 2, -height, width * 0.06, height));
-        b.paint(rect(width * u, -height, width * 0.06, height), STRAP, { flow: PI / 2, edge: 0.7 });
-        b.key(rect(width * u - 1, -height * 0.6, width * 0.06 + 2, 10), 2.2, METALS.brass(0.85));
-      }
-      b.solid(move(shape('-7 -6!,7 -6!,7 6,0 12,-7 6'), width / 2, -height * 0.8), METALS.brass);
-      b.dot(width / 2, 3 - height * 0.8, 1.8);
-      if (name)
-        write(b, name, width / 2, -height * 0.27, 23, {
-          font: 'sign',
-          align: 'centre',
-          fit: width * 0.54,
-          colour: CREAM,
-        });
-      labels.forEach((label, i) => {
-        const u = name ? nth([0.11, 0.9], i) : lerp(0.14, 0.88, (i + 0.5) / labels.length);
-        b.at(width * u, -height * 0.36 + b.jitter(4), Math.min(1.2, height / 62), b.jitter(0.35), () =>
-          LABELS[label](b),
-        );
-      });
-    });
-  });
+    set.tube((t) => at(end * (x + 0.06), 0.28 * cos(t * PI), height * 0.6 - 0.22 * sin(t * PI)), 0.08, STRAP);
+    for (const z of [0, height - 0.2])
+      set.box(at, [end * (x - 0.2), -y - 0.03, z], [end * (x + 0.03), 0.2 - y, z + 0.22], BRASS, { edge: 0.5 });
+  }
 }
 
-function hatBox(b: Brush, x: number, y: number, scale: number, lean: number, stripe: Colour) {
-  b.at(x, y, scale, lean, () => {
-    b.shadow(oval(5, 4, 42, 15), 0.5);
-    pot(b, '36 0,36 22,36 44', CREAM, {
-      decorate: ({ surface }) => times(7, (i) => b.fill(patch(surface, i / 7 + 0.03, 0, 0.075, 1), stripe)),
-    });
-    b.at(0, -38, 1, 0, () => pot(b, '38 0,38 5,38 11', stripe));
-    b.line('2 11,2 -37!,-2 -60', 3.4, '#242858');
-    for (const side of [-1, 1]) b.key(oval(side * 9, -54, 9, 4.5), 2.6, '#242858');
-  });
+function hatBox(at: Stance, stripe: Colour) {
+  set.turned(at, '0.55 0,0.55 0.3,0.55 0.7', ({ u }) => (fract(u * 14) < 0.5 ? stripe : CREAM));
+  set.turned(at, '0.58 0.6!,0.58 0.78!,0 0.8', ({ u }) => (fract(u * 2 + 0.3) < 0.05 ? NAVY : stripe));
 }
 
-function carpetBag(b: Brush, x: number, y: number, scale: number) {
-  b.at(x, y, scale, -0.05, () => {
-    const body = shape('-42 -62!,42 -62!,54 -30,54 -4,30 3,-30 3,-54 -4,-54 -30');
-    const form = b.form(body);
-    b.shadow(oval(8, 3, 62, 12), 0.55);
-    b.solid(ribbon('-20 -60,-16 -86,16 -86,20 -60', 6), LEATHER);
-    patterned(b, body, floral('#8c1c48', ['#fcb860', '#f88098', CREAM], 24, '#48a070'));
-    b.shade(body, (u, v) => 0.1 - form.tone(u, v) * 0.6);
-    b.key(body);
-    metalRod(b, segment(-44, -62, 44, -62), 6);
-    b.solid('-7 -66!,7 -66!,7 -40,0 -35,-7 -40', LEATHER);
-    b.solid(oval(0, -45, 4), METALS.brass);
-  });
+const ringAbout = (at: Stance, radius: number, z: number) => (t: number) =>
+  at(radius * cos(t * TAU), radius * sin(t * TAU), z);
+/** For a thing fixed to the starboard side of something aboard, with z pointing outboard. */
+const abeam =
+  (x: number, y: number, z: number): Stance =>
+  (u, v, out) =>
+    SHIP(x + u, y - out, z + v);
+/** The same on a bulkhead that faces the bow. */
+const facingForward =
+  (x: number, y: number, z: number): Stance =>
+  (u, v, out) =>
+    SHIP(x + out, y + u, z + v);
+
+function porthole(at: Stance) {
+  set.tube(ringAbout(at, 0.6, 0.08), 0.2, BRASS, { gloss: 0.7, edge: 0.6 });
+  set.turned(at, '0.6 0.08,0.3 0.14,0 0.16', '#2888b8', { gloss: 0.9, edge: 0 });
 }
 
-function specimenJar(b: Brush, x: number, y: number, scale: number, specimen: () => void) {
-  b.at(x, y, scale, 0, () => {
-    b.shadow(oval(5, 2, 23, 8), 0.4);
-    b.fill('-18 0,-19 -38,-13 -50!,13 -50!,19 -38,18 0,0 5', '#d0f8e4', 0.85);
-    specimen();
-    glass(b, '18 0,19 4!,19 36,14 46!,15 52', { density: 0.08, tint: '#70d8c8' });
-    b.solid('-14 -50!,-16 -60!,0 -63,16 -60!,14 -50!,0 -47', '#dca060');
-  });
+function lifebelt(at: Stance) {
+  set.tube(ringAbout(at, 0.95, 0.25), 0.5, ({ u }) => (fract(u * 4) < 0.4 ? RED : CREAM), { edge: 0.7 });
 }
 
-/** A japanned bath with a high back and claw feet, packed with what goes with it. Its base is at 0, 0. */
-function hipBath(b: Brush) {
-  const rim = shape('-92 -66,-70 -88,-20 -96,16 -114,44 -152,78 -164,100 -142,94 -104,66 -70,20 -52,-50 -48');
-  const japan = ramp('#0c3440 #146858 #30a070 #88d898 #f0fcd0');
-  const clawFoot = (x: number, y: number, side: number) =>
-    b.at(x, y, side, 0, () => b.solid('-9 -12,8 -14,10 0,17 8,16 17,5 17,1 4', METALS.brass));
-  b.paint(
-    '-92 -66!,-80 -28,-62 0!,-4 12,54 -2!,78 -50,96 -112!,0 -80',
-    (x, y) => japan(0.78 - abs(x + 36 - y * 0.16) / 190 + 0.06 * sin(x / 7)),
-    { flow: (x) => PI / 2 + x / 200, vary: 0.07 },
+function guardRail(course: (t: number) => Spot, stanchions: number) {
+  for (const z of [1, 2]) set.tube((t) => plus(course(t), [0, 0, z]), 0.09, CREAM, { edge: 0.3 });
+  set.tube((t) => plus(course(t), [0, 0, 3]), 0.22, TEAK, { edge: 0.6 });
+  times(stanchions, (_, t) => set.tube([course(t), plus(course(t), [0, 0, 3])], 0.14, CREAM, { edge: 0.4 }));
+}
+
+/** How far her side has drawn in towards the bow or the stern. */
+const taper = (x: number) => 10 * (max(0, x + 4) / 28) ** 2.4 + 10 * (max(0, -x - 66) / 30) ** 3;
+
+function plating({ u, spot }: Touch): Colour {
+  const [x, z] = [u * 120, spot[2]];
+  const [strake, butt] = [fract(z / 1.6), fract(x / 6 + floor(z / 1.6) / 2)];
+  const paint = z < 1.3 ? RED : z > DECK - 0.7 ? CREAM : abs(z - DECK + 1.05) < 0.08 ? BRASS : NAVY;
+  const rivet = step(0.07, 0.04, hypot((fract(x * 2.4) - 0.5) / 2.4, (strake - 0.14) * 1.6));
+  const rust = step(0.45, 0.9, noise(x * 1.6, z * 0.16));
+  const waterLight = step(0.13, 0.02, abs(noise(x * 0.5, z * 1.1 + 0.4 * noise(x * 1.3, z)))) * step(6, 0.5, z);
+  const plate = mix(
+    mix(paint, '#88a0c8', 0.5 * rivet + 0.35 * step(0.05, 0.02, min(strake, butt * 3))),
+    '#b05830',
+    rust * 0.4,
   );
-  b.line('-82 -40,-48 -30,20 -33,62 -48,84 -72', 2.6, '#fce090');
-  times(8, (_, t) => b.line(arc(-64 + t * 116, -31 - 12 * (t - 0.35) ** 2 - 6 * t * t, 8, 11, 0, PI), 1.8, '#fce090'));
-  metalRod(b, '-62 0,-4 12,54 -2', 4.5);
-  clawFoot(-56, 2, -1);
-  clawFoot(48, 2, 1);
-  const hollow = b.form(rim, { from: 0.9 });
-  b.paint(rim, (x, y) => ENAMEL(0.6 + 0.4 * hollow.tone(x, y) - 0.4 * near(-10, -54, 70, 22)(x, y)), {
-    flow: hollow.flow,
-    vary: 0.05,
-  });
-  metalRod(b, [...rim, nth(rim, 0), nth(rim, 1)], 8, ENAMEL);
-  b.clipOut('-92 -68!,-50 -52,20 -56,66 -74!,66 0!,-92 0!', () => {
-    b.at(-28, -48, 1, -0.4, () => {
-      times(9, (i) => b.flick(3, -88 + i * 3.4, 0, 17, 3.4, CREAM));
-      b.solid('-3 0!,-3 -52,-7 -62,-7 -88,0 -94,7 -88,7 -62,3 -52,3 0!', LEATHER);
-    });
-    b.solid(b.blob(-2, -66, 23, 19, 0.2, 14), '#e8a850');
-    for (const pore of b.scatter(oval(-2, -66, 19, 15), 4.4)) b.dot(...pore, b.random(0.5, 1.5), '#b06828');
-  });
-  cloth(
-    b,
-    loft('26 -60,44 -66,60 -74', '24 -8,42 -16,62 -16'),
-    stripes([
-      [CREAM, 6],
-      ['#e04038', 4],
-    ]),
-    { folds: 2, fringe: 6 },
-  );
+  return mix(plate, '#58f0d8', 0.6 * waterLight + 0.12 * step(6, 1, z));
 }
 
-function handrail(b: Brush, side: number) {
-  const top = (u: number): Point => [GANGWAY(u, side)[0], GANGWAY(u, side)[1] - lerp(62, 82, u)];
-  times(5, (_, u) => {
-    metalRod(b, [GANGWAY(u, side), top(u)], 4.5, ENAMEL);
-    if (u < 1) rope(b, [top(u), [top(u + 0.125)[0], top(u + 0.125)[1] + 10], top(u + 0.25)], 4, '#f0cc88');
-    b.solid(oval(...top(u), 5.5), METALS.brass);
-  });
+/** A japanned hip bath, upside down, with its high back hanging behind whoever is under it. */
+function hipBath(at: Stance) {
+  const shell = (turn: number, down: number): Spot => {
+    const back = step(0.3, 1, cos(turn * TAU));
+    const flare = 0.6 + 0.36 * sin((down * PI) / 2) ** 0.6;
+    const squared = (side: number) => Math.sign(side) * abs(side) ** 0.75;
+    return at(
+      flare * 1.8 * squared(cos(turn * TAU)) + 0.4 * back * down ** 2,
+      flare * 0.9 * squared(sin(turn * TAU)),
+      -down * (1.25 + 0.75 * back),
+    );
+  };
+  const japanned = ({ u, w }: Touch) => {
+    const gilt = min(abs(w - 0.8), abs(w - 0.14), abs(w - 0.76 + 0.14 * abs(sin(u * PI * 14))));
+    return mix('#20a070', BRASS, step(0.024, 0.012, gilt));
+  };
+  set.surface(shell, [56, 14], japanned, { gloss: 0.7 });
+  set.surface((u, w) => towards(shell(u, 0), at(0, 0, 0.1), w * 0.99), [56, 2], '#38b880');
+  set.tube((t) => shell(t, 1), 0.2, CREAM, { gloss: 0.6 });
+  const plug = plus(shell(0.58, 1), [0.1, 0, -0.85]);
+  set.tube([shell(0.58, 1), plug], (t) => 0.06 + 0.03 * sin(t * 40), BRASS, { edge: 0.6 });
+  set.turned(stance(plug), '0 0,0.1 0!,0.15 0.16!,0 0.18', STRAP);
+  const towel = (u: number, w: number) =>
+    plus(shell(0.77 + w * 0.07, min(1, u * 1.5)), [0, -0.14 + 0.04 * sin(w * 12), 0.04 - max(0, u * 1.5 - 1)]);
+  set.surface(towel, [18, 10], ({ u }) => (u > 0.6 && fract(u * 9) < 0.45 ? RED : CREAM));
+  times(4, (i) =>
+    set.tube((t) => plus(shell(0.69, 1.1 - t * 0.26), [i * 0.09, -0.1 - 0.08 * sin(t * PI), 0]), 0.1, '#f0b890', {
+      edge: 0.5,
+    }),
+  );
+  for (const [x, y] of points('-1 -1,1 -1,-1 1,1 1')) {
+    set.tube(
+      (t) => at(x * (0.8 + 0.26 * t * t), y * (0.34 + 0.1 * t * t), t * 0.4 - 0.08),
+      (t) => 0.3 - 0.17 * t,
+      BRASS,
+      { gloss: 0.8 },
+    );
+    set.turned(stance(at(x * 1.06, y * 0.44, 0.24)), '0 0,0.13 0.1,0.1 0.2,0 0.24', BRASS, { gloss: 0.8 });
+  }
 }
 
 function ticket(b: Brush, x: number, y: number, angle: number) {
@@ -298,321 +294,336 @@ function ticket(b: Brush, x: number, y: number, angle: number) {
 }
 
 export default scene(
-  { colour: '#fff0b0', shade: '#34308c', ink: '#18142e', from: -1.9 },
+  { colour: '#fff0b0', shade: '#40388c', ink: '#18142e', from: -2.4 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 560), ramp('#1458b8 #2090d4 #60ccd8 #d0f0d0 #fff4c0'), { sun: [70, 50], wind: -0.3 });
-      sun(b, 70, 50, 30, { colour: '#fffce0' });
-      const heat = ramp('#6c98d0 #a8cce4 #f0f0dc #fffcec');
-      cumulus(b, 70, 470, 330, 170, heat);
-      cumulus(b, 690, 230, 380, 200, heat);
-      cumulus(b, 290, 270, 220, 110, heat);
-      cumulus(b, 10, 286, 170, 84, heat);
-    },
-    sea: (b) => calm(b, rect(-8, 520, 784, 170), ramp('#0c4478 #108ca4 #48d0c0 #e0fce0')),
-    steamer(b) {
-      const { funnel } = steamer(
+      const cloud = ramp('#6890d0 #a0c0e8 #f0ecdc #fffcec');
+      sky(b, rect(-8, -8, 784, 320), ramp('#1458b8 #2090d4 #60ccd8 #e0f8d8'), { sun: [-20, 10], wind: -0.2 });
+      heapedCloud(
         b,
-        view({ eye: [44, -38, 3.5], target: [14, -10, 3.5], at: [480, 540], scale: 23, stretch: 1.08 }),
-        { smoke: false, derrick: 20 },
+        [
+          [640, 170, 80],
+          [740, 220, 70],
+          [560, 240, 60],
+          [670, 270, 56],
+        ],
+        cloud,
       );
-      const soot = ramp('#38305c #6c5484 #a8809c #e8bca8');
-      b.clipOut(rect(340, 14, 104, 90), () =>
-        smoke(
-          b,
-          [
-            [funnel.x + 10, funnel.y - 30],
-            [500, 6],
-            [620, 16],
-            [790, 34],
-          ],
-          84,
-          soot,
-        ),
+      heapedCloud(
+        b,
+        [
+          [210, 170, 54],
+          [130, 214, 44],
+          [270, 220, 46],
+          [30, 230, 40],
+        ],
+        cloud,
       );
-      b.shade(rect(400, 84, 28, 110), (x) => (x - 400) / 70, { flow: PI / 2 });
-      b.cut(segment(360, 88, 360, 270), 9, '#fca060', 0.8);
-      for (const level of [112, 150])
-        for (const rivet of arc(393, level + 10, 48, 11, PI + 0.2, TAU - 0.9, 10)) b.dot(...rivet, 1.5, '#781c28');
+      smoke(b, '344 44,384 14,470 14,560 2,660 0', 70, ramp('#484070 #7c6c9c #b8a0b4 #f8dcc0'));
     },
-    weathering(b) {
-      const plates = poly('130 500,420 446,776 384,776 600,130 570');
-      const ripple = (x: number, y: number) =>
-        step(0.1, 0.03, abs(noise(x, y + x * 0.1 + 6 * noise(x, y, 22), 60, 20)));
-      b.wash(plates, (x, y) => fade('#48d8d0', step(450, 600, y) * (0.14 + 0.55 * ripple(x, y))), 0.5);
-      b.shade(poly('130 372,596 228,596 290,130 410'), (x, y) => 0.5 * step(56, 0, y - 412 + x * 0.31), {
-        flow: -0.3,
-        colour: '#7058c0',
+    haven(b) {
+      calm(b, rect(-8, 298, 784, 260), HARBOUR);
+      b.clip(rect(-8, 100, 330, 330), () =>
+        village(b, view({ at: [70, 356], scale: 1.05, yaw: 12, pitch: 5, distance: 700, stretch: 1.4 }), {}),
+      );
+    },
+    berth() {
+      const water = ({ spot: [east, north], x, y, sun }: Touch) => {
+        const ripple = noise(east + 0.4 * noise(east, north, 0.9), north, 1.3, 0.42);
+        const own = HARBOUR(0.36 + sun * 0.16 + 0.14 * ripple + 0.3 * step(0.09, 0.02, abs(ripple - 0.3)));
+        return mix(own, set.mirrored(x + ripple * 9, y + ripple * 5) ?? own, 0.5 * step(0, -0.15, ripple));
+      };
+      set.surface((u, w) => SHIP(lerp(-120, 16, w), lerp(PIER_EDGE, 10, u), 0), [4, 20], water, {
+        kind: 'water',
+        edge: 0,
       });
-      b.shade(poly('573 82,686 142,686 268,596 228,573 222'), 0.75, { flow: PI / 2 });
-      b.shade(
-        poly('444 144,573 82,573 222,444 264'),
-        (x, y) => 0.6 * step(130, 82, y + (x - 573) * 0.48) + 0.6 * near(580, 210, 50)(x, y),
-        { flow: PI / 2 },
-      );
-      const halyard = '566 -8,680 70,776 110';
-      b.line(halyard, 1.4);
-      times(6, (i, t) =>
-        b.at(...along(halyard, 0.1 + t * 0.8), 1, 0.5 - t * 0.16, () => {
-          const flag = cloth(b, loft('-14 0,14 0', '-6 34,22 32'), nth(['#e03828', CREAM, '#2050b0'], i), { folds: 1 });
-          b.fill(
-            i % 2 ? patch(flag, 0.28, 0.28, 0.44, 0.44) : patch(flag, 0, 0.35, 1, 0.3),
-            nth([CREAM, '#2050b0', CREAM], i),
-          );
-        }),
-      );
-    },
-    cargoNet(b) {
-      const hook: Point = [166, 96];
-      rope(b, segment(176, -8, ...hook), 5, '#d8a860');
-      for (const x of [96, 220]) rope(b, [hook, [x, 220]], 2.4, '#a87840');
-      trunk(b, { at: [106, 296], size: [132, 66, 62], colour: '#d84830', lean: 0.2, labels: ['pyramids', 'cabin'] });
-      trunk(b, { at: [108, 224], size: [90, 46, 46], colour: '#7c48a0', lean: -0.12, labels: ['sunrise'] });
-      hatBox(b, 212, 222, 0.72, 0.3, '#209068');
-      const sling = loft('76 196,150 232,252 200', '80 284,150 326,240 302');
-      net(b, sling, 5, 3, { colour: '#e8bc70', width: 1.7 });
-      times(4, (_, u) => rope(b, [hook, sling(u, 0)], 3, '#f0cc88'));
-      b.solid(oval(168, 72, 11, 16), LEATHER);
-      metalRod(b, arc(166, 96, 7, 9, -1.4, 3.6), 4, METALS.iron);
-    },
-    gulls(b) {
-      flyingBird(b, 'gull', 254, 62, -116, { pose: 'up', rotation: 0.2 });
-      flyingBird(b, 'gull', 40, 170, 60, { pose: 'glide' });
-      flyingBird(b, 'gull', 500, 56, 62, { pose: 'glide' });
     },
     pier(b) {
-      const berth = poly('-8 560,300 586,776 606,776 680,-8 640');
-      calm(b, berth, ramp('#0c2858 #0c6c8c #28b8b0 #b0f8d8'));
-      b.carve(berth, {
-        gap: 5,
-        length: 40,
-        colour: (_, y) => (y < 606 ? '#a82830' : '#142050'),
-        width: (x, y) => 0.5 + 0.6 * noise(x, y, 30, 6),
-      });
-      b.carve(berth, { gap: 9, length: 18, colour: '#e0fce8', width: 0.2 });
-      flagstones(b, plane('-120 596,860 664,1300 990,-420 990'), 19, 15, PIER_STONE);
-      flagstones(b, plane('-20 598,800 654,800 672,-20 612'), 16, 1, ROCKS.sandstone);
-      b.shade(poly('246 680,330 624,776 650,776 800,420 790,350 716'), 0.7, { flow: 0 });
-      b.shade(shape('-20 680,150 676,190 712,120 740,-20 744'), 0.55, { flow: 0 });
-    },
-    gangway(b) {
-      handrail(b, 0);
-      planks(b, GANGWAY, 4, '#f0c078');
-      times(17, (_, t) => b.flat(patch(GANGWAY, t * 0.98, 0.04, 0.012, 0.92), '#a05c2c', 0.6));
-    },
-    major: (b) =>
-      figure(
-        b,
-        { ...CAST.knapp, build: { ...CAST.knapp.build, girth: 1.5 }, hands: { left: '#fffcf0', right: '#fffcf0' } },
-        {
-          at: [640, 410],
-          size: 262,
-          pose: 'hold-up',
-          facing: -42,
-          leftFoot: [660, 402],
-          rightFoot: [616, 420],
-          rightHand: { to: [566, 204], grip: 'point' },
-          expression: 'stern',
-        },
-      ),
-    missWintle: (b) =>
-      figure(b, CAST.wintle, {
-        at: [486, 498],
-        size: 256,
-        pose: 'point',
-        facing: -55,
-        leftFoot: [520, 482],
-        rightFoot: [450, 514],
-        wind: 0.8,
-        adjust: { lean: 10 },
-        head: { nod: 8 },
-      }),
-    mrStroud: (b) =>
-      figure(b, CAST.stroud, {
-        at: [326, 590],
-        size: 266,
-        pose: 'walk',
-        facing: -52,
-        head: { nod: 14 },
-        wind: 0.4,
-        carry: 'right',
-        expression: 'intent',
-      }),
-    nearRail(b) {
-      const [head, foot] = [GANGWAY(0, 1), GANGWAY(1, 1)];
-      wood(b, [head, foot, [foot[0] + 14, foot[1] + 8], [head[0] + 14, head[1] + 12]], '#c87034', { angle: -0.54 });
-      handrail(b, 1);
-    },
-    watchers(b) {
-      const peering = { size: 215, facing: 50, shadow: false } as const;
-      figure(b, CAST.erland, {
-        ...peering,
-        at: [40, 640],
-        pose: 'lean-on-rail',
-        expression: 'worried',
-        head: { nod: -14 },
-      });
-      figure(b, CAST.ida, { ...peering, at: [100, 640], pose: 'look-out', adjust: { lean: 24 }, head: { nod: -20 } });
-      figure(b, CAST.jess, {
-        ...peering,
-        at: [92, 680],
-        pose: 'lean-on-rail',
-        adjust: { lean: 40 },
-        expression: 'laugh',
-        head: { nod: -20, turn: -10 },
-        leftHand: [140, 584],
-        rightHand: [116, 588],
-      });
-      cask(b, 26, 694, 104, { colour: '#b87038' });
-      cask(b, 110, 698, 104);
-      cask(b, 58, 594, 98, { colour: '#389088' });
-      figure(b, VARIANTS.mossieInSpectacles, {
-        ...peering,
-        at: [36, 816],
-        size: 260,
-        facing: 30,
-        pose: 'hands-clasped',
-        head: { nod: -12 },
-        carry: false,
-      });
-      cask(b, 36, 822, 116, { colour: '#c85838' });
-    },
-    smallestBoy: (b) =>
-      figure(
-        b,
-        { ...islander(3, 'boy'), top: { cloth: CREAM, neck: 'collar', braces: '#b82c30' } },
-        { at: [186, 712], size: 220, pose: 'talk', facing: 80, head: { nod: -28 }, expression: 'talk' },
-      ),
-    parasol(b) {
-      b.at(548, 640, 1, -0.12, () => {
-        metalRod(b, '0 -60,0 -104,-4 -118,-16 -118,-20 -106', 5, LEATHER);
-        times(4, (i) =>
-          b.solid(
-            poly([
-              [0, 30],
-              [i * 7 - 15, -82],
-              [i * 7 - 11, -90],
-              [i * 7 - 7, -82],
-            ]),
-            i % 2 ? CREAM : '#f07830',
-          ),
-        );
-      });
-    },
-    farLuggage(b) {
-      trunk(b, {
-        at: [640, 760],
-        size: [170, 100, 80],
-        colour: '#6c3c94',
-        cover: 'slats',
-        labels: ['sunrise', 'cabin'],
-      });
-      trunk(b, {
-        at: [452, 770],
-        size: [176, 84, 84],
-        colour: '#e88c28',
-        turn: 0.35,
-        labels: ['hydro', 'peaks', 'pyramids'],
-      });
-      trunk(b, {
-        at: [640, 660],
-        size: [160, 76, 80],
-        colour: '#f0dcb0',
-        cover: 'stripes',
-        lean: 0.05,
-        labels: ['pyramids', 'cabin'],
-      });
-      trunk(b, { at: [500, 676], size: [124, 56, 64], colour: '#14acb0', lean: -0.04, name: 'WINTLE' });
-      trunk(b, {
-        at: [672, 572],
-        size: [112, 54, 60],
-        colour: '#389048',
-        dome: 16,
-        lean: -0.06,
-        labels: ['sunrise', 'hydro'],
-      });
-      hatBox(b, 594, 594, 0.85, -0.1, '#e04868');
-      standingGull(b, 716, 486, -62);
-    },
-    jars(b) {
-      specimenJar(b, 508, 610, 0.8, () => dulse(b, 0, -2, 34, -PI / 2, LEATHER));
-      specimenJar(b, 448, 676, 0.95, () => shell(b, 'starfish', 0, -22, 15));
-    },
-    nearLuggage(b) {
-      trunk(b, { at: [484, 866], size: [130, 66, 70], colour: '#e0b060', cover: 'wicker', labels: ['cabin'] });
-      trunk(b, {
-        at: [556, 968],
-        size: [250, 116, 120],
-        colour: '#c42c2c',
-        dome: 34,
-        cover: 'slats',
-        name: 'MAJ. KNAPP',
-        labels: ['sunrise', 'peaks'],
-      });
-      const rug = tartan([
-        ['#185848', 14],
-        ['#20285c', 10],
-        ['#e8c870', 2],
-        ['#20285c', 10],
-        ['#d84030', 3],
-      ]);
-      cloth(b, loft('664 776,700 768,756 764', '690 868,730 852,780 862'), rug, { folds: 3, fringe: 8 });
-      specimenJar(b, 560, 808, 1.05, () => dulse(b, 0, -2, 34, -PI / 2));
-      carpetBag(b, 490, 956, 0.95);
-    },
-    hipBath(b) {
-      const porter = {
-        ...CAST.lowrie,
-        legs: { kind: 'trousers', cloth: '#30407c', hem: 0.6, stockings: '#d84838' },
-      } as const;
-      b.shade(oval(366, 932, 88, 19), 0.7, { flow: 0 });
-      b.clipOut(rect(240, 600, 260, 226), () =>
-        figure(b, porter, {
-          at: [352, 936],
-          size: 196,
-          pose: 'walk',
-          facing: -85,
-          shadow: false,
-          carry: false,
-          leftHand: [350, 740],
-          rightHand: [330, 740],
-          leftFoot: [394, 930],
-          rightFoot: [312, 936],
-        }),
+      const setts = ({ u, w }: Touch) => coursed(u * 30, w * 160, [1.3, 0.8], PIER_STONE);
+      set.surface((u, w) => SHIP(20 - w * 160, PIER_EDGE - 0.5 - (1 - u) * 30, PIER), [20, 80], setts, { edge: 0 });
+      times(40, (i) =>
+        set.box(
+          SHIP,
+          [12 - i * 2.6, PIER_EDGE - 1, 0],
+          [14.54 - i * 2.6, PIER_EDGE, PIER + 0.1],
+          PIER_STONE(b.random(0.7, 1)),
+          { edge: 0.6 },
+        ),
       );
-      b.at(356, 828, 1, -0.1, () => hipBath(b));
-      b.detail('hip-bath', rect(250, 652, 200, 292));
+      for (const x of [1.5, -16, -36]) {
+        const bollard = stance(SHIP(x, PIER_EDGE - 0.6, PIER));
+        set.turned(bollard, '0.5 0,0.36 0.3,0.34 0.9,0.52 1.15,0.36 1.4,0 1.46', '#384468', { gloss: 0.5 });
+        for (const z of [0.5, 0.68]) set.tube(ringAbout(bollard, 0.42, z), 0.18, '#e8c080');
+        set.tube(
+          (t) =>
+            plus(towards(bollard(0, 0, 0.6), SHIP(x + 11, taper(x + 11), DECK - 0.6), t), [0, 0, -1.2 * sin(t * PI)]),
+          0.17,
+          ({ u, w }) => (fract(u * 50 + w) < 0.3 ? TEAK : '#f0d090'),
+        );
+      }
+    },
+    hull() {
+      const side = (x: number, z: number) => SHIP(x, taper(x) + 0.8 * (1 - z / DECK) ** 2, z);
+      const farSide = (x: number) => SHIP(x, 20 - taper(x), DECK);
+      set.surface((u, w) => side(lerp(-96, 24, u), w * DECK), [90, 8], plating);
+      set.surface(
+        (u, w) => towards(side(lerp(-96, 24, u), DECK), farSide(lerp(-96, 24, u)), w),
+        [90, 2],
+        ({ w }) => mix('#f0c888', STRAP, 0.6 * step(0.75, 1, fract(w * 30))),
+      );
+      times(15, (i) => porthole(abeam(0.1 - i * 4.6, 0.1, 4.7)));
+      guardRail((t) => side(lerp(-90, -1.8, t), DECK), 26);
+      guardRail((t) => side(lerp(1.8, 20, t), DECK), 6);
+      guardRail((t) => farSide(lerp(-30, 20, t)), 14);
+    },
+    nameBoard(b) {
+      const lettered = transfer(b, [360, 50], (board) => {
+        board.fill(rect(0, 0, 360, 50), NAVY);
+        write(board, 'GOOD INTENT', 180, 39, 38, { font: 'sign', align: 'centre', fit: 330, colour: BRASS });
+      });
+      set.panel(
+        SHIP(-17.8, 7.5, BOAT_DECK + 1.2),
+        SHIP(-17.8, 16, BOAT_DECK + 1.2),
+        SHIP(-17.8, 7.5, BOAT_DECK + 2.6),
+        lettered,
+      );
+    },
+    deckhouse() {
+      set.box(SHIP, [-66, 3.4, DECK], [-19, 16.6, BOAT_DECK], ({ spot }) => (spot[2] < DECK + 0.7 ? TEAK : CREAM));
+      set.box(SHIP, [-67, 2.2, BOAT_DECK], [-17.8, 17.8, BOAT_DECK + 0.4], TEAK);
+      times(10, (i) => {
+        const x = -22 - i * 4.4;
+        if (i % 4 === 1) set.box(SHIP, [x - 1.2, 3.3, DECK + 0.4], [x + 1.2, 3.4, DECK + 6.5], grained(TEAK));
+        porthole(abeam(x, 3.3, DECK + 4.9));
+      });
+      for (const y of [5.6, 10, 14.4]) porthole(facingForward(-19, y, DECK + 4.9));
+      lifebelt(abeam(-14, 0, DECK + 1.7));
+      lifebelt(facingForward(-18, 5, BOAT_DECK + 2));
+      guardRail((t) => SHIP(lerp(-67, -18, t), 2.4, BOAT_DECK + 0.4), 14);
+      guardRail((t) => SHIP(-18, lerp(2.4, 17.6, t), BOAT_DECK + 0.4), 6);
+      const glazed = ({ u, w }: Touch) => {
+        const frame = max(abs(fract(u * 3) - 0.5) / 0.4, abs(w - 0.68) / 0.21);
+        if (frame < 0.86) return mix('#184880', '#a0e8f0', step(0.2, 0.9, sin(u * 26 + w * 16)) * 0.7);
+        return frame < 1 ? CREAM : mix(TEAK, STRAP, step(0.75, 1, fract(u * 15)));
+      };
+      set.box(SHIP, [-31, 5.5, BOAT_DECK], [-22, 14.5, BOAT_DECK + 7.2], glazed);
+      set.box(SHIP, [-31.7, 4.8, BOAT_DECK + 7.2], [-21.3, 15.2, BOAT_DECK + 7.7], CREAM);
+      const lifeboat = berthed(
+        { length: 14, beam: 4.4, freeboard: 1.8, colour: CREAM, trim: TEAK },
+        { at: SHIP(-54, 1.6, BOAT_DECK + 2), course: -60 },
+        set,
+      );
+      planking(set, lifeboat);
+    },
+    funnel() {
+      const foot = stance(SHIP(-40, 9, BOAT_DECK));
+      set.turned(foot, '3.2 0,3.2 8,3.2 16', ({ w }) => (w > 0.775 ? NAVY : RED), { gloss: 0.3 });
+      for (const z of [4.4, 8.4, 12.4])
+        set.tube(ringAbout(foot, 3.22, z), 0.16, z > 11 ? BRASS : '#a82828', { edge: 0.3 });
+      set.tube([foot(1, -3.5, 0), foot(1, -3.5, 12)], 0.35, BRASS, { edge: 0.5 });
+      for (const x of [-35, -45]) {
+        const cowl = (t: number) =>
+          SHIP(x + 1 * step(0.55, 1.2, t), 4.4 - 1.8 * step(0.55, 1.2, t), BOAT_DECK + 5.4 * sin((t * PI) / 2));
+        set.tube(
+          cowl,
+          (t) => 1.1 + 1.2 * step(0.5, 1, t),
+          ({ u }) => (u > 0.981 ? mix(RED, '#301028', step(0.981, 0.993, u)) : CREAM),
+          { edge: 0.7 },
+        );
+      }
+    },
+    rigging(b) {
+      for (const [x, height] of [
+        [-9, 44],
+        [-76, 42],
+      ] as const) {
+        set.tube([SHIP(x, 10, DECK), SHIP(x - 1, 10, height)], (t) => 1 - t * 0.5, grained('#e8a040'));
+      }
+      for (const y of [-2, 0, 2]) set.tube([SHIP(-76 + y, 0.5, DECK), SHIP(-77, 10, 38)], 0.12, NAVY, { edge: 0 });
+      const halyard = (t: number) =>
+        plus(towards(SHIP(-9.4, 10, 23.5), SHIP(-77, 10, 41), t), [
+          -5 * sin(t * PI),
+          -1.5 * sin(t * PI),
+          -1.6 * sin(t * PI),
+        ]);
+      set.tube(halyard, 0.07, NAVY, { edge: 0 });
+      times(22, (i) => {
+        const [field, charge] = nth(
+          [
+            [RED, CREAM],
+            [CREAM, '#2058c8'],
+            ['#2058c8', CREAM],
+            [CREAM, RED],
+            ['#18a070', CREAM],
+          ] as const,
+          i,
+        );
+        const phase = b.random(TAU);
+        const flag = (u: number, w: number) =>
+          plus(halyard((i + 0.2 + w * 0.7) / 22), [
+            u * 0.5 + 0.14 * u * sin(u * 6 + phase),
+            0.2 * sin(w * 5 + phase) * u,
+            -u * 1.7,
+          ]);
+        set.surface(flag, [8, 6], ({ u, w }) => (max(abs(u - 0.5), i % 2 ? abs(w - 0.5) : 0) < 0.2 ? charge : field), {
+          sheer: 1,
+          edge: 0.5,
+        });
+      });
+    },
+    gangway() {
+      const battened = (touch: Touch) =>
+        mix(grained('#f0c078')(touch), STRAP, 0.7 * step(0.76, 0.82, fract(touch.u * 16)));
+      set.panel(onGangway(0, -1.4), onGangway(1, -1.4), onGangway(0, 1.4), battened);
+      for (const side of [-1.4, 1.4]) {
+        set.box((t, y, z) => onGangway(t, side + y, z), [0, -0.08, -0.45], [1, 0.08, 0.1], grained(TEAK));
+        set.tube((t) => onGangway(t, side, 2.6 - 0.3 * abs(sin(t * 3 * PI))), 0.1, '#f8dca0', { edge: 0.6 });
+        times(4, (_, t) => {
+          set.tube([onGangway(t, side), onGangway(t, side, 2.6)], 0.12, CREAM, { edge: 0.7 });
+          set.turned(stance(onGangway(t, side, 2.55)), '0 0,0.14 0.1,0.12 0.22,0 0.28', BRASS, { gloss: 0.8 });
+        });
+      }
+    },
+    crane(b) {
+      const [post, iron] = [
+        stance(onPier(14, 560)),
+        (touch: Touch) =>
+          mix(
+            '#208070',
+            '#c86028',
+            0.7 * step(0.2, 0.8, noise(touch.x, touch.y, 16, 60) + 0.3 * noise(touch.x, touch.y, 3)),
+          ),
+      ];
+      const peak = post(5.4, -3, 19.8);
+      set.turned(post, '1.1 0,0.6 1,0.45 5,0.36 11!,0.55 11.3,0 11.8', iron);
+      set.tube([post(0.3, 0, 5), peak], (t) => 0.45 + 0.25 * sin(t * PI), iron);
+      set.tube([post(0, 0, 11.3), peak], 0.12, NAVY);
+      for (const [hub, radius] of [
+        [post(0.3, -0.8, 6.6), 1.3],
+        [plus(peak, [0, -0.4, 0]), 0.6],
+      ] as const) {
+        const rim = ringAbout((x, y) => plus(hub, [x, 0, y]), radius, 0);
+        set.tube(rim, 0.22, RED);
+        times(6, (i) => set.tube([hub, rim(i / 6)], 0.13, RED, { edge: 0.5 }));
+      }
+      const hook = plus(peak, [0.55, -0.4, -1.6]);
+      const load = stance(plus(hook, [0, 0, -3.9]), 2, 0.85);
+      set.tube([plus(peak, [0.55, -0.4, 0]), hook], 0.12, NAVY);
+      set.turned(stance(hook), '0 0,0.26 0.25,0.2 0.6,0 0.7', TEAK);
+      trunk(b, load, { size: [3.9, 2, 1.7], colour: '#e87828', labels: ['pyramids', 'cabin', 'peaks'] });
+      trunk(b, stance(load(0, 0, 1.75), 14, 0.85), {
+        size: [2.3, 1.4, 1],
+        colour: '#8848b0',
+        dome: 0.3,
+        labels: ['sunrise'],
+      });
+      for (const [x, y] of points('-1.7 -1.1,1.7 -1.1,-1.7 1.1,1.7 1.1')) {
+        set.tube([hook, load(x, y, 1.75)], 0.09, '#f0d090', { edge: 0.6 });
+        set.tube([load(x, y, -0.05), load(x, y, 1.75)], 0.09, '#f0d090', { edge: 0.6 });
+      }
+    },
+    barrels() {
+      for (const [x, y, staves] of [
+        [104, 536, '#c88040'],
+        [156, 530, '#389088'],
+        [96, 644, '#c85838'],
+        [160, 622, '#d89850'],
+        [20, 668, '#d89850'],
+        [104, 866, '#2c9890'],
+        [196, 850, '#c87838'],
+      ] as const)
+        hoopedCask(set, stance(onPier(x, y), x, y > 800 ? 2.45 : 2.7), staves, '#383050');
+    },
+    luggage(b) {
+      const piled = (x: number, y: number, up: number, turn: number) => stance(plus(onPier(x, y), [0, 0, up]), turn);
+      trunk(b, piled(520, 796, 0, -14), { size: [3, 1.5, 1.3], colour: '#8040a8', labels: ['sunrise', 'hydro'] });
+      trunk(b, piled(510, 796, 1.35, 10), { size: [2.2, 1.2, 0.85], colour: '#14b0b8', name: 'WINTLE' });
+      trunk(b, piled(600, 950, 0, -6), { size: [2.9, 1.4, 1.4], colour: '#208858', labels: ['pyramids', 'peaks'] });
+      trunk(b, piled(770, 990, 0, -24), {
+        size: [2.4, 1.5, 1.3],
+        colour: '#d83430',
+        dome: 0.5,
+        labels: ['cabin', 'sunrise'],
+      });
+      trunk(b, stance(SHIP(-3, 5.6, DECK), -20), {
+        size: [3, 1.8, 1.6],
+        colour: '#d83430',
+        dome: 0.5,
+        labels: ['cabin'],
+      });
+      hatBox(piled(748, 960, 1.6, 0), '#e04868');
+      trunk(b, stance(SHIP(-12, 4.6, DECK), -4), {
+        size: [4.2, 2, 2],
+        colour: '#2868c0',
+        labels: ['peaks', 'sunrise'],
+      });
+      trunk(b, stance(SHIP(-12, 4.6, DECK + 2), -16), {
+        size: [3, 1.6, 1.4],
+        colour: '#8848b0',
+        dome: 0.4,
+        labels: ['hydro'],
+      });
+    },
+    bath() {
+      hipBath((x, y, z) => plus(PORTER, [x - y * 0.15 + z * 0.06, y + x * 0.15, 4 + z - x * 0.06], 0.86));
+      bodyShadow(set, PORTER, 3.6);
+    },
+    harbour(b) {
+      for (const { spot, person } of [...PASSENGERS, ...FAR_WATCHERS, ...NEAR_WATCHERS, SMALLEST_BOY])
+        bodyShadow(set, spot, person.build.height * 5.3);
+      set.paint(b);
+    },
+    people(b) {
+      for (const player of [...FAR_WATCHERS, ...PASSENGERS, SMALLEST_BOY, ...NEAR_WATCHERS])
+        enter(b, set, player, { rim: '#fff4c0' });
+    },
+    smithsEldest(b) {
+      const [x, y] = QUAYSIDE.point(...PORTER);
+      const person = {
+        ...islander(5, 'boy'),
+        build: { height: 0.86, frame: 'man' },
+        legs: { kind: 'trousers', cloth: '#30407c', hem: 0.6, stockings: RED },
+      } as const;
+      const handsUp = { leftHand: [x, y - 240], rightHand: [x - 10, y - 240] } as const;
+      b.clip(rect(x - 90, y - 150, 180, 190), () =>
+        set.inset(b, plus(PORTER, [0, -0.3, 0]), rect(x - 90, y - 160, 180, 110), () =>
+          figure(b, person, { at: [x - 12, y], size: 262, pose: 'walk', facing: -78, above: 20, ...handsUp }),
+        ),
+      );
+      b.detail('hip-bath', rect(x - 118, y - 268, 250, 282));
     },
     purser(b) {
-      figure(b, CAST.tibbet, {
-        at: [84, 1010],
-        size: 350,
-        pose: 'work-at-bench',
-        facing: 40,
-        expression: 'smile',
-        head: { nod: -14 },
-        rightHand: [108, 836],
-        leftHand: [176, 818],
-        inFront: 'arms',
-        between() {
-          trunk(b, { at: [70, 1010], size: [180, 60, 90], colour: '#288060', turn: 0.2 });
-          b.detail('dispatch-case', dispatchCase(b, 148, 888, 136));
-          for (const x of [146, 194])
-            times(5, (i) => b.at(x + b.jitter(2), 846 - i * 2.6, [1.2, 0.45], 0, () => ticket(b, 0, 0, b.jitter(0.3))));
-          for (const angle of [-1.4, -0.9, -0.4]) ticket(b, ...polar(178, 818, angle, 13), angle);
+      const fanOfTickets = ({ rightHand }: Anchors) =>
+        [-2.4, -1.9, -1.4].forEach((angle) =>
+          b.at(...polar(...rightHand, angle, 11), 0.8, 0, () => ticket(b, 0, 0, angle)),
+        );
+      enter(
+        b,
+        set,
+        {
+          person: CAST.tibbet,
+          spot: onPier(690, 880),
+          pose: 'read',
+          facing: -48,
+          head: { nod: -8 },
+          between: fanOfTickets,
         },
-      });
+        { rim: '#fff4c0' },
+      );
+      b.shadow(poly('540 872,640 872,676 852,580 850'), 0.5);
+      b.detail('dispatch-case', dispatchCase(b, 590, 834, 104, { shadow: false }));
+      for (const [x, y] of points('522 868,662 880,462 930,244 930'))
+        b.at(x, y, [0.9, 0.6], 0, () => ticket(b, 0, 0, b.jitter(1)));
     },
-    litter(b) {
-      for (const [x, y] of points('262 918,274 946,428 916')) ticket(b, x, y, b.jitter(1));
-      coil(b, 176, 756, 32);
-      luggageLabel(b, 626, 690, 44);
+    shadedCorners(b) {
+      const onTheGangway = near(400, 440, 560, 520);
+      b.relight((x, y) => min(1.06, 0.5 + 0.8 * onTheGangway(x, y)), { dark: '#5848a8' });
     },
-    noon(b) {
-      const [onGangway, onPier] = [near(430, 300, 460, 340), near(330, 800, 330, 200)];
-      b.relight((x, y) => 0.56 + 0.64 * max(onGangway(x, y), onPier(x, y)), {
-        dark: mix(b.light.shade, '#c060a0', 0.3),
-      });
+    gulls(b) {
+      flyingBird(b, 'gull', 20, 160, 44, { pose: 'glide' });
+      flyingBird(b, 'gull', 738, 34, -48, { pose: 'glide' });
+      standingGull(b, 560, 114, -26);
+      flyingBird(b, 'gull', 48, 84, 96, { pose: 'up', rotation: 0.2 });
     },
   },
 );
