@@ -1,169 +1,230 @@
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
-import { figure, type FigureOptions } from '../figure/figure';
-import type { Person } from '../figure/person';
+import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { near, rings, type Field } from '../medium/fields';
-import { exp, lerp, max, PI, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { near } from '../medium/fields';
+import { abs, cos, exp, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  arc,
-  curve,
-  heading,
-  oval,
-  patch,
-  plane,
-  points,
-  polar,
-  poly,
-  rect,
-  ribbon,
-  segment,
-  shape,
-  SHEET,
-  type Point,
-} from '../medium/shapes';
+import { arc, oval, plane, points, rect, segment, shape, type Point } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
+import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';
-import { basket } from '../motifs/gear';
 import { lantern } from '../motifs/lamps';
-import { write } from '../motifs/lettering';
-import { flagstones, stonework } from '../motifs/masonry';
+import { stonework } from '../motifs/masonry';
+import { rope } from '../motifs/rope';
 import { calm } from '../motifs/sea';
-import { glint, sky } from '../motifs/sky';
-import { GRASSES, METALS } from '../motifs/tones';
+import { sky } from '../motifs/sky';
+import { METALS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
-import { glass, lathe, metalRod, turnedMetal } from '../motifs/turned';
-import { planks, wood } from '../motifs/wood';
-import { oilCask } from '../places/indoors/oil-cask';
-import { luggageLabel } from '../places/indoors/records';
-import { duster } from '../places/indoors/station-things';
+import { wood } from '../motifs/wood';
+import { crest } from '../places/indoors/station-things';
+import { view, type Spot } from '../places/view';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { grained } from '../props/diorama-boat';
+import {
+  bodyShadow,
+  coursed,
+  enter,
+  hoopedCask,
+  sunInTheAir,
+  transfer,
+  type Player,
+  type Transfer,
+} from '../props/diorama-dressing';
+import { GLOVED_MAJOR } from '../props/gloved-major';
 
 const COPPER = ramp('#300c24 #7c2420 #c85024 #f48c44 #fcc888 #fff8e0');
 const KID = ramp('#8c88c0 #dcd8e4 #fffcf0 #fffff8');
 const SANDSTONE = ramp('#381c40 #7c3848 #b86050 #e09868 #f8d098');
-const TIMBER = '#b06c34';
+const FLAGS = ramp('#382848 #58608c #8890a8 #e0b484 #f8d8a0 #fff0c0');
+const DUSTER = ramp('#884418 #d88c10 #fcc818 #ffe860 #fff8b0');
+const [TIMBER, COBALT, TAR, TEAL] = ['#c07c3c', '#2468e0', '#181830', '#24a090'];
 
-const DOORWAY = poly('14 716,14 282,150 302,150 660');
-const BENCH = plane('-30 868,800 770,860 980,-60 1010');
-const EYE_LEVEL = 470;
-/** The rack runs away to the left, so a cask's size depends on how far across it lies. */
-const caskSize = (x: number) => 40 + x * 0.136;
-const tierLevel = (x: number, tier: number) => EYE_LEVEL + (1.85 - tier * 1.09) * caskSize(x);
-const BAYS = [222, 297, 383, 481, 594];
+/** In feet from the viewer, who is on the loft stair. The door is in the north gable. */
+const [EAST_WALL, GABLE, EAVES] = [14, 25.3, 11.6];
+const DOOR = { left: 3.9, right: 8.7, head: 8 };
+const CASKS_TO_A_RANK = 8;
+const STORE = view({ eye: [0, 0, 8.4], target: [5.3, 8.5, 8.4], at: [400, 264], scale: 80 });
+const FLOOR = stance([0, 0, 0]);
+const SUN: Spot = [-1, 0.5, 0.72];
 
-/** How fully a place lies in the shaft of sun from the door. */
-const sunbeam: Field = (x, y) => step(-8, 8, y - 250 - x * 0.42) * step(20, -20, y - 690 - x * 0.62) * step(10, 150, x);
+/** The sun comes in by two windows in the west wall, which is out of the picture. */
+function windowLight([x, y, z]: Spot): number {
+  const [north, up] = [y + SUN[1] * x, z + SUN[2] * x];
+  const pane = (middle: number, half: number, sill: number, head: number) =>
+    step(half + 0.1, half - 0.1, abs(north - middle)) *
+    step(sill - 0.1, sill + 0.1, up) *
+    step(head + 0.1, head - 0.1, up);
+  const bars = step(0.02, 0.05, abs(fract(north / 2.3) - 0.5));
+  return max(pane(12.4, 5, 0.9, 10), pane(19.8, 5.8, 11.2, 20.2), pane(25, 3.6, 2.6, 9)) * lerp(0.3, 1, bars);
+}
 
-/** A haystack measure, 100 high before scaling, which mirrors the door on one flank and the casks on the other. */
-function measure(b: Brush, x: number, y: number, height: number, capacity: string) {
-  b.shadow(
-    [
-      [x - height * 0.2, y + height * 0.1],
-      [x + height * 0.2, y - height * 0.08],
-      [x + height * 0.95, y + height * 0.08],
-      [x + height * 0.7, y + height * 0.24],
-    ],
-    0.5,
+const heart = near(380, 560, 520, 520);
+const set = new Diorama(STORE, {
+  sun: SUN,
+  skylight: '#7478b8',
+  bounce: '#b8786c',
+  sunlight: '#f0b850',
+  focus: [8, 14, 4],
+  reach: 16,
+  opening: windowLight,
+  air: (colour, { x, y }) => mix(colour, '#20184c', 0.4 * step(0.7, 0.1, heart(x, y))),
+});
+
+const MAJOR: Player = {
+  person: GLOVED_MAJOR,
+  spot: STORE.ground(322, 812),
+  pose: 'stand',
+  carry: false,
+  facing: -40,
+  adjust: { lean: -4, leftFoot: { at: [8, 0, 0], splay: 24 }, rightFoot: { at: [-8, 0, 2], splay: 24 } },
+  above: 6,
+  head: { nod: -4, turn: -14 },
+  expression: 'stern',
+  rightHand: { to: [212, 580], grip: 'grip', elbow: [0.3, -1, 0] },
+};
+const LOWRIE: Player = {
+  person: CAST.lowrie,
+  spot: STORE.ground(72, 846),
+  pose: 'hands-behind',
+  facing: 62,
+  above: 8,
+  size: 350,
+  head: { nod: -8 },
+  expression: 'worried',
+  adjust: {
+    lean: -4,
+    leftHand: { at: [11.5, 43, 0], grip: 'flat' },
+    rightHand: { at: [-11.5, 43, 0], grip: 'flat' },
+    leftFoot: { at: [3, 0, 0], splay: 25 },
+    rightFoot: { at: [-3, 0, 0], splay: 25 },
+  },
+};
+const JESS: Player = {
+  person: CAST.jess,
+  spot: [7.6, GABLE - 1.2, 0],
+  pose: 'think',
+  facing: 35,
+  expression: 'worried',
+};
+
+/** Polished metal, which mirrors the windows on one flank and the casks on the other. */
+const polished =
+  (tones: Ramp) =>
+  ({ normal, spot }: Touch): Colour => {
+    const dents = 0.045 * noise((spot[0] - spot[1]) * 9, spot[2] * 12);
+    const round = STORE.direction(normal)[0] / (hypot(normal[0], normal[1]) + 0.05) + dents;
+    const band = (middle: number, width: number) => exp(-(((round - middle) / width) ** 4));
+    const metal = tones(
+      0.54 + 0.4 * band(-0.6, 0.14) + 0.18 * band(-0.25, 0.06) - 0.26 * band(0.14, 0.18) + 0.14 * normal[2],
+    );
+    return mix(metal, '#78a8ff', 0.55 * band(0.66, 0.1));
+  };
+const SHINING = { gloss: 0.8 };
+
+/** A haystack measure one unit high. */
+function measure(at: Stance) {
+  const copper = polished(COPPER);
+  set.turned(
+    at,
+    '0.36 0,0.35 0.05!,0.37 0.18,0.37 0.32!,0.31 0.48,0.19 0.66,0.14 0.76!,0.16 0.86,0.23 1',
+    (touch) => (touch.front ? copper(touch) : COPPER(touch.w * 3 - 2.5)),
+    SHINING,
   );
-  b.at(x, y, height / 100, 0, () => {
-    const { outline, surface, across, mouth } = lathe('36 0,35 5!,37 18,37 32!,31 48,19 66,14 76!,16 86,23 100', 0.24);
-    const sheen = (u: number, v: number) => {
-      const round = across(u, v) + 0.035 * noise(u, v, 5);
-      const band = (middle: number, width: number) => exp(-(((round - middle) / width) ** 4));
-      const metal = COPPER(
-        0.48 -
-          0.14 * round +
-          0.42 * band(-0.52, 0.15) +
-          0.16 * band(-0.16, 0.07) -
-          0.26 * band(0.36, 0.22) -
-          0.25 * band(-0.97, 0.08) +
-          0.08 * step(-22, -30, v),
-      );
-      return mix(metal, '#4878d8', 0.6 * band(0.78, 0.1));
-    };
-    metalRod(b, '16 -86,34 -92,50 -80,50 -58,36 -36', 6, COPPER);
-    b.wash(outline, sheen, 0.5);
-    b.clip(outline, () => {
-      for (const [u, v] of b.scatter(outline, 4.2, 3.4)) b.fill(oval(u, v, 1.7, 1.2), sheen(u + b.jitter(5), v), 0.6);
+  for (const [radius, z] of points('0.36 0.02,0.37 0.32,0.145 0.76,0.23 1'))
+    set.tube((t) => at(radius * cos(t * TAU), radius * sin(t * TAU), z), 0.035, METALS.brass(0.8), {
+      ...SHINING,
+      edge: 0.5,
     });
-    b.key(outline, b.hairline, COPPER(0));
-    for (const v of [0.02, 0.3, 0.76])
-      metalRod(
-        b,
-        times(24, (_, u) => surface(u, v)),
-        2.4,
-        v > 0.5 ? METALS.brass : COPPER,
-      );
-    times(11, (_, t) => b.flat(oval(...surface(0.1 + t * 0.8, 0.075), 1), COPPER(0.85), 0.3));
-    b.fill(mouth, (u) => COPPER(0.22 + u / 90));
-    metalRod(b, '-28 -101,-14 -95,8 -95,23 -100,8 -105,-14 -105,-28 -101', 2.2, COPPER);
-    b.solid(oval(0, -10, 15, 7), METALS.brass, { depth: 2 });
-    write(b, capacity, 0, -7.4, 7.5, { font: 'sign', align: 'centre', fit: 24, colour: COPPER(0) });
-    glint(b, -17, -38, 9, '#fffce8');
-  });
-}
-
-function funnel(b: Brush, x: number, y: number, size: number, tones: Ramp) {
-  b.at(x, y, size / 100, b.jitter(0.08), () => {
-    b.shadow(poly('10 6,56 104,-28 108'), 0.4);
-    metalRod(b, arc(0, 0, 7, 7, 0, TAU), 2.4, METALS.tin);
-    b.at(0, 104, 1, 0, () => turnedMetal(b, '42 0,42 10!,24 34,8 56!,4 98', tones));
-  });
-}
-
-/** A roll of flat wick with a blue thread, seen from its end. */
-function wickRoll(b: Brush, x: number, y: number, radius: number) {
-  b.solid(oval(x + radius * 0.3, y - radius * 0.08, radius), '#d8c098');
-  b.paint(oval(x, y, radius), '#fcf0d0', { flow: rings(x, y) });
-  b.line(
-    times(120, (_, t) => polar(x, y, t * 28, radius * t * 0.96)),
-    1.2,
-    '#4060a8',
+  set.tube(
+    (t) => at(lerp(0.16, 0.35, t) + 0.27 * sin(t * PI), 0, lerp(0.85, 0.36, t) + 0.14 * sin(t * PI)),
+    0.065,
+    copper,
+    SHINING,
   );
 }
 
-/** The glove from its wrist, pointing right, with the forefinger black to the second joint. */
+function funnel(at: Stance, tones: Ramp) {
+  set.turned(at, '0.42 0,0.42 0.1!,0.24 0.34,0.08 0.56!,0.04 1', polished(tones), SHINING);
+}
+
+function oilCan(at: Stance) {
+  const brass = polished(METALS.brass);
+  set.turned(at, '0.32 0,0.3 0.06!,0.25 0.66!,0.1 0.8,0.08 0.92!,0 0.94', brass, SHINING);
+  set.tube([at(0.24, 0, 0.16), at(0.66, 0, 0.95)], (t) => lerp(0.12, 0.05, t), brass, SHINING);
+  set.tube((t) => at(-0.26 - 0.24 * sin(t * PI), 0, 0.4 + 0.22 * cos(t * PI)), 0.06, brass);
+}
+
+/** A roll of flat wick with a blue thread. */
+function wickRoll(at: Stance) {
+  set.turned(at, '0.5 0,0.5 0.2,0.5 0.4', ({ w }) => (abs(w - 0.5) < 0.08 ? COBALT : '#fff4d8'));
+  set.turned(at, '0.5 0.4,0.25 0.4,0 0.4', ({ u, w }) => mix('#fff4d8', '#7868a0', step(0.6, 0.9, fract(w * 5 + u))));
+}
+
+function caskHead(b: Brush, bung: 'tarred' | 'new'): Transfer {
+  return transfer(b, [120, 120], (head) => {
+    times(5, (i) =>
+      wood(head, rect(i * 24, -2, 24, 124), head.lit(COBALT, head.jitter(0.12)), { angle: PI / 2, knots: 0 }),
+    );
+    crest(head, 60, 45, 68);
+    if (bung === 'tarred') head.fill(head.blob(60, 99, 15, 16), TAR);
+  });
+}
+
+/** A cask on its side, with the middle of its head at `spot` and facing west. */
+function rackedCask(spot: Spot, head: Transfer, bung: Colour) {
+  const at: Stance = (x, y, z) => plus(spot, [1 - z, -x, y], 2.75);
+  hoopedCask(set, at, COBALT, TAR, head);
+  set.tube([at(0, -0.19, 0.97), at(0, -0.19, 1.02)], 0.44, bung, { gloss: 0.2 });
+  for (const side of [-1, 1])
+    set.box(stance(plus(spot, [0.3, side * 0.72, -1.05])), [0, -0.14, 0], [0.4, 0.14, 0.3], grained(TIMBER));
+}
+
+const frontPlace = (file: number): Spot => [9.4, 8 + file * 2.25, 1.55];
+const rearPlace = (file: number): Spot => [10.7, 8.2 + file * 2.25, 5];
+const NEW_BUNGS = [2, 3];
+
+/** Timber that runs north, along the ranks. */
+function rail(x: number, z: number, [width, height]: Point, colour: Colour) {
+  set.box((run, across, up) => [x + across, run, z + up], [4, 0, -height], [GABLE, width, 0], grained(colour, z));
+}
+
+function dusterLine(b: Brush, from: Spot, to: Spot, count: number) {
+  const line = (t: number) => plus(towards(from, to, t), [0, 0, -0.8 * sin(t * PI)]);
+  set.tube(line, 0.04, '#f0d8a8', { edge: 0.4 });
+  times(count, (i) => {
+    const [phase, drop, sag] = [b.random(TAU), b.random(1, 1.25), b.random(0.04, 0.14)];
+    const gathered = (i * 3 + count) % 7 === 0 ? 0.9 : b.random(0.25);
+    const top = (across: number) => line((i + 0.02 + across * 0.96) / count);
+    const fold = (down: number, across: number) => sin(across * 10 + phase + down * 2) * (0.3 + down);
+    const hanging = (down: number, across: number) =>
+      plus(top(lerp(across, 0.5, lerp(gathered, 0.2, down))), [
+        0.3 * down * down * (0.6 + sin(phase)),
+        0.11 * fold(down, across),
+        -down * drop - (sag + gathered * down * 0.4) * sin(across * PI),
+      ]);
+    const hemmed = ({ u, w, x }: Touch) => {
+      const hem = step(0.022, 0.012, abs(max(abs(u - 0.5), abs(w - 0.5)) - 0.43)) * step(-0.5, 0, sin((u + w) * 70));
+      return mix(DUSTER(0.76 - x / 2200 - u * 0.14 + 0.22 * fold(u, w + 0.12) + 0.1 * sin(phase)), '#d03020', hem);
+    };
+    set.surface(hanging, [10, 20], hemmed, { kind: 'window' });
+    for (const corner of [0.04 + gathered / 2, 0.96 - gathered / 2])
+      set.tube([plus(top(corner), [0, -0.06, 0.12]), plus(top(corner), [0, -0.06, -0.16])], 0.07, '#f8e0b0');
+  });
+}
+
+/** A fist from the back, with the forefinger up and black to the second joint. */
 function glove(b: Brush) {
-  const hand = shape('0 -10!,14 -15,30 -16,48 -16,64 -15,68 -10,63 -6,38 -5!,38 12,26 17,10 14,0 10!');
-  b.solid('-14 -16!,3 -10!,3 10!,-14 17!,-17 0', KID);
-  b.solid(hand, KID, { vary: 0.04 });
-  b.clip(hand, () => b.wash(hand, (x, y) => fade('#14101c', step(42, 49, x + 3 * noise(x, y, 3))), 0.5));
-  times(3, (i) => b.solid(oval(36 - i * 2.5, -1 + i * 7, 9, 4), KID, { edge: 0.8, vary: 0.04 }));
-  b.solid('10 -8,22 -9,36 -5,38 0,32 2,20 0,10 2', KID, { edge: 0.7, vary: 0.04 });
-  b.solid(oval(-4, 5, 2.4), METALS.brass, { edge: 0.5 });
-}
-
-/** A figure rimmed and gilded on the side towards the door, and in shadow on the other. */
-function sunlit(b: Brush, person: Person, options: FigureOptions) {
-  b.recolour(
-    () => '#ffe8a0',
-    () => b.at(-2.6, -1, 1, 0, () => figure(b, person, { ...options, shadow: false })),
-  );
-  const anchors = figure(b, person, options);
-  const [x, y] = anchors.chest;
-  const body = rect(x - 130, y - 50, 270, 380);
-  const fold: Field = (u, v) =>
-    (person.shawl ? 1 : 0) *
-    Math.cos(Math.atan2(u - x + 20, v - y + 110) * 15) *
-    step(y - 40, y + 30, v) *
-    step(y + 80, y + 60, v);
-  b.onto(
-    () => figure(b, person, { ...options, shadow: false }),
-    () => {
-      b.shine(body, (u, v) => step(x + 10, x - 90, u) * (0.55 + 0.3 * fold(u, v)), '#ffac80');
-      b.shade(body, (u, v) => step(y - 50, y, v) * (0.42 * step(x - 20, x + 70, u) - 0.24 * fold(u, v)), { flow: 1.4 });
-    },
-  );
-  return anchors;
-}
-
-function peats(b: Brush, heap: string) {
-  for (const [x, y] of b.scatter(heap, 16, 9))
-    b.at(x, y, 1, b.jitter(0.5), () => b.solid(rect(-12, -5, 24, 11), b.pick(['#6c3c28', '#94582c'])));
+  const finger = shape('-11 -4,-12 -22,-11 -37,-7 -40,-3 -37,-2 -22,-1 -4');
+  b.solid('-7 10!,9 8!,15 22!,4 27,-8 25!', KID, { vary: 0.03 });
+  b.solid(finger, KID, { vary: 0.03 });
+  b.wash(finger, (x, y) => fade('#14101c', step(-20, -25, y + 2 * noise(x, y, 3))), 0.5);
+  b.solid('-12 -10,0 -13,13 -8,13 4,8 13,-6 14,-13 4', KID, { vary: 0.03 });
+  times(3, (i) => b.solid(oval(1 + i * 5.4, -8 + i * 1.6, 3.2, 7.5), KID, { edge: 0.7, vary: 0.03 }));
+  b.solid('-14 4,-13 -4,-4 -5,3 -2,2 3,-5 3,-7 9', KID, { edge: 0.7, vary: 0.03 });
+  b.solid(oval(3, 18, 2), METALS.brass, { edge: 0.5 });
 }
 
 function mouse(b: Brush) {
@@ -185,227 +246,176 @@ function mouse(b: Brush) {
 }
 
 export default scene(
-  { colour: '#ffe098', shade: '#282878', ink: '#14122c', from: -2.9 },
+  { colour: '#ffe8a8', shade: '#382c78', ink: '#14122c', from: -2.6 },
   {
-    gable(b) {
-      stonework(b, plane('160 -8,776 -8,776 650,160 650'), 11, 22, SANDSTONE);
-      b.shade(rect(160, -8, 620, 660), (x) => 1.15 * step(720, 640, x));
-    },
-    floor: (b) =>
-      flagstones(b, plane('60 626,776 660,1100 900,-260 900'), 12, 8, ramp('#383060 #74608c #b8949c #ecc8a0')),
-    rack(b) {
-      times(7, (tier) => {
-        const under = (x: number, drop: number): Point => [x, tierLevel(x, tier) + caskSize(x) * drop];
-        BAYS.forEach((x, bay) => {
-          const [y, size] = [tierLevel(x, tier), caskSize(x)];
-          const isNew = tier === 4 && (bay === 1 || bay === 2);
-          b.solid(oval(x + size * 0.1, y, size * 0.52), '#1c3480');
-          oilCask(b, x, y, size, { racked: true, angle: isNew ? 0 : b.jitter(0.4), bung: isNew ? 'new' : 'tarred' });
-          b.shade(oval(x, y, size / 2), (u, v) => (isNew ? 0 : 0.2 * noise(x, y, 9)) + (u - x - (v - y) * 0.4) / size, {
-            flow: rings(x, y),
-          });
-        });
-        wood(b, [under(176, 0.47), under(680, 0.47), under(680, 0.59), under(176, 0.59)], TIMBER, {
-          angle: heading([under(176, 0), under(680, 0)], 0.5),
-        });
-      });
-    },
-    doorWall(b) {
-      stonework(b, plane('-30 -80,180 20,180 644,-30 740'), 4, 19, SANDSTONE);
-      wood(b, rect(172, 0, 14, 648), TIMBER, { angle: PI / 2 });
-      wood(b, poly('-8 232,166 258,166 268,-8 245'), '#dc9c50');
-      for (const [x, y, scale] of [
-        [24, 236, 0.62],
-        [84, 245, 0.54],
-        [136, 253, 0.46],
-      ] as const)
-        b.at(x, y, scale, 0, () => {
-          metalRod(b, '22 -16,42 -50,56 -88', 7);
-          metalRod(b, arc(-26, -44, 16, 22, 1.4, 4.9), 5);
-          turnedMetal(b, '30 0,29 6!,24 66!,10 80,8 92');
-        });
-      b.key(DOORWAY, 22);
-      b.key(DOORWAY, 18, '#d03828');
-    },
     yard(b) {
-      b.clip(DOORWAY, () => {
-        sky(b, rect(0, 260, 160, 180), ramp('#2890e0 #68c8e8 #d8f4e0'));
-        cumulus(b, 70, 424, 150, 60, KID);
-        calm(b, rect(0, 430, 160, 60), ramp('#1878a8 #38c0c0 #e0fce0'));
-        turf(b, rect(0, 484, 160, 240), (tone: number) => mix(GRASSES.spring(tone), '#fcf090', 0.35));
-        stonework(b, plane('0 474,160 474,160 506,0 506'), 6, 3, KID);
-        flyingBird(b, 'gull', 90, 336, 66, { pose: 'glide' });
-        presently(b, { at: [26, 540], size: 116, pose: 'stand', facing: 60 });
-        figure(b, CAST.jess, { at: [120, 662], size: 196, pose: 'think', facing: 50, expression: 'worried' });
-        peats(b, '10 700,20 640,56 630,90 680');
-      });
+      sky(b, rect(-8, 200, 260, 140), ramp('#48a8e8 #88d8f0 #fffce0'));
+      calm(b, rect(-8, 330, 260, 60), ramp('#1890c0 #58d0d0 #f0ffe8'));
+      turf(b, rect(-8, 388, 260, 190), ramp('#58a040 #b8dc58 #fff8a8'));
+      stonework(b, plane('-8 378,252 374,252 394,-8 400'), 11, 2, KID);
+      cumulus(b, 90, 326, 90, 34, KID);
+      boat(b, 186, 346, 24, { sail: '#d85828' });
+      flyingBird(b, 'gull', 150, 302, 40, { pose: 'glide' });
+      b.shadow(oval(110, 431, 62, 7), 0.3);
+      presently(b, { at: [134, 432], size: 84, facing: 50, cart: true });
     },
-    roof(b) {
-      for (const slope of [plane('-8 -8,420 -50,176 104,-8 70'), plane('776 -8,620 -30,680 190,776 170')]) {
-        planks(b, slope, 6, '#8c4c34');
-        for (const u of [0.3, 0.64, 1])
-          wood(b, ribbon([slope(u, 0), slope(u, 1)], 17), TIMBER, { angle: heading([slope(u, 0), slope(u, 1)], 0.5) });
-        wood(b, ribbon([slope(0, 1), slope(1.15, 1)], 18), TIMBER);
+    walls() {
+      const stone = ({ spot: [x, y, z] }: Touch) => coursed(x - y, z, [1.5, 0.75], SANDSTONE);
+      set.surface(
+        (u, w) => [lerp(-1, EAST_WALL, u), lerp(4, GABLE + 0.6, w), 0],
+        [8, 8],
+        ({ spot: [x, y] }) => coursed(x, y, [1.5, 1], FLAGS),
+      );
+      set.panel([EAST_WALL, 3, 0], [EAST_WALL, GABLE, 0], [EAST_WALL, 3, EAVES], stone);
+      for (const [left, right, foot] of [
+        [0, DOOR.left, 0],
+        [DOOR.left, DOOR.right, DOOR.head],
+        [DOOR.right, EAST_WALL, 0],
+      ] as const)
+        set.panel([left, GABLE, foot], [right, GABLE, foot], [left, GABLE, 18], stone, { edge: 0 });
+      for (const x of [DOOR.left - 0.35, DOOR.right])
+        set.box(FLOOR, [x, GABLE - 0.2, 0], [x + 0.35, GABLE + 0.5, DOOR.head], '#f04030');
+      set.box(
+        FLOOR,
+        [DOOR.left - 0.7, GABLE - 0.25, DOOR.head],
+        [DOOR.right + 0.7, GABLE, DOOR.head + 0.55],
+        '#f04030',
+      );
+      times(5, (i) =>
+        set.box(
+          stance([DOOR.left - 0.35, GABLE - 0.3, 0], 200),
+          [i * 0.6, 0, 0.1],
+          [i * 0.6 + 0.57, 0.15, DOOR.head],
+          '#f04030',
+        ),
+      );
+    },
+    roof() {
+      for (const side of [-1, 1]) {
+        const slope: Stance = (up, y, z) => [7 + side * (7 - up), y, EAVES + up * 0.75 + z];
+        const sarking = ({ u, w }: Touch) =>
+          mix(grained('#6c3840', floor(w * 9))({ u, w: fract(w * 9) }), TAR, 0.15 + 0.6 * step(0.85, 1, fract(w * 9)));
+        set.panel(slope(0, 6, 0), slope(0, GABLE, 0), slope(7, 6, 0), sarking, { kind: 'window' });
+        if (side > 0)
+          times(9, (i) => set.box(slope, [0, 6 + i * 2.35, -0.55], [7, 6.35 + i * 2.35, 0], grained(TIMBER, i)));
       }
+      rail(EAST_WALL - 0.4, EAVES, [0.4, 0.5], TIMBER);
+      set.box(FLOOR, [0, 22, EAVES], [EAST_WALL, 22.5, EAVES + 0.6], grained(TIMBER));
+      set.tube(
+        (t) => [6.3 + 0.9 * cos(t * TAU), GABLE - 0.25, 10 + 0.9 * sin(t * TAU)],
+        0.5,
+        ({ u }) => (fract(u * 4) < 0.4 ? '#f04030' : '#fff8e8'),
+      );
+    },
+    ranks(b) {
+      const [tarred, renewed] = [caskHead(b, 'tarred'), caskHead(b, 'new')];
+      rail(9.6, 0.5, [0.5, 0.5], TIMBER);
+      rail(10.85, 3.95, [3, 0.45], TIMBER);
+      times(CASKS_TO_A_RANK, (file) => {
+        const isNew = NEW_BUNGS.includes(file);
+        rackedCask(frontPlace(file), tarred, TAR);
+        rackedCask(rearPlace(file), isNew ? renewed : tarred, isNew ? '#fff8e4' : TAR);
+        set.box(stance([11, 9 + file * 2.25, 0]), [0, 0, 0], [0.3, 0.3, 3.5], TIMBER);
+      });
     },
     shelves(b) {
-      planks(b, (u, v) => [lerp(676, 780, v), lerp(190, 700, u)], 4, '#1c7c78');
-      for (const level of [320, 420]) {
-        b.shadow(rect(676, level, 100, 26));
-        wood(b, rect(668, level, 112, 11), '#dc9c50');
-      }
-      for (const x of [692, 724, 756])
-        b.at(x, 318, 1, 0, () => glass(b, '11 0,11 8!,15 24,10 46,8 60,8 90', { tint: '#d8fcf0', density: 0.4 }));
-      for (const [x, y] of points('736 400,696 400,716 366')) wickRoll(b, x, y, 20);
-      funnel(b, 742, 440, 84, METALS.tin);
-      funnel(b, 694, 438, 56, METALS.brass);
-      luggageLabel(b, 752, 328, 44);
+      const boards = ({ spot }: Touch) =>
+        mix(TEAL, TAR, 0.2 + 0.12 * noise(floor(spot[1] * 1.4) * 3, 0) + 0.5 * step(0.86, 1, fract(spot[1] * 1.4)));
+      set.panel([13.9, 4, 7], [13.9, 4, 10.6], [13.9, GABLE, 7], boards);
+      for (const z of [7, 8.9]) rail(12.7, z, [1.2, 0.2], '#e8ac60');
+      const onShelf = (y: number, z: number, size: number) => stance([13.1, y, z], 110, size);
+      times(5, (i) => oilCan(onShelf(9.6 + i * 1.45, 7, 1.55 - i * 0.07)));
+      times(8, (i) =>
+        wickRoll((x, y, z) =>
+          plus([13.2, 17.4 + (i % 5) * 0.95 + floor(i / 5) * 0.5, 7.45 + floor(i / 5) * 0.76], [-z, -x, y], 0.9),
+        ),
+      );
+      times(8, (i) =>
+        set.turned(
+          onShelf(9.2 + i * 0.72, 8.9, 1.6),
+          '0.13 0,0.13 0.08!,0.18 0.26,0.11 0.5,0.09 0.7,0.09 1',
+          polished(ramp('#207888 #78d8d0 #ffffff')),
+          SHINING,
+        ),
+      );
+      times(5, (i) => funnel(onShelf(16 + i * 1.6, 8.9, 1.7 - i * 0.1), b.pick([METALS.tin, COPPER, METALS.brass])));
     },
-    frontRank(b) {
-      b.shine(poly('14 716,150 660,776 790,776 900,150 900'), 0.7, '#ffb850');
-      b.line('300 738,776 840', 4, '#fffcf0', 0.9);
-      for (const [x, y, size] of [
-        [346, 672, 124],
-        [438, 684, 138],
-        [650, 712, 170],
+    parade() {
+      for (const [x, y, height] of [
+        [694, 944, 2.3],
+        [562, 926, 1.8],
+        [462, 910, 1.4],
+        [386, 897, 1.05],
+        [330, 887, 0.78],
+        [288, 880, 0.56],
       ] as const)
-        oilCask(b, x, y, size);
+        measure(stance(STORE.ground(x, y), -20, height));
+      for (const { spot } of [MAJOR, LOWRIE, JESS]) bodyShadow(set, spot);
     },
-    dusk(b) {
-      const [atDoor, onRack, onShelves] = [near(70, 470, 120, 300), near(400, 250, 260, 150), near(730, 360, 70, 200)];
-      b.relight(
-        (x, y) => 0.3 + max(0.86 * sunbeam(x, y), 0.8 * atDoor(x, y), 0.62 * onRack(x, y), 0.6 * onShelves(x, y)),
-        { dark: '#34308c' },
-      );
+    bench() {
+      const bench = stance(STORE.ground(30, 950, 2.4), -40);
+      times(3, (i) => set.box(bench, [-2, i * 0.55 - 0.9, -0.2], [1.7, i * 0.55 - 0.37, 0], grained(TEAL, i)));
+      oilCan(stance(bench(1.05, 0.05, 0), -30, 0.72));
+      wickRoll(stance(bench(-0.05, 0.3, 0), 0, 0.5));
+      const unrolled = (u: number, w: number) =>
+        bench(u * 0.7, 0.36 + 0.1 * sin(u * 6) - u * 0.8 + w * 0.14, 0.03 + 0.03 * sin(u * 14));
+      set.surface(unrolled, [30, 1], ({ w }) => (abs(w - 0.5) < 0.1 ? COBALT : '#fff4d8'));
     },
-    newBungs(b) {
-      for (const x of BAYS.slice(1, 3)) {
-        const y = tierLevel(x, 4) + caskSize(x) * 0.25;
-        b.flat(oval(x + 2, y + 2, 10), '#c09858');
-        b.paint(oval(x, y, 10), '#fff8e0', { flow: rings(x - 3, y), vary: 0.08 });
-        for (const ring of [3, 6.5]) b.cut(arc(x - 1, y, ring, ring, -2, 2.2), 1, '#d8b070');
-      }
-      b.detail('new-bungs', rect(254, 190, 178, 122));
-    },
-    sunbeam(b) {
-      const slant: Field = (x, y) => Math.atan2(y + 94, x + 820);
-      const rays: Field = (x, y) =>
-        sunbeam(x, y) * step(640, 60, x) * step(150, 166, x) * step(-0.5, 0.3, Math.cos((slant(x, y) - 0.42) * 70));
-      b.shine(
-        rect(180, 320, 490, 400),
-        (x, y) => 0.5 * sunbeam(x, y) * step(700, 600, y) * step(670, 600, x),
-        '#90d8ff',
-      );
-      b.wash(SHEET, (x, y) => fade('#ffe8a0', 0.6 * rays(x, y) ** 2));
-      b.carve(SHEET, {
-        flow: slant,
-        gap: 4.5,
-        length: 120,
-        colour: '#ffe080',
-        alpha: 0.9,
-        width: (x, y) => 0.6 * rays(x, y),
+    peats(b) {
+      const basket = stance(STORE.ground(128, 562), 0, 0.9);
+      const woven = ({ u, w }: Touch) =>
+        mix('#f8d080', '#884828', abs(sin(w * 9 * PI + floor(u * 22) * (PI / 2))) ** 4);
+      set.turned(basket, '0.6 0,0.85 0.6,0.95 1.3', woven);
+      set.tube((t) => basket(0.95 * cos(t * TAU), 0.95 * sin(t * TAU), 1.3), 0.16, '#e8b060');
+      times(20, (i) => {
+        const spot = basket(b.jitter(0.5), b.jitter(0.5), 1.1 + i * 0.035);
+        set.box(stance(spot, b.random(180)), [-0.36, -0.15, 0], [0.36, 0.15, 0.2], b.pick(['#40241c', '#7c4c2c']));
       });
-      for (const [x, y] of b.scatter(rect(150, 300, 500, 380), 30))
-        if (b.chance(0.5 * sunbeam(x, y))) b.dot(x, y, b.random(0.7, 1.7), '#fff4c8');
+    },
+    dippingRod() {
+      set.tube(
+        [
+          [8.5, 11.4, 0],
+          [10.8, 11.5, 4.2],
+        ],
+        0.11,
+        ({ u }) => (fract(u * 18) < 0.16 ? TAR : '#fce8b0'),
+        { edge: 0.7 },
+      );
     },
     dusters(b) {
-      for (const [course, count, size] of [
-        ['-8 110,200 132,480 132,776 96', 11, 50],
-        ['-8 -4,240 30,520 26,776 -8', 9, 68],
-      ] as const) {
-        const line = curve(course);
-        b.line(line, 2, '#f0d8a8');
-        times(count, (i) => {
-          const t = (i + 0.5 + b.jitter(0.1)) / count;
-          const [x, y] = along(line, t);
-          const hung = {
-            as: (i * i + count) % 7 === 1 || i === 6 ? 'hung' : 'pegged',
-            angle: heading(line, t) + b.jitter(0.1),
-            shadow: false,
-          } as const;
-          b.haze('#883838', b.random(0, 0.14) + 0.3 * step(200, 800, x), () =>
-            duster(b, x, y + size * 0.48, size, hung),
-          );
-        });
-      }
+      dusterLine(b, [0.8, 11.6, 12.1], [10.6, 6.6, 12.9], 9);
+      dusterLine(b, [1.4, 20, 12.2], [13.8, 8.8, 11.9], 11);
     },
-    peatBasket(b) {
-      b.shade(poly('140 786,190 756,330 790,260 830'), 0.6, { flow: 0.2 });
-      basket(b, 156, 780, 92, { handle: false });
-      peats(b, '118 738,134 712,164 700,194 728,160 744');
-    },
-    lowrie(b) {
-      sunlit(b, CAST.lowrie, {
-        at: [548, 790],
-        size: 384,
-        pose: 'hands-behind',
-        facing: -38,
-        carry: false,
-        shadow: false,
-        head: { nod: -14 },
-        expression: 'surprised',
-        adjust: {
-          lean: -5,
-          leftHand: { at: [11.5, 41, -1], grip: 'flat' },
-          rightHand: { at: [-11.5, 41, -1], grip: 'flat' },
-          leftFoot: { at: [3, 0, 0], splay: 25 },
-          rightFoot: { at: [-3, 0, 0], splay: 25 },
-        },
+    store: (b) => set.paint(b),
+    gableGear(b) {
+      b.haze('#583060', 0.15, () => {
+        times(5, (i) =>
+          rope(b, arc(288 + b.jitter(3), 252 + i * 2, 11 + i, 26 + i * 2, -PI / 2, PI * 1.5), 3.2, '#e8c080'),
+        );
+        b.line(segment(44, 176, 44, 196), 1.4);
+        lantern(b, 44, 256, 66, { lit: false, metal: METALS.brass });
       });
     },
+    jess: (b) => enter(b, set, JESS, { rim: '#fff4c0' }),
+    sunbeams(b) {
+      const shafts = (spot: Spot) =>
+        windowLight(spot) * step(-0.1, 0.5, noise((spot[2] + SUN[2] * spot[0]) * 0.9, 3)) * step(10, 2, spot[0]);
+      sunInTheAir(b, set, '#f8a040', (spot) => 0.85 * step(13, 9, spot[2]) * step(0.5, 3, spot[2]) * shafts(spot));
+      b.glow(140, 420, 190, '#ffc060', 0.2);
+    },
+    lowrie: (b) => enter(b, set, LOWRIE, { rim: '#ffe8a0' }),
     major(b) {
-      const major = {
-        ...CAST.knapp,
-        build: { ...CAST.knapp.build, girth: 1.55 },
-        hands: { left: KID(0.7), right: KID(0.7) },
-      };
-      b.shade(poly('216 806,270 778,560 800,480 860'), 0.8, { flow: 0.2 });
-      b.withLight({ from: -2.2, shade: '#882838' }, () => {
-        const { leftHand } = sunlit(b, major, {
-          at: [240, 800],
-          size: 450,
-          pose: 'point',
-          facing: 40,
-          adjust: { lean: -3 },
-          head: { nod: -4, turn: 10 },
-          leftHand: { to: [392, 470], grip: 'grip' },
-          expression: 'stern',
-        });
-        b.at(leftHand[0] - 14, leftHand[1] + 10, 1.1, -0.25, () => {
-          b.glow(54, -10, 50, '#b0e0ff', 1);
-          b.withLight({ shade: '#282878' }, () => glove(b));
-          b.detail('white-glove', rect(-20, -30, 96, 56));
-        });
-      });
+      enter(b, set, MAJOR, { rim: '#ffe8a0' });
+      b.at(208, 578, 0.84, -0.95, () => glove(b));
+      b.detail('white-glove', rect(158, 530, 90, 90));
     },
-    bench(b) {
-      planks(b, BENCH, 5, '#1c7870', { worn: 0.5 });
-      b.shade(patch(BENCH), (x, y) => 0.6 * step(900, 980, y - x * 0.05), { flow: -0.1 });
-      b.line([BENCH(0, 0), BENCH(1, 0)], 3, '#ffe8b0');
-    },
-    measures(b) {
-      for (const [x, y, height, capacity] of [
-        [684, 872, 286, '4 GAL'],
-        [508, 888, 204, '2 GAL'],
-        [372, 898, 150, '1 GAL'],
-        [266, 906, 110, 'QUART'],
-        [186, 912, 80, 'PINT'],
-        [126, 916, 58, 'GILL'],
-      ] as const)
-        measure(b, x, y, height, capacity);
-    },
-    lastInRank: (b) => b.at(74, 926, 0.8, 0, () => mouse(b)),
-    oddments(b) {
-      lantern(b, 36, 880, 140, { lit: false, metal: METALS.brass });
-      b.shadow(ribbon('614 955,564 945,514 959,454 945,404 957', 12));
-      b.paint(ribbon('610 950,560 940,510 954,450 940,400 952', 12), '#fcf0d0', { flow: 0 });
-      b.line('610 950,560 940,510 954,450 940,400 952', 1.4, '#4060a8');
-      wickRoll(b, 618, 930, 27);
-      b.at(110, 952, 1, -0.04, () => {
-        wood(b, rect(0, -6, 270, 12), '#f8dc98');
-        times(26, (i) => b.line(segment(8 + i * 10, -6, 8 + i * 10, i % 5 ? -1 : 4), 1));
-        metalRod(b, arc(-10, 0, 11, 8, 0, TAU), 3.4);
-      });
+    lastInRank: (b) => b.at(246, 880, 0.6, 0, () => mouse(b)),
+    newBungs(b) {
+      b.detail(
+        'new-bungs',
+        NEW_BUNGS.map(rearPlace).flatMap((spot) => oval(...STORE.point(...spot), STORE.scaleAt(spot) * 1.15)),
+      );
     },
   },
 );
