@@ -1,136 +1,195 @@
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
+import { figure, type Anchors } from '../figure/figure';
+import type { Person } from '../figure/person';
+import { dot, minus, plus, unit } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp, type Rgb } from '../medium/colour';
 import { near, rays, type Field } from '../medium/fields';
-import { abs, cos, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, floor, fract, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  between,
   curve,
   grow,
   heading,
-  loft,
   move,
   oval,
-  patch,
   points,
   polar,
   poly,
   rect,
   ribbon,
-  rotate,
   rough,
-  segment,
   shape,
+  SHEET,
   type Point,
   type Shape,
 } from '../medium/shapes';
-import { flyingBird } from '../motifs/birds';
-import { boat, oar } from '../motifs/boats';
 import { flame, halo } from '../motifs/lamps';
 import { scribble } from '../motifs/lettering';
-import { net, rope } from '../motifs/rope';
+import { rope } from '../motifs/rope';
 import { glitter, ripples } from '../motifs/sea';
 import { fish, shell } from '../motifs/shore-life';
 import { glint, sky } from '../motifs/sky';
-import { surf } from '../motifs/surf';
 import { glass, metalRod } from '../motifs/turned';
 import { pocketWatch } from '../places/indoors/clocks';
 import { organPipe } from '../places/indoors/organ';
+import { view, type Spot } from '../places/view';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { berthed, fittedBoat, grained } from '../props/diorama-boat';
+import { enter, gilded, under } from '../props/diorama-dressing';
+import { NEAR_ENOUGH } from '../props/near-enough';
 
 const CORALLINE = ramp('#2c1040 #78205c #c44078 #f47c98 #ffc8c0');
+
 const ROCK = ramp('#140c34 #34205c #684088 #b078b0 #f0c8d8');
+
 const WATER = ramp('#0c2048 #08586c #08987c #30d4a0 #a8f8cc #fcffe0');
+
 const OCTOPUS = ramp('#581030 #c03820 #f47c24 #fcb848 #fff0b0');
-const ASH = ramp('#48241c #a86c34 #e8bc70 #fff0c0');
+
 const WEEDS = {
   crimson: ramp('#40082c #981038 #e02c48 #fc8880'),
   olive: ramp('#20281c #5c6018 #a89c28 #e8dc68'),
   purple: ramp('#1c1040 #50207c #9048b8 #d898e8'),
   green: ramp('#083830 #187c40 #58c048 #c8f480'),
 };
+
 const JEWELS = ['#fc5898', '#a0f048', '#fc9028', '#b878fc', '#48e8d0'];
+
 const PEARL = '#fff8e8';
 
-const MOUTH: Point = [500, 470];
-/** The ribs of the cave from the mouth inwards. `stone` is the size of a rib's boulders, and `weeds` hang from its crown. */
-const RIBS = [
-  {
-    lip: '372 512,380 440,430 372,510 350,584 384,626 446,640 512',
-    stone: 20,
-    tone: 0.3,
-    haze: 0.5,
-    weeds: [WEEDS.olive, WEEDS.green],
-  },
-  {
-    lip: '310 540,316 440,372 320,470 262,570 296,652 390,690 540',
-    stone: 30,
-    tone: 0.5,
-    haze: 0.14,
-    weeds: [WEEDS.purple, WEEDS.olive, WEEDS.crimson],
-  },
-  {
-    lip: '206 578,214 440,280 270,390 150,490 136,620 220,716 370,756 586',
-    stone: 44,
-    tone: 0.62,
-    haze: 0,
-    weeds: [WEEDS.crimson, WEEDS.olive, WEEDS.purple, WEEDS.crimson],
-  },
-  {
-    lip: '40 680,56 470,104 270,200 96,340 0,470 -16,590 30,720 170,810 340,850 700',
-    stone: 64,
-    tone: 0.27,
-    haze: 0,
-    weeds: [WEEDS.olive, WEEDS.green, WEEDS.purple, WEEDS.olive],
-  },
-];
+const CAVE_LIGHT = ramp('#1c205c #484090 #9878b8 #e8c0d0 #fff0d8');
 
-/** A faceted block of violet rock, green on the side that the water lights. The lower it lies, the more of it is crusted pink. */
-function crustedBoulder(b: Brush, x: number, y: number, size: number, tone: number, angle = 0) {
-  const long = b.random(1.05, 1.5);
-  const corners = rotate(
-    times(6, (i): Point => {
-      const [u, v] = polar(0, 0, (i / 6) * TAU + b.jitter(0.34), size * b.random(0.9, 1.2));
-      return [x + u * long, y + v * 0.84];
-    }),
-    angle,
-    [x, y],
-  );
-  const crown = grow(corners, b.random(0.5, 0.7), [x + b.jitter(size * 0.5), y + b.jitter(size * 0.5)]);
-  const light = b.lightAngle(x, y);
-  const facet = (face: Shape, lit: number) => {
-    const level = tone + 0.28 * lit;
-    b.paint(face, mix(ROCK(level), CORALLINE(level), step(0, 520, y) * 0.8), {
-      flow: heading([nth(face, 0), nth(face, 1)], 0.5),
-      vary: 0.24,
-      edge: 0,
-    });
-    b.clip(face, () => {
-      for (const [u, v] of b.scatter(face, 3 + size * 0.14)) {
-        if (noise(u, v, 64) + min(v, 500) / 1100 < 0.3) continue;
-        const plate = b.blob(u, v, size * b.random(0.1, 0.19), size * 0.11, 0.25, 10);
-        b.fill(plate, CORALLINE(level + b.random(0.08, 0.22)));
-        b.key(plate, 0.9, CORALLINE(level + 0.4));
-      }
-      b.carve(face, {
-        flow: light + PI / 2,
-        gap: 3.2,
-        colour: WATER(0.68),
-        width: (u, v) => (lit - 0.62) * (1.8 + 1.6 * noise(u, v, 18)),
-      });
-    });
-    b.key(face, 0.8, ROCK(level + 0.3), 0.6);
+/** In feet from the viewer, who is on a ledge at the back of the cave. */
+const MOUTH = 47;
+const CAVE = view({ eye: [0, 0, 8], target: [0, 19, 8], at: [384, 340], scale: 40 });
+const WADER: Point = [634, 728];
+const CANDLE: Spot = [3.6, 17, 4];
+/** Daylight falls from the blowhole to this place on the water. */
+const SUNSPOT: Point = [400, 556];
+
+/** The wavering net of light that water throws, with meshes about `size` across. */
+const caustics =
+  (size: number): Field =>
+  (x, y) => {
+    const bent = y + size * 0.14 * noise(x, y, size * 0.4);
+    return step(
+      0.085,
+      0.02,
+      min(abs(noise(x, bent, size * 1.3, size * 0.6)), abs(noise(x + 700, bent, size, size * 0.55)) * 1.4),
+    );
   };
-  b.shadow(grow(corners, 1.12), 0.3);
-  corners.forEach((corner, i) => {
-    const next = nth(corners, i + 1);
-    facet([corner, next, nth(crown, i + 1), nth(crown, i)], cos(heading([corner, next], 0.5) - PI / 2 - light));
-  });
-  facet(crown, b.jitter(0.3));
-  b.key(corners, 1.3, ROCK(tone - 0.5));
+const [ripplesOnRock, ripplesOnSand] = [caustics(3.2), caustics(1.9)];
+const heart = near(400, 520, 560, 560);
+
+/** The cave is lit from below by the water, from above by the blowhole, and by one candle. */
+function caveLight(colour: Rgb, { spot, normal, x, y }: Touch): Colour {
+  const [east, north, up] = spot;
+  const fromPool = max(0, dot(normal, unit(minus([1, 26, -3], spot))));
+  const fromShaft = max(0, dot(normal, unit(minus([0, north + 0.5, 13], spot))));
+  const toCandle = minus(CANDLE, spot);
+  const candlelight = (0.4 + max(0, dot(normal, unit(toCandle)))) / (1 + dot(toCandle, toCandle) / 24);
+  const threads = ripplesOnRock(east + north * 0.25, up * 1.4) * step(0.1, 0.6, fromPool) * step(20, 4, up);
+  const strength = (0.2 + 0.72 * fromShaft ** 1.5 + candlelight * 0.7) * lerp(0.5, 1.1, heart(x, y));
+  const lit = mix(
+    under(colour, CAVE_LIGHT(strength), 1.15),
+    WATER(0.62),
+    0.5 * step(0.5, 0.85, fromPool) * step(28, 4, up) + 0.6 * threads,
+  );
+  return mix(
+    mix(lit, '#ffb850', candlelight * 0.14),
+    WATER(0.2 + 0.3 * step(30, 48, north)),
+    0.72 * step(23, 40, north),
+  );
+}
+
+const set = new Diorama(CAVE, {
+  sun: [0.1, 0.2, 1],
+  skylight: '#fff',
+  bounce: '#fff',
+  sunlight: '#000',
+  focus: [0, 20, 0],
+  reach: 30,
+  opening: () => 0,
+  air: caveLight,
+});
+const BOAT = berthed(
+  { ...NEAR_ENOUGH, colour: NEAR_ENOUGH.starboard ?? NEAR_ENOUGH.colour },
+  { at: CAVE.ground(322, 706, 0.3), course: 14, heel: -4, size: 0.86 },
+  set,
+);
+
+/** The vault: `over` runs from the left waterline to the right, and the ribs close down towards the mouth. */
+function vault(over: number, north: number): Spot {
+  const turn = lerp(-0.08, PI + 0.08, over);
+  const closing = step(19, MOUTH + 4, north);
+  const rib = 1 - 0.19 * abs(sin(north * 0.46 + 0.8 * noise(over * 3, north * 0.08))) ** 3;
+  const [half, height] = [lerp(10.4, 6, closing) * rib, lerp(21, 2.7, closing) * rib];
+  const [x, z] = [-cos(turn) * half * (1 - 0.22 * max(0, sin(turn)) ** 3), sin(turn) * height];
+  const bed = (z + x * 0.22 + 0.9 * noise(x + north, z, 6)) / 1.9;
+  const ledge =
+    step(0, 0.75, fract(bed)) * step(1, 0.84, fract(bed)) * (0.6 + 0.5 * noise(floor(bed) * 3, north * 0.3));
+  const bosses =
+    abs(noise(over * 11, north * 0.3)) * 0.9 +
+    abs(noise(over * 34, north * 0.8)) * 0.34 +
+    0.07 * noise(over * 90, north * 2.4);
+  const proud = (ledge * 0.8 + bosses - 0.5 + 1.2 * step(2.2, -0.6, z)) * lerp(1, 0.45, closing);
+  return [x + cos(turn) * proud + 5 * closing - 0.6, north, z - sin(turn) * proud];
+}
+
+/** Bedded violet rock, which is crusted pink as high as the tides reach. */
+function crusted({ spot: [x, y, z] }: Touch): Colour {
+  const [across, up] = [x + Math.sign(x) * y * -0.3, z + x * 0.22 + 0.9 * noise(x + y, z, 6)];
+  const bedding = noise(up * 1.8, across * 0.2);
+  const joint = max(
+    step(0.05, 0.015, abs(fract(up / 1.9) - 0.9)),
+    step(0.035, 0.01, abs(noise(across * 0.5 + floor(up / 1.9 + 0.1) * 9, z * 0.12))),
+  );
+  const crust = step(0, 0.05, noise(across, z, 1.7) * 0.4 + noise(across, z, 0.4) * 0.16 + (8.5 - z) / 9);
+  const stone = mix(ROCK(0.74 + 0.12 * bedding), CORALLINE(0.7 + 0.08 * bedding), crust);
+  return mix(stone, '#281448', 0.6 * joint + 0.75 * step(0.6, 0.15, z));
+}
+
+/** A wavy strap of weed that hangs from a place on the rock. */
+function hangingStrap(b: Brush, root: Spot, length: number, tones: Ramp) {
+  const [phase, drift, breadth, tone] = [b.random(TAU), b.jitter(0.25), b.random(0.1, 0.3), b.random(0.4, 0.72)];
+  const blade = (u: number, w: number) => {
+    const width = breadth * abs(sin(PI * (0.03 + u * 0.97))) ** 0.4 * (1 + 0.34 * sin(u * length * 15 + phase + w * 3));
+    return plus(root, [
+      drift * u + 0.07 * sin(u * length * 3.6 + phase) + (w - 0.5) * width,
+      -1.1 * u ** 0.25 + phase * 0.02,
+      -u * length,
+    ]);
+  };
+  const backlit = ({ u, w }: Touch) =>
+    mix(
+      tones(tone - 0.42 + u * 0.62 + 0.22 * step(0.13, 0.04, abs(w - 0.5)) + 0.07 * sin(u * length * 11 + phase)),
+      WATER(0.36),
+      0.6 * step(24, 50, root[1]),
+    );
+  set.surface(blade, [70, 2], backlit, { kind: 'window', edge: 0.55 * step(50, 20, root[1]) });
+}
+
+const [poolGlow, mouthGlow, sunGlow] = [near(500, 770, 300, 210), near(455, 474, 130, 46), near(...SUNSPOT, 80, 20)];
+const boatsShadow = near(0, 0, 226, 56);
+
+function pool({ spot: [east, north], x, y }: Touch): Colour {
+  const ripple = noise(east + 0.5 * noise(east, north, 1.2), north, 2, 0.55);
+  const [bedX, bedY] = [east + ripple * 0.07, north * 0.85 + ripple * 0.05];
+  const shadow = step(0.3, 0.42, boatsShadow(x - 316, y - 756 + (x - 316) * 0.14 + ripple * 9));
+  const stones =
+    step(0.25, 0.33, noise(bedX, bedY, 0.9, 0.6)) * step(-0.1, 0.3, noise(bedX, bedY, 4)) * step(26, 16, north);
+  const glow = 0.3 + 0.36 * poolGlow(x, y) + 0.6 * mouthGlow(x, y) + 0.6 * sunGlow(x + ripple * 30, y);
+  const threads = ripplesOnSand(bedX, bedY) * step(34, 15, north) * (1 - shadow * 0.4);
+  const own = mix(WATER(glow + 0.07 * ripple + 0.24 * threads - 0.27 * shadow), '#386098', stones * 0.34);
+  const image = set.mirrored(x + ripple * 10, y + ripple * 4);
+  const glancing = step(760, 520, y) * step(70, 260, abs(x - 430));
+  const underHull = 0.7 * shadow * step(-0.5, -0.3, ripple) * step(790, 740, y + (x - 316) * 0.14);
+  return mix(own, image ?? own, underHull + 0.85 * step(0, 0.14, glancing - 0.45 + 0.6 * ripple) * step(800, 640, y));
 }
 
 /** A wavy strap of weed along a path. */
@@ -198,19 +257,6 @@ function anemone(b: Brush, x: number, y: number, size: number, lean: number, col
   });
 }
 
-function jewelColony(b: Brush, x: number, y: number, reach: number, colour: Colour) {
-  for (const [u, v] of b.scatter(b.blob(x, y, reach, reach * 0.9, 0.3), 15)) {
-    const radius = b.random(5.5, 9.5);
-    b.shadow(oval(u, v + 2, radius * 1.1), 0.5);
-    times(12, (i) => {
-      b.flick(u, v, (i / 12) * TAU, radius * 1.1, 2.4, colour);
-      b.dot(...polar(u, v, (i / 12) * TAU, radius), 0.95, PEARL);
-    });
-    b.dot(u, v, radius * 0.42, b.lit(colour, 0.5));
-    b.dot(u, v, 1.1, b.lit(colour, -0.7));
-  }
-}
-
 function urchin(b: Brush, x: number, y: number, radius: number) {
   b.solid(oval(x, y, radius, radius * 0.88), WEEDS.purple, { flow: rays(x, y - radius * 0.3) });
   for (const [u, v] of b.scatter(oval(x, y, radius, radius * 0.88), 4.6))
@@ -235,310 +281,348 @@ function arm(b: Brush, course: string, width: number, curl: number) {
   });
 }
 
-/** The wavering net of light that water throws, with meshes about `size` across. */
-const caustics =
-  (size: number): Field =>
-  (x, y) => {
-    const bent = y + size * 0.14 * noise(x, y, size * 0.4);
-    return step(
-      0.085,
-      0.02,
-      min(abs(noise(x, bent, size * 1.3, size * 0.6)), abs(noise(x + 700, bent, size, size * 0.55)) * 1.4),
+/** The collecting jar and its tenant, drawn large, with the jar's foot at 176, 880. */
+function escapingOctopus(b: Brush) {
+  b.shadow(oval(170, 890, 104, 28), 0.6);
+  b.fill('96 880,92 760,112 716!,240 716!,260 760,256 880,176 902', WATER(0.9), 0.4);
+  b.fill('94 790!,176 796,258 790!,257 880!,176 900,95 880!', (x) => WATER(0.8 - abs(x - 190) / 260), 0.7);
+  b.fill(oval(176, 790, 82, 16), WATER(0.9), 0.8);
+  arm(b, '190 700,160 750,166 820,196 856', 24, -1);
+  arm(b, '180 700,136 740,122 790', 20, -1);
+  b.at(176, 880, 1, 0, () => glass(b, '80 0,84 8!,84 120,66 156!,66 172!,72 178', { tint: '#90f0d8', density: 0.04 }));
+  metalRod(b, arc(176, 702, 72, 18, 0, TAU), 8, (tone: number) => WATER(0.5 + tone * 0.5));
+  rope(b, arc(176, 724, 67, 17, 0, PI), 5, '#e8bc70');
+  b.paint('104 836!,136 846,168 848!,168 882!,136 880,104 870!', PEARL);
+  for (const y of [858, 870]) scribble(b, 112, y, 48, 7);
+  arm(b, '250 700,300 700,336 720,366 716', 28, -1);
+  arm(b, '200 704,150 712,106 706,80 730', 28, -1);
+  arm(b, '246 706,286 750,304 830,340 876,390 880', 36, -1);
+  arm(b, '236 706,262 760,258 830,274 890', 34, -1);
+  arm(b, '216 706,212 756,222 806', 32, 1);
+  b.at(-4, 16, 1, 0, () => {
+    const body = shape(
+      '186 690,186 664,160 664,122 648,108 606,132 572,180 566,218 590,238 618,262 634,268 664,280 690,262 712,236 722,206 714',
     );
+    const { tone } = b.form(body);
+    b.wash(body, (x, y) => fade(OCTOPUS(0.52 + 0.5 * tone(x, y) * step(710, 660, y)), step(720, 696, y)), 0.5);
+    b.clipOut(rect(120, 672, 180, 70), () => b.key(body, 1.8));
+    for (const [x, y] of b.scatter(grow(body, 0.92), 10))
+      b.dot(x, y, b.random(1, 3.4), OCTOPUS(0.5 + 0.5 * tone(x, y) + b.pick([-0.25, 0.3])));
+    b.cut('150 578,184 580,208 600', 6, PEARL, 0.85);
+    for (const [x, y] of points('210 650,254 642')) {
+      b.solid(oval(x, y - 2, 16, 17), OCTOPUS, { edge: 0.9 });
+      b.flat(oval(x + 1, y, 11.5, 10.5), '#fff4c0');
+      b.fill(oval(x + 5, y, 7, 5), b.ink);
+      b.flat(arc(x + 1, y - 4, 12, 8, PI, TAU), OCTOPUS(0.55));
+    }
+  });
+  b.detail('octopus', rect(50, 566, 380, 356));
+}
+
+/** A boulder that stands out of the pool. */
+function skerry(at: Stance, seed: number) {
+  const dome = (u: number, w: number) => {
+    const [x, y] = [cos(u * TAU) * sin(w * 1.7), sin(u * TAU) * sin(w * 1.7)];
+    const reach = 0.9 + 0.2 * abs(noise(x * 1.2 + seed, y * 1.2)) + 0.06 * abs(noise(x * 4, y * 4 + seed));
+    return at(x * reach, y * reach * 0.75, 0.42 * reach * Math.tanh(2 * cos(w * 1.7)));
   };
+  set.surface(dome, [90, 40], ({ spot }) => mix(ROCK(0.25), CORALLINE(0.45), spot[2]));
+}
+
+/** Tells rock from water by its height, and from weed and timber by the blue in it. */
+const isRock = ([red, green, blue]: Rgb, spot?: Spot) =>
+  (spot?.[2] ?? 0) > 0.05 && blue > red * 0.52 && blue > green * 0.85;
+
+const CANDLELIT = { rim: '#ffe090' };
 
 export default scene(
-  { colour: '#e8ffd0', shade: '#28206c', ink: '#1a1030', from: MOUTH },
+  { colour: '#f8ffd0', shade: '#28206c', ink: '#1a1030', from: CAVE.point(...CANDLE) },
   {
     daylight(b) {
-      b.fill(rect(-8, -8, 784, 480), CORALLINE(0.08));
-      sky(b, shape('376 460!,400 390,510 356,610 400,634 460!'), ramp('#38b0e8 #a0e8e8 #fff8c8'));
-      flyingBird(b, 'gull', 560, 424, 40, { pose: 'glide' });
+      b.fill(SHEET, ROCK(0.1));
+      sky(b, rect(330, 380, 260, 84), ramp('#78d8f0 #d8fcf0 #fffcd8'));
+      b.paint(rect(330, 452, 260, 40), WATER(0.9), { flow: 0, edge: 0 });
     },
-    water(b) {
-      const pool = rect(-8, 456, 784, 514);
-      const [atMouth, inPool] = [near(500, 490, 200, 110), near(450, 700, 170, 260)];
-      const threads = caustics(80);
-      const swirl: Field = (x, y) => noise(x + 30 * noise(x, y, 90, 24), y, 110, 5 + (y - 450) / 50);
-      const colour = (x: number, y: number) => {
-        const glow = 0.55 * atMouth(x, y) + 0.42 * inPool(x, y);
-        const mirrored = step(0, 0.1, step(70, 250, abs(x - 480)) * step(860, 560, y) - 0.5 + 0.7 * swirl(x, y));
-        return mix(
-          WATER(0.14 + glow + 0.14 * swirl(x + 300, y)),
-          CORALLINE(0.34 + glow * 0.8 + 0.2 * swirl(x, y + 90)),
-          mirrored * 0.9,
-        );
-      };
-      b.paint(pool, colour, { flow: 0, length: 34, vary: 0.08, drift: 1, edge: 0 });
-      b.wash(
-        pool,
-        (x, y) => fade(WATER(0.78), threads(x, y * 1.6) * step(660, 800, y) * (0.15 + 0.6 * inPool(x, y))),
-        0.5,
-      );
-      glitter(b, rect(330, 470, 340, 260), 490, { width: 44, colour: '#f8ffe0' });
-    },
-    ribs(b) {
-      for (const { lip, stone, tone, haze, weeds } of RIBS) {
-        const course = curve(lip);
-        b.haze('#10b898', haze, () => {
-          times(34, (_, t) => {
-            const [x, y] = along(course, 0.2 + t * 0.56);
-            const thickness = noise(x, stone * 40, stone * 1.5);
-            if (thickness > -0.15)
-              hangingWeed(
-                b,
-                x,
-                y + stone * 0.3,
-                stone * (1.7 + thickness * 1.6),
-                nth(weeds, t * weeds.length * 0.99),
-                3,
-              );
-          });
-          const waterline = nth(course, 0)[1] + stone * 0.1;
-          b.clipOut(rough(rect(-40, waterline, 850, 200), 4, 24), () => {
-            for (const out of [3.4, 2.3, 1.15, 0])
-              times(17 + out * 2, (_, t) => {
-                const share = t < 0.5 ? 0.5 - t : t;
-                const angle = heading(course, share);
-                const [x, y] = polar(...along(course, share), angle - PI / 2, stone * (out + b.jitter(0.25)));
-                if (abs(x - 384) < 384 + stone && y > -stone)
-                  crustedBoulder(
-                    b,
-                    x,
-                    y,
-                    stone * b.random(0.85, 1.25),
-                    tone - out * 0.075,
-                    abs(share - 0.5) > 0.47 ? 0 : angle + b.jitter(0.5),
-                  );
-              });
-          });
-          for (const [x] of [nth(course, 0), nth(course, -1)]) {
-            const wash = oval(x + Math.sign(x - MOUTH[0]) * stone, waterline + 2, stone * 2.5, 7);
-            b.shade(wash, 0.7, { flow: 0 });
-            b.carve(wash, { gap: 4.5, length: 40, width: 0.45, colour: WATER(0.85), loose: true });
-          }
-        });
-      }
-    },
-    waterLight(b) {
-      const threads = caustics(90);
-      const reach = near(460, 250, 200, 110);
-      b.blend('screen', () =>
-        b.wash(rect(-8, -8, 784, 480), (x, y) => fade('#38f0a8', threads(x, y * 1.5) * reach(x, y) * 0.6), 0.5),
-      );
-    },
-    crack(b) {
-      const cleft = rough(
-        poly('664 -10,700 -10,722 40,712 84,716 128,690 168,700 214,672 176,646 140,650 96,640 52'),
-        2.5,
-        12,
-      );
-      b.fill(move(cleft, 6, -2), CORALLINE(0.55));
-      b.paint(cleft, '#181030', { flow: PI / 2 });
-      b.clip(cleft, () => {
-        organPipe(b, 670, 232, 318, { width: 36, angle: 0.07 });
-        b.wash(cleft, (_, y) => fade('#181030', step(54, 80, abs(y - 86))));
-      });
-      crustedBoulder(b, 664, 186, 40, 0.36, 0.5);
-      crustedBoulder(b, 716, -2, 42, 0.26, 0.4);
-      glint(b, 692, 48, 11, PEARL);
-      b.detail('blue-glint', rect(636, 28, 88, 122));
-    },
-    wallLife(b) {
-      points('60 330,30 290,80 500,724 440,214 450,20 450,44 540,700 400,24 360,120 470').forEach(([x, y], i) =>
-        jewelColony(b, x, y, b.random(26, 40), nth(JEWELS, i)),
-      );
-      for (const bed of ['-8 590,60 570,110 620,60 650,-8 660', '700 520,776 500,776 570,720 560'])
-        for (const [x, y] of b.scatter(bed, 13)) b.at(x, y, 1, b.jitter(1), () => shell(b, 'mussel', 0, 0, 13));
-      for (const [x, y] of b.scatter('214 250,270 230,274 400,220 400', 22))
-        if (b.chance(0.55)) shell(b, 'limpet', x, y, b.random(4, 8));
-      for (const [x, y] of points('232 566,310 530,684 528,748 574,716 578,30 640'))
-        anemone(b, x, y, b.random(18, 27), b.jitter(0.4), b.pick(['#fc8830', '#e82848']));
-      for (const [x, y] of points('300 190,640 270,170 400'))
-        b.at(x, y, 1, b.random(TAU), () => shell(b, 'starfish', 0, 0, 27, '#fc9830'));
+    rock() {
+      set.surface((u, w) => vault(u, lerp(10, MOUTH, w ** 1.3)), [460, 300], crusted, { edge: 0.8 });
+      set.surface((u, w) => [lerp(-14, 14, u), lerp(8, MOUTH + 1, w), 0], [4, 8], pool, { kind: 'water', edge: 0 });
+      for (const [x, y, size] of [
+        [110, 1010, 2.5],
+        [-10, 900, 1.4],
+        [320, 1030, 1.3],
+        [750, 1000, 1.8],
+      ] as const)
+        skerry(stance(CAVE.ground(x, y), 0, size), x);
     },
     curtains(b) {
       const { crimson, olive, purple, green } = WEEDS;
-      for (const [ledge, length, tones] of [
-        ['96 300,150 280,196 300', 120, crimson],
-        ['130 150,180 110,250 96', 130, olive],
-        ['250 -20,300 -24,340 -30', 130, crimson],
-        ['520 -30,560 -24,600 -20', 170, olive],
-        ['60 -20,120 -20,170 -30', 190, purple],
-        ['-10 -20,20 -20,50 -20', 290, olive],
-        ['748 -20,760 -20,776 -20', 210, crimson],
-        ['690 230,720 226,750 240', 110, green],
-      ] as const) {
-        times(5, (_, t) => hangingWeed(b, ...along(ledge, t), length * b.random(0.7, 1.1), tones, 3));
-        for (const t of [0.2, 0.8]) crustedBoulder(b, ...along(ledge, t), 24, 0.42);
+      for (const [north, from, to, length, tones] of [
+        [45, 0.2, 0.8, 0.8, olive],
+        [37.4, 0.25, 0.5, 2.2, green],
+        [37.4, 0.56, 0.8, 2.2, purple],
+        [30.4, 0.2, 0.4, 3, crimson],
+        [30.4, 0.5, 0.62, 2.4, olive],
+        [30.4, 0.68, 0.84, 3, crimson],
+        [23.4, 0.17, 0.26, 3.2, green],
+        [23.4, 0.3, 0.4, 3.4, purple],
+        [23.4, 0.55, 0.66, 3, crimson],
+        [23.4, 0.8, 0.86, 2.6, olive],
+        [17, 0.2, 0.34, 3.8, olive],
+        [17, 0.35, 0.41, 3.2, crimson],
+        [17, 0.58, 0.63, 3, green],
+      ] as const)
+        times((to - from) * 380, () => {
+          const over = b.random(from, to);
+          hangingStrap(
+            b,
+            vault(over, north + b.jitter(0.5)),
+            length * (0.9 + 0.4 * noise(over * 26, north)) * b.random(0.6, 1.1),
+            tones,
+          );
+        });
+    },
+    rowingBoat() {
+      fittedBoat(set, BOAT);
+      set.tube((u) => BOAT.plank(1, u, 1), 0.24, NEAR_ENOUGH.colour);
+      set.tube(
+        [BOAT.spot(-6.2, 0.9, 2.4), BOAT.spot(2.6, 1.3, 1.1)],
+        (t) => 0.14 + 0.16 * step(0.3, 0.15, t),
+        grained('#f8d890'),
+      );
+    },
+    cave: (b) => set.paint(b),
+    wetRock(b) {
+      const painted = b.snapshot();
+      const depthAt: Field = (x, y) => set.spotAt(x, y)?.[1] ?? MOUTH;
+      const walls = rect(-8, -8, 784, 590);
+      for (const { at, corners } of b.cells(walls, 46, 20, 0.3)) {
+        const facet = rough(poly(corners), 1.6, 12);
+        const strength = step(44, 20, depthAt(...at));
+        b.shade(facet, (_, y) => strength * (0.14 + (at[1] - y) / 50), { flow: 0.3 });
+        b.clip(rect(at[0] - 30, at[1] + 3, 60, 30), () =>
+          b.key(grow(facet, 0.94), 1.7, at[1] < 330 ? WATER(0.6) : CORALLINE(0.9), strength * b.random(0.15, 0.6)),
+        );
+      }
+      const towardsMouth = rays(450, 480);
+      const rimmed = (x: number, y: number) => {
+        if (!isRock(painted(x, y), set.spotAt(x, y))) return painted(x, y);
+        const brink = (reach: number) =>
+          step(1.2, 2, depthAt(...polar(x, y, towardsMouth(x, y), -reach)) - depthAt(x, y));
+        return fade(WATER(0.72), 0.36 * brink(2.5) + 0.16 * brink(5) + 0.1 * brink(9));
+      };
+      b.wash(rect(-8, -8, 784, 680), rimmed, 0.5);
+    },
+    corallinePlates(b) {
+      const painted = b.snapshot();
+      for (const [x, y] of b.scatter(SHEET, 7.5, 6)) {
+        const [spot, colour] = [set.spotAt(x, y), painted(x, y)];
+        const isPink = isRock(colour, spot) && colour[0] > max(110, colour[1] * 1.5, colour[2] * 0.95);
+        if (!spot || !isPink || noise(x, y, 46, 30) < spot[2] / 14 - 0.4) continue;
+        const radius = CAVE.scaleAt(spot) * b.random(0.08, 0.17);
+        b.fill(oval(x, y + 1.6, radius, radius * 0.7), b.lit(colour, -0.45));
+        b.fill(b.blob(x, y, radius, radius * 0.7), under(colour, '#ffe8e8', b.random(1.05, 1.4)));
+        b.cut(arc(x, y, radius, radius * 0.7, 0.1, 3), 1.2, under(mix(colour, PEARL, 0.16), '#fff', 1.45));
       }
     },
-    boat(b) {
-      boat(b, 468, 566, -220, {
-        colour: '#d5382c',
-        inside: '#78b0d8',
-        turn: 0.3,
-        tilt: 0.26,
-        aboard(seat) {
-          const [leftHand, rightHand] = [
-            [536, 484],
-            [424, 462],
-          ] as const;
-          b.clipOut(rect(380, 556, 200, 80), () =>
-            figure(b, CAST.ida, {
-              at: seat(-0.1),
-              on: 'seat',
-              size: 200,
-              pose: 'row-pull',
-              adjust: { lean: 0 },
-              facing: -35,
-              head: { turn: 40, nod: -12 },
-              expression: 'surprised',
-              leftHand,
-              rightHand,
-            }),
-          );
-          hangingWeed(b, ...leftHand, 54, WEEDS.crimson);
-          hangingWeed(b, ...rightHand, 58, WEEDS.olive);
-          const [x, y] = seat(0.88);
-          b.flat(rect(x - 3, y - 30, 6, 24), PEARL);
-          halo(b, x, y - 36, 26);
-          flame(b, x, y - 30, 13);
-        },
+    crack(b) {
+      const cleft = rough(
+        poly('676 -10,692 -10,716 44,708 84,712 122,690 168,698 224,672 176,654 138,656 96,648 56'),
+        3,
+        12,
+      );
+      b.shade(grow(cleft, 1.9), near(682, 90, 50, 110));
+      b.fill(move(cleft, -4, 3), ROCK(0.62));
+      b.paint(cleft, '#181030', { flow: PI / 2 });
+      b.clip(cleft, () => {
+        organPipe(b, 670, 232, 318, { width: 36, angle: 0.07 });
+        b.wash(cleft, (_, y) => fade('#181030', min(1, 0.1 + step(48, 76, abs(y - 90)))));
       });
-      ripples(b, 362, 604, 26);
-      oar(b, [466, 538], [356, 606], 4);
+      glint(b, 692, 52, 10, PEARL);
+      b.detail('blue-glint', rect(636, 28, 88, 132));
     },
-    shoal(b) {
-      for (const [x, y] of b.scatter('380 850,470 826,600 850,560 910,420 930', 44, 24))
-        b.haze(WATER(0.8), 0.12, () => fish(b, x, y, b.random(40, 54), -0.3 + (x - 380) / 500));
-      b.haze(WATER(0.25), 0.3, () =>
-        times(7, (i, t) =>
+    wallLife(b) {
+      for (const [x, y, reach, colour] of [
+        [50, 440, 46, 2],
+        [150, 500, 36, 4],
+        [40, 570, 44, 1],
+        [226, 470, 24, 2],
+        [700, 400, 44, 4],
+        [730, 520, 40, 2],
+        [630, 480, 26, 1],
+        [736, 290, 30, 0],
+        [110, 350, 28, 3],
+      ] as const)
+        for (const [u, v] of b.scatter(b.blob(x, y, reach, reach * 0.8, 0.3), reach * 0.55)) {
+          const size = reach * b.random(0.24, 0.5);
+          b.shadow(oval(u, v, size * 0.6, size * 0.3), 0.4);
+          anemone(b, u, v, size, (384 - u) / 600 + b.jitter(0.4), nth(JEWELS, colour));
+        }
+      for (const [x, y, radius] of [
+        [124, 560, 20],
+        [664, 540, 15],
+        [742, 640, 20],
+      ] as const)
+        b.at(x, y, [0.8, 1], b.jitter(0.5), () => shell(b, 'starfish', 0, 0, radius, '#fc8830'));
+    },
+    blowholeLight(b) {
+      const [footX, footY] = SUNSPOT;
+      const shaft: Field = (x, y) => {
+        const across = (x - lerp(316, footX, y / footY)) / lerp(30, 78, y / footY);
+        return (
+          step(1.1, 0.5, abs(across)) *
+          (0.7 + 0.4 * noise(across * 3, 0)) *
+          step(footY + 20, footY - 40, y) *
+          lerp(1, 0.45, y / footY)
+        );
+      };
+      const area = rect(240, -8, 280, footY + 40);
+      b.blend('screen', () => b.wash(area, (x, y) => fade('#ffd880', 0.82 * shaft(x, y))));
+      b.carve(area, {
+        flow: rays(264, -350),
+        gap: 5,
+        length: 90,
+        colour: PEARL,
+        alpha: 0.5,
+        width: (x, y) => 0.3 * shaft(x, y),
+      });
+      glitter(b, rect(300, 474, 260, 130), 420, { width: 44, colour: '#fffce0' });
+    },
+    lapping(b) {
+      const waterline = times(24, (_, t) =>
+        CAVE.point(
+          ...(times(80, (__, w) => BOAT.plank(-1.04, lerp(0.02, 0.98, t), w)).find((spot) => spot[2] > 0) ?? BOAT.at),
+        ),
+      );
+      for (const [x, y] of waterline)
+        for (const out of [2, 9, 20])
+          if ((set.spotAt(x, y + out)?.[2] ?? 1) < 0.02 && b.chance(1 - out / 28))
+            b.flick(x - 16, y + out + 2, -0.1, b.random(24, 44), 2.2, WATER(0.86), 0, 0.8);
+    },
+    underwater(b) {
+      b.haze(WATER(0.4), 0.22, () =>
+        times(12, (i, t) =>
           strap(
             b,
-            times(40, (_, k) => [790 - k * (110 + (i % 3) * 30), 770 + t * 80 + 7 * sin(k * 8 + i) + k * 16]),
+            times(40, (_, k) => [800 - k * (110 + (i % 4) * 26), 770 + t * 70 + 8 * sin(k * 8 + i) + k * 30]),
             15,
-            nth([WEEDS.olive, WEEDS.green], i),
+            nth([WEEDS.olive, WEEDS.crimson, WEEDS.olive], i),
           ),
         ),
       );
+      for (const [x, y] of b.scatter('400 880,480 836,590 820,600 870,520 930,430 940', 46, 26)) {
+        const [length, angle] = [b.random(34, 50), -0.2 - (x - 400) / 500];
+        b.flick(x - 22, y + 24, angle, length, 7, WATER(0.25), 0, 0.5);
+        fish(b, x, y, length, angle, ramp('#103870 #3888b8 #e8fff0'));
+      }
     },
-    missWintle(b) {
-      const surface = 772;
-      const bag = loft(arc(388, 664, 46, 17, PI, 0), '372 730,388 740,404 730');
-      b.shade(oval(650, 700, 150, 130), (x, y) => 0.7 * near(650, 700, 84, 70)(x, y), { flow: 0 });
-      b.carve(oval(626, surface + 22, 50, 30), { gap: 6, length: 40, colour: '#40c8d0', loose: true });
-      ripples(b, 634, surface, 120, { colour: PEARL });
-      ripples(b, 388, 776, 50, { colour: PEARL });
-      b.clipOut(rough(rect(480, surface, 280, 170), 3, 18), () =>
-        figure(
+    ida(b) {
+      const thwart = BOAT.plank(0, 0.36, 0.84);
+      const [x, y] = CAVE.point(...thwart);
+      const [rightHand, leftHand] = [
+        [x - 56, y - 88],
+        [x + 66, y - 76],
+      ] as const;
+      const legsOut = { leftFoot: { at: [5, 6, 34] }, rightFoot: { at: [-5, 6, 32] } } as const;
+      b.clip(rect(x - 120, y - 200, 240, 244), () =>
+        enter(
           b,
-          { ...CAST.wintle, coat: { ...CAST.wintle.coat, cloth: b.lit(CAST.wintle.coat.cloth, 0.3) } },
+          set,
           {
-            at: [640, 892],
-            size: 360,
-            pose: 'haul',
-            facing: -48,
-            adjust: { lean: 12 },
-            head: { nod: -16, turn: 10 },
-            wind: 0.5,
-            carry: false,
+            person: { ...CAST.ida, hat: undefined },
+            spot: thwart,
+            on: 'seat',
+            pose: 'sit',
+            adjust: legsOut,
+            facing: 58,
+            above: 22,
             shadow: false,
-            expression: 'laugh',
-            rightHand: [540, 688],
-            leftHand: { to: [604, 702], grip: 'grip', nearer: 14 },
-            between: () => metalRod(b, segment(432, 664, 700, 724), 6, ASH),
+            expression: 'worried',
+            head: { turn: -8 },
+            leftHand,
+            rightHand,
           },
+          CANDLELIT,
         ),
       );
-      surf(b, arc(634, surface - 4, 50, 7, 0, PI), 2.6);
-      pocketWatch(b, 606, 582, 15, { time: [12, 44] });
-      b.fill(patch(bag), WATER(0.15), 0.5);
-      metalRod(b, arc(388, 664, 46, 17, PI, TAU), 4.5, ASH);
-      times(3, (_, t) => seaBeech(b, 388, 734, 74 + t * 18, -1.85 + t * 0.5));
-      net(b, bag, 8, 6, { colour: PEARL, width: 1.1 });
-      metalRod(b, arc(388, 664, 46, 17, -0.7, PI + 0.7), 4.5, ASH);
-      hangingWeed(b, 418, 676, 66, WEEDS.green, 3);
-      times(9, () => b.flick(388 + b.jitter(18), b.random(738, 766), PI / 2, 10, 2.4, PEARL));
+      hangingWeed(b, leftHand[0], leftHand[1] + 2, 66, WEEDS.crimson);
+      hangingWeed(b, rightHand[0], rightHand[1] + 2, 76, WEEDS.olive);
     },
-    gloom(b) {
-      const [lit, onPipe] = [near(480, 540, 360, 400), near(680, 90, 70)];
-      b.relight((x, y) => 0.42 + 0.7 * max(lit(x, y), 0.8 * onPipe(x, y)), { colour: '#d0ffc8', dark: '#40308c' });
-    },
-    ledges(b) {
-      for (const [x, y, size] of [
-        [20, 810, 70],
-        [280, 900, 64],
-        [150, 890, 104],
-        [10, 930, 70],
-        [340, 970, 62],
-        [180, 984, 76],
-        [760, 900, 66],
-        [650, 966, 66],
-      ] as const)
-        crustedBoulder(b, x, y, size, 0.42);
-    },
-    jar(b) {
-      b.shadow(oval(160, 888, 104, 28), 0.6);
-      b.fill('96 880,92 760,112 716!,240 716!,260 760,256 880,176 902', WATER(0.85), 0.45);
-      b.paint(
-        '94 790!,176 796,258 790!,257 880!,176 900,95 880!',
-        (x, y) => WATER(0.78 - abs(x - 190) / 300 - (y - 790) / 600),
-        { edge: 0, vary: 0.08 },
-      );
-      b.fill(oval(176, 790, 82, 16), WATER(0.85));
-      arm(b, '200 700,170 750,176 820,206 856', 24, -1);
-      arm(b, '210 700,206 750,196 780', 20, 1);
-      arm(b, '190 700,146 740,128 790', 20, -1);
-      b.at(176, 880, 1, 0, () =>
-        glass(b, '80 0,84 8!,84 120,66 156!,66 172!,72 178', { tint: '#90f0d8', density: 0.04 }),
-      );
-      metalRod(b, arc(176, 702, 72, 18, 0, TAU), 7, (tone: number) => WATER(0.4 + tone * 0.6));
-      rope(b, arc(176, 724, 67, 17, 0, PI), 5, ASH(0.7));
-      b.paint('104 836!,136 846,168 848!,168 882!,136 880,104 870!', PEARL);
-      for (const y of [858, 870]) scribble(b, 112, y, 48, 7);
-    },
-    octopus(b) {
-      const body = shape(
-        '186 690,186 660,162 646,130 626,118 586,142 556,186 556,220 586,238 618,262 634,268 664,280 690,262 712,236 722,206 714',
-      );
-      arm(b, '250 680,296 660,318 626,312 596', 28, 1);
-      arm(b, '206 690,160 682,116 676,84 694', 28, -1);
-      arm(b, '250 690,300 716,322 770,336 820,366 840', 34, -1);
-      arm(b, '240 690,272 750,272 810,282 868', 34, -1);
-      arm(b, '220 690,222 740,232 786', 32, 1);
-      const form = b.form(body);
-      b.wash(body, (x, y) => fade(OCTOPUS(0.52 + 0.5 * form.tone(x, y) * step(710, 660, y)), step(720, 696, y)), 0.5);
-      b.carve(body, {
-        flow: form.flow,
-        colour: OCTOPUS(0.15),
-        alpha: 0.5,
-        width: (x, y) => (0.15 - form.tone(x, y) * 0.4) * step(690, 660, y),
+    capFullOfWeed(b) {
+      b.at(...CAVE.point(...BOAT.plank(0.1, 0.71, 0.9)), 1, 0, () => {
+        b.solid('10 -14,34 -17,28 -9,12 -7', '#202038');
+        b.solid('-17 -14!,17 -14!,22 -2,0 4,-22 -2', '#304078');
+        times(5, (_, t) => seaBeech(b, t * 16 - 8, -11, 34, -2.7 + t * 2));
       });
-      b.clipOut(rect(120, 668, 180, 70), () => b.key(body, 1.2));
-      for (const [x, y] of b.scatter(grow(body, 0.92), 9))
-        b.dot(x, y, b.random(0.8, 3), OCTOPUS(0.5 + 0.5 * form.tone(x, y) + b.pick([-0.25, 0.3])));
-      b.cut('158 566,188 570,210 594', 5, PEARL, 0.85);
-      for (const [x, y] of points('208 650,254 640')) {
-        b.solid(oval(x, y - 2, 16, 17), OCTOPUS, { edge: 0.6 });
-        b.flat(oval(x + 1, y, 11.5, 10.5), '#fff4c0');
-        b.fill(oval(x + 5, y + 1, 7, 4), b.ink);
-        b.flat(arc(x + 1, y - 2, 12, 10, PI, TAU), OCTOPUS(0.55));
-      }
-      b.detail('octopus', rect(64, 546, 326, 354));
     },
+    missWintle(b) {
+      const [x, y] = WADER;
+      const submerged = [...arc(x, y - 5, 38, 11, 0, PI), ...move(poly('-90 0,-90 220,90 220,90 0'), x, y)];
+      const person: Person = {
+        ...CAST.wintle,
+        build: { ...CAST.wintle.build, girth: 1.38 },
+        face: { ...CAST.wintle.face, lined: true, skin: '#ffc8a0' },
+        hair: { colour: '#c8c0bc', style: 'bun' },
+        hat: { ...CAST.wintle.hat, kind: 'brimmed' },
+        top: { cloth: '#0ca0c4', neck: 'collar', collar: PEARL, buttons: PEARL, rolledSleeves: true },
+        coat: undefined,
+      };
+      const reading = {
+        at: [x, y + 166],
+        size: 300,
+        pose: 'read',
+        facing: -52,
+        above: 6,
+        shadow: false,
+        expression: 'smile',
+        head: { nod: -12 },
+        wind: 1,
+      } as const;
+      b.shade(oval(x, y - 50, 130, 130), (u, v) => 0.5 * near(x + 6, y - 50, 66, 66)(u, v), { flow: 0 });
+      const clearWater = b.snapshot();
+      b.clip(submerged, () => figure(b, person, reading));
+      const legs = b.snapshot();
+      const refracted = (u: number, v: number) => {
+        const bent: Point = [u + 4 * sin(v / 4.5) * step(y, y + 20, v), y + (v - y) * 1.9];
+        const seen = legs(...bent);
+        return mix(clearWater(u, v), mix(seen, WATER(0.15), 0.45), seen[1] === clearWater(...bent)[1] ? 0 : 0.62);
+      };
+      b.wash(submerged, refracted, 0.5);
+      ripples(b, x, y, 86, { colour: PEARL });
+      const greenNotebook = ({ leftHand, rightHand }: Anchors) =>
+        b.at(...between(leftHand, rightHand, 0.5), 0.85, -0.25, () => {
+          b.flat(poly('-22 -27,-3 -20,19 -29,17 0,-20 0'), PEARL);
+          b.flat(poly('-25 -24,-4 -17,-4 9,-23 2'), '#58b050');
+          b.flat(poly('-4 -17,20 -24,19 3,-4 9'), '#288040');
+        });
+      gilded(b, rect(x - 110, y - 220, 220, 230), CANDLELIT, () =>
+        b.clipOut(submerged, () => {
+          const { hat } = figure(b, person, { ...reading, between: greenNotebook });
+          pocketWatch(b, hat[0] - 3, hat[1] + 3, 14, { time: [12, 58] });
+        }),
+      );
+      b.cut(arc(x, y - 4, 40, 11, -0.2, PI + 0.2), 3.4, PEARL);
+    },
+    candle(b) {
+      const [x, y] = CAVE.point(...BOAT.plank(0, 1, 1.2));
+      b.glow(x, y - 30, 130, '#ff8830', 0.7);
+      b.solid(rect(x - 4, y - 22, 8, 25), PEARL);
+      halo(b, x, y - 30, 34);
+      flame(b, x, y - 22, 18);
+    },
+    nearWeed: (b) =>
+      times(5, (i) => hangingWeed(b, i * 20 - 6, -24, 230 - i * 34, (tone) => WEEDS.green(tone * 0.66), 3)),
+    octopus: (b) => b.at(34, 470, 0.52, 0, () => escapingOctopus(b)),
     ledgeLife(b) {
-      times(5, (_, t) => seaBeech(b, 690, 950, 120, -2.7 + t * 1.7));
+      times(5, (_, t) => seaBeech(b, 716, 944, 96, -2.8 + t * 1.7));
       for (const [x, y, size, lean, colour] of [
-        [34, 900, 52, -0.1, '#48d890'],
-        [110, 966, 48, 0.1, '#e82848'],
-        [330, 950, 46, 0.4, '#b878fc'],
-        [740, 950, 56, -0.2, '#fc8830'],
-        [630, 970, 42, -0.4, '#fcf0d8'],
+        [22, 850, 36, 0.1, '#48d890'],
+        [36, 960, 48, -0.1, '#e82848'],
+        [330, 962, 38, 0.3, '#b878fc'],
+        [744, 960, 50, -0.2, '#fc8830'],
+        [660, 970, 36, -0.4, '#fcf0d8'],
       ] as const)
         anemone(b, x, y, size, lean, colour);
-      urchin(b, 230, 940, 30);
-      jewelColony(b, 34, 786, 30, nth(JEWELS, 2));
+      urchin(b, 226, 956, 23);
     },
   },
 );
