@@ -1,25 +1,22 @@
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
-import { figure, type Anchors } from '../figure/figure';
-import { type Brush } from '../medium/brush';
+import type { Anchors } from '../figure/figure';
+import type { Person } from '../figure/person';
+import { dot, minus, plus, unit } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp, type Colour, type Ramp } from '../medium/colour';
-import { near } from '../medium/fields';
-import { abs, cos, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { mix, ramp, type Colour, type Ramp, type Rgb } from '../medium/colour';
+import { abs, atan2, cos, floor, fract, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
   curve,
-  distance,
   grow,
-  heading,
   loft,
   move,
   oval,
-  patch,
-  plane,
   points,
   poly,
   rect,
@@ -27,47 +24,97 @@ import {
   rough,
   segment,
   shape,
+  SHEET,
   type Point,
-  type Shape,
 } from '../medium/shapes';
-import { flyingBird } from '../motifs/birds';
 import { cloth } from '../motifs/cloth';
-import { streak } from '../motifs/clouds';
 import { bowl, jug, kettle, plate, pot, teapot } from '../motifs/crockery';
-import { flower, leaf } from '../motifs/foliage';
-import { basket, crate } from '../motifs/gear';
-import { oilLamp } from '../motifs/lamps';
+import { leaf } from '../motifs/foliage';
+import { halo, lantern, oilLamp } from '../motifs/lamps';
 import { scribble, write } from '../motifs/lettering';
-import { flagstones, stonework } from '../motifs/masonry';
 import { paper } from '../motifs/papers';
 import { gingham } from '../motifs/patterns';
-import { rope } from '../motifs/rope';
+import { net, rope } from '../motifs/rope';
 import { calm } from '../motifs/sea';
 import { fish } from '../motifs/shore-life';
 import { glint, sky } from '../motifs/sky';
-import { smoke, steam } from '../motifs/smoke';
-import { METALS } from '../motifs/tones';
+import { steam } from '../motifs/smoke';
 import { turf } from '../motifs/turf';
-import { metalRod } from '../motifs/turned';
-import { planks, wood } from '../motifs/wood';
 import { stationClock } from '../places/indoors/clocks';
-import { ragRug } from '../places/indoors/furniture';
-import { knob, onFace, panel } from '../places/indoors/joinery';
-import { stove, tulipTile } from '../places/indoors/stove';
-import { view, type Face } from '../places/view';
+import { view, type Spot } from '../places/view';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { grained } from '../props/diorama-boat';
+import { bodyShadow, coursed, enter, transfer, under, type Player, type Transfer } from '../props/diorama-dressing';
+import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../props/sculpture';
+import { flueRosette, tulipStove } from '../props/tulip-stove';
 
-const ENAMEL = '#04887c';
-const NICKEL = ramp('#243450 #6c88a0 #c8dce0 #fffcf0');
 const CRACKLING = ramp('#40101c #8c2c18 #cc641c #f4a838 #ffe8a0');
+
 const SOOTY_STONE = ramp('#20142c #48283c #744438 #a87448');
+
 const RUSSET = ramp('#481420 #a0341c #e07428 #fcc868');
+
 const SNOWY = ramp('#786c94 #c8b8b8 #fcf0dc #fffdf4');
+
 const SPECKLED = ramp('#14142c #30345c #687098 #d8dcec');
-const PEAT_REEK = ramp('#585090 #9888b8 #d8b8c0 #f8dcc0');
+
 const STRAW = ramp('#8c5420 #d8a038 #fce488');
-const STOVE_VIEW = view({ at: [182, 772], scale: 104, yaw: -20, pitch: 15, distance: 22 });
-const OVEN: Point = [410, 680];
-const DOORWAY = poly('586 176,742 160,742 560,586 540');
+
+const FLAGS = ramp('#201830 #484060 #786070 #b08868 #d8b080');
+const [DRIFTWOOD, SOOT, CHINA] = ['#a07858', '#20142c', '#fcf0d8'];
+
+/** In feet from the viewer. */
+const BACK_WALL = 17;
+const DOOR = { left: 1.5, right: 5, head: 6.7 };
+const KITCHEN = view({ eye: [0, 0, 6.6], target: [0, 10, 6.6], at: [384, 270], scale: 80 });
+const FLOOR = stance([0, 0, 0]);
+const STOVE = stance([-2.4, 10, 0], 16, 1.12);
+const BED = stance([5.55, 13.6, 0], -42);
+const TABLE = stance([1.36, 6.45, 2.15], -6);
+const [FIRE, LAMP, THRESHOLD] = [STOVE(-0.9, -0.7, 1.3), [0.2, 9.6, 7], [3.3, 18, 4]] as const;
+
+/** The fire, the hanging lamp and the dusk at the door, each with its colour and its reach in feet. */
+const LIGHTS = [
+  [FIRE, [1.9, 1, 0.25], 2.6],
+  [LAMP, [1.35, 1.1, 0.62], 5],
+  [THRESHOLD, [0.3, 0.65, 1.5], 4.6],
+] as const;
+
+function firelit(colour: Rgb, { spot, normal }: Touch): Colour {
+  let light: Spot = [0.28, 0.29, 0.46];
+  for (const [source, hue, reach] of LIGHTS) {
+    const towardsIt = minus(source, spot);
+    light = plus(
+      light,
+      hue,
+      (0.2 + 0.8 * max(0, dot(normal, unit(towardsIt)))) / (1 + (dot(towardsIt, towardsIt) / reach ** 2) ** 1.4),
+    );
+  }
+  return under(colour, light, 255);
+}
+
+const set = new Diorama(KITCHEN, {
+  sun: [-0.35, -0.3, 1],
+  skylight: '#b8b0d0',
+  bounce: '#e0c0b0',
+  sunlight: '#686040',
+  focus: [0, 11, 3],
+  reach: 13,
+  air: firelit,
+});
+
+const JESS: Player = {
+  person: CAST.jess,
+  spot: KITCHEN.ground(426, 732),
+  size: 372,
+  pose: 'hands-on-hips',
+  facing: -42,
+  above: 8,
+  expression: 'smile',
+  head: { tilt: 8, turn: -10, nod: 8 },
+  adjust: { lean: 12 },
+  rightHand: { to: [330, 524], grip: 'flat', palm: 'down', elbow: [0.4, -1, 0] },
+};
 
 /** The ironmonger's goods, each about 44 high and standing on the origin. */
 const WARES: readonly (readonly [heading: string, draw: (b: Brush) => unknown])[] = [
@@ -195,103 +242,6 @@ function hen(b: Brush, [x, y]: Point, scale: number, tones: Ramp, stoop = 0) {
   });
 }
 
-/** A pair of nickel scrolls about the origin, 100 across. */
-function scrollwork(b: Brush) {
-  for (const side of [-1, 1])
-    b.at(0, 0, side, 0, () => {
-      metalRod(b, curve('2 4,14 -8,30 2,44 6,51 -3,44 -10,39 -4'), 4.6, NICKEL);
-      leaf(b, 18, -7, -0.5, 16, NICKEL(0.8), { edge: 0.7 });
-    });
-  flower(b, 0, 0, 10, [NICKEL(0.85), NICKEL(0.45)], { petals: 8, edge: 0.7 });
-}
-
-function gleam(b: Brush, outline: Shape) {
-  b.shine(outline, (x, y) => 0.62 * step(0.55, 0.95, sin((x + y * 0.55) / 17)), '#d0fff0');
-}
-
-function tiledPanel(b: Brush, face: Face, width: number) {
-  panel(b, face, 0, 0, width, 1.68, ENAMEL);
-  gleam(b, face.rect(0, 0, width, 1.68));
-  b.key(face.rect(0, 0, width, 1.68), 6);
-  b.key(face.rect(0, 0, width, 1.68), 4, (x, y) => NICKEL(0.72 + 0.3 * sin((x + y) / 14)));
-  for (const [u, v] of points('-1 -1,1 -1,-1 1,1 1'))
-    onFace(b, face, width / 2 + u * 0.28, 0.84 + v * 0.28, () => b.at(0, 0, 1.45, 0, () => tulipTile(b)));
-}
-
-/** The pig in his tin, facing right, 280 long. */
-function roastPig(b: Brush) {
-  for (const side of [-1, 1])
-    metalRod(
-      b,
-      curve([
-        [side * 126, -6],
-        [side * 146, -12],
-        [side * 148, 4],
-        [side * 130, 12],
-      ]),
-      5,
-      NICKEL,
-    );
-  b.solid('-134 4!,134 4!,122 38,60 52,-60 52,-122 38', ramp('#10142c #283058 #5870a0 #b8d0e0'));
-  b.flat(oval(0, 4, 135, 31), NICKEL(0.85));
-  b.flat(oval(0, 4, 128, 26), '#58200c');
-  times(26, (_, t) =>
-    leaf(b, cos(t * TAU) * 108, 2 + sin(t * TAU) * 18, t * TAU + b.jitter(0.6), 25, b.pick(['#2c7c34', '#68ac38']), {
-      edge: 0.6,
-    }),
-  );
-  b.solid(
-    ribbon('-106 -44,-122 -52,-128 -66,-118 -72,-113 -62,-126 -57,-138 -64', (t) => 7 - t * 4),
-    CRACKLING,
-  );
-  b.solid('62 -66,72 -92,90 -104!,92 -82,84 -58', CRACKLING);
-  const body = shape(
-    '-112 -20,-102 -58,-60 -78,0 -80,48 -72,80 -62,102 -42,126 -36!,130 -14!,104 -12,92 -8!,112 6!,84 14,44 12,-20 16,-90 12',
-  );
-  b.solid(oval(114, -5, 15, 13), ramp('#8c6030 #ecc878 #fff4c8'));
-  const { tone } = b.solid(body, CRACKLING, { from: -2.1, depth: 46 });
-  b.clip(body, () =>
-    times(9, (i) => {
-      const score = curve([
-        [i * 14 - 74, -82],
-        [i * 15 - 88, -56],
-        [i * 15 - 86, -22],
-      ]);
-      b.cut(score, 3.6, CRACKLING(0.12));
-      b.cut(move(score, 3, 0), 2.4, (x, y) => CRACKLING(0.9 + tone(x, y) * 0.3));
-      b.flick(i * 14.5 - 76, -68 + abs(i - 4), 1.9, 11, 3.2, '#fffbe0');
-    }),
-  );
-  for (const leg of [
-    '-104 -22,-84 -40,-58 -28,-54 -2,-26 6,-18 18!,-60 21,-96 10',
-    '6 -22,26 -32,42 -16,44 4,72 12,78 24!,36 24,14 10',
-  ])
-    b.solid(leg, CRACKLING, { from: -2.1 });
-  for (const [x, y] of points('-30 13,66 19')) b.flick(x, y, 0.3, 12, 2, CRACKLING(0));
-  b.line('130 -14,106 -12,90 -9,82 -18', 1.6);
-  b.solid(oval(128, -26, 7, 12.5), '#e08050');
-  for (const x of [126, 131]) b.fill(oval(x, -26, 1.4, 3.4), CRACKLING(0));
-  b.solid('44 -52,36 -78,42 -102!,62 -86,70 -60,58 -50', CRACKLING, { from: -2.1 });
-  b.fill('50 -56,44 -74,45 -92!,57 -78,61 -60', CRACKLING(0.18));
-  b.cut('76 -42,84 -35,94 -39', 3.2);
-  for (const [x, y] of points('-112 14,-92 22,-8 25,12 27,96 21')) {
-    b.solid(b.blob(x, y, 12, 8.5, 0.12), ramp('#984818 #f0b848 #fff4b8'));
-    times(7, () => b.dot(x + 13 + b.jitter(5), y + 3 + b.jitter(4), 2.4, b.pick(['#2c7c34', '#88c444'])));
-  }
-}
-
-/** A fish box with a back of its own slats nailed on. */
-function fishBoxChair(b: Brush, [x, y]: Point, scale: number, colour: Colour, port: string) {
-  b.at(x, y, scale, 0, () => {
-    for (const post of [-36, 66]) wood(b, rect(post, -186, 13, 104), '#a87444', { angle: PI / 2 });
-    wood(b, poly('-46 -182,88 -176,87 -148,-46 -153'), colour, { worn: 0.5 });
-    wood(b, poly('-44 -136,86 -139,87 -116,-45 -114'), '#d8a868');
-    fish(b, 20, -165, 78, 0.04);
-    for (const nail of points('-30 -167,73 -162,-30 -125,73 -127')) b.dot(...nail, 1.8);
-    crate(b, 0, 0, 124, 70, { colour, depth: 28, label: port });
-  });
-}
-
 function chick(b: Brush) {
   b.shadow(oval(0, 1, 15, 4), 0.5);
   for (const x of [-4, 3])
@@ -312,345 +262,378 @@ function chick(b: Brush) {
   b.dot(9, -30, 1.6);
 }
 
+/** Smoke-blackened stone, papered with pages as far as the catalogue went. It is painted at 80 units to the foot. */
+function paperedWall(b: Brush): Transfer {
+  return transfer(b, [560, 880], (wall) => {
+    wall.wash(SHEET, (x, y) => coursed(x, -y, [84, 46], SOOTY_STONE), 1);
+    times(5, (row) =>
+      times(9, (column) => {
+        if (wall.chance(row === 0 ? 0.5 : 0.1)) return;
+        wall.at(30 + column * 62 + (row % 2) * 12, 262 + row * 80 + wall.jitter(6), 1, wall.jitter(0.1), () =>
+          cataloguePage(wall, ...nth(WARES, column + row * 6)),
+        );
+      }),
+    );
+    wall.shade(SHEET, (x, y) => 0.3 + 0.5 * step(380, 160, y) + 0.3 * noise(x, y, 70, 190), {
+      colour: '#683820',
+      flow: PI / 2,
+    });
+  });
+}
+
+/** An upturned fish box, about the middle of its top. */
+function fishBox(at: Stance, [length, depth]: Point, colour: Colour) {
+  times(2, (i) =>
+    set.box(at, [-length, -depth, -0.48 - i * 0.5], [length, depth, -0.08 - i * 0.5], grained(colour, i)),
+  );
+  times(4, (i) =>
+    set.box(
+      at,
+      [-length - 0.04, depth * (i / 2 - 1), -0.07],
+      [length + 0.04, depth * (i / 2 - 0.54), 0],
+      grained(colour, i + 3),
+    ),
+  );
+  for (const [x, y] of points('-1 -1,1 -1,-1 1,1 1'))
+    set.box(at, [x * length - 0.08, y * depth - 0.05, -1], [x * length + 0.08, y * depth + 0.05, -0.07], DRIFTWOOD);
+}
+
+/** A full-grown pig, couched, with z towards his snout. */
+const PIG = [
+  lump([0, 50, -84, 54], [0, 52, 36, 57]),
+  lump([0, 48, 92, 44], [0, 32, 132, 27], 16),
+  lump([0, 34, 132, 21], [0, 34, 168, 15], 10),
+  lump([0, 14, 110, 18], [0, 7, 152, 8], 6),
+  ...[-1, 1].flatMap((side) => [
+    lump([side * 34, 42, -92, 40], [side * 54, 18, -56, 19], 7),
+    lump([side * 56, 13, -58, 14], [side * 62, 8, -14, 8], 5),
+    lump([side * 38, 42, 42, 31], [side * 54, 15, 46, 16], 7),
+    lump([side * 54, 13, 50, 13], [side * 50, 8, 112, 8], 5),
+  ]),
+];
+
+function roastPig(b: Brush, at: Point, scale: number) {
+  const frame = posed(at, scale, { facing: -72, above: 24 });
+  const lamp = unit([-0.45, -0.75, 0.5]);
+  const crackling = ({ at: touched, normal, open }: { at: Spot; normal: Spot; open: number }, lift: number) => {
+    const [x, y, z] = within(frame, touched);
+    const round = atan2(x, y - 45) * 34;
+    const score = min(abs(fract((z + round) / 27) - 0.5), abs(fract((z - round) / 27) - 0.5));
+    const scored = step(66, 54, z) * step(48, 66, y);
+    const tone =
+      0.3 +
+      0.36 * dot(normal, lamp) +
+      0.06 * noise(z, y + x, 16) +
+      lift * 0.05 -
+      0.4 * (1 - open) +
+      scored * (0.5 * step(0.07, 0.03, score) - 0.24 * step(0.2, 0.07, score) + 0.08);
+    const glaze = step(0.93, 0.99, dot(normal, unit([-0.25, -0.45, 0.86])) + 0.03 * noise(z, x + y, 4));
+    return mix(mix(CRACKLING(tone), '#fff4d0', glaze * 0.6), '#e89068', step(176, 179, z));
+  };
+  const ear = (side: number) =>
+    b.at(...seenAt(frame, [side * 27, 78, 98]), scale, -0.5 + side * 0.25, () => {
+      b.solid('-15 6,-19 -16,-6 -44!,14 -22,15 4,0 10', CRACKLING, { from: -2.2 });
+      b.fill('-8 2,-10 -14,-5 -32!,7 -16,7 2', CRACKLING(0.16));
+    });
+  ear(-1);
+  b.at(...seenAt(frame, [0, 78, -126]), scale, 0, () =>
+    b.solid(
+      ribbon('-4 4,12 -6,18 -22,8 -28,3 -18,16 -12,28 -20', (t) => 8 - t * 5),
+      CRACKLING,
+    ),
+  );
+  sculpture(b, lumpsIn(frame, PIG), { colour: crackling, grain: () => [1, 6, 0] });
+  ear(1);
+  const drawnOn = (...places: Spot[]) => curve(places.map((local) => seenAt(frame, local)));
+  b.cut(drawnOn([30, 58, 110], [29, 52, 118], [24, 54, 127]), 3.4);
+  b.cut(drawnOn([34, 30, 112], [28, 22, 126], [16, 20, 156]), 2.6, CRACKLING(0));
+  for (const z of [146, 154, 162]) b.cut(drawnOn([0, 52, z], [13, 47, z], [18, 36, z - 2]), 1.6, CRACKLING(0.15));
+  for (const x of [-1, 9]) b.fill(oval(...seenAt(frame, [x, 35, 180]), 1.8, 4), CRACKLING(0));
+  for (const [x, z] of points('56 108,68 -18'))
+    b.cut(drawnOn([x, 10, z - 4], [x, 10, z + 3], [x - 2, 9, z + 11]), 2.2, CRACKLING(0));
+}
+
+function trimmings(b: Brush, [x, y]: Point) {
+  times(5, () => leaf(b, x + b.jitter(12), y + 2, b.random(TAU), 20, b.pick(['#246830', '#58a038']), { edge: 0.5 }));
+  if (b.chance(0.3))
+    return b.at(x, y, 1, b.jitter(0.6), () => b.solid('-18 -6,4 -5,22 0!,4 5,-18 6', ramp('#882010 #f06818 #ffb050')));
+  const potato = b.blob(x, y, b.random(11, 15), 10, 0.25, 6);
+  b.solid(potato, ramp('#502018 #a86030 #e0a860 #f8e0b0'), { vary: 0.3, from: -2 });
+  for (const at of b.scatter(potato, 8)) b.dot(...at, b.random(0.6, 1.8), CRACKLING(0.2), 0.7);
+}
+
+function onionString(b: Brush, x: number, y: number, count: number) {
+  rope(b, segment(x, y - 20, x, y + count * 10), 3.4, STRAW(0.3));
+  times(count, (i) =>
+    b.at(x, y + (count - i) * 10, b.random(0.8, 1), nth([0.8, -0.8, 0], i), () => {
+      b.solid('0 -2!,4 8,12 15,10 26,0 30,-10 26,-12 15,-4 8', ramp('#381420 #984820 #e8a858'), { flow: PI / 2 });
+      for (const side of [-6, 0, 6])
+        b.cut(
+          [
+            [0, 5],
+            [side, 18],
+            [0, 30],
+          ],
+          0.9,
+          '#602818',
+        );
+    }),
+  );
+}
+
+/** Someone in the queue, with both hands on a dish. */
+function helper(person: Person, spot: Spot, dish: (x: number, y: number) => unknown): Player {
+  const grasp = (side: number) => ({ at: [side * 9, 60, 16], grip: 'grip', palm: 'in' }) as const;
+  return {
+    person,
+    spot,
+    pose: 'stand',
+    facing: -22,
+    carry: false,
+    expression: 'smile',
+    head: { turn: -18, nod: 4 },
+    leftHand: grasp(1),
+    rightHand: grasp(-1),
+    inFront: 'hands',
+    between: ({ leftHand, rightHand }) => dish(...between(leftHand, rightHand, 0.5)),
+  };
+}
+
 export default scene(
-  { colour: '#ffd890', shade: '#3c2450', ink: '#1c1020', from: [400, 560] },
+  { colour: '#ffd890', shade: '#3c2450', ink: '#1c1020', from: [200, 420] },
   {
+    dusk(b) {
+      b.fill(SHEET, SOOT);
+      sky(b, rect(440, 250, 200, 130), ramp('#2848b0 #6888e0 #e8a8c8 #ffd8a0'));
+      calm(b, rect(440, 372, 200, 70), ramp('#24489c #4888cc #f8c8c0'));
+      turf(b, rect(440, 430, 200, 170), ramp('#204868 #388878 #90c090'));
+      glint(b, 520, 284, 6, CHINA);
+    },
     walls(b) {
-      stonework(b, plane('-8 -8,776 -8,776 620,-8 620'), 13, 18, SOOTY_STONE);
-      times(6, (row) =>
-        times(13, (column) => {
-          const [x, y] = [18 + column * 61 + (row % 2) * 12, 150 + row * 79];
-          const hidden = (row > 0 && x > 280 && x < 490) || (row > 0 && x > 610 && x < 720);
-          if (!hidden)
-            b.at(x, y + b.jitter(5), 1, b.jitter(0.08), () => cataloguePage(b, ...nth(WARES, column + row * 4)));
-        }),
+      const stone = ({ spot: [x, y, z] }: Touch) => coursed(x + y, z, [1.2, 0.65], (tone) => SOOTY_STONE(tone + 0.25));
+      set.surface(
+        (u, w) => [lerp(-9, 10, u), lerp(5, BACK_WALL + 0.8, w), 0],
+        [6, 6],
+        ({ spot: [x, y] }) => coursed(x + y * 0.28, y - x * 0.28, [1.5, 1], FLAGS),
       );
-      b.shade(rect(-8, -8, 784, 600), (x, y) => 0.14 + 0.5 * step(220, 60, y) + 0.2 * noise(x, y, 90, 150), {
-        colour: '#7c4020',
-      });
-    },
-    floor(b) {
-      const floor = poly('-8 600,240 540,586 540,776 564,776 968,-8 968');
-      b.clip(floor, () =>
-        flagstones(b, plane('-120 530,800 530,1160 980,-260 980'), 9, 8, ramp('#30244c #5c4468 #94686c #c8986c')),
+      for (const [left, right, foot] of [
+        [-4, DOOR.left, 0],
+        [DOOR.left, DOOR.right, DOOR.head],
+        [DOOR.right, 10, 0],
+      ] as const)
+        set.panel([left, BACK_WALL, foot], [right, BACK_WALL, foot], [left, BACK_WALL, 8.4], stone, { edge: 0 });
+      for (const x of [DOOR.left - 0.3, DOOR.right])
+        set.box(FLOOR, [x, BACK_WALL - 0.2, 0], [x + 0.3, BACK_WALL + 0.3, DOOR.head], '#f08028');
+      set.box(
+        FLOOR,
+        [DOOR.left - 0.7, BACK_WALL - 0.3, DOOR.head],
+        [DOOR.right + 0.7, BACK_WALL, DOOR.head + 0.45],
+        grained('#f08028'),
       );
+      set.panel(STOVE(-4.2, 1.9, 0), STOVE(2.3, 1.9, 0), STOVE(-4.2, 1.9, 10), paperedWall(b));
     },
-    rug(b) {
-      b.haze('#785060', 0.25, () => ragRug(b, view({ at: [510, 872], scale: 80, pitch: 22 }), 2.3));
+    roof() {
+      const slope = (x: number, t: number): Spot => [x, BACK_WALL - t * 6, 8.3 + t * 3.4];
+      const thatch = ({ spot: [x, y] }: Touch) => mix(SOOT, STRAW(0.4), 0.5 + 0.4 * noise(x * 9, y * 1.2));
+      set.panel(slope(-1, 0), slope(-1, 1), slope(10, 0), thatch);
+      times(7, (i) =>
+        set.tube((t) => plus(slope(i * 1.4 + 0.08 * sin(t * 6 + i), t), [0, 0, -0.2]), 0.3, grained('#c08850', i)),
+      );
+      set.tube((t) => [lerp(-7, 8, t), 11.2, 9.05 + 0.1 * sin(t * 5) + t * 0.4], 0.45, grained(DRIFTWOOD));
     },
-    doorway(b) {
-      b.clip(DOORWAY, () => {
-        sky(b, rect(580, 150, 170, 190), ramp('#2c4ca8 #6c84d4 #e8a0c0 #ffd098'));
-        streak(b, 670, 222, 150, 8, '#f08ca0');
-        calm(b, rect(580, 318, 170, 90), ramp('#24489c #4888cc #f8c8c0'));
-        turf(b, shape('570 380!,660 366,750 384!,750 570!,570 570!'), ramp('#1c4858 #388868 #a0c878'));
-        flyingBird(b, 'gull', 704, 196, 34);
-      });
-      wood(b, poly('572 170,588 170,588 544,572 542'), '#6c4028', { angle: PI / 2 });
-      wood(b, poly('740 156,776 152,776 568,740 562'), '#e06c20', { angle: PI / 2 });
-      wood(b, poly('560 156,776 134,776 162,560 182'), '#6c4028', { angle: -0.1 });
-      b.line(arc(664, 153, 10, 12, -0.7, PI + 0.7), 4.5, NICKEL(0.6));
-    },
-    boxBed(b) {
-      const opening = shape('262 420!,262 232,286 204,374 192,462 204,486 232,486 420!');
-      b.shadow(rect(228, 160, 300, 396), 0.6);
-      planks(b, plane('238 548,238 160,510 160,510 548'), 9, '#8c3428', { worn: 0.4 });
-      b.clip(opening, () => {
-        planks(b, plane('250 180,500 180,500 430,250 430'), 8, '#28305c');
-        b.solid('312 262!,372 254,446 262!,442 300,452 346!,380 346,304 346!,314 300', SNOWY, { depth: 24, from: -2 });
-        times(11, (i) =>
-          b.cut(
-            [
-              [321 + i * 11.5, 260],
-              [319 + i * 12, 300],
-              [316 + i * 12.6, 346],
-            ],
-            2.4,
-            '#5880c0',
-            0.7,
-          ),
+    stove: (b) => tulipStove(b, set, STOVE),
+    boxBed() {
+      const board = (x: number, y: number, foot: number, top: number) =>
+        set.box(
+          (up, across, out) => BED(x + across, y + out, up),
+          [foot, 0, 0],
+          [top, 0.47, 0.1],
+          grained(nth(['#d0a070', '#78a8b8', '#b88860', '#c8b090'], x * 2 + 9), x),
         );
-        b.at(376, 284, 1.55, 0.12, () => henHead(b, RUSSET));
-        const quilt = loft('250 350,310 340,378 330,440 338,500 352', '236 430,380 436,514 430');
-        times(4, (row) =>
-          times(10, (column) => {
-            const colour = nth(
-              ['#d8402c', '#f0d8a8', '#3868b0', '#e88ca0', '#58984c', '#f0d8a8', '#e88828'],
-              column + row * 3,
-            );
-            b.paint(patch(quilt, column / 10, row / 4, 0.1, 0.25), colour, { edge: 0.6 });
-            flower(b, ...quilt((column + 0.5) / 10, (row + 0.5) / 4), 6, [
-              b.lit(colour, column % 2 ? 0.7 : -0.5),
-              colour,
-            ]);
-          }),
-        );
-        b.shade(patch(quilt), (x, y) => 0.55 - 0.7 * near(378, 360, 80, 60)(x, y));
-        b.solid(ribbon('250 352,310 342,378 333,440 340,500 354', 17), SNOWY, { from: -1.6 });
-        for (const side of [-1, 1])
-          times(5, (i) =>
-            leaf(b, 374 + side * (30 + i * 2), 322, PI / 2 - side * (i * 0.2 - 0.25), 32 - i, RUSSET(0.4 + i * 0.1), {
-              width: 0.18,
-              edge: 0.8,
-            }),
+      times(10, (i) => {
+        board(i * 0.5 - 1.5, 0, 0, i === 0 ? 6 : 2.1);
+        board(i * 0.5 - 1.5, 2, 2, 6);
+        if (i < 4)
+          set.box(
+            (up, across, out) => BED(out - 1.5, i * 0.5 + across, up),
+            [0, 0, 0],
+            [6, 0.47, 0.1],
+            grained('#587898', i),
           );
       });
-      for (const [outer, inner] of [
-        ['256 196,254 320,254 424', '318 192,272 318,284 420'],
-        ['492 196,494 320,494 424', '436 192,478 318,466 420'],
-      ] as const) {
-        const drape = loft(outer, inner);
-        cloth(b, (u, v) => drape(v, u), gingham('#d85820', 6, '#f8e0b0'), { folds: 4 });
-      }
-      times(11, (i) => b.solid(oval(250 + i * 24.8, 194, 13, 14), '#a8442c'));
-      wood(b, rect(230, 160, 288, 34), '#a8442c');
-      times(9, (i) => flower(b, 250 + i * 31, 177, 10, [i % 2 ? '#f0d8a0' : '#78b0c8', '#e89028'], { petals: 6 }));
-      wood(b, rect(238, 420, 272, 22), '#a8442c');
+      set.box(BED, [-1.6, -0.1, 5.5], [3.5, 2.1, 6.1], grained('#c09060'));
+      const patches = ({ u, w }: Touch) =>
+        nth(['#e84830', CHINA, '#4880d0', '#f098a8', '#68a858', CHINA, '#f09030'], floor(u * 11) + floor(w * 7) * 3);
+      const quilt = (u: number, w: number) =>
+        BED(
+          lerp(-1, 3.4, u),
+          max(-0.16, lerp(-1.3, 2, w)) + 0.05 * sin(u * 34),
+          2.4 - max(0, 0.36 - w) * 3.2 + 0.3 * step(0.3, 0.7, w),
+        );
+      set.surface(quilt, [50, 24], patches);
     },
-    rafters(b) {
-      b.paint(poly('-8 -8,776 -8,776 70,-8 104'), (x, y) => SOOTY_STONE(0.4 + 0.4 * noise(x, y, 40, 20)), {
-        flow: 1.4,
-        vary: 0.4,
-      });
-      times(9, (i) =>
-        wood(
-          b,
-          ribbon(segment(i * 112 - 70, -12, i * 92 + 10, 100 - i * 4), 22),
-          b.pick(['#a06838', '#885030', '#b88048']),
-          { angle: 1.5 },
+    table() {
+      for (const z of [0, -1]) fishBox(stance(TABLE(0, 0, z), -6 + z * 5), [1.75, 0.85], z ? '#d8a868' : '#68b0e0');
+      const checked = ({ u, w }: Touch) =>
+        mix('#fff8e8', '#e03028', 0.48 * ((floor(u * 26) % 2) + (floor(w * 16) % 2)));
+      const draped = (u: number, w: number) => {
+        const hang = max(0, 0.26 - w) * 2.2;
+        return TABLE(
+          lerp(-1.84, 1.84, u),
+          max(-0.9, lerp(-1.52, 0.86, w)) - hang * (0.3 + 0.16 * sin(u * 44)),
+          0.02 - hang * (0.9 + 0.2 * sin(u * 7)),
+        );
+      };
+      set.surface(draped, [90, 50], checked);
+      const tin = (turn: number, reach: number, z: number) => {
+        const squared = (side: number) => Math.sign(side) * abs(side) ** 0.5 * reach;
+        return TABLE(1.58 * squared(cos(turn * TAU)), 0.66 * squared(sin(turn * TAU)), z);
+      };
+      set.surface((u, w) => tin(u, w * 0.95, 0.04), [60, 2], '#782810');
+      set.surface((u, w) => tin(u, 0.94 + w * 0.06, w * 0.2), [60, 1], '#6878a8', { gloss: 0.6 });
+      set.tube((t) => tin(t, 1, 0.2), 0.06, '#f0f8ff', { gloss: 0.9 });
+      fishBox(stance(KITCHEN.ground(716, 640, 1), -20), [0.85, 0.55], '#d8a868');
+    },
+    kitchen(b) {
+      bodyShadow(set, JESS.spot);
+      set.paint(b);
+      flueRosette(b, set, STOVE);
+      b.shine(poly('456 572,618 572,660 760,400 760'), (_, y) => 0.7 * step(770, 560, y), '#88a8ff');
+    },
+    queue(b) {
+      for (const player of [
+        helper(CAST.lowrie, [4.75, 18.3, 0], (x, y) =>
+          times(6, (i) => plate(b, x + b.jitter(1.5), y - i * 4, 21, { tilt: 0.25 })),
+        ),
+        helper(CAST.umphray, [2.4, 17.2, 0], (x, y) => bowl(b, x, y + 12, 48, { pattern: 'bands' })),
+        helper(VARIANTS.idaInApron, [3, 14.4, 0], (x, y) => {
+          bowl(b, x, y + 14, 58, { colour: '#b86030' });
+          b.solid(oval(x, y - 12, 28, 12), CRACKLING(0.8));
+          for (const slit of [-9, 0, 9]) b.flick(x + slit, y - 18, 1.9, 9, 2, CRACKLING(0.2));
+        }),
+      ])
+        enter(b, set, player, { rim: '#ffb860', tint: mix('#f8e0d8', '#a8a8e8', step(13, 19, player.spot[1])) });
+    },
+    keptPaper(b) {
+      times(4, (i) =>
+        b.at(718 + b.jitter(3), 640 - i * 3, [1, 0.4], 0, () =>
+          b.at(0, 0, 1, 0.2 + b.jitter(0.1), () => paper(b, 70, 48, { colour: '#c89860', creases: 2 })),
         ),
       );
-      wood(b, ribbon('-12 104,300 92,780 70', 28), '#8c5430', { angle: -0.04, knots: 4 });
+      for (const twine of ['684 628,718 631,752 634', '722 621,718 631,713 650']) b.line(twine, 1.6, CHINA);
+    },
+    netFloats(b) {
+      b.haze(SOOT, 0.25, () =>
+        net(b, loft('640 196,710 214,780 196', '664 232,730 280,780 286'), 9, 5, { colour: '#58a8a0', width: 1.2 }),
+      );
+      for (const [x, y] of points('668 226,752 232,756 274')) b.solid(oval(x, y, 11), ramp('#102838 #207870 #88e0b8'));
+    },
+    henInBed(b) {
+      b.at(708, 512, 1, 0.1, () => {
+        b.solid('-40 -56!,0 -60,40 -52!,38 -24,44 6!,0 8,-42 2!,-36 -26', SNOWY, { depth: 16 });
+        times(8, (i) => b.cut(segment(i * 9 - 31, -56, i * 10 - 35, 2), 1.6, '#5880c0', 0.7));
+        b.solid(oval(2, -4, 26, 16), RUSSET);
+        b.at(-2, -32, -0.82, 0.1, () => henHead(b, RUSSET));
+        cloth(b, loft('-54 2,-22 -2,2 -6,30 -1,72 4', '-54 18,-20 20,4 15,32 19,72 22'), '#e8dcd0', {
+          folds: 4,
+          depth: 0.4,
+        });
+        for (const side of [-1, 1])
+          times(4, (i) =>
+            leaf(b, side * (17 + i * 2), -5, PI / 2 - side * (i * 0.2 - 0.2), 18, RUSSET(0.4 + i * 0.12), {
+              width: 0.2,
+              edge: 0.6,
+            }),
+          );
+        b.detail('hen-in-bed', rect(-50, -66, 102, 110));
+      });
+    },
+    hob(b) {
+      const [kettleAt, panAt] = [KITCHEN.point(...STOVE(-1, 0.7, 2.85)), KITCHEN.point(...STOVE(0.75, 0.6, 2.85))];
+      for (const at of [kettleAt, panAt]) b.shadow(oval(...at, 46, 11), 0.6);
+      b.withLight({ from: -1 }, () => kettle(b, ...kettleAt, 112));
+      b.at(...panAt, 0.72, 0, () =>
+        pot(b, '38 0,46 10,47 52', '#d83828', {
+          within: '#e0b050',
+          tilt: 0.28,
+          decorate: ({ band }) => band(0.9, 0.1, CHINA),
+        }),
+      );
+      steam(b, panAt[0], panAt[1] - 40, 70);
     },
     driedFish(b) {
-      const string = curve('250 62,400 76,560 64,776 30');
-      rope(b, string, 2.6, '#e8c888');
-      times(13, (i, t) => {
-        const [x, y] = along(string, 0.03 + t * 0.93);
-        const length = b.random(72, 96);
+      const string = curve('440 76,540 112,660 116,776 80');
+      rope(b, string, 2.4, '#c8a068');
+      times(9, (i, t) => {
+        const [[x, y], length] = [along(string, 0.1 + t * 0.84 + b.jitter(0.02)), b.random(70, 104)];
         fish(
           b,
           x,
-          y + length * 0.4,
+          y + length * 0.42,
           length,
-          PI / 2 + b.jitter(0.13),
-          i % 3 ? ramp('#58301c #c88430 #fce4a0') : ramp('#28405c #88a8b0 #fcf0d0'),
+          PI / 2 + b.jitter(0.12),
+          i % 3 ? ramp('#401c1c #b06828 #f8cc78') : ramp('#202c50 #6888a0 #e8d8b8'),
         );
       });
+      hen(b, [62, 70], 0.64, RUSSET, 0.4);
+      hen(b, [704, 302], -0.72, SPECKLED, 0.3);
+      b.haze('#683020', 0.25, () => [150, 290].forEach((x) => b.at(x, 65, x < 200 ? 0.75 : -0.8, 0, () => chick(b))));
+      onionString(b, 26, 84, 9);
+      onionString(b, 318, 84, 6);
     },
-    roostingHen: (b) => hen(b, [74, 92], 0.74, RUSSET, 0.45),
-    queue(b) {
-      const waiting = { pose: 'carry', facing: -50, above: 12, inFront: 'hands' } as const;
-      const held = ({ leftHand, rightHand }: Anchors) => between(leftHand, rightHand, 0.5);
-      figure(b, CAST.lowrie, {
-        ...waiting,
-        at: [628, 552],
-        size: 270,
-        expression: 'surprised',
-        between: (anchors) =>
-          times(7, (i) => plate(b, held(anchors)[0] + b.jitter(2.5), held(anchors)[1] - i * 6, 28, { tilt: 0.25 })),
-      });
-      figure(b, CAST.umphray, {
-        ...waiting,
-        at: [694, 596],
-        size: 295,
-        expression: 'surprised',
-        head: { nod: 8 },
-        between: (anchors) => bowl(b, ...held(anchors), 62, { pattern: 'bands' }),
-      });
-      figure(b, VARIANTS.idaInApron, {
-        ...waiting,
-        at: [746, 706],
-        size: 335,
-        expression: 'smile',
-        head: { nod: 8 },
-        between: (anchors) => jug(b, ...held(anchors), 52, { within: '#78381c' }),
-      });
-    },
-    stove(b) {
-      b.shade(oval(210, 812, 270, 70), (x, y) => 1.2 * near(200, 806, 220, 46)(x, y));
-      b.withLight({ from: -0.9, colour: '#d8ffe0', shade: '#0c3060' }, () => {
-        const front = STOVE_VIEW.wall([-1.7, -1.9], [1.7, -1.9], 0.4);
-        const end = STOVE_VIEW.wall([-1.7, -0.1], [-1.7, -1.9], 0.4);
-        stove(b, STOVE_VIEW, { make: 'enamel', flue: 7.6 });
-        b.clipOut(front.rect(0.36, 0.89, 0.88, 0.72), () =>
-          b.shade(front.rect(0, 0, 3.4, 1.84), (x, y) => 0.7 + 0.3 * sin((x + y * 0.55) / 30), {
-            colour: '#087890',
-            flow: 2.07,
-          }),
-        );
-        times(8, (_, t) => onFace(b, front, 0.3 + t * 2.8, 2.02, () => b.at(0, 0, 0.98, 0, () => tulipTile(b))));
-        metalRod(b, [front.point(-0.1, 2.27, 0.12), front.point(3.5, 2.27, 0.12)], 10, NICKEL);
-        metalRod(b, [end.point(-0.1, 2.27, 0.1), front.point(-0.1, 2.27, 0.12)], 9, NICKEL);
-        b.shade(front.rect(0.4, 0.89, 0.8, 0.66), (_, y) => 0.9 * step(660, 604, y), {
-          colour: '#a01820',
-          flow: PI / 2,
-        });
-        onFace(b, front, 0.8, 1.25, () =>
-          metalRod(b, curve('0 38,-46 38!,-46 -20,-28 -38,28 -38,46 -20,46 38!,0 38'), 8, NICKEL),
-        );
-        gleam(b, front.rect(0, 0, 1.6, 0.66));
-        for (const at of points('1.38 1.25,0.83 0.35')) knob(b, front, ...at, NICKEL);
-        gleam(b, end.rect(0, 0, 1.8, 2.1));
-        tiledPanel(b, end.moved(0.2, 0.2), 1.4);
-        for (const u of [0, 3.4]) metalRod(b, [front.point(u, 0), front.point(u, 2.05)], 8, NICKEL);
-        metalRod(b, [end.point(0, 0), front.point(0, 0)], 8, NICKEL);
-        metalRod(b, [front.point(0, 0), front.point(3.4, 0)], 8, NICKEL);
-        for (const u of [0.65, 1.7, 2.75]) onFace(b, front, u, -0.13, () => scrollwork(b));
-        b.paint(front.rect(1.68, 0.12, 1.54, 1.68), (x, y) => CRACKLING(0.15 + 0.9 * near(...OVEN, 70, 76)(x, y)), {
-          flow: PI / 2,
-        });
-        for (const v of [0.55, 1.15]) b.line([front.point(1.7, v), front.point(3.2, v)], 3, '#7c1c14');
-        const door = STOVE_VIEW.wall([-0.02, -1.92], [0.42, -3.4], 0.52);
-        b.flat(door.rect(0, 0, 1.54, 1.68, -0.1), '#fcb050');
-        tiledPanel(b, door, 1.54);
-        knob(b, door, 1.43, 0.84, NICKEL);
-      });
-    },
-    flueBands(b) {
-      for (const y of [118, 346]) metalRod(b, arc(198, y, 30, 6, 0, PI), 9, NICKEL);
-      b.at(198, 236, 1, 0, () => {
-        b.shadow(oval(2, 4, 22), 0.6);
-        flower(b, 0, 0, 22, [NICKEL(0.8), ENAMEL, NICKEL(0.9)], { petals: 10, edge: 0.8 });
-      });
-    },
-    broth(b) {
-      b.at(318, 504, 1, 0, () => {
-        b.shadow(oval(4, 2, 54, 12), 0.6);
-        metalRod(b, segment(44, -44, 112, -62), 7, METALS.iron);
-        pot(b, '38 0,46 10,47 52', '#d83828', {
-          within: '#e0b050',
-          tilt: 0.24,
-          decorate: ({ around, band }) => {
-            band(0.9, 0.1, '#fcf0d8');
-            for (const v of [0.35, 0.66]) around(v < 0.5 ? 6 : 7, v, () => b.dot(0, 0, 3.6, '#fcf0d8'));
-          },
-        });
-        for (const at of b.scatter(oval(0, -49, 34, 6), 9, 4))
-          b.dot(...at, 1.8, b.pick(['#e86018', '#58983c', '#fff4d0']));
-      });
-    },
-    wrappingPaper(b) {
-      b.at(318, 866, [1, 0.5], 0, () =>
-        b.at(0, 0, 1, -0.3, () => {
-          for (const turn of [0.2, 0])
-            b.at(0, turn * 50, 1, turn, () => paper(b, 124, 84, { colour: '#d8a868', creases: 2 }));
-          write(b, 'THIS SIDE', 0, -6, 22, { font: 'sign', align: 'centre', colour: '#a82820', fit: 104 });
-          write(b, 'UP', 0, 26, 28, { font: 'sign', align: 'centre', colour: '#a82820' });
-        }),
-      );
-    },
-    straw(b) {
-      for (const [x, y, reach] of [
-        [30, 800, 50],
-        [100, 858, 70],
-        [420, 812, 56],
-        [190, 856, 50],
-      ] as const)
-        times(70, () =>
-          b.flick(
-            x + b.jitter(reach),
-            y + b.jitter(reach * 0.24),
-            b.pick([0, PI]) + b.jitter(0.7),
-            b.random(20, 46),
-            2.2,
-            STRAW(b.random()),
-            b.jitter(0.5),
-          ),
-        );
-    },
-    peats(b) {
-      b.shadow(oval(712, 764, 62, 14), 0.5);
-      for (const [x, y] of points('684 756,730 760,756 744,704 742,730 728'))
-        b.at(x, y, 1, b.jitter(0.3), () =>
-          b.solid(rough(rect(-23, -9, 46, 18), 2, 9), ramp('#201018 #58301c #b87438'), { vary: 0.3, depth: 6 }),
-        );
+    lamp(b) {
+      const [x, y] = KITCHEN.point(...LAMP);
+      b.line(segment(x, 66, x, y - 60), 2.4, '#c8a068');
+      b.glow(x, y - 10, 230, '#f88828', 0.55);
+      halo(b, x, y - 10, 56);
+      lantern(b, x, y + 22, 88, { lit: true });
     },
     jess(b) {
-      b.shadow('500 882,600 856,776 890,776 968,640 950', 0.5);
-      b.withLight({ from: -2.7 }, () =>
-        figure(b, CAST.jess, {
-          at: [556, 900],
-          size: 480,
-          pose: 'hands-on-hips',
-          facing: -12,
-          above: 10,
-          expression: 'laugh',
-          head: { tilt: 9, turn: -8, nod: -10 },
-          adjust: { lean: -4 },
-          rightHand: { to: [430, 658], grip: 'grip', nearer: 8 },
-          leftHand: { to: [688, 642], grip: 'grip', nearer: 8 },
-          inFront: 'hands',
-          between: ({ leftHand, rightHand }) =>
-            b.at(
-              ...between(leftHand, rightHand, 0.5),
-              distance(leftHand, rightHand) / 284,
-              heading([rightHand, leftHand], 0.5),
-              () => roastPig(b),
-            ),
-        }),
-      );
+      const dishcloth = ({ rightHand: [x, y] }: Anchors) =>
+        b.at(x, y, 1, 0, () =>
+          cloth(b, loft('-26 -2,-4 -8,18 -4', '-20 34,0 42,22 28'), gingham('#d83828', 5, CHINA), { folds: 3 }),
+        );
+      enter(b, set, { ...JESS, behind: dishcloth }, { rim: '#ffd080', tint: '#fff0dc' });
     },
-    furniture(b) {
-      fishBoxChair(b, [690, 972], 1.08, '#3874a8', 'AVERIL');
-      basket(b, 60, 984, 150, {
-        depth: 0.42,
-        contents: () =>
-          b
-            .scatter(oval(0, -4, 42, 16), 17, 9)
-            .forEach((at) => b.solid(b.blob(...at, 11, 8, 0.12), b.pick(['#e0b070', '#c88858', '#f0cc90']))),
-      });
+    straw(b) {
+      for (const side of [-1, 1]) {
+        const [x, y] = KITCHEN.point(...STOVE(side * 1.6, -0.1, 0));
+        const wisp = () =>
+          b.flick(
+            x + b.jitter(34),
+            y + b.jitter(10),
+            b.pick([0, PI]) + b.jitter(0.8),
+            b.random(16, 38),
+            1.8,
+            STRAW(b.random()),
+            b.jitter(0.5),
+          );
+        set.inset(b, [0, 8, 0], oval(x, y, 90, 60), () => times(70, wisp));
+      }
     },
     hens(b) {
-      hen(b, [214, 952], 1.1, SNOWY, 0.85);
-      hen(b, [690, 884], -0.95, SPECKLED, -0.1);
-      for (const [x, y, way] of [
-        [330, 930, -1],
-        [372, 950, 1],
-        [418, 924, -1],
-      ] as const)
-        b.at(x, y, way, 0, () => chick(b));
-      times(26, () => b.dot(300 + b.jitter(40), 946 + b.jitter(10), 1.5, STRAW(0.9)));
-    },
-    firelight(b) {
-      const pools = [
-        near(340, 660, 380, 280),
-        near(378, 310, 110, 90),
-        near(660, 320, 120, 190),
-        near(560, 520, 120, 130),
-        near(70, 240, 130, 260),
-        near(560, 90, 260, 70),
-      ];
-      const blaze = near(440, 720, 120, 150);
-      b.relight((x, y) => 0.34 + 0.72 * max(...pools.map((pool) => pool(x, y))) + 0.4 * blaze(x, y), {
-        dark: '#40285c',
+      b.withLight({ from: [130, 700] }, () => {
+        b.cast(934, [0.5, 0.3], () => hen(b, [84, 934], 1.05, SNOWY, 0.7));
+        for (const [x, y, way] of [
+          [196, 880, -0.9],
+          [226, 936, -1],
+          [272, 868, 0.85],
+        ] as const)
+          b.cast(y, [0.7, 0.4], () => b.at(x, y, way, 0, () => chick(b)));
       });
-      b.shine(
-        poly('400 800,440 780,640 900,600 968,350 968'),
-        (x, y) => 0.7 * near(430, 810, 170, 130)(x, y),
-        '#ff9830',
-      );
-      b.glow(...OVEN, 110, '#f87018', 0.6);
+      times(26, () => b.dot(166 + b.jitter(30), 936 + b.jitter(12), 1.4, STRAW(0.9)));
     },
-    steam(b) {
-      smoke(b, '226 110,262 56,340 40,420 22,520 30,640 0', 56, PEAT_REEK);
-      for (const [x, y, height] of [
-        [300, 446, 56],
-        [34, 416, 90],
-      ] as const)
-        steam(b, x, y, height);
-      for (const [x, y, radius] of [
-        [72, 546, 15],
-        [436, 520, 13],
-        [258, 582, 11],
-        [70, 770, 12],
-        [196, 780, 9],
-      ] as const)
-        glint(b, x, y, radius, '#ffffff');
+    pig(b) {
+      const inTin = (x: number, y: number) => KITCHEN.point(...TABLE(x, y, 0.16));
+      times(10, (_, t) => trimmings(b, inTin(lerp(-1.35, 1.35, t), 0.42)));
+      roastPig(b, inTin(0.16, -0.06), 1.13);
+      times(13, (_, t) => trimmings(b, inTin(lerp(-1.32, 1.32, t), b.jitter(0.05) - 0.5 + 0.6 * (t - 0.5) ** 2)));
     },
-    details(b) {
-      b.detail('hen-in-bed', rect(300, 236, 156, 150));
-      b.detail('new-stove', rect(4, 460, 440, 410));
+    gleams(b) {
+      b.glow(...KITCHEN.point(...STOVE(-0.9, 0, 1.35)), 130, '#f86010', 0.6);
+      for (const [x, z] of points('-1.5 2.8,1.1 2.8,1.78 0.9'))
+        glint(b, ...KITCHEN.point(...STOVE(x, -0.1, z)), 12, '#fffce8');
+      b.detail('new-stove', rect(0, 470, 380, 370));
     },
   },
 );
