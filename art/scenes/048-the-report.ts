@@ -2,20 +2,20 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
-import { type Brush } from '../medium/brush';
+import { figure, type Anchors, type FigureOptions } from '../figure/figure';
+import type { Person } from '../figure/person';
+import { dot, plus, scaled, shifted, towards, turned, unit, type Frame, type Vec } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { fromPath, near } from '../medium/fields';
-import { hypot, lerp, max, nth, PI, sin, sqrt, step, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fromPath, near, type Field } from '../medium/fields';
+import { abs, clamp, max, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
-  along,
   arc,
   between,
   curve,
   grow,
-  heading,
   loft,
   move,
   oval,
@@ -25,56 +25,94 @@ import {
   rect,
   ribbon,
   rough,
+  segment,
   shape,
   type Point,
+  type Shape,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cloth } from '../motifs/cloth';
-import { streak } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { basket } from '../motifs/gear';
 import { scribble, write } from '../motifs/lettering';
 import { paper } from '../motifs/papers';
 import { stripes } from '../motifs/patterns';
 import { boulder } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { calm, glitter } from '../motifs/sea';
-import { sky, sun } from '../motifs/sky';
 import { turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
+import { headland } from '../places/outdoors/island';
 import { steamer } from '../places/outdoors/steamer';
 import { view } from '../places/view';
+import { gilded } from '../props/diorama-dressing';
+import { drivenClouds } from '../props/driven-clouds';
 import { HEATHERS, heatherSprig } from '../props/heather-sprig';
+import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../props/sculpture';
 import { theLoaf } from '../props/the-loaf';
 
 const PEAT = ramp('#1c0c1c #48241c #84502c #d89450');
-const MOOR_GRASS = ramp('#403028 #847428 #d8ac38 #fce488');
+
 const FLAXEN = ramp('#7c4848 #d09c64 #f8dc9c #fffae0');
+
 const SOOTY = ramp('#100c24 #282040 #584868 #c09878');
+
 const SANDSTONE = ramp('#34204c #8c6078 #d8a888 #fce8b8');
-const HORIZON = 232;
-const SUN: Point = [690, 150];
-const HILL = shape('-12 172!,70 186,190 262,330 350,520 396,660 410,780 396!,780 970!,-12 970!');
-const TRACK = curve('-20 250,70 286,170 336,110 400,110 470,300 520,560 540,800 570');
+
+const CHESTNUT = ramp('#38142c #7c2c20 #bc5c20 #ec9c38 #ffdc88');
+
+const GREY = ramp('#443c6c #8c84a4 #d8ccc8 #fff4d8');
+
+const DUN = ramp('#402040 #886044 #c89858 #f8d890');
+const MOOR_GRASS = ramp('#283048 #586030 #b89830 #f8d060 #fff0a8');
+const BRACKEN = ramp('#482020 #b85020 #f8a838 #ffe080');
+const GOLD = '#ffd878';
+
+const HORIZON = 330;
+const SUN: Point = [690, 226];
+const HILL = shape('-12 392!,90 410,220 470,400 520,600 540,780 520!,780 970!,-12 970!');
+const TRACK = curve('-20 424,70 446,130 490,110 550,230 610,480 630,800 640');
+const SHADOW_FALL: Point = [-0.8, 0.36];
+const SUNLIT = { rim: '#ffe8a0', tint: '#fff0e4' };
+/** How tall Ida would stand at a level of the hillside. */
+const sizeAt = (y: number) => (y - HORIZON) * 0.62;
 
 interface Pony {
   readonly hide: Ramp;
   readonly mane: Ramp;
-  readonly blanket: Colour;
+  readonly halter: Colour;
   readonly pose: keyof typeof CARRIAGES;
+  readonly facing: number;
 }
 
-/** Where the poll is, and how far the nose drops. */
+/** Where the poll is, in hundredths of Ida's height, and how many degrees the nose drops. */
 const CARRIAGES = {
-  listening: { poll: [122, -252], nod: 0.75 },
-  grazing: { poll: [146, -122], nod: 1.15 },
-  thieving: { poll: [158, -232], nod: 0.16 },
+  listening: { poll: [0, 78, 44], nod: 46 },
+  grazing: { poll: [0, 34, 52], nod: 70 },
+  thieving: { poll: [0, 75, 49], nod: 24 },
 } as const;
 
-const CHESTNUT = ramp('#38142c #7c2c20 #bc5c20 #ec9c38 #ffdc88');
-const GREY = ramp('#443c6c #8c84a4 #d8ccc8 #fff4d8');
-const SHADOW_FALL: Point = [-0.9, 0.26];
+const PONY_BODY = [
+  lump([0, 45, -18, 17], [0, 43, 12, 18], 4),
+  ...[-1, 1].flatMap((side) => {
+    const [x, stride] = [side * 8, side * 4];
+    return [
+      lump([x * 0.8, 47, 19, 11], [x, 33, 21, 7], 3),
+      lump([x, 33, 21, 6], [x, 18, 21 + stride * 0.6, 3.6], 2),
+      lump([x, 17, 21 + stride * 0.6, 3.1], [x, 4, 21 + stride, 4], 1.5),
+      lump([x * 0.8, 48, -22, 13], [x, 31, -21, 8], 3),
+      lump([x, 31, -22, 7], [x, 19, -29 - stride * 0.6, 3.8], 2),
+      lump([x, 18, -29 - stride * 0.6, 3.2], [x, 4, -27 - stride, 4], 1.5),
+    ];
+  }),
+];
+/** About the poll, with z towards the muzzle. */
+const PONY_HEAD = [
+  lump([0, -4, 4, 7.4], [0, -3.6, 21, 4.4], 3),
+  lump([0, -9, 7, 7.4], [0, -7.4, 20, 3.2], 2),
+  lump([0, -4.2, 24, 4.7], [0, -5.2, 27.6, 3], 1.5),
+  lump([0, -9, 21.5, 2.7], [0, -10.4, 25.4, 1.9], 1),
+];
 
 function peat(b: Brush, [x, y]: Point, length: number, angle: number) {
   const tone = b.jitter(0.14);
@@ -85,161 +123,176 @@ function peat(b: Brush, [x, y]: Point, length: number, angle: number) {
   });
 }
 
-function lockOfHair(b: Brush, [x, y]: Point, angle: number, length: number, tones: Ramp, tone: number) {
-  const bend = b.random(-0.5, 0.1);
-  b.flick(x - 1, y + 1, angle, length * 1.04, 11, tones(tone - 0.42), bend);
-  b.flick(x, y, angle, length, 8, tones(tone), bend);
-  times(4, (i) =>
-    b.flick(
-      x + b.jitter(3),
-      y,
-      angle + b.jitter(0.14),
-      length * b.random(0.7, 1.2),
-      1.2,
-      tones(tone + (i % 2 ? 0.3 : -0.35)),
-      bend,
+/** A straw basket of peats, 36 wide, hung from the origin. */
+function peatBasket(b: Brush) {
+  const basketwork = shape('-19 0!,0 3,19 0!,18 16,11 30,0 32,-11 30,-18 16');
+  const straw = ramp('#482438 #986030 #e0a850 #ffe8a0');
+  b.shadow(move(basketwork, -3, 3), 0.45);
+  for (const at of b.scatter(oval(0, -4, 17, 9), 5.5, 4.5)) peat(b, at, 14, -1.3 + at[0] / 26 + b.jitter(0.3));
+  b.flat(basketwork, straw(0.1));
+  b.clip(basketwork, () =>
+    times(14, (row) =>
+      times(8, (column) => {
+        const x = (column - 4 + (row % 2) / 2) * 5.4 * (1 - (row / 22) ** 2);
+        b.flick(x, row * 2.3 + 3.5 - (x / 11) ** 2, -x / 60, 5.8, 2.3, straw(0.58 + x / 60 - row / 60 + b.jitter(0.1)));
+      }),
     ),
   );
+  rope(b, curve('-19 0,0 3,19 0'), 2.6, straw(0.8));
 }
 
-/** A head that points to the right from its poll, at the origin. */
-function ponyHead(b: Brush, { hide, mane, blanket, pose }: Pony) {
-  const agape = pose === 'thieving';
-  const lips = agape
-    ? '112 4,127 10,133 22,124 29,106 31,92 38!,104 46,117 51,112 61,96 61'
-    : '108 6,120 16,121 32,114 44,102 52';
-  const skull = shape(`-12 -2,18 -11,54 -6,88 3,${lips},80 54,62 60,38 72,10 66,-10 38`);
-  b.solid('8 -4,8 -26,20 -42!,27 -24,24 -4', hide(0.3));
-  if (agape) {
-    b.flat('88 34,122 24,116 40,113 54,96 50', '#781c34');
-    b.solid('94 42,110 39,123 43,112 50', '#f07c88');
-    times(3, (i) => b.flat(move('0 0!,6 -1!,6 8,1 9', 108 + i * 6, 28 - i), '#fff8e0', 0.6));
-  }
-  const [cheek, blaze] = [near(36, 38, 22), near(76, -2, 46, 11)];
-  b.coat(
-    skull,
-    (x, y, tone) => {
-      const pale = max(step(88, 112, x), step(0.4, 0.55, blaze(x, y)));
-      return mix(hide(0.56 + tone * 0.4 + cheek(x, y) * 0.16), b.lit('#f0d4bc', tone * 0.6), pale);
-    },
-    { length: 7, gap: 1.6 },
-  );
-  b.cut('50 24,60 42,48 62,26 66', 2.4, hide(0.15));
-  b.fill('106 14,114 11,119 17,113 21,110 17', '#48202c');
-  for (const strap of ['82 1,80 28,78 55', '2 -6,10 26,40 36,80 32', '10 26,12 48,22 69'])
-    b.flat(ribbon(strap, 5.5), blanket);
-  b.key(oval(80, 32, 4.5), 2.2, '#fcd458');
-  b.solid('-10 6,-14 -18,-4 -38!,8 -20,9 4', hide);
-  b.fill('-5 0,-8 -16,-3 -28!,3 -15,3 0', hide(0.1));
-  times(16, (_, t) =>
-    lockOfHair(b, [6 + b.jitter(4), -8], 1.45 - t * 1.3, b.random(28, 36) + t * 18, mane, b.random(0.6, 0.9)),
-  );
-  b.fill(oval(50, 18, 14, 10), hide(0.25), 0.5);
-  b.flat('39 20!,48 11,61 17!,51 26', '#fff4e0');
-  b.dot(53, 18, 6.8, '#201018');
-  b.dot(55, 15.5, 2, '#ffffff');
-  b.cut('36 20,48 10,64 17', 3);
-}
-
-function pannier(b: Brush, blanket: Colour) {
-  const sett = stripes([
-    [blanket, 12],
-    ['#f8e8c4', 4],
-    ['#202850', 3],
-    ['#f8e8c4', 4],
-  ]);
-  cloth(b, loft('-98 -203,-40 -195,30 -206', '-104 -122,-36 -108,34 -124'), sett, { folds: 3, depth: 0.3 });
-  for (const at of b.scatter(oval(-34, -214, 52, 18), 20, 13)) peat(b, at, 44, -1.2 + b.jitter(0.7));
-  basket(b, -40, -116, 100, {
-    depth: 0.62,
-    colour: '#e8b870',
-    contents: () =>
-      b.scatter(oval(0, -6, 42, 16), 15, 11).forEach((at) => peat(b, at, 38, -1.2 + at[0] / 70 + b.jitter(0.4))),
-  });
-  b.shade(
-    '-90 -178!,-40 -163,10 -178!,-3 -116!,-40 -105,-77 -116!',
-    (x, y) => 0.25 - (x + 40) / 110 + (y + 150) / 200,
-    { colour: '#883848' },
-  );
-  rope(b, curve('16 -160,56 -146,98 -142'), 5, '#e8c880');
-}
-
-/** An island pony under its load, 200 high at the withers. A negative scale turns it to the left. */
-function packPony(b: Brush, [x, y]: Point, scale: number, pony: Pony) {
-  const { hide, mane, blanket, pose } = pony;
+/** An island pony under its load. Returns where its lips are. */
+function packPony(b: Brush, at: Point, size: number, { hide, mane, halter, pose, facing }: Pony): Point {
   const { poll, nod } = CARRIAGES[pose];
-  const throat = polar(poll[0], poll[1], nod + 1.3, 62);
-  const arch: Point = [(30 + poll[0]) / 2 + 4, (poll[1] - 202) / 2 - 16];
-  const crest = curve([[26, -203], arch, poll]);
-  const foreleg = '98 -128,84 -96,75 -58,72 -32,79 -10!,47 -8!,48 -32,46 -58,38 -86!';
-  const hindLeg = '-64 -88!,-82 -64,-97 -44,-96 -26,-89 -9!,-121 -8!,-122 -34,-130 -62,-131 -88';
-  const body = shape(
-    `-110 -200,-40 -190,26 -202,${arch.join(' ')},${poll.join(' ')}!,${throat.join(' ')}!,${pose === 'grazing' ? '' : '118 -158,'}${foreleg},-10 -74,${hindLeg},-150 -130,-144 -178`,
+  const [scale, nearSide] = [size / 100, -Math.sign(facing)];
+  const body = posed(at, scale, { facing, above: 8 });
+  const head = turned(shifted(body, poll, 1.12), 0, nod);
+  const on = (frame: Frame, ...places: Vec[]) => curve(places.map(([x, y, z]) => seenAt(frame, [x * nearSide, y, z])));
+  const lock = (path: Shape, tone: number) => {
+    b.cut(move(path, -0.5, 0.8), scale * 2.8, mane(tone - 0.35));
+    b.cut(path, scale * 2, mane(tone));
+    b.cut(move(path, scale * 0.4, 0), scale * 0.4, mane(tone + 0.3));
+  };
+  const ear = (side: number) =>
+    b.at(...seenAt(head, [side * nearSide * 4.4, 1, 0.5 - side]), -nearSide * scale, 0, () => {
+      b.solid('-2.6 1,-3 -4,0.6 -10!,3 -4,2.4 1', hide);
+      b.fill('-0.8 0,-1 -4,0.7 -7.4!,1.8 -3.6,1.2 0', hide(0.1));
+    });
+  const sunward = unit([0.7, -0.62, 0.35]);
+
+  b.shade(
+    oval(at[0] - size * 0.3, at[1] + size * 0.06, size, size * 0.2),
+    near(at[0] - size * 0.2, at[1] + size * 0.04, size * 0.5, size * 0.08),
+    { flow: -0.2 },
   );
-  const [shoulder, groove] = [near(62, -140, 24, 40), near(96, -168, 12, 40)];
-  b.at(x, y, scale, 0, () => {
-    b.shadow(oval(-50 * Math.sign(scale), 2, 170, 17), 0.55);
-    for (const leg of [
-      '0 -100,40 -100,28 -54,22 -30,28 -10!,-2 -10!,2 -52',
-      '-96 -110,-50 -100,-62 -56,-58 -30,-50 -10!,-80 -10!,-90 -56',
-    ])
-      b.coat(leg, (_, __, tone) => hide(0.2 + tone * 0.2));
-    for (const hoof of [-105, -65, 13, 63]) b.solid(move('-15 -14!,14 -14!,20 2!,-16 2!', hoof, 0), '#504050');
-    b.coat(
-      body,
-      (u, v, tone) => hide(0.5 + tone * 0.42 + 0.2 * shoulder(u, v) - 0.16 * groove(u, v) + 0.07 * noise(u, v, 16)),
-      { depth: 56 },
-    );
-    times(30, (_, t) =>
-      lockOfHair(
-        b,
-        [-136 - 22 * sqrt(1 - t) + b.jitter(7), lerp(-110, -192, t)],
-        1.8 + t * 0.45,
-        90,
-        mane,
-        b.random(0.4, 0.85),
+  b.at(...seenAt(body, [-nearSide * 19, 59, -3]), scale * 0.75, 0, () => peatBasket(b));
+  times(36, (_, t) =>
+    lock(
+      on(
+        body,
+        [0, 58, -31],
+        [b.jitter(3), 52, -39 + b.jitter(3)],
+        [b.jitter(5), 32, -42 + b.jitter(5)],
+        [b.jitter(6), b.random(4, 22), -44 + b.jitter(8)],
       ),
+      0.3 + t * 0.4 + b.jitter(0.15),
+    ),
+  );
+  ear(-1);
+  sculpture(
+    b,
+    [
+      ...lumpsIn(body, [...PONY_BODY, lump([0, 50, 20, 14], [0, poll[1] - 6, poll[2] - 2, 8], 5)]),
+      ...lumpsIn(head, PONY_HEAD),
+    ],
+    {
+      gap: 1.8,
+      grain: ({ at: touched }) => scaled([nearSide * 0.6, 1, 0], scale * (within(head, touched)[2] > 2 ? 0.8 : 2.2)),
+      colour({ at: touched, normal, open }, lift) {
+        const [x, y, z] = within(head, touched);
+        const tone = 0.42 + 0.42 * dot(normal, sunward) - 0.3 * (1 - open) + lift * 0.08;
+        const onFace = step(-17, -14, y);
+        if (within(body, touched)[1] < 3.4) return SOOTY(tone + 0.2);
+        const pale = max(
+          onFace * step(19, 25, z),
+          onFace * step(2.8, 2, abs(x)) * step(-3, -1, y) * step(3, 6, z),
+          step(13, 8, within(body, touched)[1]),
+        );
+        return mix(
+          mix(hide(tone), GREY(tone + 0.35), pale * 0.9),
+          GOLD,
+          0.8 * step(0.5, 0.15, normal[2]) * step(0.3, 0.8, dot(normal, sunward)),
+        );
+      },
+    },
+  );
+  b.cut(on(head, [3, -3.8, 27.8], [3.4, -3.4, 26.6], [3.4, -2.2, 25.8]), scale * 1.3, '#784450');
+  b.cut(on(head, [1, -8.4, 28], [3, -8.2, 24], [3.6, -7.2, 20.5]), scale * 0.8, '#48202c');
+  for (const strap of [
+    on(head, [0, 1.7, 17], [4.6, -2, 17], [4.4, -8, 16.5], [0, -12.2, 16]),
+    on(head, [5, -5, 17], [7.4, -8, 6], [6, -3, -2]),
+  ])
+    b.flat(ribbon(strap, scale * 1.5), halter, 0.5);
+  b.key(oval(...seenAt(head, [nearSide * 5, -5, 17]), scale * 1.2), scale * 0.6, GOLD);
+  for (const [drop, tone] of points('19 0.42,13 0.62,7 0.8'))
+    times(30, (_, t) => {
+      const root = plus(towards([0, 63, 12], plus(poll, [0, 2.6, -3]), t), [0, 2.6 * sin(t * PI), 0]);
+      lock(
+        on(
+          body,
+          root,
+          plus(root, [6, -drop * 0.25, -1.5]),
+          plus(root, [10, -drop * b.random(0.7, 1.25), b.jitter(2.6) - 2]),
+        ),
+        tone + b.jitter(0.16),
+      );
+    });
+  ear(1);
+  times(8, () =>
+    lock(on(head, [2, 3, -3], [5.5, 1 + b.jitter(1), -1], [7, b.random(-7, -3), b.random(-3, 3)]), b.random(0.6, 0.9)),
+  );
+  times(16, (_, t) =>
+    lock(
+      on(head, [0, 3, 0], [t * 3, 5 - t * 2, 5], [t * 6, 3.4 - t * 4.4, b.random(11, 16) - t * 6]),
+      b.random(0.6, 0.95),
+    ),
+  );
+  b.at(...seenAt(head, [nearSide * 6.2, -3.2, 9.6]), -nearSide * scale, 0, () => {
+    b.fill(oval(0, 0, 3.2, 2.5), hide(0.15), 0.5);
+    b.fill('-2.4 -0.2!,0 -1.8,2.3 0.7!,0 1.7', '#1c0c18');
+    b.cut('-3.2 -0.4,0 -2.1,3 0.2', 0.7);
+    b.dot(0.6, -0.6, 0.5, '#fff');
+  });
+  b.flat(ribbon(on(body, [18, 50, 8], [15, 46, 23], [4, 43, 33]), scale * 2.6), halter, 0.5);
+  b.at(...seenAt(body, [nearSide * 19, 59, -4]), scale, 0, () => {
+    cloth(
+      b,
+      loft('-16 -7,0 -5,16 -7', '-19 14,0 17,19 13'),
+      stripes([
+        [halter, 4],
+        ['#f8e8c4', 1.4],
+      ]),
+      { folds: 2, depth: 0.3 },
     );
-    pannier(b, blanket);
-    b.at(poll[0], poll[1], 1, nod, () => ponyHead(b, pony));
-    for (const [length, tone] of [
-      [70, 0.5],
-      [46, 0.75],
-    ] as const)
-      times(20, (_, t) =>
-        lockOfHair(
-          b,
-          polar(...along(crest, t * 0.9), -PI / 2, 5),
-          2.1 + b.jitter(0.2),
-          length * b.random(0.75, 1.15),
-          mane,
-          tone + b.jitter(0.15),
+    b.at(0, 1, 0.76, 0, () => peatBasket(b));
+  });
+  return seenAt(head, [0, -8, 29]);
+}
+
+const sunOnTheBrow = near(520, 590, 520, 130);
+const sunInFront = near(560, 880, 260, 90);
+/** From 0 in the hollow's shadow to 1 where the low sun rakes the hill. */
+const sunOnHill: Field = (x, y) =>
+  clamp(max(sunOnTheBrow(x, y), 0.7 * sunInFront(x, y), step(560, 420, y) * 0.8) + 0.3 * noise(x + y * 2, y, 300, 44));
+
+/** A cushion of heather: spikes of tiny bells, dark at the root and gilded towards the sun. */
+function heatherClump(b: Brush, x: number, y: number, size: number, tones: Ramp) {
+  const cushion = b.blob(x, y, size, size * 0.46);
+  const sunshine = sunOnHill(x, y);
+  b.fill(move(cushion, -size * 0.3, size * 0.16), '#281450', 0.45);
+  b.fill(cushion, mix(tones(0.1), '#203848', 0.4));
+  for (const [u, v] of b.scatter(cushion, 1.8 + size * 0.085)) {
+    const tone = 0.22 + sunshine * 0.34 + ((u - x) * 0.22 + (y - v) * 0.7) / size + b.jitter(0.1);
+    const colour = tone < 0.1 ? '#305848' : mix(tones(tone), '#ffc888', step(0.6, 1.05, tone) * sunshine);
+    const [angle, length] = [-PI / 2 + ((u - x) / size) * 0.6 + b.jitter(0.2), size * b.random(0.2, 0.36)];
+    b.flick(u, v, angle, length, 1.3 + size * 0.03, colour);
+    if (size > 24 && tone > 0.1)
+      times(5, (_, t) =>
+        b.dot(
+          ...polar(u + b.jitter(size * 0.035), v, angle, length * (0.3 + t * 0.7)),
+          size * 0.028 * (1.2 - t * 0.5),
+          b.lit(colour, t * 0.35),
         ),
       );
-  });
-}
-
-/** A cushion of heather, dark at the root and gilded towards the sun. */
-function heatherClump(b: Brush, x: number, y: number, size: number, tones: Ramp) {
-  const cushion = b.blob(x, y, size, size * 0.5);
-  b.fill(move(cushion, -size * 0.25, size * 0.16), '#281440', 0.6);
-  b.fill(cushion, tones(0.16));
-  for (const [u, v] of b.scatter(cushion, 1.6 + size * 0.09)) {
-    const sunward = 0.45 + ((u - x) * 0.28 + (y - v) * 0.7) / size + b.jitter(0.12);
-    const colour = sunward < 0.2 ? '#285040' : mix(tones(sunward), '#ffc890', step(0.7, 1.1, sunward));
-    b.flick(u, v, -PI / 2 + ((u - x) / size) * 0.6 + b.jitter(0.15), size * 0.36, 1.4 + size * 0.055, colour);
   }
 }
 
 function banknote(b: Brush) {
   const note = shape('-54 -28!,-20 -35,20 -30,54 -35!,56 30!,20 35,-20 30,-52 34!,-56 4');
-  b.shadow(move(note, -4, 6), 0.5);
-  b.paint(note, (x) => mix('#fffef4', '#d8d0e4', 0.25 + 0.3 * sin(x / 11)), { vary: 0.02, edge: 1.3 });
-  b.key(grow(note, 0.9), 0.6);
-  write(b, 'Five Pounds', 0, -9, 20, { font: 'copperplate', align: 'centre', fit: 88 });
-  write(b, '£5', -40, 21, 27, { font: 'sign' });
-  times(3, (i) => scribble(b, 0, 4 + i * 8, 44, 7));
-  b.detail('banknote', rect(-84, -50, 150, 100));
+  b.paint(note, (x) => mix('#fffef4', '#d8d0e4', 0.2 + 0.3 * sin(x / 11)), { vary: 0.02, edge: 1.8 });
+  write(b, 'Five Pounds', 0, -10, 21, { font: 'copperplate', align: 'centre', fit: 90 });
+  write(b, '£5', -42, 24, 36, { font: 'sign' });
+  times(3, (i) => scribble(b, 8, 4 + i * 8, 34, 7));
 }
 
 function redGrouse(b: Brush) {
@@ -265,205 +318,197 @@ function redGrouse(b: Brush) {
   b.dot(26, -67, 1.8);
 }
 
+function onTheHill(b: Brush, person: Person, [x, y]: Point, options: Partial<FigureOptions>) {
+  const size = sizeAt(y);
+  b.shadow(
+    ribbon(
+      segment(x + size * 0.06, y - 2, x + SHADOW_FALL[0] * size * 0.8, y + SHADOW_FALL[1] * size * 0.6),
+      (t) => size * 0.11 * (1 - t ** 3),
+    ),
+    0.45,
+  );
+  gilded(b, rect(x - size * 0.6, y - size * 1.3, size * 1.2, size * 1.4), SUNLIT, () =>
+    figure(b, person, { at: [x, y], size, wind: -0.3, expression: 'smile', ...options }),
+  );
+}
+
 export default scene(
-  { colour: '#ffd878', shade: '#48287c', ink: '#20102c', from: -0.55 },
+  { colour: GOLD, shade: '#48287c', ink: '#20102c', from: -0.55 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#2878b0 #68b8c0 #f0dc98 #fcb850'), { sun: SUN, wind: 0.14 });
-      sun(b, ...SUN, 28);
-    },
-    maresTails(b) {
-      for (const path of [
-        '-30 96,50 44,170 56,350 120',
-        '110 -6,220 10,330 46,480 80',
-        '420 44,490 14,580 34,680 76',
-        '600 -4,690 14,800 62',
-        '-10 150,100 116,210 138,330 178',
-        '470 140,540 122,640 160',
-      ]) {
-        const tail = curve(path);
-        b.paint(
-          ribbon(tail, (t, x) => 30 * sin(t * PI) * (1.1 - t) * (1 + 0.5 * noise(x, 0, 30))),
-          '#fcd0a0',
-          { flow: 0.25, length: 50, edge: 0, loose: true },
-        );
-        times(80, () => {
-          const t = b.random(0.05, 0.9);
-          const [x, y] = along(tail, t);
-          const rise = b.jitter(16) * (1.1 - t);
-          b.flick(
-            x,
-            y - rise,
-            heading(tail, t) - rise / 50,
-            b.random(30, 80),
-            b.random(1, 3.6),
-            rise > -4 ? '#fff4d4' : '#f0a090',
-            0.2,
-            0.85,
-          );
-        });
-      }
-      streak(b, 600, 204, 300, 7, '#e88870');
-      streak(b, 250, 208, 220, 6, '#d888a0');
+      const [clear, cloud] = [
+        ramp('#2858b0 #3890c8 #88ccc8 #f8e0a0 #fcb058'),
+        ramp('#585098 #9878b0 #e8a080 #ffd890 #fff8d8'),
+      ];
+      const blaze = near(...SUN, 130, 90);
+      const behindPurser = near(410, 300, 70, 60);
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => mix(clear(y / HORIZON + (x - 384) / 3000), '#ffd060', blaze(x, y)),
+        cloud: (tone, x, y) => cloud(tone + 0.02 + 0.06 * blaze(x, y)),
+        cover: (x, y) => 0.2 + 0.1 * step(300, 700, x) - 0.6 * max(behindPurser(x, y), blaze(x, y) ** 4),
+        from: 0.7,
+        slant: 0.22,
+        stretch: 2.2,
+      });
+      b.glow(...SUN, 110, '#ffc050', 0.9);
+      b.dot(...SUN, 24, '#fffce8');
       for (const [x, y, span] of [
-        [236, 96, 44],
-        [186, 178, 30],
-        [560, 86, 34],
+        [250, 214, 44],
+        [196, 244, 32],
+        [556, 250, 30],
       ] as const)
         flyingBird(b, 'oystercatcher', x, y, span, { pose: b.pick(['up', 'down']) });
     },
     sea(b) {
-      const sea = rect(-8, HORIZON, 784, 200);
-      calm(b, sea, ramp('#182c88 #2050b8 #3888d0 #a8d8e0'));
-      glitter(b, sea, SUN[0], { width: 80, colour: '#ffe088' });
-      theLoaf(b, 548, 300, 86);
-      boat(b, 290, 280, 30, { sail: '#c85028' });
-      steamer(b, view({ at: [556, 366], scale: 0.75, yaw: 10, pitch: 10 }), { smoke: true, wind: -0.4 });
+      const sea = rect(-8, HORIZON, 784, 230);
+      calm(b, sea, ramp('#141c70 #1c48b0 #3090d0 #b8e0d8'), { tone: (x, y) => 0.2 * noise(x, y, 170, 14) });
+      b.wash(sea, (x, y) =>
+        fade('#ffa868', 0.9 * step(0.15, 0.8, near(SUN[0], HORIZON, 120, 300)(x, y) + 0.2 * noise(x, y, 40, 4))),
+      );
+      b.wash(sea, (x, y) =>
+        fade('#d8f0d8', 0.75 * step(0.1, 0.9, near(420, 370, 150, 60)(x, y) + 0.2 * noise(x, y, 50, 4))),
+      );
+      glitter(b, sea, SUN[0], { width: 70, colour: '#fff4b8' });
+      b.haze('#c8a0c0', 0.2, () => {
+        theLoaf(b, 70, 356, 70);
+        headland(b, view({ at: [580, 420], scale: 0.25, yaw: 20, pitch: 9, distance: 4000, stretch: 1.4 }), {
+          enlarge: 3,
+        });
+        steamer(b, view({ at: [262, 384], scale: 0.62, yaw: 14, pitch: 6 }), { smoke: true, wind: -0.4 });
+      });
+      boat(b, 506, 470, 30, { sail: '#c85028' });
+      boat(b, 150, 356, 18, { sail: '#c85028' });
     },
     moor(b) {
-      turf(b, HILL, MOOR_GRASS, { blade: [4, 18], tone: (_, y) => 0.15 - 0.5 * step(520, 800, y) });
+      turf(b, HILL, MOOR_GRASS, { blade: [4, 20], tone: (x, y) => 0.6 * sunOnHill(x, y) - 0.34 });
       b.paint(
-        ribbon(TRACK, (t) => 22 + t * 60),
-        (x, y) => mix('#f8cc78', '#b87048', 0.4 + 0.5 * noise(x, y, 40, 8)),
-        { edge: 0, loose: true, flow: 0.15 },
+        ribbon(TRACK, (t) => 14 + t * 70),
+        (x, y) => mix('#fcd488', '#c07850', 0.35 + 0.5 * noise(x, y, 40, 8)),
+        { edge: 0, loose: true, flow: 0.1 },
       );
-      for (const rut of [-7, 12]) b.cut(move(TRACK, 0, rut), 4, '#905038', 0.7);
+      for (const rut of [-6, 12]) b.cut(move(TRACK, 0, rut), 3.4, '#905038', 0.6);
     },
     heather(b) {
       const offTrack = fromPath(TRACK);
-      for (const [x, y, size] of b.recede(HILL, [11, 52], [1.55, 0.7])) {
-        if (offTrack(x, y) < size * 1.55 || hypot(x - 140, y - 372) < 40 || noise(x, y, 130, 40) > 0.26) continue;
-        heatherClump(
-          b,
-          x,
-          y,
-          size * b.random(0.8, 1.15),
-          b.chance(0.08) ? ramp('#582018 #c05820 #f8b040') : nth(HEATHERS, 3 + 3 * noise(x, y, 130, 60)),
-        );
+      for (const [x, y, size] of b.recede(HILL, [8, 54], [1.35, 0.55])) {
+        if (offTrack(x, y) < size * 1.5 || noise(x + y, y, 170, 44) > 0.42) continue;
+        const tones = noise(x, y + 300, 90, 40) > 0.6 ? BRACKEN : nth(HEATHERS, 3 + 2.4 * noise(x, y, 170, 70));
+        heatherClump(b, x, y, size * b.random(0.75, 1.2), tones);
       }
-      const [hollow, brow] = [near(400, 740, 330, 120), near(600, 470, 420, 150)];
-      b.shade(HILL, (x, y) => 0.95 * hollow(x, y));
-      b.shine(HILL, (x, y) => 0.4 * brow(x, y), '#ffb050');
+    },
+    hollow(b) {
+      const hollow = near(300, 770, 460, 100);
+      b.shade(HILL, (x, y) => 0.6 * hollow(x, y), { flow: PI / 2, length: 12 });
+      b.shine(HILL, (x, y) => 0.3 * sunOnTheBrow(x, y), '#ffa850');
     },
     string(b) {
-      const procession = [
-        [[44, 268], 0.22, { hide: GREY, mane: FLAXEN, blanket: '#d83830', pose: 'listening' }],
-        [[132, 316], 0.27, { hide: SOOTY, mane: SOOTY, blanket: '#e85030', pose: 'listening' }],
-        [[62, 392], 0.34, { hide: CHESTNUT, mane: FLAXEN, blanket: '#208868', pose: 'grazing' }],
-        [[130, 524], 0.5, { hide: GREY, mane: FLAXEN, blanket: '#d83830', pose: 'listening' }],
-      ] as const;
-      for (const [at, scale, pony] of procession) b.cast(at[1], SHADOW_FALL, () => packPony(b, at, scale, pony));
-      figure(b, islander('peat boy', 'boy'), { at: [196, 346], size: 110, pose: 'walk', facing: 60 });
-      figure(b, CAST.lowrie, {
-        at: [60, 556],
-        size: 170,
+      for (const [at, pony] of [
+        [[40, 440], { hide: DUN, mane: SOOTY, halter: '#208868', pose: 'listening', facing: 70 }],
+        [[122, 486], { hide: SOOTY, mane: SOOTY, halter: '#e85030', pose: 'listening', facing: 55 }],
+        [[40, 526], { hide: CHESTNUT, mane: FLAXEN, halter: '#208868', pose: 'grazing', facing: 76 }],
+        [[138, 610], { hide: GREY, mane: FLAXEN, halter: '#d83830', pose: 'listening', facing: 68 }],
+      ] as const)
+        packPony(b, at, sizeAt(at[1]) * 0.92, pony);
+      onTheHill(b, islander('peat boy', 'boy'), [186, 500], { pose: 'walk', facing: 60 });
+      onTheHill(b, CAST.lowrie, [70, 618], {
         pose: 'kneel-on-one',
-        facing: 110,
+        facing: 105,
         expression: 'intent',
-        rightHand: [104, 486],
-        leftHand: [106, 478],
+        rightHand: [118, 552],
+        leftHand: [120, 544],
       });
+    },
+    farListeners(b) {
+      for (const [person, x, y, pose] of [
+        [CAST.erland, 316, 566, 'arms-folded'],
+        [CAST.umphray, 246, 556, 'hands-clasped'],
+      ] as const)
+        onTheHill(b, person, [x, y], { pose, facing: 62, head: { nod: -20 } });
     },
     cart(b) {
-      b.shade(oval(490, 544, 210, 20), (x, y) => 0.8 * near(490, 544, 180, 12)(x, y), { flow: 0 });
-      b.cast(546, SHADOW_FALL, () =>
-        presently(b, {
-          at: [572, 544],
-          size: 228,
-          facing: 76,
-          pose: 'stand',
-          inCart({ seat: [x, y] }) {
-            const load = move('-60 36!,-62 -6,-36 -50,16 -64,66 -48,90 -2,92 44!', x, y);
-            b.fill(load, PEAT(0.1));
-            for (const at of b.scatter(load, 21, 10, 0.25).reverse()) peat(b, at, 27, b.jitter(0.35));
-            figure(
-              b,
-              { ...CAST.tibbet, build: { ...CAST.tibbet.build, girth: 1.7 } },
-              {
-                at: [x + 14, y - 62],
-                size: 225,
-                pose: 'read',
-                facing: 38,
-                above: -4,
-                expression: 'talk',
-                adjust: { lean: -8 },
-                shadow: false,
-                inFront: 'near-arm',
-                between: ({ leftHand, rightHand }) =>
-                  b.at(...polar(...between(leftHand, rightHand, 0.5), -0.3, 8), 1, 0.25, () =>
-                    paper(b, 34, 46, { lines: 6 }),
-                  ),
-              },
-            );
-          },
-        }),
+      const inspector = {
+        ...CAST.tibbet,
+        build: { ...CAST.tibbet.build, girth: 1.6 },
+        face: { ...CAST.tibbet.face, spectacles: '#586078' },
+      };
+      const report = ({ leftHand, rightHand }: Anchors) =>
+        b.at(...polar(...between(leftHand, rightHand, 0.5), -0.6, 6), 1, 0.25, () => paper(b, 24, 32, { lines: 5 }));
+      const load = ({ seat: [x, y] }: { readonly seat: Point }) => {
+        const heap = move('-50 30!,-52 -6,-32 -52,14 -66,58 -50,76 -2,78 36!', x, y);
+        b.fill(heap, PEAT(0.1));
+        for (const at of b.scatter(heap, 17, 8, 0.25).reverse()) peat(b, at, 22, b.jitter(0.35));
+        figure(b, inspector, {
+          at: [x + 12, y - 40],
+          size: 196,
+          pose: 'read',
+          facing: 40,
+          above: -2,
+          expression: 'talk',
+          head: { nod: -10 },
+          shadow: false,
+          between: report,
+        });
+        for (const at of b.scatter(oval(x + 14, y - 48, 40, 20), 15, 7, 0.25).reverse())
+          peat(b, at, 22, b.jitter(0.35));
+      };
+      b.shade(poly('350 628,610 634,500 690,220 690'), (_, y) => 0.75 * step(700, 640, y), { flow: -0.3 });
+      gilded(b, rect(300, 250, 400, 400), SUNLIT, () =>
+        presently(b, { at: [548, 638], size: 194, facing: 74, inCart: load }),
       );
     },
-    listeners(b) {
-      for (const [person, x, y, pose, facing] of [
-        [CAST.erland, 272, 508, 'arms-folded', 70],
-        [CAST.fergus, 246, 524, 'hands-on-hips', 60],
-        [CAST.ida, 306, 584, 'hands-clasped', 115],
-        [islander('baker’s wife', 'woman'), 196, 612, 'sit-on-ground', 75],
-        [CAST.jess, 740, 596, 'hands-on-hips', -60],
-        [VARIANTS.mossieInSpectacles, 690, 610, 'hands-behind', -100],
-      ] as const) {
-        b.cast(y, SHADOW_FALL, () =>
-          figure(b, person, {
-            at: [x, y],
-            size: y * 0.33,
-            pose,
-            facing,
-            head: { nod: -18 },
-            wind: -0.3,
-            expression: 'smile',
-            shadow: false,
-          }),
-        );
-        if (y > 560) for (const aside of [-16, 18]) heatherClump(b, x + aside, y + 10, 22, nth(HEATHERS, x));
-      }
+    nearListeners(b) {
+      onTheHill(b, CAST.jess, [694, 604], {
+        pose: 'hands-on-hips',
+        facing: -60,
+        expression: 'laugh',
+        head: { nod: -14 },
+      });
+      onTheHill(b, VARIANTS.mossieInSpectacles, [742, 610], { pose: 'hands-behind', facing: -100, head: { nod: -18 } });
+      onTheHill(b, CAST.ida, [282, 650], { pose: 'hands-behind', facing: 130, head: { nod: -20 } });
+    },
+    thief(b) {
+      const [x, y] = packPony(b, [186, 956], 360, {
+        hide: CHESTNUT,
+        mane: FLAXEN,
+        halter: '#2860d0',
+        pose: 'thieving',
+        facing: 76,
+      });
+      onTheHill(b, CAST.rendall, [716, 984], {
+        size: 372,
+        pose: 'talk',
+        facing: -66,
+        expression: 'stern',
+        head: { nod: 14 },
+      });
+      onTheHill(b, CAST.grannyYule, [x + 146, 970], {
+        size: 372,
+        pose: 'stand',
+        facing: -40,
+        carry: 'left',
+        head: { turn: 84, nod: -14 },
+        rightHand: { to: [x + 62, y + 16], grip: 'pinch' },
+        inFront: 'hands',
+        between: () => b.at(x + 34, y + 8, 0.52, 0.16, () => banknote(b)),
+      });
+      b.detail('banknote', rect(x - 124, y - 122, 214, 172));
     },
     grouse(b) {
-      boulder(b, 420, 930, 170, 74, { tones: SANDSTONE });
-      b.at(424, 868, -0.9, 0, () => redGrouse(b));
-      boulder(b, 530, 626, 70, 34, { tones: SANDSTONE });
-    },
-    thief: (b) => packPony(b, [126, 962], 1.26, { hide: CHESTNUT, mane: FLAXEN, blanket: '#2858c0', pose: 'thieving' }),
-    payers(b) {
-      figure(b, CAST.rendall, {
-        at: [732, 996],
-        size: 390,
-        pose: 'point',
-        facing: -52,
-        expression: 'surprised',
-        rightHand: { to: [606, 680], grip: 'point' },
-        head: { nod: 10 },
-        wind: -0.3,
-      });
-      figure(b, CAST.grannyYule, {
-        at: [664, 994],
-        size: 390,
-        pose: 'point',
-        facing: -28,
-        carry: 'left',
-        expression: 'talk',
-        head: { turn: 62, nod: -14 },
-        wind: -0.3,
-        rightHand: { to: [580, 758], grip: 'pinch' },
-        inFront: 'hands',
-        between: () => b.at(534, 732, 0.95, 0.1, () => banknote(b)),
-      });
+      boulder(b, 420, 930, 110, 44, { tones: SANDSTONE });
+      b.at(420, 894, -0.7, 0, () => redGrouse(b));
     },
     nearHeather(b) {
-      for (const [x, y] of points('296 930,548 920')) wildFlower(b, 'cottonGrass', x, y, 80);
-      times(34, (i, t) =>
+      for (const [x, y] of points('336 950,496 960')) wildFlower(b, 'cottonGrass', x, y, 70);
+      wildFlower(b, 'harebell', 640, 966, 80);
+      times(40, (i, t) =>
         heatherSprig(
           b,
-          [t * 790 - 10, 985],
+          [t * 790 - 10, 990],
           -PI / 2 + b.jitter(0.5),
-          b.random(60, 90) + 50 * near(0.9, 0, 0.14)(t, 0),
+          b.random(50, 76) + 26 * noise(t * 5, 0),
           nth(HEATHERS, i),
-          3.4,
+          2.6,
         ),
       );
     },
