@@ -1,11 +1,12 @@
 import { CAST } from '../cast/people';
+import { presently } from '../cast/presently';
 import { inWinter, VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp, type Colour } from '../medium/colour';
 import { near } from '../medium/fields';
-import { abs, clamp, cos, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, clamp, cos, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -15,21 +16,23 @@ import {
   lengthOf,
   move,
   oval,
+  patch,
   plane,
   points,
-  polar,
   poly,
   rect,
   ribbon,
   segment,
+  rough,
   shape,
 } from '../medium/shapes';
+import { flame } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
 import { stonework } from '../motifs/masonry';
 import { boulder, crag } from '../motifs/rock';
 import { ripples } from '../motifs/sea';
 import { glint, sky, stars } from '../motifs/sky';
-import { steam } from '../motifs/smoke';
+import { smoke, steam } from '../motifs/smoke';
 import { ROCKS } from '../motifs/tones';
 import { tuft } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
@@ -38,23 +41,25 @@ import { wood } from '../motifs/wood';
 import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { station } from '../places/outdoors/station';
-import { view } from '../places/view';
+import { view, type View } from '../places/view';
 
 const CURTAIN = ramp('#ff3888 #f890a0 #70f878 #18e060 #08c070 #089890 #4850c0 #b030b0');
 const LIT_SNOW = ramp('#282868 #5058a0 #68a0b8 #a0e4cc #e8fff0');
-const BROWN_COAT = ramp('#1c1038 #482438 #80482c #a89858');
-const WHITE_COAT = ramp('#484088 #9090c8 #c8dce0 #c8ffd8');
-const MANE = ramp('#403868 #9890a8 #d8e0c8 #d8fff0');
+const PEAT_GLOW = ramp('#481430 #a82c20 #f07020 #ffc058');
+const SWANSDOWN = ramp('#484088 #9090c8 #c8dce0 #c8ffd8');
+const RIME = ramp('#403868 #9890a8 #d8e0c8 #d8fff0');
 const WATERLINE = 468;
 const LAND = shape('232 470!,276 444,340 412,420 384,490 348,540 336,600 358,700 380,780 368!,780 470!');
-const BANK = curve('-10 735,120 722,260 752,420 770,600 752,780 716');
+const BANK = curve('-10 716,120 706,280 716,420 690,520 640,600 600,780 580');
+const SLEDGE = view({ at: [158, 912], scale: 70, yaw: 24, pitch: 22, distance: 20 });
 
-/** Presently asleep, facing left, with his hooves on y 0. */
-const PONY = shape(
-  '-200 -132,-206 -152,-196 -190,-186 -232,-164 -262,-120 -274,-70 -258,-28 -232,30 -220,90 -232,138 -216,158 -170,150 -120,144 -88,154 -66,148 -34,154 -10!,114 -10!,120 -36,116 -64,96 -96!,50 -84,-10 -84,-34 -90!,-40 -58,-42 -34,-36 -10!,-78 -10!,-70 -36,-74 -62,-82 -104,-102 -140,-122 -172!,-140 -160,-160 -134,-178 -124',
-);
+const byAurora = (colour: Colour) => mix(mix(colour, LIT_SNOW(lightness(colour) ** 2 * 0.7), 0.62), '#181c58', 0.36);
 
-const byAurora = (colour: Colour) => mix(mix(colour, LIT_SNOW(lightness(colour) * 0.85), 0.42), '#202860', 0.2);
+/** Draws a thing in the dimness of the night, over its shadow and with the sky's green along its upper edge. */
+function underTheSky(b: Brush, ground: number, draw: () => unknown): void {
+  b.at(-1.2, -1.8, 1, 0, () => b.recolour(() => '#b0ffd8', draw));
+  b.cast(ground, [0.1, 0.3], () => b.haze('#203078', 0.24, draw), 0.45);
+}
 
 /** A curtain hung from a looping hem, whose rays lean to a point overhead. Folds brighten where they overlap. */
 function auroraCurtain(b: Brush, course: string, height: number, strength: number) {
@@ -85,63 +90,31 @@ function auroraCurtain(b: Brush, course: string, height: number, strength: numbe
   );
 }
 
-function locks(b: Brush, roots: string, count: number, angle: number, length: number) {
-  const path = curve(roots);
-  for (const tone of [0.2, 0.5, 0.8])
-    times(count, (_, t) => {
-      const [x, y] = along(path, t);
-      const fall = angle + 0.25 * noise(x, y, 22) + b.jitter(0.12);
-      const reach = length * (1.2 - tone * 0.6) * b.random(0.7, 1.1);
-      b.flick(x + b.jitter(3), y - 4, fall, reach, b.random(3, 7), MANE(tone + b.jitter(0.18)), 0.2);
-      if (b.chance(0.5)) b.dot(...polar(x, y, fall, reach * b.random(0.6)), b.random(0.7, 1.7), '#ffffff');
-    });
-}
-
-function parcel(b: Brush, width: number, height: number, colour: Colour, number: number) {
-  const [left, right] = [-width / 2, width / 2];
-  b.shadow(rect(left - 2, -3, width + 8, 7), 0.6);
-  b.paint(
-    poly([
-      [right, 0],
-      [right + 15, -11],
-      [right + 15, -height - 11],
-      [right, -height],
-    ]),
-    b.lit(colour, -0.55),
+/** A jigsaw in paper and string, lying on the origin of its view. */
+function parcel(b: Brush, place: View, paper: Colour, number: number): void {
+  const [wide, deep, high] = [0.96, 1.2, 0.44];
+  const front = place.wall([-wide / 2, -deep / 2], [wide / 2, -deep / 2]);
+  const end = place.wall([wide / 2, -deep / 2], [wide / 2, deep / 2]);
+  const top = place.floor(high).moved(-wide / 2, -deep / 2);
+  b.shadow(place.floor().rect(-0.52, -0.72, 1.12, 1.3), 0.65);
+  for (const [face, across, up, tone] of [
+    [end, deep, high, 0],
+    [front, wide, high, -0.3],
+    [top, wide, deep, 0.3],
+  ] as const) {
+    b.solid(rough(face.rect(0, 0, across, up), 1.3, 18), b.lit(paper, tone), { depth: 6, edge: 0.8 });
+    b.line([face.point(across * 0.3, 0), face.point(across * 0.3, up)], 1.5, '#fff4d8');
+  }
+  b.line([top.point(0, deep * 0.3), top.point(wide, deep * 0.3)], 1.4, '#fff4d8');
+  b.key(end.map(poly('0 0.44,0.4 0.1,0.8 0.1,1.2 0.44')), 0.7, b.lit(paper, -0.7));
+  b.at(...top.point(wide * 0.3, deep * 0.3), 1, b.jitter(0.3), () =>
+    b.line('-12 5,0 0,9 -7,12 -2,0 0,-10 -7,-12 -2,0 0,10 6', 1.2, '#fff4d8'),
   );
-  b.paint(
-    poly([
-      [left, -height],
-      [right, -height],
-      [right + 15, -height - 11],
-      [left + 15, -height - 11],
-    ]),
-    b.lit(colour, 0.55),
-  );
-  b.paint(rect(left, -height, width, height), (x, y) => b.lit(colour, -0.3 - y / height / 3 - x / 300));
-  b.line(
-    [
-      [left, -height],
-      [left + 13, -height / 2],
-    ],
-    0.7,
-  );
-  b.line(
-    [
-      [left, 0],
-      [left + 13, -height / 2],
-    ],
-    0.7,
-  );
-  for (const twine of [
-    segment(-10, 0, -10, -height),
-    segment(-10, -height, 5, -height - 11),
-    segment(left, -height / 2, right, -height / 2),
-  ])
-    b.line(twine, 1.6, '#fff4d8');
-  b.flat(b.blob(-10, -height / 2, 5, 5), '#d02838', 0.5);
-  b.flat(rect(3, -height / 2 - 11, 25, 22), '#fff8e4', 0.6);
-  write(b, String(number), 15.5, -height / 2 + 6, 17, { font: 'print', align: 'centre' });
+  b.flat(b.blob(...front.point(wide * 0.3, 0.22), 4.4), '#d02838', 0.5);
+  b.at(...front.point(0.66, 0.22), 1, 0.16 + b.jitter(0.12), () => {
+    b.flat(rect(-12, -9, 24, 18), '#f0f0e4', 0.5);
+    write(b, String(number), 0, 5.5, 16, { font: 'print', align: 'centre' });
+  });
 }
 
 export default scene(
@@ -158,7 +131,12 @@ export default scene(
       stars(b, rect(0, 0, 768, 430), { gap: 20 });
     },
     aurora(b) {
-      auroraCurtain(b, '136 404,180 408,230 400,300 372,380 378,470 326,600 336,700 346,820 320', 125, 0.75);
+      auroraCurtain(
+        b,
+        '-60 350,30 338,110 352,170 398,230 400,300 372,380 378,470 326,600 336,700 346,820 320',
+        125,
+        0.75,
+      );
       auroraCurtain(b, '-50 90,60 130,150 104,130 72,230 60,330 84,420 40', 150, 0.75);
       auroraCurtain(
         b,
@@ -177,9 +155,9 @@ export default scene(
         LAND,
         (x, y) =>
           mix(
-            LIT_SNOW(0.62 - (y - 330) / 380 + 0.3 * step(-0.1, 0.1, fold(x, y)) - 0.15),
+            LIT_SNOW(0.56 - (y - 330) / 300 + 0.3 * step(-0.1, 0.1, fold(x, y)) - 0.15),
             '#f0a0c8',
-            0.4 * step(560, 770, x),
+            0.2 * step(560, 770, x),
           ),
         { flow: (x) => (x - 540) / 600 },
       );
@@ -195,34 +173,38 @@ export default scene(
       const plot = (x: number, y: number, scale: number) =>
         view({ at: [x, y], scale, yaw: b.random(5, 28), pitch: 8, stretch: 1.2 });
       b.recolour(byAurora, () => {
-        chapel(b, plot(610, 416, 1.25), { snow: true, graveyard: false });
+        chapel(b, plot(520, 424, 1.05), { snow: true, graveyard: false });
         (['yules', 'weaver', 'newlyWeds', 'umphray', 'lobsterman'] as const).forEach((of, i) =>
-          house(b, plot(440 + i * 62 + (i > 2 ? 44 : 0), 428 + b.jitter(5), 1.35), { of, snow: true, smoke: false }),
+          house(b, plot(390 + i * 42 + (i > 2 ? 54 : 0), 436 - i * 2 + b.jitter(5), 1), {
+            of,
+            snow: true,
+            smoke: false,
+          }),
         );
-        stonework(b, plane('300 458,776 458,776 470,300 470'), 44, 2, ROCKS.sandstone);
+        stonework(b, plane('280 462,776 462,776 470,280 470'), 44, 2, ROCKS.sandstone);
         (
           ['gunns', 'cooper', 'pilot', 'baker', 'sisters', 'smith', 'sevenBoys', 'oldestMan', 'rendall'] as const
-        ).forEach((of, i) => house(b, plot(336 + i * 51, 458, 1.6), { of, snow: true, smoke: false }));
+        ).forEach((of, i) => house(b, plot(310 + i * 39, 462, 1.2), { of, snow: true, smoke: false }));
       });
     },
     theLight(b) {
       b.recolour(byAurora, () =>
-        crag(b, poly('-2 470,8 432,16 420,184 420,194 440,208 470'), ROCKS.sandstone, { block: [13, 24] }),
+        crag(b, poly('20 470,34 450,42 438,150 438,166 450,186 458,208 470'), ROCKS.sandstone, { block: [10, 16] }),
       );
-      snowCap(b, '6 432,20 422,176 422,196 440', 9, LIT_SNOW);
-      const v = view({ at: [92, 421], scale: 1.45, yaw: 10, pitch: 4, stretch: 1.2 });
-      b.recolour(byAurora, () => station(b, v, { snow: true, lantern: 'lit', beam: 0, smoke: false }));
+      snowCap(b, '34 450,46 440,146 440,170 452,200 466', 6, (tone) => LIT_SNOW(tone * 0.6));
+      const v = view({ at: [92, 439], scale: 0.95, yaw: 10, pitch: 4, stretch: 1.2 });
+      b.haze('#203070', 0.4, () => station(b, v, { snow: true, lantern: 'lit', beam: 0, smoke: false }));
       const [x, y] = v.point(0, 0, 59);
       b.wash(
         poly([
           [x, y - 4],
-          [-8, y - 26],
-          [-8, y + 24],
+          [-8, y - 18],
+          [-8, y + 16],
           [x, y + 4],
         ]),
         (u) => fade('#ffd058', 0.6 + u / 240),
       );
-      beam(b, x, y, PI, 170, { spread: 0.22, colour: '#fff0b0' });
+      beam(b, x, y, PI, 170, { spread: 0.16, colour: '#fff0b0' });
       b.glow(x, y, 24, '#ffb030', 1);
       glint(b, x, y, 14, '#fff8d0');
     },
@@ -251,137 +233,173 @@ export default scene(
     },
     swans(b) {
       for (const [x, y, size] of [
-        [736, 646, 1],
-        [676, 630, 0.8],
-        [262, 660, 0.9],
+        [126, 640, 0.7],
+        [62, 662, -0.8],
       ] as const)
         b.at(x, y, size, 0, () => {
           ripples(b, 0, 1, 42, { colour: LIT_SNOW(0.8) });
-          b.fill(oval(0, 6, 22, 5), WHITE_COAT(0.6), 0.5);
+          b.fill(oval(0, 6, 22, 5), SWANSDOWN(0.6), 0.5);
           b.solid(
             '-22 0!,-25 -10,-20 -22,-19 -34,-27 -36!,-21 -43,-14 -39,-14 -24,-14 -14!,2 -18,18 -14,30 -18!,22 0!',
-            (tone) => WHITE_COAT(0.35 + tone * 0.65),
+            (tone) => SWANSDOWN(0.35 + tone * 0.65),
           );
           b.fill(poly('-25 -40,-35 -35,-25 -35'), '#f8c840');
-          b.cut('-8 -10,6 -5,20 -11', 1.4, WHITE_COAT(0.1));
+          b.cut('-8 -10,6 -5,20 -11', 1.4, SWANSDOWN(0.1));
         });
     },
     shore(b) {
       const bank = [...BANK, ...points('780 970,-10 970')];
       for (const [x, y, width] of [
-        [20, 738, 70],
-        [262, 756, 54],
-        [318, 768, 36],
-        [742, 730, 80],
+        [20, 722, 70],
+        [170, 714, 44],
+        [566, 620, 40],
+        [520, 646, 52],
       ] as const) {
         boulder(b, x, y, width, width * 0.5, { tones: ramp('#201840 #583868 #986888'), crust: 0 });
         snowCap(b, arc(x, y - width * 0.2, width * 0.4, width * 0.28, PI + 0.3, TAU - 0.3), 9, LIT_SNOW);
       }
       b.clip(bank, () => {
-        snowfield(b, rect(-8, 700, 784, 270), LIT_SNOW);
+        snowfield(b, rect(-8, 570, 784, 400), LIT_SNOW);
         b.wash(bank, (x, y) => fade('#f078b8', 0.45 * step(0, 0.7, noise(x, y, 190, 46))));
       });
-      b.shade(bank, (x, y) => 0.5 * step(810, 990, y + 30 * noise(x, y, 160, 50)), { flow: 0 });
+      b.shade(bank, (x, y) => 0.1 + 0.45 * step(780, 990, y + 30 * noise(x, y, 160, 50)), { flow: 0 });
       b.cut(BANK, 4, LIT_SNOW(1));
     },
+    jessHouse(b) {
+      const front = plane('596 472,780 440,780 760,596 712');
+      b.shade('570 716,600 704,780 750,780 790,660 760', 0.5, { flow: 0.2 });
+      stonework(b, front, 7, 15, ramp('#282860 #484888 #7078a8 #98a8c0'));
+      b.shade(patch(front), (_, y) => 0.7 * step(540, 450, y));
+      const doorway = patch(front, 0.42, 0.2, 0.42, 0.8);
+      const hearth = near(690, 650, 60, 100);
+      b.paint(doorway, (x, y) => PEAT_GLOW(0.04 + 0.7 * hearth(x, y)), { flow: PI / 2 });
+      b.clip(doorway, () => {
+        b.flat('670 668!,670 622,690 606,710 622,710 668!', PEAT_GLOW(0.06));
+        b.paint(rect(650, 668, 100, 90), (_, y) => PEAT_GLOW(1 - (y - 668) / 200));
+        for (const [x, height] of points('681 26,699 30,690 44')) flame(b, x, 664, height);
+        b.flat(rect(678, 657, 24, 11), '#381820');
+        b.flat(rect(680, 576, 19, 19), '#f8d8a8');
+        b.line(segment(689.5, 586, 689.5, 594), 1.4, '#387048');
+        b.fill('685 579!,687.5 582!,689.5 578!,691.5 582!,694 579!,693 586,686 586', '#d02828');
+        b.line(segment(660, 597, 720, 597), 4, '#481c24');
+      });
+      const door = plane('716 520,744 508,744 750,716 724');
+      times(3, (i) => wood(b, patch(door, i / 3, 0, 1 / 3, 1), '#d85c18', { angle: PI / 2 }));
+      b.line([door(0.05, 0.5), door(0.5, 0.5)], 3);
+      b.key(doorway, 6, '#38203c');
+      b.glow(700, 640, 130, '#f86020', 0.35);
+      b.line('604 520,630 524,660 512', 1.2, RIME(0.5));
+      for (const [x, y] of points('612 522,630 524,648 518'))
+        b.at(x, y, 1, b.jitter(0.08), () => b.solid('-5 0!,5 0!,1.5 8!,6 24,0 44!,-6 24,-1.5 8!', '#a89078'));
+    },
+    turfRoof(b) {
+      smoke(b, '684 340,690 312,724 292,790 276', 36, ramp('#383878 #7880b0 #b8e0d0'));
+      stonework(b, plane('664 340,704 336,704 396,664 396'), 3, 4, ramp('#201c48 #484078 #7078a0'));
+      snowCap(b, '660 341,684 338,708 337', 9, LIT_SNOW);
+      const eaves = curve('578 478,640 476,710 466,780 444');
+      times(110, (_, t) =>
+        b.flick(...along(eaves, t), 1.7 + b.jitter(0.3), b.random(8, 18), 3, b.pick(['#302040', '#584038', '#786040'])),
+      );
+      times(17, (_, t) =>
+        b.fill(
+          move(poly(`-2.4 0,2.4 0,0 ${b.random(14, 40)}`), ...along(eaves, t + b.jitter(0.02))),
+          LIT_SNOW(b.random(0.6, 0.95)),
+        ),
+      );
+      const snow = rough('574 478,584 452,620 410,650 384,690 386,736 384,784 358!,784 446!,710 469,640 479', 2, 18);
+      b.solid(snow, (tone) => LIT_SNOW(0.1 + tone * 0.85), { depth: 36, edge: 0.7 });
+      b.wash(snow, (x, y) => fade('#f078b8', 0.5 * step(-0.2, 0.7, noise(x + y * 0.8, y, 110, 70))));
+    },
+    lightOnTheSnow(b) {
+      const fromDoor = near(700, 750, 260, 190);
+      b.wash(rough(poly('668 732,744 752,776 800,776 968,470 968'), 3, 24), (x, y) =>
+        fade('#ffa868', 1.1 * fromDoor(x, y)),
+      );
+      snowCap(b, '586 712,630 724,672 736', 12, (tone) => LIT_SNOW(tone * 0.6));
+      const trodden = curve('690 760,600 776,500 800,390 806');
+      times(16, (i, t) => b.fill(move(oval(...along(trodden, t), 7, 2.8), 0, i % 2 ? 5 : -5), LIT_SNOW(0.22)));
+    },
     skyWatchers(b) {
-      const gazing = { size: 168, head: { nod: -28 }, carry: false } as const;
-      b.haze('#284878', 0.22, () => {
-        figure(b, inWinter(CAST.ida, '#40a0b0'), { ...gazing, at: [44, 752], pose: 'hands-clasped', facing: 130 });
-        figure(b, inWinter(CAST.jess, '#a83048'), { ...gazing, at: [84, 756], pose: 'arms-folded', facing: 125 });
+      const gazing = { size: 276, carry: false, shadow: false } as const;
+      underTheSky(b, 775, () =>
         figure(b, inWinter(VARIANTS.mossieInSpectacles, '#4868b8'), {
           ...gazing,
-          at: [130, 748],
+          at: [402, 778],
           pose: 'point',
-          facing: 100,
-          leftHand: { to: [160, 630], grip: 'point' },
-        });
-      });
+          facing: 118,
+          head: { nod: -34 },
+          leftHand: { to: [440, 578], grip: 'point' },
+        }),
+      );
+      underTheSky(b, 784, () =>
+        figure(b, inWinter(CAST.ida, '#40a0b0'), {
+          ...gazing,
+          at: [262, 788],
+          pose: 'hands-behind',
+          facing: 150,
+          head: { nod: -30, turn: -48 },
+        }),
+      );
+      underTheSky(b, 792, () =>
+        figure(b, inWinter(CAST.jess, '#a83048'), {
+          ...gazing,
+          at: [338, 796],
+          pose: 'arms-folded',
+          facing: -138,
+          head: { nod: -24, turn: 46 },
+          expression: 'smile',
+        }),
+      );
     },
     pony(b) {
-      b.at(562, 912, 1.1, 0, () => {
-        b.shadow(oval(30, 4, 170, 24), 0.6);
-        for (const leg of [
-          '-40 -110,0 -110,-4 -60,-6 -38,0 -18!,-38 -18!,-32 -42',
-          '70 -120,116 -110,108 -66,98 -40,96 -18!,62 -22!,76 -48,76 -72',
-        ])
-          b.coat(leg, (_, y, tone) => (y > -54 ? WHITE_COAT : BROWN_COAT)(0.25 + tone * 0.2), { flow: PI / 2 });
-        for (const [x, y] of points('-57 0,134 0,-19 -9,78 -11'))
-          b.at(x, y, 1, 0, () => b.solid('-18 -16!,18 -16!,21 0!,0 3,-23 0!', '#484058'));
-        b.solid('-180 -244!,-190 -270,-186 -292!,-168 -274,-162 -254!', BROWN_COAT);
-        const patches = [near(-34, -180, 42, 80), near(96, -190, 46, 62), near(-204, -190, 15, 60)];
-        const isWhite = (x: number, y: number) =>
-          max(...patches.map((field) => field(x, y)), step(-80, -36, y)) +
-            0.16 * noise(x, y, 20) +
-            0.08 * noise(x, y, 3, 14) >
-          0.42;
-        b.coat(PONY, (x, y, tone) => (isWhite(x, y) ? WHITE_COAT : BROWN_COAT)(0.52 + tone * 0.45), {
-          flow: (x, y) => PI / 2 - 0.6 * step(-120, -230, y) + 0.9 * step(-120, -170, x),
-          length: 15,
-        });
-        b.cut('-28 -232,30 -220,90 -232,138 -216,156 -176', 5, '#c8ffe0');
-        times(44, (_, t) =>
-          b.flick(
-            lerp(-32, 98, t),
-            -98 + 7 * sin(t * PI),
-            1.5 + b.jitter(0.25),
-            b.random(14, 26),
-            3.4,
-            BROWN_COAT(b.random(0.1, 0.5)),
-          ),
-        );
-        for (const fetlock of ['-72 -30,-42 -30', '120 -30,148 -30', '-34 -36,-4 -36', '66 -38,94 -38'])
-          locks(b, fetlock, 8, PI / 2, 26);
-        b.clip(PONY, () =>
-          b.wash(oval(-188, -134, 40), (x, y) =>
-            fade(mix('#d8b8c0', '#806888', step(-155, -120, y)), step(31, 20, hypot(x + 188, y + 134))),
-          ),
-        );
-        b.cut('-198 -150,-191 -147,-193 -139', 4);
-        b.cut('-196 -129,-182 -130,-170 -139', 1.8);
-        b.cut('-124 -206,-120 -182,-140 -163', 2.4, BROWN_COAT(0.05));
-        for (const strap of ['-202 -172,-180 -168,-154 -148', '-168 -160,-146 -200,-140 -250'])
-          b.line(strap, 5, '#381c24');
-        b.key(oval(-168, -161, 5), 2.2, '#f8d070');
-        b.solid(ribbon('-58 -240,-56 -210,-74 -162,-94 -130', 21), ramp('#501030 #b82430 #f06050'));
-        for (const [x, y] of points('-59 -200,-67 -180,-77 -160,-89 -142')) b.flat(oval(x, y, 3.2), '#f8d070', 0.6);
-        locks(b, '-150 -268,-116 -275,-72 -261,-22 -232', 34, 1.5, 84);
-        locks(b, '140 -214,156 -190,162 -150,160 -120', 24, 1.45, 112);
-        b.solid('-160 -256!,-160 -282,-146 -302!,-136 -280,-140 -256!', BROWN_COAT);
-        b.cut('-149 -260,-149 -276,-146 -292', 6, '#d0a0a0');
-        locks(b, '-182 -246,-166 -260,-138 -260', 14, 1.95, 52);
-        b.cut('-180 -203,-171 -207,-160 -205', 6, BROWN_COAT(0.9));
-        b.cut('-182 -202,-172 -196,-158 -203', 3.2);
-        times(5, (i) => b.flick(-178 + i * 4, -197, 1.9 - i * 0.15, 7, 1.2, '#f0fff8'));
-        for (const [x, y] of points('-126 -272,-96 -256,-66 -258,-110 -226,-176 -250,-36 -228,96 -232,160 -180'))
-          glint(b, x, y, b.random(6, 11), '#ffffff');
-        steam(b, -208, -146, 70, { lean: -0.7, colour: '#e0fff0' });
-      });
+      b.shade(
+        ribbon('516 930,600 916,712 898', (t) => 30 * abs(sin(t * PI)) ** 0.4),
+        0.5,
+        { flow: -0.15 },
+      );
+      underTheSky(b, 905, () => presently(b, { at: [604, 912], size: 330, facing: -48, above: 12 }));
+    },
+    frost(b) {
+      snowCap(b, '616 706,646 701,672 709', 6, LIT_SNOW);
+      snowCap(b, '673 713,686 711,706 717', 11, LIT_SNOW);
+      for (const at of b.scatter('506 660,530 660,560 680,560 716,520 700', 5, 5, 1))
+        b.dot(...at, b.random(0.3, 1), '#ffffff');
+      for (const [x, y] of points('520 658,550 672,530 694,474 672,650 700'))
+        glint(b, x, y, b.random(6, 10), '#ffffff');
+      steam(b, 446, 756, 44, { lean: -0.5, colour: '#e0fff0' });
     },
     sledge(b) {
-      b.at(196, 926, 1, 0.03, () => {
-        const paint = ramp('#381028 #982030 #d84838 #ffb088');
-        b.shadow(oval(4, 2, 176, 20), 0.6);
-        for (const [dx, dy] of points('20 -14,0 0')) {
-          b.cut(segment(-230, dy + 12, -120, dy + 3), 6, LIT_SNOW(0.15));
-          for (const x of [-120, -10, 100]) wood(b, rect(x + dx, dy - 30, 12, 30), '#905838');
-          metalRod(b, move(curve('-156 0,0 0,130 0,168 -16,174 -46,156 -54,150 -40'), dx, dy), 9, paint);
-        }
-        wood(b, rect(-154, -40, 300, 14), '#b87848');
-        const papers = ['#c89860', '#a87058', '#d8c090', '#7898b8', '#b88878'];
-        let number = 0;
-        times(4, (tier) =>
-          times(4 - tier, (i) =>
-            b.at(-114 + tier * 35 + i * 71 + b.jitter(6), -41 - tier * 42, 1, b.jitter(0.1), () =>
-              parcel(b, 66, 40, nth(papers, number * 2), ++number),
-            ),
-          ),
-        );
-        b.detail('parcels', rect(-158, -224, 320, 228));
-      });
+      const paint = ramp('#381028 #982030 #d84838 #ffb088');
+      b.shade(rough(SLEDGE.floor().rect(-1.8, -1.4, 4.2, 2.1), 4, 30), 0.6, { flow: 0.16 });
+      for (const y of [0.62, -0.62]) {
+        const side = SLEDGE.face([0, y, 0]);
+        b.cut([side.point(-4, 0), side.point(-1, 0)], 7, LIT_SNOW(0.12));
+        for (const x of [-1.4, -0.1, 1.2]) wood(b, side.rect(x, 0, 0.16, 0.45), '#704430');
+        metalRod(b, side.map(curve('-1.8 0,0 0,1.6 0,2.15 0.25,2.25 0.7,2 0.82,1.9 0.62')), 7, paint);
+      }
+      wood(b, SLEDGE.floor(0.5).rect(-1.75, -0.78, 3.5, 1.56), '#a87048');
+      wood(b, SLEDGE.face([0, -0.78, 0]).rect(-1.75, 0.36, 3.5, 0.14), '#784430');
+      const papers = ['#c89860', '#a87058', '#d8c090', '#6890c0', '#c07880'];
+      const stack = points('-1.08 0,0 0,1.08 0,-1.02 1,0.02 1,1.06 1,-0.62 2,0.5 2,-0.2 3,-0.1 4');
+      stack.forEach(([x, tier], i) =>
+        parcel(b, SLEDGE.moved([x, tier * 0.07, 0.5 + tier * 0.44], b.jitter(4 + tier * 4)), nth(papers, i * 2), i + 1),
+      );
+      b.line(
+        curve([
+          SLEDGE.point(2.25, -0.62, 0.7),
+          [316, 944],
+          [380, 946],
+          [404, 926],
+          [350, 916],
+          SLEDGE.point(2.25, 0.62, 0.7),
+        ]),
+        2.6,
+        '#e8d0a0',
+      );
+      b.detail('parcels', rect(16, 702, 320, 252));
     },
     deadGrass(b) {
-      for (const [x, y] of points('420 962,752 956,610 972,14 850')) tuft(b, x, y, 46, { tones: MANE });
+      for (const [x, y] of points('450 968,752 956,10 800')) tuft(b, x, y, 46, { tones: RIME });
     },
   },
 );
