@@ -36,8 +36,9 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { block, knob, onFace, panel, slab } from '../places/indoors/joinery';
 import { view, type Face } from '../places/view';
 import { brickCourses } from '../props/brick-courses';
-import { ABEL_IN_HEALTH, IDA_AT_HOME, workman, wristBurn } from '../props/cradwell-folk';
-import { draughtHorse } from '../props/draught-horse';
+import { ABEL_IN_HEALTH, IDA_AT_HOME, workman } from '../props/cradwell-folk';
+import { healedBurn } from '../props/dot-likeness';
+import { harnessHorse } from '../props/harness-horse';
 
 const [PLUM, ORANGE, BUFF, WHITE, GREEN, GOLD, RED] = [
   '#963c54',
@@ -54,6 +55,8 @@ const LEAVES = ramp('#1c4c48 #3c8448 #8cbc48 #d4e070');
 const IRON = ramp('#14142c #2c3050 #545c84 #b0bcd4');
 const STREET = view({ eye: [15, -29, 8], target: [0, 0, 8], at: [335, 474], scale: 31 });
 const FRONT = STREET.face([0, 0, 0]);
+const REIN = '#40242c';
+const REIN_HAND: Point = [96, 742];
 const BAY = points('-1.2 0,0.6 -2,5.2 -2,7.4 0');
 
 function glassworksCone(b: Brush, x: number, top: number, height: number): void {
@@ -372,11 +375,13 @@ export default scene(
         step(0.36, 0.46, underTree(x, y) * (1 + 1.1 * noise(x - y * 0.4, y, 46, 32))) * step(190, 230, y);
       const acrossTheStreet = (x: number, y: number) => step(0, 6, y - 975 + x * 0.17 + 56 * noise(x, y, 50, 10));
       const fromNextDoor = (x: number, y: number) => step(0, 4, y - 520 - x * 1.5) * step(790, 770, y);
+      const underEaves = (x: number, y: number) => step(0, 3, y - 266 + x * 0.12) * step(96, 20, y - 266 + x * 0.12);
+      const shadows = [dapple, acrossTheStreet, fromNextDoor, underEaves];
       b.blend('multiply', () =>
-        b.wash(SHEET, (x, y) => fade('#484ca0', 0.5 * max(dapple(x, y), acrossTheStreet(x, y), fromNextDoor(x, y))), 1),
+        b.wash(SHEET, (x, y) => fade('#484ca0', 0.6 * max(...shadows.map((shadow) => shadow(x, y)))), 1),
       );
-      const sunrise = near(250, 700, 330, 240);
-      b.shine(SHEET, (x, y) => 0.42 * sunrise(x, y), '#ffc070');
+      const sunrise = near(260, 580, 280, 220);
+      b.shine(SHEET, (x, y) => 0.5 * sunrise(x, y), '#ffc070');
     },
     clematis(b) {
       const climb = curve('116 682,108 600,120 520,112 450,134 404,172 398');
@@ -422,115 +427,124 @@ export default scene(
       sparrow(b, 526, 126, -82, -0.1);
     },
     onTheStep(b) {
+      for (const shadow of [
+        '150 684,156 560,176 508,196 530,204 590,196 688',
+        '236 694,244 570,262 530,280 560,284 696',
+      ])
+        b.shadow(shadow, 0.3);
       const father = { ...ABEL_IN_HEALTH, hat: VARIANTS.abelOutdoors.hat };
       figure(b, father, {
         at: STREET.point(-6.6, -1, 0.8),
         size: 182,
-        pose: 'hands-on-hips',
-        facing: 35,
-        head: { nod: -14 },
+        pose: 'hands-behind',
+        facing: 48,
+        head: { nod: -2, turn: 10 },
         expression: 'smile',
       });
       figure(b, IDA_AT_HOME, {
         at: STREET.point(-3.3, -1.1, 0.8),
         size: 186,
         pose: 'look-out',
-        facing: 50,
-        head: { nod: -8 },
+        facing: 58,
+        head: { nod: -12 },
+        expression: 'smile',
       });
     },
     bootScraper(b) {
-      b.at(266, 756, 1.02, 0.1, () => {
+      b.at(246, 750, 0.92, 0.1, () => {
         hedgehog(b);
-        b.detail('boot-scraper', rect(-54, -62, 102, 74));
+        b.detail('boot-scraper', rect(-54, -66, 108, 80));
       });
-    },
-    horse(b) {
-      b.cast(950, [0.8, -0.16], () =>
-        b.at(350, 950, [1.72, 1.6], 0, () =>
-          draughtHorse(b, ramp('#48446c #9490b0 #dcd4d8 #fffaec'), '#54486c', { dappled: true }),
-        ),
-      );
-    },
-    milkFloat(b) {
-      b.shadow(oval(140, 938, 130, 13), 0.5);
-      cartWheel(b, 118, 876, 54, b.lit(RED, -0.5));
-      const milkman = { ...workman('#28508c'), apron: { cloth: stripes(WHITE, '#3868b0', 3, 0.4) } };
-      const { rightHand } = figure(b, milkman, {
-        at: [44, 892],
-        size: 215,
-        pose: 'carry',
-        facing: 70,
-        shadow: false,
-        expression: 'smile',
-      });
-      for (const x of [118, 166])
-        b.at(x, 846, 1, 0, () => {
-          turnedMetal(b, '25 0,24 30,14 66!,14 72,19 80', METALS.tin, { tilt: 0.2 });
-          b.at(0, -78, 1, 0, () => turnedMetal(b, '19 0,15 6,4 9,5 15', METALS.brass));
-          b.cut(arc(0, -44, 22, 4, 0, PI), 5, GOLD);
-        });
-      b.paint('-8 822!,80 822,150 812,200 796!,198 850,180 896!,-8 896!', '#f8e8c0');
-      b.key('-8 828!,80 828,150 818,194 804!,191 850,176 890!,-8 890!', 4, '#1c7c78');
-      b.paint(poly('-8 864,194 864,180 896,-8 896'), '#1c7c78');
-      write(b, 'NEW MILK', 96, 856, 26, { font: 'sign', colour: RED, align: 'centre', fit: 164 });
-      b.solid(ribbon('190 868,270 846,360 830,418 836', 6), RED);
-      cartWheel(b, 92, 908, 48, RED);
-      b.line([rightHand, [220, 788], [360, 786], [492, 798]], 1.3, '#40242c');
-    },
-    sparrows(b) {
-      for (const [x, y, size, tilt] of [
-        [528, 930, 56, 0.5],
-        [616, 944, -62, 0],
-        [574, 884, 46, 0],
-      ] as const) {
-        b.shadow(oval(x + 8, y, 20, 4), 0.5);
-        sparrow(b, x, y, size, tilt);
-      }
-      sparrow(b, 388, 446, 44);
-      sparrow(b, 440, 374, -38, 0.3);
-      const crumbs = curve('548 922,600 890,660 880');
-      times(14, (_, t) => b.flat(move(b.blob(...along(crumbs, t), 2.6), b.jitter(8), b.jitter(9)), '#fff0c0', 0.4));
     },
     fallingPetals(b) {
       for (const [x, y] of b.scatter(poly('580 420,776 560,776 800,540 790'), 32, 32, 0.9))
         b.at(x, y, 1, b.random(TAU), () => b.fill('-3.4 0!,1 -2.4,3.4 0,1 2.4', PETALS(b.random(0.6, 1))));
     },
+    horse(b) {
+      b.shade('20 950,150 916,330 922,470 906,640 900,700 916,600 940,480 958,300 956,120 968', 0.6, { flow: -0.1 });
+      b.solid(ribbon('220 822,330 790,480 768', 7), b.lit(RED, -0.5));
+      const { bit, ring, tug } = harnessHorse(b, {
+        at: [444, 948],
+        height: 240,
+        facing: 86,
+        above: 10,
+        hide: ramp('#343060 #6c6c9c #aca8c4 #f0e0d4 #fffcf0'),
+        hair: ramp('#282040 #645878 #c0b0b8'),
+        dappled: true,
+      });
+      b.solid(
+        ribbon([[210, 850], [330, 818], tug, [tug[0] + 44, tug[1] - 2]], (t) => lerp(11, 7, t)),
+        RED,
+      );
+      b.key(oval(...tug, 5, 9), 3.4, REIN);
+      b.line([REIN_HAND, [190, 780], [320, 764], ring], 2, REIN);
+      b.line([ring, [560, 744], bit], 2, REIN);
+    },
+    milkFloat(b) {
+      cartWheel(b, 150, 868, 66, b.lit(RED, -0.5));
+      b.paint('-8 806!,110 806,190 796,246 782!,236 850!,-8 850!', '#14504c');
+      for (const [x, y] of points('186 872,126 878'))
+        b.at(x, y, 1.16, 0, () => {
+          turnedMetal(b, '25 0,24 30,14 66!,14 72,19 80', METALS.tin, { tilt: 0.2 });
+          b.at(0, -78, 1, 0, () => turnedMetal(b, '19 0,15 6,4 9,5 15', METALS.brass));
+        });
+      const milkman = { ...workman('#28508c'), apron: { cloth: stripes(WHITE, '#3868b0', 3, 0.4) } };
+      figure(b, milkman, {
+        at: [40, 908],
+        size: 290,
+        pose: 'stand',
+        facing: 78,
+        head: { nod: -6 },
+        rightHand: REIN_HAND,
+        leftHand: [100, 736],
+        shadow: false,
+        expression: 'smile',
+      });
+      b.paint('-8 822!,100 824,180 818,240 802!,236 866,216 916!,-8 916!', (x, y) =>
+        b.lit('#f8e8c0', (850 - y) / 160 - x / 1200),
+      );
+      b.key('-8 829!,100 831,180 825,233 811!,229 866,211 910!,-8 910!', 4, '#1c7c78');
+      b.paint(poly('-8 872,234 872,216 916,-8 916'), '#1c7c78');
+      write(b, 'NEW MILK', 114, 863, 30, { font: 'sign', colour: RED, align: 'centre', fit: 196 });
+      cartWheel(b, 112, 934, 64, RED);
+    },
+    sparrows(b) {
+      for (const [x, y, size, tilt] of [
+        [606, 936, 30, 0.5],
+        [664, 948, -32, 0],
+        [640, 906, 27, 0],
+      ] as const) {
+        b.shadow(oval(x + 5, y, 12, 2.6), 0.5);
+        sparrow(b, x, y, size, tilt);
+      }
+      sparrow(b, 388, 446, 24);
+      sparrow(b, 416, 446, -22, 0.2);
+      sparrow(b, 440, 374, -21, 0.3);
+    },
     dot(b) {
-      b.shadow(oval(746, 930, 50, 11), 0.5);
-      const { leftHand } = figure(b, VARIANTS.dotUnladen, {
-        at: [776, 935],
-        size: 390,
+      const grip: Point = [722, 800];
+      const shopping = () => {
+        for (const lean of [-0.95, -0.7, -0.5])
+          b.at(-12, 8, 1, lean, () => {
+            times(7, (_, t) => leaf(b, 0, -46, t - 2.1, b.random(26, 44), LEAVES(b.random(0.3, 0.9)), { width: 0.22 }));
+            b.solid('-3 0!,-6 -42,0 -49,6 -42,3 0!', '#f88020');
+          });
+        b.solid(oval(20, -8, 23), LEAVES);
+        for (const turn of [-2.3, -1.5, -0.8]) leaf(b, 20, 12, turn, 38, LEAVES(0.55), { width: 0.6, edge: 0.8 });
+        for (const [x, y] of points('-12 -6,-26 2,-4 6')) b.solid(oval(x, y, 11), RED);
+      };
+      figure(b, VARIANTS.dotUnladen, {
+        at: [774, 952],
+        size: 350,
         pose: 'walk',
-        facing: 150,
-        adjust: { lean: 8 },
-        leftHand: [720, 764],
+        facing: 160,
+        adjust: { lean: 6 },
+        leftHand: grip,
+        inFront: 'hands',
+        between: () => basket(b, grip[0], grip[1] + 99, 88, { handle: true, colour: '#d09448', contents: shopping }),
       });
-      wristBurn(b, [leftHand[0] - 1, leftHand[1] - 20], 10, 0.3);
-      basket(b, 700, 850, 78, {
-        handle: true,
-        colour: '#985428',
-        contents() {
-          for (const lean of [-0.9, -0.6])
-            b.at(0, 10, 1, lean, () => {
-              b.solid(rect(-4, -62, 8, 62), '#d83c58');
-              leaf(b, 0, -56, -PI / 2, 42, LEAVES(0.5), { width: 0.8, edge: 1 });
-            });
-          b.solid(oval(0, -6, 28, 20), '#dc9440');
-          b.solid(oval(0, -28, 17, 12), '#e8a850');
-        },
-      });
-      basket(b, 738, 866, 88, {
-        handle: true,
-        colour: '#d09448',
-        contents() {
-          b.solid(oval(18, -10, 24), LEAVES);
-          for (const turn of [-2.3, -1.5, -0.8]) leaf(b, 18, 12, turn, 40, LEAVES(0.55), { width: 0.6, edge: 0.8 });
-          for (const [x, y] of points('-20 -8,-32 0,-12 4')) b.solid(oval(x, y, 11), RED);
-        },
-      });
-      times(4, (i) => b.solid(oval(leftHand[0] - 6 + i * 4.2, leftHand[1] + 5, 2.6, 6), '#f5c8a4', { edge: 0.5 }));
-      b.detail('dot', rect(636, 630, 132, 254));
+      healedBurn(b, grip[0] + 2, grip[1] - 19, 8);
+      b.detail('dot', rect(640, 640, 128, 268));
     },
   },
 );
