@@ -1,6 +1,9 @@
 import { CAST } from '../cast/people';
+import { sling } from '../cast/trimmings';
 import { VARIANTS } from '../cast/variants';
+import { stripes as pinstripes } from '../figure/cloths';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { ramp, type Colour } from '../medium/colour';
 import { near } from '../medium/fields';
@@ -33,7 +36,7 @@ import { scribble } from '../motifs/lettering';
 import { stripes } from '../motifs/patterns';
 import { sky } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
-import { bottle, metalRod } from '../motifs/turned';
+import { bottle, metalRod, turnedMetal } from '../motifs/turned';
 import { snowfall } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { rushChair } from '../places/indoors/chairs';
@@ -41,13 +44,13 @@ import { stationClock } from '../places/indoors/clocks';
 import { roundTable } from '../places/indoors/furniture';
 import { WOODS } from '../places/indoors/joinery';
 import { view, type Spot } from '../places/view';
-import { wristBurn } from '../props/cradwell-folk';
+import { healedBurn } from '../props/dot-likeness';
 
 const [LINEN, CHINA_BLUE, GOLD] = ['#fff4e0', '#27509c', '#f4c850'];
 const ROOM = view({ eye: [3.2, -11, 7.2], target: [3.2, 0, 7.2], at: [500, 130], scale: 80 });
 const BED = ROOM.moved([0.55, 0.1, 0], 14);
 const FIRE: Point = [664, 560];
-const CHAIR_BACK = rect(500, 500, 170, 194);
+const CHAIR = view({ at: [580, 752], scale: 84, yaw: 146, pitch: 22, distance: 16 });
 const HEXAGON = 0.235;
 /** Each rosette's petals, and the print on them. */
 const STUFFS = [
@@ -348,24 +351,6 @@ export default scene(
       for (const crease of ['198 310,216 322,236 326', '344 302,324 318,300 324', '344 340,328 342,310 338'])
         b.cut(crease, 2, '#b0a0b0');
     },
-    abel(b) {
-      b.clip(rect(100, 200, 340, 290), () =>
-        figure(
-          b,
-          { ...CAST.abel, legs: { kind: 'trousers', cloth: LINEN } },
-          {
-            at: [272, 496],
-            on: 'seat',
-            size: 440,
-            pose: 'sit-up-in-bed',
-            facing: 14,
-            head: { turn: 26, nod: 12, tilt: 6 },
-            expression: 'sad',
-            shadow: false,
-          },
-        ),
-      );
-    },
     medicineTable(b) {
       roundTable(b, view({ at: [478, 640], scale: 62, pitch: 22 }), { radius: 1.25 });
       times(28, (i) =>
@@ -406,6 +391,34 @@ export default scene(
       );
       times(30, (_, t) => b.dot(...onQuilt(lerp(-2, 2.4, t), 1.1), 1.6, CHINA_BLUE));
     },
+    abel(b) {
+      const invalid: Person = {
+        ...CAST.abel,
+        build: { ...CAST.abel.build, slungArm: false },
+        top: { cloth: pinstripes(LINEN, '#88a0cc', 2.4, 0.3), buttons: LINEN },
+        coat: undefined,
+        legs: { kind: 'trousers', cloth: LINEN },
+        extras: [sling],
+      };
+      const bedclothes = b.snapshot();
+      const tuckedIn = [...times(20, (_, t) => onQuilt(lerp(-2, 2, t), 1.75)), ...points('460 720,100 720')];
+      b.withLight({ from: -0.3 }, () =>
+        figure(b, invalid, {
+          at: [272, 494],
+          on: 'seat',
+          size: 440,
+          pose: 'sit-up-in-bed',
+          facing: 14,
+          head: { turn: 24, nod: 16, tilt: 8 },
+          expression: 'worried',
+          rightHand: { to: [288, 444], grip: 'flat', palm: 'down', nearer: 6 },
+          leftHand: { to: [380, 456], grip: 'flat', palm: 'down', nearer: 10 },
+          shadow: false,
+          inFront: 'arms',
+          between: () => b.wash(tuckedIn, bedclothes, 0.5),
+        }),
+      );
+    },
     bedFoot(b) {
       const end = BED.face([0, -3, 0]);
       const rail = (x: number) => 2.75 - 0.6 * cos((x / 1.8) * (PI / 2)) ** 2;
@@ -425,8 +438,8 @@ export default scene(
     },
     slippers(b) {
       for (const [x, y, turn] of [
-        [668, 884, -0.3],
-        [690, 906, -0.15],
+        [548, 880, -0.3],
+        [568, 904, -0.15],
       ] as const)
         b.at(x, y, 1, turn, () => {
           b.shadow(oval(-5, 7, 38, 9), 0.5);
@@ -436,9 +449,9 @@ export default scene(
         });
     },
     firelight(b) {
-      const lights = [near(...FIRE, 330), near(280, 370, 190, 220), near(300, 770, 250), near(482, 260, 120, 190)];
+      const lights = [near(...FIRE, 330), near(280, 370, 190, 220), near(380, 740, 250), near(482, 260, 120, 190)];
       const hearth = near(640, 640, 190);
-      b.relight((x, y) => 0.2 + 0.88 * max(...lights.map((light) => light(x, y))) + 0.22 * hearth(x, y), {
+      b.relight((x, y) => 0.1 + 0.98 * max(...lights.map((light) => light(x, y))) + 0.22 * hearth(x, y), {
         dark: '#204c68',
         colour: '#ffa040',
       });
@@ -468,17 +481,48 @@ export default scene(
       metalRod(b, '548 596,546 612,640 656,736 700', 7);
     },
     emptyChair(b) {
-      const chair = () =>
-        b.seeded('chair', () => rushChair(b, view({ at: [590, 850], scale: 92, yaw: -9, pitch: 20, distance: 16 })));
+      const chair = () => b.seeded('chair', () => rushChair(b, CHAIR));
+      const back = CHAIR.face([0, 0.7, 0]);
+      b.shade(CHAIR.floor().rect(-0.8, -0.8, 1.7, 1.7), 0.25, { flow: 0 });
       b.withLight({ from: -0.4 }, () => {
-        b.cast(866, [-0.3, 0.22], chair, 0.4);
-        // The back stands dark against the fire, with a burning edge.
-        b.clip(CHAIR_BACK, () => {
-          b.at(2, -2, 1, 0, () => b.recolour(() => '#ffd070', chair));
-          b.onto(chair, () => b.shade(CHAIR_BACK, (_, y) => 0.36 * step(700, 660, y), { colour: '#501c2c', flow: 0 }));
-        });
+        b.at(2.4, -1.6, 1, 0, () => b.recolour(() => '#ffd070', chair));
+        b.cast(770, [-0.08, 0.42], chair, 0.3);
       });
-      b.detail('empty-chair', rect(500, 508, 180, 374));
+      // Firelight shows through the split in the second rail.
+      b.flat(
+        back.map(poly('-0.62 2.46,-0.3 2.53,-0.16 2.51,0.1 2.57,0.5 2.58,0.1 2.61,-0.14 2.58,-0.3 2.61,-0.62 2.55')),
+        '#ffe080',
+        1.8,
+      );
+      b.detail('empty-chair', rect(488, 446, 196, 346));
+    },
+    chestOfDrawers(b) {
+      const front = plane('652 812,760 812,760 940,652 940');
+      b.shadow(poly('626 880,660 880,660 940,590 940'), 0.5);
+      wood(b, poly('636 770,652 812,652 940,636 890'), '#401c24', { angle: PI / 2 });
+      wood(b, patch(front), '#582428');
+      times(3, (i) => {
+        wood(b, patch(front, 0.08, 0.08 + i * 0.29, 0.9, 0.24), '#80382c');
+        b.solid(oval(...front(0.42, 0.2 + i * 0.29), 5.5), METALS.brass);
+      });
+      wood(b, poly('630 764,760 764,760 816,646 816'), '#b05c34');
+      b.paint('656 770!,760 770!,760 822!,716 842!,670 816!', '#f0dcc0', { edge: 0.6 });
+      for (const [x, y] of points('674 814,686 821,698 827,710 833,722 833,734 828')) b.dot(x, y, 2, CHINA_BLUE);
+    },
+    bellAndImprovedBell(b) {
+      const bell = () => turnedMetal(b, '16 0,12 6,10 18,7 25,2 28', METALS.brass, { tilt: 0.3 });
+      b.shadow(oval(672, 805, 20, 6), 0.5);
+      b.at(676, 800, 1, 0, () => {
+        bell();
+        b.solid('-2.5 -27!,-5 -48,0 -55,5 -48,2.5 -27!', '#38202c');
+      });
+      b.at(716, 792, 1, 0, () => {
+        wood(b, rect(-18, -6, 42, 10), WOODS.oak);
+        metalRod(b, '18 -6,18 -60,8 -76,-4 -72,-2 -62,5 -66,-2 -70,-3 -52', 3);
+        b.line('-3 -22,-4 -8,-8 12,-2 50', 1.8, '#c83040');
+        b.solid('-2 46!,4 64!,-8 64!', '#c83040');
+        b.at(-3, -24, 1, 0, bell);
+      });
     },
     candleFlame(b) {
       b.glow(604, 272, 70, '#ff9838', 0.6);
@@ -550,7 +594,7 @@ export default scene(
           between: () => b.at(...grip, 1.05, 0.12, () => scuttle(b)),
         },
       );
-      wristBurn(b, [56, 634], 17, -0.3);
+      healedBurn(b, 55, 630, 13);
       b.detail('dot', rect(0, 456, 154, 380));
     },
   },
