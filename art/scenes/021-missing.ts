@@ -1,25 +1,24 @@
 import { CAST } from '../cast/people';
 import { sundries } from '../cast/sundries';
-import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
+import { dot, minus, scaled, unit, type Vec } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays, rings, type Field } from '../medium/fields';
-import { abs, atan2, clamp, floor, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
+import { lightness, mix, ramp, type ColourField, type Ramp } from '../medium/colour';
+import { near, rings, type Field } from '../medium/fields';
+import { abs, atan2, cos, hypot, lerp, max, min, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
   curve,
-  distance,
   grow,
   heading,
-  lengthOf,
   loft,
   move,
   oval,
+  patch,
   plane,
   points,
   polar,
@@ -31,170 +30,57 @@ import {
   shape,
   SHEET,
   type Point,
-  type Shape,
+  type Surface,
 } from '../medium/shapes';
-import { flyingBird, standingGull } from '../motifs/birds';
-import { boat } from '../motifs/boats';
+import { flyingBird } from '../motifs/birds';
 import { cloth } from '../motifs/cloth';
-import { cumulus } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { cask } from '../motifs/gear';
 import { writeAlong } from '../motifs/lettering';
-import { flagstones } from '../motifs/masonry';
+import { flagstones, stonework } from '../motifs/masonry';
 import { stripes } from '../motifs/patterns';
 import { lichen } from '../motifs/rock';
 import { swell } from '../motifs/sea';
 import { glint, sky } from '../motifs/sky';
-import { surf } from '../motifs/surf';
-import { METALS, SEAS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
-import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
+import { METALS } from '../motifs/tones';
+import { tuft, turf } from '../motifs/turf';
+import { lathe, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
-import { luggageLabel } from '../places/indoors/records';
-import { crest, duster, gearWheel } from '../places/indoors/station-things';
-import { house } from '../places/outdoors/households';
+import { wood } from '../motifs/wood';
+import { crest, gearWheel } from '../places/indoors/station-things';
+import { aunts } from '../places/outdoors/cliffs';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
+import { drapery } from '../props/drapery';
+import { farPlait } from '../props/far-plait';
+import { glossyRaven } from '../props/glossy-raven';
+import { heapedCloud } from '../props/heaped-cloud';
+import { rhubarbLeaf } from '../props/rhubarb';
 
-const STEEL_BLUE = ramp('#080a1e #111840 #1c3478 #3870bc #9cd8ec');
-const VIOLET = ramp('#0c081e #1e1444 #3c2878 #7450b4 #d8acec');
-const HORN = ramp('#080a1c #181c38 #343c60 #7884a8 #e8e4dc');
 const LIMEWASH = ramp('#5c5c9c #9c9ccc #dcd0d8 #fcf0d8 #fffcec');
-const RHUBARB = ramp('#0c2430 #14483c #2c7844 #74ac44 #d4e078');
-const RHUBARB_STALK = ramp('#400c2c #941838 #d83850 #f4808c #ffd8c0');
+const FOLIAGE = ramp('#0c2430 #14483c #2c7844 #74ac44 #d4e078');
 const LAWN = ramp('#16383c #2c6848 #62a044 #b0cc50 #f4ec90');
 const SILVER = ramp('#1c2040 #606c94 #b8c4d4 #f0f0e8 #fffef4');
+const BRASS = ramp('#2c1420 #74380c #c47c14 #f4bc34 #ffe890 #fffef0');
+const COPPER = ramp('#280c20 #701c18 #c04820 #f08444 #ffc8a0 #fff8ec');
 const LINEN = '#fcf2dc';
+const HORIZON = 372;
+/** How much of a level circle on the table we see. */
+const TABLE_TILT = 0.34;
+const TABLE = plane('-110 812,600 772,800 1010,-170 1060');
 
-const BODY = shape(
-  '238 130,270 102,320 91,368 110,400 160,440 212,520 262,590 340,640 430,655 480,590 482,520 474,450 464,380 428,322 368,290 300,270 242,252 200',
-);
-const GLOSSES = [
-  near(318, 112, 60, 26),
-  near(440, 245, 70, 50),
-  near(318, 300, 34, 80),
-  near(530, 330, 70, 50),
-  near(356, 196, 26, 40),
-  near(470, 450, 70, 20),
-];
-const gloss: Field = (x, y) => max(...GLOSSES.map((patchOfSun) => patchOfSun(x, y)));
-
-/** Blue in one place and violet in the next, like tempered steel. */
-const temperAt = (x: number, y: number): Ramp => {
-  const share = step(-0.5, 0.6, sin((x + y * 0.9) / 46) + 0.5 * noise(x, y, 50));
-  return (tone) => mix(STEEL_BLUE(tone), VIOLET(tone), share);
-};
-
-function feather(b: Brush, root: Point, tip: Point, width: number, tone: number, tones = temperAt(...tip)) {
-  const length = distance(root, tip);
-  const half = width / 2;
-  b.at(...root, 1, atan2(tip[1] - root[1], tip[0] - root[0]), () => {
-    const shoulder = max(length * 0.62, length - width * 1.5);
-    const upper = curve([
-      [0, -half * 0.5],
-      [shoulder * 0.5, -half],
-      [shoulder, -half * 0.95],
-      [length - half * 0.5, -half * 0.45],
-      [length, 0],
-    ]);
-    const vane = [...upper, ...upper.map(([x, y]): Point => [x, -y]).reverse()];
-    b.fill(move(vane, 1.6, 1.6), STEEL_BLUE(0), 0.6);
-    b.wash(vane, (x, y) => tones(tone + 0.22 * (x / length - 0.6) + (y < 0 ? 0.08 : -0.07)), 1);
-    b.carve(vane, {
-      flow: (_, y) => (y < 0 ? -0.5 : 0.5),
-      gap: 2.4,
-      length: 12,
-      width: 0.3,
-      alpha: 0.7,
-      colour: () => tones(tone + b.jitter(0.24)),
-    });
-    b.cut(upper.slice(floor(upper.length * 0.3)), length > 80 ? 2.4 : 1.4, tones(tone + 0.42));
-    if (length > 40) b.cut(segment(0, 0, length * 0.94, 0), 1.2, tones(tone - 0.3));
-  });
-}
-
-/** Overlapping feathers from one path to another, the first lowest. */
-function featherRow(b: Brush, roots: string, tips: string, count: number, width: number, tone: number) {
-  times(count, (_, t) => {
-    const [x, y] = along(tips, t);
-    feather(b, along(roots, t), [x + b.jitter(3), y + b.jitter(3)], width, tone + t * 0.16 + b.jitter(0.05));
-  });
-}
-
-function ravenLeg(b: Brush, hock: Point, [x, y]: Point) {
-  const scaly = (path: Shape, width: number) => {
-    b.solid(ribbon(path, width), (tone) => HORN(tone * 0.8));
-    times(lengthOf(path) / 6, (_, t) => {
-      const across = heading(path, t) + PI / 2;
-      b.flick(...polar(...along(path, t), across, -width * 0.45), across, width * 0.9, 1.3, HORN(0.78), 0.3);
-    });
-  };
-  for (const [dx, dy] of points('30 -2,-40 -5,-48 8,-20 17')) {
-    scaly(
-      curve([
-        [x, y - 3],
-        [x + dx * 0.5, y + dy * 0.5 - 4],
-        [x + dx, y + dy],
-      ]),
-      9,
-    );
-    b.flick(x + dx * 0.92, y + dy - 2, dx > 0 ? 0.2 : 2.9, 18, 5, HORN(0.05), dx > 0 ? 0.5 : -0.5);
-  }
-  scaly(segment(...hock, x, y), 13);
-}
-
-function rhubarbLeaf(b: Brush, crown: Point, [x, y]: Point, angle: number, length: number, tone: number) {
-  const stem = curve([crown, polar(...between(crown, [x, y], 0.6), angle, -12), [x, y]]);
-  metalRod(b, stem, length * 0.085, RHUBARB_STALK);
-  b.at(x, y, length / 100, angle, () => {
-    const blade = rough('0 0!,-16 -18,-6 -42,24 -50,56 -40,82 -20,102 0!,80 22,54 42,22 50,-8 40,-15 17', 4.5, 9);
-    const veins = [-1, 1].flatMap((side) =>
-      [
-        [0, -4, 34],
-        [2, 24, 45],
-        [18, 54, 36],
-        [42, 76, 21],
-        [66, 90, 9],
-      ].map(([from = 0, to = 0, out = 0]) =>
-        curve([
-          [from, 0],
-          [lerp(from, to, 0.62), side * out * 0.45],
-          [to, side * out],
-        ]),
-      ),
-    );
-    const pucker: Field = (u, v) => sin(atan2(abs(v), u + 16) * 15 - u / 9);
-    b.shadow(move(blade, ...polar(0, 0, 1 - angle, 9)), 0.5);
-    b.paint(blade, (u, v) => RHUBARB(tone + v / 300 + 0.1 * pucker(u, v) + 0.13 * noise(u, v, 7)), {
-      flow: rays(-10, 0),
-      length: 8,
-      edge: 0,
-    });
-    b.clip(blade, () => {
-      for (const { corners } of b.cells(blade, 10)) b.key(poly(corners), 0.5, RHUBARB(tone - 0.26), 0.55);
-      for (const vein of veins) {
-        b.cut(move(vein, 1.4, 0.6), 3, RHUBARB(tone - 0.34));
-        b.fill(
-          ribbon(vein, (t) => 2.6 - t * 2.2),
-          (u, v) => mix('#ec7080', '#e4eca0', clamp(hypot(u, v) / 42)),
-        );
-      }
-      b.fill(
-        ribbon(segment(-2, 0, 98, 0), (t) => 6 - t * 5.4),
-        (u) => mix('#d83850', '#ecf0a8', clamp(u / 75)),
-      );
-    });
-    b.key(blade, b.hairline * 1.1, RHUBARB(0));
-  });
-}
+/** How tall Ida would stand at a level of the yard. */
+const sizeAt = (y: number) => (y - HORIZON) * 1.42;
+/** The far edge of the wall's top. */
+const copingAt = (x: number) => 622 - x * 0.085;
 
 function campion(b: Brush, foot: Point, [x, y]: Point, radius: number) {
   const stem = curve([foot, [lerp(foot[0], x, 0.3), lerp(foot[1], y, 0.55)], [x, y]]);
   b.line(stem, 2.4, '#5c3040');
   for (const t of [0.3, 0.52, 0.72])
     for (const side of [-0.9, 0.9])
-      leaf(b, ...along(stem, t), heading(stem, t) + side, radius * 2.2, RHUBARB(b.random(0.45, 0.8)), { edge: 0.6 });
+      leaf(b, ...along(stem, t), heading(stem, t) + side, radius * 2.2, FOLIAGE(b.random(0.45, 0.8)), { edge: 0.6 });
   for (const side of [-1, 1, 0]) {
     const fork = along(stem, 0.8);
     const head = side
@@ -214,12 +100,6 @@ function campion(b: Brush, foot: Point, [x, y]: Point, radius: number) {
   }
 }
 
-/** Stands a piece on the cloth over its shadow. */
-function onCloth(b: Brush, x: number, y: number, radius: number, draw: () => void) {
-  b.shadow(oval(x + radius * 0.7, y + 3, radius * 1.5, radius * 0.42), 0.5);
-  b.at(x, y, 1, 0, draw);
-}
-
 function butterfly(b: Brush, x: number, y: number, angle: number) {
   const colour = '#f07828';
   b.at(x, y, 1, angle, () => {
@@ -234,328 +114,364 @@ function butterfly(b: Brush, x: number, y: number, angle: number) {
   });
 }
 
+/** Turned metal that mirrors the cloth, its neighbours and the sky. `profile` is "radius height, ..." from the foot up. */
+function polished(b: Brush, profile: string, tones: Ramp, isOpen = false) {
+  const { outline, mouth, rim, height } = lathe(profile, TABLE_TILT);
+  const side = curve(profile);
+  const hoops = times(420, (_, t) => ({ at: along(side, t), slope: heading(side, t) })).reverse();
+  const around = b.snapshot();
+  const toEye = unit([0, TABLE_TILT, 1]);
+  const toSun = unit([-0.85, 0.42, 0.3]);
+  const mirrored: ColourField = (x, y) => {
+    const hoop = hoops.find(({ at }) => x * x + ((y + at[1]) / TABLE_TILT) ** 2 <= at[0] * at[0]);
+    if (!hoop) return tones(0.2);
+    const [radius, up] = hoop.at;
+    const forward = sqrt(max(0, radius * radius - x * x));
+    const normal: Vec = [(sin(hoop.slope) * x) / radius, -cos(hoop.slope), (sin(hoop.slope) * forward) / radius];
+    const ray = minus(scaled(normal, 2 * dot(normal, toEye)), toEye);
+    const bearing = atan2(ray[0], ray[2]) + 0.05 * noise(x, y, 16);
+    const rise = ray[1] + 0.12 * noise(bearing, 3, 0.6);
+    const sunlight =
+      0.6 * step(0.8, 0.97, dot(ray, toSun)) +
+      0.36 * step(0.34, 0.16, abs(bearing + 1.05)) -
+      0.3 * step(0.55, 0.35, abs(bearing - 0.95));
+    if (rise > -0.14) return tones(lerp(0.16, 0.78 - rise * 0.3, step(0.08, 0.16, rise)) + sunlight);
+    const reach = min(130, up / -ray[1]);
+    const seen = around(x + ray[0] * reach, min(60, (forward + ray[2] * reach) * TABLE_TILT));
+    return mix(tones(0.2 + 0.48 * lightness(seen) + sunlight), seen, 0.1);
+  };
+  b.wash(outline, mirrored, 0.5);
+  b.carve(outline, {
+    flow: (x) => -x / 260,
+    gap: 2.8,
+    length: 12,
+    width: 0.3,
+    alpha: 0.45,
+    colour: (x, y) => b.lit(mirrored(x, y), b.jitter(0.25)),
+  });
+  b.key(outline, 1.3, tones(0));
+  if (!isOpen) return;
+  b.wash(mouth, (x) => tones(0.08 + 0.45 * step(-rim * 0.2, rim, x)));
+  metalRod(b, arc(0, -height, rim, rim * TABLE_TILT, 0, TAU + 0.1, 60), 5, tones);
+}
+
+/** The shadow on the cloth of a thing that stands at x, y. */
+function standingShadow(b: Brush, x: number, y: number, radius: number, height: number) {
+  b.at(x, y, 1, 0, () => {
+    const tip = arc(height * 0.8, height * 0.2, radius * 0.5, radius * 0.2, -PI / 2, PI / 2);
+    b.shade([...arc(0, 2, radius * 1.04, radius * 0.4, PI / 2, PI * 1.5), ...tip], 0.62, { flow: 0.25 });
+    b.shadow(oval(4, 4, radius * 1.04, radius * 0.38), 0.6);
+  });
+}
+
+function teaspoon(b: Brush) {
+  b.at(0, 0, 1, -0.72, () => {
+    const handle = shape('-4 54!,-4 24,-4 -36,-12 -58,-17 -80,0 -98,17 -80,12 -58,4 -36,4 24,4 54!');
+    metalPlate(b, handle, SILVER);
+    b.cut('-1 -56,-1 50', 2.6, SILVER(1));
+    b.flat(oval(0, -76, 12.5, 15), '#24387c');
+    crest(b, 0, -75, 25);
+    const bowl = shape('0 48,15 57,20 77,12 98,0 105,-12 98,-20 77,-15 57');
+    b.flat(bowl, SILVER(0.95), 1.4);
+    b.solid(grow(bowl, 0.86), SILVER, { from: 0.4, edge: 0, vary: 0.05 });
+    b.cut('-6 60,-11 76,-6 92', 4, '#3878c8', 0.7);
+    b.cut('8 60,13 77,7 94', 4.5, SILVER(1));
+    glint(b, 14, 66, 18, '#fffef0');
+    b.detail('teaspoon', rect(-26, -104, 52, 216));
+  });
+}
+
 export default scene(
-  { colour: '#fff0bc', shade: '#44448c', ink: '#14142e', from: -2.4 },
+  { colour: '#ffeab0', shade: '#40449c', ink: '#14142e', from: -2.7 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 440), ramp('#1c58a4 #3888c4 #78c0d4 #d4ecd4 #ffe4b0'), { wisps: 0.6 });
-      const sunlit = ramp('#7c84c0 #b8a8d4 #f4c8c4 #ffe8c0 #fffcec');
-      cumulus(b, 690, 110, 250, 100, sunlit);
-      cumulus(b, 440, 290, 470, 280, sunlit);
-      cumulus(b, 720, 300, 220, 90, sunlit);
-      cumulus(b, 130, 64, 190, 56, sunlit);
-      flyingBird(b, 'gull', 655, 160, 78, { pose: 'up', rotation: -0.2 });
-      flyingBird(b, 'gull', 738, 152, 44, { pose: 'glide' });
-      flyingBird(b, 'tern', 505, 36, 56, { pose: 'glide', rotation: 0.2 });
-      flyingBird(b, 'gull', 280, 40, 52, { pose: 'glide' });
-    },
-    seaAndIsland(b) {
-      swell(b, rect(-8, 372, 784, 130), SEAS.day, { size: 50 });
-      const ward = rough('520 380!,600 346,650 322,690 312,740 324,790 346!,790 384!', 1.5, 18);
-      b.paint(ward, (x, y) => mix('#584c98', '#d0a0b8', step(-1, 1, noise(x + y, y, 40, 14) + (690 - x) / 70)), {
-        flow: rings(690, 480),
-        edge: 0,
-      });
-      fields(b, loft('560 368,680 346,790 356', '560 392,680 396,790 408'), 7, 3);
-      (['sisters', 'smith', 'cooper'] as const).forEach((of, i) =>
-        house(b, view({ at: [676 + i * 36, 392 + i * 4], scale: 1.2, yaw: 20, pitch: 8 }), { of }),
+      const blue = ramp('#184c9c #2478c0 #58b0d8 #b4e4dc #fff0bc');
+      sky(b, rect(-8, -8, 784, HORIZON + 12), blue, { wisps: 0.7, wind: -0.25 });
+      const sunlit = ramp('#5878b8 #90a4d8 #d0d0e4 #fcecd0 #fffcec');
+      heapedCloud(
+        b,
+        [
+          [490, 76, 52],
+          [420, 124, 46],
+          [510, 170, 56],
+          [350, 168, 40],
+          [440, 214, 50],
+          [300, 262, 44],
+          [500, 270, 48],
+          [420, 310, 50],
+        ],
+        sunlit,
+        { tone: (x) => (430 - x) / 900 },
       );
-      surf(b, '580 394,680 398,790 410', 3);
-      boat(b, 728, 462, 50, { sail: '#c8502c', colour: '#f4e8cc' });
+      heapedCloud(
+        b,
+        [
+          [-4, 62, 38],
+          [60, 76, 28],
+          [112, 88, 16],
+        ],
+        sunlit,
+        { density: (_, y) => step(112, 84, y), spread: 1.5 },
+      );
+      heapedCloud(
+        b,
+        [
+          [6, 278, 30],
+          [62, 306, 26],
+          [-4, 330, 26],
+          [124, 332, 20],
+          [190, 352, 14],
+          [250, 350, 18],
+        ],
+        sunlit,
+        { density: (_, y) => step(374, 346, y), tone: 0.06, spread: 1.5 },
+      );
+      heapedCloud(
+        b,
+        [
+          [262, 8, 28],
+          [196, 20, 20],
+          [326, 12, 17],
+          [378, 22, 11],
+        ],
+        sunlit,
+        { density: (_, y) => step(52, 26, y), spread: 1.7 },
+      );
+      flyingBird(b, 'tern', 140, 146, 44, { pose: 'up', rotation: 0.2 });
+      flyingBird(b, 'tern', 240, 96, 84, { pose: 'up', rotation: -0.2 });
+      flyingBird(b, 'tern', 44, 158, 46, { pose: 'down' });
+    },
+    seaToTheNorth(b) {
+      swell(b, rect(-8, HORIZON, 784, 70), ramp('#14488c #1c78b0 #40b0c4 #c8f0e0'), { size: 22 });
+      b.haze('#c8d8ec', 0.25, () => aunts(b, view({ at: [50, 386], scale: 0.3, pitch: 3 })));
     },
     yard(b) {
-      turf(b, '-8 455!,300 452,620 486,776 492!,776 968!,-8 968!', LAWN, {
-        blade: [4, 22],
+      const sunlit = near(170, 520, 330, 80);
+      turf(b, rect(-8, 436, 784, 200), LAWN, {
+        blade: [3, 17],
         flowers: ['#fffcec', '#fcd848'],
-        tone: (_, y) => 0.06 - (y - 460) / 1600,
+        tone: (x, y) => 0.3 * sunlit(x, y) - 0.1,
       });
-      const path = loft('192 476,196 520,214 600,200 740', '228 476,262 520,340 600,400 740');
-      flagstones(b, (u, v) => path(v * (0.3 + 0.7 * v), u), 3, 15);
-      b.shade('-8 470!,100 472,380 476,440 492,200 494,-8 506!', 0.45, { flow: 0 });
+      stonework(b, plane('-8 410,560 404,560 436,-8 446'), 26, 3, (tone) => LIMEWASH(0.3 + tone * 0.7));
+      b.line(segment(-8, 410, 560, 404), 4, '#e8a888');
+      b.shade(poly('-8 446,560 436,560 446,-8 460'), 0.5, { flow: 0 });
+      const path = loft('560 462,400 492,300 550,270 640', '620 466,470 506,410 560,430 640');
+      flagstones(b, (u, v) => path(v * (0.5 + 0.5 * v), u), 3, 13, ramp('#886078 #d8a088 #f4d0a0 #fff0c8'));
     },
     station(b) {
-      const v = view({ at: [-2, 470], scale: 8.8, yaw: 6, pitch: 4 });
-      cottage(b, v.moved([24, 0, 0]), { open: true, smoke: false });
-      b.withLight({ from: -0.8 }, () => tower(b, v));
-      cask(b, 388, 484, 44);
-      standingGull(b, 226, 329, 30);
-      flyingBird(b, 'gull', 30, 150, 56, { pose: 'up' });
-      flyingBird(b, 'oystercatcher', 34, 326, 44, { pose: 'up' });
+      const v = view({ eye: [-22, -62, 5], target: [0, 0, 5], at: [632, HORIZON], scale: 14 });
+      cottage(b, v.moved([25.5, 0, 0]), { smoke: false });
+      tower(b, v);
+      b.shade('600 452,776 440!,776 512!,690 490', 0.6, { flow: 0.2 });
+      for (const [x, y] of points('744 462,762 472')) cask(b, x, y, 42, { colour: '#2c64c0' });
+      b.recolour(
+        () => '#b0a4c8',
+        () => flyingBird(b, 'tern', 596, 70, 60, { pose: 'up', rotation: 0.3 }),
+      );
+      flyingBird(b, 'tern', 556, 44, 66, { pose: 'up', rotation: 0.1 });
+      flyingBird(b, 'tern', 572, 186, 96, { pose: 'glide', rotation: -0.3 });
     },
-    ida(b) {
-      const { leftHand } = figure(b, VARIANTS.idaInApron, {
-        at: [258, 530],
-        size: 128,
-        pose: 'run',
-        facing: 40,
-        expression: 'cross',
-        head: { nod: -14 },
-        leftHand: [284, 404],
-        carry: false,
-      });
-      duster(b, leftHand[0] + 4, leftHand[1] + 6, 26, { as: 'hung', angle: -0.7 });
+    sundriesInTheSun(b) {
+      for (const [x, y] of b.scatter('-8 476,330 470,290 520,240 590,-8 600', 44, 26))
+        wildFlower(b, b.pick(['daisy', 'buttercup']), x, y, sizeAt(y) * 0.11);
+      b.shade(oval(270, 548, 52, 7), 0.6, { flow: 0.1 });
+      sundries(b, { at: [244, 546], size: sizeAt(546), pose: 'sit', facing: 35, look: -15 });
     },
     mossieAtTheGauge(b) {
-      wildFlower(b, 'daisy', 16, 610, 62);
-      wildFlower(b, 'buttercup', 22, 532, 36);
-      b.shadow('60 668,150 660,250 676,230 690,110 684', 0.4);
+      const ground = 590;
+      b.shade('50 588,130 582,290 596,270 608,110 602', 0.6, { flow: 0.1 });
       const { eyes, rightHand } = figure(b, CAST.mossie, {
-        at: [84, 672],
-        size: 330,
-        pose: 'carry-pail',
-        facing: 62,
-        expression: 'squint',
+        at: [70, ground],
+        size: sizeAt(ground),
+        pose: 'stand',
+        facing: 58,
+        expression: 'calm',
         adjust: { lean: 24 },
-        head: { nod: -28, turn: 16 },
+        head: { nod: -32, turn: 6, tilt: 0 },
+        rightHand: [72, 500],
         carry: false,
+        behind: (anchors) => farPlait(b, anchors, -1),
       });
-      b.at(rightHand[0], rightHand[1] + 56, 1, 0, () => {
+      b.at(rightHand[0], rightHand[1] + 55, 1, 0, () => {
         metalRod(b, arc(0, -36, 11, 20, PI, TAU), 1.8, SILVER);
         turnedMetal(b, '15 0,15 24!,9 33!,9 39!,11 41', METALS.tin);
       });
-      const [x, y] = [eyes[0] + 17, eyes[1] + 22];
-      b.paint(rect(x - 8, y, 16, 672 - y), (u) => LIMEWASH(u < x + 2 ? 0.9 : 0.3), { flow: PI / 2 });
-      b.paint(rect(x - 17, y, 48, 7), '#2c7858');
+      const [x, y] = [eyes[0] + 18, eyes[1] + 26];
+      wood(b, rect(x - 7, y, 14, ground - y), '#2c7858', { angle: PI / 2 });
+      b.paint(rect(x - 19, y, 50, 7), '#2c7858');
       b.at(x, y, 1, 0, () => {
-        turnedMetal(b, '15 0,15 26!,6 32!,6 38!,19 54!,19 60', METALS.copper, { open: true });
-        b.flat(rect(17, -46, 11, 46), LINEN);
-        b.fill(rect(18, -20, 9, 19), '#48a8d8');
-        times(8, (i) => b.line(segment(17, -41 + i * 5, i % 2 ? 21 : 25, -41 + i * 5), 0.9));
+        turnedMetal(b, '15 0,15 34!,6 40!,6 45!,18 60!,18 65', METALS.copper, { open: true, tilt: 0.12 });
+        b.flat(rect(18, -44, 10, 44), LINEN);
+        b.fill(rect(19, -20, 8, 19), '#48a8d8');
+        times(8, (i) => b.line(segment(18, -40 + i * 5, i % 2 ? 22 : 25, -40 + i * 5), 0.9));
       });
-      tuft(b, x, 676, 26, { tones: LAWN });
-      b.detail('too-close', rect(eyes[0] - 62, eyes[1] - 46, 114, 110));
+      tuft(b, x, ground + 4, 24, { tones: LAWN });
+      wildFlower(b, 'daisy', x + 34, ground + 2, 40);
+      wildFlower(b, 'buttercup', 14, 560, 36);
+      b.detail('too-close', rect(eyes[0] - 66, eyes[1] - 48, 122, 112));
     },
-    wall(b) {
-      const face = rough(poly('300 575,776 590,776 900,296 900'), 3, 30);
-      b.fill(face, LIMEWASH(0.2));
-      b.clip(face, () => {
-        times(9, (row) => {
-          for (let x = 270 + b.random(30); x < 800;) {
-            const width = b.random(50, 96);
-            const stone = rough(grow(rect(x, 590 + row * 35 + b.jitter(3), width, 35), 0.95), 3.5, 16);
-            const lift = b.random(0.14, 0.42);
-            b.solid(stone, (tone) => LIMEWASH(lift + tone * 0.62), { edge: 0, depth: 8, flow: 0.1, vary: 0.07 });
-            if (b.chance(0.3))
-              b.carve(stone, {
-                flow: 0.1,
-                gap: 2.4,
-                length: 9,
-                width: (u, v) => 1.6 * noise(u, v, 30, 16),
-                colour: () => mix('#d88878', '#f0c098', b.random()),
-              });
-            x += width;
-          }
-        });
-        b.shade('296 570!,776 580!,776 690!,700 650,610 640,520 618,400 612,296 604!', 0.42);
+    wallInShade(b) {
+      const sunPatch: Field = (x, y) => step(0.15, 0.4, noise(x - y * 1.4, y, 90, 240));
+      b.fill(poly('-8 660,776 600,776 968,-8 968'), '#484484');
+      times(7, (row) => {
+        for (let x = -60 + b.random(40); x < 790;) {
+          const [left, width, lift] = [x, b.random(100, 180), b.random(-0.08, 0.08)];
+          const stone = rough(rect(left + 2, 76 + row * 56, width - 4, 52), 4, 22).map(([u, v]): Point => [
+            u,
+            v + copingAt(u),
+          ]);
+          const { tone } = b.form(stone, { depth: 12 });
+          b.paint(
+            stone,
+            (u, v) =>
+              LIMEWASH(0.17 + lift + 0.16 * tone(u, v) + 0.3 * sunPatch(u, v) + 0.05 * noise(u, v, 12) - row * 0.03),
+            { edge: 0, vary: 0.08, flow: -0.08 },
+          );
+          x += width;
+        }
       });
-      b.key(face, 1.3);
-      for (const [left, right] of points('650 790,520 654,396 524,284 400')) {
-        const drop = (left - 284) * 0.03;
-        b.solid(rough(rect(left, 560 + drop, right - left, 34), 2.6, 18), (tone) => LIMEWASH(0.22 + tone * 0.7), {
-          depth: 9,
-          flow: 0,
-        });
-        b.paint(
+    },
+    coping(b) {
+      for (const [left, right] of points('590 800,300 586,90 296,-60 86')) {
+        const slab = (from: number, to: number, skew: number) =>
           rough(
             poly([
-              [left + 14, 528 + drop],
-              [right + 12, 531 + drop],
-              [right, 566 + drop],
-              [left, 563 + drop],
+              [left + skew, copingAt(left) + from],
+              [right + skew, copingAt(right) + from],
+              [right, copingAt(right) + to],
+              [left, copingAt(left) + to],
             ]),
-            2.4,
-            18,
-          ),
-          LIMEWASH(0.9),
-          { vary: 0.1 },
-        );
+            3,
+            24,
+          );
+        b.shadow(slab(70, 100, 0), 0.55);
+        b.solid(slab(50, 84, 0), (tone) => LIMEWASH(0.12 + tone * 0.5), { depth: 10, flow: 0 });
+        b.paint(slab(0, 58, 20), (x, y) => LIMEWASH(0.68 + 0.18 * noise(x, y, 40, 9) + 0.1 * noise(x, y, 7, 3)), {
+          vary: 0.09,
+          flow: -0.08,
+        });
       }
-      for (const [x, y] of b.scatter(rect(296, 570, 480, 26), 6))
-        if (noise(x, y, 36, 18) > 0.25) lichen(b, x, y, b.random(2, 6), b.pick(['#f0a828', '#ec8820', '#a8bc80']));
-      b.shade('372 552,440 536,600 540,776 556!,776 580!,600 568,450 562', 0.7, { flow: 0.1, colour: '#6060c0' });
+      for (const [x, drop] of b.scatter(rect(-8, 14, 784, 64), 7))
+        if (noise(x, drop, 70, 40) > 0.48)
+          lichen(b, x, copingAt(x) + drop, b.random(3, 7), b.pick(['#f0a828', '#ec8820', '#f4c850']));
+      b.shade('372 612,440 596,600 590,776 584!,776 618!,600 628,450 630', 0.7, { flow: 0, colour: '#6060c0' });
     },
-    tailAndLegs(b) {
-      featherRow(b, '560 460,600 420', '690 566,738 566,760 540,748 500', 7, 28, 0.36);
-      ravenLeg(b, [412, 470], [388, 541]);
-      ravenLeg(b, [486, 484], [466, 549]);
-      for (const thigh of ['378 410,440 420,432 468,410 496,390 462', '440 440,520 440,508 484,484 510,458 482'])
-        b.coat(thigh, (_, __, tone) => STEEL_BLUE(0.22 + tone * 0.2), { flow: 1.5, length: 22 });
-    },
-    body(b) {
-      const lie: Field = (x, y) => lerp(0.2, lerp(1.5, 0.55, step(290, 500, x + (y - 300) * 0.35)), step(95, 230, y));
-      const form = b.coat(BODY, (x, y, tone) => temperAt(x, y)(0.24 + tone * 0.2 + gloss(x, y) * 0.34), { flow: lie });
-      for (const [x, y] of b.scatter(grow(BODY, 0.95), 13, 15).reverse()) {
-        if (y < 175 - (x - 330) * 0.7) continue;
-        const size = lerp(18, 36, step(130, 380, y));
-        feather(
-          b,
-          [x, y],
-          polar(x, y, lie(x, y) + b.jitter(0.1), size),
-          size * 0.52,
-          0.24 + form.tone(x, y) * 0.18 + gloss(x, y) * 0.36 + b.jitter(0.04),
-        );
-      }
-    },
-    wing(b) {
-      featherRow(b, '470 400,540 350', '610 482,680 496,736 484', 7, 22, 0.36);
-      featherRow(b, '420 360,480 330,540 300', '530 452,600 446,648 424,640 388', 9, 27, 0.38);
-      feather(b, [440, 362], [650, 470], 25, 0.68, LIMEWASH);
-      featherRow(b, '392 318,450 290,500 262', '452 408,516 392,566 360,578 326', 9, 24, 0.46);
-      featherRow(b, '382 290,430 262,474 240', '412 358,468 346,512 320,530 282', 8, 22, 0.5);
-      featherRow(b, '378 268,410 244,448 224', '392 316,436 308,472 286,488 252', 7, 19, 0.56);
-      featherRow(b, '376 250,396 226,426 208', '384 284,414 276,442 258,456 230', 6, 17, 0.58);
-      featherRow(b, '372 228,388 208,410 190', '380 258,402 250,422 236,432 210', 5, 15, 0.5);
-    },
-    hackles(b) {
-      for (const [x, y] of b.scatter('264 198,320 190,346 226,330 280,292 290,272 246', 8, 14).reverse()) {
-        const [angle, length] = [1.5 + (320 - x) / 110 + b.jitter(0.14), b.random(30, 50)];
-        const tones = temperAt(x, y);
-        const tone = b.random(0.25, 0.62) + (300 - x) / 600;
-        b.flick(x, y, angle, length + 3, 10, tones(0.02), -0.15);
-        b.flick(x, y, angle, length, 7, tones(tone), -0.15);
-        b.flick(x - 1.5, y + 4, angle, length * 0.8, 1.5, tones(tone + 0.36), -0.15);
-      }
-    },
-    upperBeak(b) {
-      b.fill('150 186,280 168,280 190,160 200', '#481c38');
-      b.solid('262 120!,215 127,168 146,138 176,129 204!,152 191,200 182,284 177!,270 150', HORN, {
-        flow: (x) => -0.1 - (260 - x) / 220,
-        edge: 1.6,
-      });
-      b.cut('222 134,174 151,144 178', 3.4, '#e0e8f4');
-      times(70, () =>
-        b.flick(
-          b.random(250, 292),
-          b.random(118, 166),
-          2.92 + b.jitter(0.1),
-          b.random(30, 54),
-          2.8,
-          STEEL_BLUE(b.random(0.05, 0.62)),
-        ),
-      );
-    },
-    teaspoon(b) {
-      b.at(170, 172, 0.98, 0.3, () => {
-        const handle = shape('-4 54!,-4 24,-4 -36,-13 -60,-18 -82,0 -100,18 -82,13 -60,4 -36,4 24,4 54!');
-        metalPlate(b, handle, SILVER);
-        b.cut('-1 -56,-1 36', 2.6, SILVER(1));
-        b.flat(oval(0, -78, 13, 15), '#24387c');
-        crest(b, 0, -77, 23);
-        const bowl = shape('0 48,15 57,20 77,12 98,0 105,-12 98,-20 77,-15 57');
-        b.flat(bowl, SILVER(0.95), 1.4);
-        b.solid(grow(bowl, 0.86), SILVER, { from: 0.4, edge: 0, vary: 0.05 });
-        b.cut('-6 60,-11 76,-6 92', 4, '#c85848', 0.7);
-        b.cut('8 60,13 77,7 94', 4.5, SILVER(1));
-        b.detail('teaspoon', rect(-26, -104, 52, 212));
-      });
-    },
-    lowerBeak(b) {
-      b.solid('284 178!,200 185,140 201!,172 209,222 209,268 208!', (tone) => HORN(tone * 0.75), { flow: -0.1 });
-      b.cut('200 184,270 178,298 185', 3, HORN(0));
-      times(24, () =>
-        b.flick(b.random(240, 274), b.random(190, 208), 0.5 + b.jitter(0.3), 24, 4, STEEL_BLUE(b.random(0.1, 0.55))),
-      );
-    },
-    eye(b) {
-      b.dot(303, 146, 16, STEEL_BLUE(0.04));
-      times(20, (_, t) => b.dot(...polar(303, 146, t * TAU, 13.5), 1.3, '#a8c4e8'));
-      b.dot(303, 146, 11, (_, y) => mix('#381818', '#d88c38', clamp((y - 138) / 18)));
-      b.dot(303, 146, 6.5, '#08081a');
-      b.cut('282 138,302 133,326 138', 7, STEEL_BLUE(0.1));
-      b.cut('282 133,302 128,328 134', 2.4, STEEL_BLUE(0.9));
-      b.dot(299, 142, 2.8, '#fffcec');
+    bailiff: (b) => glossyRaven(b, 438, 613, 0.97, { inBill: () => teaspoon(b), stoop: -0.02 }),
+    rhubarb(b) {
+      for (const [x, y, length, tone] of [
+        [730, 790, 150, 0.42],
+        [640, 790, 170, 0.36],
+        [770, 850, 150, 0.52],
+        [706, 836, 160, 0.66],
+      ] as const)
+        rhubarbLeaf(b, [750, 1010], [x, y], length, tone);
     },
     campionByTheWall(b) {
-      sundries(b, { at: [494, 770], size: 620, pose: 'sit', facing: -20, look: 10 });
-      for (const [x, y] of points(
-        '742 630,690 650,612 640,380 630,640 676,760 690,712 706,668 730,300 640,256 662,336 672,214 690,18 690',
-      ))
-        campion(b, [x + b.jitter(30), y + 150], [x, y], 14);
+      for (const [x, y] of points('18 668,70 690,330 700,376 726,290 738,34 730,96 750,420 690,560 676'))
+        campion(b, [x + b.jitter(40), y + 170], [x, y], 14);
     },
     stripedCloth(b) {
       const ticking = stripes([
-        [LINEN, 22],
-        ['#2c58a8', 20],
-        [LINEN, 7],
-        ['#d84848', 4],
-        [LINEN, 7],
-        ['#2c58a8', 6],
+        [LINEN, 34],
+        ['#2c58b8', 28],
+        [LINEN, 9],
+        ['#d84848', 5],
+        [LINEN, 9],
+        ['#2c58b8', 8],
       ]);
-      const top = plane('96 738,640 738,720 892,10 892');
-      cloth(b, (u, v) => [top(u, 1)[0], 888 + v * 90], ticking, { folds: 7 });
-      b.shade(rect(10, 890, 710, 80), 0.3);
-      cloth(b, (u, v) => top(u, v), ticking, { folds: 3, depth: 0.14 });
-      b.cut('10 892,360 893,720 892', 4, LINEN, 0.7);
-    },
-    tallBrass(b) {
-      onCloth(b, 420, 790, 46, () => {
-        metalRod(b, '-36 -24,-66 -58,-80 -110,-104 -128', 9);
-        metalRod(b, '26 -92,66 -96,76 -58,42 -22', 8);
-        turnedMetal(b, '47 0,47 6!,44 8!,40 66!,18 96!,18 108!,22 111!,12 120,4 124!,7 132,1 137');
-        b.flat(oval(2, -30, 19, 21), '#7c4420');
-        crest(b, 2, -29, 34);
-        glint(b, -19, -62, 17);
-      });
-      onCloth(b, 556, 782, 32, () => {
-        metalRod(b, '18 -78,50 -76,52 -44,30 -24', 7, METALS.copper);
-        turnedMetal(b, '30 0,36 8,36 26,20 58,16 72,25 92', METALS.copper, { open: true });
-      });
-      onCloth(b, 168, 790, 32, () => {
-        turnedMetal(b, '36 0,33 6,25 20,21 42,12 54,4 57');
-        b.solid('-4 -55!,-7 -76,-8 -92,0 -99,8 -92,7 -76,4 -55!', '#8c3428');
-        glint(b, -11, -28, 12);
+      const rumpled: Surface = (u, v) => {
+        const [x, y] = TABLE(u, v);
+        return [x + 7 * noise(u, v, 0.4, 0.22), y + 6 * noise(u, v, 0.2, 0.5)];
+      };
+      cloth(b, rumpled, ticking, { folds: 4, depth: 0.16 });
+      b.clip(patch(rumpled), () => {
+        b.shine(SHEET, 0.3);
+        standingShadow(b, 486, 838, 56, 190);
+        standingShadow(b, 190, 872, 84, 230);
+        standingShadow(b, 590, 920, 56, 150);
       });
     },
+    copperMeasure: (b) =>
+      b.at(486, 832, 1, 0, () => {
+        metalRod(b, '30 -132,76 -138,98 -98,66 -48', 13, COPPER);
+        polished(b, '52 0,52 7!,50 9!,70 34,70 62,46 96,31 120,33 140,44 158', COPPER, true);
+        glint(b, -42, -70, 20);
+      }),
+    oilCan: (b) =>
+      b.at(190, 866, 1, 0, () => {
+        metalRod(b, '22 -176,90 -182,124 -128,80 -62', 14, BRASS);
+        const spout = curve('-70 -44,-112 -78,-128 -150,-166 -196');
+        for (const [share, tone] of [
+          [1.12, 0],
+          [1, 0.3],
+          [0.62, 0.58],
+          [0.2, 0.95],
+        ] as const)
+          b.fill(
+            ribbon(move(spout, -tone * 3, -tone), (t) => lerp(30, 8, t) * share),
+            BRASS(tone),
+          );
+        polished(
+          b,
+          '88 0,88 9!,82 12!,85 50,79 100!,82 104,78 109!,54 138,25 160!,23 186!,31 189,31 200!,20 208,1 211',
+          BRASS,
+        );
+        b.flat(oval(-2, -40, 24, 25), '#24387c');
+        crest(b, -2, -39, 42);
+        glint(b, -48, -102, 28);
+      }),
     barometer(b) {
-      onCloth(b, 282, 822, 44, () =>
-        b.at(0, -50, [1, 0.94], -0.12, () => {
-          b.flat(oval(7, 3, 56), METALS.brass(0.25));
-          metalRod(b, arc(0, -64, 9, 9, 0, TAU), 4);
-          b.paint(oval(0, 0, 50), LINEN, { vary: 0.05, flow: rings(0, 0) });
-          metalRod(b, arc(0, 0, 51, 51, 0, TAU + 0.1, 60), 11);
-          times(29, (i, t) => b.flick(...polar(0, 0, 2.3 + t * 4.8, 44), 2.3 + t * 4.8, i % 4 ? -4 : -8, 1.3));
-          writeAlong(b, 'RAIN  CHANGE  FAIR', arc(0, 0, 27, 27, 2.4, 7), 10, { font: 'sign', colour: '#a82830' });
-          b.flick(-12, 10, -0.7, 50, 4, '#1c2858');
-          b.dot(0, 0, 4, METALS.brass(0.5));
-          glint(b, -36, -36, 16);
-        }),
-      );
-    },
-    smallThings(b) {
-      duster(b, 520, 862, 128, { angle: 0.3, tilt: 0.62 });
-      b.at(520, 852, [1, 0.6], 0, () => {
-        gearWheel(b, -10, 0, 40, { tones: METALS.copper });
-        gearWheel(b, 44, -20, 24, { teeth: 14, spokes: 4 });
+      standingShadow(b, 356, 886, 52, 130);
+      b.at(352, 826, [0.9, 1], 0.16, () => {
+        metalRod(b, arc(0, -84, 12, 12, 0, TAU), 5, BRASS);
+        b.solid(oval(13, 2, 73), (tone) => BRASS(tone * 0.6));
+        b.paint(oval(0, 0, 66), (x, y) => mix(LINEN, '#a8a8d8', step(50, 76, hypot(x - 14, y - 8))), {
+          vary: 0.05,
+          flow: rings(0, 0),
+        });
+        metalRod(b, arc(0, 0, 66, 66, 0, TAU + 0.1, 60), 13, BRASS);
+        times(29, (i, t) => b.flick(...polar(0, 0, 2.3 + t * 4.8, 57), 2.3 + t * 4.8, i % 4 ? -5 : -10, 1.5));
+        writeAlong(b, 'RAIN  CHANGE  FAIR', arc(0, 0, 35, 35, 2.4, 7), 12, { font: 'sign', colour: '#a82830' });
+        gearWheel(b, 0, 0, 19, { tones: BRASS, teeth: 16, spokes: 4 });
+        b.flick(-18, 15, -0.7, 72, 5, '#1c2858');
+        glint(b, -50, -42, 18);
       });
-      onCloth(b, 392, 862, 26, () => {
-        turnedMetal(b, '30 0,30 10,30 22', METALS.tin, { tilt: 0.42 });
-        b.solid(oval(0, -23, 26, 11), '#c82c30');
-        b.fill(ribbon(arc(0, -10, 29, 12, 0.3, PI - 0.3), 14), LINEN);
-        writeAlong(b, 'ROUGE', '-26 0,0 7,26 0', 11, { font: 'sign', colour: '#8c1828' });
-      });
-      b.shadow('150 872,330 868,334 884,160 890', 0.5);
-      b.at(350, 868, 1, -PI / 2 + 0.04, () => {
-        turnedMetal(b, '9 0,9 8!,7 9!,7 44!,10 45!,10 84!,13 85!,14 170!,17 171!,17 196', METALS.brass, { tilt: 0.3 });
-        b.solid(rect(-14, -160, 28, 62), '#7c2830', { flow: PI / 2 });
-      });
-      luggageLabel(b, 312, 872, 84, ['Look in', 'this end.'], { angle: 0.2 });
     },
-    rhubarb(b) {
-      rhubarbLeaf(b, [10, 990], [22, 812], -1.3, 104, 0.5);
-      rhubarbLeaf(b, [20, 990], [76, 872], -0.9, 100, 0.68);
-      rhubarbLeaf(b, [40, 1000], [128, 940], -0.1, 108, 0.55);
-      rhubarbLeaf(b, [740, 990], [752, 836], -1.8, 112, 0.48);
-      rhubarbLeaf(b, [730, 990], [690, 892], -2.5, 112, 0.7);
-    },
-    morningSun(b) {
-      const sunniest = near(200, 640, 340, 260);
-      b.shine(SHEET, (x, y) => 0.22 * sunniest(x, y), '#ffd080');
-      b.shade(rect(-8, 880, 784, 88), (_, y) => step(880, 968, y) * 0.3);
+    handbell: (b) =>
+      b.at(590, 916, 1, 0, () => {
+        polished(b, '58 0,56 7,44 24,37 54,30 74,10 84,9 94', BRASS);
+        b.at(0, -92, 1, 0, () =>
+          turnedMetal(b, '11 0,7 8,9 26,15 52,11 66,1 70', ramp('#200c1c #601820 #a83828 #f0a070')),
+        );
+        glint(b, -24, -58, 18);
+      }),
+    polishingThings(b) {
+      const rag = shape('318 968!,330 930,372 912!,420 918,470 900!,500 930,540 968!');
+      b.shadow(move(rag, 12, 2), 0.5);
+      drapery(b, rag, ramp('#904818 #e09c10 #fcd020 #fff080'), {
+        folds: ['372 914,380 940,360 968', '468 904,440 934,430 968', '474 912,484 944,510 968'],
+      });
+      const hem = curve('330 962,339 934,373 920,420 925,468 909,494 936,526 964');
+      times(24, (_, t) => b.flick(...along(hem, t), heading(hem, t), 7, 2.2, '#d02828'));
+      b.at(8, 900, 1.55, 0.19, () => {
+        b.shadow(rect(-20, 8, 200, 14), 0.55);
+        b.at(176, 0, 1, -PI / 2, () => {
+          turnedMetal(b, '9 0,9 8!,7 9!,7 44!,10 45!,10 84!,13 85!,14 170!,17 171!,17 196', BRASS, { tilt: 0.3 });
+          b.solid(rect(-14.5, -164, 29, 62), '#8c2434', { flow: PI / 2 });
+        });
+      });
     },
     nearCampion(b) {
-      for (const [x, y] of points('16 900,744 912,600 922,548 944,420 938,244 942'))
-        campion(b, [x + b.jitter(30), y + 130], [x, y], 19);
-      butterfly(b, 572, 650, 0.5);
+      for (const [x, y] of points('750 880,690 916,742 940,14 818'))
+        campion(b, [x + (x - 384) / 9, y + 150], [x, y], 18);
+      butterfly(b, 668, 700, 0.5);
+    },
+    morningSun(b) {
+      const sunniest = near(60, 470, 380, 260);
+      b.relight((x, y) => 1 - 0.42 * step(520, 800, x) * step(600, 760, y) - 0.3 * step(880, 980, y), {
+        dark: '#5058b0',
+      });
+      b.shine(SHEET, (x, y) => 0.24 * sunniest(x, y), '#ffd080');
     },
   },
 );
