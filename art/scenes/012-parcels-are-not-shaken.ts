@@ -1,9 +1,11 @@
+import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
+import { checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { near, rays, rings } from '../medium/fields';
+import { near, rays, rings, type Field } from '../medium/fields';
 import { abs, lerp, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
@@ -39,6 +41,7 @@ import { bottle, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { pocketWatch } from '../places/indoors/clocks';
 import { luggageLabel } from '../places/indoors/records';
+import { rhubarbLeaf } from '../props/rhubarb';
 
 const MAHOGANY = '#842c24';
 const WALNUT = '#6c3820';
@@ -51,6 +54,13 @@ const COUNTER_BACK = 676;
 const COUNTER_FRONT = 776;
 /** Pendulums hung on the same boards fall into step, so all lean by this angle. */
 const SWING = -0.17;
+
+/** The sun from the shop window, in three shafts that slant down to the right. */
+const sunbeams: Field = (x, y) =>
+  points('-320 56,-150 60,120 104,430 120').reduce(
+    (sum, [middle, half]) => sum + step(half + 14, half - 14, abs(y - x * 0.62 - middle)),
+    0,
+  );
 
 const sign = (b: Brush, text: string, x: number, y: number, size: number, colour: Colour, fit?: number) =>
   write(b, text, x, y, size, { font: 'sign', align: 'centre', colour, fit });
@@ -145,7 +155,6 @@ function puffin(b: Brush) {
 function sweetJar(b: Brush, x: number, y: number, height: number, name: string, sweets: readonly Colour[]) {
   b.at(x, y, height / 100, 0, () => {
     const body = shape('-27 0!,-30 -8,-30 -62,-26 -74,-18 -81!,18 -81!,26 -74,30 -62,30 -8,27 0!,0 3');
-    b.shadow(oval(12, 0, 38, 6), 0.5);
     b.fill(body, '#b8e0dc', 0.4);
     b.clip(body, () => {
       const heap = rect(-32, -b.random(54, 70), 64, 80);
@@ -252,13 +261,7 @@ export default scene(
           b.dot(x, y + 12, 2, GILT);
         }),
       );
-      for (const pane of [
-        '90 -8,300 -8,560 250,350 250',
-        '-8 20,80 20,310 250,100 250,-8 140',
-        '120 270,330 270,520 460,310 460',
-        '370 270,580 270,770 460,560 460',
-      ])
-        b.shine(poly(pane), 0.72, '#ffb070');
+      b.shine(rect(-8, -8, 784, 700), (x, y) => 0.64 * sunbeams(x, y), '#ffb070');
     },
     postOfficeClock: (b) =>
       hung(b, 424, 104, 1, () => {
@@ -368,7 +371,7 @@ export default scene(
           });
         }),
       );
-      b.shade(rect(322, 346, 216, 340), (x, y) => 0.08 + 0.8 * near(430, 440, 90, 90)(x, y), { colour: '#6c2c28' });
+      b.shade(rect(322, 346, 216, 340), (x, y) => 0.08 + 0.8 * near(430, 460, 90, 110)(x, y), { colour: '#6c2c28' });
     },
     shelves(b) {
       for (const x of [112, 538])
@@ -377,14 +380,15 @@ export default scene(
         shelfBoard(b, 106, y, 216);
         shelfBoard(b, 538, y, 240);
       }
+      b.shadow(rect(552, 446, 224, 58), 0.4);
       sweetJar(b, 574, 504, 78, 'MINTS', ['#38b078', '#f0f8e0']);
       sweetJar(b, 628, 504, 78, 'CLOVE', ['#e02838', '#f86060']);
       sweetJar(b, 682, 504, 78, 'LEMON', ['#f8d838', '#c0dc48']);
       sweetJar(b, 736, 504, 78, 'VIOLET', ['#a868d8', '#f898c8']);
       tin(b, 566, 594, [40, 56], '#2858b8', 'SALT');
       tin(b, 752, 594, [44, 62], '#e07020', 'SNUFF');
-      for (const x of [222, 262])
-        b.at(x, 594, 1, 0, () => {
+      for (const x of [138, 162])
+        b.at(x, 504, 0.9, 0, () => {
           b.solid('-8 -62!,18 -62!,16 -24,19 0!,8 0!,6 -3!,-22 0,-24 -10,-8 -22', '#8c4c2c');
           b.flat(rect(-9, -64, 28, 9), '#e8c890');
           times(5, (i) => b.flick(-9 - i * i * 0.3, -48 + i * 7, 0.2, 10, 1.6, ENAMEL));
@@ -400,7 +404,7 @@ export default scene(
       tin(b, 204, 504, [42, 68], '#d02c2c', 'TEA');
       tin(b, 250, 504, [42, 54], '#2858b8', 'COCOA');
       tin(b, 296, 504, [40, 70], '#30904c', 'SYRUP');
-      tin(b, 152, 504, [52, 60], '#e07020', 'GINGER');
+
       for (const [x, y] of points('604 579,636 579,668 579,620 553,652 553')) {
         const twine = b.pick(['#e8c890', '#d86048', '#78a8d0']);
         b.solid(oval(x, y, 15), twine);
@@ -474,18 +478,6 @@ export default scene(
       ] as const)
         luggageLabel(b, x, y, 56, [owner]);
     },
-    postmistress(b) {
-      figure(b, CAST.rendall, {
-        at: [434, 972],
-        size: 570,
-        pose: 'hands-behind',
-        facing: -14,
-        above: 2,
-        head: { turn: -22, nod: 5 },
-        expression: 'cross',
-        shadow: false,
-      });
-    },
     grille: (b) =>
       b.at(432, 0, 1, 0, () => {
         mirrored(b, () => {
@@ -500,8 +492,6 @@ export default scene(
           metalRod(b, segment(110, 372, 110, COUNTER_BACK + 4), 8);
           finial(b, 110, 366);
         });
-        times(11, (_, t) => metalRod(b, segment(lerp(-66, 66, t), 662, lerp(-66, 66, t), COUNTER_BACK), 2.4));
-        metalRod(b, segment(-78, 662, 78, 662), 3);
         const arch = curve('-112 378,-60 344,0 334,60 344,112 378');
         metalPlate(b, ribbon(arch, 36));
         b.paint(ribbon(arch.slice(1, -1), 27), '#b01c28');
@@ -525,7 +515,7 @@ export default scene(
         { nails: false },
       );
       b.shine(poly('170 676,480 676,600 776,250 776'), 0.55);
-      b.shade(poly('170 690,250 700,300 776,180 776'), 0.5);
+      b.shade(poly('230 680,330 680,296 776,180 776'), 0.5);
       b.shade(rect(-8, COUNTER_BACK, 784, 40), (_, y) => 0.6 * step(COUNTER_BACK + 36, COUNTER_BACK, y), {
         flow: 0,
         colour: '#681820',
@@ -535,18 +525,42 @@ export default scene(
       metalPlate(b, rect(250, COUNTER_FRONT + 3, 330, 10));
       times(37, (i, t) => b.line(segment(lerp(254, 576, t), 779, lerp(254, 576, t), i % 3 ? 783 : 787), 0.8));
     },
+    postmistress(b) {
+      const aboveCounter = poly(`300 300,560 300,560 ${COUNTER_BACK},300 ${COUNTER_BACK}`);
+      b.clip(aboveCounter, () =>
+        figure(
+          b,
+          { ...CAST.rendall, extras: [] },
+          {
+            at: [440, 912],
+            size: 490,
+            pose: 'arms-folded',
+            facing: -34,
+            above: 2,
+            head: { turn: -14, nod: 9, tilt: -5 },
+            expression: 'stern',
+            shadow: false,
+          },
+        ),
+      );
+    },
+    windingKey: (b) =>
+      b.at(458, 616, 1, -0.22, () => {
+        chain(b, 0, -8, 6);
+        metalRod(b, arc(0, 13, 10, 8, 0, TAU + 0.1), 3.4);
+        metalRod(b, segment(0, 21, 0, 52), 3.6);
+        metalPlate(b, poly('1 39,11 39,11 43,7 43,7 47,11 47,11 51,1 51'));
+      }),
     counterGoods(b) {
-      b.at(424, 748, [1, 0.62], 0, () => {
+      b.at(132, 752, [0.8, 0.5], 0, () => {
         b.at(-14, -8, 1, -0.3, () => envelope(b, 88, 3, { colour: '#a8d0dc' }));
         b.at(14, 14, 1, 0.16, () => envelope(b, 92, ['Mr A. Pask', 'Cradwell'], { colour: ENAMEL }));
       });
-      b.at(30, 726, 1, 0, () => parcel(b, 96, 60, '#c89058', 'The Baker'));
-      b.at(22, 670, 1, -0.06, () => parcel(b, 70, 42, '#78a0c0', 'Gunn'));
-      sweetJar(b, 322, 762, 128, 'BARLEY SUGAR', ['#fca018', '#fcc434', '#f08018']);
-      b.glow(322, 716, 90, '#ff9c30', 0.35);
+      b.at(44, 736, 0.9, 0, () => parcel(b, 96, 60, '#c89058', 'The Baker'));
+      b.at(30, 688, 0.9, -0.06, () => parcel(b, 70, 42, '#78a0c0', 'Gunn'));
     },
     scales: (b) =>
-      b.at(516, 730, 1, 0, () => {
+      b.at(366, 742, 0.9, 0, () => {
         b.shadow(oval(18, 2, 62, 9), 0.5);
         cabinetwork(b, rect(-44, -10, 88, 12), WALNUT, 0);
         b.at(0, -9, 1, 0, () => turnedMetal(b, '14 0,5 8,3.5 30,6 36,3 42,3 74,5 80,0.5 90'));
@@ -607,22 +621,52 @@ export default scene(
       }),
     ida(b) {
       figure(b, CAST.ida, {
-        at: [140, 1052],
-        size: 570,
-        pose: 'talk',
-        facing: 58,
-        above: 2,
-        expression: 'talk',
+        at: [196, 1040],
+        size: 540,
+        pose: 'stand',
+        facing: 150,
+        above: 6,
+        expression: 'smile',
         shadow: false,
         carry: false,
-        head: { nod: -6, turn: -6 },
-        leftHand: { to: [284, 606], grip: 'open', palm: 'up' },
-        rightHand: { to: [256, 690], grip: 'point' },
+        adjust: { twist: 0, sway: -5, lean: 2 },
+        head: { nod: -8, turn: -66, tilt: -2 },
+        leftHand: { to: [90, 628], at: [26, 76, 8], grip: 'loose', palm: 'up', elbow: [0.5, -1, -0.1] },
+        rightHand: { to: [326, 630], at: [-24, 76, 12], grip: 'loose', palm: 'up', elbow: [0.5, -1, -0.1] },
+        behind({ leftHand, rightHand }) {
+          b.glow(leftHand[0], leftHand[1] - 60, 110, '#ffa030', 0.5);
+          sweetJar(b, leftHand[0], leftHand[1] - 15, 108, 'BARLEY SUGAR', ['#fcb020', '#ffd844', '#fc9018']);
+          b.at(rightHand[0] - 6, rightHand[1] - 42, 0.92, -0.3, () => parcel(b, 84, 60, '#d09858', 'The Smith'));
+        },
       });
-      b.at(284, 566, 1, -0.41, () => parcel(b, 84, 60, '#d09858', 'The Smith'));
+    },
+    smallCustomer(b) {
+      const girl = islander('twin', 'girl');
+      figure(
+        b,
+        {
+          ...girl,
+          build: { ...girl.build, height: 0.62 },
+          top: { cloth: '#58a890', neck: 'collar', collar: ENAMEL },
+          legs: { kind: 'skirt', cloth: checks('#e8d4a8', '#3868a8', 7), hem: 0.6 },
+          hair: { colour: '#d8a050', style: 'plaits' },
+          hat: { kind: 'tam', cloth: '#2878b8', trim: ENAMEL },
+        },
+        {
+          at: [476, 1046],
+          size: 540,
+          pose: 'stand',
+          facing: -152,
+          head: { turn: 66, nod: -18 },
+          expression: 'surprised',
+          leftHand: { to: [412, 778], grip: 'flat', palm: 'down', at: [14, 76, 18], elbow: [0.8, -1, 0] },
+          rightHand: { to: [516, 778], grip: 'flat', palm: 'down', at: [-18, 76, 12], elbow: [0.8, -1, 0] },
+          shadow: false,
+        },
+      );
     },
     mailbag: (b) =>
-      b.at(462, 972, 1.18, -0.1, () =>
+      b.at(52, 968, 1.14, 0.1, () =>
         sack(b, '#d8c8a4', 'MAIL', () =>
           times(8, (i, t) =>
             b.at(lerp(-36, 36, (t * 3) % 1.1), -118 + i * 3.5, 1, b.jitter(1), () =>
@@ -632,29 +676,21 @@ export default scene(
         ),
       ),
     rhubarbBasket: (b) =>
-      basket(b, 290, 1004, 200, {
+      basket(b, 338, 1002, 176, {
         depth: 0.42,
         contents() {
-          times(6, (i) => {
-            const top = polar(-4, 4, -2.5 + i * 0.26, 34 + (i % 2) * 6);
-            b.solid(ribbon([[-12 + i * 3, 10], top], 4.6), i % 2 ? '#e03854' : '#f07078');
-            const blade = rough(oval(...polar(...top, -2.5 + i * 0.26, 8), 12, 10), 2.4, 5);
-            b.solid(blade, i % 2 ? '#58a840' : '#30844c');
-            times(5, (vein) => b.flick(...top, -3.3 + i * 0.26 + vein * 0.4, 15, 0.9, '#e0e8a0'));
-          });
-          for (const at of points('20 -8,34 -5,12 0,27 3,-35 -2,-24 3,39 3,16 8'))
+          for (const [x, y, tone] of [
+            [-6, -40, 0.55],
+            [-30, -36, 0.64],
+            [-56, -20, 0.74],
+          ] as const)
+            rhubarbLeaf(b, [x * 0.3 + 22, 10], [x, y], 44, tone);
+          b.solid(rotate(oval(-22, 2, 24, 12), 0.2), ramp('#6c3020 #c07830 #f0b860'));
+          for (const x of [-34, -24, -14]) b.flick(x, x * 0.2 - 3, 2, 13, 3, '#fce8b8');
+          for (const at of points('20 -8,34 -5,12 0,27 3,39 3,2 8,16 8'))
             b.solid(oval(...at, 7, 8.5), b.pick([ENAMEL, '#e8b888']));
         },
       }),
-    potatoes: (b) =>
-      b.at(84, 980, 1.3, 0.08, () =>
-        sack(b, '#c89c60', '56 LBS', () => {
-          for (const at of b.scatter('-50 -90!,-26 -114,4 -122,32 -110,50 -90!', 15, 9)) {
-            b.solid(b.blob(...at, 11, 8), b.pick(['#e0b070', '#c87860', '#985878']));
-            times(3, () => b.dot(at[0] + b.jitter(6), at[1] + b.jitter(4), 0.8, WALNUT));
-          }
-        }),
-      ),
     chandlery(b) {
       for (const [x, lean, bristle] of [
         [722, 0.1, '#e8b050'],
@@ -680,9 +716,12 @@ export default scene(
       planks(b, plane('540 932,780 932,780 972,540 972'), 2, '#388080', { worn: 0.6 });
     },
     afternoon(b) {
-      const sunlit = near(370, 440, 470, 560);
-      b.relight((x, y) => 0.56 + 0.66 * sunlit(x, y), { colour: '#ffc878' });
-      b.shine(poly('-8 130,700 776,330 776,-8 460'), (x, y) => 0.22 * step(160, 90, abs(y - x * 0.91 - 300)));
+      const [middle, jar, dome] = [near(360, 460, 480, 520), near(90, 580, 90), near(660, 660, 120)];
+      b.relight((x, y) => 0.36 + 0.34 * middle(x, y) + 0.5 * sunbeams(x, y) + 0.36 * jar(x, y) + 0.14 * dome(x, y), {
+        colour: '#ffc060',
+      });
+      for (const [x, y] of b.scatter(rect(0, 250, 330, 420), 20))
+        if (b.chance(sunbeams(x, y) * step(560, 440, y) * 0.6)) b.dot(x, y, b.random(0.5, 1.3), '#fff0c0', 0.8);
     },
   },
 );
