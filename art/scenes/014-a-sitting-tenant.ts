@@ -1,11 +1,10 @@
 import { CAST } from '../cast/people';
-import { sundries } from '../cast/sundries';
 import { figure } from '../figure/figure';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
-import { fromPath, near, type Field } from '../medium/fields';
-import { abs, clamp, cos, hypot, lerp, max, PI, round, sin, step, TAU, times } from '../medium/maths';
+import { fromPath, near, rays, type Field } from '../medium/fields';
+import { abs, atan2, clamp, cos, hypot, lerp, max, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -38,7 +37,6 @@ import { cask } from '../motifs/gear';
 import { cobbles, stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
 import { calm, ripples } from '../motifs/sea';
-import { sheep } from '../motifs/sheep';
 import { shell } from '../motifs/shore-life';
 import { sky } from '../motifs/sky';
 import { METALS, ROCKS } from '../motifs/tones';
@@ -48,7 +46,6 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
 import { luggageLabel } from '../places/indoors/records';
 import { gravestone } from '../places/outdoors/chapel';
-import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 
 const CHESTNUT = ramp('#28142c #5c2824 #9c4c24 #d88838 #f8c878 #fff0c0');
@@ -65,7 +62,7 @@ const BODY = shape(
   '186 556,126 616,98 700,122 780,220 830,400 842,560 812,650 756,706 680,640 668,560 626,440 586,320 562',
 );
 const HEAD = shape(
-  '104 470,146 426,192 400,244 400,284 436,298 496,312 570,290 612,220 626,160 606,172 556,150 534,96 524,84 506',
+  '106 468,146 428,192 400,244 400,284 436,298 496,312 570,290 612,220 626,160 606,172 556,150 534,100 522,90 502',
 );
 
 /** One barred feather, lying from its root at 0, 0 towards the right. `tone` is how much light it has. */
@@ -160,6 +157,89 @@ function gatePost(b: Brush, x: number) {
   b.solid(move('-26 0!,-26 -10!,0 -28!,26 -10!,26 0!', x, 342), DRESSINGS);
 }
 
+/** Sundries routed: hunched on 0, 0 with his ears flat, his tail bushed, a fat lip and the nest's down on his head. */
+function routedCat(b: Brush) {
+  const ginger = ramp('#6c2c24 #b04e1c #e8892f #fcb858 #ffe0a0');
+  const white = (_x: number, _y: number, tone: number) => LIMEWASH(0.74 + tone * 0.45);
+  const tabby = (stripe: Field) => (x: number, y: number, tone: number) =>
+    ginger(0.56 + tone * 0.3 - 0.3 * step(0.1, 0.6, sin(stripe(x, y) + 1.3 * noise(x, y, 14))));
+  const fur = { length: 7, gap: 1.5, edge: 0.5 };
+  const back = curve('-30 -66,-8 -96,26 -104,56 -84,68 -44,64 -10');
+  times(90, (_, t) =>
+    b.flick(
+      ...along(back, t),
+      heading(back, t) - 1.1 + b.jitter(0.3),
+      b.random(6, 13),
+      2.4,
+      ginger(b.random(0.3, 0.9)),
+    ),
+  );
+  b.coat(
+    [...back, ...curve('56 0,0 3,-44 -2,-50 -36')],
+    tabby((x, y) => atan2(y - 10, x - 6) * 21),
+    { ...fur, flow: 1.1 },
+  );
+  b.coat(
+    '14 -8,16 -40,40 -54,62 -38,64 -8,44 2',
+    tabby((x, y) => hypot(x - 22, y) / 2.1),
+    { ...fur, flow: 1.7 },
+  );
+  const tail = curve('58 -12,76 2,78 36,68 66,74 92');
+  const stripes = tabby((_, y) => y / 2.8);
+  b.coat(
+    ribbon(tail, (t) => 12 + 8 * sin(t * 2.8)),
+    stripes,
+    { ...fur, edge: 0 },
+  );
+  times(320, (i, t) => {
+    const [x, y] = along(tail, 1 - t);
+    const side = i % 2 ? 1 : -1;
+    b.flick(x, y, heading(tail, 1 - t) + side * b.random(0.2, 1.2), b.random(9, 17), 1.6, stripes(x, y, -side * 0.5));
+  });
+  b.coat('-46 -40,-8 -40,-8 -16,-24 0,-42 -12', white, { ...fur, flow: PI / 2, edge: 0 });
+  for (const [x, y] of points('-42 1,-14 3,22 1')) {
+    b.coat(oval(x, y, 12, 7.5), white, { ...fur, length: 4 });
+    for (const toe of [-4, 2]) b.flick(x + toe, y + 1, 1.7, 7, 1, LIMEWASH(0.05));
+  }
+  b.at(-30, -52, 1.06, -0.16, () => {
+    b.line(arc(2, 6, 28, 24, 0.1, 2.7), 5, '#1c9890');
+    for (const way of [-1, 1])
+      b.at(0, 0, way, 0, () => {
+        b.solid('12 -24!,32 -24,50 -13!,38 -4,26 -2!', ginger);
+        b.fill('26 -17!,44 -13!,29 -6!', '#e89890');
+      });
+    b.coat(
+      '0 -26,20 -22,30 -6,36 8!,28 12!,30 17!,14 24,0 27,-14 24,-30 17!,-28 12!,-36 8!,-30 -6,-20 -22',
+      (x, y, tone) =>
+        hypot((x + 3) / 16, (y - 17) / 13) < 1 || abs(x + 3) < (y + 4) * 0.5
+          ? white(x, y, tone + 0.3)
+          : tabby((u, v) => (v < -9 ? u / 1.3 : abs(u) > 19 ? v / 1.3 : -1.5))(x, y, tone + 0.2),
+      { ...fur, length: 5, flow: rays(-3, 8) },
+    );
+    for (const way of [-1, 1])
+      b.at(-3, 0, way, 0, () => {
+        const eye = shape('5 -6!,20 -2!,17 4,10 5,6 1');
+        b.flat(eye, '#a8d850');
+        b.clip(eye, () => b.fill(oval(12 - way * 3, 1, 2.8, 5), b.ink));
+        b.dot(12 - way * 2, -1, 0.9, '#fffae0');
+        b.cut('3 -7,12 -5,22 -1', 2.6);
+        b.cut('3 -14,9 -10,18 -8', 1.8, ginger(0.05));
+        times(3, (i) => b.flick(10, 13 + i * 2, 0.1 + i * 0.25, 32, 0.9, '#fffae0', 0.5));
+      });
+    b.cut('-3 14,3 16,8 22', 1.6);
+    b.line(segment(-3, 10, -3, 15), 1.2);
+    b.solid(rotate(oval(-12, 15.5, 8.5, 6.5), -0.4), ramp('#d86874 #f8b0a4 #ffe8d8'), { edge: 0 });
+    b.cut('-3 14,-8 22,-20 20', 1.5);
+    for (const at of points('-14 13,-10 16,-16 17')) b.dot(...at, 0.7, '#a04050');
+    b.flat(poly('-7.5 6.5,1.5 6.5,-3 11.5'), '#d8686c', 0.6);
+    for (const [x, y, radius] of [
+      [14, -26, 10],
+      [4, -27, 7],
+    ] as const)
+      downTuft(b, x, y, radius, 0.66);
+  });
+}
+
 function bumblebee(b: Brush, x: number, y: number, rotation: number) {
   b.at(x, y, 1, rotation, () => {
     b.coat(oval(0, 0, 14, 9), (u) => (u < -9 ? '#fff4dc' : sin(u * 0.62) > 0 ? '#20182c' : '#fcb820'), {
@@ -196,17 +276,21 @@ export default scene(
         tone: 0.1,
       });
       b.paint(
-        ribbon('680 268,730 244,742 214,700 194,600 190', (t) => 24 - t * 20),
+        ribbon('680 270,716 250,744 222,716 198,620 188', (t) => 30 - t * 27),
         '#f0c490',
         { edge: 0 },
       );
-      house(b, view({ at: [566, 200], scale: 2.3, yaw: -20, pitch: 8 }), { of: 'halcrows', smoke: true });
-      for (const at of points('530 226,574 232')) sheep(b, ...at, 24, { pose: 'grazing' });
+      for (const [x, y, reach] of [
+        [540, 204, 70],
+        [590, 232, 50],
+        [760, 236, 40],
+      ] as const)
+        b.shade(oval(x, y, reach, 9), near(x, y, reach * 0.6, 4), { flow: 0, colour: '#2c5860' });
     },
     wade(b) {
       const [north, south] = [
-        curve('664 266,600 290,566 322,590 366,582 410,548 456'),
-        curve('694 268,636 296,610 326,648 368,662 414,660 456'),
+        curve('668 266,632 294,574 326,578 370,578 412,548 456'),
+        curve('704 268,672 298,622 332,646 372,672 414,676 456'),
       ];
       for (const edge of [north, south])
         times(46, (_, t) => {
@@ -216,15 +300,15 @@ export default scene(
             b.pick(['#d8a028', '#946420', '#f4d8a0', '#6c5040']),
           );
         });
-      for (const [x, y] of points('716 306,750 296,700 340,548 276')) {
+      for (const [x, y] of points('730 306,704 346,556 290')) {
         ripples(b, x, y, 26);
         crag(b, move(poly('-18 1,-9 -9,-3 -7,4 -15,12 -6,19 2'), x, y), ROCKS.sandstone, { block: [7, 10] });
       }
       const road = loft(north, south);
       cobbles(b, (u, v) => road(clamp(v) ** 1.3, u), 6, 30, ramp('#582838 #a04440 #d8684c #f8a070'));
       times(12, (_, t) => {
-        const [x, y] = along(south, 0.08 + 0.8 * t ** 1.2);
-        b.at(x + 5 + t * 8, y, 0.55 + t * 0.4, 0, () => {
+        const [x, y] = along(south, 0.02 + 0.8 * t ** 1.15);
+        b.at(x + 5 + t * 8, y, [0.6 + t * 0.5, 0.75 + t * 0.4], 0, () => {
           b.cut('0 0,1 10,-1 22', 4, '#fff4dc', 0.5);
           b.flat(rect(-2.5, -32, 5, 32), '#fff4dc');
           b.fill(rect(-2.8, -33, 5.6, 8), b.ink);
@@ -232,19 +316,19 @@ export default scene(
       });
     },
     widow(b) {
-      gravestone(b, view({ at: [690, 252], scale: 15, yaw: -10, pitch: 6 }), { kind: 'cross' });
+      gravestone(b, view({ at: [644, 250], scale: 12, yaw: -10, pitch: 6 }), { kind: 'cross' });
       const { hand } = figure(b, CAST.rendall, {
-        at: [648, 256],
-        size: 96,
+        at: [608, 253],
+        size: 82,
         pose: 'kneel',
         facing: 62,
         head: { nod: 18 },
         adjust: { lean: 18 },
         expression: 'sad',
       });
-      for (const [x, y] of [hand, [688, 250] as const])
-        times(7, () => flower(b, x + 4 + b.jitter(8), y + b.jitter(5), 4.2, ['#fc9c10', '#c85010'], { edge: 0.3 }));
-      b.detail('widow-at-cross', rect(620, 178, 94, 86));
+      for (const [x, y] of [hand, [642, 249] as const])
+        times(7, () => flower(b, x + 3 + b.jitter(6), y + b.jitter(3.5), 3.4, ['#fc9c10', '#c85010'], { edge: 0.3 }));
+      b.detail('widow-at-cross', rect(582, 184, 86, 80));
     },
     yard(b) {
       turf(b, '-8 450!,500 446,640 440,776 446!,776 968!,-8 968!', TURF, {
@@ -252,6 +336,8 @@ export default scene(
         tone: (x, y) => 0.02 + 0.16 * noise(x, y + x * 0.3, 200, 22),
         flowers: ['#fff4dc', '#fcc828'],
       });
+      for (const fall of ['736 478,776 482,600 560,540 548', '518 478,560 480,470 530,440 520'])
+        b.shade(poly(fall), 0.5, { colour: '#1c4858' });
       limewash(b, rect(380, 376, 130, 100), () => 0.6);
       gatePost(b, 538);
       gatePost(b, 752);
@@ -290,11 +376,10 @@ export default scene(
       b.flat('472 442!,476 452,472 456,468 452', '#d8f4f8');
       wood(b, oval(424, 284, 80, 11), '#d8a060');
       b.shadow(oval(428, 284, 58, 7), 0.5);
-      const cat = sundries(b, { at: [436, 284], size: 560, pose: 'sit', facing: -25, look: 55, above: 0 });
-      b.detail(
-        'cat-in-retreat',
-        rect(cat.bounds.x - 6, cat.bounds.y - 6, cat.bounds.width + 12, cat.bounds.height + 24),
-      );
+    },
+    sundries(b) {
+      b.at(432, 282, 1, 0, () => routedCat(b));
+      b.detail('cat-in-retreat', rect(340, 160, 192, 230));
     },
     door(b) {
       const sunlit: Field = (x, y) => step(-14, 14, y - 250 + x * 0.62);
@@ -377,53 +462,64 @@ export default scene(
       times(6, (_, t) => b.dot(32 + cos(t * 4.4 - 0.6) * 19, 30 + sin(t * 4.4 - 0.6) * 22, 1.2));
     },
     drake: (b) =>
-      b.at(632, 612, 1, 0, () => {
-        const white = (_x: number, _y: number, tone: number) => LIMEWASH(0.64 + tone * 0.7);
+      b.at(664, 556, 0.76, 0, () => {
+        const white = (_x: number, _y: number, tone: number) => LIMEWASH(0.7 + tone * 0.6);
         const black = (_x: number, _y: number, tone: number) => mix('#141428', '#485078', tone);
-        const [breast, nape] = [near(-76, -24, 44, 52), near(-6, -118, 30, 32)];
-        b.shadow(oval(0, 26, 120, 16), 0.5);
-        b.coat('-70 -10,-20 -40,70 -44,132 -52!,112 -14,60 22,-30 24', black, { flow: -0.15 });
+        const [breast, nape] = [near(-78, -22, 44, 44), near(-14, -104, 26, 28)];
+        b.shadow(oval(-36, 58, 110, 12), 0.55);
+        for (const [x, y] of points('18 52,-14 58')) {
+          b.flat(ribbon(segment(x + 4, 16, x, y - 3), 7), '#d8a838');
+          b.solid(move('5 -6!,-28 -4!,-22 1!,-30 6!,-16 6!,-12 11!,6 1!', x, y), '#e8b840');
+        }
+        b.coat('-70 -10,-20 -40,70 -42,122 -40!,100 -10,54 24,-30 26', black, { flow: -0.15 });
+        const front = shape(
+          '-96 -28,-88 -60,-72 -82,-84 -94,-116 -102!,-98 -124,-70 -146,-42 -150,-18 -134,-10 -106,-16 -76,26 -70,74 -56,92 -38!,40 -24,-20 -16,-48 14,-82 2',
+        );
         b.coat(
-          '-92 -30,-82 -74,-66 -100,-70 -134,-44 -156,-14 -146,-2 -116,-12 -82,30 -72,84 -56,100 -38!,40 -24,-20 -16,-48 16,-80 4',
+          front,
           (x, y, tone) =>
-            mix(mix(white(x, y, tone), '#f8a888', 0.7 * breast(x, y)), '#78b450', step(0.3, 0.5, nape(x, y))),
+            mix(mix(white(x, y, tone), '#f8a888', 0.75 * breast(x, y)), '#84bc58', step(0.3, 0.45, nape(x, y))),
           { length: 9 },
         );
+        b.cut('-22 -122,-28 -104,-24 -84', 2.4, LIMEWASH(0.9));
+        b.coat(oval(66, -10, 15, 13), white, { length: 5, edge: 0 });
         times(5, (i) =>
-          leaf(b, 44, -26 - i * 5, -0.2 + i * 0.03, 80 - i * 6, '#383c60', { width: 0.14, bend: 0, edge: 0.6 }),
+          leaf(b, 44, -28 - i * 4, -0.16 + i * 0.03, 68 - i * 6, '#383c60', { width: 0.14, bend: 0, edge: 0.6 }),
         );
         for (const [x, y] of b
-          .scatter('-30 -62,10 -70,52 -60,40 -38,-20 -32', 13, 9)
+          .scatter('-30 -58,10 -66,48 -58,38 -40,-20 -32', 13, 9)
           .sort((one, other) => other[0] - one[0]))
           b.at(x, y, 1, 0.25, () => {
             const plume = ribbon(
               [
                 [0, 0],
                 [20, -1],
-                [38 + x * 0.3, 8],
+                [36 + x * 0.2, 10],
               ],
               (t) => 13 * sin(PI * t) ** 0.6,
             );
             b.fill(move(plume, 0, 2), LIMEWASH(0.15));
             b.fill(plume, LIMEWASH(b.random(0.7, 1)));
           });
-        b.coat('-84 -146!,-62 -158,-38 -161,-16 -150,-7 -134!,-30 -136,-52 -134,-70 -138', black, {
-          length: 6,
-          flow: 0.2,
+        b.coat('-114 -108!,-98 -126,-70 -148,-42 -152,-17 -134!,-36 -126,-62 -119,-88 -114', black, {
+          length: 5,
+          flow: -0.3,
         });
-        b.solid('-76 -130!,-110 -130,-112 -126,-72 -120!', '#a8a050');
-        b.solid('-56 -152!,-84 -150,-112 -144,-122 -136!,-100 -135,-70 -128!,-86 -141!', '#d8bc48');
-        b.dot(-100, -141, 1.6);
-        b.dot(-48, -143, 4, '#a07848');
-        b.dot(-48, -143, 2.8);
-        b.dot(-47, -144.4, 1.1, '#fffae0');
+        const horn = ramp('#606838 #a8a850 #e0c858 #f8e8a0');
+        b.solid('-108 -100!,-140 -92!,-136 -87,-100 -95!', horn);
+        b.solid('-80 -134,-96 -128,-122 -110,-142 -101,-146 -93!,-124 -96,-98 -99!,-111 -106!,-94 -119,-81 -128', horn);
+        b.flick(-118, -106, 2.6, 8, 2.2);
+        b.dot(-60, -130, 4.4, '#c89858');
+        b.dot(-60, -130, 3.2);
+        b.dot(-59, -131.4, 1.2, '#fffae0');
       }),
     thriftBehind(b) {
       for (const [x, y, height] of [
         [350, 580, 90],
         [430, 590, 84],
         [476, 616, 80],
-        [750, 560, 60],
+        [770, 640, 56],
+        [548, 540, 44],
         [740, 740, 110],
       ] as const)
         wildFlower(b, 'thrift', x, y, height);
@@ -551,12 +647,20 @@ export default scene(
       const horn = ramp('#242c38 #4c5c54 #84906c #c8c490 #f8ecc0');
       b.solid('40 532!,90 526,146 520!,128 534,84 540,50 540', (tone: number) => horn(tone - 0.1));
       b.solid(
-        '152 436!,122 452,86 484,52 508,32 520,28 536!,46 532,96 528,148 519!,116 510,92 500!,122 474,150 448',
+        '142 451!,120 456,102 471,78 490,52 508,32 520,28 536!,46 532,96 528,148 519!,120 511,100 499!,118 478,134 462',
         horn,
         { from: -1.8 },
       );
+      b.carve(ribbon('116 456,142 449,124 474,102 499,150 520', 7), {
+        flow,
+        gap: 1.8,
+        length: 6,
+        width: 0.7,
+        loose: true,
+        colour: () => CHESTNUT(b.random(0.25, 0.6)),
+      });
       b.solid('48 511,32 520,27 538!,42 531,52 522', '#e8d8a0');
-      b.cut('140 445,100 476,58 507', 3, horn(1), 0.8);
+      b.cut('122 460,96 481,58 507', 3, horn(1), 0.8);
       b.fill(rotate(oval(82, 503, 8, 3), -0.55), b.ink);
       b.cut('40 533,96 528,146 520,158 512', 2.4);
       b.fill(oval(196, 456, 14.5, 12), CHESTNUT(0.78));
@@ -564,6 +668,14 @@ export default scene(
       b.dot(195, 455, 7);
       b.cut('179 451,196 444,214 449', 4);
       b.dot(200, 452, 2.8, '#fffae0');
+    },
+    roundness(b) {
+      const [belly, breast] = [near(400, 830, 330, 100), near(110, 720, 90, 130)];
+      b.blend('multiply', () =>
+        b.wash(grow(BODY, 1.02), (x, y) => fade('#7c4070', 0.8 * max(belly(x, y), breast(x, y)))),
+      );
+      const shoulder = near(420, 600, 170, 56);
+      b.shine(BODY, (x, y) => 0.5 * shoulder(x, y), '#ffb858');
     },
     nest(b) {
       b.shade(oval(372, 816, 160, 70), near(372, 816, 130, 54), { colour: '#381428' });
@@ -582,7 +694,7 @@ export default scene(
         });
       times(9, (_, t) =>
         b.at(...along('424 788,370 776,300 776,222 794', t), 1, lerp(0.15, 0.4, t) + b.jitter(0.1), () =>
-          barredFeather(b, lerp(66, 46, t), lerp(34, 26, t), 0.36 + b.jitter(0.08)),
+          barredFeather(b, lerp(66, 46, t), lerp(34, 26, t), 0.24 + b.jitter(0.08)),
         ),
       );
       const rim = curve('70 740,104 806,210 852,370 884,530 852,650 800,704 750');
@@ -622,8 +734,8 @@ export default scene(
       bumblebee(b, 738, 716, -0.3);
     },
     evening(b) {
-      const gold = near(470, 430, 520, 520);
-      b.relight((x, y) => 0.62 + 0.66 * gold(x, y), { colour: '#ffb050' });
+      const gold = near(470, 420, 470, 470);
+      b.relight((x, y) => 0.48 + 0.8 * gold(x, y), { colour: '#ffb050' });
     },
   },
 );
