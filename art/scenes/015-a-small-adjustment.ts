@@ -2,14 +2,15 @@ import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { near, rings } from '../medium/fields';
-import { abs, atan2, clamp, cos, floor, lerp, PI, round, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { near, rays, rings } from '../medium/fields';
+import { abs, atan2, clamp, cos, floor, lerp, max, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   arc,
   between,
   distance,
+  grow,
   loft,
   move,
   oval,
@@ -60,7 +61,8 @@ const GILT = '#fcc850';
 
 const LEFT = 226;
 const RIGHT = 680;
-const LANTERN: Point = [640, 346];
+const CORNER = 622;
+const LANTERN: Point = [540, 338];
 /** The south face, seen aslant to the left of the cut. */
 const SOUTH = plane('104 150,204 116,196 968,84 968');
 
@@ -75,7 +77,7 @@ function timber(b: Brush, x0: number, y0: number, x1: number, y1: number, width:
 
 /** Boards running back from the cut at `y`, on the sawn ends of their joists. */
 function loftFloor(b: Brush, y: number, depth: number, colour: Colour) {
-  const boards = plane(`${LEFT + 20} ${y - depth},${RIGHT - 20} ${y - depth},${RIGHT + 10} ${y},${LEFT - 10} ${y}`);
+  const boards = plane(`${LEFT - 10} ${y - depth},${CORNER} ${y - depth},${RIGHT + 10} ${y},${LEFT - 10} ${y}`);
   planks(b, (u, v) => boards(v, u), 18, colour, { nails: false });
   timber(b, LEFT, y + 5, RIGHT, y + 5, 11, '#c07c40');
   times(8, (_, t) => {
@@ -83,6 +85,43 @@ function loftFloor(b: Brush, y: number, depth: number, colour: Colour) {
     b.flat(rect(x - 7, y + 10, 14, 13), '#e0a860');
     for (const radius of [2, 5]) b.key(oval(x, y + 17, radius), 0.6, TIMBER);
   });
+}
+
+/** The inside of the north wall, which runs back from the cut, and the dusk that gathers in its corner. */
+function northWall(b: Brush, top: number, foot: number, rise: number, tones: Ramp) {
+  const wall = plane(`${CORNER} ${top},${RIGHT} ${top},${RIGHT} ${foot},${CORNER} ${foot - rise}`);
+  stonework(b, wall, 3, round((foot - top) / 21), tones);
+  b.shade(rect(CORNER - 44, top, 44, foot - rise - top), (x) => 0.6 * step(CORNER - 44, CORNER, x), { flow: PI / 2 });
+  b.line(segment(CORNER, top, CORNER, foot - rise), 1.6, tones(0));
+}
+
+function keeper(b: Brush) {
+  figure(
+    b,
+    { ...CAST.ida, hat: undefined },
+    {
+      at: [582, 602],
+      size: 246,
+      pose: 'stand',
+      facing: -62,
+      expression: 'smile',
+      head: { turn: -2, nod: 12, tilt: -6 },
+      adjust: {
+        hips: [0, 49.6, 0],
+        lean: -5,
+        twist: 10,
+        leftFoot: { at: [6, 0, -9], splay: 30 },
+        rightFoot: { at: [-4, 0, 9] },
+      },
+      rightHand: [500, 464],
+      leftHand: { to: [552, 448], at: [8, 64, 18], grip: 'loose', palm: 'up', elbow: [0.5, -1, -0.3] },
+      carry: false,
+      between({ leftHand: [x, y], chest }) {
+        b.line([[x, y - 18], [x + 14, y - 2], chest], 1.2, GILT);
+        pocketWatch(b, x - 2, y - 10, 19, { time: [8, 25] });
+      },
+    },
+  );
 }
 
 function ladder(b: Brush, foot: Point, top: Point) {
@@ -295,7 +334,7 @@ export default scene(
       });
       for (const x of [384, 412, 508]) b.at(x, 39, 1, b.jitter(0.1), () => sleepingBat(b));
       nest(b, 458, 108, 'nothing');
-      dove(b, 460, 100, 0.85, '#f0e0dc');
+      dove(b, 460, 99, 0.7, '#f0e0dc');
     },
     southFace(b) {
       stonework(b, SOUTH, 4, 44, OUTER_STONE);
@@ -342,10 +381,11 @@ export default scene(
         stonework(b, plane('60 850,150 834,150 980,60 980'), 4, 8, OUTER_STONE),
       );
       for (const eave of points('60 976,150 984')) b.paint(ribbon([[104, 842], eave], 9), CUT_STONE(0.65));
-      starling(b, 132, 838, -0.4);
+      starling(b, 132, 838, -0.3);
     },
     bannerLoft(b) {
       stonework(b, wallBetween(770, 968), 12, 10, PLUM_STONE);
+      northWall(b, 770, 1010, 40, PLUM_STONE);
       ladder(b, [612, 975], [648, 770]);
       b.at(298, 802, 1, 0.08, () =>
         banner(b, '#c82840', ['SUCCESS TO', 'THE HERRING'], () => fish(b, 0, 70, 64, -0.3)),
@@ -359,44 +399,45 @@ export default scene(
       const boarding = wallBetween(610, 770);
       planks(b, (u, v) => boarding(v, u), 15, '#58b0a8', { worn: 0.5 });
       b.shade(patch(boarding), (x, y) => 0.75 * step(680, 616, y) + 0.5 * step(400, 230, x), { colour: '#143c68' });
-      loftFloor(b, 770, 18, '#7c6060');
+      northWall(b, 610, 770, 36, TEAL_STONE);
+      loftFloor(b, 770, 36, '#9c7868');
       timber(b, LEFT, 680, 276, 620, 13);
-      timber(b, 400, 690, RIGHT, 690, 12);
-      b.wash(poly('606 620,674 620,660 768,500 768'), (_, y) => fade('#ffc070', 0.7 * step(800, 620, y)));
-      ladder(b, [590, 764], [640, 612]);
-      nest(b, 492, 685, 'chicks');
-      starling(b, 440, 684, 0.5, { lean: 0.4 });
-      starling(b, 560, 684, -0.5, { singing: true });
-      nest(b, 440, 766, 'eggs');
-      starling(b, 510, 764, -0.56);
-      starling(b, 650, 764, -0.54, { singing: true });
-      starling(b, 254, 764, 0.46);
+      timber(b, 390, 684, CORNER, 684, 10);
+      b.shadow(poly('560 764,594 764,520 738,496 738'), 0.35);
+      ladder(b, [580, 762], [630, 612]);
     },
     clockRoom(b) {
-      stonework(b, wallBetween(270, 610), 11, 16, LAMPLIT_STONE);
-      const pool = near(...LANTERN, 190, 210);
-      b.shade(patch(wallBetween(270, 610)), (x, y) => 0.95 - 1.1 * pool(x, y), {
-        flow: rings(...LANTERN),
-        colour: '#481c58',
-      });
-      const recess = shape('240 590!,240 400,280 322,380 296,480 322,524 400,524 590!');
-      b.fill(recess, '#241444', 0.72);
-      b.key(recess, 3, LAMPLIT_STONE(0.5));
-      halo(b, ...LANTERN, 96, '#ffb040');
-      loftFloor(b, 610, 32, '#d08440');
-      b.shade(rect(LEFT, 578, 310, 32), (x) => 0.7 * step(540, 420, x), { flow: 0 });
-      b.line(segment(540, 292, 540, 316), 1.6);
-      pocketWatch(b, 540, 338, 30, { time: [8, 25] });
+      const room = wallBetween(270, 610);
+      stonework(b, room, 11, 16, LAMPLIT_STONE);
+      northWall(b, 270, 610, 40, (tone) => LAMPLIT_STONE(tone + 0.14));
+      const pool = near(...LANTERN, 170, 150);
+      b.shade(patch(room), (x, y) => 0.8 - 1.05 * pool(x, y), { flow: rings(...LANTERN), colour: '#481c58' });
+      const recess = shape('226 590!,226 400,266 322,362 296,456 322,498 400,498 590!');
+      b.paint(recess, (_, y) => LAMPLIT_STONE(0.5 - y / 1800));
+      b.clip(recess, () =>
+        b.clip(move(recess, -16, 2), () => stonework(b, room, 14, 20, (tone) => PLUM_STONE(tone * 0.55))),
+      );
+      loftFloor(b, 610, 40, '#e09848');
+      b.shade(rect(LEFT, 570, 310, 40), (x) => 0.7 * step(520, 400, x), { flow: 0 });
+      b.clip(patch(room), () =>
+        b.blend('multiply', () =>
+          b.recolour(
+            () => '#b08098',
+            () => b.at(-6, -14, 1.07, 0, () => keeper(b)),
+          ),
+        ),
+      );
     },
     belfry(b) {
       stonework(b, wallBetween(124, 270), 12, 7, PLUM_STONE);
-      for (const x of [274, 630]) {
+      northWall(b, 124, 270, 16, (tone) => PLUM_STONE(tone + 0.16));
+      for (const x of [274, 588]) {
         const opening = move('-22 0!,-22 -56,0 -90!,22 -56,22 0!', x, 244);
         b.key(opening, 9, CUT_STONE(0.5));
         b.paint(opening, (_, y) => DUSK((y - 60) / 190));
         b.clip(opening, () => times(6, (i) => timber(b, x - 24, 236 - i * 15, x + 24, 236 - i * 15, 6, '#384c68')));
       }
-      loftFloor(b, 270, 10, '#7c5060');
+      loftFloor(b, 270, 16, '#7c5060');
       for (const [foot, top] of points('322 362,578 538')) timber(b, foot, 266, top, 140, 14);
       times(8, (i) => timber(b, 388, 192, ...polar(388, 192, (i * TAU) / 8 + 0.2, 56), 5, '#d85838'));
       metalRod(b, arc(388, 192, 58, 58, 0, TAU + 0.1, 50), 7, METALS.copper);
@@ -409,14 +450,9 @@ export default scene(
       });
       timber(b, 346, 144, 556, 144, 20);
       for (const x of [436, 474]) metalPlate(b, rect(x - 4, 133, 8, 26), METALS.iron);
-      dove(b, 286, 262, 0.95);
-      nest(b, 282, 269, 'nothing');
-      b.at(572, 266, 1, 0.4, () => dove(b, 0, 0, 0.85, '#d8a898'));
-      dove(b, 636, 266, -0.95);
     },
     movement(b) {
       metalRod(b, segment(LEFT - 10, 410, 320, 410), 6, METALS.tin);
-      b.line(segment(492, 290, 492, 400), 1.6, METALS.tin(0.7));
       for (const x of [262, 486]) timber(b, x, 520, x + (x < 300 ? -10 : 10), 596, 18);
       timber(b, 256, 566, 492, 566, 10);
       b.at(300, 561, 1, 0, () => {
@@ -463,42 +499,15 @@ export default scene(
       shell(b, 'scallop', 375, 510, 11, GILT);
       for (const x of [258, 492]) flower(b, x, 516, 10, [GILT, '#d83828']);
     },
-    pendulumRod: (b) =>
-      heldAside(b, () => {
-        metalRod(b, segment(0, 0, 0, 250), 7, METALS.tin);
-        metalRod(b, '-30 30,-22 10,0 2,22 10,30 30', 6, METALS.tin);
-        b.solid(oval(0, 0, 9), METALS.brass);
-      }),
-    ida(b) {
-      b.shadow(oval(600, 600, 66, 8), 0.5);
-      figure(b, CAST.ida, {
-        at: [586, 604],
-        size: 272,
-        pose: 'haul',
-        facing: -50,
-        expression: 'smile',
-        head: { turn: 26, nod: -8 },
-        adjust: { lean: 10 },
-        leftHand: [508, 478],
-        rightHand: [497, 455],
-      });
-    },
-    pendulumBob: (b) =>
-      heldAside(b, () => {
-        metalRod(b, segment(0, 206, 0, 296), 7, METALS.tin);
-        b.paint(oval(0, 254, 34), (x, y) => METALS.brass(0.66 + 0.28 * cos(2 * atan2(y - 254, x) + 1)), {
-          flow: rings(0, 254),
-          edge: 1.6,
-        });
-        b.key(oval(0, 254, 27), 1.2, METALS.brass(0.2));
-        b.solid(oval(0, 254, 7), METALS.copper);
-        b.flat(oval(0, 219, 25, 7), IRON_GREEN(0.4));
-        points('-16 218,-5 221,8 221,17 217').forEach(([x, y], i) =>
-          b.flat(oval(x, y, i < 3 ? 6 : 4.2, 3), METALS.copper(0.8)),
-        );
+    cap: (b) =>
+      b.at(370, 560, 1, 0, () => {
+        b.solid('-8 -4!,-26 1,-22 4,2 1!', '#201c30');
+        b.solid('-14 -10!,14 -10!,13 0!,0 2,-13 0!', '#24305c');
+        b.solid(oval(0, -12, 19, 6), '#3c5498');
+        b.dot(-7, -4, 2.4, GILT);
       }),
     spanner: (b) =>
-      b.at(380, 594, 1, -0.08, () => {
+      b.at(420, 600, 0.42, -0.08, () => {
         const spanner = poly(
           '-34 -4,26 -4,32 -12,48 -12,52 -5,40 -5,40 4,52 4,48 11,32 11,26 4,-34 4,-40 9,-52 7,-44 3,-44 -3,-52 -6,-40 -9',
         );
@@ -527,25 +536,117 @@ export default scene(
     },
     mouseOnWeight: (b) =>
       b.at(330, 712, 1, 0, () => {
-        b.flat(oval(0, 50, 48, 7), '#140c24');
-        for (const x of [3, 25]) rope(b, segment(x, -90, x, -56), 3.6, '#e8c890');
+        b.glow(-6, -14, 70, '#ffc070', 0.55);
+        b.flat(oval(0, 46, 46, 7), '#140c24');
+        for (const x of [-8, 18]) rope(b, segment(x, -90, x, -50), 3.6, '#e8c890');
         b.at(0, 34, 1, 0, () =>
           turnedMetal(b, '40 0,42 3!,37 30!,35 33', ramp('#141428 #303850 #586484 #98a4b8 #f0e0c8'), { tilt: 0.14 }),
         );
-        wheel(b, 14, -54, 17, 4);
-        metalRod(b, segment(14, -54, 14, -16), 3.4, METALS.iron);
-        metalRod(b, arc(14, -8, 8, 9, 0, TAU), 3.4, METALS.iron);
-        b.at(-8, 0, 0.8, 0, () => mouse(b));
-        b.detail('mouse', rect(-54, -62, 102, 104));
+        b.solid(oval(5, -50, 14), METALS.brass);
+        b.key(oval(5, -50, 9), 1, METALS.brass(0.2));
+        metalRod(b, segment(5, -50, 5, -10), 3.4, METALS.iron);
+        metalRod(b, arc(5, -5, 5, 5, 0, TAU), 2.6, METALS.iron);
+        b.at(-9, 0, 0.44, 0, () => mouse(b));
+        b.detail('mouse', rect(-46, -50, 80, 80));
       }),
+    lanternLight(b) {
+      const pool = near(LANTERN[0] - 50, 440, 280, 250);
+      const [bell, weight, banners] = [near(460, 240, 130, 90), near(324, 704, 70), near(450, 870, 210, 100)];
+      const hatchway = poly('596 622,664 622,640 770,430 770');
+      const downTheLadder = near(560, 720, 130, 90);
+      const tower = poly('104 146,330 -90,470 -90,693 106,712 106,704 128,712 968,84 968');
+      b.clip(tower, () =>
+        b.relight(
+          (x, y) => {
+            const inClockRoom = step(268, 290, y) * step(626, 606, y) * step(196, 230, x) * step(704, 676, x);
+            const spill = max(bell(x, y), weight(x, y), banners(x, y), downTheLadder(x, y));
+            return (
+              0.38 +
+              0.4 * step(206, 150, x) +
+              0.2 * step(130, 60, y) +
+              max(lerp(0.3, 1.12, inClockRoom) * pool(x, y), 0.8 * spill)
+            );
+          },
+          { colour: '#ffb848', dark: '#3c3888' },
+        ),
+      );
+      b.shine(hatchway, (_, y) => 0.55 * step(860, 620, y), '#ffb060');
+      b.carve(hatchway, { flow: rays(670, 550), gap: 6, length: 50, width: 0.16, colour: '#ffd890', alpha: 0.5 });
+      for (const x of [410, 468, 520, 566]) {
+        const chink: Point[] = [
+          [x, 264],
+          [x + 9, 264],
+        ];
+        const shaft = [...chink, ...grow(chink, 1.9, [LANTERN[0], 410]).toReversed()];
+        b.wash(poly(shaft), (_, y) => fade('#ffc070', 0.5 * step(130, 270, y)));
+      }
+    },
     lantern(b) {
-      lantern(b, LANTERN[0], LANTERN[1] + 32, 84, { metal: METALS.iron });
-      b.glow(...LANTERN, 26, '#fff0b0', 0.8);
+      const flare = near(...LANTERN, 120);
+      b.carve(rect(LEFT, 284, RIGHT - LEFT, 300), {
+        flow: rays(...LANTERN),
+        gap: 6,
+        length: 44,
+        width: (x, y) => 0.34 * flare(x, y) - 0.04,
+        colour: '#fff0b0',
+        alpha: 0.7,
+      });
+      halo(b, ...LANTERN, 62, '#ffb040');
+      b.line(segment(LANTERN[0], 282, LANTERN[0], 308), 1.8);
+      lantern(b, LANTERN[0], LANTERN[1] + 20, 52, { metal: METALS.iron });
+      b.glow(...LANTERN, 30, '#fff0b0', 0.9);
+    },
+    pendulumRod: (b) =>
+      heldAside(b, () => {
+        metalRod(b, segment(0, 0, 0, 250), 7, METALS.tin);
+        metalRod(b, '-30 30,-22 10,0 2,22 10,30 30', 6, METALS.tin);
+        b.solid(oval(0, 0, 9), METALS.brass);
+      }),
+    ida(b) {
+      b.shadow(oval(540, 596, 36, 6), 0.5);
+      keeper(b);
+    },
+    pendulumBob: (b) =>
+      heldAside(b, () => {
+        metalRod(b, segment(0, 206, 0, 296), 7, METALS.tin);
+        b.paint(oval(0, 254, 34), (x, y) => METALS.brass(0.66 + 0.28 * cos(2 * atan2(y - 254, x) + 1)), {
+          flow: rings(0, 254),
+          edge: 1.6,
+        });
+        b.key(oval(0, 254, 27), 1.2, METALS.brass(0.2));
+        b.solid(oval(0, 254, 7), METALS.copper);
+        b.flat(oval(0, 219, 25, 7), IRON_GREEN(0.4));
+        points('-16 218,-5 221,8 221,17 217').forEach(([x, y], i) =>
+          b.flat(oval(x, y, i < 3 ? 6 : 4.2, 3), METALS.copper(0.8)),
+        );
+      }),
+    starlings(b) {
+      b.at(470, 680, 0.62, 0, () => nest(b, 0, 0, 'chicks'));
+      b.at(432, 760, 0.62, 0, () => nest(b, 0, 0, 'eggs'));
+      for (const [x, y, scale, lean] of [
+        [438, 679, 0.33, 0.5],
+        [520, 679, -0.32, 0],
+        [552, 679, 0.3, -0.2],
+        [470, 758, -0.36, 0.7],
+        [528, 764, 0.36, 0.1],
+        [612, 706, -0.32, -0.2],
+        [646, 764, -0.36, 0.3],
+        [254, 760, 0.33, -0.15],
+      ] as const) {
+        b.shadow(oval(x - 4, y, 14, 2.4), 0.4);
+        starling(b, x, y, scale, { lean, singing: lean < 0 });
+      }
+    },
+    belfryDoves(b) {
+      dove(b, 286, 260, 0.7);
+      nest(b, 282, 269, 'nothing');
+      b.at(572, 266, 1, 0.4, () => dove(b, 0, 0, 0.66, '#d8a898'));
+      dove(b, 630, 266, -0.72);
     },
     homingBirds(b) {
       for (const [x, y] of points('60 350,30 440,56 512,740 310,738 460'))
         flyingStarling(b, x, y, x < 400 ? 0.5 : -0.5, b.jitter(0.5));
-      dove(b, 664, 106, -0.8);
+      dove(b, 664, 106, -0.66);
     },
   },
 );
