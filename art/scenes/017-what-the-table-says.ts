@@ -1,4 +1,3 @@
-import { BELONGINGS } from '../cast/belongings';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
@@ -26,6 +25,8 @@ import {
 import { scene } from '../medium/scene';
 import {
   along,
+  arc,
+  between,
   centre,
   curve,
   grow,
@@ -40,17 +41,17 @@ import {
   ribbon,
   rotate,
   rough,
+  segment,
   shape,
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { flower, leaf } from '../motifs/foliage';
 import { creel } from '../motifs/gear';
 import { write } from '../motifs/lettering';
-import { drystoneWall } from '../motifs/masonry';
-import { crag, lichen, shingle } from '../motifs/rock';
-import { rope } from '../motifs/rope';
+import { crag, lichen, pebble, shingle } from '../motifs/rock';
 import { ripples } from '../motifs/sea';
 import { dulse, wrack } from '../motifs/seaweed';
 import { sheep } from '../motifs/sheep';
@@ -59,8 +60,8 @@ import { surf } from '../motifs/surf';
 import { tuft, turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
 import { station } from '../places/outdoors/station';
-import { tideBoard } from '../places/outdoors/wade';
 import { view } from '../places/view';
+import { landform, plateau } from '../props/landform';
 
 const SAND = ramp('#6c4c8c #b87890 #e4a478 #f8cc84 #fff0c0');
 const TIDE = ramp('#e4ecb8 #98e0bc #40c4b8 #1498a8 #146898 #283c84');
@@ -72,29 +73,51 @@ const GREY_STONE = ramp('#40385c #847c9c #c8b8b8 #fcecd0');
 const [FOAM, PIED] = ['#fffce8', '#1c1c34'];
 
 /** Where the top of a thing one unit high throws its shadow. */
-const FALL: Point = [1.25, 0.5];
-const ROAD = curve('250 150,206 230,232 330,372 432,492 520,506 620,420 712,340 790');
-const ROAD_WIDTH = 58;
+const FALL: Point = [1.25, 0.36];
+const ROAD = curve('258 254,236 298,254 350,372 432,490 526,500 626,400 722,290 812');
 /** How far along the road each post is. The tides meet between the sixth and the seventh. */
-const POSTS = [0.1, 0.16, 0.22, 0.28, 0.345, 0.41, 0.49, 0.58, 0.675, 0.765, 0.85, 0.93];
+const POSTS = [0.045, 0.09, 0.132, 0.175, 0.222, 0.275, 0.39, 0.475, 0.575, 0.69, 0.8, 0.92];
 const SOUTH_TIDE = shape(
-  '-200 230,20 280,110 366,230 420,320 432,384 430,412 466,392 548,300 610,190 640,90 712,-200 780',
+  '-200 290,20 330,110 380,230 420,320 432,384 430,412 466,392 548,300 610,190 640,90 712,-200 780',
 );
 const NORTH_TIDE = shape(
-  '960 -80,660 -30,560 110,440 190,372 268,362 350,366 428,410 458,480 436,580 470,670 548,960 620',
+  '1000 -200,420 -200,440 120,470 250,396 300,366 356,366 428,410 458,480 436,580 470,670 548,960 620',
 );
-const HEAD = shape('-40 -40!,560 -40!,510 50,420 112,320 160,220 170,120 168,-40 200!');
-const ISLAND = shape('-40 860!,90 826,220 790,340 764,470 752,590 716,690 716,810 690!,810 1000!,-40 1000!');
+const ISLAND = shape('-40 850!,90 812,220 784,340 764,470 752,590 716,690 716,810 690!,810 1000!,-40 1000!');
+
+/** How large a thing on the sands is: the bird's-eye view draws away towards the top of the sheet. */
+const nearness = (y: number) => exp((y - 560) / 480);
+/** Where a point of the sheet would be on a plan. */
+const onPlan = (x: number, y: number): Point => [(x - 384) / nearness(y), -600 / nearness(y)];
+const roadWidth = (y: number) => 56 * nearness(y) ** 1.3;
+
+const ROADWAY = ribbon(ROAD, (_t, _x, y) => roadWidth(y));
+/** A point `t` of the way along the road, and `south` road-widths from its middle. */
+const besideRoad = (t: number, south: number) =>
+  polar(...along(ROAD, t), heading(ROAD, t) + PI / 2, south * roadWidth(along(ROAD, t)[1]));
+
+const HEADLAND = view({ at: [262, 264], scale: 2, pitch: 24 });
+const LOW_SUN = view({ scale: 1.6, yaw: -62, pitch: 28 });
+const COAST = curve('-50 296,60 300,160 276,262 266,350 262,440 268,520 240,572 196,566 150').map(([x, y]): Point => {
+  const [across, away] = HEADLAND.ground(x, y);
+  return [across, away];
+});
+/** The Head's height in feet, with the green gully that lets the track down to the sands. */
+const headHeight = (x: number, y: number) =>
+  (68 + 3 * noise(x, y, 56) - 16 * step(80, 170, x)) * (1 - step(52, 10, abs(x)) * step(76, -2, y));
 
 const [fromSouth, fromNorth, fromRoad] = [fromEdge(SOUTH_TIDE), fromEdge(NORTH_TIDE), fromPath(ROAD)];
 /** The distance to the scalloped edge of the water, negative under it. */
-const dryness: Field = (x, y) => min(fromSouth(x, y), fromNorth(x, y)) + 4 - 20 * abs(noise(x, y, 70));
-const depth: Field = (x, y) => clamp(-dryness(x, y) / 215) * (1 + 0.3 * noise(x, y, 110));
+const dryness: Field = (x, y) => min(fromSouth(x, y), fromNorth(x, y)) + 4 - 20 * abs(noise(x, y, 70, 50));
+const depth: Field = (x, y) => clamp(-dryness(x, y) / 235) * (1 + 0.3 * noise(x, y, 130, 60));
 /** The ribs that the ebb left in the sand, from -1 in a trough to 1 on a ridge. */
-const ribbing: Field = (x, y) => sin((y + x * 0.55 + 26 * noise(x, y, 190) + 4.4 * noise(x, y, 30, 20)) / 1.75);
+const ribbing: Field = (x, y) => {
+  const [u, v] = onPlan(x, y);
+  return sin((v + u * 0.45 + 26 * noise(u, v, 190) + 4.4 * noise(u, v, 30, 20)) / 1.75);
+};
 
 function sett(b: Brush, at: Point, angle: number) {
-  b.at(...at, 1, angle + b.jitter(0.08), () => {
+  b.at(...at, roadWidth(at[1]) / 70, angle + b.jitter(0.08), () => {
     const tone = 0.56 + b.jitter(0.2) + 0.14 * noise(...at, 50);
     const top = shape('-3.6 -4.6,0 -5,3.6 -4.6,4 0,3.6 4.6,0 5,-3.6 4.6,-4 0');
     b.fill(top, mix(SETTS(tone), '#9c6c9c', b.chance(0.12) ? 0.6 : 0));
@@ -133,7 +156,7 @@ function skerry(b: Brush, x: number, y: number, radius: number, weedy = true) {
 }
 
 function rockPool(b: Brush, x: number, y: number, radius: number) {
-  const rim = rotate(b.blob(x, y, radius * 1.15, radius * 0.6, 0.4, 11), -0.4);
+  const rim = rotate(b.blob(x, y, radius * 1.15, radius * 0.5, 0.3, 11), -0.15);
   const inward = fromEdge(rim);
   b.fill(grow(rim, 1.16), SAND(0.2), 0.6);
   b.paint(rim, (u, v) => TIDE(0.2 - inward(u, v) / radius), { edge: 0, flow: -0.4 });
@@ -142,18 +165,19 @@ function rockPool(b: Brush, x: number, y: number, radius: number) {
   times(9, () => skerry(b, ...along(rim, b.random(0.35, 0.85)), b.random(4, 11), b.chance(0.4)));
 }
 
-function eider(b: Brush, x: number, y: number, course: number, drake: boolean) {
-  b.shadow(oval(x + 13, y + 9, 12, 7), 0.28);
-  b.at(x, y, 1.25, course, () => {
-    for (const side of [-1, 1])
-      times(2, (i) => b.flick(16 - i * 14, side * (2 + i * 4), PI - side * 0.5, 38, 1.4, FOAM, side * 0.2, 0.75));
-    const body = shape('11 0,6 -6.5,-6 -6.5,-17 0!,-6 6.5,6 6.5');
-    b.flat(body, drake ? PIED : '#b86c30', 0.6);
-    if (drake) b.fill('11 0,6 -5.6,-3 -5,-10 -4!,-5 0!,-10 4!,-3 5,6 5.6', FOAM);
-    else b.carve(body, { flow: PI / 2, gap: 2.4, length: 5, width: 0.5, colour: '#48201c' });
-    b.flat('18 -2.4!,26 -1,26 1,18 2.4!', '#f0c848', 0.4);
-    b.flat(oval(14, 0, 6, 4.2), drake ? '#b8dc98' : '#dc9c50', 0.5);
-    b.fill(oval(16, 0, 3.6, drake ? 3 : 1.4), drake ? PIED : '#70381c');
+/** An eider swimming in with the tide, to the right (1) or the left (-1). */
+function eider(b: Brush, x: number, y: number, way: number, drake: boolean) {
+  b.at(x, y, way * nearness(y) * b.random(0.9, 1.05), b.jitter(0.12), () => {
+    b.shadow(oval(0, 4, 15, 4), 0.35);
+    for (const side of [-1, 1]) b.flick(12, 2, PI - side * 0.2, 44, 1.3, FOAM, side * 0.1, 0.8);
+    const body = shape('12 -1,8 -7,-4 -8,-17 -6!,-10 2,4 4');
+    b.flat(body, drake ? PIED : '#b86c30', 0.5);
+    if (drake) b.fill('12 -1,8 -7,-3 -8,-11 -5!,-2 -2,4 -1,7 3', FOAM);
+    else b.carve(body, { flow: PI / 2, gap: 2.4, length: 5, width: 0.4, colour: '#48201c' });
+    b.flat('12 -15!,20 -9!,12 -9!', '#e0c050', 0.4);
+    b.flat('5 -5!,4 -12,9 -16,14 -11,11 -8,11 -4!', drake ? FOAM : '#dc9c50', 0.4);
+    if (drake) b.dot(6, -10, 2, '#98cc70');
+    b.cut('5 -14,9 -15,14 -12', drake ? 3.2 : 1.6, drake ? PIED : '#70381c');
   });
 }
 
@@ -213,6 +237,13 @@ function jellyfish(b: Brush, x: number, y: number, radius: number) {
   times(4, (i) => b.key(oval(...polar(x, y, x + (i * PI) / 2, radius * 0.36), radius * 0.22), 1.5, '#c04ca0'));
 }
 
+function tideTable(b: Brush, at: Point) {
+  b.at(...at, 1, -0.15, () => {
+    b.flat(rect(-9, -8, 20, 22), FOAM, 0.6);
+    for (const x of [-6, 2]) times(5, (row) => b.flick(x, row * 3.6 - 4, 0, 6, 1, PIED));
+  });
+}
+
 export default scene(
   { colour: '#ffe4a8', shade: '#4c3490', ink: '#241838', from: -2.75 },
   {
@@ -243,11 +274,9 @@ export default scene(
     },
     weedBeds(b) {
       for (const [x, y, reach] of [
-        [10, 410, 60],
+        [10, 440, 44],
         [20, 660, 62],
         [750, 470, 66],
-        [650, 36, 50],
-        [770, 236, 44],
       ] as const) {
         const bed = b.blob(x, y, reach, reach * 0.8, 0.35);
         b.wash(
@@ -256,7 +285,7 @@ export default scene(
             fade('#1c3c6c', 0.55 * step(0.3, 0.5, near(x, y, reach * 1.2, reach)(u, v) + 0.2 * noise(u, v, 16))),
           1,
         );
-        b.haze(TIDE(0.6), 0.26, () => {
+        b.haze(TIDE(0.6), 0.28, () => {
           for (const root of b.scatter(bed, 19)) {
             const current = atan2(442 - y, 384 - x) + b.jitter(1.1);
             if (b.chance(0.35)) dulse(b, ...root, b.random(22, 32), current);
@@ -267,19 +296,18 @@ export default scene(
     },
     pools(b) {
       for (const [x, y, radius] of [
-        [96, 250, 44],
-        [640, 622, 50],
-        [300, 700, 36],
+        [140, 332, 24],
+        [654, 622, 50],
+        [236, 690, 36],
       ] as const)
         rockPool(b, x, y, radius);
       for (const [x, y, radius] of [
-        [316, 236, 17],
+        [326, 312, 8],
         [732, 650, 18],
-        [180, 724, 19],
-        [574, 548, 12],
+        [150, 736, 19],
+        [590, 548, 10],
         [96, 780, 14],
-        [410, 170, 11],
-        [430, 600, 12],
+        [60, 318, 7],
       ] as const) {
         skerry(b, x, y, radius);
         times(4, () =>
@@ -291,63 +319,69 @@ export default scene(
           ),
         );
       }
-      for (const trail of ['100 310,140 334,170 380', '556 690,590 670,580 600', '20 790,70 760,130 740'].map(
-        (course) => curve(course),
-      ))
+      for (const trail of ['556 690,590 670,580 600', '20 790,70 760,130 740'].map((course) => curve(course)))
         times(8, (i, t) => {
           const bearing = heading(trail, t);
           const heel = polar(...along(trail, t), bearing + PI / 2, i % 2 ? 3 : -3);
           for (const toe of [-0.7, 0, 0.7]) b.flick(...heel, bearing + toe, 7, 1.3, SAND(0));
         });
     },
-    head(b) {
-      const cliffs = rough(move(HEAD, 8, 26), 11, 26);
-      b.fill(rough(move(HEAD, 46, 44), 12, 24), '#6c3ca8', 0.45);
-      crag(b, cliffs, ROSE_ROCK, { block: [17, 30] });
-      turf(b, rough(move(HEAD, -6, -16), 8, 26), TURF, {
-        blade: [5, 6],
-        flowers: ['#f890b8'],
-        tone: (x, y) => 0.25 * near(40, 40, 150)(x, y) - 0.25 * near(390, 60, 90, 40)(x, y),
-      });
-      b.paint(
-        rough(
-          ribbon('246 122,250 140,240 166', (t) => 24 + t * 46),
-          2,
-          10,
-        ),
-        SAND(0.66),
-        { edge: 0, flow: 1.7 },
-      );
-      station(b, view({ at: [256, -6], scale: 3.1, yaw: 80, pitch: 44 }), { smoke: true });
+    farSea(b) {
+      const gleam = near(690, 20, 190, 210);
+      const sea = rect(400, -8, 376, 420);
+      b.wash(sea, (x, y) => fade('#b8e8d8', 0.6 * gleam(x, y) * step(0, -20, dryness(x, y))));
+      for (const [colour, offset] of [
+        ['#2878a8', 300],
+        ['#fff0c0', 0],
+      ] as const)
+        b.carve(sea, {
+          gap: 4,
+          length: 18,
+          flow: 0,
+          colour,
+          width: (x, y) => gleam(x, y) * (0.35 + 0.7 * noise(x + offset, y, 80, 16)) - 0.08,
+        });
+      for (const [x, y, size] of [
+        [700, 96, 0.55],
+        [742, 104, 0.8],
+        [668, 132, 1],
+      ] as const)
+        b.at(x, y, size, 0, () => {
+          b.shadow(oval(16, 5, 44, 7), 0.4);
+          crag(b, poly('-40 1,-30 -9,-22 -8,-10 -26,-2 -20,4 -10,14 -17,26 -6,40 1,0 7'), ROSE_ROCK, {
+            block: [11, 14],
+            shear: 0.5,
+            tone: (u) => 0.4 - u / 130,
+          });
+          surf(b, arc(0, 0, 44, 8, 0, PI), 2.6);
+        });
     },
     road(b) {
-      const beside = (t: number, offset: number) => polar(...along(ROAD, t), heading(ROAD, t) + PI / 2, offset);
       times(90, (i, t) => {
         const side = i % 2 ? 1 : -1;
+        const [x, y] = besideRoad(t, side * 0.45);
         if (noise(t * 9, side * 5) > -0.1)
-          wrack(
-            b,
-            ...beside(t, side * 26),
-            b.random(18, 32),
-            heading(ROAD, t) + (side * PI) / 2 + b.jitter(0.6),
-            WRACK,
-          );
+          wrack(b, x, y, b.random(18, 30) * nearness(y), heading(ROAD, t) + (side * PI) / 2 + b.jitter(0.6), WRACK);
       });
-      b.shadow(ribbon(move(ROAD, 8, 3), ROAD_WIDTH + 2), 0.5);
-      b.flat(ribbon(ROAD, ROAD_WIDTH + 2), SETTS(0.08));
-      times(lengthOf(ROAD) / 8.6, (row, t) =>
-        times(5 + (row % 2), (column) =>
-          sett(b, beside(t, (column - 2 - (row % 2) / 2) * (row % 2 ? 10 : 11.4)), heading(ROAD, t)),
-        ),
-      );
+      b.shadow(move(ROADWAY, 8, 5), 0.5);
+      b.flat(move(ROADWAY, 0, 3), SETTS(0.08));
+      b.fill(ROADWAY, SETTS(0.08));
+      for (let [row, t] = [0, 0]; t < 1; row++) {
+        const count = 6 + (row % 2);
+        times(count, (column) => sett(b, besideRoad(t, (column + 0.5) / count - 0.5), heading(ROAD, t)));
+        t += roadWidth(along(ROAD, t)[1]) / 8.2 / lengthOf(ROAD);
+      }
     },
     meeting(b) {
       /** The distance to the water's edge, which only the dip in the middle lets over the road. */
       const shoreline: Field = (x, y) =>
-        max(dryness(x, y), min(33 - fromRoad(x, y), hypot(x - 384, y - 442) - 38 + 8 * noise(x, y, 20)));
+        max(
+          dryness(x, y),
+          min(roadWidth(y) / 2 + 3 - fromRoad(x, y), hypot(x - 384, y - 442) - 38 + 8 * noise(x, y, 20)),
+        );
       b.wash(
         rect(300, 360, 180, 170),
-        (x, y) => fade(TIDE(0.36), 0.7 * step(0, -3, shoreline(x, y)) * step(60, 30, fromRoad(x, y))),
+        (x, y) => fade(TIDE(0.4), 0.52 * step(0, -3, shoreline(x, y)) * step(60, 30, fromRoad(x, y))),
         0.5,
       );
       b.wash(
@@ -374,97 +408,192 @@ export default scene(
           (0.45 * near(560, 170, 80, 90)(x, y) + 0.4 * near(200, 460, 80, 40)(x, y) - 0.1),
       });
     },
+    head(b) {
+      const fall = '-20 280,60 318,170 306,230 270,330 280,420 304,540 300,640 268,690 226,600 190,300 200';
+      b.fill(rough(shape(fall), 7, 20), '#50389c', 0.4);
+      surf(b, '470 262,524 242,574 200,580 170', 3);
+      const land = plateau(
+        { coast: COAST, inland: curve('-190 260,0 280,90 280'), height: headHeight, block: 11 },
+        [700, 300],
+      );
+      const groundAt = landform(b, rect(-8, -8, 640, 330), HEADLAND, land, {
+        sun: LOW_SUN,
+        clearance: 2,
+        colour({ at: [x, y, z], normal, sun, hollow, proud }) {
+          const lit = sun * clamp(-0.78 * normal[0] - 0.4 * normal[1] + 0.48 * normal[2]);
+          const skylight = 0.2 * normal[2] - 0.14 * normal[0] + 0.13 * proud;
+          const rock = ROSE_ROCK(0.3 + 0.5 * lit + skylight - 0.26 * hollow + 0.05 * noise(x, z - x * 0.12, 60, 3));
+          const grass = TURF(0.3 + 0.62 * lit + 0.08 * noise(x, y, 30) + 0.12 * noise(x, y + z * 2, 0.9, 4));
+          return proud === 0
+            ? grass
+            : mix(
+                rock,
+                grass,
+                step(0.36, 0.5, normal[2] + 0.1 * noise(x, y, 4)) * max(step(40, 52, z), step(44, 30, abs(x))),
+              );
+        },
+      });
+      for (const [x, y] of b.scatter(rect(0, 0, 600, 200), 2.8)) {
+        if (groundAt(x, y)?.proud !== 0) continue;
+        if (noise(x, y, 34, 14) > b.random(0.35, 0.6))
+          b.dot(x, y, b.random(0.8, 1.6), b.pick(['#f890b8', '#fcc0d0', '#d86098']));
+      }
+      const track = curve('-3 -4,5 14,-10 28,9 42,-6 56,-11 82').map(([x, y]) =>
+        HEADLAND.point(x, y, headHeight(x, y)),
+      );
+      b.paint(
+        rough(
+          ribbon(track, (t) => 20 - 13 * sqrt(t)),
+          1,
+          6,
+        ),
+        (x, y) => SAND(0.36 + 0.36 * (groundAt(x, y)?.sun ?? 0)),
+        { edge: 0 },
+      );
+      for (const [x, y, span] of [
+        [150, 196, 22],
+        [184, 222, -17],
+        [490, 176, -24],
+        [530, 150, 18],
+        [616, 84, -30],
+        [700, 34, 22],
+      ] as const)
+        flyingBird(b, 'gull', x, y, span, { pose: b.pick(['glide', 'up']) });
+    },
+    cottage(b) {
+      station(b, view({ at: [262, 20], scale: 2.7, yaw: 76, pitch: 22 }), { smoke: true });
+      for (const [x, y, length] of [
+        [40, 60, 15],
+        [84, 104, -16],
+        [110, 40, 14],
+        [24, 128, 16],
+        [420, 50, -14],
+        [456, 84, 15],
+      ] as const)
+        b.cast(y, FALL, () => sheep(b, x, y, length, { pose: 'grazing' }), 0.4);
+    },
     island(b) {
-      shingle(b, ribbon('-20 846,90 818,220 782,300 768', 30), { size: [4, 5] });
-      shingle(b, ribbon('410 756,480 742,590 708,690 708,790 688', 28), { size: [4, 5] });
-      b.clipOut(ribbon(ROAD, ROAD_WIDTH), () =>
+      shingle(b, ribbon('-20 836,90 804,200 778,262 768', 30), { size: [4, 5] });
+      shingle(b, ribbon('436 750,480 742,590 708,690 708,790 688', 28), { size: [4, 5] });
+      b.clipOut(ROADWAY, () =>
         turf(b, rough(ISLAND, 6, 24), TURF, {
-          blade: [6, 8],
+          blade: [7, 15],
           flowers: ['#f890b8', '#88a0f0'],
           tone: (x, y) => 0.46 * near(520, 830, 210, 100)(x, y) - 0.18,
         }),
       );
-      const track = curve('346 784,314 822,286 890,290 976');
-      b.paint(rough(ribbon(track, 56), 3, 14), (x, y) => SAND(0.68 + 0.2 * noise(x, y, 30)), { flow: 1.9, edge: 0 });
-      for (const rut of [-15, 15]) b.cut(move(track, rut, 0), 5, SAND(0.22), 0.8);
-      for (const at of points('318 782,332 796,350 810,320 802,336 820')) sett(b, at, 2.3);
-      times(12, (_, t) => tuft(b, ...along(track, 0.25 + t * 0.75), 9, { tones: TURF }));
-      b.cast(930, [0.6, 0.3], () => drystoneWall(b, '-10 912,90 906,180 926,250 976', 22), 0.2);
-      b.shadow(rotate(oval(718, 798, 74, 22), -0.3), 0.45);
-      b.at(712, 800, 1, -0.35, () => boat(b, 0, 0, 140, { colour: '#3878c8', tilt: 0.7, beached: true }));
-      for (const [x, y] of points('742 846,722 866')) creel(b, x, y, 40);
-      for (const [x, y] of points('350 900,744 930,756 914')) skerry(b, x, y, 15, false);
-      for (const [x, y] of points(
-        '24 160,50 150,130 140,410 84,480 30,660 738,610 748,578 756,30 868,56 874,136 842,338 926,364 950,396 966,764 950,716 960,670 968',
-      ))
+      const track = curve('296 806,262 846,246 900,262 990');
+      b.paint(
+        rough(
+          ribbon(track, (t) => 108 + t * 22),
+          4,
+          14,
+        ),
+        (x, y) => SAND(0.6 + 0.26 * noise(x, y, 40, 18)),
+        { flow: 1.9, edge: 0 },
+      );
+      for (const rut of [-28, 28]) b.shade(rough(ribbon(move(track, rut, rut * 0.4), 12), 2, 12), 0.45, { flow: 1.8 });
+      for (const at of b.scatter(ribbon(track, 100), 15))
+        if (b.chance(0.4)) pebble(b, ...at, b.random(1.6, 3.8), GREY_STONE(b.random(0.4, 0.9)));
+      for (const at of points('262 790,272 802,296 824,308 836,280 826')) sett(b, at, 2.4);
+      for (const side of [-56, 58])
+        times(12, (_, t) =>
+          tuft(b, ...along(move(track, side, 0), 0.25 + t * 0.75), b.random(12, 20), { tones: TURF }),
+        );
+      times(14, (_, t) => tuft(b, ...along(track, 0.3 + t * 0.7), b.random(10, 18), { tones: TURF }));
+    },
+    beachedBoat(b) {
+      b.shadow(rotate(oval(70, 890, 112, 28), -0.3), 0.5);
+      b.at(56, 900, 1, -0.3, () => boat(b, 0, 0, 250, { colour: '#3878c8', tilt: 0.6, beached: true }));
+      b.cast(950, FALL, () => creel(b, 128, 950, 56), 0.4);
+      for (const [x, y] of points('738 790,762 826')) wildFlower(b, 'daisy', x, y, 28);
+      for (const [x, y] of points('668 752,612 756,700 800,352 936,376 968,420 976,764 950,716 966,664 976,20 976'))
         wildFlower(b, 'thrift', x, y, b.random(24, 32) + max(0, y - 880) / 4);
     },
     posts(b) {
-      POSTS.forEach((t) => {
-        const [x, y] = polar(...along(ROAD, t), heading(ROAD, t) + PI / 2, 37);
-        if (dryness(x, y) < 0) ripples(b, x, y, 20, { tilt: 0.9 });
-        b.shadow(
-          ribbon(
-            [
-              [x, y],
-              [x + FALL[0] * 92, y + FALL[1] * 92],
-            ],
-            9,
-          ),
-          0.68,
-        );
-        b.solid(move(shape('-5.5 1!,0 3,5.5 1!,6 -26!,-6 -26!'), x, y), ramp('#8c80b4 #f4e8d8 #fffce8'));
-        b.flat(move(shape('-6 -21!,0 -18,6 -21!,6 -29!,-6 -29!'), x, y), PIED);
-        b.flat(oval(x, y - 29, 6, 4), '#686080');
-      });
+      for (const t of POSTS) {
+        const [x, y] = besideRoad(t, 0.62);
+        if (dryness(x, y) < 0) ripples(b, x, y, 20, { tilt: 0.5 });
+        b.at(x, y, nearness(y) ** 1.2, 0, () => {
+          b.shadow(ribbon(segment(0, 0, FALL[0] * 80, FALL[1] * 80), 7), 0.6);
+          b.solid('-4.5 1!,0 3,4.5 1!,4.5 -46!,-4.5 -46!', ramp('#8c80b4 #f4e8d8 #fffce8'));
+          b.fill('-4.5 1!,0 3,4.5 1!,4.5 -8!,0 -5,-4.5 -9!', '#58783c', 0.7);
+          b.flat('-4.8 -39!,0 -37,4.8 -39!,4.8 -48!,-4.8 -48!', PIED);
+          b.flat(oval(0, -48, 4.8, 2.6), '#686080');
+        });
+      }
     },
-    shoal(b) {
-      times(70, (_, t) => {
-        const angle = t * 7.5;
-        const [x, y] = polar(660, 366, angle, 14 + t * 46 + b.jitter(11));
-        b.flick(x + 4, y + 6, angle + PI / 2, 14, 3, b.light.shade, 0.2, 0.25);
-        fish(b, x, y, 16, angle + PI / 2);
-      });
-      for (const [x, y] of points('736 312,754 346,30 566,62 590,740 84,590 400,24 508'))
-        b.haze(TIDE(0.6), 0.2, () => jellyfish(b, x, y, b.random(8, 14)));
-    },
+    shoal: (b) =>
+      b.at(646, 398, [0.9, 0.55], 0, () =>
+        b.haze(TIDE(0.5), 0.2, () =>
+          times(70, (_, t) => {
+            const angle = t * 7.5;
+            const [x, y] = polar(0, 0, angle, 14 + t * 46 + b.jitter(11));
+            b.flick(x + 4, y + 9, angle + PI / 2, 14, 3, b.light.shade, 0.2, 0.25);
+            fish(b, x, y, 16, angle + PI / 2);
+          }),
+        ),
+      ),
     swimmers(b) {
-      seal(b, 676, 236, 0.95, 2.6);
-      seal(b, 628, 212, 0.52, 2.3);
-      b.shadow(rotate(oval(700, 146, 56, 18), 0.35), 0.35);
-      rope(b, '630 98,606 104,590 126', 1.8);
-      b.solid(oval(588, 130, 7), '#f86838');
-      b.at(680, 118, 1, 0.35, () => boat(b, 0, 0, 112, { colour: '#d83c2c', tilt: 1.35 }));
-      b.scatter('420 270,500 210,570 250,560 340,500 410,420 370', 48, 42, 0.25).forEach(([x, y], i) =>
-        eider(b, x, y, 2.5 + b.jitter(0.4), i % 2 === 0),
+      for (const [x, y] of points('748 372,30 586,66 612,20 528,140 620'))
+        b.at(x, y, [1, 0.65], 0, () =>
+          b.haze(TIDE(0.6), 0.25, () => jellyfish(b, 0, 0, b.random(8, 12) * nearness(y))),
+        );
+      b.at(716, 322, [1, 0.7], 0, () =>
+        b.haze(TIDE(0.6), 0.18, () => {
+          seal(b, 0, 0, 0.56, 2.7);
+          seal(b, -40, -24, 0.32, 2.5);
+        }),
       );
-      points('330 500,290 470,300 540,256 510,246 566').forEach(([x, y], i) =>
-        eider(b, x, y, -0.4 + b.jitter(0.3), i % 2 === 0),
-      );
-    },
-    sheep(b) {
-      for (const [x, y, length] of [
-        [60, 70, 44],
-        [96, 118, -38],
-        [440, 44, -40],
-        [60, 950, 54],
-        [140, 952, -36],
-        [176, 888, 50],
+      b.shadow(oval(722, 216, 28, 6), 0.4);
+      b.line('690 204,680 214,668 216', 1, FOAM);
+      b.solid(oval(666, 215, 3.5), '#f86838');
+      boat(b, 712, 212, 46, { colour: '#d83c2c', tilt: 0.55 });
+      for (const [raft, way] of [
+        ['430 340,500 322,600 320,610 370,520 410,420 400', -1],
+        ['220 466,340 466,350 530,226 596', 1],
       ] as const)
-        b.cast(y, FALL, () => sheep(b, x, y, length, { pose: length > 0 ? 'grazing' : 'lying' }), 0.4);
+        b.scatter(raft, 40, 27, 0.35).forEach(([x, y], i) => eider(b, x, y, way, i % 2 === 0));
     },
+    emptyBoard: (b) =>
+      b.cast(888, FALL, () =>
+        b.skewed([402, 888], [0.86, -0.17], [0, 0.8], () => {
+          for (const x of [-22, 22]) b.solid(rect(x - 3, -116, 6, 116), '#a87040');
+          b.flat(poly('-32 -116,-27 -123,37 -123,32 -116'), '#88a8c0');
+          b.flat(poly('32 -116,37 -123,37 -65,32 -58'), '#182848');
+          b.paint(rect(-32, -116, 64, 58), '#38608c');
+          b.fill(rect(-20, -98, 40, 34), '#203c68');
+          for (const pin of points('-18 -96,18 -96,-18 -66,18 -66')) b.dot(...pin, 1.5, '#f8d050');
+          write(b, 'TIDES', 0, -103, 11, { font: 'sign', align: 'centre', colour: FOAM });
+        }),
+      ),
     watchers(b) {
-      const watching = { size: 165, above: 36, shadow: false } as const;
-      tideBoard(b, view({ at: [252, 850], scale: 13, yaw: -12, pitch: 38 }));
-      b.cast(898, FALL, () =>
-        figure(b, CAST.ida, { ...watching, at: [438, 898], pose: 'read', facing: -50, holdsInBoth: BELONGINGS.letter }),
+      const watching = { size: 160, above: 27, shadow: false, wind: 0.15 } as const;
+      b.cast(880, FALL, () =>
+        figure(b, CAST.rendall, {
+          ...watching,
+          at: [548, 880],
+          pose: 'hands-clasped',
+          facing: -40,
+          head: { turn: -4, nod: -8 },
+          expression: 'sad',
+        }),
       );
-      b.cast(862, FALL, () =>
-        figure(b, CAST.rendall, { ...watching, at: [510, 862], pose: 'hands-clasped', facing: -125 }),
+      b.cast(900, FALL, () =>
+        figure(b, CAST.ida, {
+          ...watching,
+          at: [466, 900],
+          pose: 'read',
+          facing: 32,
+          head: { nod: -12 },
+          expression: 'sad',
+          inFront: 'hands',
+          between: ({ leftHand, rightHand }) => tideTable(b, between(leftHand, rightHand, 0.5)),
+        }),
       );
     },
     cross(b) {
-      b.at(590, 842, 1, 0, () => {
+      b.at(630, 852, 1, 0, () => {
         const stone = rough(
           poly('-10 0,-8 -42,-25 -41,-25 -58,-8 -57,-9 -76,9 -76,8 -57,25 -58,25 -41,8 -42,10 0'),
           0.7,
@@ -473,7 +602,7 @@ export default scene(
         b.solid(b.blob(0, 2, 27, 17, 0.08), GREY_STONE, { depth: 6 });
         b.cast(
           0,
-          [1.7, 0.75],
+          FALL,
           () => {
             b.flat(move(stone, 4, -5), GREY_STONE(0.25));
             b.solid(stone, (tone: number) => GREY_STONE(tone + 0.2), { depth: 4 });
@@ -489,9 +618,14 @@ export default scene(
       });
     },
     oystercatchers(b) {
-      oystercatcher(b, 128, 500, 0.92, -0.5, 1);
-      oystercatcher(b, 60, 326, 0.52, -0.3, 0.8);
-      oystercatcher(b, 232, 650, 0.56, -0.65, 0.9);
+      oystercatcher(b, 122, 520, 0.8, -0.5, 0.9);
+      oystercatcher(b, 56, 404, 0.42, -0.3, 0.7);
+    },
+    lateSun(b) {
+      const [meeting, mourners] = [near(340, 400, 420, 380), near(520, 830, 200, 120)];
+      b.relight((x, y) => 0.58 + 0.62 * max(meeting(x, y), mourners(x, y), step(260, 0, y) * 0.8), {
+        colour: '#ffc068',
+      });
     },
   },
 );
