@@ -1,24 +1,27 @@
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
+import { banded } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
+import type { Pose } from '../figure/skeleton';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { contours, fromPath, near, rays } from '../medium/fields';
-import { abs, cos, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, floor, fract, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  between,
   curve,
+  distance,
   heading,
   move,
   oval,
   points,
   polar,
+  poly,
   rect,
   ribbon,
   rough,
@@ -28,7 +31,7 @@ import {
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
-import { cumulus, streak } from '../motifs/clouds';
+import { streak } from '../motifs/clouds';
 import { cask, creel } from '../motifs/gear';
 import { halo, lantern } from '../motifs/lamps';
 import { boulder, crag, pebble } from '../motifs/rock';
@@ -53,66 +56,108 @@ const TIDE_LINE = '-8 650,90 622,200 580,330 548,480 528,630 508,776 470';
 const BEACH = [...curve(TIDE_LINE), ...points('776 968,-8 968')];
 const firelight = near(...HEARTH, 290, 150);
 
+/** The beach in feet about the fire, from an eye 14 feet up, so that everyone on it shares the sea's horizon. */
+const SHORE = view({
+  eye: [0, -35, 14],
+  target: [0, 0, 14],
+  at: [HEARTH[0], HORIZON],
+  scale: (HEARTH[1] - HORIZON) / 14,
+});
+const sizeAt = (y: number) => ((y - HORIZON) / 14) * 5.5;
+const RING_RADIUS = 9.2;
+
+const inSkirt = (person: Person, cloth: Colour): Person => ({
+  ...person,
+  legs: { kind: 'skirt', cloth: banded(cloth, [2, 4, '#f8e0b0']), hem: 0.7 },
+});
+
 const DANCERS: readonly Person[] = [
-  islander('ring girl', 'girl'),
-  islander('bride', 'woman'),
+  inSkirt(islander('ring girl', 'girl'), '#d84868'),
   CAST.erland,
+  inSkirt(islander('bride', 'woman'), '#3868b8'),
   islander('third of seven', 'boy'),
   CAST.umphray,
   islander('smith', 'man'),
-  islander('baker', 'woman'),
+  inSkirt(islander('baker', 'woman'), '#289088'),
   islander('pilot', 'man'),
   islander('shepherd', 'man'),
-  islander('twin', 'girl'),
-  islander('weaver', 'woman'),
+  inSkirt(islander('weaver', 'woman'), '#c03848'),
   CAST.fergus,
-  islander('old sister', 'woman'),
+  islander('fifth of seven', 'boy'),
+  inSkirt(islander('old sister', 'woman'), '#7850a8'),
   islander('cooper', 'man'),
   CAST.jess,
-  islander('fifth of seven', 'boy'),
 ];
 
-/** A place in the ring, counted anticlockwise from just right of the front. */
-function placeInRing(index: number) {
-  const even = ((index + 0.5) / DANCERS.length) * TAU;
-  // Spread out at the sides, where perspective would hide one dancer behind the next.
-  const angle = even - 0.1 * sin(2 * even);
-  const nearness = cos(angle);
-  const at: Point = [HEARTH[0] + sin(angle) * (236 + nearness * 14), HEARTH[1] + 22 + nearness * 108];
-  return { angle, at, size: 154 + nearness * 38 };
+/** Three moments of a skipping step to the dancer's right, each with one foot on the sand. */
+const STEPS: readonly Partial<Pose>[] = [
+  { hips: [-2, 48.5, 2], lean: 8, sway: -7, rightFoot: { at: [-6, 0, 7] }, leftFoot: { at: [13, 13, -20], heel: 65 } },
+  {
+    hips: [0, 47, 0],
+    lean: -4,
+    sway: 5,
+    rightFoot: { at: [-14, 0, 12], heel: -14, splay: 35 },
+    leftFoot: { at: [11, 0, -10], heel: 30 },
+  },
+  {
+    hips: [0, 50, 0],
+    lean: -6,
+    sway: 8,
+    rightFoot: { at: [-13, 16, 14], heel: 35, splay: 35 },
+    leftFoot: { at: [2, 0, -1], heel: 8 },
+  },
+];
+
+/** Each dancer takes a share of the ring as wide as their arms can reach. */
+const reachOf = (people: readonly Person[]) => people.reduce((sum, { build }) => sum + build.height, 0);
+
+/** A dancer's place, counted anticlockwise from the front, or where their right (1) or left (-1) hand meets the next. */
+function placeInRing(index: number, side = 0, height = 0) {
+  const own = (nth(DANCERS, index).build.height * (1 + side)) / 2;
+  const angle = ((reachOf(DANCERS.slice(0, index)) + own) / reachOf(DANCERS)) * TAU - 0.02;
+  const radius = RING_RADIUS - abs(side) * 0.4;
+  return { angle, at: SHORE.point(sin(angle) * radius, -cos(angle) * radius, height) };
 }
 
-function joinedHands(index: number): Point {
-  const { angle, at, size } = placeInRing(index);
-  return [at[0], at[1] - size * (0.66 - 0.1 * max(0, cos(angle)) ** 4)];
+function joinedHand(index: number, side: 1 | -1) {
+  const shorter = min(nth(DANCERS, index).build.height, nth(DANCERS, index + side + DANCERS.length).build.height);
+  return {
+    to: placeInRing(index, side, 2.4 + shorter * 1.4).at,
+    at: [-side * 34, 68, 6 + side * 12],
+    elbow: [0.3, -1, -0.2],
+    grip: 'grip',
+  } as const;
 }
 
 function dancers(b: Brush, half: 'far' | 'near') {
   const ring = DANCERS.map((person, index) => ({ person, index, ...placeInRing(index) }))
     .filter(({ angle }) => cos(angle) > 0.1 === (half === 'near'))
     .sort((one, other) => one.at[1] - other.at[1]);
-  for (const { person, index, angle, at, size } of ring) {
-    const [ahead, astern] = [joinedHands(index + 0.5), joinedHands(index - 0.5)];
-    const [leftHand, rightHand] = ahead[0] > astern[0] ? [ahead, astern] : [astern, ahead];
+  for (const { person, index, angle, at } of ring) {
+    const size = sizeAt(at[1]);
+    const towardsFire = 180 + (angle * 180) / PI + 14 * sin(angle);
     const dance = () =>
       figure(b, person, {
         at,
         size,
-        leftHand,
-        rightHand,
-        pose: 'dance',
-        otherHanded: index % 4 === 3,
-        facing: half === 'near' ? 32 - sin(angle) * 22 : -sin(angle) * 40 - 10,
-        head: { turn: index % 2 ? 30 : -30 },
-        adjust: { sway: index % 2 ? 12 : -10 },
-        above: 14,
-        wind: half === 'near' ? -0.8 : 0.8,
+        leftHand: joinedHand(index, -1),
+        rightHand: joinedHand(index, 1),
+        pose: 'walk',
+        facing: ((towardsFire - 26 + 180) % 360) - 180,
+        head: { turn: half === 'near' && index % 2 ? 58 : -26, nod: -4 },
+        adjust: { ...nth(STEPS, index + 1), twist: 20 },
+        above: 17,
+        wind: -0.9 * cos(angle),
         expression: 'laugh',
         carry: false,
         shadow: false,
       });
-    b.at(...polar(0, 0, b.lightAngle(at[0], at[1] - size / 2), 2), 1, 0, () => b.recolour(() => '#ffd870', dance));
-    b.haze(half === 'near' ? '#481c48' : '#f87830', half === 'near' ? 0.2 : 0.14, dance);
+    const backlit = step(-0.2, 0.9, cos(angle));
+    const rimLight = () =>
+      b.at(...polar(0, 0, b.lightAngle(at[0], at[1] - size / 2), 1.8), 1, 0, () => b.recolour(() => '#ffd870', dance));
+    b.shadow(oval(at[0], at[1] - 2, size * 0.15, size * 0.035), 0.4);
+    b.cast(at[1] - 3, [sin(angle) * 1.1, half === 'near' ? 0.2 + 0.6 * cos(angle) : -0.16], rimLight, 0.62);
+    b.haze(mix('#f87830', '#38143c', backlit), 0.14 + 0.2 * backlit, dance);
   }
 }
 
@@ -195,7 +240,6 @@ export default scene(
     sky(b) {
       sky(b, rect(-8, -8, 784, HORIZON + 10), TWILIGHT, { wind: -0.16, swirl: 1.2 });
       b.withLight({ from: 1.2 }, () => {
-        cumulus(b, 730, 296, 190, 56, ramp('#6c58a0 #a870b0 #f09cac #ffd8b8'));
         for (const [x, y, width, thickness] of [
           [60, 58, 300, 17],
           [330, 104, 280, 15],
@@ -203,6 +247,7 @@ export default scene(
           [350, 214, 220, 11],
           [20, 236, 200, 11],
           [400, 274, 200, 8],
+          [730, 262, 190, 10],
         ] as const)
           streak(b, x, y, width, thickness, '#a868b0', '#ffb8a8');
       });
@@ -232,6 +277,8 @@ export default scene(
         width: (x, y) => 0.42 * noise(x + 400, y, 60, 8),
       });
     },
+    theLoaf: (b) =>
+      turf(b, '652 324!,680 304,724 290,776 296!,776 326!', ramp('#403880 #5c5c9c #7c8cac'), { blade: [1, 2] }),
     theHead(b) {
       const cliff = shape('-8 286!,70 272,170 268,270 278,310 300,338 340!,200 348,-8 346!');
       b.withLight({ from: -0.3 }, () => {
@@ -245,6 +292,13 @@ export default scene(
           beam: 70,
         });
         glint(b, lamp.x, lamp.y, 20, '#fffad8');
+        figure(b, CAST.ida, {
+          at: [lamp.x + 15, lamp.y + 17],
+          size: 19,
+          pose: 'lean-on-rail',
+          facing: 60,
+          shadow: false,
+        });
       });
       const mirrored = near(120, 346, 230, 60);
       b.carve(rect(-8, 346, 380, 110), {
@@ -319,37 +373,39 @@ export default scene(
         if (firelight(x, y) < b.random(0.6))
           pebble(b, x, y, size * b.random(0.7, 1.4), b.pick(['#a06888', '#605090', '#e0a090']));
     },
-    dancersShadows(b) {
-      DANCERS.forEach((_, index) => {
-        const { at, size } = placeInRing(index);
-        const path = times(20, (_i, t) => between(HEARTH, at, 0.98 + t * (at[1] > HEARTH[1] ? 1 : 0.45)));
-        b.clip(BEACH, () =>
-          b.shadow(
-            ribbon(path, (t) => size * (0.08 + 0.2 * sin(t * PI))),
-            0.6,
-          ),
-        );
-      });
-    },
     lowrieApart(b) {
-      const tones = ramp('#181438 #302858 #504078 #84588c #d88880');
-      ripples(b, 90, 612, 130, { tilt: 0.2, colour: '#f8e0e0' });
-      boulder(b, 122, 606, 104, 92, { tones, crust: 0.3 });
-      boulder(b, 48, 628, 140, 62, { tones, crust: 0.3 });
-      boulder(b, 168, 622, 58, 34, { tones, crust: 0.3 });
-      figure(b, CAST.lowrie, {
-        at: [112, 526],
-        on: 'seat',
-        size: 180,
+      const tones = ramp('#181438 #302858 #584080 #a86488 #f8a078');
+      const afterglow = near(96, 500, 80, 60);
+      b.carve(rect(-8, 430, 230, 150), {
+        flow: 0,
+        gap: 3.4,
+        length: 36,
+        colour: '#f8d0c0',
+        width: (x, y) => afterglow(x, y) - 0.16,
+      });
+      ripples(b, 80, 612, 120, { tilt: 0.2, colour: '#f8e0e0' });
+      const { seat } = figure(b, CAST.lowrie, {
+        at: [104, 566],
+        size: sizeAt(630),
         pose: 'sit-and-read',
-        facing: -58,
-        expression: 'sad',
-        head: { nod: 4 },
+        facing: -72,
+        expression: 'calm',
+        adjust: { lean: 10, curl: 18 },
         holdsInBoth: BELONGINGS.book,
         shadow: false,
+        behind({ seat: [x, y], leftFoot }) {
+          const ledge = leftFoot[1] - y - 3;
+          const rock = `-84 90,-70 ${ledge + 16},-54 ${ledge - 2},-22 ${ledge - 2},-19 0,-8 -5,26 -4,38 12,44 44,62 62,70 88,0 96`;
+          crag(b, move(poly(rock), x, y), tones, { block: [22, 30], tone: (u) => 0.5 + (u - x) / 210 });
+          b.paint(move(poly('-20 1,-8 -6,26 -5,32 5,4 9'), x, y), tones(0.66), { edge: 0.5 });
+          b.paint(move(poly('-62 7,-54 -3,-20 -3,-12 8'), x, y + ledge), tones(0.6), { edge: 0.5 });
+          b.shadow(oval(x - 2, y + 2, 17, 4), 0.6);
+        },
       });
-      wildFlower(b, 'thrift', 20, 590, 30);
-      b.detail('lowrie-apart', rect(40, 412, 130, 176));
+      boulder(b, 14, 636, 84, 44, { tones, crust: 0.1 });
+      boulder(b, 160, 630, 44, 24, { tones, crust: 0.1 });
+      wildFlower(b, 'thrift', 138, 584, 18);
+      b.detail('lowrie-apart', rect(seat[0] - 66, seat[1] - 84, 116, 136));
     },
     smokeAndGlow(b) {
       const plume = curve('486 470,516 330,566 230,650 170,720 80,830 10');
@@ -396,10 +452,10 @@ export default scene(
       for (const [x, y] of points('430 400,560 390,470 300,548 270,520 220,590 470,396 470,584 200'))
         tongueOfFlame(b, [x, y], b.random(44, 70), 12, 0.52);
       for (const [count, reach, height, width, heat] of [
-        [11, 74, 470, 44, 0.28],
-        [10, 68, 400, 38, 0.45],
-        [9, 58, 310, 34, 0.62],
-        [7, 42, 220, 30, 0.8],
+        [11, 62, 470, 44, 0.28],
+        [10, 57, 400, 38, 0.45],
+        [9, 50, 310, 34, 0.62],
+        [7, 37, 220, 30, 0.8],
       ] as const)
         for (const across of b.shuffle(times(count, (_, t) => t * 2 - 1)))
           tongueOfFlame(
@@ -462,12 +518,12 @@ export default scene(
       b.shadow('130 790,60 830,-8 836,-8 800,70 776', 0.5);
       creel(b, 22, 764, 66);
       cask(b, 84, 800, 62, { colour: '#b06840' });
-      const fiddle = ([x, y]: Point) =>
-        b.at(x, y + 10, 1, 0.16, () => {
+      const fiddle = (chin: Point, hand: Point) =>
+        b.at(...chin, distance(chin, hand) / 46, atan2(hand[1] - chin[1], hand[0] - chin[0]), () => {
           b.line(segment(20, 0, 50, 0), 3.4);
-          b.solid('-2 0,3 -9,12 -8,16 -5!,22 -8,30 -4,30 4,22 8,16 5!,12 9,3 9', '#e07428');
+          b.solid('-2 0,3 -8,12 -7,16 -4!,22 -7,30 -4,30 4,22 7,16 4!,12 8,3 8', '#e07428');
           b.line(segment(8, 0, 48, 0), 2);
-          b.dot(51, 0, 3.2, '#c05820');
+          b.dot(52, 0, 3.2, '#c05820');
         });
       const { rightHand } = figure(
         b,
@@ -479,19 +535,19 @@ export default scene(
         {
           at: [84, 742],
           on: 'seat',
-          size: 200,
+          size: sizeAt(800),
           pose: 'sit',
           facing: 48,
-          head: { tilt: 14 },
+          head: { tilt: 16, nod: 12, turn: 14 },
           expression: 'smile',
-          leftHand: [132, 690],
-          rightHand: [98, 708],
+          leftHand: { to: [138, 690], grip: 'grip', palm: 'up', elbow: [0, -1, 0] },
+          rightHand: { to: [98, 712], grip: 'pinch', nearer: 6 },
           inFront: 'near-arm-and-hands',
           shadow: false,
-          between: ({ mouth }) => fiddle(mouth),
+          between: ({ mouth, leftHand }) => fiddle([mouth[0] - 6, mouth[1] + 7], [leftHand[0], leftHand[1] - 2]),
         },
       );
-      b.line(segment(...rightHand, 122, 648), 1.6, '#ffe8b0');
+      b.line(segment(...rightHand, 126, 664), 1.6, '#ffe8b0');
     },
     bogBank(b) {
       const brow = '-8 812,110 822,260 858,440 872,620 856,776 806';
