@@ -1,557 +1,635 @@
-import { bailiff } from '../cast/bailiff';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
+import { magnitude, minus } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp } from '../medium/colour';
-import { contours, fromPath, near, type Field } from '../medium/fields';
-import { clamp, cos, fract, hypot, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { mix, ramp, type Colour, type ColourField, type Ramp } from '../medium/colour';
+import { near, rings, type Field } from '../medium/fields';
+import {
+  abs,
+  atan2,
+  clamp,
+  cos,
+  exp,
+  hypot,
+  lerp,
+  max,
+  min,
+  nth,
+  PI,
+  sin,
+  sqrt,
+  step,
+  TAU,
+  times,
+} from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
-  bounds,
   curve,
+  distance,
   grow,
+  heading,
+  inside,
   move,
   oval,
+  patch,
   points,
+  polar,
   poly,
   rect,
+  ribbon,
   rough,
   segment,
   shape,
   SHEET,
   type Point,
   type Shape,
+  type Surface,
 } from '../medium/shapes';
 import { boat } from '../motifs/boats';
-import { leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
-import { crag } from '../motifs/rock';
+import { lichen } from '../motifs/rock';
 import { rope } from '../motifs/rope';
-import { ripples } from '../motifs/sea';
 import { glint } from '../motifs/sky';
-import { foam, surf } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
+import { view, type Spot } from '../places/view';
+import { glossyRaven } from '../props/glossy-raven';
 
-const ROSE_ROCK = ramp('#24143c #5c2850 #a8445c #e47c6c #fcc49c');
-const GREEN_SEA = ramp('#0a2840 #0c4c5c #107c74 #30ac8c #90dcb0 #f8fce0');
-const STRAW = ramp('#24141c #54301c #8c5c28 #c89840 #f4dc98');
+const ROSE_ROCK = ramp('#1c1440 #48286c #8c3c70 #d05c60 #f49470 #ffd8a4');
+const OCHRE_ROCK = ramp('#201840 #50346c #98506c #dc8058 #f8b868 #fff0c0');
+const WHITEWASH = ramp('#484888 #8884bc #d0c0d8 #fcecdc #fffcec');
+const WATER = ramp('#0c2458 #084c74 #087c84 #18ac98 #68dcb8 #d0f8d8');
+const STICKS = ramp('#180c1c #48241c #84502c #c89048 #f8dc98');
+const WOOL = ramp('#281838 #5c3c50 #a07460 #dcb890 #fff4d8');
 const SILVER = ramp('#1c2040 #606c94 #b8c4d4 #f0f0e8 #fffef4');
-const DOWN = ramp('#7c80b4 #c4c4dc #f8f0e4 #fffcf0');
-const SOOT = ramp('#140e1c #34222c #60443c #a07c60');
-const WHITEWASH = '#fcf0e0';
-const EGGS = ['#48c4b0', '#78b8e8', '#f8e8c0', '#98d890'];
+const TURF = ramp('#14383c #2c6848 #62a044 #b0cc50 #f4ec90');
+const HAZE = '#a8c4e8';
+const EYE: Spot = [0, 0, 260];
+const VIEW = view({ eye: EYE, target: [0, 64.3, 183.4], at: [392, 480], scale: 6.2 });
+/** The sun's bearing, anticlockwise from the right, and the feet that its rays fall in each foot. */
+const [SUN_BEARING, SUN_SLOPE] = [2.98, 0.8];
+const NEST: Point = [540, 826];
 
-const AUK_BACK = shape(
-  '-12 -92,-3 -100,8 -96,12 -82,13 -70,22 -50,25 -24,32 -2!,12 -2,-8 -4,-18 -24,-18 -50,-9 -72,-9 -83',
-);
-const AUK_FRONT = shape('-9 -73!,0 -68,6 -54,8 -30,17 -4!,-7 -4,-17.5 -24,-17.5 -50');
-const AUK_WING = shape('8 -62,19 -52,24 -28,26 -8!,12 -22,5 -44');
-
-/** A guillemot, or now and then a razorbill, facing left unless `way` is -1. */
-function auk(b: Brush, x: number, y: number, height: number, way: number) {
-  b.at(x, y, [(way * height * b.random(1, 1.15)) / 100, height / 100], b.jitter(0.13), () => {
-    const isRazorbill = b.chance(0.2);
-    if (height > 44) {
-      b.shadow(oval(8, 0, 28, 6), 0.45);
-      for (const foot of [-4, 10]) b.flat(move(poly('2 -6,-14 1,-8 2,-4 5,5 1'), foot, 0), '#44343c');
-      b.solid(AUK_BACK, SOOT);
-      b.coat(AUK_FRONT, (_, __, tone) => DOWN(0.72 + tone * 0.4), { edge: 0, length: 7 });
-      b.solid(AUK_WING, SOOT, { edge: 0 });
-      b.cut('11 -27,17 -24,24 -27', 2.4, WHITEWASH);
-      b.dot(-3, -92, 2.3, WHITEWASH);
-      b.dot(-3.2, -92, 1.5);
-      if (b.chance(0.5)) b.cut('-1 -92,4 -90,8 -85', 1.1, WHITEWASH);
-    } else {
-      b.fill(AUK_BACK, SOOT(b.random(0.1, 0.35)));
-      b.fill(AUK_FRONT, DOWN(b.random(0.6, 1)));
-    }
-    b.at(-9, -89, 1, b.random(-0.2, 0.6), () => {
-      b.fill(isRazorbill ? '2 -6!,-12 -6,-19 1!,-12 5,2 5!' : '2 -5!,-12 -3,-26 0!,2 4!', SOOT(0.1));
-      if (isRazorbill) b.cut('-10 -6,-12 0,-10 5', 1.8, WHITEWASH);
-    });
-  });
-}
-
-function egg(b: Brush, x: number, y: number, length: number) {
-  b.at(x, y, length / 30, b.jitter(0.4), () => {
-    const shell = shape('-15 0,-8 -9,4 -7,16 0,4 7,-8 9');
-    b.shadow(move(shell, 3, 3), 0.5);
-    b.solid(shell, b.pick(EGGS));
-    times(4, (i) => b.line(curve(times(4, () => [-9 + i * 5 + b.jitter(3), b.jitter(6)])), 0.7, '#38242c'));
-  });
-}
-
-function nestingKittiwake(b: Brush, x: number, y: number, size: number) {
-  b.at(x, y, size / 50, 0, () => {
-    b.coat('-22 -6,22 -6,18 10,0 18,-18 10', (_, __, tone) => mix(STRAW(0.5 + tone * 0.3), '#6c8c3c', 0.3), {
-      flow: 1.4,
-    });
-    b.solid('-20 -30,-12 -37,-4 -31,0 -22,18 -18,30 -14!,14 -4,-10 -3,-20 -14,-18 -24', (tone) => DOWN(0.3 + tone));
-    b.flat('-6 -18,8 -20,28 -17!,8 -8', '#9cacc8');
-    b.flick(22, -16, -0.2, 17, 5);
-    b.flick(-18, -30, 2.9, 12, 4, '#f4cc38');
-    b.dot(-13, -31, 1.4);
-  });
-}
-
-/** Orange lichen, in drifts of small rosettes. */
-function crust(b: Brush, area: Shape, size: number) {
-  for (const [x, y] of b.scatter(area, size * 0.9)) {
-    const growth = noise(x + 300, y, size * 14, size * 9) - 0.6;
-    if (growth > 0)
-      b.fill(
-        b.blob(x, y, size * min(1.1, 0.3 + growth * 5) * b.random(0.4, 0.8)),
-        b.pick(['#f8a020', '#e87414', '#fcc048']),
-      );
-  }
-}
-
+/** One tower of the cliff, in feet. It widens from `crown` at the top to `foot` at the sea. */
 interface Buttress {
-  /** Its two sides, from the top down. */
-  readonly sides: readonly [string, string];
-  /** How far down each ledge comes, from 0 to 1. */
-  readonly ledges: readonly number[];
-  /** The height of a bird at the top and at the foot. */
-  readonly birds: Point;
-  readonly tone: number;
-  readonly ribs: number;
+  readonly at: Point;
+  readonly crown: number;
+  readonly foot: number;
+  readonly height: number;
+  /** The usual thickness of its beds. */
+  readonly bed: number;
 }
 
-/** Tier under tier of rock, folded into ribs and gullies, with birds on every shelf. */
-function buttress(b: Brush, { sides: [left, right], ledges, birds, tone, ribs }: Buttress) {
-  const birdAt = (v: number) => birds[0] * (birds[1] / birds[0]) ** v;
-  /** Rises to 1 on the sunny side of each rib and falls to 0 in the gully beyond it. */
-  const relief = (u: number) => min(fract(u * ribs) / 0.62, (1 - fract(u * ribs)) / 0.38);
-  const on = (u: number, v: number, out = 0): Point => {
-    const size = birdAt(v);
-    const [x, y] = between(along(left, v), along(right, v), u);
-    const fault = clamp(4 * noise(u * 6, v * 40), -1, 1) * 0.13;
-    return [
-      x + size * (0.4 * noise(v * 23, u * 2) - out * (1 - u) * 0.5),
-      y + size * (relief(u) * 0.5 + fault + out * step(0, 0.1, u)) + relief(u) * 10,
-    ];
-  };
-  const level = (v: number, out: number) => times(60, (_, u) => on(u, v, out));
-  const down = (u: number) => [0, ...ledges].map((v) => on(min(u, 1), v, 0.15));
-  b.fill([...down(0.02), ...level(nth(ledges, -1), 0), ...down(1).reverse()], ROSE_ROCK(0.2));
-  ledges.forEach((v, i) => {
-    const size = birdAt(v);
-    const [brow, back] = [level(ledges[i - 1] ?? 0, 0.26), level(v, 0.1)];
-    const face = [...brow, ...[...back].reverse()];
-    const span = bounds(back).width;
-    const lift = b.jitter(0.08);
-    const fromBrow = fromPath(brow);
-    crag(b, face, ROSE_ROCK, {
-      block: [size * 0.36 + 14, size * 0.7 + 26],
-      shear: 0.1,
-      tone: (x, y) => tone + lift + 0.14 * noise(x, y, 50, 400),
+/** From far to near. */
+const BUTTRESSES: readonly Buttress[] = [
+  { at: [-130, 800], crown: 80, foot: 104, height: 200, bed: 20 },
+  { at: [-310, 620], crown: 4, foot: 24, height: 50, bed: 9 },
+  { at: [-250, 560], crown: 9, foot: 36, height: 96, bed: 12 },
+  { at: [-30, 480], crown: 56, foot: 78, height: 220, bed: 14 },
+  { at: [90, 330], crown: 60, foot: 70, height: 240, bed: 14 },
+  { at: [14, 280], crown: 34, foot: 54, height: 240, bed: 10 },
+  { at: [90, 190], crown: 44, foot: 54, height: 250, bed: 10 },
+  { at: [46, 150], crown: 24, foot: 46, height: 250, bed: 8 },
+  { at: [-146, 112], crown: 3, foot: 10, height: 20, bed: 5 },
+  { at: [-112, 76], crown: 7, foot: 20, height: 66, bed: 7 },
+  { at: [-88, 68], crown: 3, foot: 10, height: 22, bed: 5 },
+  { at: [84, 90], crown: 36, foot: 46, height: 256, bed: 8 },
+  { at: [42, 66], crown: 17, foot: 38, height: 256, bed: 6 },
+  { at: [18, 18], crown: 8.6, foot: 25, height: 259, bed: 3.6 },
+];
+
+const radiusAt = ({ crown, foot, height }: Buttress, z: number) => lerp(crown, foot, max(0, 1 - z / height) ** 0.85);
+
+/** 0 where a buttress other than `own` hides the sun, and 1 in the open. */
+function sunAt([x, y, z]: Spot, own?: Buttress): number {
+  let open = 1;
+  for (const buttress of BUTTRESSES) {
+    const [east, north] = [buttress.at[0] - x, buttress.at[1] - y];
+    const run = east * cos(SUN_BEARING) + north * sin(SUN_BEARING);
+    const level = z + run * SUN_SLOPE;
+    if (buttress === own || run < 0 || level > buttress.height + 8) continue;
+    const aside = abs(north * cos(SUN_BEARING) - east * sin(SUN_BEARING));
+    open *= step(-1.5, 1.5, hypot(aside, max(0, level - buttress.height) * 1.4) - radiusAt(buttress, level));
+  }
+  return open;
+}
+
+const feetOffshore: Field = (east, north) =>
+  BUTTRESSES.reduce((least, { at, foot }) => min(least, hypot(east - at[0], north - at[1]) - foot), 999);
+
+function seaColour(x: number, y: number): Colour {
+  const [east, north] = VIEW.ground(x, y);
+  const offshore = feetOffshore(east, north) + 5 * noise(east, north, 26);
+  const [u, v] = [east + 3 * noise(east, north, 11), north + 3 * noise(north, east, 11)];
+  const swellCrest = sin((north * 0.9 - u * 0.6) / 2.7 + 1.8 * noise(east, north, 70));
+  const tone =
+    0.2 +
+    0.66 * exp(-max(0, offshore) / 48) +
+    0.12 * noise(east, north, 80) +
+    0.085 * swellCrest +
+    0.06 * noise(u, v, 3);
+  const kelpBed = step(0.15, 0.5, noise(u, v, 30) + 0.4 * noise(u, v, 7)) * step(60, 24, offshore);
+  const water = mix(WATER(tone - 0.24 * (1 - sunAt([u, v, 0]))), '#283c74', kelpBed * 0.5);
+  const churn = step(34, 0, offshore + 12 * noise(east, north, 40));
+  const lace = min(abs(noise(u, v, 13)), abs(noise(v, u, 6)) * 1.4);
+  const froth = max(
+    step(0, 0.07, churn * churn * 0.42 - lace - 0.01),
+    step(4, 0, offshore),
+    step(1.3, 1.5, swellCrest + 0.55 * noise(u, v, 24) + 0.3 * noise(u, v, 2)),
+  );
+  return mix(mix(water, '#f8fcec', froth), '#b8e8e8', 0.6 * step(260, 1200, north));
+}
+
+function scribbledEgg(b: Brush, x: number, y: number, length: number, angle: number, colour: Colour) {
+  b.at(x, y, length / 60, angle, () => {
+    const shell = shape('-30 0,-22 -16,-4 -18,20 -8,30 0,20 8,-4 18,-22 16');
+    b.shadow(move(shell, 5, 5), 0.55);
+    b.solid(shell, colour);
+    b.clip(shell, () =>
+      times(length / 6, () => {
+        const [u, v] = [b.random(-26, 12), b.jitter(15)];
+        b.cut(curve(times(5, (): Point => [u + b.jitter(8), v + b.jitter(6)])), 1.6, '#30203c');
+      }),
+    );
+  });
+}
+
+/** It faces right, or left with a negative height. `sun` is its light, 0..1. */
+function guillemot(b: Brush, [x, y]: Point, height: number, sun: number) {
+  const [dark, white] = [mix('#201838', '#50302c', sun), WHITEWASH(0.5 + sun * 0.5)];
+  const showsBack = b.chance(0.35);
+  const isNear = abs(height) > 22;
+  b.at(x, y, height / 100, (x - 392) / 1700 + b.jitter(0.14), () => {
+    const body = shape('-34 2!,-26 -26,-14 -54,-3 -70,-1 -84,13 -84,16 -66,24 -46,20 -18,6 -2');
+    const breast = shape(
+      showsBack ? '15 -66!,24 -46,20 -18,8 -3!,13 -34' : '5 -66,15 -67!,24 -46,20 -18,6 -2,-18 -1!,-4 -24,3 -46',
+    );
+    if (isNear) {
+      b.shadow(oval(4, 2, 32, 8), 0.5);
+      for (const foot of [-6, 6]) b.fill(move(poly('0 -6,16 2,12 6,-3 3'), foot, 0), '#30243c');
+      b.solid(body, dark);
+      b.solid(breast, white, { edge: 0, vary: 0.06 });
+      b.cut('-25 -20,-17 -17,-8 -21', 3, white);
+      b.cut('-6 -58,-16 -40,-21 -26', 3, b.lit(dark, 0.35));
+    } else {
+      b.fill(body, dark);
+      b.fill(breast, white);
+    }
+    b.at(6, -84, b.chance(0.25) ? -1 : 1, b.random(-0.7, 0.2), () => {
+      b.fill('-9 6,-8 -7,4 -11,16 -6,38 -1!,16 4,6 10', dark);
+      if (!isNear) return;
+      b.cut('-6 -6,3 -9,13 -6', 2.6, b.lit(dark, 0.4));
+      b.cut('7 -3,0 -2,-6 3', 1.6, white);
+      b.dot(7, -3, 3.1, white);
+      b.dot(7, -3, 2);
     });
-    b.shade(face, (x, y) => step(size * 0.3, size * 1.5, fromBrow(x, y)) * 0.5);
-    times(span / 7, () =>
-      b.flick(
-        ...along(brow, b.random()),
-        1.62,
-        size * b.random(0.12, 0.7),
-        b.random(0.8, 1.4 + size / 30),
-        WHITEWASH,
-        0,
-        0.85,
+    if (isNear && !showsBack && b.chance(0.6))
+      scribbledEgg(b, 15, -1, 26, 0.2, b.pick(['#48c8b0', '#78c0e8', '#f8e8b8']));
+  });
+}
+
+/** One joint-bounded face of a bed, with the birds' whitewash running down it. */
+function rockFace(b: Brush, face: Surface, tones: Ramp, tone: number, isRoost: boolean) {
+  const size = distance(face(0, 0), face(1, 1));
+  const outline = rough(patch(face), min(2.4, size / 34), 14);
+  const [top, bottom] = [face(0.5, 0), face(0.5, 1)];
+  const fall: Field = (x, y) =>
+    ((x - top[0]) * (bottom[0] - top[0]) + (y - top[1]) * (bottom[1] - top[1])) / (distance(top, bottom) ** 2 + 1);
+  const colour: ColourField = (x, y) => tones(tone + 0.05 - 0.13 * clamp(fall(x, y)) + 0.05 * noise(x, y, 18));
+  if (size < 14) return b.fill(outline, tones(tone));
+  b.paint(outline, colour, { flow: heading([face(0, 0), face(1, 0)], 0.5), edge: 0, vary: 0.16 });
+  if (b.chance(0.5)) b.cut([face(0, 0.97), face(1, 0.97)], min(6, size / 12), tones(tone - 0.3), 0.8);
+  const spall = [
+    face(b.random(0.5), 0),
+    face(b.random(0.5, 1), b.random(0.3)),
+    face(b.random(0.4, 1), 1),
+    face(b.random(0.4), b.random(0.5, 1)),
+  ];
+  b.fill(rough(poly(spall), size / 40, 9), tones(tone + b.jitter(0.17)), 0.6);
+  b.cut([face(0, 0), face(0, 1)], min(3, size / 24), tones(tone - 0.36));
+  times(size / 22, () => {
+    const level = b.random(0.2, 0.9);
+    b.cut([face(b.random(0.3), level), face(b.random(0.6, 1), level)], 1.3, tones(tone + b.pick([-0.24, 0.2])));
+  });
+  if (isRoost)
+    times(b.random(5), () => {
+      const across = b.random();
+      b.fill(
+        ribbon([face(across, 0), face(across, b.random(0.3, 0.95))], (t) => ((1 - t) * size) / 16),
+        WHITEWASH(tone + 0.15),
+        0.75,
+      );
+    });
+  if (size > 70 && noise(...top, 110) > 0.15)
+    times(7, () =>
+      lichen(
+        b,
+        ...face(b.random(0.2, 0.8), b.random(0.1, 0.6)),
+        b.random(size / 40, size / 15),
+        b.pick(['#f8a020', '#f8c838']),
       ),
     );
-    if (size > 22) crust(b, face, 1.5 + size / 26);
-    if (v < 1)
-      b.paint(
-        [...level(v, 0), ...level(v, 0.28).reverse()],
-        (x, y) => mix(ROSE_ROCK(0.72), WHITEWASH, clamp(0.3 + noise(x, y, 30, 9))),
-        { edge: 0 },
-      );
-    else surf(b, back, 6);
-  });
-  times(ribs + 0.38, (rib) => {
-    const gully = down((rib + 1) / ribs);
-    b.shade([...down((rib + 0.62) / ribs), ...[...gully].reverse()], 0.62, { flow: 1.3 });
-    b.cut(gully, birdAt(0.5) * 0.3, ROSE_ROCK(0), 0.8);
-  });
-  for (const v of ledges.filter((ledge) => ledge < 1)) {
-    const size = birdAt(v);
-    const stride = size / bounds(level(v, 0)).width;
-    for (let u = stride * 0.3; u < 1; u += stride * b.random(0.3, 0.5)) {
-      const [x, y] = on(u, v, b.random(0.1, 0.22));
-      const crowd = noise(x, y, size * 3.4, 20) + relief(u) * 0.5 + 0.34;
-      if (crowd < 0.1) continue;
-      if (crowd > 0.22) auk(b, x, y, size * b.random(0.85, 1.08), b.chance(0.65) ? 1 : -1);
-      else nestingKittiwake(b, x, y, size * 0.62);
-      if (size > 44 && b.chance(0.7)) egg(b, x - size * 0.06, y, size * 0.27);
+}
+
+/** The jutting lip on which birds stand, and its shadow. `foot` is the sheet units to a foot there. */
+function sill(b: Brush, edge: Shape, foot: number, sun: number) {
+  const slab = (from: number, to: number) =>
+    rough(
+      poly([...move(edge, -foot * from * 0.6, foot * from), ...move(edge, -foot * to * 0.6, foot * to).reverse()]),
+      foot * 0.07,
+      foot * 0.5,
+    );
+  b.shadow(slab(0.3, 1), 0.7);
+  b.paint(slab(0.15, 0.52), ROSE_ROCK(0.36 + sun * 0.2), { edge: 0 });
+  b.paint(slab(-0.25, 0.26), (x, y) => WHITEWASH(0.35 + sun * 0.4 + 0.2 * noise(x, y, 8)), { edge: 0 });
+}
+
+/** Beds are laid from the sea upwards, since from above each hides the one below. */
+function buttress(b: Brush, tower: Buttress) {
+  const { at, height, bed } = tower;
+  const sides = height < 100 ? 13 : bed < 4 ? 26 : 34;
+  const joints = times(sides, (i) => ({
+    bearing: ((i + b.jitter(0.3)) / sides) * TAU,
+    proud: b.jitter(height < 100 ? 0.3 : bed < 4 ? 0.1 : 0.19),
+  }));
+  const veiled = (spot: Spot, draw: () => void) =>
+    b.haze(HAZE, 0.78 * (1 - exp(-max(0, magnitude(minus(spot, EYE)) - 70) / 560)), draw);
+  const isInPicture = (spot: Spot) => VIEW.ahead(spot) && inside(rect(-120, -160, 1060, 1200), ...VIEW.point(...spot));
+  let waiting: (() => void)[] = [];
+  for (let z = 0; z < height;) {
+    const low = z;
+    const high = min(height, z + max(bed, (height - z) / 22) * b.random(0.55, 1.5));
+    const isRoost = low > 26 && b.chance(0.8);
+    const tones = noise(low, 5, 22) > 0.2 ? OCHRE_ROCK : ROSE_ROCK;
+    const lift = b.jitter(0.06) - 0.3 * step(24, 0, low);
+    const rim = joints.map(({ bearing, proud }, i) =>
+      polar(
+        ...at,
+        bearing + b.jitter(0.05),
+        radiusAt(tower, high) *
+          (1 + proud + 0.09 * noise(i * 9 + at[0], low, 22, 36) + b.jitter(height < 100 ? 0.16 : 0.03)) +
+          (isRoost ? bed * 0.14 : 0),
+      ),
+    );
+    const birds: (() => void)[] = [];
+    const edges = rim
+      .map((from, i) => ({ from, to: nth(rim, i + 1) }))
+      .sort((p, q) => hypot(...q.from) - hypot(...p.from));
+    const ledges = edges.map(({ from, to }) => {
+      const middle: Spot = [...between(from, to, 0.5), high];
+      const outwards = heading([from, to], 0.5) - PI / 2;
+      const sunward = cos(atan2(middle[1] - at[1], middle[0] - at[0]) - SUN_BEARING);
+      const sun = sunAt(middle, tower) * step(-0.1, 0.45, sunward);
+      const shows = isInPicture(middle) && VIEW.sees(middle, [cos(outwards), sin(outwards), 0]);
+      const isCrowded = isRoost && noise(middle[0] + middle[1], low, bed * 3, 6) > -0.55;
+      if (shows)
+        veiled(middle, () =>
+          rockFace(
+            b,
+            (u, v) => VIEW.point(...between(from, to, u), lerp(high, low, v)),
+            tones,
+            (height < 100 ? 0.52 : 0.29) +
+              lift +
+              b.jitter(0.03) +
+              0.1 * cos(outwards - SUN_BEARING) +
+              0.4 * sun * step(-0.1, 0.9, cos(outwards - SUN_BEARING)),
+            isCrowded,
+          ),
+        );
+      const places = Math.ceil(distance(from, to) / max(1.05, bed / 5));
+      if (shows && isCrowded)
+        times(places, (place) => {
+          const spot: Spot = [
+            ...between(between(from, to, (place + b.random(0.3, 0.7)) / places), at, b.random(0.01, 0.04)),
+            high,
+          ];
+          const stature = VIEW.scaleAt(spot) * b.random(1.5, 1.9) * max(1, sqrt(bed / 3.6)) * b.pick([-1, -1, 1]);
+          birds.push(() => veiled(spot, () => guillemot(b, VIEW.point(...spot), stature, sun)));
+        });
+      return { from, to, middle, sun, isCrowded, shows };
+    });
+    for (const { from, to, middle, sun, isCrowded, shows } of ledges) {
+      if (!isInPicture(middle)) continue;
+      const ledge = VIEW.outline([
+        [...from, high],
+        [...to, high],
+        [...at, high],
+      ]);
+      const colour: ColourField = (x, y) =>
+        high === height && height > 40
+          ? TURF(0.6 + 0.2 * noise(x, y, 40) + 0.2 * noise(x, y, 2, 4))
+          : mix(tones(0.42 + sun * 0.5 + lift), WHITEWASH(0.3 + sun * 0.6), isCrowded ? 0.5 + noise(x, y, 12) : 0);
+      veiled(middle, () => {
+        b.wash(poly(ledge), colour);
+        b.line(
+          VIEW.path([
+            [...from, high],
+            [...to, high],
+          ]),
+          min(1.3, VIEW.scaleAt(middle) / 7),
+          tones(0.12),
+          0.8,
+        );
+        if (isCrowded && shows && bed < 7)
+          b.seeded(high, () =>
+            sill(
+              b,
+              VIEW.path([
+                [...from, high],
+                [...to, high],
+              ]),
+              VIEW.scaleAt(middle),
+              sun,
+            ),
+          );
+      });
     }
+    // Birds stand in front of the bed above their own.
+    for (const draw of waiting) draw();
+    waiting = birds;
+    z = high;
   }
 }
 
-/** Levels from 0 to 1 that crowd together as they fall away. */
-const fallingAway = (count: number) =>
-  times(count, (i) => (1 - 0.4 ** ((i + 1 + 0.2 * sin((count - 1 - i) * 2.2)) / count)) / 0.6);
-
-function teaspoon(b: Brush, x: number, y: number, angle: number) {
-  b.at(x, y, 0.82, angle, () => {
-    const bowl = shape('0 -19,10 -10,12 4,6 16,0 19,-6 16,-12 4,-10 -10');
-    const handle = shape('-2.5 16!,-2.5 50,-7 72,0 82,7 72,2.5 50,2.5 16!');
-    for (const part of [handle, bowl]) {
-      b.shadow(move(part, 2, 3), 0.6);
-      b.flat(part, SILVER(0.8), 1.5);
-    }
-    b.cut('1 22,1 54,2 76', 2.4, SILVER(0.35));
-    b.solid(grow(bowl, 0.8), SILVER, { from: 0.6 - angle, edge: 0 });
-  });
-}
-
-/** Kelp stalks and ribs woven round part of the nest. */
-function weave(b: Brush, count: number, from: number, to: number, drop: number) {
-  times(count, (_, t) => {
-    const angle = b.random(from, to);
-    const stick = times(4, (i): Point => {
-      const reach = b.random(0.9, 1.1) + (i === 3 && b.chance(0.25) ? 0.2 : 0);
-      const narrowing = 1 - (1 - t) * drop * 0.003;
-      return [
-        566 + cos(angle + (i - 1.5) * 0.2) * 140 * reach * narrowing,
-        488 + sin(angle + (i - 1.5) * 0.2) * 90 * reach + (1 - t) * drop,
-      ];
-    });
-    metalRod(
-      b,
-      curve(stick),
-      b.random(2.5, 6),
-      b.chance(0.08) ? DOWN : b.chance(0.25) ? ramp('#141c1c #4c5420 #a4a848') : STRAW,
-    );
-  });
-}
-
-/** A kittiwake seen from above, heading up the sheet before it is turned. */
-function soaringKittiwake(b: Brush, x: number, y: number, span: number, angle: number) {
-  b.at(x, y, span / 200, angle, () => {
+/** Seen from above, flying towards `angle`. */
+function kittiwake(b: Brush, x: number, y: number, span: number, angle: number) {
+  b.at(x, y, span / 200, angle + PI / 2, () => {
+    const isNear = span > 50;
     for (const side of [-1, 1])
-      b.at(0, 0, side, side * b.jitter(0.12), () => {
-        const wing = shape('5 -12!,26 -22,46 -26,74 -12,102 14!,70 4,44 1,24 7,5 10!');
-        b.paint(wing, (u, v) => mix('#8498bc', '#e8ecf0', clamp(u / 110 + (v + 14) / 70)), { flow: 0.5 });
+      b.at(0, 0, [side * b.random(0.8, 1), 1], side * b.jitter(0.16), () => {
+        const wing = shape('4 -12!,24 -20,44 -25!,74 -13,104 12!,72 5,46 2,24 9,4 12!');
+        if (isNear)
+          b.paint(wing, (u, v) => mix('#8498c4', '#e4ecf4', 0.4 - v / 36 + 0.3 * step(40, 48, u)), {
+            flow: (u) => lerp(1.4, 0.5, u / 80),
+            vary: 0.07,
+          });
+        else b.fill(wing, '#e4ecf8');
         b.clip(wing, () => {
-          b.line('5 10,24 7,44 1,70 4', 6, WHITEWASH);
-          times(13, (_, t) => b.flick(...along('10 -2,44 -14,66 -12', t), 1.5 - t * 0.95, 16 + t * 12, 0.9, '#54608c'));
-          b.cut('8 -4,30 -12,48 -17', 1.2, WHITEWASH);
-          b.fill(poly('84 -14,110 16,76 10'), b.ink);
+          b.line('4 12,24 9,46 2,72 5', 6, '#fffcf0');
+          if (isNear)
+            times(13, (_, t) =>
+              b.flick(lerp(10, 62, t), -3 - 9 * sin(t * 2.2), lerp(1.5, 0.5, t), lerp(14, 30, t), 1, '#586898'),
+            );
+          b.fill(poly('86 -14,110 0,108 18,78 10'), '#18142c');
         });
       });
-    b.flick(0, -34, -PI / 2, 16, 4.4, '#f4cc38');
-    b.solid('0 -39,7 -31,8 -18,10 0,7 22,14 44!,0 46,-14 44!,-7 22,-10 0,-8 -18,-7 -31', (tone) => DOWN(0.35 + tone));
-    b.fill('-9 -12,0 -9,9 -12,9 8,0 13,-9 8', '#98a8c8');
-    for (const side of [-4.6, 4.6]) b.dot(side, -31, 1.2);
+    const body = shape('0 -38,7 -31,8 -18,10 0,6 22,13 44!,0 47,-13 44!,-6 22,-10 0,-8 -18,-7 -31');
+    b.fill(poly('-3 -36,0 -49,3 -36'), '#f8d038');
+    if (!isNear) return b.fill(body, '#fffcf0');
+    b.solid(body, (tone) => WHITEWASH(0.45 + tone * 0.7), { vary: 0.04 });
+    b.fill(oval(0, -1, 9, 12), '#a8b8d8');
+    for (const side of [-5, 5]) b.dot(side, -31, 1.2);
   });
 }
 
-function baskingSeal(b: Brush, x: number, y: number) {
-  b.at(x, y, 0.9, 0, () => {
-    b.solid('31 -14,25 -21,16 -19,8 -11,-10 -9,-22 -6,-32 -14!,-29 -5!,-35 -2!,-20 3,0 7,16 3,23 -9', '#b8bccc');
-    b.flick(10, 0, 2.3, 14, 6, '#444c68');
-    for (const spot of points('23 -16,30 -14,4 -5,-4 -1,-12 -4')) b.dot(...spot, 1.3);
+function teaspoon(b: Brush, x: number, y: number, angle: number, tones = SILVER) {
+  b.at(x, y, 0.92, angle, () => {
+    const handle = shape('12 -2!,44 -2,62 -6,74 -6,79 0,74 6,62 6,44 2,12 2!');
+    const bowl = shape('-18 0,-10 -9,4 -11,15 0,4 11,-10 9');
+    for (const part of [handle, bowl]) b.shadow(move(part, ...polar(0, 0, 0.6 - angle, 5)), 0.7);
+    metalPlate(b, handle, tones);
+    b.flat(bowl, tones(0.95));
+    b.solid(grow(bowl, 0.82), tones, { from: -angle, edge: 0, vary: 0.04 });
+    b.cut('-10 -2,-2 -5,7 -4', 3, '#58a8e0', 0.7);
+    b.cut('-9 4,0 7,9 4', 2.4, tones(1));
+  });
+}
+
+/** A point on the nest: `reach` is 1 at its rim. */
+const onNest = (bearing: number, reach: number, drop = 0): Point => [
+  NEST[0] + cos(bearing) * 168 * reach,
+  NEST[1] + sin(bearing) * 112 * reach + drop,
+];
+
+function kelpStalks(b: Brush, count: number, [inner, outer]: Point, drop: number, tone: number) {
+  times(count, () => {
+    const bearing = b.random(TAU);
+    const reach = b.random(inner, outer);
+    const stalk = curve(
+      times(4, (i, t) => onNest(bearing + (t - 0.5) * 0.7, reach + b.jitter(i % 3 ? 0.04 : 0.15), drop)),
+    );
+    const light = tone - 0.18 * cos(bearing) + b.jitter(0.2);
+    const width = b.random(2.5, 7);
+    b.line(move(stalk, 1.5, 2), width + 2, STICKS(0), 0.85);
+    b.line(stalk, width, b.chance(0.15) ? TURF(light * 0.8) : STICKS(light));
+    b.cut(move(stalk, -width / 5, -width / 5), width * 0.4, STICKS(light + 0.32));
   });
 }
 
 export default scene(
-  { colour: '#fff0c4', shade: '#50308c', ink: '#18122c', from: -2.7 },
+  { colour: '#ffecb8', shade: '#403484', ink: '#1c1430', from: -2.9 },
   {
     sea(b) {
-      const shoals = [near(250, 470, 190, 210), near(330, 900, 200, 110)];
-      const tone: Field = (x, y) =>
-        0.26 + 0.48 * max(...shoals.map((shoal) => shoal(x, y))) + 0.1 * noise(x, y, 70, 50);
-      const deep = near(-20, 640, 170, 190);
-      const swellLine: Field = (x, y) => hypot(x + 320, (y - 1150) * 1.15) + 16 * noise(x, y, 90);
-      const crest: Field = (x, y) => fract(swellLine(x, y) / 44);
-      b.paint(SHEET, (x, y) => mix(GREEN_SEA(tone(x, y) + (crest(x, y) - 0.5) * 0.2), '#143c84', deep(x, y) * 0.6), {
-        flow: contours(swellLine),
-        edge: 0,
+      const area = rect(-8, -8, 560, 976);
+      b.fill(SHEET, ROSE_ROCK(0.16));
+      b.wash(area, seaColour, 0.5);
+      const washed = b.snapshot();
+      b.carve(area, {
+        flow: -0.35,
+        gap: 2.6,
+        length: 9,
+        width: 0.55,
+        colour: (x, y) => b.lit(washed(x, y), b.jitter(0.17)),
       });
-      b.carve(SHEET, {
-        flow: contours(swellLine),
-        gap: 4,
-        length: 26,
-        width: (x, y) => (crest(x, y) - 0.6) * 1.4 + 0.3 * noise(x, y, 40),
-        colour: (x, y) => GREEN_SEA(tone(x, y) + 0.36),
-      });
-      for (const [x, y] of b.scatter(oval(150, 420, 70, 40), 13, 10))
-        b.flick(x, y, 0.5 + (x - 150) / 90, 13, 3.4, GREEN_SEA(0.15), 0.2, 0.6);
-      for (const [x, y] of b.scatter(oval(70, 400, 110, 120), 44)) glint(b, x, y, b.random(3, 8));
-      foam(b, rect(-8, 100, 520, 330), '-8 150,90 170,200 200,260 262,350 296,490 320', { reach: 44, tilt: 0.8 });
-      foam(b, rect(280, 700, 496, 268), '480 740,466 850,530 900,776 940', { reach: 46, tilt: 0.8 });
-      foam(b, rect(-8, 740, 290, 228), arc(92, 884, 62, 34, 0, TAU), { reach: 48, tilt: 0.8 });
-    },
-    farCliffs(b) {
-      b.haze('#a8a8e0', 0.26, () =>
-        buttress(b, {
-          sides: ['-50 -60,-20 130', '330 -50,290 200'],
-          ledges: fallingAway(7),
-          birds: [19, 9],
-          tone: 0.74,
-          ribs: 3.2,
-        }),
-      );
-      const cave = rough('150 192!,156 140,180 108,204 136,214 204!', 4, 12);
-      b.paint(cave, (_, y) => mix('#241c4c', GREEN_SEA(0.5), step(150, 205, y)), { edge: 0 });
-      b.haze('#a898d8', 0.16, () =>
-        buttress(b, {
-          sides: ['214 -70,236 90,232 170,268 250', '560 -60,520 310'],
-          ledges: fallingAway(7),
-          birds: [33, 13],
-          tone: 0.74,
-          ribs: 2.6,
-        }),
-      );
-      b.wash(rect(320, -8, 200, 400), (x, y) => fade('#302468', step(330, 440, x) * step(340, 270, y) * 0.7));
-    },
-    skerry(b) {
-      for (const reef of [
-        '-8 870,-8 812,14 790,22 764,52 758,66 786,84 800,92 850,60 884',
-        '70 880,84 836,118 822,140 840,156 884,120 900',
-        '10 916,24 880,70 868,124 880,142 912,90 934',
-        '160 920,168 900,186 904,190 922',
-      ]) {
-        const rock = rough(poly(reef), 3, 12);
-        const { x, y, width, height } = bounds(rock);
-        crag(b, rock, ROSE_ROCK, { block: [20, 26], shear: 0.4, tone: (_, v) => 0.85 - ((v - y) / height) * 0.6 });
-        surf(b, arc(x + width / 2, y + height - 14, width / 2, 14, 0.2, PI - 0.2), 3.5);
-      }
-      for (const [x, y] of points('26 768,34 766,42 768,50 765,70 796,78 802,104 832,112 830,120 832'))
-        auk(b, x, y, 14, b.pick([-1, 1]));
-      baskingSeal(b, 74, 890);
-    },
-    farBelow(b) {
-      ripples(b, 74, 330, 46, { tilt: 0.5 });
-      boat(b, 74, 332, 64, { colour: '#d84030', tilt: 0.55, turn: 0.3, sail: '#d87838' });
-      for (const [x, y] of points('256 872,330 916,244 934')) {
-        ripples(b, x, y, 34, { tilt: 0.5 });
-        b.at(x, y, 1, b.jitter(0.3), () => {
-          b.solid('-11 1!,-10 -12,0 -21,10 -12,11 1!,0 5', '#707890');
-          b.fill(oval(0, -6, 5.5, 4), DOWN(0.6));
-          for (const feature of points('-4.5 -12,4.5 -12,0 -7.5')) b.dot(...feature, 1.8);
-        });
-      }
-    },
-    nearCliff(b) {
-      buttress(b, {
-        sides: ['420 560,446 720,440 790,490 870', '830 590,800 930'],
-        ledges: fallingAway(5),
-        birds: [66, 18],
-        tone: 0.8,
-        ribs: 2.5,
-      });
-      b.shade('430 570!,776 570!,776 740!,600 720,440 690!', (_, y) => step(720, 620, y) * 0.55);
-      const recess = rough(poly('462 200,776 200,776 560,420 540,462 420,490 320'), 7, 30);
-      crag(b, recess, ROSE_ROCK, { block: [54, 44], tone: (_, y) => 0.56 + (y - 260) / 420 });
-      b.shade(recess, (x, y) => step(330, 280, y - (x - 480) * 0.06));
-    },
-    overhang(b) {
-      const brow = rough(poly('440 190,776 190,776 290,660 276,560 284,480 266,440 240'), 5, 24);
-      crag(b, brow, ROSE_ROCK, { block: [60, 80], tone: (x) => 0.84 - (x - 410) / 1200 });
-      times(60, () =>
-        b.flick(b.random(430, 776), b.random(200, 226), 1.6, b.random(20, 56), b.random(1.5, 5), WHITEWASH, 0, 0.85),
-      );
-      crust(b, brow, 5);
-      buttress(b, {
-        sides: ['476 -110,436 178', '830 -110,830 180'],
-        ledges: [0.56, 0.99],
-        birds: [88, 84],
-        tone: 0.82,
-        ribs: 1.6,
+      const dazzle = near(0, 150, 150, 260);
+      b.carve(area, {
+        flow: -0.15,
+        gap: 3.4,
+        length: 6,
+        colour: '#fff8d8',
+        width: (x, y) => dazzle(x, y) * (0.55 + 0.8 * noise(x, y, 30, 7)) - 0.24,
       });
     },
-    ravensLedge(b) {
-      crag(b, rough(poly('376 530,776 540,776 650,640 660,500 640,392 590'), 5, 24), ROSE_ROCK, {
-        block: [54, 70],
-        tone: (x) => 0.7 - (x - 380) / 1500,
+    lobsterBoat(b) {
+      for (const side of [-1, 1]) b.flick(252, 722, 2.8 + side * 0.16, 60, 2.4, '#e8fcec');
+      boat(b, 262, 718, 30, { colour: '#f8f0dc', inside: '#d88040', sail: '#fff4dc', tilt: 0.8, turn: 0.4 });
+    },
+    cliffs: (b) => BUTTRESSES.forEach((tower, i) => b.seeded(`buttress ${i}`, () => buttress(b, tower))),
+    shadeUnderTheLedge(b) {
+      const gulf = near(600, 640, 190, 190);
+      b.relight((x, y) => 1 - 0.95 * gulf(x, y), { dark: '#584ca8' });
+    },
+    wheelingBirds(b) {
+      times(64, (_, t) => {
+        const bearing = t * 15 + b.jitter(0.3);
+        const [x, y] = [290 + cos(bearing) * (40 + t * 210), 640 + sin(bearing) * (50 + t * 290)];
+        kittiwake(b, x + b.jitter(24), y + b.jitter(24), 9 + t * t * 26, bearing + PI / 2);
       });
-      const shelf = rough('374 534,420 470,500 420,640 404,790 410!,790 606!,650 622,510 606,420 574', 5, 22);
-      b.paint(shelf, (x, y) => ROSE_ROCK(0.88 + 0.14 * noise(x, y, 40, 14)), { flow: 0.15 });
-      crust(b, shelf, 5);
-      b.shade(oval(596, 530, 156, 88), 0.8);
-    },
-    ravens(b) {
-      bailiff(b, { at: [730, 448], size: 620, pose: 'stand', facing: -25, look: -40, above: 16 });
-      bailiff(b, { at: [590, 420], size: 640, pose: 'stand', facing: -62, look: -20, above: 16 });
-      leaf(b, 606, 361, 0.46, 58, '#fffcf0', { width: 0.2, bend: 0 });
-    },
-    nest(b) {
-      b.fill(oval(566, 500, 142, 102), STRAW(0.08));
-      weave(b, 150, 0, TAU, 0);
-      for (const [x, y] of b.scatter(oval(566, 488, 124, 76), 7)) {
-        const wool = b.lit(
-          noise(x, y, 30) > 0.15 ? '#b88458' : '#f4e4c4',
-          b.jitter(0.15) - 1.1 * near(560, 486, 84, 50)(x, y),
-        );
-        b.fill(b.blob(x, y, 8), b.lit(wool, -0.25));
-        b.cut(arc(x, y, 5, 4, b.random(2, 3), 6.4), 3, wool);
-      }
-      weave(b, 150, 0.1, PI - 0.1, 34);
-      times(46, (_, t) =>
-        b.flick(
-          566 + cos(t * TAU) * 138,
-          496 + sin(t * TAU) * 98,
-          t * TAU + b.pick([-1, 1]),
-          b.random(26, 54),
-          3,
-          STRAW(b.random(0.1, 0.9)),
-          b.jitter(0.4),
-        ),
-      );
-    },
-    hoard(b) {
-      for (const [x, y, angle] of [
-        [500, 430, -1.2],
-        [584, 420, 1.0],
-        [540, 412, -0.5],
-        [632, 430, 1.3],
-        [660, 414, 0.5],
-        [676, 468, 1.9],
-        [462, 474, -2.0],
-        [474, 512, -1.2],
-        [644, 488, 2.7],
-        [488, 452, -0.1],
-        [528, 546, 2.0],
+      for (const [x, y, span, angle] of [
+        [100, 34, 74, 1.2],
+        [116, 420, 44, 0.4],
+        [60, 560, 96, -0.9],
+        [420, 250, 70, 2.7],
+        [70, 300, 56, -0.4],
+        [452, 560, 84, 3.6],
+        [130, 886, 190, -0.95],
       ] as const)
-        teaspoon(b, x, y, angle);
-      b.at(672, 520, 1, 0.6, () => {
-        turnedMetal(b, '7 0,7 40,7 84', SOOT);
-        for (const y of [-82, -6]) metalPlate(b, rect(-8, y, 16, 7), SILVER);
-        for (const y of [-60, -44, -28]) b.flat(oval(0, y, 3), SILVER(0.8));
-      });
-      b.at(566, 566, 1, 0.3, () => {
-        turnedMetal(b, '13 0,12 4,10 20,6 26,1 27');
-        for (const dimple of b.scatter(rect(-8, -22, 16, 16), 4)) b.dot(...dimple, 0.9, METALS.brass(0.15));
-      });
-      for (const spark of points('534 402,666 404,452 470')) glint(b, ...spark, 15);
+        kittiwake(b, x, y, span, angle);
     },
-    teeth(b) {
-      b.at(556, 484, 1, -0.12, () => {
-        const gum = shape('-48 -20,-34 -32,0 -26,34 -32,48 -20,46 2,28 17,0 22,-28 17,-46 2');
-        b.shadow(move(grow(gum, 1.08), 4, 18), 0.8);
-        b.solid(gum, ramp('#a02848 #ec6880 #ffb8b0'), { edge: 1.5 });
-        b.solid('-32 -22,0 -19,32 -22,26 -4,0 4,-26 -4', ramp('#a02848 #d85070 #f89ca0'), { from: 0.6, edge: 0 });
-        for (const place of [4.5, 3.5, 2.5, 1.5, 0.5])
-          for (const side of [-1, 1])
-            b.at(
-              side * sin(place * 0.29) * 46,
-              cos(place * 0.29) * 27 - 12,
-              [1.05 - place * 0.09, 1.1 - place * 0.06],
-              0,
-              () => {
-                b.flat('-6.5 4,0 -3,6.5 4,6 18!,-6 18!', '#fffcec', 1.1);
-                b.cut('4 3,4 17', 2.2, '#d8c8b8');
-              },
-            );
-      });
-      b.at(596, 474, 1, 0, () => {
-        b.line('0 0,16 14,12 44', 1.8, WHITEWASH);
-        b.at(10, 50, 1, 0.2, () => {
-          const card = poly('-8 -8,4 -20,80 -20,80 24,4 24,-8 10');
-          b.shadow(move(card, 3, 4), 0.6);
-          b.paint(card, '#f4d494', { vary: 0.06 });
-          b.flat(oval(1, 0, 4), '#b85830');
-          write(b, 'Spare.', 43, -1, 20, { align: 'centre' });
-          write(b, 'Not for toffee.', 42, 16, 12, { align: 'centre', fit: 70 });
-        });
-      });
-      b.detail('teeth', rect(500, 444, 194, 124));
-    },
-    thrift(b) {
-      for (const [x, y] of points('752 570,440 596,740 630')) wildFlower(b, 'thrift', x, y, 56, { wind: -0.3 });
-    },
-    kittiwakes(b) {
-      soaringKittiwake(b, 90, 560, 176, 0.7);
-      soaringKittiwake(b, 280, 752, 150, -0.7);
-      soaringKittiwake(b, 84, 214, 120, 2.3);
-      soaringKittiwake(b, 160, 290, 66, 2.4);
-      soaringKittiwake(b, 40, 450, 54, 1.2);
-      soaringKittiwake(b, 190, 690, 50, -1.4);
-      soaringKittiwake(b, 36, 664, 60, 0.2);
-      soaringKittiwake(b, 372, 820, 56, -2);
-    },
-    ida(b) {
-      const hemp = '#e8c078';
-      b.at(262, 540, 1, -0.1, () =>
-        figure(b, CAST.ida, {
-          at: [0, 0],
-          on: 'seat',
-          size: 440,
-          pose: 'sit',
-          facing: 38,
-          above: 10,
-          wind: -0.7,
-          shadow: false,
-          expression: 'surprised',
-          adjust: { lean: 12, sway: 8 },
-          head: { nod: -10, turn: 6 },
-          rightHand: [-4, -208],
-          leftHand: { to: [176, -86], grip: 'open' },
-          leftFoot: [138, 92],
-          rightFoot: [50, 170],
-          between: ({ chest }) => {
-            const [x, y] = [chest[0] - 26, chest[1] + 22];
-            rope(
-              b,
-              [
-                [x, y],
-                [-4, -208],
-              ],
-              7,
-              hemp,
-            );
-            rope(
-              b,
-              [
-                [-4, -208],
-                [56, -560],
-              ],
-              7,
-              hemp,
-            );
-            rope(
-              b,
-              curve([
-                [x, y],
-                [14, -24],
-                [6, 12],
-                [-20, 34],
-              ]),
-              6,
-              hemp,
-            );
-            for (const turn of [8, 15])
+    idaOnTheRope: (b) =>
+      b.at(236, 590, 1, -0.16, () =>
+        figure(
+          b,
+          { ...CAST.ida, legs: { ...CAST.ida.legs, hem: 0.8, stockings: '#585068' } },
+          {
+            at: [0, 0],
+            size: 330,
+            pose: 'walk',
+            facing: 58,
+            above: 18,
+            wind: -0.8,
+            expression: 'worried',
+            adjust: {
+              lean: -4,
+              twist: 0,
+              leftFoot: { at: [4, -5, 4], heel: 36 },
+              rightFoot: { at: [-4, -3, -11], heel: 60 },
+            },
+            head: { nod: 4, turn: -10 },
+            shadow: false,
+            carry: false,
+            leftHand: { to: [40, -282], grip: 'grip' },
+            rightHand: { to: [35, -238], grip: 'grip' },
+            between({ project }) {
+              const knotAt = project(0, 62, 8);
               rope(
                 b,
-                curve([
-                  [x - 26, y + turn - 6],
-                  [x + 6, y + turn + 4],
-                  [x + 38, y + turn + 4],
-                ]),
+                times(12, (_, t) => project(-8 * sin(t * 2.3), 61, 0.5 + 6.6 * cos(t * 2.3))),
                 6,
-                hemp,
+                '#ecc880',
               );
-            rope(
-              b,
-              curve([
-                [x, y],
-                [-50, -30],
-                [-56, 40],
-                [-84, 84],
-              ]),
-              6,
-              hemp,
-            );
-            times(3, (i) => rope(b, segment(x - 9, y + 6 - i * 6, x + 10, y + 9 - i * 6), 6, hemp));
+              rope(b, curve([knotAt, [35, -238], [40, -282], [42, -400], [46, -640]]), 6, '#ecc880');
+              rope(b, move(curve('0 0,2 30,-6 70,-30 104,-62 124,-100 170'), ...knotAt), 5, '#ecc880');
+              b.solid(oval(...knotAt, 6, 7), '#ecc880');
+            },
           },
-        }),
-      );
+        ),
+      ),
+    ravensLedge(b) {
+      for (const [outline, tone] of [
+        ['290 980,306 880,338 800,400 730,500 680,620 640,790 600,790 980', 0.56],
+        ['330 980,326 900,366 846,372 770,450 706,540 690,590 628,690 606,790 560,790 980', 0.8],
+      ] as const) {
+        const slab = rough(poly(outline), 5, 26);
+        b.paint(move(slab, -9, 12), ROSE_ROCK(0.2), { flow: 1.9, edge: 2 });
+        b.paint(slab, (x, y) => OCHRE_ROCK(tone + 0.12 * noise(x + y, y, 70, 20) - (x - 400) / 2200), {
+          flow: -0.5,
+          vary: 0.18,
+          edge: 1.6,
+        });
+        b.clip(slab, () => {
+          for (const { corners } of b.cells(slab, 110, 60, 0.4))
+            b.key(rough(poly(corners), 2, 12), 1.2, ROSE_ROCK(0.3), 0.7);
+          for (const [x, y] of b.scatter(slab, 11))
+            if (noise(x, y, 50) > 0.35) lichen(b, x, y, b.random(4, 10), b.pick(['#f89818', '#f8c030', '#c0d098']));
+        });
+      }
+      b.shade(oval(NEST[0] + 40, NEST[1] + 26, 210, 140), 0.8);
+    },
+    nest(b) {
+      b.fill(oval(NEST[0], NEST[1] + 10, 176, 126), STICKS(0.08));
+      kelpStalks(b, 110, [0.95, 1.1], 24, 0.3);
+      kelpStalks(b, 170, [0.8, 1.06], 0, 0.56);
+      const cup = oval(...NEST, 132, 86);
+      const hollow: Field = (x, y) =>
+        0.2 + 0.62 * step(0.45, 1.15, hypot((x - NEST[0] + 26) / 132, (y - NEST[1] - 8) / 86));
+      b.wash(cup, (x, y) => WOOL(hollow(x, y) - 0.1));
+      for (const [x, y] of b.scatter(cup, 4))
+        b.flick(
+          x,
+          y,
+          rings(...NEST)(x, y) + b.jitter(0.8),
+          b.random(9, 19),
+          b.random(1.4, 3.6),
+          WOOL(hollow(x, y) + b.jitter(0.14) + 0.14 * noise(x, y, 14)),
+          b.jitter(1.3),
+        );
+      for (const bearing of [1.2, 2.3, 2.6, 4.3]) {
+        const rib = curve([onNest(bearing, 0.86), onNest(bearing + 0.3, 1.02), onNest(bearing + 0.62, 1.02)]);
+        b.solid(
+          ribbon(rib, (t) => 10 - 6 * t),
+          '#f8ecd0',
+        );
+      }
+    },
+    plunder(b) {
+      b.at(586, 790, 1, -0.62, () => {
+        metalRod(b, segment(0, 0, 104, 0), 15, ramp('#100818 #281828 #583038 #b08878'));
+        for (const x of [2, 98]) metalPlate(b, rect(x, -8.5, 8, 17), SILVER);
+        for (const x of [28, 48, 68]) b.flat(oval(x, -1, 4), SILVER(0.8));
+      });
+      for (const [x, y, angle] of [
+        [440, 786, -0.3],
+        [498, 772, 2.7],
+        [580, 782, 3.4],
+        [520, 754, 0.35],
+        [426, 834, -0.7],
+        [646, 812, 3.3],
+        [462, 818, 1.9],
+        [548, 890, 3.3],
+        [596, 812, -0.6],
+        [470, 886, -2.5],
+        [504, 884, 0.3],
+      ] as const)
+        teaspoon(b, x, y, angle, x === 520 ? METALS.brass : SILVER);
+      b.at(470, 850, 1, -0.5, () => {
+        turnedMetal(b, '11 0,10 4,9 17,6 23,1 25');
+        for (const [x, y] of b.scatter(rect(-7, -19, 14, 15), 3.4)) b.dot(x, y, 0.7, METALS.brass(0.1));
+      });
+      for (const [x, y] of points('432 780,584 776,650 808')) glint(b, x, y, 16, '#fffef0');
+    },
+    teeth(b) {
+      b.at(526, 826, 1, 0.12, () => {
+        b.shadow(oval(6, 14, 44, 30), 0.8);
+        const arch = arc(0, -8, 35, 27, 0.1, PI - 0.1);
+        for (const [place, width] of [
+          [0.03, 9],
+          [0.13, 9],
+          [0.235, 9],
+          [0.335, 9.5],
+          [0.443, 12],
+        ] as const)
+          for (const t of [place, 1 - place])
+            b.at(...along(arch, t), [width / 10, 0.75 + place * 0.7], 0, () => {
+              b.flat('-4.6 0,0 -3,4.6 0,5 13,3 16,-3 16,-5 13', mix('#d8c8c0', '#fffcec', place * 3));
+              b.cut('-2 4,-2 13', 1.6, '#ffffff');
+            });
+        const gum = ramp('#882848 #d85870 #f890a0 #ffd8d0');
+        b.solid('-38 -16,-28 -27,0 -21,28 -27,38 -16,36 2,22 16,0 21,-22 16,-36 2', gum, { vary: 0.05 });
+        b.solid('-27 -17,0 -14,27 -17,24 -1,0 10,-24 -1', gum, { from: 0.6, edge: 0, vary: 0.05 });
+        b.cut('-32 0,-20 12,-4 16', 2.6, gum(1));
+      });
+      b.line('560 812,574 822,566 842,574 852', 1.6, '#fff4d8');
+      b.at(570, 850, 1, 0.2, () => {
+        const label = poly('0 -10,12 -22,88 -22,88 22,12 22,0 10');
+        b.shadow(move(label, 5, 5), 0.6);
+        b.paint(label, '#f8dc98', { vary: 0.05 });
+        b.flat(oval(8, 0, 3), '#a85830');
+        write(b, 'Spare.', 48, -3, 20, { font: 'italic', align: 'centre' });
+        write(b, 'Not for toffee.', 48, 14, 11, { font: 'italic', align: 'centre', fit: 72 });
+      });
+      b.detail('teeth', rect(476, 780, 194, 120));
+    },
+    ravens(b) {
+      for (const [x, y] of points('744 622,700 730')) b.shade(oval(x, y, 84, 15), 0.7);
+      glossyRaven(b, 716, 616, 0.33, { isBailiff: false, stoop: -0.16 });
+      glossyRaven(b, 650, 728, 0.43, { stoop: 0.3 });
+    },
+    thrift(b) {
+      for (const [x, y, height] of [
+        [452, 716, 62],
+        [356, 846, 70],
+        [330, 968, 96],
+        [756, 900, 90],
+        [716, 984, 100],
+      ] as const)
+        wildFlower(b, 'thrift', x, y, height, { stems: 11 });
+      scribbledEgg(b, 484, 786, 44, -0.6, '#60e0c0');
     },
   },
 );
