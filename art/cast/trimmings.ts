@@ -49,13 +49,12 @@ export function clockKey(fitting: Fitting): void {
   const belt = pinned(fitting, fitting.seenFrom < 0 ? -0.16 : 0.16, 62, 1.2);
   const brass = made('key', '#e6b040', 'gloss');
   model.line([belt.origin, place(belt, [0, -4, 2.4])], 0.45, BRASS, { even: true });
-  for (const turn of [-1, 1])
-    model.tube(
-      brass,
-      times(9, (_, t) => knot(place(belt, [turn * 1.8 + 1.5 * cos(t * TAU), -5 + 1.5 * sin(t * TAU), 3]), 0.55)),
-    );
-  model.rod(brass, place(belt, [0, -5, 3]), place(belt, [0, -13, 4.4]), 0.65);
-  model.rod(brass, place(belt, [0, -12, 4.3]), place(belt, [0, -14.5, 4.7]), 1);
+  model.tube(
+    brass,
+    times(11, (_, t) => knot(place(belt, [2.2 * cos(t * TAU), -5.6 + 2 * sin(t * TAU), 3]), 0.5)),
+  );
+  model.rod(brass, place(belt, [0, -7.6, 3]), place(belt, [0, -15, 4.6]), 0.45);
+  for (const y of [-12.6, -14.4]) model.rod(brass, place(belt, [0, y, 4.4]), place(belt, [2.6, y, 4.4]), 0.55);
 }
 
 export function stringBelt(fitting: Fitting): void {
