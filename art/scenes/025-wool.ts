@@ -1,173 +1,161 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
+import { figure, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { fromPath, near, rings, type Field } from '../medium/fields';
-import { abs, cos, exp, lerp, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { fromEdge, fromPath, near, type Field } from '../medium/fields';
+import { abs, lerp, max, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
-  along,
+  arc,
   between,
   curve,
-  heading,
-  loft,
+  inside,
   move,
   oval,
+  patch,
   points,
-  polar,
   poly,
   rect,
   ribbon,
   rough,
-  segment,
   type Point,
   type Shape,
-  type ShapeLike,
+  type Surface,
 } from '../medium/shapes';
-import { flyingBird, standingGull } from '../motifs/birds';
-import { boat } from '../motifs/boats';
-import { cloth } from '../motifs/cloth';
-import { cumulus } from '../motifs/clouds';
+import { flyingBird } from '../motifs/birds';
 import { leaf } from '../motifs/foliage';
-import { basket } from '../motifs/gear';
 import { drystoneWall } from '../motifs/masonry';
-import { tartan } from '../motifs/patterns';
-import { crag } from '../motifs/rock';
-import { sheep } from '../motifs/sheep';
+import { boulder, crag } from '../motifs/rock';
+import { ripples, shallows } from '../motifs/sea';
 import { sky } from '../motifs/sky';
 import { surf } from '../motifs/surf';
 import { ROCKS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
-import { wildFlower } from '../motifs/wild-flowers';
-import { house } from '../places/outdoors/households';
-import { view } from '../places/view';
+import { tuft, turf } from '../motifs/turf';
+import { drapery } from '../props/drapery';
+import { farPlait } from '../props/far-plait';
+import { heapedCloud } from '../props/heaped-cloud';
+import { FLEECES, hillSheep, woolLock } from '../props/hill-sheep';
 
-const MOORIT = ramp('#2c1828 #60301f #9c5830 #d09050 #f4cc90');
-const GREY = ramp('#24243c #50546c #8c8c9c #c4c0c0 #f0e8dc');
-const CREAM = ramp('#5c4c6c #b09888 #e8d0a4 #fcecc8 #fffcec');
-const PEAT = ramp('#120e20 #2c2030 #4c383c #806458 #b89878');
-const SHORN = ramp('#7c5478 #c89094 #f0c8b4 #fce8d4 #fffcec');
-const HORN = ramp('#38201c #84562c #d0a050 #f8e0a0');
-const SAND = ramp('#8c8cc0 #d0bcc4 #f4e0c0 #fff8e4');
-const LAGOON = ramp('#d8f4d8 #70dcc8 #20b4bc #1484ac #1c4c94');
-const MACHAIR = ramp('#10303c #1c5c48 #48904c #98c050 #e8e888');
-const IRIS_GOLD = ramp('#a05410 #e89c14 #fcd028 #fff490');
-const FLEECES = [MOORIT, CREAM, MOORIT, GREY, PEAT, CREAM, GREY, MOORIT];
-
-const SHORE = curve('300 166,290 190,400 222,560 262,690 330,790 430');
-const STAMPEDE = curve('196 196,260 232,400 282,520 338,572 410,520 478,410 510,290 508');
-const WIND = 0.6;
+const MACHAIR = ramp('#0c2838 #185848 #48943c #a4c848 #f4ec90');
+const MARRAM = ramp('#1c3848 #38705c #88a850 #dcd478 #fff8c0');
+const SAND = ramp('#7078b8 #b0acd0 #ecd4b4 #fcecc8 #fffce8');
+const LAGOON = ramp('#d8f8d8 #70e0c8 #20b8b8 #1084b0 #184c98');
+const IRIS_GOLD = ramp('#8c4414 #d88c10 #fcc820 #ffe868 #fffac0');
+const HORIZON = 128;
+const SHORE = curve('250 146,400 164,520 200,610 256,700 310,790 350');
+const STAMPEDE = curve('226 164,330 186,420 226,470 290,540 360,596 450,580 550,520 650');
+const TO_THE_PEN = curve('450 300,400 350,330 388,270 402');
+const PEN: Point = [128, 408];
+const BANK = '-8 520!,110 512,230 548,310 630,330 730,290 830,300 968!,-8 968!';
+const COATS = [
+  [FLEECES.cream, '#f0e0c8'],
+  [FLEECES.moorit, '#70402c'],
+  [FLEECES.cream, '#58403c'],
+  [FLEECES.grey, '#484058'],
+  [FLEECES.fawn, '#a06c44'],
+  [FLEECES.black, '#483440'],
+] as const;
 
 /** How tall Ida would stand at a level of the beach. */
-const sizeAt = (y: number) => (y - 130) * 0.43;
+const sizeAt = (y: number) => (y - HORIZON) * 0.6;
 
-/** Wool in wavy locks, laid from the bottom up so that each hangs over the last. */
-function fleece(b: Brush, outline: ShapeLike, tones: Ramp, lock: number, hang: Field = () => 1.2) {
-  const form = b.form(outline);
-  const isNear = lock * b.scale > 17;
-  b.flat(outline, tones(0.3), b.hairline * 1.6);
-  for (const [x, y] of b.scatter(outline, lock * 0.26, lock * 0.34).reverse()) {
-    const tone = 0.58 + form.tone(x, y) * 0.42 + 0.12 * noise(x, y, lock) + b.jitter(0.05);
-    const angle = hang(x, y) + b.jitter(0.3);
-    const strand = times(isNear ? 20 : 9, (_, t) =>
-      polar(...polar(x, y, angle, (t - 0.3) * lock), angle + PI / 2, sin(t * 11) * lock * 0.06),
-    );
-    b.dot(x, y, lock * 0.24, tones(tone - 0.06));
-    b.cut(move(strand, lock * 0.04, lock * 0.07), lock * 0.36, tones(tone - 0.2), 0.8);
-    b.cut(strand, lock * 0.32, tones(tone));
-    if (isNear)
-      times(6, () =>
-        b.cut(move(strand, b.jitter(lock * 0.2), b.jitter(lock * 0.14)), 0.9, tones(tone + b.random(-0.2, 0.34))),
-      );
-  }
-}
-
-function curls(b: Brush, outline: ShapeLike, tones: Ramp, curl: number) {
-  const form = b.form(outline);
-  for (const [u, v] of b.scatter(outline, curl)) {
-    const tone = 0.6 + form.tone(u, v) * 0.36 + b.jitter(0.08);
-    const start = b.random(TAU);
-    b.fill(b.blob(u + 1, v + 1.5, curl * 1.2), tones(tone - 0.25));
-    b.fill(b.blob(u, v, curl * 1.1), tones(tone));
-    b.cut(
-      times(18, (_, t) => polar(u, v, start + t * 8, curl * (1.1 - t))),
-      1.3,
-      tones(tone + b.pick([-0.25, 0.3])),
-    );
-  }
-}
-
-function woolHeap(b: Brush, x: number, y: number, reach: number, tones: Ramp) {
-  const heap = b.blob(x, y, reach, reach * 0.48, 0.25);
-  b.shadow(move(heap, 8, reach * 0.24), 0.45);
-  curls(b, heap, tones, 2 + reach * 0.1);
-}
-
-/** A ewe at a gallop, heading left, or right if her length is negative. */
-function gallopingEwe(b: Brush, x: number, y: number, length: number) {
-  const tones = b.pick(FLEECES);
-  const face = b.pick([PEAT(0.2), tones(0.25), tones === CREAM ? MOORIT(0.4) : CREAM(0.7)]);
-  const stretch = b.random(-0.5, 1);
-  b.shadow(oval(x + abs(length) * 0.16, y, abs(length) * 0.56, abs(length) * 0.11), 0.35);
-  b.at(x, y - abs(length) * b.random(0.08), length / 100, b.jitter(0.16), () => {
-    for (const [hip, way] of points('-26 -1,-18 -0.6,24 0.6,32 1')) {
-      const leg = curve([
-        [hip, -32],
-        [hip + way * stretch * 14 + way * 4, -16],
-        [hip + way * stretch * 24, -2 - abs(stretch) * 4],
-      ]);
-      b.fill(
-        ribbon(leg, (t) => 9 - t * 5),
-        PEAT(abs(way) * 0.3),
-      );
-    }
-    fleece(
-      b,
-      '-44 -62,-26 -66,4 -66,32 -66,46 -48,36 -28,0 -25,-30 -28,-44 -44',
-      tones,
-      abs(length) > 44 ? 19 : 30,
-      () => 0.5,
-    );
-    b.flick(-46, -70, -0.9, 17, 7, b.lit(face, -0.3));
-    b.flat('-42 -68,-52 -73,-62 -66,-73 -53,-68 -47,-54 -50,-43 -56', face);
-    b.flick(-47, -66, -0.3, 19, 7.5, b.lit(face, -0.15));
-    if (b.chance(0.4)) b.cut('-54 -72,-63 -63,-71 -52', 4.5, CREAM(0.9));
-    b.dot(-56, -62, 2.8, CREAM(0.9));
-    b.dot(-56.6, -62, 1.6);
-  });
-}
-
-/** Someone shaking an apron at the flock. */
-function flapper(b: Brush, person: Person, [x, y]: Point, way: number, colour: Colour) {
-  const size = sizeAt(y) * 1.12;
-  b.shadow(oval(x + size * 0.2, y, size * 0.3, size * 0.04), 0.35);
-  const { leftHand, rightHand } = figure(b, person, {
-    at: [x, y],
-    size,
-    pose: b.pick(['run', 'walk'] as const),
-    facing: way * 48,
-    above: 14,
-    wind: WIND,
-    carry: false,
-    expression: 'laugh',
-    leftHand: [x + way * size * (0.24 + way * 0.09), y - size * (0.7 + way * 0.06)],
-    rightHand: [x + way * size * (0.24 - way * 0.09), y - size * (0.7 - way * 0.06)],
-  });
-  b.at(...between(leftHand, rightHand, 0.5), (way * size) / 100, 0, () =>
-    b.at(0, 0, b.random(0.8, 0.95), -b.random(0.4, 1.2), () => {
-      for (const string of ['10 0,18 -8,16 -16,24 -22', '-10 0,-18 6,-18 14,-26 18']) {
-        b.line(string, 2.6);
-        b.line(string, 1.6, colour);
-      }
-      b.solid('-10 0!,10 0!,20 12,30 28!,18 31,10 38,-2 35,-14 38!,-15 18', colour, { edge: b.hairline * 0.8 });
-      times(4, (_, t) => b.flick(-7 + t * 14, 2, 1.8 - t * 0.8, 30, 1.3, b.lit(colour, -0.45), -0.1));
-      b.flat('-3 15!,9 14!,9 23,0 24', b.lit(colour, -0.2), 0.5);
-      b.flat(rect(-11, -1.5, 22, 3.5), colour, 0.5);
-    }),
+/** The forenoon shadow of a thing that stands at x, y. */
+function groundShadow(b: Brush, [x, y]: Point, length: number) {
+  b.blend('multiply', () =>
+    b.at(x, y, 1, 0.12, () =>
+      b.fill(b.blob(length * 0.4, -length * 0.02, length * 1.1, length * 0.28, 0.16, 12), '#5868c8', 0.7),
+    ),
   );
+}
+
+function ewe(b: Brush, at: Point, facing: number, coat: number, isRunning = true) {
+  const [fleece, face] = nth(COATS, coat);
+  const pose = isRunning ? b.pick(['stretch', 'gather', 'bound']) : 'stand';
+  b.haze('#e0e4ec', 0.4 * step(330, 150, at[1]), () =>
+    b.at(...at, 1, isRunning ? b.jitter(0.1) : 0, () =>
+      hillSheep(b, {
+        at: [0, 0],
+        size: sizeAt(at[1]) * b.random(0.98, 1.12),
+        facing,
+        above: 14,
+        pose,
+        fleece,
+        face,
+        look: b.jitter(22),
+        nod: b.random(4, 26),
+      }),
+    ),
+  );
+}
+
+function person(b: Brush, who: Person, at: Point, options: Partial<FigureOptions>) {
+  groundShadow(b, at, sizeAt(at[1]) * 0.2 * who.build.height);
+  return figure(b, who, { at, size: sizeAt(at[1]), above: 14, wind: 0.5, carry: false, ...options });
+}
+
+/** An apron held by one hem and cracking in the wind. `reach` is its length, negative to the left. */
+function flappedApron(
+  b: Brush,
+  { leftHand, rightHand }: { leftHand: Point; rightHand: Point },
+  reach: number,
+  colour: Colour,
+) {
+  const phase = b.random(TAU);
+  const wave: Field = (u, v) => sin(v * 8 + u * 2.5 + phase);
+  const apron: Surface = (u, v) => {
+    const [x, y] = between(leftHand, rightHand, 0.5 + (u - 0.5) * (1 + v * 0.5));
+    return [
+      x + reach * v * (1 + 0.08 * sin(u * 7)),
+      y - abs(reach) * (0.3 * sin(v * 2.2) + 0.1 * sqrt(v) * wave(u, v)),
+    ];
+  };
+  times(24, (row) =>
+    times(8, (column) =>
+      b.fill(
+        patch(apron, column / 8, row / 24, 0.135, 0.05),
+        b.lit(row === 20 ? '#24387c' : colour, 0.36 * wave(column / 8, row / 24 + 0.2) - 0.08),
+      ),
+    ),
+  );
+  b.key(patch(apron, 0, 0, 1, 1, 24), 0.7);
+}
+
+function woolHeap(b: Brush, x: number, y: number, radius: number, tones: Ramp) {
+  const heap = b.blob(x, y - radius * 0.35, radius * 1.2, radius * 0.5, 0.36, 11);
+  const { tone, flow } = b.form(heap);
+  groundShadow(b, [x, y + radius * 0.1], radius * 1.1);
+  b.fill(heap, tones(0.3));
+  const lock = sizeAt(y) * 0.055;
+  for (const root of b.scatter(heap, lock * 0.36).reverse())
+    woolLock(b, root, flow(...root) + b.jitter(0.5), lock, tones, 0.58 + 0.36 * tone(...root) + b.jitter(0.08));
+}
+
+function marram(b: Brush, x: number, y: number, height: number, tone: number) {
+  times(46, (_, t) =>
+    b.flick(
+      x + b.jitter(height * 0.16),
+      y + b.jitter(3),
+      -1.5 + b.jitter(0.6),
+      height * b.random(0.5, 1),
+      1 + height / 60,
+      MARRAM(tone - 0.3 + t * 0.5 + b.jitter(0.12)),
+      b.random(0.2, 0.7),
+    ),
+  );
+}
+
+function splash(b: Brush, x: number, y: number, height: number) {
+  surf(b, arc(x, y - 4, 26, 8, 0, PI), 4);
+  times(13, (_, t) => {
+    const [reach, rise] = [lerp(-0.7, 1, t) * height + b.jitter(8), height * b.random(0.3, 0.8)];
+    const flight = times(16, (__, share): Point => [x + reach * (0.2 + share * 0.8), y - rise * sin(share * 2)]);
+    b.cut(flight.slice(0, 7), 7, '#c8f4ec', 0.6);
+    for (const [u, v] of flight)
+      if (b.chance(0.6)) b.dot(u + b.jitter(3), v + b.jitter(3), b.random(0.7, 2.3), '#fffef0');
+  });
 }
 
 function flagIris(b: Brush, x: number, y: number, size: number) {
@@ -214,331 +202,341 @@ function irisBlades(b: Brush, bed: string, gap: number, tone: number) {
 }
 
 export default scene(
-  { colour: '#fff4cc', shade: '#48489c', ink: '#1c162e', from: -2.3 },
+  { colour: '#fff0bc', shade: '#484ca4', ink: '#1c162e', from: -2.6 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 170), ramp('#2468b4 #50a4d4 #a8dce0 #f8f0d0'), { wind: -0.2 });
-      cumulus(b, 590, 122, 340, 120);
-      cumulus(b, 250, 84, 230, 76);
-      cumulus(b, 30, 50, 150, 50);
-      flyingBird(b, 'tern', 400, 40, 62, { pose: 'up' });
-      flyingBird(b, 'tern', 730, 30, 48, { pose: 'glide', rotation: -0.3 });
+      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#1c5cb0 #4098d4 #98d8e4 #f8f4d4'), { wind: -0.15 });
+      const fleecy = ramp('#6080c0 #98acdc #dce0ec #fff8e4 #fffef4');
+      heapedCloud(
+        b,
+        [
+          [110, 44, 50],
+          [20, 66, 44],
+          [200, 78, 36],
+          [120, 104, 30],
+          [284, 104, 22],
+          [350, 116, 12],
+        ],
+        fleecy,
+        { spread: 1.4, density: (_, y) => step(130, 108, y) },
+      );
+      heapedCloud(
+        b,
+        [
+          [690, 66, 30],
+          [760, 50, 38],
+          [620, 90, 20],
+          [720, 100, 20],
+          [556, 108, 11],
+        ],
+        fleecy,
+        { spread: 1.6, density: (_, y) => step(126, 100, y) },
+      );
+      flyingBird(b, 'oystercatcher', 384, 40, 58, { pose: 'up' });
+      flyingBird(b, 'oystercatcher', 470, 26, 50, { pose: 'down' });
+      flyingBird(b, 'oystercatcher', 560, 36, 42, { pose: 'up', rotation: -0.2 });
     },
     sea(b) {
       const offshore = fromPath(SHORE);
-      const water = rect(200, 140, 576, 320);
-      const depth: Field = (x, y) => offshore(x, y) / 210 + step(200, 140, y) * 0.3 + 0.1 * noise(x, y, 90, 14);
+      const water = rect(150, HORIZON, 626, 240);
+      const depth: Field = (x, y) => offshore(x, y) / 190 + step(170, HORIZON, y) * 0.4 + 0.14 * noise(x, y, 90, 10);
       b.paint(water, (x, y) => LAGOON(depth(x, y)), { flow: 0.08, edge: 0 });
       b.carve(water, {
-        flow: (_, y) => (y - 140) / 420,
-        gap: 3.6,
-        length: 24,
+        flow: (_, y) => (y - HORIZON) / 330,
+        gap: 3,
+        length: 22,
         colour: '#fcfce8',
-        width: (x, y) => (sin(sqrt(offshore(x, y)) * 2.3 + noise(x, y, 50)) - 0.55) * (2 - depth(x, y) * 1.5),
+        width: (x, y) => (sin(sqrt(offshore(x, y)) * 2.6 + noise(x, y, 50)) - 0.6) * max(0, 3 - depth(x, y) * 3.6),
       });
-      flyingBird(b, 'gannet', 540, 206, 54, { pose: 'glide', rotation: 0.2 });
-      boat(b, 690, 204, 62, { sail: '#b84828', colour: '#f4ecd8' });
     },
     sand(b) {
-      const inland = fromPath(SHORE);
-      const trodden = fromPath(STAMPEDE);
-      const beach: Shape = [...SHORE, [790, 760], [-8, 760], [-8, 166]];
+      const [inland, trodden] = [fromPath(SHORE), fromPath(STAMPEDE)];
+      const beach: Shape = [...SHORE, [790, 968], [-8, 968], [-8, 146]];
+      const ripple: Field = (x, y) => sin(Math.log(max(1, y - 100)) * 150 + x * 0.06 + 3 * noise(x, y, 80, 50));
       b.paint(
         beach,
-        (x, y) => mix(SAND(0.86 + 0.22 * noise(x, y, 90, 22)), '#a8d0c8', step(26, 4, inland(x, y)) * 0.7),
-        { flow: 0.15, vary: 0.06, edge: 0 },
+        (x, y) =>
+          mix(
+            SAND(0.68 + 0.2 * noise(x, y, 110, 26) + 0.13 * step(300, 700, y) * ripple(x, y)),
+            '#88c8cc',
+            step(26, 4, inland(x, y)) * 0.75,
+          ),
+        { flow: -0.1, edge: 0, vary: 0.07 },
       );
-      b.carve(beach, {
-        flow: (x, y) => 0.2 + 0.3 * sin(x / 11 + y / 7),
-        gap: 6,
-        length: 30,
-        width: (x, y) => 0.45 * noise(x, y, 80, 30) + 0.1,
-        colour: SAND(0.25),
-      });
-      for (const [x, y] of b.scatter(beach, 12, 8))
-        if (trodden(x, y) < sizeAt(y) * 0.6) b.flick(x, y, 0.2, 5, 2, SAND(0.15));
-      surf(b, SHORE, 5);
-      for (const [x, y] of points('700 552,742 566')) standingGull(b, x, y, 34);
-      flyingBird(b, 'oystercatcher', 730, 290, 54, { pose: 'up' });
+      surf(b, SHORE, 3.5);
+      for (const [x, y, size] of b.recede(rect(280, 220, 496, 748), [5, 26], [1.5, 0.8]))
+        if (trodden(x, y) < size * 15 && inland(x, y) > 20 && inside(beach, x, y) && noise(x + y, y, 50, 200) > 0)
+          for (const cleft of [0, 0.14])
+            b.flick(
+              x + cleft * size,
+              y + cleft * size * 0.6,
+              -0.4 + 0.6 * noise(x, y),
+              size * 0.42,
+              size * 0.13,
+              '#b09890',
+            );
     },
-    hill(b) {
-      const heather = ramp('#403c84 #70589c #b080a4 #d8b088');
-      b.paint(
-        rough('-8 96!,56 78,110 86,160 102,220 128,340 150!,300 170!,-8 190!', 1.5, 20),
-        (x, y) => heather(0.3 + (y - 70) / 170 + 0.2 * noise(x, y - x * 0.3, 130, 26)),
-        { flow: rings(62, 400), edge: 0 },
-      );
-      fields(b, loft('-8 136,150 134,336 152', '-8 200,130 186,300 170'), 7, 3);
-      const links = rough('-8 186!,170 178!,150 214,196 262,250 310,190 350,80 372,-8 400!', 6, 22);
-      b.shadow(move(links, 8, 6), 0.3);
-      turf(b, links, MACHAIR, { blade: [3, 10], flowers: ['#fcd838', '#fff8e4', '#f490b0'], wind: WIND });
-      house(b, view({ at: [52, 206], scale: 1.7, yaw: 24, pitch: 12 }), { of: 'shepherd', smoke: true, wind: WIND });
-      b.shadow(oval(70, 322, 34, 6), 0.45);
+    farDunes(b) {
+      for (const [outline, haze] of [
+        ['-8 104!,60 98,130 112,200 118,286 144!,180 156,-8 160!', 0.5],
+        ['-8 134!,50 128,120 150,190 182!,120 200,-8 204!', 0.3],
+        ['-8 176!,70 168,150 194,220 206,290 250!,200 270,-8 280!', 0.14],
+        ['-8 226!,50 230,130 268,240 316!,200 370,-8 400!', 0],
+      ] as const)
+        b.haze('#b8d0e0', haze, () => {
+          const dune = rough(outline, 3, 20);
+          const { tone } = b.form(dune);
+          b.fill(move(dune, 22, 6), SAND(0.2), 0.8);
+          turf(b, dune, MACHAIR, {
+            blade: [3, 8],
+            tone: (x, y) => 0.02 + 0.3 * tone(x, y),
+            flowers: haze > 0.2 ? [] : ['#fffcec', '#fcd848', '#f890b8'],
+            wind: 0.6,
+          });
+          for (const [x, y] of b.scatter(dune, 24, 14))
+            if (y > 150 && tone(x, y) < -0.1) marram(b, x, y + 4, sizeAt(y) * 0.2, 0.6);
+        });
+    },
+    rockLikeCrake(b) {
+      groundShadow(b, [58, 272], 24);
       crag(
         b,
-        poly('36 324,38 284,48 264,56 258,52 254,57 251,60 232,75 235,73 253,79 258,72 260,72 272,64 275,68 324'),
-        ROCKS.slate,
-        { block: [14, 22] },
+        rough(poly('38 274,42 230,48 204,54 198,53 182,70 178,73 200,78 214,70 226,74 274'), 1.4, 7),
+        ramp('#282848 #586070 #909888 #dcd8b0'),
+        { block: [13, 34] },
       );
-      for (const [x, y] of points('36 328,70 330,16 366,120 346,110 286')) wildFlower(b, 'thrift', x, y, 24);
+      for (const x of [40, 56, 72]) marram(b, x, 278, 14, 0.6);
     },
     farDrivers(b) {
-      flapper(b, islander('sister', 'woman'), [140, 246], 1, '#fffcec');
-      flapper(b, islander('weaver', 'woman'), [452, 258], -1, '#d84838');
-      flapper(b, CAST.umphray, [204, 330], 1, '#fffcec');
-      flapper(b, CAST.fergus, [634, 336], -1, '#e87850');
-      figure(b, islander('seventh', 'boy'), {
-        at: [284, 366],
-        size: 112,
-        pose: 'run',
-        facing: 70,
-        above: 14,
-        expression: 'laugh',
-      });
-      flapper(b, islander('bride', 'woman'), [346, 410], 1, '#f09880');
+      for (const [at, who, facing, colour] of [
+        [[178, 196], islander('driver', 'woman'), 70, '#e86848'],
+        [[470, 196], islander('wader', 'man'), -60, '#e86848'],
+        [[270, 300], CAST.umphray, 70, '#78b8e8'],
+        [[610, 286], CAST.fergus, -65, '#e86848'],
+      ] as const) {
+        const [size, side] = [sizeAt(at[1]) * who.build.height, Math.sign(facing)];
+        person(b, who, at, {
+          pose: who.legs.kind === 'skirt' ? 'walk' : 'run',
+          facing,
+          leftHand: [at[0] + side * size * 0.34, at[1] - size * 0.88],
+          rightHand: [at[0] + side * size * 0.34, at[1] - size * 0.64],
+          behind: (hands) => flappedApron(b, hands, side * size * 0.42, colour),
+        });
+      }
     },
     pen(b) {
-      b.paint(
-        '-8 420!,120 396,270 420,310 500,250 570,100 590,-8 570!',
-        (x, y) => mix('#c8b070', '#88a050', 0.5 + 0.5 * noise(x, y, 40, 14)),
-        { edge: 0 },
-      );
-      drystoneWall(b, '-20 430,110 404,230 414,306 452', 44, ROCKS.sandstone);
-      for (const [x, y] of b.scatter('0 440,120 420,250 436,270 470,120 470,0 490', 36, 17))
-        sheep(b, x, y, b.pick([-1, 1]) * 58, { pose: b.pick(['standing', 'looking']), fleece: b.pick(FLEECES)(0.6) });
+      b.paint(oval(...PEN, 164, 66), (x, y) => mix(MACHAIR(0.72), SAND(0.55), 0.5 + noise(x, y, 40, 12)), { edge: 0 });
+      drystoneWall(b, arc(...PEN, 164, 66, PI, TAU - 0.6), 52, ROCKS.sandstone);
+      points('76 372,150 368,20 384,222 388').forEach((at, i) => ewe(b, at, b.pick([-70, 60, -40, 85]), i, false));
+      person(b, CAST.grannyYule, [40, 428], {
+        pose: 'work-at-bench',
+        facing: 50,
+        between: ({ hand }) => woolHeap(b, hand[0] + 6, hand[1] + 10, 15, FLEECES.fawn),
+      });
+      const plucking = { pose: 'kneel', adjust: { lean: 22, hips: [0, 20, -7] } } as const;
+      person(b, CAST.lowrie, [98, 440], {
+        ...plucking,
+        facing: 70,
+        head: { nod: 14 },
+        expression: 'stern',
+        leftHand: [134, 392],
+        rightHand: [130, 400],
+      });
+      person(b, { ...CAST.ida, coat: undefined }, [204, 442], {
+        ...plucking,
+        facing: -70,
+        expression: 'worried',
+        head: { nod: -22 },
+        leftHand: [168, 400],
+        rightHand: [164, 392],
+      });
+      hillSheep(b, {
+        at: [152, 452],
+        size: sizeAt(452),
+        facing: -70,
+        above: 14,
+        fleece: FLEECES.cream,
+        face: '#58403c',
+        look: 40,
+      });
+      b.shade(ribbon(arc(PEN[0] + 14, PEN[1] + 12, 164, 66, 0.5, PI), 16), 0.55, { flow: 0 });
+      drystoneWall(b, arc(PEN[0], PEN[1] + 8, 164, 66, PI, 0.5), 36, ROCKS.sandstone);
+      for (const [x, y, tones] of [
+        [252, 484, FLEECES.black],
+        [296, 496, FLEECES.moorit],
+        [206, 502, FLEECES.grey],
+        [262, 516, FLEECES.cream],
+      ] as const)
+        woolHeap(b, x, y, 29, tones);
+    },
+    jess: (b) =>
+      person(b, CAST.jess, [738, 428], {
+        pose: 'walk',
+        facing: -62,
+        expression: 'laugh',
+        rightHand: [700, 258],
+        leftHand: [692, 300],
+        behind: (hands) => flappedApron(b, hands, -62, '#fff8e8'),
+      }),
+    burn(b) {
+      const brink = curve('280 664,380 652,470 672,560 690,660 742,790 764');
+      const fromBrink = fromPath(brink);
+      const water: Shape = [...brink, [790, 968], [280, 968]];
+      b.line(brink, 22, '#c8a888', 0.5);
+      shallows(b, water, (x, y) => fromBrink(x, y) / 330, { tones: LAGOON });
+      b.carve(water, {
+        flow: 0.06,
+        gap: 6,
+        length: 30,
+        colour: '#d8f8f0',
+        alpha: 0.8,
+        width: (x, y) => 0.6 * noise(x, y, 70, 12) - 0.08,
+      });
+      surf(b, brink, 2.5);
     },
     flock(b) {
-      const fromTrack = fromPath(STAMPEDE);
-      for (const [x, y] of b.recede(rect(170, 190, 520, 380), [12, 78], [0.84, 0.3])) {
-        if (fromTrack(x, y) > sizeAt(y) * (0.26 + 0.3 * near(560, 410, 130)(x, y)) || (x < 290 && y > 400)) continue;
-        gallopingEwe(b, x, y, sizeAt(y) * (y + b.jitter(14) < 392 ? -0.42 : 0.42) * b.random(0.85, 1.1));
-      }
+      const [fromStream, fromBranch] = [fromPath(STAMPEDE), fromPath(TO_THE_PEN)];
+      const crowd = b
+        .recede(rect(200, 162, 576, 318), [sizeAt(162), sizeAt(480)], [0.4, 0.125])
+        .filter(([x, y, size]) => fromStream(x, y) < size * 0.5 || fromBranch(x, y) < size * 0.15)
+        .map(([x, y]) => ({
+          at: [x, y] as const,
+          facing: (fromBranch(x, y) < 30 && y > 310 ? -62 : lerp(62, -42, step(270, 470, y))) + b.jitter(14),
+          coat: b.random(6),
+        }));
+      const leaders = (
+        [
+          [500, 504, -40, 4],
+          [690, 516, -50, 3],
+          [596, 540, -34, 5],
+          [432, 580, -30, 1],
+          [704, 606, -52, 0],
+          [560, 630, -48, 3],
+          [730, 716, -44, 5],
+        ] as const
+      ).map(([x, y, facing, coat]) => ({ at: [x, y] as const, facing, coat }));
+      const all = [...crowd, ...leaders].sort((p, q) => p.at[1] - q.at[1]);
+      for (const { at } of all) groundShadow(b, at, sizeAt(at[1]) * 0.24);
+      for (const { at, facing, coat } of all) ewe(b, at, facing, coat);
     },
-    pluckers(b) {
-      const look = { size: 215, above: 14, pose: 'kneel', carry: false } as const;
-      figure(b, CAST.grannyYule, {
-        ...look,
-        at: [34, 524],
-        size: 190,
-        pose: 'carry',
-        facing: 35,
-        between: ({ hand }) => fleece(b, oval(hand[0] + 6, hand[1], 20, 13), GREY, 12),
+    bank(b) {
+      const { tone } = b.form(BANK);
+      const fromBrink = fromEdge(BANK);
+      b.blend('multiply', () => b.fill(rough(move(BANK, 56, 44), 12, 16), '#7880d0', 0.6));
+      turf(b, BANK, MACHAIR, {
+        blade: [9, 24],
+        wind: 0.6,
+        flowers: ['#fffcec', '#fcd848', '#f890b8'],
+        tone: (x, y) => 0.06 + 0.1 * tone(x, y) - 0.42 * step(600, 860, y),
       });
-      figure(b, CAST.lowrie, {
-        ...look,
-        at: [104, 546],
-        facing: 45,
-        expression: 'stern',
-        head: { nod: 16 },
-        leftHand: [142, 508],
-        rightHand: [128, 512],
-      });
-      figure(
+      for (const [x, y] of b.scatter(rect(120, 510, 230, 460), 20, 18))
+        if (abs(fromBrink(x, y)) < 11) marram(b, x, y, sizeAt(y) * 0.13, 0.6);
+    },
+    heapOfCoats(b) {
+      groundShadow(b, [40, 548], 60);
+      drapery(
         b,
-        { ...CAST.ida, coat: undefined },
-        { ...look, at: [206, 548], facing: -55, expression: 'worried', leftHand: [176, 512], rightHand: [160, 508] },
+        '-8 520!,20 506,58 512,84 528,116 544!,92 552,60 560!,30 556,-8 562!',
+        ramp('#101434 #243868 #5078b0'),
+        { folds: ['70 520,84 538,104 548', '10 514,4 536,14 556'], breadth: 4 },
       );
-      sheep(b, 152, 566, -92, { pose: 'looking', fleece: CREAM(0.7) });
-      woolHeap(b, 50, 552, 22, CREAM);
-      drystoneWall(b, '-20 590,100 608,220 598,300 566', 46, ROCKS.sandstone);
-    },
-    sheepdog(b) {
-      b.shadow(oval(650, 528, 36, 6), 0.35);
-      b.at(640, 526, 0.72, -0.08, () => {
-        for (const leg of [
-          '-18 -22,-32 -12,-46 -10',
-          '-14 -20,-20 -8,-32 -2',
-          '22 -24,36 -14,50 -10',
-          '18 -22,26 -10,38 -2',
-        ])
-          b.flat(
-            ribbon(leg, (t) => 10 - t * 6),
-            (x) => (abs(x) > 30 ? CREAM(1) : PEAT(0.15)),
-          );
-        b.coat(
-          '-54 -32!,-42 -40,-34 -52!,-28 -42,-10 -38,24 -38,44 -42,60 -52!,48 -33,30 -28,20 -20,-18 -17,-32 -27',
-          (x, y, tone) => (abs(x + 22 + (y + 30) * 0.2) < 6 || abs(x) > 47 ? CREAM(1) : PEAT(0.2 + tone * 0.2)),
-          { length: 7 },
-        );
-        b.dot(-40, -37, 1.6, CREAM(1));
-        b.flick(-46, -29, 1.2, 9, 3.4, '#e86078');
+      drapery(b, '-8 508!,18 498,44 506!,30 526,34 546!,12 540,-8 546!', ramp('#40241c #946840 #e0c090'), {
+        folds: ['18 500,12 520,16 540'],
+        breadth: 4,
       });
-    },
-    jess: (b) => flapper(b, CAST.jess, [722, 506], -1, '#88b4e8'),
-    dune(b) {
-      const crest = curve('-8 630,120 626,280 640,420 640,600 596,776 584');
-      turf(b, [...crest, [776, 968], [-8, 968]], MACHAIR, {
-        blade: [12, 26],
-        wind: WIND,
-        flowers: ['#fff8e4', '#f490b0'],
-        tone: (_, y) => (680 - y) / 1100,
+      const vermilion = ramp('#581428 #c02c20 #f05830 #ffa060');
+      drapery(b, '24 504!,44 497,66 506,80 524,84 544!,68 540,52 550!,40 534,28 528!', vermilion, {
+        folds: ['44 500,52 524,52 548', '56 502,68 522,70 540', '32 506,40 520,38 532'],
+        breadth: 3,
       });
-      times(22, (_, t) =>
-        tuft(b, ...polar(...along(crest, t), PI / 2, 8), b.random(26, 50), {
-          tones: ramp('#3c6c54 #98b468 #f0e4a0'),
-          wind: WIND,
-        }),
-      );
+      drapery(b, '58 502!,80 510,96 528,116 532!,114 544!,88 540,72 522', vermilion, {
+        folds: ['72 510,86 530,108 538'],
+        breadth: 3,
+      });
+      for (const [x, y] of points('44 514,48 525,51 537')) b.flat(oval(x, y, 2.2), '#fcd048');
     },
-    jacketOnThePile(b) {
-      b.at(48, 660, 0.9, 0, () => {
-        b.shadow(oval(8, 26, 66, 12), 0.5);
-        cloth(
-          b,
-          loft('-64 -10,-10 -30,44 -20', '-50 30,10 32,70 10'),
-          tartan([
-            ['#2f4474', 9],
-            ['#dccba4', 3],
-            ['#5c7440', 7],
-          ]),
-          { folds: 3, fringe: 6 },
-        );
-        b.at(0, 0, [0.9, 0.74], 0.22, () => {
-          for (const sleeve of ['-18 -24,-40 -14,-56 6', '18 -24,40 -18,58 -26'])
-            b.solid(ribbon(sleeve, 14), '#d03824');
-          b.solid('-22 -30!,0 -33,22 -30!,18 0,25 28!,0 31,-25 28!,-18 0', '#dc4028');
-          b.flat(poly('-12 -32,12 -32,0 -10'), '#7c1c28');
-          b.line('0 -10,1 30');
-          for (const button of points('-6 -4,7 -4,-6 7,7 7,-6 18,7 18')) b.dot(...button, 2.4, '#fcd060');
+    mossieAndTheLamb(b) {
+      const { eyes } = person(b, CAST.mossie, [252, 764], {
+        pose: 'hands-behind',
+        facing: -64,
+        above: 8,
+        wind: 0.3,
+        expression: 'smile',
+        adjust: { hips: [0, 46, -8], lean: 44, leftHand: { at: [8, 34, 9] }, rightHand: { at: [-8, 34, 8] } },
+        head: { nod: -44, turn: -4, tilt: -14 },
+        behind: (anchors) => farPlait(b, anchors, 1),
+      });
+      const lamb: Point = [eyes[0] - 85, eyes[1] + 102];
+      groundShadow(b, [lamb[0], 758], 80);
+      boulder(b, lamb[0], 760, 170, 778 - lamb[1], { tones: ROCKS.sandstone });
+      b.shadow(oval(lamb[0] + 8, lamb[1], 52, 7), 0.5);
+      for (const x of [-70, -30, 20, 66]) tuft(b, lamb[0] + x, 768, 30, { tones: MACHAIR, wind: 0.5 });
+      hillSheep(b, {
+        at: lamb,
+        size: sizeAt(740),
+        kind: 'lamb',
+        facing: 74,
+        look: -6,
+        nod: -4,
+        fleece: FLEECES.cream,
+        face: '#fcecd8',
+      });
+      b.detail('too-close', rect(eyes[0] - 76, eyes[1] - 52, 160, 120));
+    },
+    ram(b) {
+      groundShadow(b, [530, 900], 130);
+      for (const [x, y] of points('470 892,600 878,672 878')) ripples(b, x, y, 74, { tilt: 0.28, colour: '#e8fcf0' });
+      splash(b, 690, 874, 84);
+      b.at(540, 890, 1, 0.06, () => {
+        const { bounds: box } = hillSheep(b, {
+          at: [0, 0],
+          size: sizeAt(890),
+          kind: 'half-plucked-ram',
+          pose: 'bound',
+          facing: -66,
+          above: 10,
+          look: 14,
+          nod: 6,
+          fleece: FLEECES.moorit,
+          face: '#744434',
         });
+        b.detail('half-plucked', rect(box.x - 8, box.y - 6, box.width + 32, box.height));
       });
+      for (const [x, y] of points('472 898,590 880,672 882')) splash(b, x, y, 52);
     },
-    mossieAndLamb(b) {
-      b.shadow(oval(250, 785, 140, 12), 0.45);
-      const { eyes } = figure(b, CAST.mossie, {
-        at: [318, 790],
-        size: 400,
-        pose: 'kneel',
-        adjust: { lean: 46 },
-        leftHand: [284, 756],
-        rightHand: [272, 750],
-        facing: -66,
-        expression: 'squint',
-        carry: false,
-        head: { nod: -46, turn: -14 },
-      });
-      b.at(eyes[0] - 3, eyes[1] + 8, (eyes[1] - 780) / 104, 0, () => {
-        for (const leg of ['46 56,46 80,50 100', '92 54,102 76,100 100', '36 56,32 80,28 103', '84 56,90 78,84 103']) {
-          b.solid(
-            ribbon(leg, (t) => 11 - t * 4),
-            CREAM(0.8),
-          );
-          b.flat(oval(...along(leg, 1), 4.6, 3.2), PEAT(0.2));
-        }
-        curls(b, '98 30,110 22,116 32,104 42', CREAM, 3.4);
-        curls(b, '24 6,40 2,52 24,80 24,102 34,98 60,64 64,32 60,24 34', (tone) => CREAM(tone + 0.08), 4);
-        b.solid('0 -2,10 -12,24 -20,38 -14,41 2,30 13,12 11,2 7', (tone) => CREAM(0.45 + tone * 0.6));
-        b.solid('34 -10!,48 -20,64 -16!,50 -6', CREAM(0.85));
-        b.cut('39 -10,49 -14,60 -15', 4, '#f098a0');
-        b.fill(oval(2.5, 0, 3.4, 3), '#d86880');
-        b.cut('3 6,9 7,14 5', 1);
-        b.dot(20, -6, 3);
-        b.dot(19, -7, 1, '#fff');
-      });
-      b.detail('too-close', rect(eyes[0] - 84, eyes[1] - 50, 164, 116));
-    },
-    bareHalf(b) {
-      b.shade(oval(610, 838, 160, 20), 0.8);
-      const leg = (path: string, girth: number, tones: Ramp) => {
-        b.solid(
-          ribbon(path, (t) => lerp(girth, 13, step(0, 0.55, t)) + 4 * exp(-(((t - 0.56) / 0.07) ** 2))),
-          tones,
-        );
-        b.flat(move(poly('-8 -4,7 -4,8 9,-1 9,-2 3,-4 9,-13 9'), ...along(path, 1)), PEAT(0.25));
-      };
-      leg('660 730,668 786,654 826', 28, PEAT);
-      leg('700 730,722 786,718 834', 30, PEAT);
-      leg('540 720,546 780,548 826', 30, (tone) => SHORN(tone * 0.7));
-      leg('506 710,498 780,490 834', 36, SHORN);
-      b.coat(
-        '462 580,508 566,534 620,580 646,630 650,630 746,560 750,500 744,470 704,466 650',
-        (_, __, tone) => SHORN(0.56 + tone * 0.5),
-        { length: 6, edge: 1.1 },
+    cloudShadow(b) {
+      const [overTheDunes, sunburst] = [near(150, 236, 380, 44), near(480, 620, 300, 260)];
+      b.relight(
+        (x, y) =>
+          1 -
+          0.55 * step(0.25, 0.6, overTheDunes(x, y + x * 0.03) + 0.12 * noise(x, y, 90, 24)) +
+          0.16 * sunburst(x, y),
+        { dark: '#5070c0', colour: '#ffd080' },
       );
-      b.shade('468 656,496 620,510 590,530 618,504 656,480 680', 0.28);
-      b.shade('560 642!,600 650!,600 750!,556 748!,566 700', (x) => (x - 556) / 70);
-      for (const crease of [
-        '524 664,538 700,524 738',
-        '556 676,562 702,556 728',
-        '572 676,578 702,572 730',
-        '472 652,490 660,510 652',
-        '472 670,488 678,504 672',
-      ])
-        b.cut(crease, 2.2, SHORN(0.2));
     },
-    woollyHalf(b) {
-      fleece(
-        b,
-        '580 640,616 606,676 602,724 622,744 680,738 746,700 768,640 764,604 768,592 730,574 700,590 670',
-        MOORIT,
-        32,
-        (x, y) => 1.45 - (x - 620) / 260 + (y - 700) / 500,
-      );
-      const underside = near(716, 760, 80, 70);
-      b.shade('600 690,744 630,744 740,700 776,606 770', (x, y) => underside(x, y) * 0.5);
-    },
-    ramsHead(b) {
-      const horn = (x: number, y: number, way: number) => {
-        const coil = times(60, (_, t): Point => [
-          x + way * cos(-2.5 + t * 7) * (42 - t * 27),
-          y + sin(-2.5 + t * 7) * (44 - t * 24),
-        ]);
-        const girth = (t: number) => 27 * (1 - t) ** 0.6 + 1;
-        b.solid(ribbon(coil, girth), HORN, { edge: 1.4 });
-        times(36, (_, t) => {
-          const across = heading(coil, t) + PI / 2;
-          b.flick(...polar(...along(coil, t), across, -girth(t) * 0.46), across, girth(t) * 0.92, 1.5, HORN(0.12), 0.2);
-        });
-      };
-      horn(430, 584, -0.8);
-      horn(522, 582, 1);
-      b.solid(
-        '448 556,474 546,500 558,504 592,488 626,474 652,452 656,440 640,442 600',
-        (tone) => MOORIT(tone * 0.75),
-        { edge: 1.4, flow: 1.7 },
-      );
-      b.coat(
-        '462 554,478 554,470 596,476 630,470 650,450 652,444 636,456 600',
-        (_, __, tone) => CREAM(0.78 + tone * 0.25),
-        { edge: 0, length: 7, flow: 1.7 },
-      );
-      b.flat('447 628!,458 630,469 628!,458 639!', PEAT(0.2));
-      b.line('458 638,458 645', 1.4);
-      b.cut('446 648,458 644,473 648', 2);
-      for (const [x, width] of points('447 5,488 8')) {
-        b.flat(oval(x, 588, width, 5.5), '#f8c848');
-        b.fill(rect(x - width * 0.55, 587, width * 1.1, 3.4), b.ink);
-        b.cut(segment(x - width - 3, 583, x + width + 3, 583), 4.4, PEAT(0.1));
-      }
-      fleece(b, oval(474, 550, 20, 8), MOORIT, 18);
-      b.detail('half-plucked', rect(392, 522, 372, 326));
-    },
-    fleeceHeaps(b) {
-      woolHeap(b, 362, 596, 36, GREY);
-      woolHeap(b, 326, 614, 38, MOORIT);
-      woolHeap(b, 372, 620, 30, PEAT);
-      b.shadow(oval(424, 916, 80, 16), 0.6);
-      basket(b, 406, 912, 140, { colour: '#a86c34' });
-      woolHeap(b, 392, 816, 42, MOORIT);
-      woolHeap(b, 432, 832, 42, GREY);
-      woolHeap(b, 380, 842, 46, CREAM);
-      woolHeap(b, 330, 900, 54, MOORIT);
-      woolHeap(b, 500, 906, 48, CREAM);
+    nearMarram(b) {
+      for (const [x, y, height] of [
+        [764, 900, 110],
+        [706, 964, 110],
+        [756, 984, 150],
+        [630, 990, 80],
+      ] as const)
+        marram(b, x, y, height, 0.45);
     },
     irises(b) {
-      irisBlades(b, '-8 890!,260 900!,400 1010!,540 940!,776 920!,776 1020!,-8 1020!', 15, 0.45);
+      irisBlades(b, '-8 880!,160 890,330 940!,330 968!,-8 968!', 15, 0.34);
       for (const [x, y, size] of [
-        [34, 770, 66],
-        [120, 846, 78],
-        [240, 858, 70],
-        [22, 840, 56],
-        [738, 868, 80],
-        [566, 884, 76],
-        [56, 900, 104],
-        [186, 922, 98],
-        [652, 912, 102],
-        [310, 940, 76],
-        [506, 946, 70],
+        [26, 780, 54],
+        [128, 812, 56],
+        [232, 836, 60],
+        [60, 862, 84],
+      ] as const)
+        flagIris(b, x, y, size);
+      irisBlades(b, '-8 990!,400 1010!,400 1040!,-8 1040!', 22, 0.5);
+      for (const [x, y, size] of [
+        [300, 912, 74],
+        [168, 904, 98],
+        [18, 944, 76],
       ] as const)
         flagIris(b, x, y, size);
     },
