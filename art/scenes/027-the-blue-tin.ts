@@ -4,7 +4,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rings } from '../medium/fields';
-import { abs, cos, fract, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, exp, fract, hypot, lerp, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -29,8 +29,6 @@ import {
   type ShapeLike,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { boat } from '../motifs/boats';
-import { cumulus } from '../motifs/clouds';
 import { write, writeAlong } from '../motifs/lettering';
 import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -42,6 +40,8 @@ import { METALS } from '../motifs/tones';
 import { bottle, glass, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
+import { farPlait } from '../props/far-plait';
+import { heapedCloud } from '../props/heaped-cloud';
 
 const EMERALD = ramp('#04302c #08704c #20b468 #90ec98 #f4ffd8');
 const COBALT = ramp('#101458 #1838b0 #3078ec #88c8ff #f0fcff');
@@ -54,7 +54,7 @@ const WIRE = ramp('#48241c #c88428 #f8cc58 #fffce0');
 const STRAKES = 9;
 const STEM: Point = [520, 400];
 const HOLE = poly(
-  '-8 300,96 326,78 332,120 346,104 366,196 388,172 393,214 406,200 428,246 436,222 443,252 452,236 480,258 486,238 494,246 534,-8 600',
+  '-8 300,96 326,78 332,120 346,104 366,196 388,172 393,214 406,200 428,222 436,226 470,250 478,236 488,246 534,-8 600',
 );
 const BENCH = plane('30 612,742 596,900 920,-130 936');
 const PRISM_CHIP = shape('-218 -34!,-150 -88!,-62 -70!,-34 -8!,-66 66!,-150 84!,-208 44!');
@@ -71,30 +71,48 @@ function hull(girth: number, depth: number): Point {
 
 const ribAt = (depth: number) => times(61, (_, t) => hull(t * 2 - 1, depth));
 
-function bottleEnd(b: Brush, x: number, y: number, radius: number, tones: Ramp, word = '') {
-  b.glow(x, y, radius * 2.2, tones(0.5), 0.6);
-  b.at(x, y, [(radius / 50) * b.random(0.74, 1), radius / 50], b.jitter(0.45), () => {
-    const rim = b.blob(0, 0, 49, 49, 0.015, 15);
-    const broken = times(17, (i) =>
-      polar(3, 2, (i * TAU) / 17 + b.jitter(0.12), i > 0 && i < 7 ? b.random(51, 64) : 47),
+/** The foot of a broken bottle, seen aslant: a thick hollow base and a jagged stump of wall, through which the boat shows. */
+function bottleEnd(b: Brush, x: number, y: number, radius: number, tones: Ramp) {
+  const [tilt, stump] = [b.random(0.5, 0.78), b.random(26, 44)];
+  b.glow(x, y, radius * 2.3, tones(0.5), 0.55);
+  b.at(x, y, radius / 50, b.jitter(0.55), () => {
+    const base = oval(0, -16, 46, 46 * tilt);
+    const behind = b.snapshot();
+    const longest = b.pick([0.15, 0.3, 0.7, 0.85]);
+    const fracture = times(11, (i, t): Point => {
+      const bearing = PI * (1 - t) + (i % 10 ? b.jitter(0.13) : 0);
+      const drop = stump * (0.3 + 1.3 * exp(-abs(t - longest) * 4.5) + b.jitter(0.17));
+      return [46 * cos(bearing), 46 * tilt * sin(bearing) - 16 + drop];
+    });
+    const sheen = (u: number) =>
+      0.52 - 0.34 * (u / 46) ** 4 + 0.34 * exp(-(((u + 24) / 6) ** 2)) + 0.16 * exp(-(((u - 20) / 10) ** 2));
+    b.wash(
+      [...arc(0, -16, 46, 46 * tilt, 0, PI), ...fracture],
+      (u) => fade(tones(sheen(u)), 0.58 + 0.38 * (u / 46) ** 2),
+      0.5,
     );
-    const glow = near(12, 14, 34);
-    b.fill(broken, tones(0.36), 0.85);
-    b.key(broken, 1.2, tones(0.8));
-    b.paint(
-      rim,
-      (u, v) => tones(0.27 + 0.55 * glow(u, v) + 0.08 * cos(hypot(u, v) / 2.2) + 0.14 * noise(u + v + x, y, 14)),
-      { flow: rings(0, 0), vary: 0.06, drift: 1, edge: 0 },
+    b.line(move(fracture, 0, -2), 4, tones(0.25), 0.7);
+    b.line(fracture, 1.8, tones(0.95));
+    const focus = near(10, -16 + 12 * tilt, 24, 24 * tilt);
+    b.wash(
+      base,
+      (u, v) => {
+        const out = hypot(u, (v + 16) / tilt) / 46;
+        const tone =
+          0.42 + 0.5 * focus(u, v) + 0.07 * cos(out * 15 + 2 * noise(u + x, v, 30)) - 0.24 * step(0.78, 1, out);
+        return mix(behind(u * 1.8, v * 1.8), tones(tone), 0.7 + 0.3 * focus(u, v));
+      },
+      0.5,
     );
-    b.key(rim, 3, tones(0.08));
-    times(30, (i) => b.flick(...polar(0, 0, (i / 30) * TAU, 41), (i / 30) * TAU, 7, 2, tones(0.76)));
-    b.cut(arc(0, 0, 19, 19, 2.4, 5.2), 3, tones(0.2));
-    if (b.chance(0.45)) glint(b, 13, 14, 20, tones(1));
-    b.cut(arc(0, 0, 17, 17, -0.4, 2), 5, tones(1));
-    b.cut(arc(0, 0, 38, 38, 0, 1.7), 4, tones(0.92));
-    b.cut(arc(0, 0, 44, 44, 3.3, 4.4), 5, '#ffffff');
-    if (word)
-      writeAlong(b, word, arc(0, 0, 25, 25, -PI - 0.3, 0.3), 14, { font: 'sign', colour: tones(0.98), spacing: 0.1 });
+    for (const [reach, from, to, width, tone] of [
+      [43, 3.2, 4.7, 4, 1],
+      [45, 0.3, 2.6, 2.4, 0.85],
+      [24, 2.8, 5.4, 4, 0.22],
+      [23, -0.2, 1.8, 3.4, 1],
+    ] as const)
+      b.cut(arc(0, -16, reach, reach * tilt, from, to), width, tones(tone));
+    times(5, () => b.key(oval(b.jitter(32), b.random(-26, 20), b.random(1.2, 2.6)), 0.8, tones(0.95)));
+    if (b.chance(0.4)) glint(b, -30, -16 - 32 * tilt, 20, tones(1));
   });
 }
 
@@ -136,10 +154,11 @@ function screwHead(b: Brush, x: number, y: number, radius: number) {
 const onSpectacles = (b: Brush, draw: () => void) => b.at(388, 764, 1.14, -0.07, draw);
 
 function doorstep(b: Brush) {
-  b.paint(rough(poly('446 586,604 590,606 610,446 610'), 2, 12), '#805068', { length: 5, vary: 0.3 });
-  b.paint(rough(poly('470 556,592 558,604 590,446 586'), 2, 12), '#c89898', { length: 5, vary: 0.25 });
-  b.carve(oval(516, 572, 52, 13), { flow: contours(near(516, 572, 52, 13)), colour: '#fff0e0', width: 0.4 });
-  b.solid(oval(512, 571, 24, 8), EMERALD);
+  b.shadow(oval(470, 600, 76, 12), 0.55);
+  b.paint(rough(poly('392 570,506 574,508 602,394 600'), 2, 12), '#805068', { length: 5, vary: 0.3 });
+  b.paint(rough(poly('412 548,504 550,506 574,392 570'), 2, 12), '#d8a898', { length: 5, vary: 0.25 });
+  b.carve(oval(454, 561, 42, 10), { flow: contours(near(454, 561, 42, 10)), colour: '#fff0e0', width: 0.4 });
+  b.solid(oval(470, 560, 15, 5), EMERALD);
 }
 
 export default scene(
@@ -219,52 +238,65 @@ export default scene(
     },
     gloom(b) {
       const pool = near(440, 470, 330, 250);
-      b.relight((x, y) => 0.3 + 0.95 * pool(x, y), { dark: '#40306c' });
-      for (const [x, y] of b.scatter(rect(270, 250, 510, 290), 50))
+      b.relight((x, y) => 0.16 + 0.95 * pool(x, y), { dark: '#40306c' });
+      b.glow(470, 450, 170, '#f8b860', 0.75);
+      for (const [x, y] of b.scatter(rect(270, 250, 510, 290), 62))
         colouredSpot(b, x, y, b.random(11, 20), 9, b.pick([AMBER, AMBER, CRANBERRY, EMERALD, COBALT]), 0.8);
     },
     holeInTheSide(b) {
       b.flat(move(HOLE, 8, -3), '#e8a858', 1.4);
       b.clip(HOLE, () => {
         sky(b, rect(-8, 280, 280, 150), ramp('#3898d8 #90d8e8 #fff4c8'));
-        cumulus(b, 30, 402, 130, 44);
+        heapedCloud(
+          b,
+          [
+            [10, 392, 24],
+            [64, 406, 15],
+          ],
+          ramp('#90b0dc #d8e4ec #fffcec #fffcec'),
+          { spread: 1.6 },
+        );
         calm(b, rect(-8, 420, 280, 70), ramp('#1870a0 #28b0b8 #90e8d0 #ffffff'));
-        b.solid('112 428!,130 412,160 408,188 428!', '#68b048', { edge: 0 });
-        boat(b, 64, 446, 46, { colour: '#d83428', sail: '#c8582c' });
+        b.solid('42 432!,60 414,92 410,122 432!', '#68b048', { edge: 0 });
         flyingBird(b, 'gull', 44, 344, 44);
         b.paint(rect(-8, 476, 280, 140), '#ffe8b0', { flow: 0, edge: 0 });
         surf(b, '-8 480,120 474,270 478', 3);
         wildFlower(b, 'thrift', 26, 560, 62);
-        b.shadow(oval(104, 530, 28, 6), 0.4);
-        b.at(88, 528, 1, 0, () => turnedMetal(b, '17 0,17 32,9 44,11 52', METALS.tin));
+        b.shadow(oval(88, 538, 28, 6), 0.4);
+        b.at(72, 536, 1, 0, () => turnedMetal(b, '17 0,17 32,9 44,11 52', METALS.tin));
       });
       b.key(HOLE, 1.4);
     },
     idaToTheWaist(b) {
-      b.shadow(oval(250, 574, 96, 12), 0.5);
+      const sill = () => {
+        b.paint(
+          poly('-8 566,258 520,246 531,268 534,262 566,-8 626'),
+          (x, y) => OLD_PAINT(0.36 + 0.2 * noise(x, y, 40, 8)),
+          { flow: -0.2, vary: 0.25, edge: 1.6 },
+        );
+        b.line(segment(-8, 596, 264, 544), 1.6);
+        b.line(segment(-8, 566, 258, 520), 3.4, '#f8c878');
+      };
+      b.shade('60 612!,262 560!,330 574,346 594,260 612!', 0.45, { flow: 0.1, colour: '#7848a0' });
       figure(b, CAST.ida, {
-        at: [186, 566],
-        size: 340,
+        at: [168, 574],
+        size: 350,
         pose: 'kneel',
-        facing: 56,
-        adjust: { lean: 68 },
-        head: { nod: -52, turn: -10 },
+        facing: 52,
+        adjust: { hips: [0, 19, -8], lean: 40, curl: 18 },
+        head: { nod: -46, turn: 14 },
         expression: 'surprised',
-        rightHand: { to: [254, 584], grip: 'flat', palm: 'down' },
-        leftHand: { to: [304, 560], grip: 'loose', palm: 'back' },
+        rightHand: { to: [200, 530], grip: 'grip', palm: 'down' },
+        leftHand: { to: [246, 521], grip: 'grip', palm: 'down' },
         carry: false,
         shadow: false,
+        inFront: 'hands',
+        between: sill,
       });
-      b.paint(
-        poly('-8 574,226 528,214 538,236 540,230 562,-8 622'),
-        (x, y) => OLD_PAINT(0.4 + 0.2 * noise(x, y, 40, 8)),
-        { flow: -0.22, vary: 0.25, edge: 1.6 },
-      );
-      b.line(segment(-8, 574, 226, 528), 3.4, '#e8a858');
       for (const [x, y, radius] of [
-        [228, 560, 15],
-        [204, 574, 11],
-        [180, 580, 8],
+        [252, 572, 13],
+        [228, 582, 10],
+        [204, 586, 8],
       ] as const)
         pebble(b, x, y, radius, '#b07078');
     },
@@ -311,16 +343,18 @@ export default scene(
     },
     hangingGlass(b) {
       const colours = [EMERALD, AMBER, COBALT, AQUA, EMERALD, CRANBERRY, COBALT, AMBER];
-      const hang = (x: number, top: number, y: number, radius: number, tones: Ramp, word?: string) => {
+      const hang = (x: number, top: number, y: number, radius: number, tones: Ramp) => {
         b.line(segment(x, top, x, y - radius), 0.8 + radius / 40, '#f0dcb0');
         times((y - radius - top) / 34, (i) => {
           const [chip, level] = [b.pick(colours), y - radius - 18 - i * 30];
-          b.solid(b.blob(x, level, 3 + radius / 7, 4 + radius / 6, 0.3, 5), (tone: number) => chip(0.3 + tone * 0.6), {
-            edge: 0.6,
-          });
+          const sliver = poly(
+            times(5, (corner) => polar(x, level, corner * 1.26 + b.jitter(0.4), (4 + radius / 6) * b.random(0.6, 1.3))),
+          );
+          b.fill(sliver, (u) => chip(0.6 - (u - x) / 40), 0.8);
+          b.key(sliver, 0.9, chip(0.92));
         });
-        bottleEnd(b, x, y, radius, tones, word);
-        b.line(segment(x, y - radius - 3, x, y - radius * 0.76), radius / 12, '#f0dcb0');
+        bottleEnd(b, x, y, radius, tones);
+        b.line(segment(x, y - radius - 3, x, y - radius * 0.76), radius / 20, '#f0dcb0');
       };
       for (const [depth, count, radius] of [
         [0.64, 7, 14],
@@ -328,41 +362,54 @@ export default scene(
       ] as const)
         times(count, (i, t) => {
           const [x, top] = hull(lerp(-0.46, 0.5, t), depth);
-          hang(x, top, top + radius * 2 + b.random(8, 30), radius, nth(colours, i + count));
+          hang(x, top, top + radius * 1.6 + b.random(4, 22), radius, nth(colours, i + count));
         });
-      for (const [x, y, radius, tones, word] of [
-        [262, 176, 33, AMBER, 'ALE'],
-        [440, 96, 32, CRANBERRY, ''],
-        [540, 60, 36, EMERALD, 'HOCK'],
-        [724, 300, 38, EMERALD, 'SODA'],
-        [52, 220, 44, CRANBERRY, 'CORDIAL'],
-        [340, 62, 44, COBALT, 'TONIC'],
-        [146, 128, 56, EMERALD, 'AVERIL'],
-        [48, 62, 50, AMBER, 'STOUT'],
-        [634, 130, 46, AMBER, 'VINEGAR'],
-        [728, 62, 54, COBALT, 'SELTZER'],
+      for (const [x, y, radius, tones] of [
+        [262, 176, 33, AMBER],
+        [440, 96, 32, CRANBERRY],
+        [540, 60, 36, EMERALD],
+        [724, 300, 38, EMERALD],
+        [52, 220, 44, CRANBERRY],
+        [340, 62, 44, COBALT],
+        [146, 128, 56, EMERALD],
+        [48, 62, 50, AMBER],
+        [634, 130, 46, AMBER],
+        [728, 62, 54, COBALT],
       ] as const)
-        hang(x, -8, y, radius, tones, word);
+        hang(x, -8, y, radius, tones);
     },
-    mossie(b) {
-      const { eyes, mouth, rightHand } = figure(b, CAST.mossie, {
-        at: [536, 646],
-        size: 570,
-        pose: 'kneel',
-        facing: -26,
-        expression: 'stern',
-        head: { nod: -20, tilt: 8 },
-        rightHand: { to: [446, 456], grip: 'pinch' },
-        leftHand: { to: [520, 560], grip: 'flat', palm: 'down', nearer: 16 },
-        carry: false,
-        shadow: false,
-        between: () => doorstep(b),
-      });
-      const [x, y] = between(eyes, mouth, 0.52);
-      const rouge = near(x - 3, y, 5.5, 5);
-      b.wash(oval(x, y, 16), (u, v) => fade('#d82020', rouge(u, v) * 1.1));
-      bottleEnd(b, rightHand[0], rightHand[1] - 24, 23, AMBER);
-    },
+    mossie: (b) =>
+      b.at(-30, -8, 1, 0, () => {
+        b.shade(oval(596, 596, 84, 13), 0.6);
+        const { eyes, mouth, rightHand } = figure(
+          b,
+          { ...CAST.mossie, legs: { ...CAST.mossie.legs, hem: 0.66 } },
+          {
+            at: [548, 596],
+            size: 430,
+            pose: 'kneel',
+            facing: -50,
+            expression: 'calm',
+            adjust: { hips: [0, 21, -7], lean: 17 },
+            head: { nod: -22, turn: -4 },
+            rightHand: { to: [478, 464], grip: 'pinch', palm: 'up' },
+            leftHand: { to: [490, 552], grip: 'flat', palm: 'down' },
+            carry: false,
+            shadow: false,
+            behind: (anchors) => farPlait(b, anchors, 1),
+            between: () => doorstep(b),
+          },
+        );
+        const [x, y] = between(eyes, mouth, 0.5);
+        const rouge = near(x - 3, y, 4.2, 4);
+        b.wash(oval(x, y, 12), (u, v) => fade('#e01818', rouge(u, v) * 1.3), 0.5);
+        b.at(rightHand[0] + 3, rightHand[1] - 18, 1, 0.15, () => {
+          b.glow(0, 0, 44, AMBER(0.6), 0.7);
+          b.flat(oval(2.5, 0, 9, 15), AMBER(0.3));
+          b.flat(oval(0, 0, 9, 15), (_, v) => AMBER(0.7 + v / 60));
+          glint(b, -4, -8, 12, AMBER(1));
+        });
+      }),
     fishBox(b) {
       planks(b, BENCH, 5, '#b05c30', { nails: true, worn: 0.15 });
       const sunlit = near(370, 770, 380, 170);
