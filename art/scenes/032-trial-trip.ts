@@ -16,7 +16,6 @@ import {
   oval,
   points,
   polar,
-  poly,
   rect,
   ribbon,
   rough,
@@ -26,12 +25,14 @@ import {
   type Point,
 } from '../medium/shapes';
 import { oar } from '../motifs/boats';
+import { leaf } from '../motifs/foliage';
 import { rope } from '../motifs/rope';
 import { ripples } from '../motifs/sea';
-import { dulse, wrack } from '../motifs/seaweed';
+import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
+import { wood } from '../motifs/wood';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf, LARCH } from '../props/clinker-boat';
 import { AFTER_YOU, BY_ALL_MEANS, GUNN_PAINT } from '../props/gunn-boats';
@@ -43,6 +44,7 @@ const PLAN = view({ scale: 35, pitch: 90, distance: 60 });
 const WATER = ramp('#fcf0c0 #b8ecc8 #54d4c4 #1cacb8 #1478a8 #1c4890');
 const KELP = ramp('#38281c #845018 #d08820 #fcc048');
 const EELGRASS = ramp('#0c4850 #18805c #58b858 #c0e478');
+const MANILA = '#dca858';
 /** Where the noon sun throws the shadow of what floats. */
 const FALL: Point = [-66, 88];
 
@@ -54,7 +56,7 @@ type Mooring = (typeof MOORINGS)[number];
 
 const berth = ({ at, course }: Mooring) => PLAN.moved(PLAN.ground(at[0], at[1]), course);
 const depth: Field = (x, y) =>
-  0.8 - y / 1500 + (x - 384) / 3000 + 0.1 * noise(x, y, 230) - 0.16 * near(300, 900, 220, 130)(x, y);
+  0.86 - y / 1600 + (x - 384) / 3000 + 0.1 * noise(x, y, 230) - 0.16 * near(300, 900, 220, 130)(x, y);
 
 /** Draws in a boat: x towards the bow and y to starboard, in sheet units. */
 function aboard(b: Brush, { at, course }: Mooring, draw: () => unknown) {
@@ -84,30 +86,78 @@ function weed(b: Brush, [x, y]: Point, angle: number, length: number, width: num
   });
 }
 
-function anemone(b: Brush, x: number, y: number, radius: number, colour: Colour) {
-  for (const reach of [1, 0.68])
-    times(22, (i) =>
-      b.flick(x, y, (i / 22) * TAU + reach, radius * reach, radius * 0.2, b.lit(colour, 1 - reach), 0.3),
-    );
-  b.flat(oval(x, y, radius * 0.22), '#ffe8b0', 0.5);
+function urchin(b: Brush, x: number, y: number, radius: number, colour: Colour) {
+  b.shadow(oval(x - 4, y + 5, radius * 1.15), 0.5);
+  times(70, (i) => b.flick(x, y, i * 2.4, radius * b.random(1.2, 1.45), 1.6, b.lit(colour, 0.6)));
+  b.solid(oval(x, y, radius), colour, { edge: 0 });
+  times(10, (ray) =>
+    times(5, (_, t) =>
+      b.dot(
+        ...polar(x, y, (ray - (ray % 2) * 0.45) * (TAU / 10), radius * lerp(0.3, 0.92, t)),
+        0.7 + t * 0.7,
+        '#fff0e8',
+      ),
+    ),
+  );
+  b.dot(x, y, radius * 0.14, b.lit(colour, -0.7));
 }
 
+/** Boulders of the island's red sandstone, with mussels in the gaps. */
 function reef(b: Brush, area: string) {
-  for (const [x, y] of b.shuffle(b.scatter(area, 34))) {
-    const size = b.random(14, 44);
-    const stone = rough(b.blob(x, y, size, size * 0.8, 0.3, 6), 3, 10);
-    const rock = b.pick(['#585080', '#8c5870', '#38587c']);
-    b.shadow(move(stone, -7, 8), 0.5);
-    b.solid(stone, (u, v) => mix(rock, '#e8a0b0', 0.7 * step(0.15, 0.3, noise(u, v, 15))), {
-      edge: 0.6,
-      vary: 0.3,
-      length: 8,
-    });
-    for (const [u, v] of b.scatter(grow(stone, 0.8), 6))
-      if (noise(u + 70, v, 18) > 0.3) b.key(oval(u, v, b.random(1, 2.2)), 1.3, '#f8e8d0');
+  for (const [x, y] of b.shuffle(b.scatter(area, 44))) {
+    const size = b.random(26, 46);
+    const stone = b.blob(x, y, size, size * 0.8, 0.2, 6);
+    const rock = b.pick(['#e88860', '#c86868', '#f0b078', '#9868a0']);
+    b.shadow(move(stone, -8, 10), 0.55);
+    b.solid(stone, (u, v) => b.lit(rock, 0.12 * sin((u + v * 2) / 5 + 3 * noise(u, v, 30))), { edge: 0.6 });
   }
-  for (const [x, y] of b.scatter(area, 50))
-    anemone(b, x, y, b.random(14, 22), b.pick(['#f04860', '#f88838', '#70d888']));
+  for (const [x, y] of b.scatter(area, 13))
+    if (noise(x, y, 44) > 0.24) b.at(x, y, 1, b.random(TAU), () => shell(b, 'mussel', 0, 0, 10));
+}
+
+/** Flying under water towards the right, seen from above. */
+function divingPuffin(b: Brush, sweep: number) {
+  const back = ramp('#0c1030 #202858 #485c98 #b0d8e8');
+  const body = shape('34 0,26 -12,2 -18,-24 -14,-42 -6,-52 0!,-42 6,-24 14,2 18,26 12');
+  for (const side of [-1, 1])
+    b.at(0, 0, [1, side], 0, () => {
+      b.flat('-34 6!,-52 9!,-70 5!,-67 12!,-71 17!,-65 19!,-64 25!,-50 13!,-34 11!', '#ff7020');
+      b.at(10, 11, 1, sweep, () => {
+        times(11, (_, t) =>
+          leaf(b, lerp(-4, 6, t), lerp(4, 38, t), lerp(3.1, 2, t), lerp(22, 40, t * t), back(0.3 + b.random(0.25)), {
+            width: 0.16,
+            edge: 0.5,
+          }),
+        );
+        b.solid('10 -2!,15 20,12 40,-2 60!,-4 34,-14 0!', back, { edge: 0.5 });
+        b.cut('11 2,15 22,11 42,0 58', 2, '#e0f8f8');
+      });
+    });
+  b.flat(oval(-6, 0, 34, 20.5), '#fffcf0');
+  b.coat(body, (_x, _y, tone) => back(0.3 + tone * 0.3), { flow: 0, length: 9 });
+  b.solid(oval(40, 0, 16, 14), back(0.2));
+  b.flat('31 3,38 -6,52 -7!,53 10!,41 12', '#fffcf0', 0.5);
+  b.flat('51 -10!,63 -7,73 3!,63 11,52 12!', '#f84820');
+  b.fill('51 -10!,58 -8!,59 2,58 11!,52 12!', '#587098');
+  b.cut('58 -9,60 2,58 12', 2.4, '#ffd040');
+  b.line('52 3,72 3', 0.7);
+  b.dot(44, -1, 2.8, '#f84820');
+  b.dot(44, -1, 1.9);
+}
+
+function bubbleTrail(b: Brush, course: string) {
+  const path = curve(course);
+  times(9, () =>
+    b.cut(move(path, b.jitter(14), b.jitter(14)).slice(b.random(path.length * 0.6)), b.random(1, 3), '#fff', 0.55),
+  );
+  times(lengthOf(path) / 2.4, (_, t) => {
+    const bubble = oval(
+      ...polar(...along(path, t), b.random(TAU), b.random(22 - t * 12)),
+      1 + b.random() ** 3 * (6 - t * 3),
+    );
+    b.fill(bubble, '#e8ffff', 0.4);
+    b.key(bubble, 1, '#fff');
+  });
 }
 
 function plaice(b: Brush, x: number, y: number, scale: number, angle: number) {
@@ -266,18 +316,30 @@ function bucketAndLine(b: Brush, mooring: Mooring): Point[] {
   const afloat = berth(mooring);
   const [x, y] = afloat.point(-5.5, 0, 1);
   const post = afloat.point(...hullOf(afloat, mooring.design).sternpost);
+  const { plank } = hullOf(afloat, mooring.design);
+  times(6, (i) => {
+    const edge = (across: number) => times(12, (_, t) => plank(across * 0.9, lerp(0.03, 0.27, t), 0.95));
+    const board = afloat.outline([...edge(i / 3 - 1), ...edge((i + 1) / 3 - 1).reverse()]);
+    wood(b, board, b.lit('#fce4ac', b.jitter(0.1)), { angle: (-mooring.course * PI) / 180, knots: 0, edge: 0.5 });
+  });
   const untidy = mooring.owner === 'erland' ? 1.6 : 0;
   const line = times(300, (_, t) =>
-    polar(x, y, heading([[x, y], post], 0.5) - 0.7 - (1 - t) * TAU * 6, lerp(28, 58, t) + untidy * sin(t * 47)),
+    polar(x, y, heading([[x, y], post], 0.5) - 0.7 - (1 - t) * TAU * 4, lerp(36, 54, t) + untidy * sin(t * 47)),
   );
-  b.shadow(oval(x - 3, y + 4, 62), 0.6);
-  rope(b, [...line, ...curve([along(line, 1), between([x, y], post, 0.68), post])], 5, '#f4dca4');
+  b.shadow(ribbon(move(line, -2, 3), 5), 0.4);
+  rope(b, [...line, ...curve([along(line, 1), between([x, y], post, 0.68), post])], 4.6, MANILA);
   b.solid(oval(...post, 8), LARCH);
-  for (const turn of [9, 13]) rope(b, arc(...post, turn, turn, 0, TAU), 4.4, '#f4dca4');
-  b.shadow(oval(x - 8, y + 4, 34, 38), 0.5);
-  const eye = gunnBucket(b, view({ at: [x, y + 25], scale: 47, pitch: 42 }), mooring.owner, { handle: -2 });
-  rope(b, [eye, [eye[0] + 8, eye[1] + 12], [x + 30, y + 30]], 4.4, '#f4dca4');
-  b.flat(oval(...eye, 4), '#f4dca4');
+  for (const turn of [9, 13]) rope(b, arc(...post, turn, turn, 0, TAU), 4.4, MANILA);
+  // It lies on its side, with its mouth propped on the coil.
+  const lie = mooring.owner === 'erland' ? 0.5 : 2.5;
+  b.at(x - 7, y + 8, 1, lie, () => b.shadow('-36 -23!,20 -33,34 0,20 33,-36 23!', 0.6));
+  const bottom = polar(x, y, lie, -32);
+  const eye = gunnBucket(b, view({ at: bottom, scale: 44, pitch: 90 }), mooring.owner, {
+    axis: [cos(lie), -sin(lie), 0.5],
+    handle: 0.3,
+  });
+  rope(b, [eye, polar(x, y, lie + 0.35, 58), polar(x, y, lie + 0.8, 46)], 4.4, MANILA);
+  b.flat(oval(...eye, 4), MANILA);
   return [...oval(x, y, 62), ...oval(...post, 16)];
 }
 
@@ -307,42 +369,40 @@ export default scene(
       weed(b, [770, 560], -1.8, 240, 23, KELP, 10);
       weed(b, [590, -20], 1.9, 170, 20, KELP, 9);
       for (const root of points('790 960,730 1030,540 1040,775 270')) weed(b, root, -1.9, 150, 6, EELGRASS, 26);
-      for (const [x, y] of points('90 880,730 720,236 30,30 830'))
-        dulse(b, x, y, 70, x > 384 ? 2.6 : y < 99 ? 1.2 : -0.6);
+      for (const [x, y] of points('30 850,96 900,38 930,742 640,724 700,236 22'))
+        urchin(b, x, y, b.random(15, 21), b.pick(['#e83c78', '#a840b0']));
       wrack(b, 120, 960, 110, -0.7);
     },
     seaBed(b) {
       chain(b, '66 84,50 40,70 -8');
       chain(b, '700 96,740 60,776 56');
-      plaice(b, 268, 858, 1.25, -0.35);
-      plaice(b, 392, 330, 0.62, -1.9);
+      plaice(b, 244, 890, 1, -0.35);
       plaice(b, 650, 722, 0.66, 2.2);
-      crab(b, 414, 912, 0.95, 0.4);
+      crab(b, 540, 924, 0.8, 0.4);
       shell(b, 'starfish', 150, 790, 30, '#f06c38');
       shell(b, 'starfish', 130, 44, 20, '#ff8048');
       shell(b, 'starfish', 548, 796, 19, '#b84898');
-      for (const [x, y] of points('350 936,200 930,486 872'))
-        shell(b, 'scallop', x, y, 14, b.pick(['#f8b098', '#fce8d0']));
+      for (const [x, y] of points('350 936,200 930')) shell(b, 'scallop', x, y, 14, b.pick(['#f8b098', '#fce8d0']));
     },
     sunNet(b) {
       b.wash(SHEET, (x, y) => fade(WATER(depth(x, y)), 0.03 + 0.17 * depth(x, y)));
-      for (const { corners } of b.cells(grow(SHEET, 1.2), 58, 46)) {
-        const mesh = poly(corners).map(([x, y]): Point => [x + 11 * noise(x, y, 36), y + 11 * noise(x + 200, y, 36)]);
-        b.fill(
-          ribbon(mesh, (_, x, y) => 1.5 + 2.6 * noise(x, y, 44)),
-          '#f4ffe0',
-          0.36,
-        );
-      }
+      const strand = (x: number, y: number, size: number) =>
+        abs(noise(x + 14 * noise(x, y, 34), y + 14 * noise(x + 200, y, 34), size));
+      const brightness: Field = (x, y) => {
+        const nearest = Math.min(strand(x, y, 80), strand(y + 500, x, 66));
+        return (0.6 * step(0.05, 0.02, nearest) + 0.24 * step(0.18, 0, nearest)) * (0.62 + 0.7 * noise(x, y, 150));
+      };
+      b.wash(SHEET, (x, y) => fade(mix('#fffce0', '#90f4e8', depth(x, y)), brightness(x, y)), 0.5);
     },
     boatShadows(b) {
       for (const mooring of MOORINGS) {
         const { gunwale } = hullOf(berth(mooring), mooring.design);
-        b.shade(rough(move(grow(gunwale, 0.9), ...FALL), 4, 22), 0.92, { flow: -0.4, colour: '#1458a4' });
+        const shadow = rough(move(grow(gunwale, 0.9), ...FALL), 4, 22);
+        b.blend('multiply', () => b.wash(shadow, (x, y) => mix('#3c70b8', '#58a0c8', 0.5 + noise(x, y, 46)), 0.5));
       }
     },
     sandEels(b) {
-      const course = curve('560 960,520 860,440 790,330 770,200 740,110 640');
+      const course = curve('330 838,270 812,200 770,140 710,100 630');
       times(44, (_, t) => {
         const [x, y] = along(course, t);
         b.at(x + b.jitter(20), y + b.jitter(22), b.random(0.8, 1.2), heading(course, t) + b.jitter(0.12), () => {
@@ -351,6 +411,18 @@ export default scene(
           b.dot(9, 0.2, 0.9);
         });
       });
+    },
+    puffins(b) {
+      for (const [trail, x, y, scale, angle, sweep] of [
+        ['386 500,392 600,410 700,452 770,446 826', 402, 866, 1.12, 2.85, 0.15],
+        ['540 110,500 190,470 260,420 304', 396, 344, 0.74, 2, 0.5],
+      ] as const) {
+        bubbleTrail(b, trail);
+        b.at(x - 22, y + 30, scale, angle, () =>
+          b.shadow('66 0,24 -16,16 -50,-10 -76!,-8 -20,-60 0,-8 20,-10 76!,16 50,24 16', 0.35),
+        );
+        b.at(x, y, [scale, -scale], angle, () => divingPuffin(b, sweep));
+      }
     },
     lionsMane(b) {
       const [x, y] = [410, 176];
@@ -389,14 +461,13 @@ export default scene(
     moonJellies(b) {
       for (const [x, y, radius] of [
         [300, 150, 24],
+        [330, 256, 15],
         [506, 226, 20],
         [52, 440, 30],
         [44, 540, 19],
         [722, 210, 25],
         [728, 770, 24],
         [560, 150, 14],
-        [330, 250, 13],
-        [388, 560, 20],
       ] as const)
         moonJelly(b, x, y, radius);
     },
@@ -456,19 +527,19 @@ export default scene(
         MOORINGS.flatMap((mooring) => bucketAndLine(b, mooring)),
       ),
     cap(b) {
-      b.shadow(b.blob(578, 900, 38, 40, 0.08), 0.35);
-      ripples(b, 622, 856, 84, { tilt: 1 });
-      b.at(622, 850, 1.2, -0.4, () => {
-        b.key(oval(0, 8, 47, 45), 2.4, '#fff', 0.8);
-        b.solid('-32 14!,0 22,32 14!,37 32,22 44,0 47,-22 44,-37 32', METALS.iron);
-        b.cut('-26 35,0 41,27 33', 3, '#c0d8f0');
-        b.solid('-34 -4!,34 -4!,32 19!,0 28,-32 19!', '#1c2450');
-        b.line('-31 17,0 26,31 17', 2, METALS.brass(0.75));
-        b.solid(oval(0, -10, 41, 24), '#2c407c', { flow: rings(0, -10) });
-        b.key(oval(0, -11, 35, 19), 0.9, '#7890c8');
-        b.solid(oval(0, 16, 7, 7.5), METALS.brass);
-        b.detail('ida-cap', oval(0, 6, 48));
+      b.shadow(oval(596, 872, 23, 26), 0.4);
+      ripples(b, 628, 836, 62, { tilt: 1 });
+      b.at(628, 831, 1.12, -0.6, () => {
+        b.key(oval(0, 5, 28, 33), 2.4, '#fff', 0.9);
+        b.solid('-20 10!,20 10!,19 27,0 35,-19 27', '#181c34');
+        b.cut('-14 27,0 31,15 26', 2.4, '#c0d8f0');
+        b.flat(oval(0, 3, 21, 20), '#1c2450');
+        b.line(arc(0, 3, 20, 20, 0.4, PI - 0.4), 2, METALS.brass(0.75));
+        b.solid(oval(0, -3, 24, 20), '#2c407c', { flow: rings(0, -3) });
+        b.key(oval(0, -3, 20.5, 16.5), 0.9, '#7890c8');
+        b.solid(oval(0, 19, 5, 4.4), METALS.brass);
       });
+      b.detail('ida-cap', oval(630, 836, 42));
     },
   },
 );
