@@ -1,13 +1,13 @@
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
+import { minus, plus } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { fromEdge, near, rays } from '../medium/fields';
-import { abs, cos, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, lightness, mix, ramp, type Colour, type Rgb } from '../medium/colour';
+import { near, rays, type Field } from '../medium/fields';
+import { abs, cos, floor, fract, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
-  along,
   arc,
   curve,
   inside,
@@ -23,71 +23,319 @@ import {
   ribbon,
   rough,
   segment,
-  shape,
   SHEET,
   type Point,
-  type Surface,
 } from '../medium/shapes';
+import { boat } from '../motifs/boats';
 import { cloth } from '../motifs/cloth';
-import { stormClouds } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
-import { cobbles, stonework } from '../motifs/masonry';
+import { lantern } from '../motifs/lamps';
 import { gingham, stripes } from '../motifs/patterns';
-import { net } from '../motifs/rope';
 import { ripples } from '../motifs/sea';
-import { rainbow, sky } from '../motifs/sky';
 import { smoke } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { tuft } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
 import { rain } from '../motifs/weather';
-import { planks, wood } from '../motifs/wood';
-import { view } from '../places/view';
-import { clinkerBoat, LARCH } from '../props/clinker-boat';
+import { planks } from '../motifs/wood';
+import { view, type Spot } from '../places/view';
+import { hullOf, LARCH } from '../props/clinker-boat';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { grained } from '../props/diorama-boat';
+import { coursed, gilded, transfer } from '../props/diorama-dressing';
+import { drivenClouds } from '../props/driven-clouds';
 import { GUNN_PAINT, type Brother } from '../props/gunn-boats';
 import { NEAR_ENOUGH } from '../props/near-enough';
 
-const [MIDDLE, RIDGE, EAVES, STREET] = [384, 178, 312, 612];
-const LIMEWASH = ramp('#84588c #d09478 #f4c884 #ffe8a8');
-const SLATE = ramp('#1c2050 #344488 #5c6cb4 #a498cc #fcd8b0');
-const STONE = ramp('#302450 #644470 #a06c7c #dca088 #fcdca8');
+const LIMEWASH = ramp('#a06890 #e0a49c #fccca8 #ffe8d0');
+const SLATE = ramp('#141c48 #2c4488 #4c70b8 #98a0d8 #ffd8b8');
+const STONE = ramp('#201840 #504070 #946c84 #d0a090 #fcdca8');
+const PEAT = ramp('#201018 #503028 #886044 #c09c6c');
+const AFTERGLOW = ramp('#286c90 #58b0b0 #e8d8a0 #ffc060 #ff9048 #ffe890');
+const RAINCLOUD = ramp('#182058 #303c84 #5c54a0 #b06c9c #ffa880 #ffe0a0');
 const LEAF = ramp('#082c34 #10583c #2c8c44 #84c454 #e0f090');
 const POPPY = ramp('#580c2c #b81424 #ec3420 #ff7438 #ffc070');
-const [TAR, WHITE] = ['#282440', '#fffaf0'];
+const [TAR, WHITE, LAMPLIGHT] = ['#282440', '#fffaf0', '#ffc050'];
 const HALVES = [
   ['erland', -1],
   ['fergus', 1],
 ] as const;
-const WALL = rect(14, EAVES, 740, STREET - EAVES);
-const ROOF = poly(`44 ${RIDGE},724 ${RIDGE},766 ${EAVES},2 ${EAVES}`);
-const YARD = rect(-8, STREET, 784, 360);
-const PUDDLE = rough(
-  shape(
-    '220 730,290 722,340 738,430 740,480 722,540 734,500 770,560 810,520 850,530 890,460 924,370 922,280 912,220 890,250 850,170 810,230 776,180 752',
-  ),
-  5,
-  26,
-);
 
-function slates(b: Brush, side: number, [width, height]: Point) {
-  const sheen = near(300, 200, 330, 90);
-  for (let row = Math.ceil((EAVES - RIDGE) / height); row >= 0; row--)
-    times(390 / width + 1, (column) => {
-      const [x, y] = [MIDDLE + side * (column + (row % 2) / 2) * width, RIDGE + row * height + b.jitter(1)];
-      const tone = 0.3 + 0.35 * sheen(x, y) + 0.2 * noise(x + y * 0.4, y, 60, 200) + b.jitter(0.12);
-      const colour = mix(SLATE(tone), b.pick(['#3c8c84', '#98588c', '#4c64b0']), b.random(0.35));
-      const hem =
-        side < 0 ? segment(x + width / 2, y, x - width / 2, y + b.jitter(2)) : arc(x, y - 5, width / 2, 8, 0, PI);
-      const slate: Point[] = [[x - width / 2, y - height * 1.4], [x + width / 2, y - height * 1.4], ...hem];
-      b.shadow(move(slate, 1, 3), 0.55);
-      b.paint(slate, colour, { flow: PI / 2, edge: 0.6 });
-      b.cut(move(hem, 0, -2), 1.8, SLATE(tone + 0.45));
-      if (noise(x, y, 70, 40) > 0.4)
-        times(6, () =>
-          b.dot(x + b.jitter(width / 2), y - b.random(7), b.random(1, 2.8), b.pick(['#f0a030', '#a8b840'])),
-        );
-    });
+const HORIZON = 440;
+const STREET = view({ eye: [0, 0, 5.2], target: [0, 21.5, 5.2], at: [432, HORIZON], scale: 41 });
+/** The house in feet, about the foot of the white line: along its front, into it, and up. */
+const home = stance([0, 21.5, 0], -29);
+const [GABLE, EAVES, RIDGE, RIDGE_BACK] = [9.3, 8.5, 15, 5.5];
+const [DOOR, WINDOW] = [2.15, 5.85];
+const LANTERNS = [-1, 1].map((side) => home(side * DOOR, -1, 7.15));
+const SILLS = [-1, 1].map((side) => home(side * WINDOW, -1.6, 4));
+const BOAT_BERTH = rect(-10, 670, 340, 190);
+const IDAS_PLACE = home(0.2, -1.2, 0);
+
+const onHouse = (x: number, y: number, z: number) => STREET.point(...home(x, y, z));
+
+function lamplit([red, green, blue]: Rgb, { spot }: Touch): Rgb {
+  const from = (lamps: readonly Spot[], reach: number) =>
+    lamps.reduce((sum, lamp) => sum + 1 / (1 + (hypot(...minus(spot, lamp)) / reach) ** 3), 0);
+  const gain = (from(LANTERNS, 1.75) + 0.22 * from(SILLS, 2.6)) * step(EAVES + 0.1, EAVES - 0.2, spot[2]);
+  return [min(255, red * (1 + gain * 1.5) + gain * 14), min(232, green * (1 + gain * 0.85)), blue * (1 - gain * 0.2)];
 }
+
+const set = new Diorama(STREET, {
+  sun: [-1, 0.34, 0.2],
+  skylight: '#6c84d0',
+  bounce: '#6470b8',
+  sunlight: '#c06c28',
+  focus: [0, 19, 5],
+  reach: 18,
+  air: lamplit,
+});
+
+/** Erland hangs big square slates, and Fergus small scalloped ones. */
+function slated(across: number, up: number, scalloped: boolean, sheen: number): Colour {
+  const [width, height] = scalloped ? [0.55, 0.5] : [1.1, 0.8];
+  const offsetIn = (row: number) => across / width + row / 2;
+  const hem = (row: number) =>
+    scalloped ? 2.4 * (fract(offsetIn(row)) - 0.5) ** 2 : 0.08 + 0.1 * noise(floor(offsetIn(row)) * 3.3, row * 1.7);
+  const course = floor(up / height);
+  const row = fract(up / height) < hem(course) ? course - 1 : course;
+  const rise = up / height - row - hem(row);
+  const luck = noise(floor(offsetIn(row)) * 5.3, row * 3.7);
+  const joint = step(0.45, 0.5, abs(fract(offsetIn(row)) - 0.5));
+  const slate = SLATE(
+    0.5 + sheen + 0.2 * luck + 0.34 * step(0.16, 0.04, rise) - 0.36 * step(0.55, 1.05, rise) - 0.3 * joint,
+  );
+  const lichen = step(0.52, 0.6, 0.6 * noise(across, up, 2.4) + 0.5 * noise(across, up, 0.2));
+  return mix(mix(slate, luck > 0 ? '#38a098' : '#a058a0', abs(luck) * 0.4), '#ffc040', lichen * 0.85);
+}
+
+function limewashed(across: number, up: number): Colour {
+  const wall = mix(coursed(across, up, [1.2, 0.62], LIMEWASH), LIMEWASH(0.75 + 0.4 * noise(across, up, 0.5, 4)), 0.3);
+  return mix(wall, TAR, 0.8 * step(1.15, 1.1, up));
+}
+
+function wallAndRoof() {
+  set.panel(home(-GABLE, 0, 0), home(GABLE, 0, 0), home(-GABLE, 0, EAVES + 0.4), ({ u, w }) =>
+    limewashed(lerp(-GABLE, GABLE, u), w * EAVES),
+  );
+  set.panel(home(-GABLE, -0.45, EAVES), home(GABLE, -0.45, EAVES), home(-GABLE, RIDGE_BACK, RIDGE), ({ u, w }) => {
+    const across = lerp(-GABLE, GABLE, u);
+    return slated(across, w * 8.8, across > 0, 0.26 - u * 0.24 + 0.16 * noise(across, w, 1.3, 2));
+  });
+  const chalked = { kind: 'window', edge: 0.4 } as const;
+  set.panel(home(-0.15, -0.05, 0), home(0.15, -0.05, 0), home(-0.15, -0.05, EAVES), WHITE, chalked);
+  set.panel(
+    home(-0.15, -0.55, EAVES),
+    home(0.15, -0.55, EAVES),
+    home(-0.15, RIDGE_BACK - 0.1, RIDGE),
+    '#ece4f4',
+    chalked,
+  );
+  times(14, (_, t) => {
+    const x = lerp(-GABLE, GABLE - 1.3, t);
+    set.tube([home(x, RIDGE_BACK, RIDGE), home(x + 1.28, RIDGE_BACK, RIDGE)], 0.45, '#e89068', { gloss: 0.4 });
+  });
+  times(8, (_, t) => {
+    const [back, up] = [lerp(-0.5, RIDGE_BACK - 1.3, t), lerp(EAVES, RIDGE - 1.4, t)];
+    set.box(home, [-GABLE - 0.3, back, up - 0.2], [-GABLE + 0.55, back + 1.2, up + 1], LIMEWASH(0.85));
+  });
+}
+
+function rooftop(b: Brush, owner: Brother, side: number) {
+  const paint = GUNN_PAINT[owner];
+  const stack = side * 7.6;
+  set.box(home, [stack - 1.1, 4.5, 13], [stack + 1.1, 6.4, 16], ({ u, spot }) =>
+    coursed(u * 2, spot[2], [0.9, 0.5], LIMEWASH),
+  );
+  set.box(home, [stack - 1.3, 4.3, 16], [stack + 1.3, 6.6, 16.35], LIMEWASH(1));
+  set.turned(stance(home(stack, 5.2, 16.3)), '0.55 0,0.45 0.6,0.42 1.1,0.55 1.3,0.4 1.45', paint, { gloss: 0.5 });
+  set.tube([home(side * 0.2, -0.6, EAVES), home(side * GABLE, -0.6, EAVES - 0.1)], 0.34, paint, { gloss: 0.6 });
+  set.tube([home(side * 8.95, -0.45, EAVES - 0.1), home(side * 8.95, -0.3, 0.5)], 0.28, paint, { gloss: 0.6 });
+
+  const dormer = stance(home(side * 4.3, 0.5, 9.4), -29);
+  const boarded = ({ spot }: Touch) => mix(paint, TAR, 0.5 * step(0.75, 1, fract(spot[2] * 3)));
+  set.box(dormer, [-1.2, 0, 0], [1.2, 3, 2.3], boarded);
+  set.surface((u, w) => dormer((u * 2.4 - 1.2) * (1 - w * 0.99), 0, 2.3 + w * 1.1), [2, 4], boarded, { edge: 0 });
+  for (const slope of [-1, 1]) {
+    const [eave, peak] = [dormer(slope * 1.5, -0.3, 2.1), dormer(0, -0.3, 3.5)];
+    set.panel(eave, dormer(slope * 1.5, 4, 2.1), peak, ({ u, w }) => slated(u * 4, w * 2, side > 0, 0));
+    set.tube([eave, peak], 0.22, WHITE);
+  }
+  const panes = transfer(b, [80, 90], (spare) => {
+    const candle = near(40, 70, 50);
+    spare.paint(rect(-4, -4, 88, 98), (x, y) => mix('#f07820', '#fff0a0', candle(x, y)), { flow: PI / 2 });
+    for (const bar of [rect(0, 0, 40, 45), rect(40, 45, 40, 45)]) spare.key(bar, 4, '#683030');
+    spare.key(rect(0, 0, 80, 90), 12, '#d8c8d8');
+  });
+  set.panel(dormer(-0.8, -0.05, 0.45), dormer(0.8, -0.05, 0.45), dormer(-0.8, -0.05, 2.25), panes, { kind: 'window' });
+}
+
+/** The knocker is still swinging. */
+function slammedDoor(b: Brush, owner: Brother, side: number) {
+  const leafOfDoor = transfer(b, [100, 230], (spare) => {
+    planks(spare, plane('0 0,0 230,100 230,100 0'), side < 0 ? 3 : 7, spare.lit(GUNN_PAINT[owner], 0.1), {
+      joints: false,
+      worn: 0.1,
+    });
+    for (const y of [36, 196])
+      spare.at(50 + side * 50, y, -side, 0, () => spare.flat('0 -5!,50 -2!,58 -8,72 0!,58 8,50 2!,0 5!', TAR));
+    spare.solid(oval(50 + side * 14, 84, 7), METALS.brass);
+    metalRod(spare, arc(50 + side * 22, 95, 11, 12, 0, TAU), 4);
+    spare.solid(oval(50 - side * 36, 128, 6), METALS.brass);
+    spare.shine(rect(0, 0, 100, 230), (_, y) => 0.4 * step(110, 0, y), side < 0 ? LAMPLIGHT : '#e0f4f0');
+    spare.shade(rect(0, 0, 100, 230), (x, y) => 0.46 * step(60, 240, y) + 0.4 * step(12, 4, x), { flow: PI / 2 });
+  });
+  const middle = side * DOOR;
+  set.panel(
+    home(middle - 1.35, -0.04, 0.3),
+    home(middle + 1.35, -0.04, 0.3),
+    home(middle - 1.35, -0.04, 6.5),
+    leafOfDoor,
+    { kind: 'window' },
+  );
+  for (const jamb of [-1.65, 1.35])
+    set.box(home, [middle + jamb, -0.18, 0], [middle + jamb + 0.3, 0, 6.5], ({ spot }) =>
+      mix(coursed(0.4, spot[2], [9, 0.9], STONE), STONE(1), 0.45),
+    );
+  set.box(home, [middle - 1.8, -0.24, 6.5], [middle + 1.8, 0, 7.05], STONE(0.85));
+  set.box(home, [middle - 1.7, -0.8, 0], [middle + 1.7, 0, 0.32], STONE(0.9), { gloss: 0.4 });
+}
+
+/** A lamplit room 160 wide and 180 high, whose tenant believes himself to be behind the curtain. */
+function nobodyAtHome(b: Brush, owner: Brother, side: number) {
+  const lamp = near(80, 60, 90);
+  b.paint(rect(-4, -4, 170, 190), (x, y) => mix('#f89828', '#ffe888', lamp(x, y)), { flow: PI / 2 });
+  const hang = (inner: string, outer: string) => {
+    const drawn = loft(outer, inner);
+    const pattern =
+      side < 0
+        ? gingham('#f04020', 8, '#ffe8a8')
+        : stripes([
+            ['#3c8ccc', 5],
+            ['#ffe498', 6],
+          ]);
+    b.shadow(move(patch(drawn), 3, 2), 0.3);
+    cloth(b, (u, v) => drawn(v, u), pattern, { folds: 4 });
+  };
+  const towardsTheLine = (draw: () => unknown) => b.at(80, 0, -side, 0, () => b.withLight({ shade: '#d06020' }, draw));
+  b.wash(rect(0, 0, 160, 180), (x, y) => fade('#801c20', 0.85 * step(30, 130, y + 0.2 * abs(x - 80))));
+  figure(b, CAST[owner], {
+    at: side < 0 ? [96, 496] : [76, 412],
+    size: side < 0 ? 424 : 410,
+    facing: -side * 30,
+    pose: 'hands-behind',
+    expression: 'cross',
+    above: 0,
+    shadow: false,
+  });
+  towardsTheLine(() => {
+    hang(side < 0 ? '44 -4,24 30,10 62,-12 110,-20 184' : '40 -4,22 44,6 84,-10 124,-2 184', '-84 -4,-84 90,-84 184');
+    hang('52 -4,62 80,66 184', '84 -4,84 90,84 184');
+  });
+}
+
+function watchedWindow(b: Brush, owner: Brother, side: number) {
+  const paint = GUNN_PAINT[owner];
+  const [left, right] = [side * WINDOW - 1.6, side * WINDOW + 1.6];
+  const room = transfer(b, [160, 180], (spare) => nobodyAtHome(spare, owner, side));
+  set.panel(home(left, -0.04, 3.3), home(right, -0.04, 3.3), home(left, -0.04, 6.9), room, { kind: 'window' });
+  for (const x of [left - 0.14, right]) set.box(home, [x, -0.14, 3.2], [x + 0.14, 0, 7], WHITE);
+  for (const z of [3.14, 6.9]) set.box(home, [left - 0.25, -0.24, z], [right + 0.25, 0, z + 0.18], WHITE);
+  const shutter = side < 0 ? left - 1.15 : right + 0.15;
+  set.box(home, [shutter, -0.14, 3.2], [shutter + 1, 0, 7], ({ u, w }) =>
+    abs(u - 0.5) + abs(w - 0.6) * 2.4 < 0.24 ? TAR : paint,
+  );
+  set.box(home, [left, -0.8, 2.3], [right, 0, 2.95], grained(paint));
+}
+
+/** Erland cuts his peats large and throws them in a heap. Fergus cuts his small and lays them herringbone. */
+function peatStack(b: Brush, middle: number, length: number, untidy: number) {
+  const rise = length * 0.52;
+  times(2 / rise, (row, height) => {
+    const reach = 1.75 * Math.sqrt(1 - height * height * 0.75);
+    times((reach * 2) / (length * 0.5), (_, t) => {
+      const slant = (row % 2 ? 0.7 : -0.7) + b.jitter(0.12 + untidy);
+      const [x, y, z] = [
+        middle + lerp(-reach, reach, t),
+        height * 0.4 - 1.2 - 0.3 * sin(t * PI) + b.jitter(0.08),
+        (row + 0.5) * rise,
+      ];
+      const laid: Stance = (long, deep, thick) =>
+        home(x + long * cos(slant) - thick * sin(slant), y + deep, z + long * sin(slant) + thick * cos(slant));
+      const tone = b.random(0.45, 0.9);
+      set.box(
+        laid,
+        [-length / 2, 0, -length * 0.16],
+        [length / 2, 0.9, length * 0.16],
+        (touch) => PEAT(tone + 0.2 * noise(touch.x, touch.y, 4, 2)),
+        { edge: 0.8 },
+      );
+    });
+  });
+}
+
+/** Five planks a side, with a ribband of each builder's colour round the heads of her ribs. */
+function abandonedBoat() {
+  const stocks = stance(plus(STREET.ground(64, 828), [0, 0, 0.42]), -8, 0.56);
+  const lines = hullOf(STREET, { ...NEAR_ENOUGH, freeboard: 1.7 });
+  const plank = (side: number, u: number, w: number) => stocks(...lines.plank(side, u, w));
+  const larch = mix(LARCH, '#f8c880', 0.5);
+  for (const [owner, side] of HALVES) {
+    times(5, (i) => {
+      const grain = grained(larch, i);
+      const strake = (touch: Touch) =>
+        mix(
+          grain(touch),
+          '#582018',
+          0.6 * max(step(0.7, 0.95, touch.w), step(0.13, 0.08, hypot(fract(touch.u * 36) - 0.5, touch.w - 0.3))),
+        );
+      set.surface((u, w) => plank(-side * (1.03 - 0.03 * w), u, (i + w) / 7), [40, 2], strake, {
+        gloss: 0.4,
+        sheer: 1.3,
+      });
+    });
+    times(11, (_, t) =>
+      set.tube((w) => plus(plank(side * 0.93, lerp(0.08, 0.9, t), w), [0, 0, 0.07]), 0.085, larch, { sheer: 1.3 }),
+    );
+    set.tube((u) => plank(-side, u, 1), 0.1, GUNN_PAINT[owner], { gloss: 0.2, sheer: 0.8 });
+  }
+  set.tube((w) => plank(1, 1, w * 1.17), 0.16, larch, { sheer: 1.3 });
+  for (const x of [-2.6, 3]) set.box(stocks, [x - 0.4, -1.9, -0.75], [x + 0.4, 1.7, -0.42], grained('#e0a070'));
+}
+
+/** Feet along the house front and out from it, of a place in the yard. */
+function inYard(spot: Spot): Point {
+  const [east, north] = minus(spot, home(0, 0, 0));
+  const [c, s] = minus(home(1, 0, 0), home(0, 0, 0));
+  return [east * c + north * s, east * s - north * c];
+}
+
+function cobbled({ spot }: Touch): Colour {
+  const [across, out] = inYard(spot);
+  const sett = mix(coursed(across, out, [0.8, 0.62], STONE), LEAF(0.55), 0.3 * step(0.2, 0.6, noise(across, out, 2)));
+  return mix(sett, WHITE, 0.9 * step(0.18, 0.15, abs(across)));
+}
+
+const [BEFORE_THE_DOORS, BY_THE_GABLE] = [near(490, 830, 220, 150), near(60, 634, 90, 26)];
+/** Over 0 where the rain lies in the yard. */
+const flooded: Field = (x, y) => {
+  const [east, north] = STREET.ground(x, y);
+  return (
+    BEFORE_THE_DOORS(x, y) +
+    BY_THE_GABLE(x, y) -
+    0.38 +
+    0.42 * noise(east, north, 1.5, 0.9) +
+    0.12 * noise(east, north, 0.4, 0.3)
+  );
+};
+
+const [WEST_CORNER, EAST_CORNER] = [onHouse(-GABLE, -0.5, 0), onHouse(GABLE, -0.5, 0)];
+/** The level about which the house, or the sky beside it, is mirrored. */
+const mirrorLevel = (x: number) =>
+  x < WEST_CORNER[0]
+    ? HORIZON + 30
+    : lerp(WEST_CORNER[1], EAST_CORNER[1], (x - WEST_CORNER[0]) / (EAST_CORNER[0] - WEST_CORNER[0]));
+const isGround = (x: number, y: number) => (set.spotAt(x, y)?.[2] ?? 1) < 0.01;
 
 /** Stands on 0, 0 and looks to the right. */
 function weathercock(b: Brush, colour: Colour) {
@@ -115,73 +363,6 @@ function weathercock(b: Brush, colour: Colour) {
   b.solid('-18 -72!,0 -72,10 -82,14 -98,24 -99,26 -88,26 -68,14 -53,0 -48!,-12 -56', colour);
   b.solid('14 -68,0 -68,-12 -66!,-2 -57,10 -58', METALS.brass);
   b.dot(21, -94, 1.5);
-}
-
-/** About the middle of its threshold. The knocker is still swinging. */
-function slammedDoor(b: Brush, owner: Brother, side: number) {
-  const colour = GUNN_PAINT[owner];
-  times(8, (i) =>
-    b.paint(rough(rect(i % 2 ? -57 : -63, -28 * (i + 1), i % 2 ? 114 : 126, 28), 1.2, 14), STONE(b.random(0.6, 0.85)), {
-      edge: 0.7,
-    }),
-  );
-  b.paint(rough(rect(-68, -246, 136, 26), 1.5, 14), STONE(0.8));
-  planks(b, plane('-48 -220,-48 0,48 0,48 -220'), side < 0 ? 3 : 7, colour, { joints: false, worn: 0.1 });
-  b.shade(poly('-48 -220,48 -220,48 -208,-37 -208,-37 0,-48 0'), 0.6);
-  for (const y of [-186, -36])
-    b.at(side * 48, y, -side, 0, () => {
-      b.flat('0 -5!,50 -2!,58 -8,72 0!,58 8,50 2!,0 5!', TAR);
-      for (const x of [8, 28, 58]) b.dot(x, 0, 1.4, '#d8c0c8');
-    });
-  b.solid(oval(side * 12, -132, 8), METALS.brass);
-  metalRod(b, arc(side * 20, -120, 12, 13, 0, TAU), 4);
-  b.solid(oval(-side * 33, -100, 6.5), METALS.brass);
-  b.at(0, -236, 1, side * 2.3, () => metalRod(b, arc(0, 0, 9, 11, -0.7, PI + 0.7), 4.4, METALS.iron));
-  b.shadow(rect(-60, 4, 140, 22), 0.6);
-  b.paint(poly('-56 -3,56 -3,66 8,-66 8'), STONE(0.92));
-  b.paint(rect(-66, 8, 132, 11), b.lit(colour, -0.25));
-}
-
-/** About the middle of the glass. */
-function watchedWindow(b: Brush, owner: Brother, side: number) {
-  const colour = GUNN_PAINT[owner];
-  const glass = rect(-54, -66, 108, 132);
-  b.shadow(rect(-76, -66, 170, 146), 0.5);
-  for (const x of [-86, 58]) {
-    wood(b, rect(x, -70, 28, 140), colour, { angle: PI / 2, knots: 0 });
-    for (const y of [-54, 46]) b.flat(rect(x, y, 28, 8), b.lit(colour, -0.35));
-    b.fill(move(poly('0 -13,7 0,0 13,-7 0'), x + 14, -10), TAR);
-  }
-  b.flat(rect(-60, -72, 120, 144), WHITE);
-  b.clip(glass, () => {
-    const lamp = near(0, 30, 70);
-    b.paint(glass, (x, y) => mix('#180c28', '#582030', lamp(x, y)), { flow: PI / 2 });
-    figure(b, CAST[owner], {
-      at: side < 0 ? [6, 330] : [-12, 324],
-      size: side < 0 ? 346 : 430,
-      facing: -side * 10,
-      pose: 'hands-behind',
-      expression: 'cross',
-      head: { nod: 4 },
-      shadow: false,
-    });
-    b.at(0, 0, -side, 0, () => {
-      const pattern =
-        side < 0
-          ? gingham(colour, 7, WHITE)
-          : stripes([
-              ['#3c84cc', 4],
-              [WHITE, 5],
-            ]);
-      const drawn = loft('-58 -68,-58 0,-58 70', '26 -68,12 -24,-14 10,-30 36,-30 70');
-      b.shadow(move(patch(drawn), 5, 3), 0.5);
-      cloth(b, (u, v) => drawn(v, u), pattern, { folds: 5 });
-      cloth(b, loft('40 -68,50 -68,58 -68', '48 70,53 70,58 70'), pattern, { folds: 1 });
-      times(4, (i) => b.flat(oval(-20 - i * 3.4, 13 + i * 5, 7, 2.9), '#f0b088'));
-    });
-    b.fill(poly('-54 20,20 -66,36 -66,-54 40'), WHITE, 0.16);
-  });
-  b.key(glass, 1.4);
 }
 
 function nasturtiumLeaf(b: Brush, x: number, y: number, radius: number, tone: number) {
@@ -243,13 +424,6 @@ function poppyLeaves(b: Brush, area: string, length: number) {
     );
 }
 
-function logEnd(b: Brush, x: number, y: number, radius: number) {
-  b.flat(b.blob(x, y, radius, radius, 0.05), '#583030');
-  b.paint(b.blob(x - 1, y, radius * 0.86, radius * 0.86, 0.05), b.lit(LARCH, b.jitter(0.3)), { edge: 0 });
-  times(radius / 5, (i) => b.key(b.blob(x - 1, y, 2 + i * 4.2, 2 + i * 4.2, 0.07), 0.7, '#a05c30'));
-  b.flick(x, y, b.random(TAU), radius * 0.85, 2, '#583030');
-}
-
 /** About the top of its stick. */
 function umbrella(b: Brush) {
   const tips = points('-104 52,-84 62,-36 68,24 68,78 62,104 50');
@@ -274,289 +448,188 @@ function umbrella(b: Brush) {
   for (const [x, y] of tips) times(3, (i) => b.flick(x, y + 3 + i * 15 + b.random(6), PI / 2 + 0.14, 7, 2.4, WHITE));
 }
 
-/** Faces right with her bill in the air, standing on 0, 0. */
-function offendedDuck(b: Brush) {
-  b.shadow(oval(4, 1, 26, 5), 0.5);
-  for (const x of [-4, 6]) b.flat(move(poly('-1 -14,2 -14,2 -3,11 1,-2 2'), x, 0), '#f89020');
-  b.flat('21 -64!,37 -73,38 -68,25 -57!', '#f89020');
-  b.solid('-34 -38!,-16 -34,4 -37,9 -46,8 -60,16 -67,25 -61,21 -50,26 -32,18 -15,-4 -10,-24 -19', WHITE);
-  times(4, (i) => b.flick(10 - i * 2, -28 + i * 3.4, PI - 0.3, 30 - i * 4, 1.4, '#9080b0', 0.45));
-  b.cut('14 -61,17 -59,20 -62', 1.3);
+function idaOnTheLine(b: Brush) {
+  const at = STREET.point(...IDAS_PLACE);
+  const [grip, ferrule]: [Point, Point] = [
+    [at[0] - 37, at[1] - 166],
+    [at[0] - 9, at[1] - 292],
+  ];
+  figure(b, CAST.ida, {
+    at,
+    size: 5.5 * STREET.scaleAt(IDAS_PLACE),
+    pose: 'hands-on-hips',
+    facing: 8,
+    above: 4,
+    head: { turn: 38, nod: -4 },
+    expression: 'worried',
+    wind: 0.25,
+    shadow: false,
+    rightHand: { to: grip, grip: 'grip', nearer: 14, elbow: [0.3, -1, 0] },
+    behind: () => {
+      b.at(...ferrule, 0.8, 0.22, () => b.flat(oval(0, 58, 102, 20), LEAF(0.2)));
+      metalRod(b, segment(...ferrule, ...grip), 3.4);
+    },
+    between: () => b.at(...grip, 1, 0.22, () => metalRod(b, '0 -44!,0 14!,3 21,9 20,10 14', 3.4)),
+  });
+  b.at(...ferrule, [0.8, 0.68], 0.22, () => umbrella(b));
 }
 
 export default scene(
-  { colour: '#ffdc98', shade: '#40348c', ink: '#1c1434', from: -2.8 },
+  { colour: '#ffd490', shade: '#383488', ink: '#181434', from: -2.9 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 640), ramp('#484090 #d8809c #ffc078 #ffe4a0 #ffe4a0 #ffe4a0 #ffe4a0 #ffe4a0'));
-      stormClouds(b, poly('200 -30,776 -30,776 110,560 70,300 20'), ramp('#282868 #54489c #a068a8 #f8a890'), {
-        size: 110,
-        slant: 0.12,
+      const west = near(20, 400, 380, 330);
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => AFTERGLOW(y / HORIZON + 0.2 * west(x, y) - 0.14),
+        cloud: (tone, x, y) => RAINCLOUD(tone * 0.82 + 0.4 * west(x, y)),
+        cover: (_, y) => 0.42 - 0.62 * step(40, 400, y),
+        from: 2.2,
+        slant: -0.14,
+        stretch: 2.8,
       });
-      rainbow(b, 420, 400, 350, { width: 44, alpha: 0.75 });
     },
-    chimneys(b) {
+    bay(b) {
+      b.paint(
+        '-8 442!,30 434,80 412,130 400,190 396!,190 442!',
+        (x, y) => mix('#6c5094', '#d88888', step(160, 0, x) * 0.6 + 0.5 * noise(x + y * 2, y, 40, 12)),
+        { edge: 0, flow: -0.3 },
+      );
+      b.paint(
+        rect(-8, HORIZON, 220, 150),
+        (x, y) =>
+          mix(
+            AFTERGLOW(1 - (y - HORIZON) / 260),
+            mix('#6c68b0', '#206888', step(490, 560, y) + noise(x, y, 40, 3)),
+            step(-0.2, 0.3, 0.6 * noise(x, y, 60, 2.6) + (y - 505) / 110),
+          ),
+        { edge: 0 },
+      );
+      b.haze('#684888', 0.2, () => {
+        boat(b, 96, 470, 50, { colour: GUNN_PAINT.fergus, trim: WHITE, tilt: 0.12 });
+        boat(b, 44, 502, 74, { colour: GUNN_PAINT.erland, trim: WHITE, tilt: 0.14 });
+      });
+    },
+    house(b) {
+      set.surface((u, w) => STREET.ground(lerp(-30, 800, u), lerp(990, 562, w)), [20, 40], cobbled);
+      times(5, (i) =>
+        set.box(stance(STREET.ground(i * 42 - 20, 572)), [0, 0, 0], [1.6, 3, 0.3], STONE(b.random(0.6, 0.9))),
+      );
+      wallAndRoof();
       for (const [owner, side] of HALVES) {
-        const x = MIDDLE + side * 304;
-        smoke(
-          b,
-          [
-            [x, 84],
-            [x + side * 8, 56],
-            [x + side * 44, 36],
-            [x + side * 96, 28],
-          ],
-          36,
-          ramp('#8870a8 #e0c0d0 #fff0dc'),
+        rooftop(b, owner, side);
+        slammedDoor(b, owner, side);
+        watchedWindow(b, owner, side);
+      }
+      peatStack(b, -6.6, 0.95, 0.8);
+      peatStack(b, 6.3, 0.58, 0);
+      set.turned(stance(STREET.ground(56, 584), 0, 0.9), '0.8 0,0.55 0.4,0.5 1.3,0.8 1.7,0.6 2.1,0.01 2.2', '#485070', {
+        gloss: 0.8,
+      });
+      abandonedBoat();
+      set.paint(b);
+      b.detail(
+        'two-curtains',
+        [-1, 1].flatMap((side) => [3.2, 7].map((up) => onHouse(side * (WINDOW + 1.3), 0, up))),
+      );
+    },
+    skyline(b) {
+      for (const [owner, side] of HALVES) {
+        b.at(...onHouse(side * 7.6, 5.2, 17.7), side, 0, () =>
+          smoke(b, '0 0,8 -24,44 -42,110 -50', 30, ramp('#6860a0 #c0a0c0 #ffe0c0')),
         );
-        b.solid(move(poly('-13 0,-10 -30,-14 -32,-14 -38,14 -38,14 -32,10 -30,13 0'), x, 120), GUNN_PAINT[owner]);
-        stonework(b, plane(`${x - 34} 124,${x + 34} 124,${x + 34} 194,${x - 34} 194`), 3, 5, LIMEWASH);
-        b.shade(rect(x + 14, 124, 20, 70), 0.5);
-        b.paint(rect(x - 40, 114, 80, 12), LIMEWASH(0.95));
-        b.at(MIDDLE + side * 128, RIDGE - 4, side * (side < 0 ? 1.25 : 1.15), 0, () =>
+        b.at(...onHouse(side * 1.9 - 0.7, RIDGE_BACK, RIDGE + 0.1), side * 0.8, 0, () =>
           weathercock(b, GUNN_PAINT[owner]),
         );
       }
     },
-    wall(b) {
-      b.paint(rect(-8, 380, 784, 240), (x, y) => LEAF(0.3 + 0.3 * noise(x, y, 30)));
-      b.paint(WALL, (x, y) => LIMEWASH(0.62 + 0.24 * noise(x, y, 20, 140) + 0.1 * noise(x, y, 50)), { flow: PI / 2 });
-      for (const [x, y] of b.scatter(WALL, 30, 19)) {
-        b.cut(arc(x, y, b.random(9, 15), 6, -0.4, 2.4), 1.5, LIMEWASH(0.25), 0.55);
-        b.cut(arc(x, y, 11, 6, 3, 4.8), 1.6, LIMEWASH(1));
+    lanterns(b) {
+      for (const spot of LANTERNS) {
+        const [[x, y], foot] = [STREET.point(...spot), STREET.scaleAt(spot)];
+        b.line(segment(x, y - foot * 1.3, x, y - foot * 0.7), 2, TAR);
+        b.glow(x, y, foot * 1.5, '#ff8020', 0.3);
+        lantern(b, x, y + foot * 0.4, foot * 1.3, { metal: METALS.copper });
+        b.glow(x, y, foot * 0.45, LAMPLIGHT, 0.6);
       }
-      b.paint(rough(rect(14, 566, 740, 50), 2, 20), (x, y) => b.lit(TAR, 0.1 + 0.2 * noise(x, y, 16, 8)));
-      b.shade(rect(14, EAVES, 740, 34), (_, y) => 0.8 * step(EAVES + 36, EAVES + 16, y));
-    },
-    roof(b) {
-      b.clip(ROOF, () => {
-        b.fill(ROOF, SLATE(0.1));
-        slates(b, -1, [38, 23]);
-        b.clip(rect(MIDDLE, 0, 400, 400), () => slates(b, 1, [19, 14]));
-      });
-      for (const [owner, side] of HALVES)
-        b.at(MIDDLE, 0, side, 0, () => {
-          b.paint(poly(`330 ${RIDGE},344 ${RIDGE},388 ${EAVES},370 ${EAVES}`), LIMEWASH(0.9));
-          times(10, (i) => b.solid(rect(i * 34, RIDGE - 7, 34, 13), STONE(b.random(0.5, 0.8))));
-          b.solid(rect(0, EAVES - 3, 384, 12), GUNN_PAINT[owner]);
-          b.solid(ribbon(curve('366 318,364 336,356 352,356 380,356 540'), 10), GUNN_PAINT[owner]);
-        });
-    },
-    nets(b) {
-      for (const [top, hem, colour, float, mesh] of [
-        ['96 172,130 170,170 172', '44 256,70 296,112 280,160 304,200 270,244 262', '#f08850', '#f8c870', 13],
-        ['596 172,630 170,664 172', '520 240,556 288,600 272,644 302,686 276,724 284', '#98e8dc', '#30b890', 17],
-      ] as const) {
-        const spread = loft(top, hem);
-        const draped: Surface = (u, v) => [spread(u, v ** 1.7)[0] + 5 * v * sin(u * 26), spread(u, v)[1]];
-        b.shadow(move(patch(draped), 5, 4), 0.6);
-        b.fill(patch(draped), b.lit(colour, -0.7), 0.6);
-        times(6, (_, u) =>
-          b.cut(
-            times(14, (_, v) => draped(u, v)),
-            8,
-            b.lit(colour, -0.2),
-          ),
-        );
-        net(b, draped, mesh, mesh * 0.6, { colour, width: 1.2 });
-        b.line(hem, 3, '#f0d098');
-        times(7, (_, t) => {
-          const [x, y] = along(curve(hem), t);
-          b.solid(oval(x, y, 8.5, 7.5), float);
-          b.dot(x - 3, y - 3, 2, WHITE);
-        });
-      }
-    },
-    doors(b) {
-      for (const [owner, side] of HALVES) b.at(MIDDLE + side * 88, STREET - 6, 1, 0, () => slammedDoor(b, owner, side));
-    },
-    windows(b) {
-      for (const [owner, side] of HALVES) b.at(MIDDLE + side * 250, 424, 1.04, 0, () => watchedWindow(b, owner, side));
-      b.detail('two-curtains', rect(70, 346, 628, 156));
-    },
-    lowSun(b) {
-      b.shine(WALL, (x) => 0.3 * step(700, 0, x), '#ffa848');
-      b.shade(WALL, (x, y) => 0.36 * step(500, 580, y + x * 0.06) + 0.16 * step(400, 760, x), { flow: 1.7 });
-    },
-    yard(b) {
-      b.fill(rect(-8, STREET + 12, 784, 360), STONE(0.1));
-      b.clipOut(rect(230, 590, 308, 35), () =>
-        cobbles(b, plane(`-20 ${STREET},788 ${STREET},1180 970,-412 970`), 34, 21, STONE),
-      );
-      b.shade(YARD, (x, y) => 0.36 + 0.3 * noise(x - y * 2, y, 400, 90));
-    },
-    whiteLine(b) {
-      b.paint(
-        rough(poly(`379 ${RIDGE - 8},389 ${RIDGE - 8},390 ${STREET},399 970,369 970,378 ${STREET}`), 1, 12),
-        WHITE,
-        { flow: PI / 2, edge: 0.5 },
-      );
-    },
-    woodpiles(b) {
-      b.shadow(oval(136, 636, 116, 12), 0.7);
-      b.shadow(oval(650, 634, 116, 12), 0.7);
-      for (const at of points('24 612,74 614,124 613,174 614,48 570,99 572,149 571,208 622,194 580'))
-        logEnd(b, ...at, at[0] > 190 ? 15 : 26);
-      b.fill(rect(548, 556, 176, 74), TAR);
-      times(6, (row) => times(12 - (row % 2), (i) => logEnd(b, 555 + i * 14.6 + (row % 2) * 7, 625 - row * 12.6, 7.4)));
-      for (const bar of [rect(540, 550, 7, 84), rect(724, 550, 7, 84), rect(536, 547, 198, 7)])
-        b.solid(bar, GUNN_PAINT.fergus);
     },
     windowBoxes(b) {
-      for (const [owner, side] of HALVES) {
-        const box = move(poly('-78 0,78 0,72 30,-72 30'), MIDDLE + side * 250, 506);
-        b.shadow(move(box, 9, 8), 0.55);
-        wood(b, box, GUNN_PAINT[owner], { knots: 0 });
-      }
-      poppyLeaves(b, '56 504!,212 504!,212 518!,56 518!', 26);
-      for (const at of points('56 474,76 494,100 502,126 506,152 503,176 498,200 478,212 502,54 506'))
-        poppy(b, ...at, b.random(12, 15));
+      times(46, (_, t) =>
+        leaf(
+          b,
+          ...onHouse(lerp(-7.4, -4.3, t), -0.7, 2.9),
+          -PI / 2 + b.jitter(1.5),
+          b.random(12, 22),
+          LEAF(b.random(0.25, 0.8)),
+          { width: 0.24, edge: 0.4 },
+        ),
+      );
+      times(10, (_, t) => poppy(b, ...onHouse(lerp(-7.5, -4.2, t), -0.8, b.random(2.9, 3.5)), b.random(7, 10)));
       nasturtiums(
         b,
-        '552 494!,716 492,726 420,730 340,758 330,762 480,764 610,736 600,712 540,690 514,610 512,560 524',
-        10,
+        '604 528!,736 538,752 470,752 340,700 300,740 270,780 260!,780 690!,748 640,720 580,650 560,610 566',
+        9,
       );
     },
-    puddles(b) {
-      const above = b.snapshot();
-      const mirrored = (x: number, y: number) =>
-        above(x + (2 + (y - STREET) / 50) * noise(x, y, 60, 5), STREET - (y - STREET) * 1.05 + 20);
-      b.wash(rect(-8, 640, 784, 330), (x, y) => fade(mirrored(x, y), 0.3 * step(-0.1, 0.4, noise(x, y, 30, 5))), 0.5);
-      const pool = (outline: Point[], reflected: (x: number, y: number) => Colour) => {
-        const shore = fromEdge(outline);
-        b.key(outline, 6, STONE(0), 0.9);
-        b.wash(
-          outline,
-          (x, y) =>
-            mix(
-              reflected(x, y),
-              '#ffe8c0',
-              0.7 * step(-4, 0, shore(x, y)) + 0.3 * step(0.36, 0.46, noise(x, y, 70, 5)),
-            ),
-          0.5,
+    wetYard(b) {
+      const [dry, underTheBoat] = [b.snapshot(), near(100, 846, 190, 50)];
+      const [idaX, idaY] = STREET.point(...IDAS_PLACE);
+      b.wash(rect(-8, 562, 784, 410), (x, y) => dry(x, max(1, 2 * mirrorLevel(x) - y)), 1);
+      b.at(0, idaY * 1.86, [1, -0.86], 0, () => idaOnTheLine(b));
+      const inverted = b.snapshot();
+      const wet = (x: number, y: number) => {
+        if (!isGround(x, y)) return dry(x, y);
+        const [depth, wavelet] = [flooded(x, y), noise(x, y, 46, 4.5)];
+        const onTheLine = step(0.2, 0.15, abs(inYard(STREET.ground(x, y))[0]));
+        const pooled = step(0, 0.05, depth);
+        const image = inverted(x + lerp(12, 2 + (y - 660) / 70, pooled) * wavelet, y);
+        const ground = mix(dry(x, y), STONE(0), 0.5 * step(-0.1, 0, depth));
+        const glossy = mix(
+          ground,
+          image,
+          lerp(0.42 * step(0.16, 0.4, lightness(ground)) * step(-0.5, 0.3, noise(x, y, 20, 7)), 0.92, pooled),
         );
-        b.clip(outline, () => {
-          for (const [x, y] of b.scatter(outline, 52, 30))
-            ripples(b, x, y, b.random(10, 14) + (y - STREET) / 22, { tilt: 0.3 });
-        });
+        return mix(
+          mix(glossy, '#c8d0f8', 0.36 * pooled * step(0.44, 0.52, wavelet)),
+          mix(dry(x, y), WHITE, 0.55),
+          onTheLine * (1 - 0.3 * pooled),
+        );
       };
-      pool(PUDDLE, (x, y) => mix(mirrored(x, y), '#403888', 0.1));
-      for (const [x, y] of points('140 668,610 662'))
-        pool(b.blob(x, y, 66, 14, 0.3, 12), (u, v) =>
-          mix('#8468c0', '#ffc088', step(y - 14, y + 14, v + 8 * noise(u, v, 40, 4))),
-        );
-      for (const [x, y] of b.scatter(rect(-8, 640, 784, 320), 9, 7))
-        if (noise(x, y, 70, 26) > 0.3 && abs(x - MIDDLE) > 30 && !inside(PUDDLE, x, y))
-          tuft(b, x, y, (y - 500) / 16, { tones: LEAF, blades: 6 });
-      for (const at of points('228 634,540 636,14 646,110 644,740 642,204 700')) tuft(b, ...at, 24, { tones: LEAF });
+      b.wash(rect(-8, 556, 784, 416), wet, 0.5);
+      for (const [x, y] of b.scatter(rect(-8, 620, 784, 340), 44, 26))
+        if (isGround(x, y) && flooded(x, y) > 0.14 && b.chance(0.6))
+          ripples(b, x, y, b.random(6, 14) + (y - 620) / 24, { tilt: 0.3 });
+      for (const [x, y] of b.scatter(rect(-8, 570, 784, 400), 11, 8))
+        if (isGround(x, y) && flooded(x, y) < -0.25 && !inside(BOAT_BERTH, x, y) && noise(x, y, 60, 24) > 0.42)
+          tuft(b, x, y, (y - HORIZON) / 20, { tones: LEAF, blades: 6 });
+      b.wash(rect(-8, 760, 340, 160), (x, y) => fade(STONE(0), isGround(x, y) ? 0.8 * underTheBoat(x, y) : 0), 0.5);
+      b.shadow(oval(idaX, idaY, 36, 6), 0.6);
     },
-    ida(b) {
-      const ida = () => {
-        figure(b, CAST.ida, {
-          at: [MIDDLE, 730],
-          size: 262,
-          pose: 'hands-on-hips',
-          facing: 14,
-          head: { turn: -42, tilt: 6 },
-          expression: 'surprised',
-          rightHand: { to: [374, 550], grip: 'grip', nearer: 14, elbow: [0.3, -1, 0] },
-          behind: () => b.at(398, 410, 1, 0.17, () => umbrella(b)),
-          between: () => b.line('380 520!,368 584,372 594,380 588', 3.4, '#583020'),
-        });
-      };
-      b.clip(PUDDLE, () => {
-        b.at(0, 730 * 1.58, [1, -0.58], 0, () => b.haze('#584890', 0.1, ida));
-        const still = b.snapshot();
-        b.wash(
-          rect(280, 740, 240, 230),
-          (x, y) => mix(still(x + 4 * noise(x, y, 60, 6), y), '#f8d0d0', 0.3 * step(0.3, 0.5, noise(x, y, 70, 5))),
-          0.5,
-        );
-        for (const at of points('360 790,420 840,350 900,440 930')) ripples(b, ...at, 24, { tilt: 0.3 });
-      });
-      b.shadow('350 730,420 716,600 690,610 700,430 738', 0.45);
-      ida();
-    },
-    boat(b) {
-      const stocks = view({ at: [690, 796], scale: 39, pitch: 24, distance: 40, stretch: 1.2 }).moved([0, 0, 0], 212);
-      b.shadow('500 856,620 790,790 760,790 850,600 890', 0.75);
-      for (const ahead of [-2, 3.2])
-        wood(
-          b,
-          ribbon(
-            stocks.path([
-              [ahead, -1.4, -0.6],
-              [ahead, 1.9, -0.6],
-            ]),
-            20,
-          ),
-          '#7c4430',
-        );
-      const { plank } = clinkerBoat(
-        b,
-        stocks,
-        { ...NEAR_ENOUGH, colour: '#fcc468', starboard: LARCH, inside: '#d08c48' },
-        { dry: true, planked: 5 },
-      );
-      for (const [owner, side] of HALVES) {
-        const ribband = stocks.path(times(30, (_, u) => plank(-side, u, 1)));
-        b.solid(ribbon(ribband, 6.5), GUNN_PAINT[owner]);
-      }
-    },
-    ducks(b) {
-      b.at(284, 706, -0.92, 0, () => offendedDuck(b));
-      b.at(484, 690, 0.84, 0, () => offendedDuck(b));
-    },
-    evening(b) {
-      const gleam = near(MIDDLE, 860, 260, 260);
-      const sunbeam = near(300, 470, 460, 380);
-      b.relight((x, y) => Math.max(0.38 + 0.76 * sunbeam(x, y), step(200, 120, y), 1.05 * gleam(x, y)), {
-        dark: '#484098',
-      });
-    },
+    ida: (b) => gilded(b, rect(270, 350, 240, 360), { rim: '#ffc878', tint: '#f8ecec' }, () => idaOnTheLine(b)),
     poppies(b) {
       const heads = [
-        [40, 716, 30],
-        [124, 742, 33],
-        [62, 796, 42],
-        [176, 818, 37],
-        [14, 872, 36],
-        [112, 884, 48],
-        [226, 912, 38],
-        [40, 946, 36],
+        [18, 838, 25],
+        [84, 872, 31],
+        [168, 902, 25],
+        [26, 918, 38],
+        [116, 946, 36],
       ] as const;
-      poppyLeaves(b, '-8 780,80 800,180 870,270 950,270 1000!,-8 1000!', 74);
-      for (const [x, y] of points('84 690,12 676,176 752,240 840')) {
-        b.line(
-          [
-            [x - 24, y + 170],
-            [x - 20, y + 30],
-            [x - 8, y - 10],
-            [x + 4, y + 2],
-          ],
-          3,
-          LEAF(0.85),
-        );
-        b.solid(oval(x + 6, y + 12, 7, 12), LEAF(0.7));
-        b.flick(x + 6, y + 6, PI / 2, 19, 5, POPPY(0.55));
+      poppyLeaves(b, '-8 900,80 920,170 950,210 1000!,-8 1000!', 64);
+      for (const [x, y] of points('52 826,136 858,208 922')) {
+        b.line(move(curve('-24 170,-20 30,-8 -10,4 2'), x, y), 2.4, LEAF(0.7));
+        b.solid(oval(x + 5, y + 9, 5.5, 9), LEAF(0.65));
       }
-      for (const [x, y] of heads)
-        b.line(
-          [
-            [x, y],
-            [x - 10, y + 80],
-            [x - 6, y + 200],
-          ],
-          3,
-          LEAF(0.7),
-        );
+      for (const [x, y] of heads) b.line(move(curve('0 0,-10 80,-6 200'), x, y), 3, LEAF(0.6));
       for (const [x, y, radius] of heads) poppy(b, x, y, radius);
     },
-    nasturtiums: (b) => nasturtiums(b, '490 970!,530 910,610 880,690 850,740 790,780 780!,780 970!', 24),
+    nasturtiums: (b) => nasturtiums(b, '560 980!,610 944,690 924,738 860,780 820!,780 980!', 22),
     rain(b) {
-      const shower = () => rain(b, SHEET, { slant: 0.16, gap: 18, length: 46, colour: '#fff0d0', alpha: 0.66 });
-      b.clipOut(poly('300 446,490 480,460 730,300 730'), () =>
-        b.clipOut(oval(146, 430, 40, 54), () => b.clipOut(oval(616, 426, 36, 50), shower)),
+      const shower = () => {
+        rain(b, SHEET, { slant: 0.16, gap: 11, length: 26, colour: '#c8d0f8', alpha: 0.3 });
+        rain(b, SHEET, { slant: 0.16, gap: 26, length: 52, colour: '#fff0d0', alpha: 0.6 });
+      };
+      const [erland, fergus] = [onHouse(-WINDOW + 0.3, 0, 5.1), onHouse(WINDOW - 0.3, 0, 5.1)];
+      b.clipOut(poly('320 410,460 440,440 690,320 690'), () =>
+        b.clipOut(oval(...erland, 30, 50), () => b.clipOut(oval(...fergus, 40, 60), shower)),
       );
     },
   },
