@@ -1,8 +1,8 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Paint, type Ramp } from '../medium/colour';
+import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near } from '../medium/fields';
-import { cos, exp, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, exp, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -41,11 +41,18 @@ const RED = ramp('#300c30 #80142c #d02c24 #f8683c #ffd8a0');
 const BLUE = ramp('#141c58 #24549c #48a0dc #98d8f0 #fff8dc');
 const TIN = ramp('#201c3c #5c5878 #a8a0a8 #f0dcc0 #fffcec');
 const BRASS = ramp('#40200c #a86414 #f0b030 #ffe478 #fffce0');
-const WRACK = ramp('#283010 #787418 #d0b830 #fff088');
+const WRACK = ramp('#20200c #5c5014 #b08c24 #f8d868');
 const LETTUCE = ramp('#083028 #146c34 #48ac40 #c8ec78');
 const STATIONERY = ['#f0cc88', '#e0ac64', '#fcecc8', '#fcecc8', '#f4dca8', '#c88c50', '#b4d0e0', '#f4b8a8', '#c4d8a8'];
 const STAMPS = ['#d42c30', '#1c8c5c', '#2858b8', '#8838a0', '#f07818'];
 const WRITING = '#38284c';
+/** The closing words only: the rest is the letter's to tell. */
+const BEQUEST = [
+  'Both are to enter every year,',
+  'and if either stays ashore he',
+  'shall have it anyway.',
+  "Until then it is nobody's.",
+];
 const GLEAM = '#fff8e0';
 
 function stamp(b: Brush, x: number, colour: Colour) {
@@ -116,6 +123,7 @@ const hoop = (up: number) =>
     -cos(t * PI) * radiusAt(up),
     sin(t * PI) * radiusAt(up) * TILT - up * TALL + 3 * sin(t * PI) * noise(t * 6, up * 9),
   ]);
+const rimLevel = (x: number) => TILT * Math.sqrt(max(0, MOUTH ** 2 - x * x)) - TALL;
 const RIM = rough(oval(0, -TALL, MOUTH, MOUTH * TILT), 3, 60);
 
 /** A brother's bucket at close quarters, brimming, about the middle of its bottom. */
@@ -190,64 +198,114 @@ function barnacles(b: Brush, area: string) {
   }
 }
 
-function forkingFronds(b: Brush, from: Point, angle: number, length: number, forks: number): Point[][] {
-  const tip = polar(...from, lerp(angle, PI / 2, 0.4), length);
-  const frond = curve([from, polar(...from, angle, length / 2), tip]);
-  if (forks === 0) return [frond];
-  const leader = b.pick([-1, 1]);
-  return [
-    frond,
-    ...[-1, 1].flatMap((side) =>
-      forkingFronds(
-        b,
-        along(frond, 0.9),
-        PI / 2 + side * b.random(0.5, 1),
-        length * b.random(0.7, 1),
-        side === leader ? forks - 1 : max(0, forks - 2),
-      ),
-    ),
-  ];
+/** The course of something wet that rises from the water, clings over the rim at `round` (0..1) and hangs by `drop`. */
+function overTheRim(round: number, drop: number, wander: number): Point[] {
+  const [x, y] = along(hoop(1), round);
+  const hanging = times(5, (i): Point => {
+    const fallen = (drop * (i + 1)) / 5;
+    return [x * (1 - fallen / 900) + wander * (fallen / drop) + 5 * noise(x, fallen, 16, 40), y + 8 + fallen];
+  });
+  return curve([[x * 0.78 + wander, y - 17], [x * 0.93, y - 9], [x, y], ...hanging]);
 }
 
-/** Hangs from `from`, forking as it goes. */
-function bladderWrack(b: Brush, from: Point, angle: number, length: number) {
-  const fronds = forkingFronds(b, from, angle, length, 4);
-  const layer = (width: number, paint: Paint) => {
-    for (const frond of fronds) {
-      b.fill(
-        ribbon(frond, (_, x, y) => width + 3 * noise(x, y, 9)),
-        paint,
+/** Limp forked straps with paired bladders, lying along `frond`. */
+function bladderWrack(b: Brush, frond: Point[], forks: number) {
+  const strap = ribbon(
+    frond,
+    (t, x, y) => (9 + 4 * noise(x, y, 7)) * (forks ? 0.6 + 0.4 * t : sin(PI * lerp(0.2, 1, t)) ** 0.5),
+  );
+  const tone = b.random(0.42, 0.62);
+  b.shadow(move(strap, -2, 4), 0.5);
+  if (forks > 0)
+    for (const side of [-1, 1]) {
+      const [[x, y], length, splay] = [along(frond, 0.93), b.random(22, 48), side * b.random(3, 5 + forks * 4)];
+      bladderWrack(
+        b,
+        move(
+          curve([
+            [0, 0],
+            [splay * 0.8, length * 0.45],
+            [splay + b.jitter(4), length],
+          ]),
+          x,
+          y,
+        ),
+        b.chance(0.75) ? forks - 1 : 0,
       );
-      b.dot(...along(frond, 1), width / 2, paint);
     }
-  };
-  layer(11, b.ink);
-  layer(9, (x, y) => WRACK(0.52 + 0.36 * noise(x, y, 18, 30)));
-  for (const frond of fronds) b.line(frond, 1.2, WRACK(0.95));
-  for (const frond of fronds.filter(() => b.chance(0.6))) {
-    const [x, y] = along(frond, b.random(0.4, 0.9));
-    b.solid(oval(x, y, 5.6, 8), WRACK(0.75), { edge: 0.6 });
-    b.dot(x + 1, y - 3, 1.5, GLEAM);
+  b.paint(strap, (x, y) => WRACK(tone + 0.25 * noise(x, y, 10, 24)), { flow: PI / 2, edge: 0 });
+  b.cut(frond, 1.4, WRACK(0.9));
+  if (forks === 0) return;
+  for (const side of [-1, 1]) {
+    const [x, y] = along(frond, b.random(0.66, 0.78));
+    b.solid(oval(x + side * 3.6, y, 3.4, 4.8), WRACK(0.8), { edge: 0.3 });
+    b.dot(x + side * 3.6, y - 2, 1, GLEAM);
   }
 }
 
-/** A wet hank of gutweed, whose strands cling together and end raggedly. */
-function greenWeed(b: Brush, course: string, width: number) {
-  const hank = curve(course);
-  b.shadow(
-    ribbon(move(hank, 3, 5), (t) => width * (1 - t)),
-    0.5,
-  );
-  times(26, (_, layer) => {
-    const [offset, phase] = [b.jitter(0.55), b.random(TAU)];
-    const reach = b.random(0.7, 1) * (1 - Math.abs(offset) * 0.8);
-    const strand = times(30, (_, t): Point => {
-      const [x, y] = along(hank, t * reach);
-      return [x + offset * width * (1 - t * 0.3) + 3 * t * sin(t * 9 + phase), y];
-    });
-    b.cut(strand, 7, LETTUCE(0.05));
-    b.cut(strand, 5, LETTUCE(0.3 + layer * 0.45 + b.jitter(0.22)));
+/** A wet film of gutweed, thin enough for the paint to show through, which runs to points and drips. */
+function gutweed(b: Brush, [from, to]: Point, drop: number) {
+  const strands = times((to - from) * 520, () => {
+    const across = b.random();
+    const lock = 0.62 + 0.38 * sin(across * 15 + from * 40);
+    return overTheRim(
+      lerp(from, to, across),
+      8 + drop * lock * sin(PI * across) ** 0.6 * b.random(0.5, 1),
+      7 * cos(across * 15 + from * 40),
+    );
   });
+  for (const strand of strands) b.cut(move(strand, -2, 4), 5, b.ink, 0.1);
+  strands.forEach((strand, i) =>
+    b.cut(
+      strand,
+      b.random(1.5, 4.5),
+      (x, y) =>
+        LETTUCE(0.15 + (0.4 * i) / strands.length + 0.3 * noise(x, y, 5, 40) + 0.3 * step(16, 0, abs(y - rimLevel(x)))),
+      0.8,
+    ),
+  );
+  for (const strand of strands.slice(-9)) {
+    const [x, y] = along(strand, 1);
+    b.flick(...along(strand, b.random(0.2, 0.6)), PI / 2, b.random(5, 14), 1.3, GLEAM);
+    b.flick(x, y, PI / 2, 22, 1.4, GLEAM, 0, 0.5);
+  }
+}
+
+/** Walks to the left on 0, 0, under a whelk's shell. */
+function hermitCrab(b: Brush) {
+  const [armour, whelk] = [ramp('#701c20 #e85028 #ffb068'), ramp('#683850 #d8a078 #fff4d8')];
+  const limb = (joints: string, tone: number) =>
+    b.flat(
+      ribbon(curve(joints), (t) => 6.5 - t * 5),
+      armour(tone),
+      0.7,
+    );
+  b.shadow(oval(0, 12, 46, 8), 0.6);
+  for (const leg of ['-12 -14!,-38 -18!,-52 -6!,-55 8!', '0 -6!,14 -2!,22 6!,22 14!']) limb(leg, 0.35);
+  for (const [x, y, radius] of [
+    [48, -47, 5],
+    [41, -42, 9],
+    [30, -34, 15],
+    [12, -22, 24],
+  ] as const)
+    b.at(x, y, radius / 20, -0.6, () => {
+      b.solid(oval(0, 0, 18, 21), whelk);
+      for (const ridge of [-12, -5, 2]) b.cut(arc(ridge, 0, 11, 18, -1.3, 1.3), 2, '#a05840', 0.7);
+    });
+  b.at(-4, -13, 1, -0.5, () => {
+    b.flat(oval(0, 0, 12, 18), whelk(0.95));
+    b.fill(oval(-1, 0, 9, 15), '#401828');
+  });
+  for (const x of [-27, -16]) {
+    b.flat(ribbon(segment(x * 0.5 - 5, -18, x, -35), 4), armour(0.75), 0.7);
+    b.flat(oval(x, -36, 3.4, 4), b.ink);
+    b.dot(x - 0.6, -37.6, 1.1, GLEAM);
+  }
+  for (const feeler of ['-24 -21,-42 -34,-58 -32', '-24 -20,-44 -26,-60 -20']) b.cut(feeler, 1.4, armour(0.9));
+  b.solid('0 -22,-14 -27,-27 -20,-20 -8,0 -4', armour);
+  for (const leg of ['-4 -8!,-2 -1!,6 6!,3 16!', '-8 -9!,-14 -2!,-10 8!,-15 17!']) limb(leg, 0.62);
+  b.solid('-16 -13,-30 -15,-42 -8,-47 4!,-37 -2!,-39 9!,-26 3,-17 -4', armour);
+  for (const at of points('-30 -9,-25 -6,-35 -7,-30 -3')) b.dot(...at, 1, GLEAM);
 }
 
 function starfish(b: Brush) {
@@ -294,8 +352,10 @@ function will(b: Brush) {
   b.key(oval(-142, -95, 3, 6), 1);
   write(b, 'Last Will & Testament', 0, -46, 30, { font: 'copperplate', align: 'centre', fit: 246, colour: '#281830' });
   b.cut('-100 -34,-30 -38,40 -32,104 -37', 2, '#b02828');
-  times(6, (row) => scribble(b, -118, -16 + row * 15, row > 3 ? 150 : 236, 11, WRITING));
-  write(b, 'Gunn', -70, 84, 24, { font: 'hand', colour: WRITING });
+  BEQUEST.forEach((line, row) =>
+    write(b, line, -122, -10 + row * 23, 20, { font: 'hand', fit: row > 1 ? 176 : 244, colour: '#281830' }),
+  );
+  write(b, 'Gunn', -30, 86, 22, { font: 'hand', colour: WRITING });
   for (const tail of ['88 62,70 96,44 122', '92 62,116 92,122 126']) b.solid(ribbon(tail, 17), '#188858');
   b.shadow(oval(91, 65, 32), 0.5);
   b.solid(b.blob(90, 60, 31, 29, 0.1, 13), RED);
@@ -418,9 +478,9 @@ export default scene(
         b.shadow(ribbon(move(handle, -4, 10), 8), 0.5);
         metalRod(b, handle, 8, TIN);
         barnacles(b, '-92 -20,-50 -10,-10 20,-50 24,-90 6');
-        greenWeed(b, '-76 -244,-104 -226,-122 -170,-112 -100,-124 -30', 30);
-        greenWeed(b, '10 -228,-6 -208,-10 -170,-4 -110', 28);
-        bladderWrack(b, [-50, -230], 2.3, 50);
+        gutweed(b, [0.1, 0.38], 190);
+        bladderWrack(b, overTheRim(0.4, 26, -3), 3);
+        bladderWrack(b, overTheRim(0.2, 44, 2), 3);
         rope(b, '12 -96,16 -50,22 0,14 46,-40 72,-130 70', 10, '#e8c078');
         for (const x of [2, 11, 20]) b.solid(oval(x, -96, 6, 13), '#e8c078');
       });
@@ -430,8 +490,8 @@ export default scene(
         metalRod(b, arc(0, -TALL, MOUTH - 2, 132, PI, TAU), 8, TIN);
         dentedBucket(b, { tones: BLUE, gleam: -0.45, dents: '-60 -30,70 -110,-76 -160' });
         barnacles(b, '30 6,70 -24,98 -30,90 8,50 26');
-        greenWeed(b, '50 -236,72 -214,78 -160,68 -110,78 -50', 32);
-        bladderWrack(b, [88, -240], 0.8, 48);
+        gutweed(b, [0.62, 0.9], 180);
+        bladderWrack(b, overTheRim(0.8, 34, 0), 3);
         b.at(-16, -92, 1.08, 0.2, () => starfish(b));
       });
     },
@@ -443,9 +503,12 @@ export default scene(
       woodenSpoon(b, 770, 760, 190, GUNN_PAINT.fergus, 1.25);
     },
     lamplight(b) {
-      const bench = near(410, 660, 380, 380);
+      const bench = near(410, 660, 330, 370);
       const locker = near(110, 220, 200);
-      b.lamplight(...LAMP, 330, { dark: '#684c98', spare: (x, y) => max(1.18 * bench(x, y), 0.6 * locker(x, y), 0.3) });
+      b.lamplight(...LAMP, 330, {
+        dark: '#54408c',
+        spare: (x, y) => max(1.22 * bench(x, y), 0.55 * locker(x, y), 0.2),
+      });
     },
     lamp(b) {
       halo(b, ...LAMP, 150, '#ffa038');
@@ -463,26 +526,9 @@ export default scene(
       rope(b, '590 196,584 140,556 70,528 -8', 10, '#e8c078');
       b.at(585, 312, 1, 0.03, () => swivel(b));
       for (const y of [190, 181, 172]) b.solid(oval(589, y, 11, 6), '#e8c078');
-      b.detail('patent-bucket', rect(440, 164, 290, 340));
+      b.detail('patent-bucket', rect(510, 162, 156, 168));
     },
-    hermitCrab(b) {
-      b.at(420, 690, 1, 0, () => {
-        b.shadow(oval(2, 12, 40, 8), 0.6);
-        for (const leg of ['-6 -8,-28 -4,-42 12', '-2 -4,-18 2,-26 15', '4 -4,14 4,26 13'])
-          b.flat(
-            ribbon(leg, (t) => 6 - t * 4),
-            '#e85c30',
-          );
-        b.solid('-12 -14,-4 -36,16 -42,32 -42,50 -46!,42 -26,32 -8,12 4,-4 0', ramp('#784058 #e0b088 #fff4d8'));
-        for (const whorl of ['12 -42,26 -28,30 -7', '28 -42,37 -34,40 -22', '40 -44,44 -40,46 -35'])
-          b.cut(whorl, 2.4, '#784058');
-        b.solid('-6 -22,-22 -24,-38 -22,-47 -12!,-36 -14!,-42 -4!,-26 -8,-4 -6', '#f47038');
-        for (const x of [-20, -12]) {
-          b.line(segment(x + 3, -22, x, -34), 2.2, '#f47038');
-          b.dot(x, -35, 2.8);
-        }
-      });
-    },
+    hermitCrab: (b) => b.at(416, 702, 1.12, 0, () => hermitCrab(b)),
     mouse(b) {
       b.at(140, 134, [0.8, 0.45], 0.06, () => bill(b, '#f4dca8', 'back'));
       b.at(142, 130, 0.98, 0, () => mouse(b));
