@@ -1,16 +1,18 @@
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
+import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { contours, fromPath, near, rings } from '../medium/fields';
-import { abs, cos, lerp, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { near, rings } from '../medium/fields';
+import { abs, cos, fract, lerp, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   curve,
-  grow,
+  between,
+  distance,
   heading,
   lengthOf,
   move,
@@ -20,6 +22,8 @@ import {
   poly,
   rect,
   ribbon,
+  rough,
+  segment,
   shape,
   type Point,
 } from '../medium/shapes';
@@ -27,11 +31,12 @@ import { flyingBird } from '../motifs/birds';
 import { oar } from '../motifs/boats';
 import { streak } from '../motifs/clouds';
 import { glitter, ripples } from '../motifs/sea';
-import { fish, shell } from '../motifs/shore-life';
+import { fish } from '../motifs/shore-life';
 import { glint, sky, sun } from '../motifs/sky';
 import { headland } from '../places/outdoors/island';
-import { view } from '../places/view';
+import { view, type Spot } from '../places/view';
 import { clinkerBoat, hullOf, LARCH } from '../props/clinker-boat';
+import { Diorama, type Touch } from '../props/diorama';
 import { GUNN_PAINT } from '../props/gunn-boats';
 import { NEAR_ENOUGH } from '../props/near-enough';
 import { regattaCup } from '../props/regatta-cup';
@@ -42,51 +47,116 @@ const PEARL = ramp('#8878c8 #c0a0dc #f4c8d8 #ffecc8 #ffd878');
 const HIDE = ramp('#141440 #302c68 #585090 #9084b4 #e4d0d0');
 const GULLET = ramp('#301848 #885888 #dcb4c4 #fff4e8');
 const SILVER = ramp('#28488c #88b8dc #ffffff #f4e0f0');
-const GOLD = ramp('#a85818 #f4b030 #fff0a0 #fffce0');
+const MACKEREL = ramp('#101c58 #1c78b0 #e0f8f0 #fff0e0');
+const KELP = ramp('#103c40 #586424 #b89028 #f8c850');
 const WATER = rect(-8, HORIZON, 784, 820);
 
-/** The shark's own space: x across its back, and y from the tail to the snout. */
-const onShark = (b: Brush, draw: () => unknown) => b.at(186, 818, 0.95, 0.7, draw);
-const BODY = shape(
-  '-114 14!,-134 -46,-128 -124,-112 -176!,-190 -212,-262 -300!,-180 -284,-116 -272,-90 -290!,-58 -360,-12 -440,34 -512,54 -578,14 -630,-22 -716!,40 -680,84 -652,130 -668,178 -668!,140 -626,108 -582,126 -510,134 -450!,152 -452,178 -462!,164 -414,134 -376!,126 -316,116 -274!,190 -262,280 -266!,204 -192,116 -162!,130 -104,134 -42,114 14!,90 -16,62 -14,46 20,26 62,0 84,-26 62,-46 20,-62 -14,-90 -16',
-);
-const SPINE = curve('0 120,0 0,-4 -150,16 -280,56 -400,82 -500,78 -600,50 -740');
-const MOUTH = shape('-118 0,-90 -46,0 -60,90 -46,118 0,92 46,0 70,-92 46');
-const AFLOAT: Point = [392, 590];
-const BOAT = view({ at: AFLOAT, scale: 19, pitch: 54 }).moved([0, 0, 0], 140);
+const AFLOAT: Point = [344, 606];
+const BOAT = view({ at: AFLOAT, scale: 21, pitch: 33 }).moved([0, 0, 0], 142);
+
+/** The shark's own feet: ahead of its mouth, to its left and up. */
+const SHARK = view({ at: [166, 808], scale: 39, pitch: 33, distance: 70 }).moved([0, 0, 0], 231);
+const LENGTH = 26;
+const GIRTH = curve('0 235,90 285,220 292,420 258,700 262,1000 246,1400 168,1750 74,2000 36');
+const girthAt = (aft: number) => along(GIRTH, aft)[1] / 100;
+const spineAt = (aft: number): Spot => [-aft * LENGTH, 0.7 * sin(aft * PI) - 2.2 * aft ** 2, 0];
+/** `round` is radians from the ridge of its back, towards its left. */
+function onHide(aft: number, round: number, share = 1): Spot {
+  const jaw = (0.42 * cos(round * 2) - 0.5 * cos(round)) * step(0.2, 0, aft);
+  const radius = girthAt(aft) * share;
+  return plus(spineAt(aft), [jaw, radius * sin(round), radius * cos(round)]);
+}
+const FIN_TIP = plus(onHide(0.69, 0), [0, 0.7, 3.2]);
 
 /** The long slow undulations in which calm water shows the sky. */
 const slick = (x: number, y: number) =>
   noise(x / (90 + y * 0.2) + 0.4 * noise(x, y, 120, 50), 15 * Math.log(y - 60) + 0.8 * noise(x, y, 150, 90));
 
-function dappledHide(b: Brush) {
-  const { tone } = b.form(BODY, { from: -0.6, depth: 100 });
-  const fromSpine = fromPath(SPINE);
-  const flow = contours(fromSpine);
-  const level = (x: number, y: number) =>
-    0.34 + 0.3 * tone(x, y) + 0.1 * noise(x, y, 46) + 0.2 * step(70, 0, fromSpine(x, y));
-  b.paint(BODY, (x, y) => HIDE(level(x, y)), { flow, edge: 0, vary: 0.1 });
-  b.clip(BODY, () => {
-    for (const [x, y] of b.scatter(BODY, 12, 14)) {
-      const size = 3.2 + 3.6 * noise(x, y, 50) + b.jitter(1.6);
-      if (size > 1)
-        b.at(x, y, 1, flow(x, y), () =>
-          b.fill(b.blob(0, 0, size * 1.4, size * 0.9, 0.3), HIDE(level(x, y) + b.pick([0.42, 0.26, -0.2])), 0.85),
-        );
-    }
-    b.wash(
-      BODY,
-      (x, y) =>
-        fade(
-          '#e8fcc8',
-          0.6 * step(0.07, 0.02, abs(noise(x + 8 * noise(x, y, 20), y, 64, 40))) * step(110, 20, fromSpine(x, y)),
-        ),
-      0.5,
-    );
+function dappled({ spot: [ahead, left, up], normal }: Touch, lift = 0): Colour {
+  const round = left - up * 0.8;
+  const blotch = noise(ahead, round, 0.62, 0.46) + 0.3 * noise(ahead, round, 3);
+  const net =
+    step(0.06, 0.015, abs(noise(ahead + 0.3 * noise(ahead, left, 0.6), left, 2.2, 1.3))) * step(0.45, 0.95, normal[2]);
+  const level =
+    0.37 +
+    lift +
+    0.12 * noise(ahead, round, 3, 1.2) +
+    0.32 * step(0.38, 0.45, blotch) -
+    0.1 * step(-0.28, -0.36, blotch);
+  return mix(HIDE(level), '#e8fcc8', 0.55 * net);
+}
+
+function gilled(touch: Touch): Colour {
+  const fromRidge = abs(touch.w - 0.5);
+  const slit = (touch.u - 0.05 - 0.012 * sin(fromRidge * 9)) / 0.027;
+  if (slit < 0 || slit > 5) return dappled(touch);
+  const [gape, across] = [0.4 * step(0.02, 0.13, fromRidge), fract(slit)];
+  if (across > 1 - gape) return mix('#1c1034', '#a84878', step(1 - gape * 0.7, 1, across));
+  return dappled(touch, gape * 1.1 * step(0.2, 0.6, across));
+}
+
+/** A curved blade from a root to a tip. Its leading edge swells by `belly`, and its trailing edge is hollow. */
+function fin(set: Diorama, [front, back]: readonly [Spot, Spot], tip: Spot, belly: number) {
+  set.surface(
+    (u, w) =>
+      plus(towards(towards(front, back, w), tip, u), [belly * sin(u ** 1.3 * PI), 0, 0.3 * sin(w * PI) * (1 - u)]),
+    [20, 10],
+    (touch) => dappled(touch, 0.3 * step(0.14, 0, touch.w) - 0.06),
+    { sheer: 0.5 },
+  );
+}
+
+function baskingShark(b: Brush) {
+  const set = new Diorama(SHARK, {
+    sun: [0.1, 0.45, 1],
+    skylight: '#a8b0e0',
+    bounce: '#58a8b0',
+    sunlight: '#907858',
+    focus: [-14, 0, 0],
+    reach: 20,
+    // The deeper a part lies, the more green water is over it.
+    air: (colour, { spot: [ahead, , up] }) =>
+      mix(colour, JADE(0.3), step(3.6, 3.4, up) * (0.06 + 0.36 * step(1.5, -4, up) + 0.4 * step(-12, -32, ahead))),
   });
-  b.key(BODY, 1.6, JADE(0));
-  // The deeper a part lies, the more green water is over it.
-  b.wash(BODY, (x, y) => fade(JADE(0.28), 0.08 + 0.5 * step(40, 230, fromSpine(x, y)) + 0.36 * step(-400, -700, y)));
+  set.surface((u, w) => onHide(u, (w - 0.5) * TAU), [90, 48], gilled);
+  const ribbed = ({ u, w }: Touch) => {
+    const rib = fract(u * 9 + 1.3 * abs(sin(w * PI)));
+    const arches = step(0.55, 0.75, rib) * step(0.06, 0.1, u) * step(0.015, 0.04, 0.5 - abs(w - 0.5));
+    return GULLET(1.06 - u * 0.9 - 0.14 * rib - 0.5 * arches - 0.3 * step(0.3, 0.05, abs(w - 0.5)));
+  };
+  set.surface((u, w) => onHide(u * 0.22, (w - 0.5) * TAU, 0.97 - 0.95 * u ** 1.5), [30, 48], ribbed, {
+    kind: 'window',
+  });
+  set.tube((t) => onHide(0, t * TAU), 0.26, HIDE(0.7));
+  const snout = (u: number, w: number): Spot => {
+    const radius = (1 - u ** 2.6) ** 0.62;
+    return [lerp(-2.4, 2.9, u), 1.5 * radius * sin(w * TAU), 1.95 + 0.55 * u * u + 0.92 * radius * cos(w * TAU)];
+  };
+  set.surface(snout, [40, 28], (touch) => dappled(touch, 0.3 * step(0.3, -0.5, touch.normal[2])), { edge: 0.4 });
+  for (const side of [-1, 1]) {
+    fin(
+      set,
+      [onHide(0.2, side * 1.75, 0.9), onHide(0.37, side * 1.75, 0.9)],
+      [-9.6, side * 8.8 - 0.5, -0.5 - side * 1.2],
+      1,
+    );
+    fin(
+      set,
+      [onHide(0.6, side * 1.8, 0.9), onHide(0.68, side * 1.8, 0.9)],
+      plus(spineAt(0.71), [0, side * 4, -1]),
+      0.4,
+    );
+  }
+  fin(set, [onHide(0.49, -0.1, 0.9), onHide(0.73, 0.6, 0.9)], FIN_TIP, 1.1);
+  fin(set, [onHide(0.78, 0, 0.9), onHide(0.84, 0, 0.9)], plus(onHide(0.85, 0), [0, 0, 1.1]), 0.2);
+  const tailRoot = [spineAt(0.94), plus(spineAt(1), [-1.4, 0.9, 0])] as const;
+  fin(set, tailRoot, plus(spineAt(1), [-2.8, 1.2, 4.1]), 0.7);
+  fin(set, tailRoot, plus(spineAt(1), [-2.2, 2, -2.6]), 0.6);
+  set.paint(b);
+  const [x, y] = SHARK.point(...snout(0.62, 0.21));
+  b.fill(oval(x, y, 8, 7), HIDE(0.85));
+  b.dot(x, y, 5.2, '#0c0c28');
+  b.dot(x + 1.5, y - 1.8, 1.4, '#ffffff');
 }
 
 /** A ring spreading on the calm, which catches the sky on one slope. */
@@ -97,24 +167,24 @@ function skyRing(b: Brush, [x, y]: Point, radius: number, width: number) {
   b.fill(ribbon(ring, breadth), (u) => PEARL(0.55 + (u - x) / radius / 3), 0.85);
 }
 
-/** A sunken reef from above: bosses of pink rock, and weed that streams with the tide. */
-function reef(b: Brush, area: string) {
-  for (const at of b.scatter(area, 40)) {
-    const rock = b.blob(...at, b.random(20, 34), b.random(16, 26));
+/** Sunken boulders, and kelp whose straps stream with the tide. */
+function kelpBed(b: Brush, area: string, size: number) {
+  for (const at of b.scatter(area, 46)) {
+    const rock = rough(b.blob(...at, b.random(22, 40), b.random(15, 24), 0.3, 6), 3, 12);
     b.shadow(move(rock, -7, 8), 0.4);
-    b.solid(rock, b.pick(['#8850b0', '#d070b0', '#48449c']), { edge: 0.7 });
-    for (const spot of b.scatter(rock, 11)) b.dot(...spot, b.random(0.8, 2.6), '#f8c8e0', 0.7);
+    b.solid(rock, (x, y) => mix('#384c84', '#b890c4', step(0.1, 0.3, noise(x, y, 16))), { edge: 0.5 });
   }
-  for (const at of b.scatter(area, 58)) {
-    const colour = b.pick(['#f8b838', '#d8c038', '#f87098', '#58b850']);
-    times(9, () => {
-      const [course, length, phase] = [b.jitter(0.45) - 1.3, b.random(44, 96), b.random(TAU)];
-      const frond = times(24, (_, t) => polar(...at, course + 0.2 * sin(t * 7 + phase), t * length));
-      b.cut(frond, 8, b.lit(colour, -0.7));
-      b.cut(frond, 6, b.lit(colour, b.jitter(0.3)));
+  for (const at of b.scatter(area, 64))
+    times(6, (_, layer) => {
+      const [course, length, phase] = [b.jitter(0.3) - 1.15, b.random(0.6, 1.1) * size, b.random(TAU)];
+      const strap = times(30, (__, t) => polar(...at, course + 0.16 * sin(t * 6 + phase) + t * 0.25, t * length));
+      const blade = ribbon(strap, (t) => size * 0.11 * sin(PI * t ** 1.2) ** 0.7 * (1 + 0.14 * sin(t * 40)));
+      b.paint(blade, (x, y) => KELP(layer * 0.25 + 0.4 * noise(...at, 70) + (0.8 * distance(at, [x, y])) / size), {
+        flow: course,
+        edge: 0.4,
+      });
+      b.cut(strap, 1.4, KELP(0.6 + layer * 0.4));
     });
-  }
-  for (const at of b.scatter(area, 110)) shell(b, 'starfish', ...at, 14);
 }
 
 /** Seen aslant, with its fringe and four frilled arms trailing below. */
@@ -247,6 +317,7 @@ export default scene(
         }),
       );
     },
+    flagstaff: (b) => b.line(segment(177, 82, 177, 126), 1.3, '#584868'),
     reflection(b) {
       const above = b.snapshot();
       const shoreAt = (x: number) => SHORE + 2 - x * 0.03;
@@ -268,56 +339,24 @@ export default scene(
         0.5,
       );
     },
-    reefs(b) {
-      b.haze(JADE(0.25), 0.28, () => reef(b, '790 660!,720 720,660 820,520 880,330 930,300 980!,790 980!'));
-      b.haze(JADE(0.45), 0.36, () => reef(b, '-20 470!,60 480,100 530,50 600,30 700,-20 740!'));
+    kelp(b) {
+      b.haze(JADE(0.25), 0.16, () => kelpBed(b, '790 760!,730 810,660 880,520 920,380 970,360 1020!,790 1020!', 130));
+      b.haze(JADE(0.45), 0.36, () => kelpBed(b, '-40 520!,30 530,50 570,20 640,0 720,-40 760!', 92));
     },
     deepShoals(b) {
       b.haze(JADE(0.4), 0.55, () => shoal(b, '-10 470,90 430,220 440,360 490', 44, 26, SILVER));
       b.haze(JADE(0.3), 0.45, () => shoal(b, '300 950,440 880,560 740,770 660', 60, 28, SILVER));
     },
-    mouth: (b) =>
-      onShark(b, () => {
-        b.shade(move(BODY, 14, 40), (_, y) => 0.3 * step(-420, -100, y), { flow: -0.5 });
-        b.key(MOUTH, 15, HIDE(0.2));
-        times(8, (_, t) => {
-          const arch = grow(MOUTH, 1 - t * 0.62, [0, -40]);
-          b.key(arch, 7, GULLET(0.5 - t * 0.6));
-          b.paint(arch, (_, y) => GULLET(1.02 - t * 0.9 - 0.4 * step(26, -20, y)), { edge: 0, vary: 0.05 });
-        });
-      }),
-    shark: (b) => onShark(b, () => dappledHide(b)),
-    gillsAndEyes(b) {
-      for (const side of [-1, 1])
-        onShark(b, () =>
-          b.at(0, 0, side, 0, () => {
-            times(5, (i) => {
-              const slit = curve([
-                [18 + i * 5, -76 - i * 22],
-                [66, -78 - i * 23],
-                [108 - i, -58 - i * 25],
-                [133 - i * i, -26 - i * 30],
-              ]);
-              b.cut(move(slit, 0, -4), 11, HIDE(0), 0.85);
-              b.cut(move(slit, 0, -1), 3, '#a868a0');
-              b.cut(move(slit, 0, 3), 4, HIDE(0.88));
-            });
-            b.cut('114 12,90 -17,62 -16,50 6', 5, HIDE(0.85));
-            b.fill(oval(39, 14, 7, 10), HIDE(0.8));
-            b.fill(oval(41, 14, 5, 7), '#0c0c28');
-            b.dot(40, 12, 1.7, '#ffffff');
-          }),
-        );
-    },
+    shark: baskingShark,
     shoals(b) {
-      shoal(b, '780 470,700 560,660 680,560 770', 64, 38, GOLD);
-      shoal(b, '170 560,110 620,60 690,20 780', 50, 34, GOLD);
+      shoal(b, '790 490,730 570,700 650,650 730', 64, 42, MACKEREL);
+      shoal(b, '150 570,96 630,50 710,30 830', 44, 36, MACKEREL);
       shoal(b, '560 800,470 890,350 920,220 936', 50, 40, SILVER);
     },
     plankton(b) {
       const cloud = near(90, 910, 130, 110);
       for (const [x, y] of b.scatter(rect(-8, 730, 320, 240), 9))
-        if (b.chance(cloud(x, y) * 0.6)) b.dot(x, y, b.random(0.6, 1.6), GOLD(b.random(0.4, 1)), 0.9);
+        if (b.chance(cloud(x, y) * 0.6)) b.dot(x, y, b.random(0.6, 1.6), PEARL(b.random(0.7, 1)), 0.9);
     },
     jellies(b) {
       for (const [x, y, radius] of [
@@ -326,13 +365,13 @@ export default scene(
         [738, 740, 30],
         [40, 896, 34],
         [110, 936, 20],
-        [356, 846, 26],
+        [376, 856, 26],
         [130, 440, 22],
-        [460, 440, 17],
+        [380, 420, 17],
         [50, 390, 18],
-        [560, 680, 26],
-        [654, 500, 22],
-        [250, 480, 24],
+        [600, 690, 24],
+        [196, 536, 24],
+        [270, 462, 22],
       ] as const)
         b.haze(JADE(0.6), 0.4 * step(30, 14, radius), () => moonJelly(b, x, y, radius));
     },
@@ -342,52 +381,60 @@ export default scene(
         (x, y) => fade(PEARL(0.7), 0.6 * step(0.25, 0.34, slick(x, y)) * step(480, 340, y) * step(440, 520, x)),
         0.5,
       );
-      for (const [radius, width] of points('124 8,148 7,178 5.5,216 4,262 3')) skyRing(b, AFLOAT, radius, width);
+      b.wash(
+        rect(-8, 480, 784, 330),
+        (x, y) =>
+          fade(PEARL(0.3 + x / 1600), 0.42 * step(0.42, 0.48, slick(x, y)) * step(480, 520, y) * step(810, 680, y)),
+        0.5,
+      );
+      for (const [radius, width] of points('128 5,160 4,204 3,262 2')) skyRing(b, AFLOAT, radius, width);
     },
     dorsalFin(b) {
-      for (const radius of [46, 62]) skyRing(b, [540, 508], radius, 4);
-      const fin = shape('502 528!,512 480,540 436,566 420!,564 456,580 490!,540 514');
-      b.solid(fin, (tone: number) => HIDE(tone * 0.75), { edge: 1.6 });
-      b.clip(fin, () => {
-        for (const at of b.scatter(fin, 11))
-          b.fill(b.blob(...at, b.random(1.4, 3.6), b.random(2, 4.6)), HIDE(b.random(0.55, 0.8)), 0.8);
-      });
-      b.cut('565 424,562 456,577 488', 4, GOLD(0.6));
-      for (const lap of ['490 530,516 527,544 514', '532 521,566 504,590 484']) b.cut(lap, 4, PEARL(0.7));
-      glint(b, 566, 421, 11, '#ffffff');
+      const [x, y] = SHARK.point(...onHide(0.61, 0.1));
+      for (const radius of [66, 84, 104])
+        b.at(x, y, 1, -0.45, () =>
+          b.cut(arc(0, 0, radius, radius * 0.7 - 30, -0.5, PI + 0.5), 230 / radius, PEARL(0.72)),
+        );
+      glint(b, ...SHARK.point(...FIN_TIP), 11, '#ffffff');
     },
     boat(b) {
-      const { gunwale, plank, spot } = hullOf(BOAT, NEAR_ENOUGH);
-      b.shadow(move(gunwale, -24, 44), 0.5);
-      b.key(move(gunwale, 0, 14), 4, JADE(0.9), 0.8);
-      for (const blade of points('486 516,296 664')) ripples(b, ...blade, 26, { tilt: 0.7 });
-      clinkerBoat(b, BOAT, NEAR_ENOUGH);
-      for (const [side, colour] of [
-        [1, GUNN_PAINT.erland],
-        [-1, GUNN_PAINT.fergus],
-      ] as const)
-        b.solid(ribbon(BOAT.path(times(40, (_, u) => plank(side * 0.95, u, 1))), 9), colour);
-      const grips = { leftHand: [408, 550], rightHand: [386, 566] } as const;
-      figure(b, CAST.ida, {
-        ...grips,
-        at: BOAT.point(...spot(1.4, 0, 1)),
-        on: 'seat',
-        size: 150,
-        pose: 'row-pull',
-        adjust: { lean: 6 },
-        facing: 44,
-        above: 28,
-        head: { turn: -44, nod: -14 },
-        expression: 'surprised',
-        shadow: false,
-        between: () => {
-          oar(b, grips.leftHand, [490, 514], 5, LARCH);
-          oar(b, grips.rightHand, [292, 668], 5, LARCH);
-        },
-      });
-      const [x, y] = BOAT.point(...spot(-3.7, 0, 1.5));
-      regattaCup(b, x, y + 2, 62, { tilt: 0.48, broth: true });
-      b.detail('soup-cup', oval(x, y - 26, 42));
+      const { gunwale, plank, spot, waterline } = hullOf(BOAT, NEAR_ENOUGH);
+      const aboard = (x: number, y: number, z: number) => BOAT.point(...spot(x, y, z));
+      const grip = (side: number) => aboard(0, side * 0.75, 2.25);
+      const blade = (side: number) => between(grip(side), BOAT.point(...plank(side, 0.47, 1.04)), side > 0 ? 3.5 : 4);
+      b.fill(move(gunwale, -12, 40), JADE(0), 0.4);
+      for (const side of [-1, 1]) ripples(b, ...blade(side), 28, { tilt: 0.55 });
+      const [x, y] = aboard(-3.5, 0, 1.5);
+      const crew = () => {
+        for (const low of [0.7, 0.8, 0.9]) {
+          const edges = [
+            ...times(30, (_, u) => plank(-1, u, low)),
+            ...times(30, (_, u) => plank(-1, 1 - u, low + 0.11)),
+          ];
+          b.paint(BOAT.outline(edges), b.lit(GUNN_PAINT.fergus, low - 0.85), { edge: 0.5, flow: 0.4 });
+        }
+        oar(b, grip(-1), blade(-1), 4.6, LARCH);
+        figure(b, CAST.ida, {
+          at: aboard(1.3, 0, 0.75),
+          on: 'seat',
+          size: 138,
+          pose: 'row-pull',
+          adjust: { lean: 16, twist: -12 },
+          facing: 50,
+          above: 18,
+          head: { turn: -66, nod: -20 },
+          expression: 'calm',
+          shadow: false,
+          leftHand: { to: grip(-1), grip: 'grip' },
+          rightHand: { to: grip(1), grip: 'grip' },
+          between: () => oar(b, grip(1), blade(1), 5, LARCH),
+        });
+        regattaCup(b, x, y + 4, 54, { tilt: 0.42, broth: true });
+      };
+      clinkerBoat(b, BOAT, { ...NEAR_ENOUGH, colour: b.lit(GUNN_PAINT.erland, 0.12) }, { aboard: crew });
+      b.cut(BOAT.path(times(30, (_, u) => waterline(1, u))), 4, PEARL(0.7));
+      b.clipOut(oval(...grip(1), 12), () => oar(b, grip(1), blade(1), 5, LARCH));
+      b.detail('soup-cup', oval(x, y - 20, 40));
     },
     birds(b) {
       flyingBird(b, 'fulmar', 56, 44, 62, { pose: 'up', rotation: -0.1 });
