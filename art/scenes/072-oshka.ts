@@ -1,12 +1,15 @@
+import { DEGREE } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour } from '../medium/colour';
 import { near, rays } from '../medium/fields';
-import { abs, cos, floor, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, floor, lerp, min, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  asShape,
+  bounds,
   curve,
   grow,
   heading,
@@ -14,31 +17,37 @@ import {
   move,
   oval,
   patch,
-  plane,
   points,
   polar,
   rect,
   ribbon,
+  segment,
   shape,
   type Point,
   type ShapeLike,
   type Surface,
 } from '../medium/shapes';
-import { jug, kettle } from '../motifs/crockery';
+import { jug } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
-import { candle } from '../motifs/lamps';
+import { candle, halo } from '../motifs/lamps';
 import { flagstones } from '../motifs/masonry';
 import { rope } from '../motifs/rope';
 import { shell } from '../motifs/shore-life';
+import { moon, stars } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { stationClock } from '../places/indoors/clocks';
-import { ragRug } from '../places/indoors/furniture';
+import { ragRug, shelf } from '../places/indoors/furniture';
+import { onFace, trimmed } from '../places/indoors/joinery';
 import { luggageLabel } from '../places/indoors/records';
+import { deepWindow } from '../places/indoors/room';
+import { stove } from '../places/indoors/stove';
 import { BLUE_TILES, OCHRE_STENCIL } from '../places/indoors/surfaces';
 import { view } from '../places/view';
+import { meshOf } from '../props/moulded-forms';
+import { MouldingLight } from '../props/moulded-light';
 import { stockingStitch } from '../props/stocking-stitch';
 
 const RUST = ramp('#38142c #74242c #b4502a #e07c34 #fcb860');
@@ -47,12 +56,37 @@ const FIRE = ramp('#681420 #d03818 #f88420 #ffd050 #fffad0');
 const GINGER = ramp('#5c2024 #b04c1c #ec8c2c #fcc060 #fff0b8');
 const BIB = ramp('#8c7498 #e4ccc0 #fff8e4');
 const LEATHER = ramp('#14142c #2c2840 #54404c #98643c #f0b068');
-const SLATE = ramp('#141838 #242c5c #38507c #6480a0');
+const SLATE = ramp('#1c2048 #383c78 #58609c #9088b8');
 const [CREAM, BLUE, RED] = ['#f8ecd0', '#2a58b0', '#e0261f'];
-const PINE = '#e4b470';
-const HEARTH: Point = [140, 580];
+const PINE = '#eca860';
+const VIEW = view({ eye: [0, 0, 3.5], target: [0, 9, 3.5], at: [384, 220], scale: 100 });
+const WALL_FOOT: Point = [-1.85, 10.2];
+const WALL = VIEW.wall(WALL_FOOT, polar(...WALL_FOOT, 16 * DEGREE, 1));
+const CHIMNEY = VIEW.moved([...WALL_FOOT, 0], 16);
+const STOVE_FRONT = WALL.moved(0, 0, 1.9);
+const HEARTH = STOVE_FRONT.point(-0.87, 1.4);
+/** The jersey's board stands half turned to the fire. */
+const BOARD = VIEW.wall([0.8, 5.1], polar(0.8, 5.1, -21 * DEGREE, 1));
+/** Carries a point of the jersey's flat pattern to the sheet. */
+const onBoard = ([x, y]: Point): Point => BOARD.point(...inFeet([x, y]));
+const inFeet = ([x, y]: Point): Point => [(x - 484) / 200, (760 - y) / 200];
 
-const BY_THE_FIRE = near(270, 520, 170, 260);
+const FIRELIGHT = new MouldingLight(VIEW, {
+  at: STOVE_FRONT.spot(-0.8, 2.6, 0.9),
+  aim: [-1.6, 6.6, 0],
+  spread: 1.6,
+  power: 2.1,
+  reach: 3,
+  ambient: 0.3,
+  tints: ramp('#242468 #6468b0 #c0a4b8 #fccca8 #ffd8b0'),
+  casters: () =>
+    [rect(290, 110, 390, 510), rect(333, 600, 38, 160), rect(601, 600, 38, 160)].map((part) => {
+      const { x, y, width, height } = bounds(part);
+      return meshOf({ dye: PINE, mould: (u, v) => BOARD.spot(...inFeet([x + u * width, y + v * height])) });
+    }),
+});
+
+const BY_THE_FIRE = near(330, 520, 170, 260);
 
 const BODY = loft('282 132,370 104,480 112,590 104,682 134', '296 612,390 622,490 624,590 620,680 606');
 const STITCHES = 81;
@@ -64,18 +98,18 @@ const NINTH = 8;
 /** The body, drawn in a little at the welt. */
 const stretched: Surface = (u, v) => {
   const [x, y] = BODY(u, v);
-  return [
-    x + (u - 0.5) * (16 * sin(v * PI) - 22 * step(0.82, 0.92, v)) + 1.6 * noise(x, y, 60),
-    y + 2.4 * noise(x + 90, y, 70),
-  ];
+  return onBoard([
+    x + (u - 0.5) * (20 * sin(v * PI) - 26 * step(0.82, 0.92, v)) + 2.4 * noise(x, y, 70),
+    y + 3.4 * noise(x + 90, y, 90),
+  ]);
 };
 
 /** Rust wool as the fire finds it, raised or sunk by `relief`. */
 const rust = ([x, y]: Point, relief: number): Colour =>
   RUST(
     0.52 -
-      (x - 380) / 1700 +
-      0.26 * BY_THE_FIRE(x, y) -
+      (x - 380) / 1300 +
+      0.32 * BY_THE_FIRE(x, y) -
       0.12 * step(450, 560, y) * step(480, 600, x) +
       0.08 * noise(x, y, 90, 130) +
       0.03 * noise(x, y, 60, 4) +
@@ -115,14 +149,20 @@ function cable(b: Brush, surface: Surface, u: number, [from, to]: Point, twists:
 }
 
 function sleeve(b: Brush, shoulder: string, cuff: string) {
-  const arm = loft(shoulder, cuff);
-  b.shadow(move(patch(arm), 8, 12), 0.45);
+  const flat = loft(shoulder, cuff);
+  const arm: Surface = (u, v) => onBoard(flat(u, v));
   stockingStitch(b, arm, [28, 62], (column, row, at) => {
     const texture = row > 50 ? column % 4 < 2 : row % 16 < 4 && row % 2 === 0;
     return rust(at, (texture ? 0.06 : -0.12) - 0.2 * step(8, 0, column) + 0.14 * step(18, 27, column));
   });
   cable(b, arm, 0.5, [0, 0.8], 7, 0.12);
   b.key(patch(arm), 1.5);
+  b.cut(
+    times(20, (_, v) => arm(0.98, v)),
+    4,
+    FIRE(0.72),
+    step(500, 300, arm(1, 0.5)[0]),
+  );
 }
 
 /** A leather sea boot with its heel on 0, 0 and its toe to the left. */
@@ -171,7 +211,7 @@ function fur(
 ) {
   b.coat(
     outline,
-    (x, y, tone) => GINGER(0.54 + tone * 0.32 - 0.25 * step(0.1, 0.6, sin(stripe(x, y) + 1.4 * noise(x, y, 26)))),
+    (x, y, tone) => GINGER(0.5 + tone * 0.42 - 0.25 * step(0.1, 0.6, sin(stripe(x, y) + 1.4 * noise(x, y, 26)))),
     { length: 9, flow, edge },
   );
 }
@@ -211,79 +251,119 @@ function catsHead(b: Brush) {
 }
 
 export default scene(
-  { colour: '#ffd890', shade: '#302868', ink: '#1c142c', from: HEARTH },
+  { colour: '#ffcc88', shade: '#302868', ink: '#1c142c', from: HEARTH },
   {
-    wall(b) {
-      const wall = view({ at: [0, 700], scale: 100 }).face([0, 0, 0]);
-      OCHRE_STENCIL(b, wall, { x: -0.2, y: 5.8, width: 8.2, height: 1.4 });
-      BLUE_TILES(b, wall, { x: -0.2, y: 0, width: 8.4, height: 6 });
-      b.shade(rect(-8, 100, 784, 600), (x, y) => 0.3 + 0.55 * step(330, 100, y) + x / 2000);
-      wood(b, rect(-8, 88, 784, 22), '#8c5030');
-      b.line('-8 110,776 110', 2.4, '#f0a050');
-      stationClock(b, 250, 34, 104, { time: [8, 25] });
-      jug(b, 56, 88, 72, { colour: '#f0c050', accent: '#c0402e', tilt: 0.08 });
-      shell(b, 'scallop', 140, 68, 22, '#f8c8b0');
-      jug(b, 640, 88, 56, { pattern: 'bands', tilt: 0.08 });
-    },
-    ladle(b) {
-      b.shadow(ribbon('742 320,742 400,742 470', 10), 0.4);
-      metalRod(b, '732 324,733 380,732 440', 8, METALS.copper);
-      metalRod(b, arc(732, 316, 8, 10, 0, TAU), 4, METALS.copper);
-      b.dot(732, 310, 3);
-      b.solid(oval(732, 460, 27), METALS.copper, { from: PI });
-      b.solid(oval(732, 460, 22), METALS.copper, { from: 0 });
-    },
-    floor(b) {
-      flagstones(b, plane('-60 690,830 690,1000 975,-220 975'), 5, 3, SLATE);
-      ragRug(b, view({ at: [110, 872], scale: 112, pitch: 32 }), 2.3);
-      b.shade(oval(110, 872, 262, 140), (x, y) => 0.9 * step(200, 90, Math.hypot(x - 170, (y - 856) * 1.5)), {
-        flow: 0,
-      });
-      b.carve(rect(250, 720, 420, 240), {
-        gap: 4.5,
+    room(b) {
+      flagstones(b, (u, v) => CHIMNEY.point(lerp(-3.4, 7.6, u), lerp(0.1, -8, v)), 8, 7, SLATE);
+      b.haze('#20286c', 0.34, () => ragRug(b, VIEW.moved([-1.25, 6.15, 0], 0, 0.42), 3.5));
+      FIRELIGHT.fallOn(b, VIEW.floor(), rect(-8, 470, 784, 498));
+      const spill = near(330, 730, 330, 170);
+      b.shine(
+        '60 590!,330 570!,640 800!,640 968!,-8 968!,-8 680!',
+        (x, y) => 0.6 * spill(x, y) * step(0, 70, y - 340 - x * 0.72) * step(640, 560, x) * step(590, 640, y),
+        '#ff9030',
+      );
+      const gleam = near(150, 600, 190, 50);
+      b.carve(rect(-8, 560, 420, 90), {
+        gap: 4,
         length: 40,
+        flow: -0.08,
         colour: FIRE(0.62),
-        alpha: 0.9,
-        width: (x, y) => step(640, 300, x) * step(900, 720, y) * (0.5 + 0.4 * noise(x, y, 60, 10)),
+        width: (x, y) => gleam(x, y) * (0.7 + 0.4 * noise(x, y, 60, 10)),
       });
-      b.shade('290 690!,776 690!,776 850!,470 790!', 0.55, { flow: 0.4 });
+      OCHRE_STENCIL(b, WALL, { x: -3, y: 0, width: 11, height: 7 });
+      BLUE_TILES(b, WALL, { x: -3, y: 0, width: 5.4, height: 4.6 });
+      const [candlelight, overHob] = [near(...WALL.point(2.2, 5.3), 200, 120), near(150, 310, 220, 130)];
+      b.clip(trimmed(b, WALL.rect(-3, 0, 11, 7)), () =>
+        b.relight((x, y) => 0.2 + 0.9 * candlelight(x, y) * step(170, 110, y + min(0, 440 - x)) + 0.36 * overHob(x, y)),
+      );
+    },
+    mantel(b) {
+      const onMantel = (along: number) => WALL.point(along, 4.65, 0.4);
+      FIRELIGHT.bathe(b, 0.72, () => {
+        jug(b, ...onMantel(-1.8), 68, { colour: '#f0c050', accent: '#c0402e', tilt: 0.04 });
+        jug(b, ...onMantel(1.5), 48, { pattern: 'bands', tilt: 0.04 });
+        shell(b, 'scallop', ...WALL.point(-0.95, 4.88, 0.4), 20, '#f8c8b0');
+        shelf(b, CHIMNEY, { width: 5.8, height: 4.65 });
+      });
+      FIRELIGHT.bathe(b, 0.95, () =>
+        stationClock(b, ...WALL.point(0.2, 5.28, 0.3), 104, { time: [7, 50], redHand: true }),
+      );
+      halo(b, ...candle(b, ...WALL.point(2.4, 4.68, 0.6), 78), 50);
+    },
+    window(b) {
+      b.haze('#302868', 0.36, () =>
+        deepWindow(b, VIEW.moved([3.75, 11.3, 0], -8), {
+          width: 2.3,
+          height: 3,
+          sill: 3.2,
+          curtains: '#6c98d8',
+          outlook(glass, { x, y, width }) {
+            b.paint(glass, (_, level) => mix('#101858', '#3470c0', step(y, 250, level)));
+            stars(b, glass, { gap: 20 });
+            moon(b, x + 52, 84, 15, { phase: 0.3 });
+            b.paint(b.blob(x + width / 2, 250, width, 44, 0.1), '#141c48');
+            for (const [across, level] of points('62 226,76 232,92 222,118 230,134 224'))
+              b.fill(rect(x + across, level, 4, 5), FIRE(0.8));
+          },
+        }),
+      );
     },
     stove(b) {
-      const warmth = near(...HEARTH, 190);
-      b.shadow(rect(-8, 690, 640, 40), 0.7);
-      for (const x of [24, 590]) b.solid(move('-22 0!,22 0!,12 20,18 38!,-18 38!,-10 20', x, 696), IRON);
-      b.paint(rect(-8, 430, 630, 276), (x, y) => IRON(0.2 + 0.24 * warmth(x, y)), { flow: PI / 2 });
-      times(13, (i) => flower(b, 18 + i * 48, 480, 13, [IRON(0.82), IRON(0.4)], { edge: 0.8 }));
-      for (const panel of [rect(26, 502, 232, 150), rect(26, 662, 232, 34), rect(300, 502, 300, 194)])
-        metalRod(b, [...panel, ...panel.slice(0, 2)], 4);
-      flower(b, 450, 620, 62, [IRON(0.62), IRON(0.4), METALS.brass(0.7)], { petals: 12, edge: 1 });
-      for (const y of [532, 620]) metalPlate(b, move('0 -9!,22 -6!,30 0!,22 6!,0 9!', 8, y));
-      b.solid(oval(258, 580, 10), METALS.brass);
-      times(7, (i) => b.flat(oval(56 + i * 29, 679, 8, 9), FIRE(0.4 + 0.3 * sin(i / 2))));
-      b.solid(rect(-8, 412, 644, 24), IRON, { flow: 0 });
-      metalRod(b, '-8 452,300 452,630 452', 9);
-      kettle(b, 160, 416, 124);
-      luggageLabel(b, 258, 450, 66, ['Sulks.', 'Rake it.']);
+      const { rail } = stove(b, CHIMNEY, { flue: 4.5 });
+      b.solid(oval(rail.x - 76, rail.y + 150, 6), METALS.brass);
+      luggageLabel(b, rail.x - 76, rail.y + 150, 66, ['Sulks.', 'Rake it.']);
+    },
+    fire(b) {
+      onFace(b, STOVE_FRONT, -0.87, 1.6, () => {
+        const mouth = shape('-62 50!,-62 -26,-40 -54,40 -54,62 -26,62 50!');
+        const heart = near(0, 30, 70, 80);
+        b.paint(mouth, (x, y) => FIRE(0.14 + 0.7 * heart(x, y)), { flow: PI / 2 });
+        b.clip(mouth, () => {
+          times(50, (_, t) =>
+            b.flick(
+              b.jitter(60 - t * 26),
+              46,
+              -PI / 2 + b.jitter(0.2),
+              b.random(40, 104 - t * 36),
+              10,
+              FIRE(0.4 + t * 0.6),
+              b.jitter(0.4),
+            ),
+          );
+          times(12, (i, t) =>
+            b.solid(b.blob(t * 116 - 58, 46 - (i % 2) * 9, 11, 7), (tone) => FIRE(tone * 0.4), { from: -1.5 }),
+          );
+          for (const x of [-42, -21, 0, 21, 42]) b.line(segment(x, -56, x, 52), 3.4, IRON(0.3));
+        });
+        b.key(mouth, 4, METALS.brass(0.8));
+      });
+      b.glow(...HEARTH, 250, '#f84808', 0.6);
     },
     board(b) {
+      const timber = (outline: ShapeLike, angle: number) => {
+        const seen = asShape(outline).map(onBoard);
+        b.flat(move(seen, -5, 0), FIRE(0.75));
+        wood(b, seen, mix(PINE, '#9c5030', step(150, 750, bounds(seen).x)), { angle });
+      };
+      const pegHole = (x: number, y: number, radius: number) => b.flat(oval(x, y, radius).map(onBoard), IRON(0.4));
       for (const x of [352, 620]) {
-        b.shadow(`${x - 30} 756!,${x + 30} 750!,${x + 190} 810!,${x + 120} 820!`, 0.4);
-        wood(b, rect(x - 19, 590, 38, 156), PINE, { angle: PI / 2 });
-        times(3, (i) => b.flat(oval(x, 650 + i * 30, 7), IRON(0.15)));
-        wood(b, move('-52 22!,-44 4,-18 -6!,18 -6!,44 4,52 22!,24 22!,0 13,-24 22!', x, 738), PINE);
+        b.shadow(oval(x + 10, 758, 66, 10).map(onBoard), 0.5);
+        timber(rect(x - 19, 590, 38, 156), PI / 2);
+        times(3, (i) => pegHole(x, 650 + i * 30, 7));
+        timber(move('-52 22!,-44 4,-18 -6!,18 -6!,44 4,52 22!,24 22!,0 13,-24 22!', x, 738), 0);
       }
-      wood(b, '70 180!,20 194,6 222,26 246,80 244!', PINE, { angle: -0.2 });
-      b.flat(oval(27, 219, 8), '#384478');
-      wood(b, '440 100!,444 56,458 28,484 18,510 28,522 56,526 100!', PINE, { angle: PI / 2 });
-      b.flat(oval(484, 44, 11), '#70242c');
+      timber('30 170!,-20 178,-34 206,-14 232,40 234!', -0.2);
+      pegHole(-13, 204, 8);
+      timber('440 100!,444 56,458 28,484 18,510 28,522 56,526 100!', PI / 2);
+      pegHole(484, 44, 11);
     },
     sleeves(b) {
-      sleeve(b, '290 129,292 210,296 292', '40 180,46 218,56 256');
+      sleeve(b, '290 129,292 210,296 292', '2 166,6 204,14 242');
       sleeve(b, '676 131,674 210,672 292', '920 186,914 222,904 260');
     },
     jersey(b) {
       const outline = patch(stretched, 0, 0, 1, 1, 50);
-      b.shadow(move(outline, 14, 6), 0.5);
       stockingStitch(b, stretched, [STITCHES, ROWS], bodyYarn);
       stockingStitch(b, (u, v) => stretched(u, (BAND_ROW - 12 + v * 25) / ROWS), [STITCHES, 13], bandYarn);
       for (const column of [5.5, 27.5, 53.5, 75.5]) {
@@ -292,11 +372,19 @@ export default scene(
       }
       b.shade(
         outline,
-        (x, y) => 0.3 * step(600, 700, x) * step(30, 70, abs(y - 305)) + 0.3 * noise(x + y * 0.3, y, 70, 300) - 0.02,
+        (x, y) => 0.34 * step(540, 720, x) * step(30, 70, abs(y - 425)) + 0.36 * noise(x + y * 0.3, y, 70, 300) - 0.02,
         { flow: 1.4 },
       );
       b.key(outline, 1.6);
-      const collar = loft('416 68,484 78,550 68', '404 108,484 138,562 108');
+      b.shine(outline, (x, y) => 0.55 * BY_THE_FIRE(x, y), '#ffa040');
+      b.cut(
+        times(30, (_, t) => stretched(0.004, 0.34 + t * 0.66)),
+        5,
+        FIRE(0.75),
+        0.9,
+      );
+      const neck = loft('416 68,484 78,550 68', '404 108,484 138,562 108');
+      const collar: Surface = (u, v) => onBoard(neck(u, v));
       b.shadow(move(patch(collar), 3, 8), 0.55);
       stockingStitch(b, collar, [32, 12], (column, row, at) =>
         rust(at, (column % 4 < 2 ? 0.1 : -0.16) + 0.12 * sin(row / 3.5)),
@@ -305,7 +393,8 @@ export default scene(
       b.detail('jersey-diamond', oval(...stretched((NINTH * 8 + 4.5) / STITCHES, (BAND_ROW + 0.5) / ROWS), 62, 54));
     },
     brothCan(b) {
-      b.at(486, 792, 1, 0, () => {
+      b.shadow('484 900!,566 870!,700 940,620 968!', 0.4);
+      b.at(524, 886, 1, 0, () => {
         b.shadow(oval(34, 10, 74, 17), 0.55);
         metalRod(b, arc(0, -76, 47, 70, PI, TAU), 3, METALS.tin);
         b.solid(ribbon('-20 -144,0 -146,20 -144', 11), '#c84030');
@@ -322,105 +411,74 @@ export default scene(
       });
     },
     boots(b) {
-      b.paint(b.blob(680, 872, 104, 24, 0.2), (x, y) => mix('#3c6ca0', '#f8b060', step(0, 0.7, noise(x, y, 50, 6))), {
+      b.paint(b.blob(680, 940, 110, 22, 0.2), (x, y) => mix('#2c4c88', '#f8a050', step(0, 0.7, noise(x, y, 50, 6))), {
         edge: 0.6,
       });
-      b.at(742, 812, 0.94, 0.04, () => seaBoot(b));
-      b.at(700, 872, 0.98, -0.05, () => seaBoot(b));
-      shell(b, 'starfish', 748, 880, 17);
-    },
-    firelight(b) {
-      const [pool, onWool, onFloor] = [near(...HEARTH, 300), near(520, 320, 330, 300), near(440, 880, 380, 160)];
-      b.relight((x, y) => 0.34 + max(1.35 * pool(x, y), 0.7 * onWool(x, y), 0.6 * onFloor(x, y)));
-      b.cut(
-        times(30, (_, t) => stretched(0.004, 0.34 + t * 0.66)),
-        4,
-        FIRE(0.75),
-        0.85,
-      );
-      b.cut('56 255,170 272,280 288', 4, FIRE(0.72), 0.9);
-      candle(b, 730, 88, 78);
-    },
-    fire(b) {
-      const mouth = shape('42 642!,42 552,76 516,208 516,242 552,242 642!');
-      const heart = near(142, 620, 110, 100);
-      b.paint(mouth, (x, y) => FIRE(0.06 + 0.7 * heart(x, y)), { flow: PI / 2 });
-      b.clip(mouth, () => {
-        times(46, (_, t) => {
-          const [x, height, phase] = [142 + b.jitter(100 - t * 36), b.random(70, 140) * (1 - t * 0.4), b.random(TAU)];
-          b.cut(
-            times(14, (_, up) => [x + 8 * sin(up * 6 + phase), 650 - up * height]),
-            20 - t * 8,
-            FIRE(0.35 + t * 0.65),
-          );
-        });
-        for (const [x, y] of b.scatter('36 650!,50 622,140 612,236 622,248 650!', 19, 11)) {
-          const coal = b.blob(x, y, b.random(10, 15), b.random(7, 10), 0.3, 6);
-          b.paint(coal, (_, v) => mix('#301020', FIRE(0.2 + 0.4 * heart(x, y)), step(y + 7, y - 12, v)), {
-            edge: 0,
-            length: 6,
-          });
-          b.key(coal, 1, FIRE(0.45));
-        }
-        times(5, (i) =>
-          metalRod(
-            b,
-            [
-              [74 + i * 34, 510],
-              [74 + i * 34, 650],
-            ],
-            7,
-            (tone) => IRON(tone * 0.7),
-          ),
-        );
-      });
-      b.key(mouth, 4, IRON(0.1));
-      b.glow(...HEARTH, 210, '#f85810', 0.5);
+      FIRELIGHT.bathe(b, 0.55, () => b.at(768, 912, 0.94, 0.04, () => seaBoot(b)));
+      FIRELIGHT.bathe(b, 0.85, () => b.at(716, 948, 0.96, -0.03, () => seaBoot(b)));
     },
     sundries(b) {
-      b.withLight({ from: -2 }, () => {
-        b.shadow(b.blob(180, 886, 164, 36, 0.08), 0.6);
-        fur(
-          b,
-          ribbon('60 836,30 884,70 918,140 926,196 916', (t) => 34 * (1 - t ** 9) ** 0.5),
-          (x, y) => (x + y * 0.5) / 4.4,
-        );
-        fur(
-          b,
-          '34 836,52 776,112 748,180 758,240 770,282 820,262 874,170 888,76 882',
-          (x, y) => (x + (y - 800) ** 2 / 260) / 4.6,
-          1.4,
-        );
-        fur(
-          b,
-          '44 840,66 796,116 792,148 832,136 878,80 884',
-          (x, y) => Math.hypot(x - 130, y - 884) / 4,
-          undefined,
-          0,
-        );
-        b.cut('84 792,124 796,148 832,138 872', 3, GINGER(0.08));
-        whiteFur(b, '112 876,140 866,170 872,174 888,140 893,114 890');
-        fur(
-          b,
-          ribbon('262 836,306 858,348 862', (t) => 42 - t * 14),
-          (x) => x / 3.4,
-        );
-        whiteFur(b, '332 848,356 844,374 856,370 874,346 878,330 870');
-        whiteFur(b, '212 816,288 816,284 856,252 880,220 860', 0);
-        fur(b, '180 826,206 818,222 850,228 872,252 878,250 903,204 898,182 870', (x, y) => (y - x * 0.6) / 3.4, 1, 0);
-        b.cut('178 840,182 872,204 898,240 904', 2.6, GINGER(0));
-        whiteFur(b, '236 878,260 874,278 886,272 903,246 905,234 896');
-        for (const [x, y] of points('361 857,359 866,265 887,263 895,162 879')) b.flick(x, y, 0.3, 11, 1.4, '#8c6470');
-        b.line('214 816,254 838,296 822', 8, '#189490');
-        b.solid(oval(258, 846, 7), METALS.brass);
-        b.at(260, 784, 1.02, 0.2, () => catsHead(b));
-      });
+      b.withLight({ from: -1.9 }, () =>
+        b.at(24, 40, 0.8, 0, () => {
+          b.shadow(b.blob(196, 884, 178, 40, 0.05), 0.65);
+          fur(
+            b,
+            ribbon('60 836,34 876,72 900,136 904,190 898', (t) => 34 * (1 - t ** 9) ** 0.5),
+            (x, y) => (x + y * 0.5) / 4.4,
+          );
+          fur(
+            b,
+            '34 836,52 776,112 748,180 758,240 770,282 820,262 874,170 888,76 882',
+            (x, y) => (x + (y - 800) ** 2 / 260) / 4.6,
+            1.4,
+          );
+          fur(
+            b,
+            '44 840,66 796,116 792,148 832,136 878,80 884',
+            (x, y) => Math.hypot(x - 130, y - 884) / 4,
+            undefined,
+            0,
+          );
+          b.cut('84 792,124 796,148 832,138 872', 3, GINGER(0.08));
+          fur(
+            b,
+            ribbon('262 836,306 858,348 862', (t) => 42 - t * 14),
+            (x) => x / 3.4,
+          );
+          whiteFur(b, '332 848,356 844,374 856,370 874,346 878,330 870');
+          whiteFur(b, '212 816,288 816,284 856,252 880,220 860', 0);
+          fur(
+            b,
+            '180 826,206 818,222 850,228 872,252 878,250 903,204 898,182 870',
+            (x, y) => (y - x * 0.6) / 3.4,
+            1,
+            0,
+          );
+          b.cut('178 840,182 872,204 898,240 904', 2.6, GINGER(0));
+          whiteFur(b, '236 878,260 874,278 886,272 903,246 905,234 896');
+          for (const [x, y] of points('361 857,359 866,265 887,263 895,162 879'))
+            b.flick(x, y, 0.3, 11, 1.4, '#8c6470');
+          b.line('214 816,254 838,296 822', 8, '#189490');
+          b.solid(oval(258, 846, 7), METALS.brass);
+          b.at(260, 784, 1.02, 0.2, () => catsHead(b));
+        }),
+      );
+    },
+    stool(b) {
+      const seat = oval(190, 906, 262, 112);
+      b.solid(move(seat, 2, 24), '#143c4c');
+      wood(b, seat, '#1c6874', { angle: -0.2, worn: 0.3 });
+      for (const [i, at] of arc(190, 906, 240, 96, -0.75, 0.5, 7).entries())
+        flower(b, ...at, i % 2 ? 5 : 9, ['#e87058', CREAM]);
+      b.shine(seat, (x, y) => 0.5 * step(900, 780, y + x * 0.08), '#a8e0d0');
+      b.shade(seat, (x, y) => 0.5 * step(900, 1060, y + x * 0.2));
+      b.cut(arc(190, 906, 260, 110, -2.7, -0.3), 5, FIRE(0.66));
     },
     knottedCord(b) {
-      const cord = curve('374 872,404 838,462 822,528 830,560 858,528 882,462 876,412 896,410 926,462 938,520 926');
+      const cord = curve('44 866,100 834,176 822,246 830,268 856,222 874,150 872,98 892,104 924,170 934,240 922');
       b.shadow(ribbon(move(cord, 3, 5), 8), 0.6);
       rope(b, cord, 6.5, '#dcb87c');
-      times(5, (i) => b.flick(520, 926, -0.8 + i * 0.25, 15, 1.6, '#f0d8a0'));
+      times(5, (i) => b.flick(240, 922, -0.8 + i * 0.25, 15, 1.6, '#f0d8a0'));
       times(14, (_, t) => {
         const place = lerp(0.05, 0.96, t);
         b.shadow(move(oval(...along(cord, place), 11, 9), 3, 5), 0.5);
@@ -444,32 +502,32 @@ export default scene(
           }
         });
       });
-      b.detail('knotted-cord', rect(366, 804, 212, 150));
+      b.detail('knotted-cord', rect(34, 804, 252, 148));
     },
     pockets(b) {
-      coin(b, [590, 916], 24, METALS.tin, () =>
+      shell(b, 'starfish', 34, 926, 22);
+      coin(b, [312, 868], 15, METALS.tin, () =>
         b.flat(
           times(16, (i) => polar(0, 0, (i / 16) * TAU, i % 2 ? 5 : 13)),
           METALS.tin(0.95),
         ),
       );
-      coin(b, [640, 932], 21, METALS.brass, () => b.flat(rect(-5, -5, 10, 10), SLATE(0.2)));
-      coin(b, [676, 906], 20, METALS.copper, () => {
+      coin(b, [346, 886], 13, METALS.brass, () => b.flat(rect(-5, -5, 10, 10), SLATE(0.2)));
+      coin(b, [292, 920], 13, METALS.copper, () => {
         b.line('1 12,2 2,0 -4', 2, METALS.copper(0.1));
         times(6, (_, t) => b.flick(0, -4, 0.3 - t * 3.7, 11, 3, METALS.copper(0.1)));
       });
-      const hoop = arc(730, 924, 19, 16, -1.1, 4.6);
-      b.shadow(ribbon(move(hoop, 3, 4), 6), 0.6);
-      metalRod(b, hoop, 6);
-      b.solid(oval(739, 910, 5), METALS.brass);
+      const hoop = arc(340, 932, 10, 8.5, -1.1, 4.6);
+      b.shadow(ribbon(move(hoop, 2, 3), 4), 0.6);
+      metalRod(b, hoop, 3.6);
+      b.solid(oval(345, 924, 3), METALS.brass);
     },
     vapour(b) {
       for (const [x, y, height] of [
-        [78, 336, 70],
-        [486, 690, 60],
-        [350, 108, 80],
-        [590, 104, 70],
-        [730, 584, 90],
+        [524, 786, 60],
+        [420, 262, 80],
+        [650, 272, 60],
+        [310, 284, 60],
       ] as const)
         steam(b, x, y, height);
     },
