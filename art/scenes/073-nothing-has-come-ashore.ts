@@ -3,67 +3,271 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { banded, checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
+import { dye } from '../figure/model';
 import type { Person } from '../figure/person';
+import { DEGREE, dot, plus, towards, unit, type Knot } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour } from '../medium/colour';
-import { near, rays } from '../medium/fields';
-import { abs, cos, floor, lerp, max, PI, round, sin, step, TAU, times } from '../medium/maths';
+import { near } from '../medium/fields';
+import { abs, cos, max, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  between,
   heading,
   lengthOf,
   loft,
   move,
   oval,
   patch,
-  plane,
   points,
   polar,
   rect,
-  ribbon,
-  rotate,
   type Point,
   type ShapeLike,
   type Surface,
 } from '../medium/shapes';
-import { cloth, patterned } from '../motifs/cloth';
-import { plate, teacup } from '../motifs/crockery';
-import { basket, cask } from '../motifs/gear';
+import { patterned } from '../motifs/cloth';
+import { jug, plate, teacup } from '../motifs/crockery';
+import { basket } from '../motifs/gear';
 import { halo, oilLamp } from '../motifs/lamps';
 import { paper } from '../motifs/papers';
+import { glitter } from '../motifs/sea';
 import { moon, stars } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
-import { metalPlate, metalRod } from '../motifs/turned';
-import { planks, wood } from '../motifs/wood';
-import { dispatchCase } from '../places/indoors/station-things';
+import { metalRod } from '../motifs/turned';
+import { ragRug, shelf } from '../places/indoors/furniture';
+import { block, onFace, slab, trimmed } from '../places/indoors/joinery';
+import { anchor } from '../places/indoors/parts';
+import { deepWindow } from '../places/indoors/room';
+import { boards, stone } from '../places/indoors/surfaces';
 import { steamer } from '../places/outdoors/steamer';
-import { view } from '../places/view';
-import { stockingStitch } from '../props/stocking-stitch';
-import { calico, calicoCloth, calicoPiece, type PrintName } from '../props/wreck-prints';
+import { view, type Face, type Spot } from '../places/view';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
+import { printed } from '../props/moulded-calico';
+import { bulkOf, paintMember, type Member } from '../props/moulded-company';
+import { carried, lathed, meshOf, piped, placing, spotSeenAt, stuffed, type Form } from '../props/moulded-forms';
+import { MouldingLight } from '../props/moulded-light';
+import { lump, lumpsIn, posed, sculpture, seenAt, within, type Touch } from '../props/sculpture';
+import { woolBall } from '../props/wool-ball';
+import { calico, calicoCloth, type PrintName } from '../props/wreck-prints';
 
-const LAMP: Point = [398, 262];
-const WHITE_HAIR = ramp('#6c5c88 #c8b0ac #f8e8cc #fffcec');
-const TAN_HAIR = ramp('#401c24 #8c4424 #d08438 #f8c070');
-const [CREAM, BLUE, RED] = ['#f8ecd0', '#2a58b0', '#e0261f'];
-const SHAWL_STITCHES = 65;
-const SHAWL_ROWS = 26;
-const BORDER_ROW = 19;
-const RED_DIAMOND = 3;
+const VIEW = view({ eye: [0, 0, 5.6], target: [0, 13, 5.6], at: [384, 300], scale: 71 });
+const FLAME: Spot = [0.25, 12.7, 5.3];
+const LAMP = VIEW.point(...FLAME);
+const TABLE: Spot = [-0.75, 13.1, 0];
+const CEILING = 9;
+/** Both walls have their origin in the far corner. */
+const [WINDOW_WALL, HEARTH_WALL] = [VIEW.moved([2.9, 19, 0], 14), VIEW.moved([2.9, 19, 0], -58)];
+const [BACK, SIDE] = [
+  VIEW.wall([2.9, 19], polar(2.9, 19, 14 * DEGREE, 1)),
+  VIEW.wall([2.9, 19], polar(2.9, 19, -58 * DEGREE, 1)),
+];
+const FIRE = ramp('#28142c #781c20 #d84018 #f88c20 #ffe080');
+const WHITE_HAIR = ramp('#54487c #a890a0 #f4dcbc #fffae4');
+const TAN_HAIR = ramp('#301828 #783820 #c87830 #f8c070');
 
-function inNewClothes(seed: string, blouse: PrintName, skirt: PrintName, kerchief?: PrintName): Person {
+function inNewClothes(seed: string, blouse: PrintName, skirt: PrintName, own: Partial<Person>): Person {
   return {
     ...islander(seed, 'woman'),
-    top: { cloth: calicoCloth(blouse, 11) },
-    legs: { kind: 'skirt', cloth: calicoCloth(skirt, 15), hem: 0.9 },
-    hat: kerchief && { kind: 'headscarf', cloth: calicoCloth(kerchief, 8) },
+    top: { cloth: calicoCloth(blouse, 12) },
+    legs: { kind: 'skirt', cloth: calicoCloth(skirt, 16), hem: 0.92 },
+    hat: undefined,
     shawl: undefined,
     apron: undefined,
+    ...own,
   };
 }
+
+/** Her shawl is turned so that the red diamond lies on her right shoulder blade. */
+const GRANNY: Person = {
+  ...GRANNY_AT_EIGHTY_FOUR,
+  shawl: {
+    fringe: '#f8ecd0',
+    cloth: (across, along) => dye(CAST.grannyYule.shawl.cloth, (across + 20) * 1.15, along - 1),
+  },
+  top: { cloth: banded('#403c50', [64, 90, '#f8ecd0']), sleeves: banded('#484458', [24, 60, '#f8ecd0']) },
+  legs: { ...CAST.grannyYule.legs, cloth: checks('#585068', '#343044', 7, '#7c7488') },
+};
+
+const KNITTING = {
+  pose: 'knit',
+  seat: 'chair',
+  holdsInBoth: BELONGINGS.knitting,
+  above: 14,
+  expression: 'intent',
+} as const;
+
+const COMPANY = {
+  ida: {
+    who: { ...CAST.ida, legs: { ...CAST.ida.legs, cloth: banded('#24346c', [0, 8, calicoCloth('stripes', 8)]) } },
+    spot: [-3.5, 16.2, 0],
+    pose: 'hands-behind',
+    facing: 52,
+    head: { nod: -24 },
+  },
+  coopersWife: {
+    who: inNewClothes('cooper’s wife', 'spotsOnBlue', 'sprigsOnPink', {}),
+    spot: [3.2, 15.8, 0],
+    pose: 'think',
+    facing: -50,
+    head: { nod: -18, tilt: 10 },
+  },
+  cooper: {
+    who: {
+      ...islander('cooper', 'man'),
+      top: { cloth: calicoCloth('paisleyOnRed', 14), neck: 'collar', collar: '#f690a4', rolledSleeves: true },
+    },
+    spot: [1.6, 13.7, 0],
+    pose: 'hands-on-hips',
+    facing: -62,
+    adjust: { lean: 5 },
+    head: { nod: 10 },
+    expression: 'smile',
+  },
+  tibbet: {
+    who: { ...CAST.tibbet, face: { ...CAST.tibbet.face, skin: mix(CAST.tibbet.face.skin, '#fcb870', 0.4) } },
+    spot: [-1.3, 13.4, 0.62],
+    pose: 'write',
+    adjust: { lean: 0, curl: 4 },
+    facing: 26,
+    above: 12,
+    head: { turn: 12, nod: 4, tilt: -8 },
+    expression: 'sad',
+  },
+  elderSister: {
+    ...KNITTING,
+    who: inNewClothes('elder sister', 'sprigsOnPink', 'paisley', {
+      build: { frame: 'woman', height: 0.98, girth: 0.88, stoop: 16 },
+      face: { lined: true, nose: 1.45, chin: 0.7, spectacles: '#d9a036' },
+      hair: { colour: '#e6e2da', style: 'topknot' },
+    }),
+    spot: [-3.85, 13.2, 0],
+    facing: 64,
+  },
+  bakersWife: {
+    ...KNITTING,
+    who: inNewClothes('baker’s wife', 'sprigsOnGreen', 'rosesOnRed', {
+      build: { frame: 'woman', height: 0.95, girth: 1.4 },
+      face: { nose: 0.7, skin: '#f0b090' },
+      hat: { kind: 'headscarf', cloth: calicoCloth('spots', 9) },
+    }),
+    spot: [2.15, 12.1, 0],
+    facing: -72,
+  },
+  granny: {
+    ...KNITTING,
+    who: GRANNY,
+    spot: [1.85, 7.9, 0],
+    facing: 78,
+    above: 12,
+    expression: 'stern',
+    head: { nod: -22, turn: -20 },
+  },
+} satisfies Record<string, Member>;
+
+const hemFold = (u: number) => sin(u * TAU * 15 + 2 * sin(u * 31));
+
+const TABLECLOTH: Form[] = carried(placing(TABLE), [
+  {
+    facets: [200, 10],
+    dye: (u, v, b) => b.lit(printed('stripes', 11, 1)(u, v, b), 0.4 * v ** 0.5 * hemFold(u)),
+    mould(u, v) {
+      const radius = 1.75 + v ** 0.7 * (0.1 + 0.13 * hemFold(u));
+      return [-radius * sin(u * TAU), radius * 0.8 * cos(u * TAU), 2.4 - v * (1.75 + 0.16 * sin(u * TAU * 4))];
+    },
+  },
+  {
+    facets: [60, 6],
+    dye: (u, v, b) => printed('stripes', 1.8, 1)(v * sin(u * TAU + 0.5), 0, b),
+    mould: (u, v) => [-1.75 * v * sin(u * TAU), 1.4 * v * cos(u * TAU), 2.4],
+  },
+]);
+
+/** A length hung up to dry in a loop between two nails. */
+const swag = (name: PrintName, from: Spot, to: Spot, drop: number): Form => ({
+  facets: [50, 50],
+  sheer: 0.5,
+  dye: printed(name, drop * 1.25, abs(to[0] - from[0]) * 1.05),
+  mould(u, v) {
+    const sag = abs(sin(v * PI)) ** 0.85;
+    return plus(towards(from, to, v), [
+      0,
+      sag * (u * 0.5 + 0.14 * sin(u * 21 + 2 * noise(v + drop * 9, u, 0.6))),
+      -u * 0.12 - sag * drop * (0.1 + 0.9 * u),
+    ]);
+  },
+});
+
+/** A curtain whose outer edge hangs from `outer`, tied back at three fifths of its drop. */
+const curtain = (name: PrintName, face: Face, [outer, top]: Point, width: number, drop: number, repeat = 1): Form => ({
+  facets: [90, 50],
+  sheer: 0.35,
+  dye: printed(name, (abs(width) * 0.95) / repeat, drop / repeat),
+  mould(u, v) {
+    const fullness = v < 0.6 ? 0.28 + 0.72 * cos((v / 0.6) * (PI / 2)) ** 0.8 : 0.28 + 0.24 * step(0.6, 0.9, v);
+    return face.spot(
+      outer + u * width * fullness,
+      top - v * drop,
+      0.4 + 0.08 * abs(width) * sin(u * 30 + 1.5 * sin(u * 9 + v * 3)),
+    );
+  },
+});
+
+const spindle = (from: Spot, to: Spot, girth: number, colour: Colour): Form => ({
+  dye: colour,
+  gloss: 0.5,
+  facets: [8, 40],
+  mould: piped(
+    ...[0.5, 0.7, 1.2, 0.6, 0.9, 1.1, 0.9, 0.6, 1.2, 0.7, 0.4].map((swell, i): Knot => [
+      ...towards(from, to, i / 10),
+      girth * swell,
+    ]),
+  ),
+});
+
+/** An upright wheel, with its bobbin above. */
+function spinningWheel(timber: Colour): Form[] {
+  const rim = (turn: number, radius = 0.88): Spot => [radius * cos(turn * TAU), 0, 2.3 + radius * sin(turn * TAU)];
+  return [
+    ...points('-0.75 -0.45,0.75 -0.45,0 0.7').map(([x, y]) =>
+      spindle([x * 0.5, y * 0.4, 1.15], [x, y, 0], 0.075, timber),
+    ),
+    { dye: timber, mould: stuffed([0, 0, 1.2], [0.66, 0.36, 0.08], 0.25) },
+    { dye: timber, mould: stuffed([0, -0.36, 0.2], [0.68, 0.14, 0.04], 0.25) },
+    ...[-0.24, 0.24].map((y) => spindle([0, y, 1.2], [0, y, 3.4], 0.065, timber)),
+    ...times(12, (i) => spindle(rim(0, 0), rim(i / 12 + 0.02), 0.04, '#e8b060')),
+    {
+      dye: timber,
+      gloss: 0.5,
+      facets: [10, 70],
+      mould: (u, v) => plus(rim(v, 0.92 + 0.09 * cos(u * TAU)), [0, 0.08 * sin(u * TAU), 0]),
+    },
+    { dye: '#e8b040', gloss: 1, mould: stuffed([0, -0.1, 2.3], [0.12, 0.26, 0.12], 1) },
+    spindle([-0.5, 0, 3.38], [0.5, 0, 3.38], 0.07, timber),
+    ...[-0.4, 0.4].map((x) => spindle([x, 0, 3.38], [x, 0, 4], 0.05, timber)),
+    spindle([-0.45, 0, 3.72], [0.45, 0, 3.72], 0.03, timber),
+    { dye: '#f8ecd0', mould: stuffed([0, 0, 3.72], [0.24, 0.14, 0.14], 0.6) },
+  ];
+}
+
+const NEAR_WHEEL = carried(placing([-3.15, 9.9, 0], 30, 0.92), spinningWheel('#b8602c'));
+const FAR_WHEEL = carried(placing([3.95, 15, 0], -30, 0.9), spinningWheel('#2c8ca0'));
+
+const LAMPLIGHT = new MouldingLight(VIEW, {
+  at: plus(FLAME, [0, -0.9, 0.3]),
+  aim: [0, 13.5, 0],
+  spread: 1.9,
+  power: 1.75,
+  reach: 4.5,
+  ambient: 0.23,
+  tints: ramp('#282460 #5c4c8c #b08ca0 #f4d4b4 #fff6dc'),
+  casters: () => [
+    ...Object.values(COMPANY).flatMap(bulkOf),
+    ...[...TABLECLOTH, ...NEAR_WHEEL, ...FAR_WHEEL].map(meshOf),
+  ],
+});
 
 /** A gathered frill, hanging to the right of the way that its seam runs. */
 function frill(b: Brush, seam: ShapeLike, depth: number, colour: Colour) {
@@ -86,474 +290,336 @@ function frill(b: Brush, seam: ShapeLike, depth: number, colour: Colour) {
   b.key(outline, 0.8);
 }
 
-/** A length hung up to dry in a loop between two nails. */
-function swag(b: Brush, name: PrintName, [left, right]: Point, top: number, drop: number) {
-  const hang: Surface = (u, v) => [
-    lerp(left, right, v),
-    top + u * 12 + abs(sin(v * PI)) ** 0.8 * (drop * (0.12 + 0.88 * u) + 2.5 * sin(u * 20)),
-  ];
-  const [width, height] = [drop / 62, (right - left) / 56];
-  b.shadow(move(patch(hang), 0, 9), 0.45);
-  const outline = calicoPiece(b, name, { x: 0, y: 0, width, height }, (u, v) => hang(u / width, v / height));
-  for (const u of [0.12, 0.42, 0.72]) {
-    for (const breadth of [11, 4])
-      b.shadow(
-        ribbon(
-          times(30, (_, v) => hang(u, v)),
-          (t) => breadth * sin(t * PI),
+const lampOn = ({ normal, open }: Touch) => 0.26 + 0.42 * dot(normal, unit([0.45, -0.75, 0.5])) + 0.24 * open;
+
+/** A terrier trotting to the right, with its feet about 0, 0. */
+function terriersBody(b: Brush) {
+  const limb = (...joints: Knot[]) => joints.slice(1).map((to, i) => lump(joints[i] ?? to, to, 5));
+  sculpture(
+    b,
+    [
+      lump([30, -80, 0, 28], [-30, -86, 0, 20]),
+      lump([-48, -85, 0, 21]),
+      lump([38, -96, 0, 20], [58, -136, 0, 15]),
+      ...limb([34, -74, 16, 14], [28, -48, 17, 10], [28, -10, 17, 8], [37, -6, 17, 7]),
+      ...limb([40, -70, -12, 12], [70, -58, -12, 8.5], [76, -38, -12, 7], [72, -30, -12, 7]),
+      ...limb([-48, -80, 14, 19], [-48, -52, 17, 12], [-74, -32, 17, 7], [-78, -9, 17, 6.6], [-70, -6, 17, 6.6]),
+      ...limb(
+        [-44, -80, -12, 16],
+        [-24, -54, -12, 10],
+        [-38, -32, -12, 6.5],
+        [-28, -13, -12, 6.4],
+        [-20, -11, -12, 6.4],
+      ),
+      ...limb([-62, -98, 0, 8], [-76, -122, 0, 7], [-72, -146, 0, 3.6]),
+    ],
+    {
+      colour: (touch, lift) =>
+        (touch.at[0] < -56 && touch.at[1] < -72 && touch.at[1] > -132 ? TAN_HAIR : WHITE_HAIR)(
+          lampOn(touch) + lift * 0.13 - 0.16 * step(4, -8, touch.at[2]),
         ),
-        0.3,
-      );
-    b.cut(
-      times(30, (_, v) => hang(u + 0.17, v)),
-      4,
-      b.light.colour,
-      0.3,
-    );
-  }
-  b.key(outline, 1.1);
-}
-
-/** A bolt of cloth standing on its end. */
-function uprightBolt(b: Brush, name: PrintName, foot: Point, height: number, lean: number) {
-  b.at(...foot, 1, lean, () => {
-    const side = calicoPiece(b, name, { x: 0, y: 0, width: 1, height: height / 44 }, (u, v) => [
-      -16 * cos(u * PI),
-      v * 44 - height + 5 * sin(u * PI),
-    ]);
-    b.shade(side, (x) => abs(x - 4) / 30, { flow: PI / 2 });
-    b.key(side);
-    b.flat(oval(0, -height, 16, 6), '#f8dcd0');
-    for (const radius of [4, 8, 12]) b.key(oval(0, -height, radius, radius * 0.36), 0.8, '#a82c48');
-  });
-}
-
-function turnedSpindle(b: Brush, from: Point, to: Point, girth: number, colour: Colour) {
-  const spine = times(50, (_, t): Point => [lerp(from[0], to[0], t), lerp(from[1], to[1], t)]);
-  b.solid(
-    ribbon(spine, (t) => girth * (0.62 + 0.3 * sin(t * PI) + 0.3 * max(0, sin(t * 26)) ** 3)),
-    colour,
-    { edge: 0.8 },
+      grain: () => [-3, 7, 0],
+      ruffle: 0.5,
+      gap: 2,
+    },
   );
 }
 
-/** An upright spinning wheel, 300 high, standing on 0, 0. */
-function spinningWheel(b: Brush, colour: Colour) {
-  const hub: Point = [0, -170];
-  b.shadow(oval(-10, 4, 84, 14), 0.5);
-  for (const [x, y] of points('8 -14,-62 0,62 4')) turnedSpindle(b, [x * 0.5, -78], [x, y], 13, colour);
-  wood(b, '-54 -20!,54 -16!,54 -8!,-54 -12!', colour);
-  wood(b, '-52 -88!,52 -88!,56 -72!,-56 -72!', colour);
-  for (const x of [-34, 34]) turnedSpindle(b, [x, -86], [x, -300], 11, b.lit(colour, -0.2));
-  times(12, (i) => turnedSpindle(b, hub, polar(...hub, (i / 12) * TAU + 0.1, 68), 7, b.lit(colour, 0.25)));
-  b.solid(ribbon(arc(...hub, 72, 72, 0, TAU, 80), 14), colour, { depth: 7 });
-  b.key(oval(...hub, 72), 1.4, b.lit(colour, 0.7));
-  b.solid(oval(...hub, 12), METALS.brass);
-  b.line('0 -170,14 -154!,22 -18', 3, b.lit(colour, -0.4));
-  for (const side of [-1, 1])
-    b.line(
-      [
-        [side * 66, -212],
-        [side * 6, -276],
-      ],
-      1,
-      CREAM,
-    );
-  b.line('-42 -276,42 -276', 4, b.lit(colour, -0.3));
-  b.solid('-20 -286!,0 -290,20 -286!,20 -266!,0 -262,-20 -266!', CREAM, { flow: PI / 2, vary: 0.3 });
-}
-
-function woolBall(b: Brush, [x, y]: Point, radius: number, dye: Colour) {
-  const ball = oval(x, y, radius);
-  b.shadow(oval(x + 2, y + radius * 0.9, radius, radius * 0.3), 0.5);
-  b.solid(ball, dye);
-  b.carve(ball, {
-    flow: (u, v) => (u - x > (v - y) * 0.5 ? 1.1 + (v - y) / radius / 2 : -0.4 + (u - x) / radius / 2),
-    gap: 3.4,
-    length: 40,
-    width: 0.35,
-    colour: b.lit(dye, -0.5),
-  });
-}
-
-function roughCoat(b: Brush, outline: ShapeLike, tones = WHITE_HAIR, flow = 1.7) {
-  b.coat(outline, (_x, _y, tone) => tones(0.64 + tone * 0.36), {
-    flow: (x, y) => flow + 0.5 * noise(x, y, 16),
-    length: 12,
-    edge: 0.8,
-  });
-}
-
-/** A terrier's face, all innocence. */
+/** Its head, carried high with a clear conscience. */
 function terriersHead(b: Brush) {
-  roughCoat(b, '18 -38!,34 -70,52 -84!,60 -56,48 -18!', TAN_HAIR, -1.1);
-  b.fill('32 -40!,49 -70!,48 -32!', '#e89088');
-  roughCoat(b, '0 -48,34 -40,50 -10,48 22,26 46,0 52,-28 46,-48 20,-50 -10,-34 -40');
-  b.coat('10 -44,34 -39,49 -10,46 14,28 14,10 2,6 -20', (_x, _y, tone) => TAN_HAIR(0.66 + tone * 0.3), {
-    flow: rays(0, 10),
-    edge: 0,
+  const head = posed([66, -152], 1.08, { facing: 62, roll: -12 });
+  const ear = (outline: string, tone: number) =>
+    b.coat(outline, (_x, _y, lit) => TAN_HAIR(tone + lit * 0.3), { length: 6, flow: 0.9, edge: 0.7 });
+  ear('64 -168!,70 -184,84 -184,92 -172!,78 -170', 0.45);
+  sculpture(
+    b,
+    lumpsIn(head, [
+      lump([0, 0, 0, 19]),
+      lump([0, -4, 12, 12], [0, -6, 35, 10], 6),
+      lump([0, -13, 14, 8], [0, -16, 31, 7], 4),
+      lump([-8, 10, 12, 5], [8, 10, 12, 5], 4),
+    ]),
+    {
+      colour(touch, lift) {
+        const [x, y, z] = within(head, touch.at);
+        const tone = lampOn(touch) + 0.04 + lift * 0.14;
+        return mix(
+          WHITE_HAIR(tone),
+          TAN_HAIR(tone),
+          step(2, 5, abs(x)) * step(25, 20, z - y * 0.4) * step(-15, -10, y),
+        );
+      },
+      grain: ({ at }) => (within(head, at)[2] > 20 ? [1.5, 7, 0] : [-4, 2, 0]),
+      ruffle: 0.35,
+      gap: 1.7,
+    },
+  );
+  b.at(...seenAt(head, [0, -1, 44]), 1, -0.2, () => {
+    b.solid('-7 -4,2 -6,7 -1,3 6,-5 4', '#30243c');
+    b.cut('-3 -3,1 -4,4 -2', 1.8, '#d0c4dc');
   });
-  roughCoat(b, '-18 -46!,-44 -58,-68 -44,-72 -8!,-52 -16,-38 -32', TAN_HAIR, 2.1);
-  b.flat('-18 36,0 34,16 36,10 54,-2 58,-14 52', '#581c30');
-  b.solid('-11 42!,8 42!,9 60,-1 69,-11 60', '#f47c8c', { edge: 0.8 });
-  b.line('-1 46,-1 60', 0.9, '#b03c58');
-  b.coat(
-    '-2 0,16 8,32 28,28 44,12 42,-2 36,-16 42,-32 44,-36 28,-20 8',
-    (_x, _y, tone) => WHITE_HAIR(0.78 + tone * 0.3),
-    { flow: rays(-2, 10), edge: 0.35 },
-  );
-  b.line('-26 35,-14 40,-2 33!,10 40,23 35', 1.6);
-  b.line('-2 24,-2 34', 1.6);
-  b.solid('-14 13,-2 9,10 13,7 23,-2 27,-11 23', '#30243c');
-  b.cut('-9 14,-3 12,3 13', 2.6, '#d0c4dc');
-  for (const x of [-22, 21]) {
-    b.flat(oval(x, -10, 9, 9.4), '#fff8e8', 1.4);
-    b.dot(x + 1, -11.6, 7.4, '#5c2c1c');
-    b.dot(x + 1, -12, 4.8);
-    b.dot(x + 3, -15, 2.2, '#fff');
-    times(5, (i) =>
-      b.flick(x - 8 + i * 4, -22, -PI / 2 + x / 40 + b.jitter(0.3), 11, 2.6, x > 0 ? TAN_HAIR(1) : WHITE_HAIR(0.4)),
-    );
-  }
-}
-
-function shawlYarn(column: number, row: number): Colour {
-  const fromBorder = abs(row - BORDER_ROW);
-  if (fromBorder === 5) return BLUE;
-  if (abs((column % 8) - 4) + fromBorder <= 3) return floor(column / 8) === RED_DIAMOND ? RED : BLUE;
-  return row < 13 && (row + round(sin(column * 0.8))) % 4 === 0 ? '#c4a884' : CREAM;
-}
-
-/** Granny Yule's shawl and the knot of her kerchief, about the middle of her head. */
-function shawl(b: Brush) {
-  const draped = loft('-44 26,-26 46,2 52,26 32', '-136 160,-96 186,-18 196,56 184,96 150');
-  const rounded: Surface = (u, v) => {
-    const [x, y] = draped(u, v);
-    return [x - 24 * cos(u * PI) * sin(v * PI), y - 24 * cos(u * PI) ** 2 * sin(v * PI) + 3.5 * v * sin(u * 22)];
-  };
-  times(90, (_, u) =>
-    b.flick(...rounded(u, 0.99), PI / 2 + b.jitter(0.2), b.random(14, 20), 2.4, b.lit(CREAM, -b.random(0.4))),
-  );
-  stockingStitch(b, rounded, [SHAWL_STITCHES, SHAWL_ROWS], shawlYarn);
-  const outline = patch(rounded, 0, 0, 1, 1, 40);
-  for (const u of [0.2, 0.55, 0.78])
-    b.shadow(
-      ribbon(
-        times(16, (_, v) => rounded(u, v)),
-        (v) => 13 * v,
-      ),
-      0.22,
-    );
-  b.shade(outline, (x) => 0.45 * step(-20, 110, x), { flow: 1.2 });
-  b.shine(outline, near(-100, 50, 70), '#f8b860');
-  b.key(outline, 1.1);
-  for (const end of ['6 50!,-14 62,-20 84!,0 70', '6 50!,24 58,32 78!,12 68', '-2 46,12 45,14 56,0 58'])
-    b.solid(end, '#302c40');
-  b.detail(
-    'red-diamond',
-    oval(...rounded((RED_DIAMOND * 8 + 4.5) / SHAWL_STITCHES, (BORDER_ROW + 0.5) / SHAWL_ROWS), 52, 46),
-  );
-}
-
-/** A striped stocking hanging from its needles. */
-function stocking(b: Brush, top: Point) {
-  b.at(...top, 1, 0.06, () => {
-    const leg = loft('-20 0,0 5,20 0', '-12 104,4 108,20 102');
-    b.shadow(move(patch(leg), 6, 6), 0.5);
-    stockingStitch(b, leg, [9, 24], (_, row) => (row % 6 < 3 ? BLUE : CREAM));
-    b.key(patch(leg));
-    for (const needle of ['-52 16,46 -14', '-46 -14,54 14']) metalRod(b, needle, 2.4, METALS.tin);
+  b.cut([seenAt(head, [-4, -13, 41]), seenAt(head, [-10, -15, 28]), seenAt(head, [-13, -10, 16])], 2.2, '#50283c');
+  b.at(...seenAt(head, [-12, 4.5, 14]), 1, -0.1, () => {
+    b.flat('-5.6 1!,-1 -4,4.6 -1,4.4 2.4,-1 3.8', '#2c1820');
+    b.dot(1.4, -1.2, 1.3, '#fff');
+    times(6, (i) => b.flick(-5 + i * 1.8, -6, -0.7 + b.jitter(0.2), 8, 1.8, TAN_HAIR(1)));
   });
-}
-
-/** Half a cask on rockers, with a baby in it who has been done out in roses like everything else. */
-function cradle(b: Brush) {
-  b.shadow(oval(6, 6, 66, 13), 0.6);
-  wood(b, ribbon('-60 -12,0 2,60 -12', 8), '#8c4c2c');
-  const tub = '-56 -56!,56 -56!,44 -10!,0 -2,-44 -10!';
-  b.solid(tub, '#d89850', { flow: PI / 2 });
-  b.clip(tub, () =>
-    times(9, (_, t) =>
-      b.line(
-        [
-          [lerp(-54, 54, t), -56],
-          [lerp(-42, 42, t), 0],
-        ],
-        0.8,
-      ),
-    ),
-  );
-  for (const hoop of ['-53 -40,0 -26,53 -40', '-47 -20,0 -9,47 -20']) metalRod(b, hoop, 4.4, METALS.iron);
-  b.flat(oval(0, -56, 56, 20), '#60342c');
-  frill(b, arc(-28, -66, 11, 11, TAU, 0), 9, '#fca8b8');
-  b.solid(oval(-28, -66, 13), '#fcc8a8', { vary: 0.03, edge: 0.6 });
-  for (const feature of ['-37 -66,-34 -64,-31 -67', '-26 -69,-23 -67,-20 -70', '-29 -59,-27 -58,-24 -60'])
-    b.line(feature, 0.9);
-  const coverlet = '-22 -40!,-12 -60,-8 -76!,24 -78,52 -62,44 -44,12 -35';
-  patterned(b, coverlet, calico('roses', 36));
-  b.key(coverlet, 0.8);
+  ear('44 -160!,44 -178,58 -184,68 -172,64 -154!,54 -164', 0.36);
 }
 
 export default scene(
-  { colour: '#ffe0a0', shade: '#382860', ink: '#20142c', from: LAMP },
+  { colour: '#ffd890', shade: '#382860', ink: '#20142c', from: LAMP },
   {
     room(b) {
-      planks(b, (u, v) => [-8 + v * 784, -8 + u * 500], 17, '#2c7c6c', { joints: false });
-      planks(b, (u, v) => plane('-60 480,830 480,1300 975,-520 975')(v, u), 17, '#b06c3c');
-      wood(b, rect(-8, 468, 784, 18), '#743828');
+      const ceiling = VIEW.face([0, 0, CEILING], [1, 0, 0], [0, -1, 0]);
+      boards('#b87038')(b, ceiling, { x: -9, y: -21, width: 18, height: 12 });
+      LAMPLIGHT.fallOn(b, ceiling, rect(-8, -8, 784, 160));
+      boards('#c88444', [0.6, 8])(b, WINDOW_WALL.floor(), { x: -12, y: -12, width: 16, height: 12.5 });
+      b.haze('#14585c', 0.56, () => ragRug(b, VIEW.moved([-0.85, 8.9, 0], 0, 0.6), 3.1));
+      LAMPLIGHT.fallOn(b, VIEW.floor(), rect(-8, 560, 784, 408));
+      boards('#2c8878', [0.7, 10])(b, BACK, { x: -11, y: 0, width: 11, height: CEILING });
+      onFace(b, BACK, -7.6, 7.7, () => {
+        for (const radius of [72, 56, 40])
+          metalRod(b, arc(0, radius, radius, radius, 0, TAU, 50), 8, radius === 56 ? METALS.copper : METALS.tin);
+      });
+      LAMPLIGHT.fallOn(b, BACK, trimmed(b, BACK.rect(-11, 0, 11, CEILING)));
+      stone(['#e8c8a0', '#dcb090', '#f0d8b0', '#d0a088'], [1.1, 0.6])(b, SIDE, {
+        x: 0,
+        y: 0,
+        width: 7,
+        height: CEILING,
+      });
+      LAMPLIGHT.fallOn(b, SIDE, trimmed(b, SIDE.rect(0, 0, 7, CEILING)));
     },
     window(b) {
-      const glass = rect(250, 130, 220, 220);
-      b.paint(glass, (_, y) => mix('#182060', '#3868a8', step(130, 270, y) - 0.6 * step(262, 268, y)));
-      b.clip(glass, () => {
-        stars(b, rect(250, 130, 220, 110), { gap: 20 });
-        moon(b, 338, 182, 13, { phase: 0.4 });
-        steamer(b, view({ at: [330, 272], scale: 0.9 }), { night: true });
+      deepWindow(b, WINDOW_WALL.moved([-3.65, 0, 0]), {
+        width: 4.4,
+        height: 4.9,
+        sill: 2.7,
+        panes: [3, 3],
+        outlook(glass, { x, y, width }) {
+          const [middle, sea] = [x + width / 2 - 20, rect(x, 282, width, 140)];
+          b.paint(glass, (_, level) => mix('#141c58', '#4878b8', step(y, 290, level)), { edge: 0 });
+          stars(b, rect(x, y, width, 80), { gap: 18 });
+          moon(b, middle + 24, 236, 12, { phase: 0.4 });
+          b.paint(sea, '#1c3070', { edge: 0, vary: 0.3 });
+          glitter(b, sea, middle + 20, { width: 26, colour: '#c8dcf8' });
+          b.fill(oval(middle - 4, 326, 54, 5), '#101840');
+          steamer(b, view({ at: [middle - 4, 323], scale: 0.86 }), { night: true });
+        },
       });
-      for (const bar of [rect(357, 130, 6, 220), rect(250, 208, 220, 5), rect(236, 346, 248, 12)])
-        b.flat(bar, '#f0dcb0');
-      for (const [outer, inner] of [
-        ['196 110,194 300,190 430', '340 110,300 230,240 312,262 430'],
-        ['524 110,526 300,530 430', '380 110,420 230,480 312,458 430'],
-      ] as const) {
-        const hung = loft(outer, inner);
-        b.shadow(move(patch(hung), 0, 8), 0.4);
-        cloth(b, (u, v) => hung(v, u), calico('roses', 60), { folds: 4, depth: 0.6 });
-      }
-      for (const tie of ['192 296,216 312,246 312', '528 296,504 312,474 312']) b.flat(ribbon(tie, 7), '#28307c');
+      LAMPLIGHT.paint(
+        b,
+        [curtain('roses', BACK, [-6.7, 8], 2.2, 5.6, 1.15), curtain('roses', BACK, [-0.65, 8], -2.2, 5.6, 1.15)],
+        { lift: 0.04 },
+      );
+      metalRod(b, [BACK.point(-6.9, 8, 0.5), BACK.point(-0.45, 8, 0.5)], 5);
     },
-    coopersWall(b) {
-      for (const radius of [56, 44, 32])
-        metalRod(b, arc(690, 150 + radius, radius, radius, 0, TAU, 50), 5, radius === 44 ? METALS.copper : METALS.tin);
-      wood(b, ribbon('584 160,586 210,582 262', 9), '#e0b070');
-      metalPlate(b, '556 184!,566 160,590 152,612 160!,610 172!,584 168', METALS.tin);
-      wood(b, rect(-8, 226, 184, 10), '#b87038');
-      for (const [x, middle] of [
-        [26, 'ship'],
-        [86, 'flower'],
-        [146, 'ship'],
-      ] as const)
-        plate(b, x, 198, 28, { middle, accent: middle === 'ship' ? undefined : '#c03038' });
-      cloth(b, plane('-8 236,176 236,176 266,-8 266'), calico('spotsOnBlue', 34), { folds: 9 });
-      for (const [name, x, height, lean] of [
-        ['stripes', 672, 130, -0.22],
-        ['paisleyOnRed', 742, 150, 0.14],
-        ['spots', 706, 150, -0.04],
-      ] as const)
-        uprightBolt(b, name, [x, 430], height, lean);
-      cask(b, 708, 530, 150, { tilt: 0.02 });
+    hearth(b) {
+      const fire = anchor(HEARTH_WALL, [4.3, 0, 0.5]);
+      const embers = near(fire.x, fire.y, 70, 110);
+      slab(b, SIDE, rect(2.6, 0, 3.4, 4.3), '#8c4434', { grain: false });
+      b.paint(SIDE.map('3 0!,3 3,3.5 3.8,5.1 3.8,5.6 3,5.6 0!'), (x, y) => FIRE(0.6 * embers(x, y)), { flow: PI / 2 });
+      times(60, (_, t) =>
+        b.flick(
+          fire.x + b.jitter(50 - t * 24),
+          fire.y + 16,
+          -PI / 2 + b.jitter(0.2),
+          b.random(40, 104 - t * 44),
+          11,
+          FIRE(0.45 + t * 0.55),
+          b.jitter(0.4),
+        ),
+      );
+      times(9, (i, t) =>
+        b.solid(b.blob(...SIDE.point(3.3 + t * 2, 0.15 + (i % 2) * 0.2), 13, 8), (tone) => FIRE(tone * 0.45), {
+          from: -1.5,
+        }),
+      );
+      b.glow(fire.x, fire.y, 150, '#f85810', 0.5);
+      b.line([SIDE.point(4.3, 3.8), SIDE.point(4.3, 2.8)], 3);
+      LAMPLIGHT.paint(b, [
+        {
+          dye: '#58486c',
+          gloss: 0.3,
+          mould: lathed('0 0,0.36 0.1,0.5 0.42,0.38 0.74,0.44 0.82,0 0.7', SIDE.spot(4.3, 1.7)),
+        },
+      ]);
+      metalRod(b, arc(...SIDE.point(4.3, 2.5), 25, 20, PI, TAU), 2.4, METALS.iron);
+      LAMPLIGHT.bathe(b, 0.7, () => {
+        for (const height of [4.9, 6.6]) shelf(b, HEARTH_WALL.moved([3.6, 0, 0]), { width: 5, height });
+        times(4, (i) =>
+          onFace(b, SIDE.moved(0, 0, 0.3), 1.8 + i * 1.1, 7.1, () =>
+            plate(b, 0, 0, 48, { middle: i % 2 ? 'ship' : 'flower', accent: i % 2 ? undefined : '#c03038' }),
+          ),
+        );
+        jug(b, ...SIDE.point(2.9, 4.9, 0.4), 44, { pattern: 'bands' });
+        jug(b, ...SIDE.point(4, 4.9, 0.4), 58, { colour: '#48a89c', accent: '#f8ecd0', pattern: 'spots' });
+        jug(b, ...SIDE.point(5.1, 4.9, 0.4), 42, { colour: '#e08040' });
+      });
+      LAMPLIGHT.paint(b, [
+        {
+          dye: printed('spotsOnBlue', 6, 0.8),
+          facets: [200, 6],
+          mould: (u, v) => SIDE.spot(1.1 + u * 5, 4.82 - v * (0.6 + 0.04 * sin(u * 90)), 0.75 + v * 0.07 * sin(u * 90)),
+        },
+      ]);
     },
     dryingLengths(b) {
-      swag(b, 'spots', [170, 370], 66, 66);
-      swag(b, 'sprigsOnPink', [360, 560], 66, 66);
-      swag(b, 'rosesOnRed', [-50, 180], 62, 88);
-      swag(b, 'stripes', [550, 810], 62, 76);
-      wood(b, rect(-8, 48, 784, 26), '#8c4c2c');
-      swag(b, 'sprigsOnGreen', [-70, 130], -14, 66);
-      swag(b, 'paisley', [110, 390], -14, 80);
-      swag(b, 'rosesOnRed', [380, 640], -14, 76);
-      swag(b, 'spotsOnBlue', [630, 840], -14, 70);
-    },
-    backRow(b) {
-      b.shade(rect(-8, 300, 784, 290), (_, y) => 0.55 * step(330, 480, y) * step(590, 500, y));
-      b.at(590, 510, 0.66, 0, () => spinningWheel(b, '#d89848'));
-      figure(
+      const beam = (y: number) =>
+        LAMPLIGHT.bathe(b, 0.55, () =>
+          block(
+            b,
+            VIEW,
+            [
+              [-8, 8],
+              [y, y + 0.4],
+              [CEILING - 0.45, CEILING],
+            ],
+            '#8c4c2c',
+          ).draw(),
+        );
+      const nail = (x: number, y: number): Spot => [x, y - 0.3, CEILING - 0.3];
+      beam(15.4);
+      LAMPLIGHT.paint(
         b,
-        { ...CAST.ida, legs: { ...CAST.ida.legs, cloth: banded('#24346c', [0, 7, calicoCloth('stripes', 8)]) } },
-        { at: [66, 524], size: 280, pose: 'hands-behind', facing: 50, head: { nod: -20 } },
+        [
+          swag('spots', nail(-6.8, 15.4), nail(-3.2, 15.4), 0.95),
+          swag('sprigsOnPink', nail(-3.2, 15.4), nail(0.4, 15.4), 0.7),
+          swag('paisley', nail(0.4, 15.4), nail(3.4, 15.4), 0.9),
+        ],
+        { lift: -0.1 },
       );
-      figure(b, inNewClothes('baker’s wife', 'sprigsOnPink', 'paisley', 'spotsOnBlue'), {
-        at: [140, 560],
-        size: 310,
-        pose: 'knit',
-        facing: 45,
-        seat: 'chair',
-        holdsInBoth: BELONGINGS.knitting,
-        head: { nod: -18, turn: -30 },
-        expression: 'calm',
-      });
-      figure(b, inNewClothes('cooper’s wife', 'spotsOnBlue', 'sprigsOnGreen'), {
-        at: [226, 560],
-        size: 310,
-        pose: 'think',
-        facing: 40,
-        head: { nod: -16, tilt: 10 },
-        expression: 'worried',
-      });
-    },
-    cooper(b) {
-      const loudShirt = { cloth: calicoCloth('paisleyOnRed', 14), neck: 'collar', collar: '#f690a4' } as const;
-      figure(
+      beam(12.6);
+      LAMPLIGHT.paint(
         b,
-        { ...islander('cooper', 'man'), top: loudShirt },
-        {
-          at: [482, 570],
-          size: 330,
-          pose: 'hands-on-hips',
-          facing: -35,
-          rightHand: [400, 318],
-          head: { nod: -8, turn: 30 },
-          expression: 'smile',
-        },
+        [
+          swag('sprigsOnGreen', nail(-5.6, 12.6), nail(-1.6, 12.6), 0.8),
+          swag('stripes', nail(2.2, 12.6), nail(6, 12.6), 1),
+        ],
+        { lift: -0.06 },
       );
+      LAMPLIGHT.paint(
+        b,
+        [
+          swag('rosesOnRed', nail(-1.9, 9.8), nail(2.3, 9.8), 1.15),
+          swag('spotsOnBlue', nail(2.3, 9.8), nail(5.4, 9.8), 0.7),
+        ],
+        { lift: 0.06 },
+      );
+    },
+    bystanders(b) {
+      LAMPLIGHT.paint(b, FAR_WHEEL);
+      LAMPLIGHT.bathe(b, 0.76, () => paintMember(b, VIEW, COMPANY.ida));
+      LAMPLIGHT.bathe(b, 0.8, () => paintMember(b, VIEW, COMPANY.coopersWife));
     },
     inquiry(b) {
-      const cushion = '272 372!,330 362,388 372!,392 430,388 480!,272 480!,268 430';
-      frill(b, '272 470,268 420,274 372,330 362,386 372,392 420,388 470', 13, '#f690a4');
-      patterned(b, cushion, calico('sprigsOnGreen', 34));
-      b.shade(b.blob(350, 640, 190, 36, 0.05), 0.8, { flow: 0 });
-      const table = () => {
-        const top = oval(350, 500, 142, 40);
-        const fall = cloth(
-          b,
-          loft(arc(350, 500, 142, 40, PI, 0), arc(350, 580, 152, 46, PI, 0)),
-          calico('stripes', 50),
-          { folds: 8 },
-        );
-        b.shade(patch(fall, 0, 0, 1, 1, 60), 0.2);
-        patterned(b, top, calico('stripes', 50), 1.2);
-        b.key(top, 0.8);
-      };
-      const { leftHand } = figure(b, CAST.tibbet, {
-        at: [332, 610],
-        size: 400,
-        pose: 'sit-at-table',
-        facing: -8,
-        head: { turn: -8, nod: 2, tilt: -8 },
-        expression: 'worried',
-        leftHand: [416, 486],
-        rightHand: [300, 484],
+      LAMPLIGHT.paint(
+        b,
+        carried(placing([-1.75, 14.9, 0], 24), [
+          ...[-0.95, 0.95].map((x) => spindle([x, 0.1, 0], [x, 0.2, 3.3], 0.08, '#a8602c')),
+          { dye: printed('sprigsOnGreen', 5, 2.6), mould: stuffed([0, 0, 3], [0.95, 0.25, 0.95], 0.55) },
+        ]),
+      );
+      LAMPLIGHT.bathe(b, 1, () =>
+        paintMember(b, VIEW, {
+          ...COMPANY.cooper,
+          rightHand: [LAMP[0] + 2, LAMP[1] + 50],
+          inFront: 'hands',
+          between: () => oilLamp(b, LAMP[0], LAMP[1] + 70, 103, { font: '#e05070' }),
+        }),
+      );
+      paintMember(b, VIEW, {
+        ...COMPANY.tibbet,
         holds: BELONGINGS.pen,
         inFront: 'arms',
-        between: table,
         shadow: false,
+        rightHand: { to: [290, 523], nearer: 10 },
+        leftHand: { to: [350, 522], grip: 'flat', nearer: 10 },
+        between() {
+          LAMPLIGHT.paint(b, TABLECLOTH.slice(0, 1), { lift: 0.12 });
+          LAMPLIGHT.paint(b, TABLECLOTH.slice(1), { lift: -0.3, edge: 0.2 });
+          onFace(b, VIEW.floor(2.4), -0.95, 12.7, () =>
+            b.at(0, 0, 1, 0.2, () => paper(b, 90, 130, { lines: 6, ruled: true })),
+          );
+        },
       });
-      b.at(leftHand[0] + 2, leftHand[1] - 38, 1, 0.1, () => paper(b, 52, 68, { lines: 6, ruled: true }));
-      b.flat(oval(leftHand[0], leftHand[1] - 5, 3, 6), '#f7b8a4', 0.4);
-      teacup(b, 250, 506, 20);
+      teacup(b, 238, 532, 16);
       (['spots', 'rosesOnRed', 'sprigsOnGreen', 'paisley', 'sprigsOnPink', 'spotsOnBlue'] as const).forEach(
         (name, i) => {
-          const handkerchief = move('-30 0!,4 -11!,32 2!,-2 15!', 412 + b.jitter(6), 520 - i * 3.4);
+          const handkerchief = move('-26 0!,4 -8!,28 1!,-2 11!', 396 + b.jitter(5), 534 - i * 3);
           patterned(b, handkerchief, calico(name, 22));
           b.key(handkerchief, 0.7);
         },
       );
-      dispatchCase(b, 356, 640, 78, { angle: 0.06 });
-    },
-    offcuts(b) {
-      for (const [name, x, y, turn] of [
-        ['rosesOnRed', 474, 852, 0.3],
-        ['spots', 140, 930, -0.4],
-        ['sprigsOnGreen', 430, 950, 2.6],
-        ['stripes', 742, 566, 0.2],
-        ['roses', 130, 604, 2.9],
-      ] as const)
-        b.at(x, y, [y / 900, y / 1500], 0, () => {
-          const scrap = rotate('-34 -18!,0 -24,38 -14!,22 6,16 30!,-12 20,-38 20!', turn);
-          b.shadow(move(scrap, 0, 5), 0.5);
-          patterned(b, scrap, calico(name, 44), turn);
-          b.key(scrap, 0.9);
-        });
     },
     knitters(b) {
-      figure(b, inNewClothes('elder sister', 'roses', 'sprigsOnGreen', 'rosesOnRed'), {
-        at: [640, 610],
-        size: 330,
-        pose: 'knit',
-        facing: -40,
-        seat: 'chair',
-        holdsInBoth: BELONGINGS.knitting,
-        expression: 'smile',
-      });
-      figure(b, inNewClothes('weaver’s wife', 'spots', 'rosesOnRed'), {
-        at: [556, 650],
-        size: 345,
-        pose: 'knit',
-        facing: -65,
-        seat: 'chair',
-        holdsInBoth: BELONGINGS.knitting,
-        expression: 'intent',
-      });
-      b.at(486, 800, 1.15, 0, () => cradle(b));
-      b.at(44, 830, 0.96, 0, () => spinningWheel(b, '#2c8ca0'));
+      LAMPLIGHT.bathe(b, 0.9, () => paintMember(b, VIEW, COMPANY.elderSister));
+      LAMPLIGHT.bathe(b, 0.85, () => paintMember(b, VIEW, COMPANY.bakersWife));
+      LAMPLIGHT.paint(b, NEAR_WHEEL, { lift: 0.14 });
     },
-    lamplight(b) {
-      const [pool, onFloor] = [near(370, 380, 310, 270), near(320, 830, 210, 140)];
-      const core = near(...LAMP, 150);
-      b.relight((x, y) => 0.27 + max(0.9 * pool(x, y), 1.15 * onFloor(x, y)) + 0.55 * core(x, y));
-      halo(b, ...LAMP, 104);
-      b.glow(...LAMP, 70, '#ffc860', 0.9);
-      oilLamp(b, LAMP[0], LAMP[1] + 75, 110, { font: '#e05070' });
-    },
+    doorCurtain: (b) =>
+      LAMPLIGHT.paint(b, [curtain('paisleyOnRed', VIEW.face([0, 8.4, 0]), [-3.55, 8.4], 1.05, 8.6, 0.62)], {
+        lift: 0.08,
+      }),
     witness(b) {
-      b.withLight({ from: -1.2 }, () => {
-        b.shade(b.blob(280, 916, 150, 24, 0.1), 0.8, { flow: 0 });
-        roughCoat(
-          b,
-          ribbon('376 770,410 736,418 696,404 664', (t) => 28 - t * 20),
-          WHITE_HAIR,
-          -1,
-        );
-        const shaded = (tone: number) => WHITE_HAIR(tone - 0.25);
-        roughCoat(b, '320 820,358 826,352 862,342 896,314 902,308 890,324 880,322 856', shaded);
-        roughCoat(b, '200 810,190 846,152 852,148 876,128 878,124 846,140 826', shaded);
-        roughCoat(b, '340 790,394 776,404 830,424 862,422 910,394 916,388 904,400 894,394 870,356 846');
-        roughCoat(b, '150 740,220 720,250 790,244 850,234 890,236 920,202 926,194 912,208 900,198 856,160 830,146 790');
-        const coat = loft('218 724,262 744,320 744,366 742,396 768', '176 800,226 836,290 842,350 830,404 812');
-        frill(b, '176 798,226 834,290 840,350 828,406 808', 24, '#f8789c');
-        const outline = calicoPiece(b, 'paisley', { x: 0, y: 0, width: 3.2, height: 1.5 }, (u, v) => {
-          const [x, y] = coat(u / 3.2, v / 1.5);
-          return [x + 7 * sin((v / 1.5) * PI), y];
-        });
-        const form = b.form(outline);
-        b.shade(outline, (x, y) => -0.5 * form.tone(x, y), { flow: form.flow });
-        b.shine(outline, (x, y) => 0.5 * form.tone(x, y));
-        b.key(outline, 1.3);
-        for (const loop of ['0 0!,-26 -26,-34 -6,-22 4', '0 0!,20 -30,34 -14,24 2', '-6 -6,6 -7,7 5,-6 6'])
-          b.solid(move(loop, 330, 742), '#f8789c');
-        b.fill(oval(190, 722, 48, 42), '#c84878');
-        frill(b, arc(188, 718, 44, 36, PI + 0.3, -0.9), 36, '#f8789c');
-        frill(b, arc(186, 712, 40, 32, PI + 0.3, -0.9), 24, '#fca8b8');
-        b.at(180, 686, 1.08, -0.2, () => terriersHead(b));
+      const [x, y, size] = [290, 912, 1.04];
+      const underfoot = near(x - 14, y + 4, 110, 20);
+      b.shade(oval(x - 14, y + 4, 190, 44), (u, v) => 1.1 * underfoot(u, v), { flow: 0 });
+      b.at(x, y, size, 0, () => {
+        terriersBody(b);
+        frill(b, '-62 -76,-34 -68,4 -60,46 -66', 14, '#f8789c');
       });
-      b.detail('calico-dog', rect(96, 584, 340, 348));
+      const coat = loft('-58 -106,-30 -110,4 -111,30 -118', '-63 -75,-34 -66,4 -58,50 -66');
+      LAMPLIGHT.paint(
+        b,
+        [
+          {
+            dye: (u, v) => b.lit(printed('paisley', 2.2, 1.2)(u, v, b), 0.3 * step(0.5, 0, v) - 0.35 * step(0.6, 1, v)),
+            mould(u, v) {
+              const [across, down] = coat(u, (1 - cos(v * 2.1)) / (1 - cos(2.1)));
+              return spotSeenAt(
+                VIEW,
+                [x + (across + 8 * sin(v * PI) * (1 - u * 0.4)) * size, y + down * size],
+                110 + 4 * sin(v * 2.1) + 0.16 * v * sin(u * 20),
+              );
+            },
+          },
+        ],
+        { lift: 0.5 },
+      );
+      b.at(x, y, size, 0, () => {
+        frill(b, '30 -126,48 -114,72 -116', 19, '#f8789c');
+        frill(b, '34 -132,50 -122,72 -123', 12, '#fca8b8');
+        terriersHead(b);
+        b.detail('calico-dog', rect(-96, -192, 222, 202));
+      });
     },
     grannyYule(b) {
-      const { head, leftHand, rightHand } = figure(
-        b,
-        {
-          ...CAST.grannyYule,
-          shawl: undefined,
-          legs: { kind: 'skirt', cloth: '#403c50' },
-          apron: { cloth: checks('#6c6478', '#2c2840', 7, '#a89c98') },
-        },
-        {
-          at: [636, 960],
-          size: 700,
-          pose: 'sit',
-          facing: 24,
-          above: 16,
-          seat: 'chair',
-          expression: 'cross',
-          head: { turn: 6, nod: -8 },
-          carry: false,
-          leftHand: { to: [706, 812], grip: 'pinch', nearer: 8 },
-          rightHand: { to: [648, 820], grip: 'pinch', nearer: 8 },
-        },
+      LAMPLIGHT.bathe(b, 0.95, () =>
+        b.at(...VIEW.point(...COMPANY.granny.spot), 1.1, 0, () => {
+          const { rightShoulder } = figure(b, COMPANY.granny.who, { ...COMPANY.granny, at: [0, 0], size: 640 });
+          b.detail('red-diamond', oval(rightShoulder[0] - 16, rightShoulder[1] + 50, 44));
+        }),
       );
-      stocking(b, between(leftHand, rightHand, 0.5));
-      b.at(...head, 0.94, 0, () => shawl(b));
     },
     workbasket(b) {
-      basket(b, 50, 960, 130, { handle: false, colour: '#a87038' });
-      for (const [x, y, dye] of [
-        [20, 884, '#3c8c60'],
-        [84, 888, '#d04868'],
-        [50, 896, '#3860b8'],
-      ] as const)
-        woolBall(b, [x, y], 23, dye);
-      b.line('490 930,540 936,600 890,650 826', 1.8, '#3860b8');
-      woolBall(b, [480, 916], 22, '#3860b8');
+      LAMPLIGHT.bathe(b, 0.72, () => {
+        basket(b, 96, 990, 150, { handle: false, colour: '#c08848' });
+        for (const [x, y, dye] of [
+          [62, 906, '#3c9c68'],
+          [130, 908, '#e04868'],
+          [96, 918, '#e8a040'],
+        ] as const)
+          woolBall(b, x, y, 24, dye);
+      });
+    },
+    lamplight(b) {
+      const pool = near(380, 450, 330, 300);
+      const [onDog, onGranny] = [near(310, 810, 220, 150), near(660, 660, 150, 170)];
+      b.relight((x, y) => 0.4 + max(0.8 * pool(x, y), 0.62 * onDog(x, y), 0.55 * onGranny(x, y)));
+      halo(b, ...LAMP, 84);
+      b.glow(...LAMP, 34, '#ffe090', 0.7);
     },
   },
 );
