@@ -1,9 +1,11 @@
+import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { inWinter } from '../cast/variants';
 import { figure } from '../figure/figure';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp } from '../medium/colour';
+import { fade, mix, ramp } from '../medium/colour';
 import { fromEdge, near, rays, rings } from '../medium/fields';
 import { abs, cos, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -29,34 +31,38 @@ import {
   type Shape,
   type Surface,
 } from '../medium/shapes';
+import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
-import { jug } from '../motifs/crockery';
+import { plate } from '../motifs/crockery';
 import { creel } from '../motifs/gear';
 import { candle, halo, lantern } from '../motifs/lamps';
 import { stonework } from '../motifs/masonry';
+import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { swell } from '../motifs/sea';
-import { sky } from '../motifs/sky';
 import { smoke } from '../motifs/smoke';
+import { surf } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
+import { snowCap } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
+import { drivenClouds } from '../props/driven-clouds';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { woolBall, woolHank, woolStrand } from '../props/wool-ball';
 import { calico, type PrintName } from '../props/wreck-prints';
-import type { Brush } from '../medium/brush';
 
-const LAMP: Point = [490, 330];
+const LAMP: Point = [486, 310];
 const WOOL = '#2c6cdc';
 const GOLD = ramp('#b04820 #f08c28 #fcc848 #fff4c0');
 const WET_STONE = ramp('#1c1c4c #3c3880 #74549c #c8785c #f8b440 #fff0b0');
-const LIMEWASH = ramp('#242868 #4c4c9c #8870ac #e8a07c #fcd890');
-const DOORWAY = poly('410 268,566 254,570 560,406 560');
+const LIMEWASH = ramp('#282c70 #5458a8 #9088c0 #e0b0a0 #fcdca0');
+const DOORWAY = poly('392 262,612 238,618 596,388 596');
 const FRONT_WALL = poly('268 228,776 140,776 660,256 640');
-const SPILL = fromEdge(poly('404 556,572 556,600 720,600 990,130 990,310 720'));
+const SPILL = fromEdge(poly('380 560,600 560,590 720,600 990,150 990,320 720'));
 
 /** How much of the door's light reaches a spot of the street, from 0 to 1. */
 const spilt = (x: number, y: number) =>
@@ -66,7 +72,8 @@ function litWindow(b: Brush, pane: Surface, print: PrintName, within: () => unkn
   const opening = patch(pane);
   b.glow(...pane(0.5, 0.5), 130, '#f07830', 0.55);
   b.paint(patch(pane, -0.07, -0.06, 1.14, 1.12), '#282c68');
-  b.paint(opening, GOLD(0.7), { flow: 1.5 });
+  const lamp = near(...pane(0.5, 0.5), 60);
+  b.paint(opening, (x, y) => GOLD(0.25 + 0.7 * lamp(x, y)), { flow: 1.5 });
   b.clip(opening, () => {
     within();
     for (const [edge, way] of points('0 1,1 -1'))
@@ -75,6 +82,7 @@ function litWindow(b: Brush, pane: Surface, print: PrintName, within: () => unkn
         depth: 0.4,
       });
   });
+  for (const bar of [patch(pane, 0.485, 0, 0.03, 1), patch(pane, 0, 0.3, 1, 0.026)]) b.fill(bar, '#282c68');
   b.paint(patch(pane, -0.12, 1.02, 1.24, 0.08), '#e0a888');
 }
 
@@ -101,9 +109,9 @@ function cobble(b: Brush, corners: Shape, [x, y]: Point) {
 }
 
 function doorstep(b: Brush, index: number) {
-  const [left, right, y] = [372 - index * 20, 668 + index * 5, 556 + index * 36];
+  const [left, right, y] = [322 - index * 16, 640 + index * 8, 592 + index * 38];
   const tread = rough(poly(`${left + 18} ${y},${right} ${y},${right + 4} ${y + 18},${left} ${y + 18}`), 0.8, 40);
-  const riser = rough(rect(left, y + 17, right + 4 - left, 21), 0.8, 40);
+  const riser = rough(rect(left, y + 17, right + 4 - left, 23), 0.8, 40);
   b.paint(riser, (u, v) => WET_STONE(0.1 + 0.4 * spilt(u, v) + 0.06 * noise(u, v, 16, 90)), {
     flow: PI / 2,
     vary: 0.15,
@@ -124,42 +132,36 @@ function bundle(b: Brush, [x, y]: Point) {
   for (const ear of ['0 6,-24 -6!,-14 10', '0 6,24 -4!,14 12']) b.solid(move(ear, x, y), '#d83838');
 }
 
-/** A shelf of sleet cloud, with the last of the day on its underside. */
-function cloudBank(b: Brush, [x, y]: Point) {
-  const tones = ramp('#181c50 #34347c #6c54a4 #c878a4 #fcb088');
-  const [reach, height] = [b.random(90, 130), lerp(50, 16, step(20, 260, y))];
-  b.at(x, y, 1, -0.1, () => {
-    const across = times(90, (_, t) => (t * 2 - 1) * reach);
-    const body = (u: number) => 1 - abs(u / reach) ** 1.4;
-    const billows = across.map((u): Point => [
-      u,
-      -height * body(u) * (0.7 + 0.3 * abs(sin(u / 11 + 2 * noise(u, y, 40)))),
-    ]);
-    const base = across.map((u): Point => [u, 4 * body(u)]).reverse();
-    b.paint([...billows, ...base], (_, v) => tones(0.33 + (0.3 + y / 620) * step(-height * 0.8, 4, v)), {
-      flow: 0,
-      edge: 0,
-      vary: 0.14,
-    });
-  });
-}
-
 export default scene(
   { colour: '#ffd070', shade: '#34307c', ink: '#161232', from: LAMP },
   {
     dusk(b) {
-      sky(b, rect(-8, -8, 784, 370), ramp('#20286c #44449c #a05ca4 #fca070'), { wind: 0.5, wisps: 0 });
-      for (const at of points('70 34,500 30,690 22,250 56,580 66,130 92,440 96,270 126,170 168,250 200,160 232'))
-        cloudBank(b, at);
-      swell(b, rect(100, 350, 200, 150), ramp('#181c54 #343c8c #7c68b0 #f4b8b8'), { size: 0.5 });
-    },
-    lighthouse(b) {
-      b.paint(rough(poly('130 362,150 340,168 326,218 324,232 334,240 362'), 3, 10), '#383068', {
-        flow: 1.4,
-        vary: 0.3,
-        edge: 0,
+      const [clear, cloud] = [
+        ramp('#242c78 #5850a8 #c06ca0 #fc9868 #ffd088'),
+        ramp('#141848 #2c2c70 #584898 #b070a0 #fca888'),
+      ];
+      drivenClouds(b, {
+        horizon: 350,
+        clear: (_, y) => clear(y / 350),
+        cloud: (tone, _, y) => cloud(tone * 0.8 + y / 1100),
+        cover: (_, y) => 0.34 - 0.7 * step(140, 330, y),
+        from: 1.9,
+        slant: -0.2,
+        stretch: 1.7,
       });
-      tower(b, view({ at: [198, 327], scale: 0.85, yaw: 60, pitch: 2 }), { night: true, lantern: 'lit', beam: 120 });
+      swell(b, rect(-8, 350, 310, 150), ramp('#181c54 #343c8c #7c68b0 #f4b8b8'), { size: 50 });
+    },
+    gulls: (b) =>
+      b.haze('#8870ac', 0.3, () => {
+        flyingBird(b, 'gull', 40, 40, 50, { pose: 'glide', rotation: -0.3 });
+        flyingBird(b, 'gull', 112, 66, 32, { pose: 'up' });
+      }),
+    lighthouse(b) {
+      crag(b, poly('104 366,128 342,150 326,218 324,232 334,244 366'), ramp('#1c1c4c #383068 #744c80'), {
+        block: [8, 20],
+      });
+      surf(b, '100 366,170 369,248 366', 1.8, { under: '#7c68b0', over: '#e8d0e8' });
+      tower(b, view({ at: [186, 327], scale: 1.15, yaw: 60, pitch: 2 }), { night: true, lantern: 'lit', beam: 170 });
     },
     lowerHouses(b) {
       b.paint(poly('100 440,290 430,290 640,100 640'), '#34386c');
@@ -191,11 +193,11 @@ export default scene(
         for (const angle of [-2.4, -1.6, -0.8]) b.flick(...polar(x, y, angle, 5), angle, 7, 1.4, '#e8e8fc');
     },
     yulesWall(b) {
-      const warmth = near(470, 440, 190, 230);
-      b.paint(FRONT_WALL, (x, y) => LIMEWASH(0.12 + 0.66 * warmth(x, y)));
+      const warmth = near(490, 450, 240, 230);
+      b.paint(FRONT_WALL, (x, y) => LIMEWASH(0.08 + 0.7 * warmth(x, y)));
       b.clip(FRONT_WALL, () => {
         for (const { at, corners } of b.cells(FRONT_WALL, 46, 25))
-          b.paint(rough(grow(poly(corners), 0.9), 1.5, 10), LIMEWASH(0.3 + 0.62 * warmth(...at) + b.random(0.16)), {
+          b.paint(rough(grow(poly(corners), 0.9), 1.5, 10), LIMEWASH(0.22 + 0.72 * warmth(...at) + b.random(0.16)), {
             edge: 0,
             flow: -0.1,
           });
@@ -207,14 +209,17 @@ export default scene(
       stonework(b, plane('334 54,392 46,396 150,330 150'), 3, 6, ramp('#30204c #784060 #b87078'));
       b.paint(poly('326 46,398 36,400 50,326 60'), '#b8a8d4');
       const roof = rough(poly('244 238,316 128,776 36,776 156'), 4, 16);
-      turf(b, roof, ramp('#141c40 #24444c #4c6858 #98946c'), { blade: [12, 18], wind: -0.6 });
-      b.carve(roof, {
-        flow: -0.18,
-        gap: 5,
-        length: 14,
-        colour: '#d0d0f4',
-        width: (x, y) => 1.5 * (noise(x, y + x * 0.18, 46, 14) + 0.5 * step(230, 180, y + x * 0.19) - 0.15),
-      });
+      turf(b, roof, ramp('#141c40 #24404c #486050 #8c8060'), { blade: [12, 18], wind: -0.6 });
+      const belowRidge = (x: number, y: number) => y + x * 0.2 - 191;
+      b.wash(
+        roof,
+        (x, y) => {
+          const lying =
+            0.95 - belowRidge(x, y) / 40 + 0.5 * noise(x + y * 0.6, y, 26, 90) + 0.2 * noise(x + y * 0.6, y, 4, 14);
+          return fade(mix('#7880c0', '#d8d4f4', lying), 0.92 * step(0, 0.3, lying));
+        },
+        0.5,
+      );
       times(8, (_, t) => {
         const [top, eave] = [between([330, 126], [790, 34], t), between([274, 232], [752, 160], t)];
         rope(b, [top, ...move([between(top, eave, 0.5)], -9, -6), eave], 3.6, '#b8946c');
@@ -222,56 +227,54 @@ export default scene(
       });
     },
     hearthRoom(b) {
-      b.paint(grow(DOORWAY, 1.09), '#f4b868', { flow: PI / 2 });
-      b.paint(DOORWAY, (x, y) => GOLD(0.95 - distance([x, y], LAMP) / 400), { flow: rings(...LAMP), vary: 0.12 });
+      b.paint(grow(DOORWAY, 1.09), '#e8a878', { flow: PI / 2 });
+      b.paint(DOORWAY, (x, y) => GOLD(1 - distance([x, y], LAMP) / 330), { flow: rings(...LAMP), vary: 0.12 });
       b.clip(DOORWAY, () => {
-        b.haze('#fcb038', 0.3, () => {
-          for (const y of [256, 278]) wood(b, poly(`390 ${y + 12},572 ${y - 6},572 ${y + 5},390 ${y + 22}`), '#a05020');
-          stonework(b, plane('400 420,490 420,490 530,400 530'), 4, 6, ramp('#a04820 #e08838 #fcc870'));
-          b.paint('414 530!,414 470,444 450,474 470,474 530!', '#701c18');
-          wood(b, rect(400, 412, 98, 8), '#883818');
-          jug(b, 480, 412, 22, { colour: '#c83028' });
-          b.paint(rect(400, 528, 176, 34), GOLD(0.6), { flow: 0 });
-          times(4, (ring) => b.fill(oval(452, 543, 52 - ring * 12, 11 - ring * 2.6), ring % 2 ? GOLD(0.9) : '#c83028'));
+        b.haze('#fcb038', 0.35, () => {
+          for (const y of [248, 272])
+            wood(b, poly(`380 ${y + 14},620 ${y - 10},620 ${y + 1},380 ${y + 24}`), '#a05020');
+          wood(b, rect(430, 374, 140, 6), '#883818');
+          for (const x of [452, 484, 516, 548]) plate(b, x, 360, 14);
+          stonework(b, plane('390 450,480 450,480 552,390 552'), 4, 6, ramp('#a04820 #e08838 #fcc870'));
+          b.paint('410 552!,410 496,440 478,468 496,468 552!', '#701c18');
+          b.paint(rect(380, 550, 240, 50), GOLD(0.72), { flow: 0 });
+          times(4, (ring) => b.fill(oval(452, 568, 56 - ring * 13, 12 - ring * 2.8), ring % 2 ? GOLD(0.9) : '#c83028'));
         });
-        for (const [x, height] of points('430 30,462 34,446 48'))
-          for (const [width, tone] of points('18 0.4,8 0.95'))
-            b.cut(
-              `${x} 532,${x + 3} ${528 - height / 2},${x - 2} ${524 - height * (1.2 - tone / 2)}`,
-              width,
-              GOLD(tone),
-            );
-        b.line(segment(500, 280, 500, 304), 1.6);
-        halo(b, ...lantern(b, 500, 358, 58, { metal: METALS.copper }), 44);
+        times(14, (_, t) =>
+          b.flick(442 + b.jitter(20), 554, -PI / 2, b.random(26, 56), 8, GOLD(0.4 + t * 0.6), b.jitter(0.4)),
+        );
+        b.line(segment(LAMP[0], 262, LAMP[0], 278), 1.6);
+        halo(b, ...lantern(b, LAMP[0], 334, 60, { metal: METALS.iron }), 44);
       });
       b.key(DOORWAY, 5, '#242c74');
     },
     openDoor(b) {
-      const leafOfDoor = plane('568 254,660 232,666 572,572 560');
-      b.shadow(move(patch(leafOfDoor), 16, 4), 0.6);
+      // It is hinged on the right jamb and swung inwards, so its free edge is the farther one.
+      const leafOfDoor = plane('612 240,550 268,553 578,618 595');
+      b.shadow(poly('553 578,618 595,566 597'), 0.5);
       planks(b, (u, v) => leafOfDoor(v, u), 5, '#2c40a4', { worn: 0.1, nails: false });
-      for (const v of [0.14, 0.82]) metalRod(b, [leafOfDoor(0, v), leafOfDoor(0.75, v)], 7, METALS.iron);
-      for (const [u, v] of points('0.6 0.3,0.88 0.3,0.6 0.335,0.88 0.335')) b.dot(...leafOfDoor(u, v), 2);
+      b.flat(poly('550 268,543 268,546 578,553 578'), '#7c94e0');
+      for (const v of [0.14, 0.84]) metalRod(b, [leafOfDoor(0, v), leafOfDoor(0.75, v)], 7, METALS.iron);
       b.carve(patch(leafOfDoor), {
         flow: PI / 2,
         gap: 6,
         length: 50,
         colour: GOLD(0.5),
-        width: (x) => 0.26 * step(630, 566, x),
+        width: (x) => 0.2 * step(596, 546, x),
       });
-      metalRod(b, arc(...leafOfDoor(0.8, 0.52), 8, 10, 0, TAU), 3, METALS.brass);
+      metalRod(b, arc(...leafOfDoor(0.6, 0.42), 6, 10, 0, TAU), 3, METALS.brass);
     },
     hanks(b) {
-      wood(b, poly('278 318,384 304,384 312,278 326'), '#80482c');
+      wood(b, poly('274 300,368 288,368 296,274 308'), '#80482c');
       for (const [x, y, length, colour] of [
-        [296, 318, 84, '#b8386c'],
-        [318, 315, 98, '#e09030'],
-        [342, 312, 80, '#309078'],
-        [366, 309, 92, '#c03840'],
+        [290, 300, 84, '#b8386c'],
+        [311, 297, 98, '#e09030'],
+        [332, 294, 80, '#309078'],
+        [353, 291, 78, '#c03840'],
       ] as const)
         woolHank(b, x, y, length, colour, b.random(0.08, 0.2));
-      litWindow(b, plane('698 290,790 280,792 424,700 426'), 'sprigsOnGreen', () =>
-        halo(b, ...candle(b, 742, 424, 60), 30),
+      litWindow(b, plane('664 294,764 284,766 424,666 426'), 'sprigsOnGreen', () =>
+        halo(b, ...candle(b, 700, 424, 60), 30),
       );
       b.shadow(oval(726, 664, 60, 10), 0.6);
     },
@@ -284,19 +287,34 @@ export default scene(
         ),
       );
     },
-    steps: (b) => times(4, (i) => doorstep(b, 3 - i)),
+    steps: (b) => times(3, (i) => doorstep(b, 2 - i)),
     neighbours(b) {
-      stonework(b, plane('-8 70,138 150,146 690,-8 760'), 5, 24, ramp('#201c4c #48306c #7c4878 #b8707c'));
-      b.paint(poly('-8 30,158 132,156 158,-8 76'), '#28306c', { flow: 0.5, vary: 0.35 });
-      b.cut('-8 30,76 80,160 133', 7, '#d4d0f4');
-      litWindow(b, plane('10 172,114 206,116 326,10 312'), 'spotsOnBlue', () =>
-        figure(b, islander(7, 'girl'), { at: [60, 436], size: 280, facing: 50, head: { nod: 8 }, expression: 'smile' }),
+      smoke(b, curve('44 236,30 200,0 180,-30 170'), 22, ramp('#54488c #9480b8 #dcb8cc'));
+      stonework(b, plane('24 240,68 246,70 340,22 330'), 2, 6, ramp('#241c4c #583868 #a06478'));
+      b.paint(poly('18 230,72 237,73 248,18 242'), '#b8b0e0');
+      const wall = plane('-8 384,140 424,144 668,-8 744');
+      stonework(b, wall, 5, 13, ramp('#2c2458 #5c407c #986090 #d89490'));
+      b.shade(patch(wall, 0, 0, 1, 0.1), 0.6);
+      stonework(b, plane('-8 286,98 346,158 434,-8 394'), 8, 7, ramp('#141c48 #283878 #4c60a4 #98a0d8'));
+      snowCap(b, '-8 285,46 315,98 345', 6, ramp('#7880c0 #d8d4f4'));
+      litWindow(b, plane('6 440,118 456,120 572,6 590'), 'roses', () =>
+        b.haze('#c05828', 0.25, () => {
+          figure(b, islander(4, 'man'), { at: [28, 730], size: 250, facing: 62, adjust: { lean: 8 }, shadow: false });
+          figure(b, islander(7, 'girl'), { at: [80, 694], size: 270, facing: 58, pose: 'lean-on-rail', shadow: false });
+        }),
       );
-      litWindow(b, plane('6 420,120 428,122 568,6 584'), 'roses', () => {
-        figure(b, islander(4, 'man'), { at: [46, 756], size: 290, facing: 50 });
-        figure(b, islander(5, 'woman'), { at: [80, 780], size: 290, pose: 'think', facing: 45, expression: 'smile' });
-      });
     },
+    jess: (b) =>
+      b.haze('#34307c', 0.22, () =>
+        figure(b, CAST.jess, {
+          at: [174, 622],
+          size: 160,
+          facing: 62,
+          pose: 'arms-folded',
+          head: { nod: -8 },
+          wind: -0.6,
+        }),
+      ),
     creels(b) {
       b.shadow(oval(30, 962, 130, 22), 0.6);
       b.haze('#34307c', 0.25, () => creel(b, 26, 976, 170, '#38a890'));
@@ -331,23 +349,24 @@ export default scene(
         tuft(b, ...at, 36, { tones: ramp('#183848 #38745c #b8b050'), wind: -0.5 });
     },
     longShadows(b) {
-      b.shadow(shape('398 642!,436 642!,410 700,392 750,352 800,340 836,306 840,312 800,322 750,366 700'), 0.45);
-      b.shadow(shape('216 772!,290 764!,220 850,130 930,70 920,140 840'), 0.5);
+      b.shadow(shape('478 602!,540 602!,536 660,530 730,512 770,504 806,478 806,474 770,460 730,470 660'), 0.42);
+      b.shadow(shape('372 610!,416 610!,390 700,372 770,330 830,312 880,280 876,292 820,300 760,346 690'), 0.42);
+      b.shadow(shape('226 812!,296 804!,230 880,150 950,90 940,150 870'), 0.5);
     },
     nightfall(b) {
       const lit = [
         near(486, 430, 190, 230),
-        near(60, 250, 90),
+        near(110, 250, 160),
         near(60, 500, 100),
-        near(744, 350, 80),
+        near(716, 350, 80),
         near(704, 720, 70),
       ];
       b.relight(
         (x, y) =>
-          0.62 +
-          0.55 *
+          0.56 +
+          0.64 *
             max(
-              y > 556 ? spilt(x, y) : 0,
+              y > 592 ? spilt(x, y) : 0,
               0.7 * step(150, 60, y),
               0.7 * step(90, 40, abs(x - 204)) * step(560, 400, y),
               ...lit.map((pool) => pool(x, y)),
@@ -356,46 +375,53 @@ export default scene(
       b.glow(488, 430, 200, '#f87820', 0.12);
     },
     granny(b) {
-      figure(b, CAST.grannyYule, {
-        at: [546, 568],
-        size: 262,
-        facing: -38,
-        above: 0,
-        pose: 'hands-clasped',
-        leftHand: { to: [606, 452], grip: 'flat', elbow: [0.2, -1, 0] },
-        rightHand: { to: [492, 462], grip: 'open', palm: 'up' },
-        head: { nod: -4, turn: 6 },
-        wind: -0.3,
-      });
+      b.withLight({ from: -1.9 }, () =>
+        figure(b, GRANNY_AT_EIGHTY_FOUR, {
+          at: [496, 598],
+          size: 312,
+          facing: 20,
+          above: 2,
+          pose: 'hands-clasped',
+          leftHand: { to: [550, 440], grip: 'grip', palm: 'back', elbow: [0.3, -1, 0] },
+          rightHand: { to: [492, 476], grip: 'grip', nearer: 6 },
+          holds: BELONGINGS.knitting,
+          head: { nod: -3, turn: 20 },
+          expression: 'worried',
+          wind: -0.4,
+        }),
+      );
     },
     nilo(b) {
+      b.paint(poly('358 596,440 596,436 608,348 608'), '#a85830', { vary: 0.4 });
       figure(b, CAST.nilo, {
-        at: [412, 641],
-        size: 290,
-        facing: 104,
+        at: [396, 606],
+        size: 316,
+        facing: 36,
         above: 2,
         pose: 'stand',
-        head: { nod: 4 },
+        head: { nod: 14, turn: 36 },
         adjust: {
-          lean: 7,
-          rightHand: { at: [-8, 66, 22], grip: 'open' },
-          leftFoot: { at: [5, 12, 17] },
-          rightFoot: { at: [-5, 0, -3] },
+          lean: 5,
+          curl: 9,
+          rightHand: { at: [-2, 58, 13], grip: 'loose' },
+          leftHand: { at: [2, 57, 13], grip: 'loose' },
+          rightFoot: { at: [-5, 0, -11], heel: 38 },
+          leftFoot: { at: [3, 0, 2] },
         },
         carry: false,
-        expression: 'smile',
+        expression: 'calm',
       });
     },
     lowrie(b) {
       figure(b, inWinter(CAST.lowrie, '#38a078'), {
-        at: [262, 768],
-        size: 305,
+        at: [268, 808],
+        size: 330,
         facing: 138,
         above: 6,
         pose: 'carry-pail',
         carry: false,
         adjust: { leftHand: { at: [14, 43, 4], elbow: [0.2, 0, -1] } },
-        wind: -0.7,
+        wind: -0.2,
         head: { nod: -8 },
         expression: 'smile',
         inFront: 'hands',
@@ -406,20 +432,20 @@ export default scene(
       woolStrand(
         b,
         curve(
-          '494 464,500 530,512 566,522 574,521 592,508 608,507 628,522 644,521 664,504 680,503 702,488 730,530 772,520 812,474 800,500 782,496 836,410 872',
+          '490 480,474 540,462 596,456 610,455 630,446 647,445 668,452 685,451 706,436 734,470 772,460 812,420 800,444 782,452 840,406 880',
         ),
         2.2,
         WOOL,
       );
-      b.shadow(oval(380, 916, 46, 14), 0.65);
-      woolBall(b, 394, 874, 38, WOOL);
-      for (const angle of [-2.9, -2.5, -0.5, -0.15]) b.flick(...polar(392, 914, angle, 46), angle, 16, 3.4, '#fffce8');
-      b.detail('dropped-knitting', oval(396, 874, 52));
+      b.shadow(oval(386, 904, 32, 10), 0.65);
+      woolBall(b, 394, 876, 27, WOOL);
+      for (const angle of [-2.9, -2.5, -0.5, -0.15]) b.flick(...polar(392, 904, angle, 32), angle, 13, 2.8, '#fffce8');
+      b.detail('dropped-knitting', oval(396, 876, 46));
     },
     sleet(b) {
       const inLight = near(460, 540, 230, 340);
       for (const [x, y] of b.scatter(SHEET, 27, 40)) {
-        if (distance([x, y], [534, 376]) < 44 || distance([x, y], [436, 368]) < 40) continue;
+        if (distance([x, y], [512, 400]) < 44 || distance([x, y], [414, 326]) < 40) continue;
         const colour = mix('#b4bcf8', '#fff4c8', inLight(x, y));
         const tip = polar(x, y, 2.1, b.random(16, 44));
         b.cut(segment(x, y, ...tip), b.random(0.8, 1.7), colour, 0.65);
