@@ -1,26 +1,47 @@
-import { bailiff } from '../cast/bailiff';
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { checks, stripes } from '../figure/cloths';
+import { banded, checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
+import { scaled } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, lightness, mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { near } from '../medium/fields';
-import { abs, clamp, cos, floor, lerp, nth, PI, round, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { contours, near, type Field } from '../medium/fields';
+import {
+  abs,
+  clamp,
+  cos,
+  exp,
+  floor,
+  hypot,
+  lerp,
+  max,
+  min,
+  nth,
+  PI,
+  sin,
+  sqrt,
+  step,
+  TAU,
+  times,
+} from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  between,
+  centre,
   curve,
+  grow,
+  heading,
+  lengthOf,
   loft,
   move,
   oval,
   patch,
-  plane,
-  points,
+  polar,
   poly,
   rect,
   ribbon,
@@ -28,510 +49,607 @@ import {
   segment,
   shape,
   type Point,
+  type Shape,
   type Surface,
 } from '../medium/shapes';
-import { boat } from '../motifs/boats';
-import { cloth, patterned } from '../motifs/cloth';
-import { cumulus } from '../motifs/clouds';
+import { patterned } from '../motifs/cloth';
 import { basket } from '../motifs/gear';
-import { drystoneWall, flagstones } from '../motifs/masonry';
-import { knit } from '../motifs/patterns';
+import { drystoneWall, stonework } from '../motifs/masonry';
+import { gingham, knit } from '../motifs/patterns';
 import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
-import { calm } from '../motifs/sea';
-import { fish } from '../motifs/shore-life';
+import { calm, glitter, ripples } from '../motifs/sea';
 import { sky } from '../motifs/sky';
-import { smoke, steam } from '../motifs/smoke';
-import { METALS } from '../motifs/tones';
+import { METALS, ROCKS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
-import { metalRod } from '../motifs/turned';
-import { wildFlower } from '../motifs/wild-flowers';
-import { wood } from '../motifs/wood';
+import { lathe, metalRod, turnedMetal } from '../motifs/turned';
+import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { glossyRaven } from '../props/glossy-raven';
+import { heapedCloud } from '../props/heaped-cloud';
+import { stockingStitch } from '../props/stocking-stitch';
+import { woolBall, woolStrand } from '../props/wool-ball';
 
-const INDIGO = '#284898';
-const WOAD = '#5c94cc';
-const MADDER = '#c42c30';
-const ROSE = '#ec8080';
-const MOSS = '#5c8830';
-const CROTTLE = '#d87c28';
-const HEATHER = '#843c84';
-const CREAM = '#f8ecd0';
-const DYES = [INDIGO, WOAD, CREAM, MOSS, ROSE, MADDER, CROTTLE, MOSS, CREAM, INDIGO, MADDER, HEATHER, WOAD];
-/** Noughts, crosses and waves: the only diamonds in the picture are on the shawl. */
-const OXO = [
-  '000000000000',
-  '111111111111',
-  '000000000000',
-  '110011001100',
-  '011110010010',
-  '001100102201',
-  '011110010010',
-  '110011001100',
-  '000000000000',
-  '111111111111',
-  '000000000000',
-  '220022002200',
-  '002200220022',
+const INDIGO = ramp('#0c1038 #182c7c #2c5cb8 #68a4e0 #c8e8f8');
+const MADDER = ramp('#380c28 #8c1428 #d8302c #f8785c #ffd0b0');
+const MOSS = ramp('#102428 #285430 #5c8c34 #a8c450 #ecf0a0');
+const CROTTLE = ramp('#381420 #84381c #cc7020 #f4ac44 #ffe8a8');
+const CUDBEAR = ramp('#240c38 #58206c #9c409c #d884c0 #fcd8e8');
+const CREAM = ramp('#585080 #a090a8 #dcccb8 #f8ecd0 #fffcec');
+const FLAGS = ramp('#302850 #685078 #a87880 #d8a890 #f8dcb0');
+const HORIZON = 400;
+const EYE_HEIGHT = 6.3;
+const VIEW = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 10, EYE_HEIGHT], at: [384, HORIZON], scale: 70 });
+/** The cottage's front, from its far corner. */
+const FRONT = VIEW.wall([-2.4, 25], [7.6, 11]);
+const EAVES = 7.4;
+const YULE_BLUE = '#2a58b0';
+const STAR_BAND = [
+  '00000000',
+  '22222222',
+  '01010101',
+  '00000000',
+  '00010000',
+  '01111100',
+  '00101000',
+  '11010110',
+  '00101000',
+  '01111100',
+  '00010000',
+  '00000000',
+  '01010101',
 ];
-const SKIN = ramp('#985050 #d89070 #f0bc94 #ffe0bc');
-const CHARCOAL = ramp('#161428 #2c2a44 #4c4864 #807890');
-const KERCHIEF = ramp('#100e20 #201c34 #38344c #686480');
-const SHAWL = loft('560 508,590 516,630 500,664 474', '500 648,560 716,670 752,774 716');
-const SHAWL_STITCHES = 70;
-const SHAWL_ROWS = 62;
-const RED_DIAMOND = 3;
 
-/** A twisted skein of dyed yarn hung over a line at x, y. */
-function hank(b: Brush, x: number, y: number, length: number, dye: Colour) {
-  b.at(x, y, length / 100, b.jitter(0.07) - 0.04, () => {
-    const twists = b.pick([3, 4, 4]);
-    const pitch = 62 / twists;
-    const strands = round(clamp(length / 12, 8, 15));
-    const bundle = (course: readonly Point[], width: number) => {
-      const spine = curve(course);
-      const edges = (share: number) => ribbon(spine, (t) => share * width * (0.45 + 0.55 * sin(PI * t)));
-      b.fill(edges(1), b.lit(dye, -0.5));
-      b.key(edges(1), 0.9, b.lit(dye, -0.85));
-      times(strands, (_, t) => {
-        const both = edges(abs(t * 2 - 1) * 0.92);
-        const strand = t < 0.5 ? both.slice(0, spine.length) : both.slice(spine.length);
-        b.cut(
-          rough(strand, 0.4, 7 + t * 9),
-          (width / strands) * 0.85,
-          b.lit(dye, 0.36 * sin(t * PI) - 0.1 + b.jitter(0.12)),
-        );
-      });
-    };
-    times(34, () =>
-      b.flick(
-        b.jitter(6),
-        76,
-        PI / 2 + b.jitter(0.3),
-        b.random(18, 30),
-        1.5,
-        b.lit(dye, b.jitter(0.35)),
-        b.jitter(0.3),
-      ),
+/** How tall Ida would stand at a level of the yard. */
+const sizeAt = (y: number) => ((y - HORIZON) / EYE_HEIGHT) * 5.5;
+
+/** Two-ply strands side by side along a course. */
+function strands(b: Brush, course: Shape, girth: (t: number) => number, tones: Ramp, depth: number) {
+  const widest = girth(0.6);
+  const ply = clamp(widest / 8, 1.2, 3);
+  const spine = times(36, (_, t) => ({ at: along(course, t), across: heading(course, t) + PI / 2, t }));
+  b.fill(
+    ribbon(course, (t) => girth(t) + 2),
+    tones(depth - 0.42),
+  );
+  times((widest / ply) * 2.4, () => {
+    const [lane, wander] = [b.jitter(0.5), b.random(99)];
+    const strand = spine.map(({ at, across, t }) =>
+      polar(...at, across, girth(t) * (lane + 0.13 * noise(t * 3, wander))),
     );
-    times(twists, (i) => {
-      const top = 62 - (i + 1) * pitch + 4;
-      bundle(
-        [
-          [8, top - 2],
-          [5, top + pitch * 0.6],
-          [-5, top + pitch * 1.4],
-          [-6, top + pitch * 2],
-        ],
-        17,
+    const tone = depth + lane * 0.3 - lane * lane * 0.5 + b.jitter(0.1);
+    b.line(strand, ply * 1.4, tones(tone - 0.24));
+    b.line(strand, ply, (x, y) => tones(tone + 0.09 * noise(x, y, 90, 60)));
+    if (ply > 2)
+      times(lengthOf(strand) / 5, (_, t) =>
+        b.flick(...along(strand, t), heading(strand, t) + 0.6, 3.4, 1, tones(tone + 0.2)),
       );
-    });
-    bundle(
-      [
-        [1, -3],
-        [-2, 6],
-        [-7, 16],
-        [-7, 24],
-      ],
-      14,
-    );
-    b.line(arc(-2, 80, 6.5, 2, 0, PI), 2.2, dye === CREAM ? MADDER : CREAM);
   });
 }
 
-function lineOfHanks(b: Brush, line: string, count: number, [first, last]: Point, firstDye: number) {
-  rope(b, line, 2.6, '#c8a070');
-  times(count, (i, t) =>
-    hank(b, ...along(line, lerp(0.05, 0.96, t)), lerp(first, last, t) * b.random(0.9, 1.1), nth(DYES, i + firstDye)),
-  );
+/** An open skein hung over a line at x, y. `depth` is the strength of its dip: 0.3 is deep and 0.8 pale. */
+function skein(b: Brush, [x, y]: Point, length: number, tones: Ramp, depth: number) {
+  const [swing, gape, crossed] = [
+    b.random(-0.12, 0.02),
+    b.random(0.04, 0.072),
+    length > 150 && b.chance(0.35) ? -0.6 : 1,
+  ];
+  const at = (out: number, down: number): Point => [x + (out + swing * down * down) * length, y + down * length];
+  for (const side of [1, -1]) {
+    const fall = curve([
+      at(side * 0.03, -0.025),
+      at(side * 0.04 * crossed, 0.25),
+      at(side * gape, 0.62),
+      at(side * gape * 0.9, 0.86),
+      at(side * gape * 0.4, 0.945),
+      at(-side * 0.02, 0.955),
+    ]);
+    strands(b, fall, (t) => length * (0.07 + 0.045 * sin(t * 2.7)), tones, depth - side * 0.05);
+    if (side < 0)
+      b.flick(
+        ...polar(...along(fall, 0.45), 0, -length * 0.06),
+        0.3,
+        length * 0.125,
+        max(1, length / 90),
+        CREAM(0.85),
+        -0.3,
+      );
+  }
+  b.flick(...at(0.03, 0.95), 1.5, length * b.random(0.1, 0.24), max(1, length / 130), tones(depth), b.jitter(0.6));
 }
 
-function ballOfWool(b: Brush, x: number, y: number, radius: number, dye: Colour) {
-  const ball = oval(x, y, radius);
-  b.solid(ball, dye);
-  b.clip(ball, () =>
-    times(3, (layer) =>
-      b.at(x, y, radius / 20, layer * 1.1 + x, () =>
-        times(6, (i) => {
-          const strand = arc(0, 16 + i * 2.8 - layer * 3, 30, 26, -2.6, -0.5);
-          b.line(strand, 2.8, b.lit(dye, -0.5));
-          b.line(strand, 1.7, b.lit(dye, b.random(0.25)));
-        }),
-      ),
-    ),
+type Dip = readonly [tones: Ramp, skeins: number];
+
+/** Each dye runs from its first and deepest dip to its last and palest. */
+function dryingLine(b: Brush, course: string, [first, last]: Point, dips: readonly Dip[]) {
+  const skeins = dips.flatMap(([tones, count]) =>
+    times(count, (_, t) => ({ tones, depth: tones === CREAM ? 0.8 : lerp(0.46, 0.78, t) })),
   );
-  b.shade(ball, (u, v) => (u - x + v - y) / radius / 2.4);
+  rope(b, course, max(first, last) / 48, '#c8a070');
+  skeins.forEach(({ tones, depth }, i) => {
+    const share = (i + 0.5 + b.jitter(0.15)) / skeins.length;
+    const t = (share * first) / lerp(last, first, share);
+    skein(b, along(course, lerp(share, t, 0.6)), lerp(first, last, t) * b.random(0.86, 1.1), tones, depth);
+  });
 }
 
-function jerseyOnBoard(b: Brush, x: number, y: number, height: number, lean: number, yarns: readonly Colour[]) {
-  b.shadow(oval(x + 10, y, height * 0.3, 7), 0.45);
-  b.at(x, y, height / 100, lean, () => {
-    for (const side of [-1, 1]) wood(b, rect(side * 17 - 2.5, -90, 5, 90), '#c89058', { angle: PI / 2 });
-    wood(b, rect(-60, -88, 120, 5), '#c89058');
-    wood(b, rect(-24, -16, 48, 4), '#c89058');
-    const jersey = poly('-9 -100,9 -100,11 -95,55 -92,55 -80,23 -70,22 -26,-22 -26,-23 -70,-55 -80,-55 -92,-11 -95');
-    b.shadow(move(jersey, 5, 4), 0.4);
-    patterned(b, jersey, knit(yarns, 2.3, OXO));
-    for (const welt of [rect(-22, -33, 44, 7), rect(-9, -101, 18, 6), rect(-56, -92, 7, 12), rect(49, -92, 7, 12)])
-      b.paint(welt, nth(yarns, 1), { flow: PI / 2, vary: 0.4 });
+/** A washed jersey on its stretching board, which stands at x, y. */
+function jerseyBoard(b: Brush, x: number, y: number, yarns: readonly Colour[]) {
+  const foot = sizeAt(y) / 550;
+  b.shadow(oval(x + 14, y, foot * 110, foot * 16), 0.4);
+  b.skewed([x, y], [foot * 0.82, foot * 0.06], [-foot * 0.06, foot], () => {
+    for (const leg of [-66, 50]) wood(b, rect(leg, -380, 16, 380), '#c89050', { angle: PI / 2 });
+    for (const bar of [rect(-216, -366, 432, 16), rect(-66, -80, 132, 14)]) wood(b, bar, '#c89050');
+    const jersey = poly(
+      '-30 -388,30 -388,36 -376,196 -368,196 -332,78 -302,74 -136,-74 -136,-78 -302,-196 -332,-196 -368,-36 -376',
+    );
+    patterned(b, jersey, knit(yarns, 5.6, STAR_BAND));
+    for (const rib of [
+      rect(-74, -160, 148, 24),
+      rect(-196, -368, 20, 38),
+      rect(176, -368, 20, 38),
+      rect(-30, -390, 60, 16),
+    ])
+      b.paint(rib, nth(yarns, 1), { flow: PI / 2, vary: 0.4, edge: 0 });
+    b.shade(jersey, (u) => 0.35 * step(0, 200, u));
     b.key(jersey);
   });
 }
 
-function dyePot(b: Brush, x: number, y: number, size: number, dye: Colour, metal: Ramp) {
-  b.at(x, y, size / 100, 0, () => {
-    b.shadow(oval(8, 4, 66, 16), 0.55);
-    b.paint(b.blob(0, 0, 46, 11), (u, v) => mix('#c02818', '#ffc040', noise(u, v, 6) + 0.4), { edge: 0 });
-    b.solid('-46 -66!,-54 -42,-42 -14,0 -4,42 -14,54 -42,46 -66!', metal);
-    times(9, (_, t) => b.dot(lerp(-46, 46, t), -52 + 13 * sin(t * PI), 1.6, metal(0.9)));
-    for (const [height, colour] of [
-      [32, '#e04820'],
-      [24, '#fc9828'],
-      [15, '#ffe070'],
-    ] as const)
-      times(10, (i, t) => {
-        const reach = height * b.random(0.6, 1.1);
-        b.fill(
-          ribbon(
-            times(12, (_, s): Point => [lerp(-36, 36, t) * (1 + s * 0.2) + 2.2 * sin(s * 7 + i * 2), 6 - s * reach]),
-            (s) => 9 * (1 - s),
-          ),
-          colour,
-        );
-      });
-    for (const [u, v] of points('-50 4,50 5,-26 13,26 14,0 16')) pebble(b, u, v, 12, b.pick(['#a86868', '#786088']));
-    b.solid(oval(0, -67, 52, 19), metal);
-    b.paint(oval(0, -67, 45, 14.5), (u, v) => b.lit(dye, (v + 58) / 30 + 0.25 * noise(u, v, 12, 3)), { flow: 0 });
-    for (const [u, v] of b.scatter(oval(0, -66, 38, 10), 13, 7))
-      b.cut(arc(u, v, 3.4, 2.6, PI, TAU), 1.2, b.lit(dye, 0.8));
-    times(22, (i) => {
-      const u = ((i * 7) % 22) * 0.9;
-      b.line(
-        curve([
-          [u * 1.4 - 14, -66],
-          [u + 2, -62],
-          [u + 8, -50],
-          [u * 0.8 + 11, -36],
-          [u + 9, b.random(-28, -18)],
-        ]),
-        1.4,
-        b.lit(dye, b.random(-0.5, 0.5)),
-      );
-    });
-    for (const side of [-1, 1]) metalRod(b, arc(side * 54, -50, 6, 9, 0, TAU), 2.6, METALS.iron);
+/** Needles through both hands, and a striped sock growing from them. */
+function needlework(b: Brush, from: Point, to: Point, foot: number, tones: Ramp) {
+  b.at(...between(from, to, 0.5), foot / 100, 0, () => {
+    const sock = shape('-17 0!,17 0!,17 44,12 70,-14 84,-28 76,-14 56');
+    b.solid(sock, tones);
+    b.clip(sock, () => times(4, (i) => b.line(segment(-20, 12 + i * 13, 20, 14 + i * 13), 5, CREAM(0.8))));
+    for (const needle of ['-50 -16,46 8', '-44 10,40 -24']) b.flat(ribbon(needle, 3.4), '#f0f0f4', 1);
   });
 }
 
-/** The Yules' pattern: lace above, and between two blue lines a border of diamonds, one of them miscounted in red. */
-function shawlYarn(column: number, row: number): Colour {
-  if (row === 41 || row === 59) return '#2a58b0';
-  if (abs((column % 10) - 5) / 5 + abs(row - 50) / 8 < 0.99)
-    return floor(column / 10) === RED_DIAMOND ? '#e0261f' : '#2a58b0';
-  return row < 38 && (row + round(2 * sin(column * 0.63)) + 2) % 8 === 0 ? '#b89c78' : CREAM;
-}
-
-function knittingHand(b: Brush, x: number, y: number, size: number, angle: number) {
-  b.at(x, y, size, angle, () => {
-    const digit = (course: string) =>
-      b.solid(
-        ribbon(course, (t) => 9 * sqrt(1 - t ** 8)),
-        SKIN,
-        { edge: 0.8, vary: 0.05 },
-      );
-    [
-      '-22 11,-38 14,-45 22',
-      '-24 5,-45 6,-54 16',
-      '-24 -3,-48 -4,-59 7',
-      '-24 -10,-46 -16,-62 -11',
-      '-10 -8,-20 -20,-36 -25',
-    ].forEach(digit);
-    b.paint('2 -11!,-14 -14,-32 -13,-35 1,-30 15,-14 15,2 11!', (_, v) => SKIN(0.62 - v / 70), {
-      flow: 0,
-      vary: 0.06,
+function dyePot(b: Brush, x: number, y: number, scale: number, dye: Ramp, metal: Ramp) {
+  const belly = '56 0,94 20,112 60,108 100,102 116!,116 124';
+  b.at(x, y, scale, 0, () => {
+    b.shade(oval(14, 6, 150, 40), 0.6);
+    b.glow(0, -10, 190, '#ff7020', 0.75);
+    b.fill(oval(0, -8, 96, 26), '#401020');
+    times(60, () =>
+      b.fill(b.blob(b.jitter(84), b.random(-20, 8), 9, 5), b.pick(['#f85818', '#ffb030', '#a82018', '#581420'])),
+    );
+    for (const side of [-1, 1]) metalRod(b, segment(side * 72, -50, side * 88, 4), 12, METALS.iron);
+    b.at(0, -38, 1, 0, () => turnedMetal(b, belly, metal, { tilt: 0.34, open: true }));
+    const liquor = oval(0, -156, 104, 31);
+    b.paint(liquor, (u, v) => dye(0.36 + 0.13 * sin(hypot(u - 10, (v + 156) * 3.2) / 5) - u / 700), {
+      flow: contours(near(10, -156, 100, 31)),
       edge: 0,
     });
-    b.line('2 11,-14 15,-30 16', 0.9);
-    for (const fan of [-0.3, 0, 0.3]) b.flick(-8, 0, PI + fan, 22, 1, SKIN(0.15));
+    times(22, () => b.cut(arc(b.jitter(84), -156 + b.jitter(17), b.random(3, 7), 4, PI, TAU), 1.8, dye(0.9)));
+    metalRod(b, arc(0, -162, 115, 39, 0, TAU + 0.1, 70), 7, metal);
+    for (const side of [-1, 1]) metalRod(b, arc(side * 116, -118, 9, 19, 0, TAU), 5, METALS.iron);
+    times(5, () => {
+      const bearing = b.random(0.8, 2.4);
+      b.flick(cos(bearing) * 112, sin(bearing) * 39 - 166, PI / 2, b.random(24, 60), 5, dye(0.3));
+    });
+    b.clip(move(lathe(belly, 0.34).outline, 0, -38), () =>
+      b.shade(rect(-120, -110, 240, 110), (u, v) => step(-100, -40, v + (u * u) / 400), { colour: '#401830' }),
+    );
+    b.glow(0, -6, 100, '#ff7020', 0.8);
+    for (const [colour, height] of [
+      ['#e03818', 62],
+      ['#ff9020', 44],
+      ['#ffe478', 24],
+    ] as const)
+      times(11, (_, t) =>
+        b.at(
+          lerp(-72, 72, t) + b.jitter(5),
+          8 * sin(t * PI) - 4,
+          [b.pick([-1, 1]) * (0.4 + height / 110), (height / 60) * b.random(0.6, 1.15)],
+          (t - 0.5) * 0.7,
+          () => b.fill('0 2,-10 -10,-5 -28,1 -42,-3 -62!,9 -42,7 -26,11 -10', colour, 0.92),
+        ),
+      );
+  });
+}
+
+/** Steam that thins as it climbs and leans with the air. */
+function vapour(b: Brush, x: number, y: number, height: number, breadth: number) {
+  const drift: Field = (u, v) => u - x + (y - v) * 0.16 + breadth * 0.3 * sin((y - v) / 30) + 9 * noise(u, v, 44);
+  const thickness: Field = (u, v) =>
+    exp(-((drift(u, v) / breadth) ** 2)) * step(y, y - 30, v) * step(y - height, y - height * 0.3, v);
+  const air = rect(x - breadth * 4, y - height, breadth * 7, height);
+  b.wash(air, (u, v) => fade('#fff0e4', thickness(u, v) * (0.62 + 0.14 * sin(drift(u, v) / 6))));
+  b.carve(air, {
+    flow: contours(drift),
+    gap: 4.5,
+    length: 50,
+    colour: '#fffaf0',
+    alpha: 0.3,
+    width: (u, v) => thickness(u, v) * 0.4,
+  });
+}
+
+/** The Yules' shawl, over the shoulders and near arm of one who faces left with her head at x, y. */
+function yuleShawl(b: Brush, x: number, y: number) {
+  const [stitches, rows, repeat, bandRow] = [51, 42, 10, 33];
+  const [neck, shoulders, hem] = [
+    curve('-22 40,-2 40,20 32,36 18'),
+    curve('-52 84,-14 92,40 86,74 62'),
+    curve('-74 132,-30 166,36 180,94 160'),
+  ];
+  const drape: Surface = (u, v) => {
+    const middle = between(between(along(neck, u), along(hem, u), 0.5), along(shoulders, u), 2);
+    const [across, down] = between(between(along(neck, u), middle, v), between(middle, along(hem, u), v), v);
+    return [across, down + 2.2 * v * v * sin(u * 24)];
+  };
+  b.at(x, y, 1, 0, () => {
+    const outline = patch(drape, 0, 0, 1, 1, 40);
+    b.shadow(ribbon(move(hem, 2, 6).slice(8, -6), 18), 0.4);
+    times(70, (_, u) =>
+      b.flick(...drape(u, 0.98), PI / 2 + b.jitter(0.2), b.random(13, 20), 2.4, CREAM(b.random(0.5, 0.95))),
+    );
+    b.key(outline, 2.4);
+    stockingStitch(b, drape, [stitches, rows], (column, row) => {
+      const fromMiddle = abs((column % repeat) - repeat / 2);
+      const isDiamond = fromMiddle + abs(row - bandRow) * 0.85 < 4.6;
+      const ground = row < 24 && (row + fromMiddle) % 6 === 0 ? '#dcc8a8' : '#fcf2dc';
+      const yarn = isDiamond
+        ? floor(column / repeat) === 2
+          ? '#e0261f'
+          : YULE_BLUE
+        : abs(row - bandRow) === 7
+          ? YULE_BLUE
+          : ground;
+      return b.lit(yarn, 0.1 - 0.45 * step(30, 56, column) + (0.12 * cos((column / stitches) * 24) * row) / rows);
+    });
+    b.detail('red-diamond', oval(...drape(0.5, bandRow / rows), 58, 48));
   });
 }
 
 export default scene(
-  { colour: '#fff0cc', shade: '#484084', ink: '#201830', from: -2.5 },
+  { colour: '#ffeccc', shade: '#4c4490', ink: '#1c1630', from: -2.6 },
   {
     softSky(b) {
-      sky(b, rect(-8, -8, 784, 400), ramp('#4c90c4 #8cc4d8 #d8e8d8 #fce8c8'));
-      const tones = ramp('#8c90c0 #c8bcd4 #f8e4d8 #fffaec');
-      cumulus(b, 250, 150, 380, 130, tones);
-      cumulus(b, 30, 300, 240, 100, tones);
-      cumulus(b, 660, 190, 320, 120, tones);
-    },
-    bayBelow(b) {
-      calm(b, rect(-8, 340, 300, 110));
-      boat(b, 44, 392, 44, { sail: '#c8582c', colour: MADDER });
-      turf(b, rect(-8, 432, 784, 150), undefined, { blade: [4, 9], flowers: [CREAM, ROSE] });
-      drystoneWall(b, '-8 456,80 452,200 456', 30);
-    },
-    paving(b) {
-      flagstones(b, plane('-120 545,900 545,1300 975,-500 975'), 24, 20, ramp('#684068 #b87068 #e8a878 #fcdca0'));
-      const sunlit = near(200, 660, 300, 130);
-      b.shine(rect(-8, 545, 784, 430), (x, y) => sunlit(x, y) * 0.4);
-      b.shade(rect(-8, 545, 784, 430), (x, y) => 0.7 - sunlit(x, y) * 1.2, { flow: 0.1, colour: '#583888' });
-      b.shadow('120 720,170 700,300 690,320 700,190 728', 0.35);
-      for (const [x, y] of b.scatter(rect(-8, 580, 440, 380), 54)) tuft(b, x, y, y / 55);
-      for (const [x, y, dye] of [
-        [210, 900, MADDER],
-        [230, 820, INDIGO],
-      ] as const)
-        b.blend('multiply', () => b.fill(b.blob(x, y, 70, 20, 0.35, 12), dye, 0.45));
-      for (const [x, y] of points('200 690,300 716,20 700,350 790,180 600')) wildFlower(b, 'daisy', x, y, 26);
-    },
-    yulesHouse(b) {
-      house(b, view({ at: [450, 545], scale: 25, yaw: -20, pitch: 5, stretch: 0.9 }), { of: 'yules', smoke: false });
-      const painted = b.snapshot();
-      b.shine(
-        rect(234, 384, 540, 176),
-        (x, y) => 0.55 * step(0, 10, y - 398 - 12 * sin(x / 5 - y / 14)) * step(0.4, 0.6, lightness(painted(x, y))),
-        '#ffd890',
+      sky(b, rect(-8, -8, 784, HORIZON + 12), ramp('#5878b8 #88a8d0 #c8d0dc #fce8c8 #fff0c0'));
+      const pearl = ramp('#7078b0 #a0a0c8 #d4ccd8 #fcecd8 #fffcec');
+      heapedCloud(
+        b,
+        [
+          [400, 100, 64],
+          [540, 80, 50],
+          [290, 150, 60],
+          [400, 210, 66],
+          [160, 250, 60],
+          [30, 290, 50],
+          [270, 280, 44],
+        ],
+        pearl,
+        { spread: 1.6, density: (_, y) => step(370, 290, y) },
       );
-      for (const [x, lean] of [
-        [418, 0.1],
-        [436, -0.04],
-        [452, -0.14],
-      ] as const) {
-        b.line(segment(436, 400, x, 418), 1);
-        fish(b, x, 440, 48, PI / 2 + lean);
+    },
+    bayAndShoreStreet(b) {
+      const bay = rect(-8, HORIZON, 360, 140);
+      calm(b, bay, ramp('#286088 #4898ac #90d0c8 #f8f4d8'));
+      glitter(b, bay, 110, { width: 80, colour: '#fffce0' });
+      b.solid('40 452!,58 436,94 430,130 452!', ramp('#507890 #70a080 #b8d088'), { edge: 0 });
+      for (const [x, y, of] of [
+        [30, 540, 'baker'],
+        [150, 532, 'sisters'],
+      ] as const)
+        b.haze('#d8d8e0', 0.2, () => house(b, view({ at: [x, y], scale: 3.8, yaw: 150, pitch: 14 }), { of }));
+    },
+    yard(b) {
+      b.fill(rect(-8, 560, 784, 410), FLAGS(0.2));
+      const onGround = ([x, y]: Point) => VIEW.point(x / 50, y / 50);
+      for (const { corners } of b.cells(rect(-760, 350, 1200, 1040), 66, 52)) {
+        const slab = rough(grow(poly(corners), 0.94), 1.4, 14).map(onGround);
+        if (abs(centre(slab)[0] - 384) > 480) continue;
+        const [tone, cast] = [b.random(0.5, 0.78), b.random(0.35)];
+        b.fill(move(slab, 0, 2), FLAGS(0.05));
+        b.paint(slab, (x, y) => mix(FLAGS(tone + 0.08 * noise(x, y, 40, 12)), '#90a0b8', cast), { edge: 0 });
+        if (b.chance(0.3)) tuft(b, ...nth(slab, 0), sizeAt(nth(slab, 0)[1]) * 0.04, { tones: MOSS });
       }
     },
-    ravenAcquitted(b) {
-      const { mouth } = bailiff(b, { at: [200, 104], size: 400, pose: 'stand', facing: -75 });
-      b.at(...mouth, 1, -0.42, () => {
-        const sock = shape('-54 0!,-26 0!,-38 34,-44 50,-62 48,-82 40,-78 30,-64 28!');
-        patterned(b, sock, knit([MADDER, CREAM], 3.4, ['0', '0', '1', '1']));
-        b.key(sock);
-        metalRod(b, segment(-66, 0, 4, 0), 3.4, METALS.tin);
-        b.flat(oval(-66, 0, 3.6), CROTTLE);
-      });
-      b.detail('raven-acquitted', rect(74, 10, 198, 124));
+    neighboursAtTheWall(b) {
+      for (const [x, who] of [
+        [30, islander('listener', 'man')],
+        [70, islander('gossip', 'woman')],
+      ] as const)
+        figure(b, who, { at: [x, 578], size: sizeAt(566), pose: 'lean-on-rail', facing: 30, shadow: false });
+      drystoneWall(b, '-8 590,150 580,330 566', [78, 66], ROCKS.sandstone);
     },
-    lowrieAtTheGable(b) {
+    chimney(b) {
+      const stack = FRONT.moved(0, 12, -5.2);
+      const side = VIEW.face(stack.spot(2.4, 0), scaled(FRONT.normal, -1));
+      stonework(b, stack.surface(0, -1, 2.4, 4.4), 2, 7, ROCKS.sandstone);
+      stonework(b, side.surface(0, -1, 2.6, 4.4), 2, 7, (tone) => ROCKS.sandstone(tone * 0.6));
+      b.paint(stack.rect(-0.2, 3.3, 2.8, 0.4, 0.2), CREAM(0.75));
+      b.paint(side.rect(-0.2, 3.3, 3, 0.4, 0.2), CREAM(0.35));
+    },
+    ravenAcquitted(b) {
+      const [x, y] = FRONT.point(2.5, 15.72, -5.2);
+      glossyRaven(b, x, y, 0.215, {
+        stoop: 0.1,
+        inBill() {
+          const sock = shape('-190 30!,-60 10!,-56 150,-66 220,-170 270,-222 246,-176 180');
+          b.solid(sock, MADDER);
+          b.clip(sock, () => times(4, (i) => b.line(segment(-220, 66 + i * 40, -40, 44 + i * 40), 16, CREAM(0.85))));
+          b.line('-60 20,-20 160,-60 320,-150 420,-130 520', 6, MADDER(0.45));
+          metalRod(b, '-250 34,60 6', 12, METALS.tin);
+        },
+      });
+      b.detail('raven-acquitted', rect(x - 132, y - 110, 216, 132));
+    },
+    front(b) {
+      const wall = FRONT.rect(0, 0, 18, EAVES);
+      b.paint(wall, CREAM(0.7));
+      b.haze(CREAM(0.8), 0.55, () =>
+        stonework(b, FRONT.surface(0, 0, 18, EAVES), 15, 13, (tone) => CREAM(0.25 + tone * 0.75)),
+      );
+      for (const u of [2.2, 8]) {
+        b.paint(FRONT.rect(u - 0.25, 3.3, 2.9, 3.2), INDIGO(0.5));
+        b.paint(FRONT.rect(u, 3.55, 2.4, 2.7), (x, y) => mix('#181838', '#a8c8e0', 0.35 + 0.5 * noise(x + y, 0, 34)), {
+          flow: -0.8,
+        });
+        for (const [edge, inward] of [
+          [u, 1],
+          [u + 2.4, -1],
+        ] as const)
+          patterned(
+            b,
+            FRONT.map(
+              poly([
+                [edge, 6.25],
+                [edge + inward, 6.25],
+                [edge + inward * 0.3, 4.4],
+                [edge + inward * 0.45, 3.55],
+                [edge, 3.55],
+              ]),
+            ),
+            gingham('#d84848', 3, CREAM(0.85)),
+          );
+        for (const bar of [
+          FRONT.rect(u + 1.12, 3.55, 0.16, 2.7),
+          FRONT.rect(u, 4.85, 2.4, 0.12),
+          FRONT.rect(u - 0.4, 3.1, 3.2, 0.22, 0.2),
+        ])
+          b.flat(bar, CREAM(0.85));
+      }
+      b.paint(FRONT.rect(12.7, 0, 3.2, 6.3), ROCKS.sandstone(0.65));
+      const door = FRONT.surface(13, 0, 2.6, 5.95);
+      planks(b, (u, v) => door(v, u), 5, '#303c94');
+      b.solid(oval(...FRONT.point(13.4, 3.1), 4), METALS.brass);
+      b.shade(FRONT.rect(0, EAVES - 0.9, 18, 0.9), 0.5);
+      b.shade(
+        VIEW.outline([
+          FRONT.spot(0, 1.4),
+          FRONT.spot(18, 1.4),
+          FRONT.spot(18, 0, 2.6),
+          FRONT.spot(2, 0, 2.6),
+          FRONT.spot(0, 0),
+        ]),
+        0.4,
+        { flow: 0.4 },
+      );
+    },
+    turfRoof(b) {
+      const slope: Surface = (u, v) => FRONT.point(u * 19 - 0.3, EAVES + 4.6 * sin(v * 1.2), 0.5 - v * 5.6);
+      turf(b, rough(patch(slope), 3, 14), MOSS, {
+        blade: [9, 15],
+        tone: () => 0.08,
+        flowers: ['#fffcec', '#f890b8', '#fcd848'],
+      });
+      times(9, (_, t) => {
+        rope(
+          b,
+          times(12, (__, v) => slope(0.02 + t * 0.9, v)),
+          2 + t * 2,
+          '#d8b070',
+        );
+        pebble(b, ...slope(0.02 + t * 0.9, -0.03), 5 + t * 6, '#a87880');
+      });
+    },
+    lowrieRoundTheGable(b) {
       figure(b, CAST.lowrie, {
-        at: [40, 540],
-        size: 140,
+        at: [292, 586],
+        size: sizeAt(580),
         pose: 'dig',
-        facing: 60,
+        facing: -110,
         expression: 'stern',
         carry: false,
-        between: ({ leftHand }) => b.line([leftHand, [92, 516]], 3, '#8c5830'),
+        behind: ({ rightHand }) => b.flat(ribbon([rightHand, [246, 556]], 3), '#d8a860'),
       });
-      dyePot(b, 92, 548, 48, MOSS, METALS.iron);
-      steam(b, 92, 514, 70);
+      dyePot(b, 246, 596, 0.25, MOSS, METALS.iron);
+      vapour(b, 240, 556, 110, 14);
     },
-    farHanks(b) {
-      lineOfHanks(b, '-8 196,200 262,480 284,776 246', 24, [92, 112], 3);
+    jerseys(b) {
+      jerseyBoard(b, 56, 676, [CREAM(0.8), INDIGO(0.38), MADDER(0.45)]);
+      jerseyBoard(b, 742, 800, [CREAM(0.8), MOSS(0.35), CROTTLE(0.5)]);
     },
-    stretchedJerseys(b) {
-      jerseyOnBoard(b, 190, 566, 158, -0.04, [INDIGO, CREAM, WOAD]);
-      jerseyOnBoard(b, 716, 560, 170, 0.04, [MOSS, CREAM, MADDER]);
+    stockingsOnTheWall(b) {
+      for (const [x, y, dye] of [
+        [574, 470, INDIGO],
+        [606, 476, MADDER],
+      ] as const)
+        b.at(x, y, 1, 0, () => {
+          const stocking = shape('-10 8!,10 10!,11 34,7 66,9 84,-6 96,-20 98,-19 89,-6 76,-8 44');
+          b.shadow(move(stocking, 5, 3), 0.35);
+          b.line('-8 9,0 -2!,8 10', 1);
+          patterned(b, stocking, knit([dye(0.42), CREAM(0.85), CROTTLE(0.7)], 2.4, STAR_BAND));
+          b.key(stocking);
+        });
     },
-    benchOfKnitters(b) {
-      b.shadow(poly('206 646,560 630,580 676,230 684'), 0.4);
-      for (const x of [244, 540]) wood(b, rect(x, 520, 11, 120), '#286878', { angle: PI / 2 });
-      for (const y of [524, 554]) wood(b, rect(238, y, 320, 16), '#38909c');
-      wood(b, rect(218, 604, 12, 52), '#286878', { angle: PI / 2 });
-      wood(b, poly('236 586,550 586,556 608,210 610'), '#48a8b0');
-      const knitter = (seed: string, bodice: Colour, skirt: Colour, shawl?: Colour): Person => ({
+    bench(b) {
+      for (const u of [4, 8.2, 12.4]) wood(b, FRONT.rect(u, 0, 0.3, 1.3, 1.5), '#185860', { angle: PI / 2 });
+      planks(b, (u, v) => FRONT.point(3.7 + u * 9.3, 1.35, 0.1 + v * 1.5), 3, '#38988c');
+      wood(b, FRONT.rect(3.7, 1.12, 9.3, 0.23, 1.6), '#207070', { angle: 0.3 });
+    },
+    knitters(b) {
+      const sitting = (u: number) => {
+        const at = FRONT.point(u, 0, 1.15);
+        return { at, size: sizeAt(at[1]), pose: 'knit', above: 14, carry: false } as const;
+      };
+      const wife = (seed: string, skirt: Ramp, shawl: Ramp): Person => ({
         ...islander(seed, 'woman'),
-        top: { cloth: bodice },
-        legs: { kind: 'skirt', cloth: stripes(skirt, CREAM, 3.6), hem: 0.88 },
+        legs: { kind: 'skirt', cloth: banded(skirt(0.42), [3, 4.4, skirt(0.8)], [6, 6.8, skirt(0.8)]), hem: 0.98 },
         apron: undefined,
-        shawl: shawl ? { cloth: checks(shawl, '#3a3040', 5, CREAM), fringe: shawl } : undefined,
+        shawl: { cloth: checks(shawl(0.62), shawl(0.3), 5, CREAM(0.7)), fringe: shawl(0.5) },
       });
-      const seated = { on: 'seat', size: 265, pose: 'knit' } as const;
-      figure(b, knitter('old sister', INDIGO, '#94483c'), {
-        ...seated,
-        at: [484, 596],
-        facing: -40,
-        head: { nod: -10 },
-        expression: 'smile',
-        holdsInBoth: BELONGINGS.knitting,
+      figure(b, wife('the weaver’s wife', MOSS, CUDBEAR), {
+        ...sitting(5.2),
+        facing: -35,
+        expression: 'surprised',
+        head: { nod: -34, turn: 25 },
+        adjust: { rightHand: { at: [-17, 84, 10], grip: 'point', elbow: [1, -1, 0] } },
       });
-      figure(b, knitter('weaver', '#2f4474', MOSS, MOSS), {
-        ...seated,
-        at: [394, 598],
-        facing: -20,
-        head: { nod: -40, turn: -20 },
-        expression: 'cross',
-        rightHand: { to: [336, 440], grip: 'point' },
-        carry: false,
-      });
-      figure(b, knitter('baker', '#6e4a32', INDIGO, '#b0503c'), {
-        ...seated,
-        at: [302, 600],
-        facing: -36,
-        head: { nod: -16, turn: -16 },
-        expression: 'talk',
-        holdsInBoth: BELONGINGS.knitting,
-      });
+      for (const [u, who, wool, turn] of [
+        [8.4, wife('the baker’s wife', MADDER, MOSS), INDIGO, -14],
+        [11.2, wife('the pilot’s wife', INDIGO, CROTTLE), MADDER, 4],
+      ] as const)
+        figure(b, who, {
+          ...sitting(u),
+          facing: -52,
+          head: { turn, nod: turn },
+          inFront: 'hands',
+          between: ({ leftHand, rightHand, unit }) => needlework(b, leftHand, rightHand, unit * 17, wool),
+        });
+    },
+    farLines(b) {
+      wood(b, poly('-2 250,6 250,9 600,-1 600'), '#a87848', { angle: PI / 2 });
+      dryingLine(
+        b,
+        '4 300,160 346,318 362',
+        [84, 60],
+        [
+          [MOSS, 6],
+          [CREAM, 2],
+          [MADDER, 5],
+          [INDIGO, 7],
+        ],
+      );
+      dryingLine(
+        b,
+        '330 376,560 362,780 326',
+        [58, 128],
+        [
+          [MOSS, 4],
+          [CUDBEAR, 6],
+          [MADDER, 7],
+          [CROTTLE, 6],
+        ],
+      );
     },
     idaReading(b) {
+      b.shade(oval(190, 704, 66, 12), 0.5);
       figure(b, CAST.ida, {
-        at: [140, 722],
-        size: 250,
+        at: [164, 702],
+        size: sizeAt(702),
         pose: 'read',
-        facing: 48,
-        head: { nod: -12 },
+        facing: 62,
+        above: 12,
         expression: 'talk',
+        head: { nod: -2, turn: -8 },
         holdsInBoth: BELONGINGS.letter,
       });
     },
-    nearHanks(b) {
-      lineOfHanks(b, '340 -14,480 14,630 24,790 10', 9, [150, 220], 4);
-      hank(b, 22, -14, 160, INDIGO);
-    },
-    grannysStool(b) {
-      b.shadow(oval(620, 930, 200, 32), 0.55);
-      wood(b, ribbon('644 856,750 852', 11), '#8c5430');
-      for (const [x, y, dye] of [
-        [722, 904, WOAD],
-        [676, 912, CREAM],
-        [708, 936, MOSS],
-      ] as const)
-        ballOfWool(b, x, y, 25, dye);
-      for (const leg of ['740 800,764 946', '650 810,640 950']) wood(b, ribbon(leg, 20), '#a86834', { angle: PI / 2 });
-      wood(b, rect(590, 792, 172, 26), '#c88848');
-    },
-    grannysSkirt(b) {
-      for (const [x, y] of points('-22 -12,14 4'))
-        b.solid(move('490 900!,486 944!,420 946,400 936,416 922,444 902!', x, y), KERCHIEF);
-      b.solid(
-        '560 660,470 700,430 750,430 830,418 908!,500 926,580 922,636 904!,640 830,700 806,752 780,750 690',
-        CHARCOAL,
-        { flow: (x, y) => lerp(2.9, 1.62, step(720, 820, y + (560 - x) * 0.2)), length: 40 },
+    granny(b) {
+      b.shade(oval(626, 936, 150, 30), 0.7);
+      figure(
+        b,
+        { ...CAST.grannyYule, shawl: undefined },
+        {
+          at: [650, 934],
+          size: 560,
+          pose: 'knit',
+          facing: -82,
+          above: 14,
+          seat: 'stool',
+          expression: 'calm',
+          head: { nod: -22, turn: 26, tilt: 0 },
+          adjust: { leftHand: { at: [3, 51, 25], grip: 'pinch' }, rightHand: { at: [-3, 48, 28], grip: 'pinch' } },
+          inFront: 'hands',
+          between({ leftHand, rightHand, head }) {
+            const [x, y] = between(leftHand, rightHand, 0.5);
+            const work = loft(move(curve('-54 0,-22 8,8 6'), x, y), move(curve('-58 78,-24 84,10 74'), x, y));
+            const yarns = [MADDER(0.45), CREAM(0.85), INDIGO(0.3)];
+            woolStrand(b, curve([rightHand, [470, 790], [462, 850], [440, 880]]), 1.6, MADDER(0.5));
+            b.key(patch(work), 2);
+            stockingStitch(b, work, [23, 28], (column, row) => nth(yarns, Number(nth(STAR_BAND, row)[column % 8])));
+            for (const needle of [segment(x - 68, y - 3, x + 36, y + 8), segment(x - 30, y - 24, x + 22, y + 12)])
+              metalRod(b, needle, 2.4, METALS.tin);
+            yuleShawl(b, ...head);
+          },
+        },
       );
-      for (const [x, y] of b.scatter(
-        '550 680,476 712,442 756,436 860,520 880,622 866,630 820,738 776,730 720',
-        19,
-        17,
-        0.1,
-      ))
-        times(3, (i) => b.flick(x, y, -2.3 + i * 0.7, 6, 1.7, '#a098b4'));
-      for (const fold of [
-        '470 770,466 840,456 912',
-        '540 770,514 840,512 920',
-        '640 780,574 830,566 920',
-        '700 786,620 826,608 908',
-      ]) {
-        b.cut(fold, 9, CHARCOAL(0.05));
-        b.cut(move(curve(fold), -8, 0), 4, CHARCOAL(0.85));
-      }
-      for (const rise of [0, 9, 18])
-        b.line(move(curve('422 894,500 912,580 908,634 890'), 0, -rise), 3, rise === 9 ? WOAD : CHARCOAL(0.9));
-      b.solid('570 510,530 560,516 640,540 700,640 700,660 540', CHARCOAL);
-      b.solid('540 590,480 586,452 574!,440 600!,480 628,540 640', CHARCOAL);
-    },
-    grannysKnitting(b) {
-      cloth(b, loft('384 588,420 598,462 612', '392 742,430 760,480 748'), knit([MADDER, CREAM, CROTTLE], 5.5, OXO), {
-        folds: 1.5,
-        depth: 0.4,
-      });
-      knittingHand(b, 448, 588, 0.86, 0.4);
-      metalRod(b, segment(360, 578, 520, 632), 3, METALS.tin);
-      metalRod(b, segment(388, 536, 452, 640), 3, METALS.tin);
-      b.solid('600 640,530 634,488 616!,472 648!,520 686,590 700', CHARCOAL);
-      knittingHand(b, 482, 634, 1, 0.3);
-      b.flat(ribbon('490 615,484 634,473 650', 8), CREAM);
-    },
-    grannysShawl(b) {
-      const draped: Surface = (u, v) => {
-        const [x, y] = SHAWL(u, v);
-        return [x + sin(v * PI) * lerp(-10, 40, u * u), y - sin(v * PI) * 22 * u * u + 4 * v * sin(u * 24)];
-      };
-      const outline = patch(draped, 0, 0, 1, 1, 50);
-      b.shadow(move(outline, 0, 24), 0.35);
-      times(80, (_, u) =>
-        b.flick(
-          ...draped(u, 0.99),
-          PI / 2 + b.jitter(0.18),
-          b.random(22, 30),
-          2.8,
-          b.lit(CREAM, b.random(-0.25, 0.2)),
-          b.jitter(0.2),
-        ),
-      );
-      b.flat(outline, '#c8b4a4', 1.6);
-      times(SHAWL_ROWS, (row) =>
-        times(SHAWL_STITCHES, (column) => {
-          const at = (across: number, down: number) =>
-            draped((column + across) / SHAWL_STITCHES, (row + down) / SHAWL_ROWS);
-          const u = column / SHAWL_STITCHES;
-          const yarn = b.lit(
-            shawlYarn(column, row),
-            0.04 - 0.5 * u ** 3 + (0.24 * cos(u * 24) * row) / SHAWL_ROWS + b.jitter(0.04),
-          );
-          b.fill([at(0, 0), at(1, 0), at(1, 1), at(0, 1)], b.lit(yarn, -0.2));
-          for (const side of [0.05, 0.95]) b.cut([at(side, -0.3), at(0.5, 1.2)], 2.1, yarn);
-        }),
-      );
-      b.detail('red-diamond', oval(...draped((RED_DIAMOND * 10 + 5.5) / SHAWL_STITCHES, 50.5 / SHAWL_ROWS), 56, 48));
-    },
-    grannysHead(b) {
-      b.at(588, 452, 1.06, -0.06, () => {
-        const face =
-          '-26 -44,-38 -26,-40 -12,-39 -6,-48 6,-53 15,-48 20,-40 21!,-40 28,-36 32!,-39 37,-41 47,-32 56,-10 54,16 40,24 0,10 -40';
-        b.solid(face, SKIN, { vary: 0.05, depth: 22 });
-        const cheek = near(-16, 17, 14);
-        b.wash(face, (x, y) => fade('#e45c58', cheek(x, y) * 0.6));
-        b.fill('-35 -3!,-28 -7,-19 -3!,-27 1', '#fff8ec');
-        b.dot(-30, -3, 3.2, '#284070');
-        b.cut('-37 -3,-28 -7,-16 -3', 2.4);
-        b.cut('-39 -14,-29 -19,-15 -14', 3.6, '#f8f4ec');
-        b.cut('-38 32,-30 33,-22 31', 2.2, '#782c38');
-        for (const wrinkle of [
-          '-38 14,-28 22,-20 36',
-          '-34 4,-26 6,-18 2',
-          '-16 -2,-11 -1,-6 2',
-          '-16 -5,-11 -7,-6 -7',
-          '-36 -23,-28 -26,-18 -23',
-          '-33 -30,-26 -32,-18 -30',
-          '-37 41,-32 40,-27 43',
-          '-12 32,-13 42,-20 50',
-          '-46 17,-42 14,-38 18',
-        ])
-          b.cut(wrinkle, 1.2, SKIN(0.04));
-        b.coat('-34 -36!,-22 -52,6 -52,22 -20,16 14!,2 -6,-10 -28', (_x, _y, tone) => b.lit('#ece8e4', tone * 0.4), {
-          flow: (x) => 0.9 + x / 50,
-          edge: 0.4,
-        });
-        b.solid(
-          '-26 -52!,-4 -66,30 -62,56 -38,64 -4,66 24,88 50!,50 52,16 60,-18 64!,-2 44,10 14,6 -22,-8 -42',
-          KERCHIEF,
-        );
-        for (const crease of ['-14 -52,14 -26,18 16,2 50', '20 -52,40 -16,34 26,14 52', '50 -20,52 20,70 44'])
-          b.cut(crease, 2.2, KERCHIEF(0.9));
-        for (const end of ['-18 62!,-40 70,-50 92!,-26 82', '-16 62!,-20 84,-8 102!,-4 78']) b.solid(end, KERCHIEF);
-        b.solid(oval(-16, 63, 9, 7), KERCHIEF);
-      });
-    },
-    dyePots(b) {
-      dyePot(b, 262, 812, 120, INDIGO, METALS.iron);
-      smoke(b, '262 730,246 690,222 656,214 610', 46);
-      steam(b, 250, 728, 80, { lean: -0.3 });
-      dyePot(b, 96, 930, 190, MADDER, METALS.copper);
-      wood(b, ribbon('70 806,-8 690', 10), '#c89058', { angle: 0.9 });
-      smoke(b, '90 800,66 740,56 670,24 600', 90);
-      steam(b, 80, 800, 140, { lean: -0.25 });
     },
     woolBasket(b) {
-      basket(b, 312, 944, 150, {
-        depth: 0.4,
-        contents: () =>
-          points('-26 -8,4 -16,30 -6,-12 4,16 6').forEach(([x, y], i) =>
-            ballOfWool(b, x, y, 17, nth([MOSS, WOAD, MADDER, CROTTLE, CREAM], i)),
-          ),
+      b.shade(oval(420, 952, 96, 20), 0.6);
+      basket(b, 400, 956, 140, {
+        contents() {
+          const [left, top] = b.toLocal(0, 0);
+          b.at(left, top, 1 / b.scale, 0, () => {
+            for (const [x, y, tones] of [
+              [384, 862, MOSS],
+              [424, 864, CUDBEAR],
+              [356, 880, CROTTLE],
+              [444, 884, MADDER],
+              [400, 888, INDIGO],
+            ] as const)
+              woolBall(b, x, y, 24, tones(0.56));
+          });
+        },
       });
-      b.line('396 600,380 700,372 800,350 868', 2, MADDER);
-      ballOfWool(b, 596, 940, 20, ROSE);
+      b.shadow(oval(320, 902, 24, 7), 0.6);
+      woolStrand(b, curve('312 898,290 916,318 936,286 966'), 2, CREAM(0.8));
+      woolBall(b, 312, 884, 19, CREAM(0.95));
+    },
+    gleam(b) {
+      const [onTheBench, onTheShawl] = [near(370, 540, 300, 200), near(620, 740, 130)];
+      b.relight((x, y) => max(step(520, 330, y), 0.46 + 0.78 * onTheBench(x, y) + 0.4 * onTheShawl(x, y)), {
+        colour: '#ffc880',
+        dark: '#5048a0',
+      });
+    },
+    nearLines(b) {
+      dryingLine(
+        b,
+        '560 -14,680 4,800 -4',
+        [190, 270],
+        [
+          [CREAM, 1],
+          [MOSS, 2],
+          [CROTTLE, 2],
+        ],
+      );
+      dryingLine(
+        b,
+        '318 -60,150 -6,-40 4',
+        [190, 300],
+        [
+          [INDIGO, 4],
+          [MADDER, 3],
+        ],
+      );
+    },
+    indigoPot(b) {
+      const firelight = near(344, 790, 110, 44);
+      b.shine(oval(344, 790, 240, 100), (x, y) => 0.7 * firelight(x, y), '#ff9038');
+      dyePot(b, 344, 792, 0.52, INDIGO, METALS.iron);
+      vapour(b, 336, 712, 130, 24);
+    },
+    madderPot(b) {
+      const firelight = near(150, 930, 210, 100);
+      b.shine(rect(-8, 720, 520, 250), (x, y) => 0.8 * firelight(x, y), '#ff9038');
+      dyePot(b, 140, 944, 1.05, MADDER, METALS.copper);
+      wood(b, ribbon('-12 676,170 786', 11), '#d8a860', { angle: 0.55 });
+      for (const [fall, depth] of [
+        ['98 730,92 756,100 782,150 794,206 780', 0.68],
+        ['62 706,56 746,66 780,104 800,150 802', 0.56],
+      ] as const)
+        strands(b, curve(fall), (t) => 30 * sqrt(min(1, 0.04 + t * 12)) - 24 * step(0.5, 1, t), MADDER, depth);
+      const submerged = near(180, 790, 52, 18);
+      b.wash(oval(140, 778, 108, 32), (x, y) => fade(MADDER(0.34), 1.3 * submerged(x, y)));
+      ripples(b, 174, 784, 52, { tilt: 0.3, colour: MADDER(0.8) });
+      vapour(b, 232, 784, 120, 24);
     },
   },
 );
