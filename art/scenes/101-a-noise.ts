@@ -1,13 +1,13 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { inWinter } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
+import { dot, unit } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, lightness, mix, ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { fromPath, near, rays, type Field } from '../medium/fields';
-import { abs, atan2, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, clamp, cos, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -16,256 +16,248 @@ import {
   grow,
   heading,
   lengthOf,
-  loft,
   move,
   oval,
-  patch,
   points,
   polar,
-  poly,
   rect,
   ribbon,
-  rotate,
   rough,
-  segment,
   shape,
   type Point,
   type Shape,
 } from '../medium/shapes';
-import { flyingBird } from '../motifs/birds';
 import { openBook } from '../motifs/books';
-import { streak } from '../motifs/clouds';
-import { crag, lichen } from '../motifs/rock';
-import { swell } from '../motifs/sea';
+import { boulder } from '../motifs/rock';
 import { sheep } from '../motifs/sheep';
-import { glint, sky } from '../motifs/sky';
+import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
-import { tuft, turf } from '../motifs/turf';
 import { pocketWatch } from '../places/indoors/clocks';
 import { aunts } from '../places/outdoors/cliffs';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { spreadWing } from '../props/spread-wing';
+import { drivenClouds } from '../props/driven-clouds';
+import { fractured, landform, plateau, type Ground } from '../props/landform';
+import { wheelingSeabird } from '../props/wheeling-seabird';
+import { banded, chop, flungSpray, lace, modelledSea } from '../props/winter-sea';
 
-const SANDSTONE = ramp('#24123c #5c1c48 #a42c3c #dc5438 #f89860 #ffd8a0');
+const SKY = ramp('#14247c #1c48a8 #2478cc #58b8e0 #c8e8dc #ffd4a0');
+const SEA = ramp('#101c5c #14448c #1478a8 #28b4b8 #a0ecd8');
+const SANDSTONE = ramp('#20123c #4c1c54 #942c48 #d84c34 #f88c48 #ffd088');
 const ICE = ramp('#1c3890 #2c74c8 #58b8e8 #a8e4f4 #e8fafc #fffef4');
-const RIME = ramp('#384090 #6878c0 #a0b8e4 #dce4f0 #fff6e8');
-const FROSTED_TURF = ramp('#1c4060 #2c7478 #68a890 #b8d8b8 #fcf8e0');
+const SPRAY = ramp('#2848a8 #4880d0 #84b4ec #c8dcf8 #fffaf0 #ffe8b8');
+const RIME = ramp('#28307c #5060b4 #90a4e0 #d0d8f0 #fff0e0 #fffae4');
+const WINTER_GRASS = ramp('#14284c #1c5060 #488474 #a0b078 #f0d088');
+const DEAD_STEM = ramp('#301430 #70302c #b86030 #f0a858');
 const SPECTRUM = ramp('#8848d0 #3c78e8 #28c890 #f8ec48 #fc9428 #f03850');
 const GINGER = ramp('#481424 #8c2c18 #cc5814 #f48c24 #fcbc58 #fff0b8');
 const WHITE_FUR = ramp('#6868a8 #b0b0d4 #f0e8e0 #fffdf0');
-const FULMAR_GREY = ramp('#283058 #586490 #98a0bc #dcdce4');
 
-const PILOT: Person = { ...inWinter(islander('pilot', 'man'), '#a83830'), boots: { kind: 'sea', colour: '#382830' } };
-const KETTLE: Point = [268, 606];
+const PILOT: Person = {
+  ...islander('pilot', 'man'),
+  coat: { cut: 'jacket', cloth: '#2c7c8c', buttons: '#e8c060', doubleBreasted: true },
+  scarf: { cloth: '#f0e3c2', long: true },
+  hands: { left: '#f0e3c2', right: '#f0e3c2' },
+  boots: { kind: 'sea', colour: '#382830' },
+};
 
-/** A raft of small ice clouds, peach where the low sun finds them. */
-function cloudRaft(b: Brush, course: string, breadth: number) {
-  const spine = curve(course);
-  const away = fromPath(spine);
-  for (const [x, y] of b.scatter(
-    ribbon(spine, (t) => breadth * 2 * sin(PI * t)),
-    10 + breadth * 0.45,
-    4 + breadth * 0.13,
-  )) {
-    const size = (5 + (breadth - away(x, y)) * 0.4) * b.random(0.7, 1.3);
-    const fleece = rotate(b.blob(x, y, size * 1.3, size * 0.3, 0.35, 14), -0.22);
-    b.fill(move(fleece, -2, 2.6), '#9888d0', 0.85);
-    b.paint(fleece, (_, v) => mix('#fff4dc', '#f8b8b8', 0.45 + (v - y) / size), { flow: -0.22, vary: 0.06, edge: 0 });
-  }
-}
+const [HORIZON, EYE_HEIGHT, LENS] = [372, 66, 800];
+/** The sea is modelled in fathoms, so that it reaches to the horizon. */
+const FATHOM = 6;
+const VIEW = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 100, EYE_HEIGHT], at: [384, HORIZON], scale: LENS / 100 });
+const SUN = view({ target: [10, 190, 30], yaw: 52, pitch: 17, scale: 2.6 });
+const TO_SUN = unit([0.75, -0.59, 0.29]);
+const KETTLE: Point = [278, 506];
+const [KETTLE_EAST, KETTLE_NORTH] = VIEW.ground(...KETTLE, 35);
+const COAST = curve('-40 380,-66 270,-72 205,-58 166,-34 152,-12 158,6 176,24 168,36 140,56 122,90 112');
+const BRINK = curve('-20 800,90 786,220 772,380 752,540 722,680 694,790 684');
+const NEAR_TURF = [...BRINK, ...points('790 970,-20 970')];
+/** The shadow of a point 1 above the ground. */
+const SHADOW_FALL: Point = [-1.3, -0.26];
 
-function icicle(b: Brush, x: number, y: number, length: number) {
-  const girth = 2.5 + length * 0.13;
-  const spine = times(24, (_, t): Point => [x, y + t * length]);
-  const spike = ribbon(spine, (t) => girth * (1 - t) ** 0.85 * (1 + 0.12 * sin(t * length * 0.5 + x)));
-  b.shadow(move(spike, -girth * 0.6, 3), 0.45);
-  b.wash(spike, (u, v) => ICE(0.66 + ((u - x) / girth) * 0.8 + 0.16 * noise(u, v, 4, 9)), 0.5);
-  b.key(spike, 0.6, ICE(0.15));
-  b.flick(x + girth * 0.2, y, PI / 2 + 0.02, length * 0.8, girth * 0.2, ICE(1));
-}
+/** 1 on the bare shelf round the Kettle, and 0 on the turf behind. */
+const bareness: Field = (x, y) =>
+  step(62, 52, hypot(x - KETTLE_EAST + 14, (y - KETTLE_NORTH) * 0.8) + 8 * noise(x, y, 18));
 
-/** Level rock under hoar frost. Its thin beds overlap like slates, and show red at their broken edges. */
-function rimedSlabs(b: Brush, area: Shape) {
-  const frost = (tone: number) => (x: number, y: number) =>
-    mix(RIME(tone + 0.16 * noise(x, y, 120, 26)), '#f8c0b0', step(0.1, 0.8, noise(x + 300, y, 90, 22)) * 0.7);
-  b.paint(area, frost(0.7), { flow: 0.08, edge: 0 });
-  b.clip(area, () => {
-    for (const [x, y] of b.scatter(area, 170, 62).reverse()) {
-      const corners = times(7, (i): Point => {
-        const [u, v] = polar(0, 0, i * 0.9 + b.jitter(0.3), b.random(0.8, 1.2));
-        return [x + u * y * 0.13, y + v * y * 0.042 + u * 7];
-      });
-      const slab = rough(poly(corners), 1.2, 12);
-      b.shadow(move(slab, -14, 9), 0.35);
-      b.paint(
-        move(slab, 1, b.random(6, 12)),
-        (u, v) => mix(SANDSTONE(0.4 + 0.3 * noise(u, v, 14, 60)), RIME(0.1), 0.4),
-        { flow: PI / 2, vary: 0.3, edge: 0.7 },
-      );
-      b.paint(slab, frost(b.random(0.5, 0.85)), { flow: 0.08, vary: 0.16, edge: 0 });
-      b.key(slab, 1.8, ICE(0.95));
-    }
-  });
-  for (const [x, y] of b.scatter(area, 15, 9))
-    if (noise(x, y, 50, 20) > 0.1)
-      times(3, (i) => b.flick(...polar(x, y, i * 1.05, -y / 260), i * 1.05, y / 130, 0.9, ICE(1)));
-}
+const landHeight: Field = (x, y) =>
+  33 +
+  20 * step(-30, 70, x) +
+  19 * step(190, 340, y) * step(-30, 60, x) +
+  1.3 * noise(x, y, 26, 34) +
+  1.5 * bareness(x, y) * fractured(x / 12, y / 12, 0.5);
 
-/** A shelf of sandstone: a rimed top reaching `back` behind its lip, and courses of worn blocks under it. */
-function ledge(b: Brush, course: string, back: number, beds: readonly number[]) {
-  const lip = rough(curve(course), 3, 26);
-  const length = lengthOf(lip);
-  let foot = beds.reduce((sum, bed) => sum + bed, 0);
-  // The beds dip to the right, where they run into the ground.
-  const under = (drop: number) =>
-    times(60, (_, t): Point => {
-      const [x, y] = along(lip, t);
-      return [x + drop * 0.18 * (1 - t), y + drop * step(1.04, 0.66, t) * (1 + 0.16 * noise(x, drop, 60, 20))];
-    });
-  b.shade(patch(loft(under(foot - 6), move(under(foot + 16), -34, 0))), 0.7, { flow: 0 });
-  b.fill(patch(loft(lip, under(foot - 2)), 0.01, 0, 0.98, 1, 40), SANDSTONE(0.05));
-  for (const bed of [...beds].reverse()) {
-    const face = loft(under(foot - bed - 3), under(foot));
-    for (let u = 0; u < 0.99;) {
-      const du = Math.min(1 - u, (bed > 30 ? b.random(18, 64) : b.random(60, 200)) / length);
-      const block = rough(patch(face, u, 0, du - 1.5 / length, b.random(0.88, 1.08)), 4, 20);
-      const tone = b.jitter(0.13) - (bed > 30 ? 0 : 0.12);
-      b.solid(block, (level: number) => SANDSTONE(level * 0.8 + 0.13 + tone), {
-        depth: 14,
-        flow: b.jitter(0.2),
-        vary: 0.24,
-      });
-      b.carve(block, { flow: b.jitter(0.3), gap: 5, length: 40, width: 0.2, colour: SANDSTONE(0.25 + tone) });
-      u += du;
-    }
-    foot -= bed;
-  }
-  const behind = times(40, (_, t): Point => {
-    const [x, y] = along(lip, 1 - t);
-    return [x, y - back * abs(sin(PI * t)) ** 0.35 * (1 + 0.14 * noise(x, y, 50))];
-  });
-  const top = [...lip, ...behind];
-  rimedSlabs(b, top);
-  if (back < 30) b.key(top, 1, SANDSTONE(0.15));
-}
-
-/** A glaze of ice along a lip, dripping in bunches. */
-function icicles(b: Brush, course: string, longest: number) {
-  const lip = rough(curve(course), 3, 26);
-  const places = times(lengthOf(lip) / (3 + longest * 0.07), (_, t) => along(lip, t));
-  for (const [x, y] of b.shuffle(places)) {
-    const bunch = 0.5 + 0.5 * sin(x / (6 + longest * 0.13) + y * 0.1 + 2 * noise(x, y, 60));
-    if (bunch > 0.22) icicle(b, x + b.jitter(2), y, longest * bunch * b.random(0.35, 1));
-  }
-  b.fill(
-    ribbon(move(lip, 0, 2), (_, x, y) => 5 + 4 * noise(x, y, 9)),
-    ICE(0.6),
+function frostedRock({ at: [x, y, z], normal, proud, sun, hollow }: Ground): Colour {
+  const light = clamp(dot(normal, TO_SUN)) * sun;
+  const bed = noise(x / 90, z - x * 0.12, 1, 5);
+  const rock = SANDSTONE(
+    banded(
+      0.28 + light * 0.54 + normal[0] * 0.13 + bed * 0.05 + proud * 0.11 - hollow * 0.4 - 0.24 * step(7, 3, z + bed),
+      12,
+    ),
   );
-  b.fill(
-    ribbon(lip, (_, x, y) => 4 + 3 * noise(x, y, 12)),
-    ICE(0.97),
+  const glow = step(0.1, 0.42, light) - hollow;
+  const rime = RIME(0.36 + glow * 0.5);
+  const turf = mix(
+    rime,
+    WINTER_GRASS(0.4 + glow * 0.5),
+    step(-0.3, 0.6, noise(x, y, 16, 22) + 0.5 * noise(x, y, 2, 5)) * 0.8,
+  );
+  const shelf = mix(SANDSTONE(0.4 + glow * 0.4), rime, step(-0.2, 0.2, noise(x, y, 9) + 0.4 * noise(x, y, 1.5)));
+  return mix(
+    mix(rock, mix(turf, shelf, bareness(x, y)), step(0.72, 0.86, normal[2]) * step(8, 16, z)),
+    '#b8c8f0',
+    0.35 * step(190, 380, y),
   );
 }
 
-/** One tongue of the plume, with its tip at x, y: blue water at the root, torn to white spray at the head. */
-function spout(b: Brush, x: number, y: number, girth: number) {
-  const aim = atan2(y - KETTLE[1] - 150, (x - KETTLE[0]) * 1.5);
-  const sunlit = (x - KETTLE[0]) / 1100 + b.jitter(0.06);
+function icicle(b: Brush, x: number, y: number, length: number, tone: number) {
+  const girth = 1.6 + length * 0.09;
+  const spike = ribbon(
+    times(16, (_, t): Point => [x, y + t * length]),
+    (t) => girth * step(-0.06, 0.1, t) * (1 - t) ** 0.8 * (1 + 0.14 * sin(t * length * 0.5 + x)),
+  );
+  b.shadow(move(spike, -girth * 0.8, 2), 0.4);
+  b.wash(spike, (u, v) => ICE(tone + ((u - x) / girth) * 0.7 + 0.12 * noise(u, v, 4, 12)), 0.5);
+}
+
+/** One tongue of the plume with its tip at x, y: a feather of spray, bright at the head and blue at the root. */
+function tongue(b: Brush, x: number, y: number, girth: number, light: number) {
+  const aim = atan2(y - KETTLE[1] - 60, (x - KETTLE[0]) * 1.5);
   const place = (t: number, across: number) =>
     polar(
-      ...polar(x, y, aim, -girth * (3.8 * (1 - t) + 1.9 * abs(across) ** 1.5 - 0.4)),
+      ...polar(x, y, aim, -girth * (3.6 * (1 - t) + 2.1 * abs(across) ** 1.4)),
       aim + PI / 2,
-      across * girth * (0.4 + t * 0.6),
+      across * girth * (0.25 + t * 0.75),
     );
-  times(girth * 7, (_, t) => {
+  const tone = (t: number, across: number) => SPRAY(light + t * t * 0.54 + across * 0.13 + b.jitter(0.07));
+  times(girth * 11, (_, t) => {
     const across = b.jitter(1);
     b.flick(
       ...place(t, across),
-      aim + across * 0.35 * t,
-      girth * b.random(0.5, 1.1) * (1.7 - t),
-      b.random(2, 7) * (1.5 - t * 0.8),
-      ICE(0.14 + t * 0.74 + across * 0.12 + sunlit + b.jitter(0.14)),
+      aim + across * 0.4 * t,
+      girth * b.random(0.4, 1) * (1.5 - t),
+      b.random(2, 6) * (1.4 - t * 0.8),
+      tone(t, across),
       across * 0.5 * t,
     );
   });
-  times(girth * 4, () => {
-    const [across, flung] = [b.jitter(1.15), b.random() ** 2];
+  times(girth * 11, () => {
+    const [across, flung] = [b.jitter(1.1), b.random() ** 3];
     b.dot(
-      ...polar(...place(1, across), aim + across, girth * (0.1 + flung * 1.3)),
-      b.random(0.8, 3.4) * (1 - flung * 0.6),
-      ICE(0.95 + sunlit),
+      ...polar(...place(b.random(0.98, 1.08), across), aim + across * 1.3, girth * flung * 0.8),
+      b.random(0.5, 2) * (1 - flung * 0.6),
+      tone(1.04, across),
     );
   });
 }
 
-/** A block that the Kettle has thrown out, glazed by its spray. */
-function glazedBlock(b: Brush, x: number, y: number, size: number, tilt: number) {
-  const placed = (flat: Shape) => move(rotate(grow(flat, size / 50, [0, 0]), tilt, [0, 0]), x, y);
-  b.shade(b.blob(x - size * 0.9, y - 2, size * 1.4, size * 0.2), 0.7, { flow: 0 });
-  for (const [face, tone] of [
-    ['-50 -4,-44 -36,-4 -26,2 8', 0.3],
-    ['2 8,-4 -26,46 -38,54 -6', 0.66],
-  ] as const)
-    b.paint(rough(placed(poly(face)), 2.5, 14), (u, v) => SANDSTONE(tone + 0.14 * noise(u, v, 40, 5)), {
-      flow: tilt,
-      vary: 0.25,
-    });
-  times(9, (_, t) => icicle(b, ...along(placed(poly('-43 -37,-4 -27,45 -39')), t), size * b.random(0.25, 0.7)));
-  b.solid(
-    rough(placed(poly('-45 -36,-12 -54,30 -52,47 -38,-4 -25')), 2.5, 14),
-    (tone: number) => ICE(0.4 + tone * 0.6),
-    { edge: 0.6 },
+/** A blade of grass, furred with frost along its upper side. */
+function rimedBlade(b: Brush, x: number, y: number, length: number, lean: number, light: number) {
+  const width = 0.9 + length * 0.035;
+  b.flick(x, y, -PI / 2 + lean, length, width * 1.3, WINTER_GRASS(light * 0.8 + b.jitter(0.2)), lean);
+  b.flick(
+    x + width * 0.5,
+    y - length * 0.1,
+    -PI / 2 + lean,
+    length * 0.95,
+    width * 0.8,
+    RIME(light + b.random(0.3)),
+    lean,
   );
 }
 
-/** Last summer's thrift: a cushion furred with frost, and papery heads. */
-function frozenThrift(b: Brush, x: number, y: number, size: number) {
-  b.at(x, y, size / 40, 0, () => {
-    const cushion = shape('-40 0,-30 -18,0 -27,30 -19,40 0,0 8');
-    b.shadow(move(cushion, -12, 5), 0.5);
-    b.fill(cushion, FROSTED_TURF(0.05));
-    for (const [u, v] of b.scatter(cushion, 9, 7))
-      times(9, (_, t) => b.flick(u, v, -3.4 + t * 3.7, 8, 1.7, FROSTED_TURF(0.5 + u / 130 - v / 90 + b.jitter(0.25))));
-    times(7, (_, t) => {
-      const head = polar(t * 40 - 20, -16, -2.1 + t * 1.1, b.random(26, 52));
-      b.line([[t * 40 - 20, -14], head], 1.4, '#603030');
-      b.flat(b.blob(...head, 6.4, 5.4), '#c88060');
-      times(16, (i) => b.flick(...polar(...head, i * 2.4, b.random(5)), i * 2.4, 5, 1.7, b.pick([ICE(1), '#f8d0b0'])));
-    });
+function tussock(b: Brush, x: number, y: number, height: number, light: number) {
+  b.shadow(b.blob(x - height * 0.8, y - height * 0.1, height * 1.1, height * 0.17), 0.3);
+  times(14 + height * 0.6, (_, t) => {
+    const fan = b.jitter(0.75);
+    rimedBlade(
+      b,
+      x + fan * height * 0.4,
+      y + t * 3,
+      height * b.random(0.5, 1.1),
+      fan,
+      light + fan * 0.25 + t * 0.2 - 0.15,
+    );
   });
 }
 
-function nearFulmar(b: Brush, x: number, y: number, scale: number, bank: number) {
-  b.at(x, y, scale, bank, () => {
-    b.at(4, -6, [0.85, -0.8], -1.8, () => spreadWing(b, FULMAR_GREY, '#404870'));
-    b.solid('-30 -8,-62 -10!,-67 0,-62 11!,-30 10', FULMAR_GREY(0.8), { flow: 0, vary: 0.3 });
-    b.solid('-44 0,-20 -13,14 -15,32 -19,47 -15,52 -4,42 7,22 15,-14 15', (tone: number) => WHITE_FUR(tone + 0.25), {
-      vary: 0.05,
+function rimedStem(b: Brush, path: Shape, width: number) {
+  times(lengthOf(path) / 1.3, (_, t) =>
+    b.flick(
+      ...along(path, t),
+      heading(path, t) + b.pick([-1.3, 1.3]) + b.jitter(0.4),
+      width * 0.5 + b.random(1.5, 4),
+      1,
+      RIME(b.random(0.65, 1)),
+    ),
+  );
+  b.line(path, width, DEAD_STEM(0.2));
+  b.line(move(path, width * 0.22, 0), width * 0.45, DEAD_STEM(0.8));
+}
+
+/** Last summer's angelica, each spoke of its umbel ending in a star of hoar frost. */
+function frozenAngelica(b: Brush, course: string, radius: number) {
+  const stem = curve(course);
+  const [hub, upright] = [nth(stem, -1), heading(stem, 0.98)];
+  rimedStem(b, stem, radius * 0.085);
+  for (const [count, reach] of [
+    [9, 1],
+    [6, 0.62],
+  ] as const)
+    times(count, (_, t) => {
+      const fan = (t - 0.5) * 2.4 + b.jitter(0.08);
+      const tip = polar(...hub, upright + fan * 0.88, radius * reach * b.random(0.92, 1.06));
+      rimedStem(b, curve([hub, polar(...hub, upright + fan * 1.1, radius * reach * 0.55), tip]), 1.3);
+      times(13, (_, s) => {
+        const seed = polar(...tip, upright + fan * 0.5 + (s - 0.5) * 3.4, radius * b.random(0.1, 0.2));
+        b.line([tip, seed], 0.7, DEAD_STEM(0.4));
+        b.dot(seed[0] - 0.6, seed[1] + 0.8, 2, DEAD_STEM(b.random(0.2, 0.8)));
+        times(5, () => b.flick(...seed, b.random(TAU), b.random(2, 5), 1.2, RIME(b.random(0.7, 1))));
+      });
     });
-    b.flat('50 -9!,61 -7,66 -2,64 3!,60 0,49 -1!', '#e8c060');
-    b.flat('50 -11!,58 -9.5!,58 -6!,50 -7!', '#788098');
-    b.flick(38, -9, 0.1, 11, 5, FULMAR_GREY(0.5));
-    b.dot(41, -9, 2.5);
-    b.dot(41.8, -9.8, 0.7, ICE(1));
-    b.at(2, 2, [1, 0.85], 1.85, () => spreadWing(b, FULMAR_GREY, '#404870'));
-  });
+}
+
+/** Cat ice: a puddle that drained as it froze, and left a white ring at each level. */
+function frozenPuddle(b: Brush, x: number, y: number, width: number) {
+  const rim = b.blob(x, y, width, width * 0.24, 0.22, 11);
+  b.fill(move(grow(rim, 1.05), 0, -2), RIME(0.1));
+  b.paint(
+    rim,
+    (u, v) =>
+      mix(
+        ICE(0.3 - ((v - y) / width) * 0.9),
+        SPRAY(0.9),
+        0.8 * step(46, 6, abs(u - KETTLE[0] + 14 * noise(u, v, 40, 4))),
+      ),
+    { edge: 0, vary: 0.06 },
+  );
+  for (const share of [0.97, 0.88, 0.74]) b.key(rough(grow(rim, share), 2, 18), share * 2, ICE(0.95), 0.85);
+  b.clip(rim, () =>
+    times(130, (_, t) => {
+      const root = along(rim, t);
+      b.flick(...root, atan2(y - root[1], x - root[0]) + b.jitter(0.6), b.random(5, 13), 1.1, ICE(0.9));
+    }),
+  );
 }
 
 /** Tabby fur standing straight out from its outline. `stripe` counts half-turns of the bars. */
 function bristling(b: Brush, outline: Shape, flow: Field, stripe: Field, spike: Field) {
   const { tone } = b.form(outline);
   const fur = (x: number, y: number, lit: number) =>
-    GINGER(0.66 + lit * 0.3 - 0.34 * step(0.1, 0.6, sin(stripe(x, y) + 1.1 * noise(x, y, 20))));
-  const roots = times(lengthOf(outline) / 4, (_, t) => along(outline, t));
-  for (const [x, y] of b.shuffle(roots)) {
-    const [angle, reach] = [flow(x, y) + b.jitter(0.2), spike(x, y) * b.random(0.55, 1.15)];
-    if (reach < 2) continue;
-    const lock = ribbon(segment(...polar(x, y, angle, -8), ...polar(x, y, angle, reach)), (t) => 9 * (1 - t));
-    b.fill(lock, fur(x, y, tone(x, y) + b.jitter(0.4)));
-    b.key(lock, 0.8, GINGER(0.05));
-  }
-  b.coat(outline, fur, { flow, edge: 0 });
+    GINGER(0.64 + lit * 0.3 - 0.28 * step(0.1, 0.6, sin(stripe(x, y) + 1.1 * noise(x, y, 20))));
+  for (const shade of [-1, 0.1])
+    times(lengthOf(outline) / 2, (_, t) => {
+      const [x, y] = along(outline, t);
+      const angle = flow(x, y) + b.jitter(0.22);
+      b.flick(
+        ...polar(x, y, angle, -8),
+        angle,
+        8 + spike(x, y) * b.random(0.5, 1.15),
+        3,
+        fur(x, y, tone(x, y) + shade + b.jitter(0.3)),
+      );
+    });
+  b.coat(outline, fur, { flow, edge: 0, length: 14, gap: 3 });
 }
 
 function affrontedFace(b: Brush) {
@@ -309,315 +301,335 @@ function affrontedFace(b: Brush) {
   b.flat('-7 12!,0 11,7 12!,0 20!', '#e8687c');
 }
 
+/** Sundries on tiptoe with his back up, facing left. He stands on 0, 0 and is 230 high at the arch. */
 function bristlingSundries(b: Brush) {
-  const tail = curve('690 740,716 690,712 630,700 570');
-  const fromSpine = fromPath('540 740,570 670,624 644,680 680,706 750');
   const leg = (course: string, width: number) => {
-    const limb = ribbon(course, (t) => lerp(width * 1.1, 24, t ** 0.8));
-    b.key(limb, 2.4, GINGER(0.05));
+    const limb = ribbon(course, (t) => lerp(width, 21, t ** 0.7));
+    b.key(limb, 4, GINGER(0.05));
     bristling(
       b,
       limb,
       () => PI / 2,
-      (_, y) => y / 3.4,
+      (_, y) => y / 3.8,
       () => 0,
     );
     const [x, y] = nth(curve(course), -1);
-    b.solid(move('-17 6,-13 -6,0 -12,11 -6,12 6,-2 9', x, y), (tone: number) => WHITE_FUR(tone + 0.2), {
+    b.solid(move('-18 6,-13 -6,-9 -20,10 -20,12 6,-2 9', x, y), (tone: number) => WHITE_FUR(tone + 0.2), {
       vary: 0.05,
     });
-    for (const toe of [-9, -1]) b.flick(x + toe, y - 1, 1.8, 10, 1.3);
   };
-  b.haze(GINGER(0.1), 0.3, () => {
-    leg('570 780,574 830,574 880', 36);
-    leg('656 770,654 812,666 844,660 878', 44);
+  b.haze(GINGER(0.1), 0.35, () => {
+    leg('-44 -120,-42 -60,-40 -12', 38);
+    leg('52 -130,48 -80,62 -48,56 -12', 48);
   });
-  bristling(
-    b,
-    ribbon(tail, (t) => 22 + 26 * sin(PI * t ** 1.3) ** 0.6),
-    (x, y) => -PI / 2 + max(-1.2, Math.min(1.2, (x - 714 + max(0, 630 - y) * 0.22) / 14)),
-    (_, y) => y / 5,
-    () => 24,
-  );
-  leg('684 760,690 806,708 846,708 892', 64);
-  leg('546 770,534 830,520 894', 46);
+  const tail = curve('80 -160,124 -190,140 -246,128 -310');
+  for (const shade of [-0.35, 0])
+    times(420, (_, t) => {
+      const way = heading(tail, t) + b.jitter(1.45);
+      b.flick(
+        ...along(tail, t),
+        way,
+        b.random(20, 30 + 16 * step(0, 0.5, t)),
+        3,
+        t > 0.9 ? WHITE_FUR(0.9 + shade * 2) : GINGER(0.6 + shade + 0.16 * sin(t * 30) + 0.16 * cos(way)),
+      );
+    });
+  leg('74 -140,80 -90,100 -50,100 -2', 66);
+  leg('-72 -130,-80 -60,-90 0', 48);
+  const fromSpine = fromPath('-90 -170,-40 -206,10 -228,66 -200,100 -140');
   bristling(
     b,
     shape(
-      '520 770,536 716,572 668,622 646,672 668,704 720,714 776,696 812,664 796,644 762,616 752,590 776,566 810,532 806',
+      '-140 -160,-92 -172,-46 -204,10 -228,66 -202,98 -152,100 -108,72 -88,44 -116,10 -132,-26 -112,-58 -84,-100 -94,-136 -116',
     ),
-    rays(618, 800),
-    (x, y) => atan2(x - 618, 810 - y) * 21,
-    (x, y) => 29 * step(46, 12, fromSpine(x, y)),
+    rays(10, -70),
+    (x, y) => atan2(x - 10, -50 - y) * 21,
+    (x, y) => 6 + 30 * step(46, 12, fromSpine(x, y)),
   );
-  b.coat('496 770,560 770,566 802,540 838!,508 810', (_x, _y, tone) => WHITE_FUR(0.75 + tone * 0.35), {
-    flow: rays(530, 750),
+  b.coat('-134 -120,-98 -130,-84 -104,-88 -74!,-116 -92', (_x, _y, tone) => WHITE_FUR(0.75 + tone * 0.35), {
+    flow: 1.2,
     edge: 0,
+    length: 14,
   });
-  b.shade(oval(556, 748, 44, 52), near(560, 752, 30, 36), { colour: GINGER(0.15) });
-  b.solid(ribbon(arc(524, 756, 46, 42, 0.2, 2.4), 11), '#209c98');
-  b.solid(oval(532, 808, 7), METALS.brass);
-  b.at(520, 738, 0.98, -0.16, () => affrontedFace(b));
-  b.detail('listening-cat', rect(438, 538, 330, 370));
+  b.solid(ribbon(arc(-140, -150, 46, 46, -0.6, 1.7), 10), '#209c98');
+  b.at(-150, -158, 0.86, -0.14, () => affrontedFace(b));
 }
 
-const BACK_LEDGES = [
-  ['372 440,420 446,500 470,620 506', 14, [10, 34, 12], 40],
-  ['-30 440,40 452,120 476,290 530', 20, [12, 44, 14], 66],
-  ['350 500,420 502,500 526,600 560,690 590', 20, [12, 46, 16], 70],
-  ['-30 528,50 532,130 552,250 580', 18, [10, 50, 14], 64],
-] as const;
-const IDAS_SHELF = '-60 790,90 800!,150 812,300 816!,420 826,620 840,1100 850';
-const BANK_TOP = curve('290 975,370 918,470 866,600 826,700 796,790 780');
-
 export default scene(
-  { colour: '#fff0cc', shade: '#34409c', ink: '#1c1438', from: -0.45 },
+  { colour: '#fff0cc', shade: '#34409c', ink: '#1c1438', from: -0.4 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 420), ramp('#142c84 #1c50b0 #2884d0 #68c4e0 #d8ecd8 #ffd0a8'), {
-        wind: -0.25,
-        wisps: 0.7,
+      const cloud = ramp('#6c78c8 #a8a4dc #f8d0c0 #fff4d8');
+      const behindPlume = near(250, 190, 230, 260);
+      drivenClouds(b, {
+        horizon: HORIZON,
+        clear: (x, y) => SKY((y / HORIZON) ** 2 * 0.5 + y / 1100 + x / 3600 - 0.03),
+        cloud: (tone) => cloud(tone + 0.1),
+        cover: (x, y) => 0.06 - 0.7 * behindPlume(x, y) - step(345, 372, y),
+        from: 0.3,
+        slant: -0.3,
+        stretch: 2,
       });
-      for (const [course, breadth] of [
-        ['390 96,520 50,660 20,820 -20', 40],
-        ['430 256,560 214,700 168,840 140', 32],
-        ['-80 50,60 20,230 -10', 32],
-        ['-80 220,40 186,200 160', 26],
-        ['-60 306,40 290,170 274', 18],
-      ] as const)
-        cloudRaft(b, course, breadth);
-      streak(b, 60, 356, 240, 11, '#e8a8c0');
-      streak(b, 690, 310, 260, 12, '#f0b8c0');
     },
     sea(b) {
-      swell(b, rect(-8, 396, 500, 130), ramp('#142868 #1c54a0 #2890b8 #78d0d0 #fff8e0'), { size: 60 });
-      aunts(b, view({ at: [68, 414], scale: 0.36, yaw: 20, pitch: 4, stretch: 1.3 }));
+      const offshore = fromPath(COAST);
+      modelledSea(b, rect(-8, HORIZON, 640, 430), {
+        horizon: HORIZON,
+        eye: EYE_HEIGHT / FATHOM,
+        lens: LENS,
+        height: (across, away) => 0.3 * sin((away + across * 0.5) / 2) + 0.18 * chop(across * 2.2, away * 2.2),
+        colour({ across, away, steepness }, x, y) {
+          const out = away < 70 ? offshore(across * FATHOM, away * FATHOM) : 99;
+          const water = SEA(
+            banded(
+              0.4 -
+                steepness * 0.95 +
+                0.3 * step(36, 0, out) +
+                0.36 * step(60, 400, away) +
+                0.13 * noise(x, y, 160, 22),
+              10,
+            ),
+          );
+          return mix(
+            water,
+            SPRAY(0.78 - 0.4 * step(360, 420, x)),
+            lace(across * 1.8, away * 1.8, 0.62 * step(24, 0, out)),
+          );
+        },
+      });
+      b.haze('#c0b8e4', 0.35, () => aunts(b, view({ at: [62, 394], scale: 0.32, yaw: 20, pitch: 4, stretch: 1.3 })));
     },
     headland(b) {
-      crag(b, '330 500!,350 430,392 396!,470 400!,470 500!', SANDSTONE, { block: [14, 34] });
-      turf(b, '388 398!,430 362,600 338,776 346!,776 620!,470 600!,440 440', FROSTED_TURF, {
-        blade: [3, 9],
-        tone: (x, y) => 0.05 + 0.3 * noise(x, y + x * 0.2, 110, 18),
-      });
-      b.carve('420 404!,776 400!,776 600!,480 500!', {
-        flow: 0.12,
-        gap: 4,
-        length: 30,
-        colour: RIME(0.8),
-        width: (x, y) => 0.4 + 0.9 * noise(x, y - x * 0.12, 90, 12),
-      });
-      const track = ribbon('640 404,690 432,660 462,720 500,790 512', (t) => 6 + t * 20);
-      b.paint(track, (x, y) => RIME(0.7 + 0.25 * noise(x, y, 20, 5)), { edge: 0 });
-      station(b, view({ at: [606, 378], scale: 3.7, yaw: -14, pitch: 7 }), {
+      const head = plateau(
+        { coast: COAST, inland: curve('30 400,120 420,260 380'), height: landHeight, block: 10 },
+        [900, 420],
+      );
+      const groundAt = landform(b, rect(40, 320, 736, 460), VIEW, head, { colour: frostedRock, sun: SUN });
+      const drenched = near(KETTLE[0] + 10, 550, 230, 90);
+      for (const [x, y] of b.scatter(rect(90, 440, 680, 240), 2.4, 3).reverse()) {
+        const [here, below] = [groundAt(x, y), groundAt(x, y + 3)];
+        if (!here || !below || here.normal[2] < 0.66 || below.normal[2] > 0.4 || here.at[2] < 12) continue;
+        const wet = (0.35 + drenched(x, y)) * step(-0.3, 0.7, noise(x, y, 34, 70));
+        if (wet > 0.3) icicle(b, x, y, wet * b.random(10, 64), 0.5 + 0.26 * below.sun);
+      }
+    },
+    station(b) {
+      station(b, view({ at: [640, 378], scale: 2.8, yaw: -14, pitch: 4 }), {
         lantern: 'curtained',
         smoke: true,
-        wind: 0.3,
+        wind: -0.3,
       });
-    },
-    flock(b) {
       for (const [x, y, length, pose] of [
-        [548, 432, 30, 'grazing'],
-        [590, 446, -36, 'looking'],
-        [728, 462, -40, 'looking'],
-        [716, 556, -56, 'looking'],
+        [520, 412, -19, 'looking'],
+        [548, 404, 17, 'grazing'],
+        [690, 416, -23, 'looking'],
+        [728, 424, -25, 'looking'],
       ] as const) {
-        b.shadow(oval(x - abs(length) * 0.5, y, abs(length) * 0.9, 3.5), 0.4);
+        b.shadow(oval(x - abs(length) * 0.6, y - 1, abs(length), 2), 0.4);
         sheep(b, x, y, length, { pose });
       }
     },
-    backLedges(b) {
-      rimedSlabs(b, rough(shape('-20 510!,400 490,600 510,690 560,790 590!,790 970!,-20 970!'), 5, 20));
-      times(16, (_, t) => tuft(b, ...along('620 512,690 562,790 594', t), 16, { tones: FROSTED_TURF }));
-      for (const [lip, back, beds, longest] of BACK_LEDGES) {
-        ledge(b, lip, back, beds);
-        icicles(b, lip, longest);
-      }
-    },
     shaft(b) {
-      const mouth = rough(
-        poly('84 628,120 596,190 574,300 570,390 584,452 618,420 648,350 660,300 678,200 668,140 654'),
-        6,
-        22,
-      );
-      b.paint(rough(grow(mouth, 1.16), 8, 26), (x, y) => SANDSTONE(0.6 + 0.3 * noise(x, y, 30, 6)), {
-        flow: 0,
-        edge: 0.6,
-      });
-      crag(b, mouth, SANDSTONE, { block: [22, 50] });
-      b.shade(mouth, (_, y) => step(540, 640, y) * 1.2);
-      b.clip(mouth, () => icicles(b, '84 628,120 596,190 574,300 570,390 584,452 618', 50));
+      const mouth = rough(oval(...KETTLE, 54, 11), 2, 12);
+      b.paint(rough(grow(mouth, 1.25), 2, 9), (x, y) => ICE(0.66 + 0.3 * noise(x, y, 14, 3)), { edge: 0 });
+      b.paint(mouth, (x, y) => SANDSTONE(0.1 + (KETTLE[1] - y) / 50 + 0.1 * noise(x, 0, 6)), { flow: PI / 2 });
+    },
+    veil(b) {
+      const drift = near(170, 270, 120, 190);
+      const curtain: Field = (x, y) => drift(x, y) * (0.75 + 0.3 * noise(x + y * 0.16, y, 14, 190));
+      const area = rect(-8, -8, 480, 600);
+      b.wash(area, (x, y) => fade(SPRAY(0.55), curtain(x, y) * 0.9), 1);
+      for (const [x, y] of b.scatter(area, 4))
+        if (b.chance(curtain(x, y) * 0.6))
+          b.flick(x, y, 1.74, b.random(2, 6), b.random(0.6, 1.2), SPRAY(b.random(0.5, 0.9)));
     },
     plume(b) {
-      const veil = near(320, 260, 150, 200);
-      b.wash(rect(-8, -8, 784, 620), (x, y) => fade(ICE(0.8), veil(x, y) * 0.45));
-      b.carve('280 60,440 150,500 320,480 500,110 480,110 220', {
-        flow: (x) => PI / 2 - (x - 268) / 900,
-        gap: 8,
-        length: 12,
-        loose: true,
-        colour: ICE(0.92),
-        width: (x, y) => veil(x, y) * 0.26,
-      });
-      b.clipOut(poly('0 650,140 654,200 668,300 676,350 660,768 648,768 900,0 900'), () => {
-        times(420, () => {
-          const across = b.jitter(1);
-          b.flick(
-            268 + across * 52,
-            b.random(380, 720),
-            -PI / 2 + across * 0.16,
-            b.random(90, 260),
-            b.random(2, 9),
-            ICE(0.5 + across * 0.2 + b.jitter(0.25)),
-            across * 0.06,
-          );
-        });
+      const [east, foot] = KETTLE;
+      b.clip([...points('776 -8,-8 -8,-8 500'), ...arc(east, foot, 54, 8, PI, 0), [776, 500]], () => {
+        flungSpray(
+          b,
+          '258 520,244 400,200 270,196 150,250 70,296 34,350 90,392 170,366 290,318 400,298 520',
+          [east, foot + 80],
+          (tone) => SPRAY(tone * 0.62),
+          15,
+        );
         for (const [x, y] of points(
-          '272 36,326 74,222 84,278 116,372 140,184 156,324 176,236 182,396 226,160 250,280 240,350 280,208 296,284 326,376 350,182 376,326 400,240 410,290 470,346 480,204 490',
+          '292 14,244 52,342 60,196 112,388 126,290 104,240 150,338 160,170 206,404 214,288 204,218 250,356 256,284 296,214 336,346 344',
         ))
-          spout(b, x, y, b.random(32, 42) - y / 40);
-        times(150, () => {
+          tongue(b, x, y, 38 - y / 17 + b.jitter(3), 0.26 + (x - east) / 640);
+        times(320, () => {
           const across = b.jitter(1);
           b.flick(
-            268 + across * 54,
-            b.random(590, 720),
+            east + across * 22,
+            foot + b.random(-60, 70),
             -PI / 2 + across * 0.2,
-            b.random(70, 160),
+            b.random(60, 150),
             b.random(1, 4),
-            ICE(b.pick([0.25, 0.6, 0.9, 1])),
-            across * 0.1,
+            SPRAY(0.56 + across * 0.25 + b.jitter(0.3)),
           );
         });
-        for (const [x, y] of points('190 620,346 616,214 646,318 650,264 660')) spout(b, x, y, 17);
+        for (const [x, y] of points('226 432,334 424,232 478,326 474,280 484'))
+          tongue(b, x, y, 10, 0.3 + (x - east) / 500);
       });
     },
+    spindrift(b) {
+      const body = near(KETTLE[0] + 10, 200, 125, 190);
+      const puff: Field = (x, y) =>
+        step(0.2, 0.6, body(x, y)) * step(-0.25, 0.7, noise(x, y, 52, 74) + 0.35 * noise(x, y, 15, 22));
+      const area = rect(110, 0, 360, 480);
+      const tone: Field = (x) => 0.76 + (x - KETTLE[0]) / 480;
+      b.wash(area, (x, y) => fade(SPRAY(tone(x, y)), puff(x, y) * 0.62), 1);
+      for (const [x, y] of b.scatter(area, 3))
+        if (b.chance(puff(x, y) * 0.7)) b.dot(x, y, b.random(0.5, 1.7), SPRAY(tone(x, y) + 0.05));
+    },
     fallingSpray(b) {
-      for (const [x, y] of points('300 150,240 270,340 330,270 440')) b.glow(x, y, 130, ICE(0.95), 0.7);
       for (const [x, y, reach, fall] of [
-        [330, 70, 110, 190],
-        [376, 150, 96, 220],
-        [220, 100, -86, 170],
-        [176, 250, -58, 180],
-        [384, 340, 80, 220],
-        [196, 420, -70, 150],
-        [346, 480, 74, 120],
+        [330, 70, 90, 130],
+        [390, 160, 76, 170],
+        [240, 80, -110, 150],
+        [180, 190, -90, 190],
+        [380, 280, 66, 170],
       ] as const) {
-        const flight = times(40, (_, t): Point => [x + reach * t, y - 34 + fall * 2 * (t - 0.28) ** 2]);
-        times(190, () => {
-          const t = b.random() ** 1.5;
-          const [u, v] = polar(...along(flight, t), b.random(TAU), b.random(5 + t * 20));
-          const size = b.random(0.8, 3.2) * (1 - t * 0.5);
-          if (b.chance(0.4)) return b.flick(u, v, heading(flight, t), size * 8, size, ICE(b.random(0.7, 1)));
-          b.dot(u - 0.6, v + 0.8, size, ICE(0.35));
-          b.dot(u, v, size, ICE(1));
+        const flight = times(40, (_, t): Point => [x + reach * t, y - 20 + fall * 2 * (t - 0.28) ** 2]);
+        times(420, () => {
+          const t = b.random() ** 1.6;
+          const at = polar(...along(flight, t), b.random(TAU), b.random(4 + t * 22));
+          b.flick(
+            ...at,
+            heading(flight, t),
+            b.random(2, 9),
+            b.random(0.8, 2.4) * (1 - t * 0.5),
+            SPRAY(b.random(0.6, 0.85) + reach / 600),
+          );
         });
       }
     },
-    sunOnSpray(b) {
-      const painted = b.snapshot();
-      const body = near(285, 320, 210, 420);
-      const spray: Field = (x, y) => step(0.35, 0.6, body(x, y)) * step(0.6, 0.85, lightness(painted(x, y)));
-      const area = rect(40, 0, 490, 660);
-      b.blend('multiply', () => {
-        b.wash(area, (x, y) => fade('#8498f0', 0.6 * spray(x, y) * step(300, 150, x + 50 * noise(x, y, 40, 70))), 0.5);
-        b.wash(area, (x, y) => fade('#ffd8a8', 0.6 * spray(x, y) * step(300, 410, x)), 0.5);
-      });
-      const across: Field = (x, y) => (hypot(x - 190, y - 470) - 215) / 58;
+    sprayBow(b) {
+      const across: Field = (x, y) => (hypot(x - 330, y - 500) - 230) / 56;
       const strength: Field = (x, y) =>
-        step(-0.2, 0.25, across(x, y)) * step(1.2, 0.8, across(x, y)) * step(210, 340, x) * step(430, 320, y);
-      b.wash(area, (x, y) => fade(mix(SPECTRUM(across(x, y)), ICE(1), 0.15), strength(x, y) * 0.42));
-      for (const [x, y] of b.scatter(area, 4))
-        if (b.chance(strength(x, y) * 0.7)) b.dot(x, y, b.random(0.6, 1.5), SPECTRUM(across(x, y)), 0.7);
+        step(-0.25, 0.25, across(x, y)) * step(1.25, 0.8, across(x, y)) * step(80, 160, x) * step(440, 180, x);
+      b.wash(
+        rect(60, 180, 400, 300),
+        (x, y) =>
+          fade(
+            mix(SPECTRUM(across(x, y)), ICE(1), 0.12),
+            strength(x, y) * (0.46 + 0.14 * noise(x + y * 0.16, y, 4, 40)),
+          ),
+        1,
+      );
     },
-    nearRim(b) {
-      times(900, () => {
-        const t = b.random();
-        const [x, y] = along('170 664,230 676,300 680,372 660', t);
-        const lift = b.random() ** 2;
-        b.dot(x + b.jitter(6), y + 8 - lift * 40, b.random(1, 5) * (1 - lift * 0.7), ICE(b.random(0.55, 1) + lift));
-      });
-      for (const [x, y] of points('570 634,20 440,520 668,16 690')) frozenThrift(b, x, y, y / 30);
-      for (const [x, y, size, tilt] of [
-        [446, 660, 48, -0.2],
-        [78, 672, 56, 0.25],
-        [386, 682, 28, 0.2],
-        [150, 684, 24, -0.1],
-      ] as const)
-        glazedBlock(b, x, y, size, tilt);
+    surf(b) {
+      flungSpray(b, '84 660,78 622,98 596,116 630,140 640,150 690', [124, 720], (tone) => SPRAY(tone * 0.8), 8);
     },
     fulmars(b) {
-      for (const [x, y, span, rotation] of [
-        [520, 130, 62, -0.5],
-        [716, 176, -70, 0.4],
-        [690, 250, 40, -0.2],
-        [540, 226, -36, 0.5],
-        [44, 232, 56, 0.3],
+      for (const [x, y, span, facing, bank, beat] of [
+        [520, 84, 200, -62, -38, 0.25],
+        [66, 84, 120, 60, 44, 0.3],
+        [716, 190, 76, -110, -40, 0.2],
+        [574, 208, 58, 70, 40, 0.3],
+        [476, 26, 44, -80, -40, 0.3],
+        [140, 32, 50, 80, 40, 0.3],
+        [44, 478, 104, 120, -30, 0.2],
+        [672, 566, 110, -70, 34, 0.25],
       ] as const)
-        flyingBird(b, 'fulmar', x, y, span, { pose: span > 0 ? 'soar' : 'glide', rotation });
-      nearFulmar(b, 672, 66, -0.86, -0.9);
-      nearFulmar(b, 76, 100, 0.8, 0.5);
+        wheelingSeabird(b, [x, y], span, { kind: 'fulmar', facing, bank, beat, above: (y - HORIZON) / 12 });
     },
-    shelf(b) {
-      ledge(b, IDAS_SHELF, 116, [12, 50, 16, 60, 40]);
-      b.shade(rect(-8, 830, 784, 140), (_, y) => step(820, 930, y) * 0.9);
-      for (const [x, y] of points('170 876,270 890,214 904')) lichen(b, x, y, b.random(7, 11), '#d88828');
-      icicles(b, IDAS_SHELF, 92);
+    nearTurf(b) {
+      const sunlit = near(400, 800, 420, 105);
+      const light: Field = (x, y) => 0.2 + 0.56 * sunlit(x, y) + 0.2 * noise(x, y - x * 0.2, 190, 24);
+      b.paint(
+        NEAR_TURF,
+        (x, y) => mix(RIME(light(x, y)), WINTER_GRASS(light(x, y)), step(-0.3, 0.6, noise(x, y, 70, 16)) * 0.8),
+        { flow: 0.15, edge: 0 },
+      );
+      for (const [x, y, width, height] of [
+        [738, 716, 120, 74],
+        [668, 720, 56, 32],
+      ] as const)
+        boulder(b, x, y, width, height, { tones: SANDSTONE, crust: 0.8 });
+      for (const [x, y, height] of b.recede(NEAR_TURF, [7, 20], [0.36, 0.3]))
+        if (x < 640 || y > 722)
+          rimedBlade(b, x, y + 3, height * b.random(0.5, 1.2), b.jitter(0.5) + 0.4 * noise(x, y, 40), light(x, y));
+      times(22, (_, t) => tussock(b, ...along(move(BRINK, b.jitter(12), 12), t * 0.82), b.random(14, 32), 0.62));
     },
-    longShadows(b) {
-      for (const fall of ['230 690,100 716,-20 730,-20 690,100 680', '790 620,660 646,560 690,660 690,790 700'])
-        b.shade(rough(shape(fall), 4, 12), 0.3, { flow: 0.05 });
-      glazedBlock(b, 752, 660, 40, 0.1);
+    lowSun(b) {
+      const [pool, slope] = [near(450, 812, 330, 74), near(620, 410, 200, 44)];
+      b.blend('multiply', () => b.wash(NEAR_TURF, (x, y) => fade('#ffc8a8', pool(x, y) * 0.6)));
+      b.shine(NEAR_TURF, (x, y) => pool(x, y) * 0.66, '#ffd0c0');
+      b.shine(rect(380, 378, 396, 110), (x, y) => slope(x, y) * 0.4, '#ffc890');
+      b.shade(NEAR_TURF, (x, y) => 0.5 * step(860, 990, y + 110 * step(200, 0, x)), { flow: -1.3 });
+    },
+    puddles(b) {
+      frozenPuddle(b, 280, 922, 104);
+      for (const [x, y] of points('186 930,236 952,330 954,384 932')) tussock(b, x, y, b.random(18, 28), 0.4);
     },
     pilot(b) {
-      b.cast(744, [-1.1, -0.16], () =>
-        figure(b, PILOT, {
-          at: [372, 744],
-          size: 236,
-          pose: 'hands-behind',
-          facing: -72,
-          above: 12,
-          adjust: { lean: 16, curl: 16 },
-          head: { nod: 16 },
-          expression: 'sad',
-          shadow: false,
-        }),
+      b.cast(
+        822,
+        SHADOW_FALL,
+        () =>
+          figure(b, PILOT, {
+            at: [530, 822],
+            size: 292,
+            pose: 'hands-behind',
+            facing: -62,
+            above: 12,
+            adjust: { lean: 17, curl: 14 },
+            head: { nod: 14 },
+            expression: 'sad',
+            wind: -0.2,
+          }),
+        0.4,
       );
     },
     ida(b) {
-      b.shade(b.blob(200, 764, 120, 13, 0.1), 0.9, { flow: 0 });
-      const { head } = figure(
+      b.shade(
+        ribbon('150 816,280 832,470 852', (t) => 44 * sin(PI * t) ** 0.4),
+        0.85,
+        { flow: 0.1 },
+      );
+      figure(
         b,
-        { ...inWinter(CAST.ida), hat: undefined },
+        { ...CAST.ida, hat: undefined, scarf: { cloth: '#3f8a84' }, legs: { ...CAST.ida.legs, hem: 0.82 } },
         {
-          at: [206, 760],
-          size: 256,
-          pose: 'kneel',
-          facing: 80,
-          above: 14,
+          at: [306, 852],
+          size: 306,
+          pose: 'lie',
+          facing: 72,
+          above: 24,
           shadow: false,
-          expression: 'asleep',
+          expression: 'intent',
           adjust: {
-            hips: [0, 25, -4],
-            lean: 108,
-            curl: 8,
-            twist: -16,
-            head: { turn: -62, nod: -16 },
-            rightHand: { at: [-20, 2, 38], grip: 'open', palm: 'down', elbow: [0.8, -1, 0] },
-            leftHand: { at: [12, 2, 20], grip: 'flat', palm: 'down', elbow: [1, 0, 0.5] },
-            leftFoot: { at: [5, 0, -27], heel: 85 },
-            rightFoot: { at: [-5, 0, -23], heel: 85 },
+            hips: [0, 10, 0],
+            lean: 90,
+            curl: -4,
+            twist: -24,
+            head: { turn: -66, nod: -8 },
+            rightHand: { at: [-19, 2, 38], grip: 'flat', palm: 'down', elbow: [1, 0, -1] },
+            leftHand: { at: [6, 3, 60], grip: 'flat', palm: 'down', elbow: [1, 0.2, 0] },
+            leftFoot: { at: [4, 20, -34], heel: 110 },
+            rightFoot: { at: [-4, 0, -46], heel: 100 },
           },
         },
       );
-      // The Note shakes the rime into rings about her ear.
-      times(3, (i) => b.cut(arc(head[0], 764, 30 + i * 15, 7 + i * 5, -0.5, 2.2), 2.2 - i * 0.4, ICE(1)));
-      b.at(196, 786, [1, 0.45], 0.06, () =>
-        openBook(b, 50, 34, { colour: '#2c8048', left: { lines: 5 }, right: { lines: 3 } }),
+      times(90, (_, t) =>
+        rimedBlade(
+          b,
+          160 + t * 220,
+          861 + 2 * t + b.jitter(3),
+          b.random(6, 15 - t * 6),
+          b.jitter(0.5),
+          b.random(0.35, 0.7),
+        ),
       );
-      b.flat(ribbon(segment(226, 796, 246, 790), 2.2), '#2c8048');
-      pocketWatch(b, 150, 784, 17, { time: [9, 10], tilt: 0.6, metal: METALS.brass });
     },
-    idasCap(b) {
-      b.at(84, 764, 1, -0.08, () => {
+    belongings(b) {
+      b.shadow(oval(450, 892, 40, 9), 0.4);
+      b.at(458, 890, [1, 0.5], -0.08, () =>
+        openBook(b, 62, 42, { colour: '#2c8048', left: { lines: 5 }, right: { lines: 3 } }),
+      );
+      pocketWatch(b, 508, 890, 17, { time: [9, 10], tilt: 0.6, metal: METALS.brass });
+      b.at(512, 862, 1.05, -0.08, () => {
         b.shadow(oval(-12, 2, 30, 5), 0.5);
         b.solid('4 -3!,20 -2,27 4!,10 5', '#181830');
         b.solid('-15 -10!,15 -10!,15 0!,0 3,-15 0!', '#1c2450');
@@ -625,27 +637,18 @@ export default scene(
         b.solid(oval(8, -4, 2.8), METALS.brass);
       });
     },
-    nearBank(b) {
-      const bank = [...BANK_TOP, ...poly('790 980,290 980')];
-      b.shade(move(bank, -26, -6), 0.6, { flow: -0.3 });
-      turf(b, bank, FROSTED_TURF, { blade: [20, 34], tone: (x, y) => -0.3 + 0.2 * noise(x, y, 70, 30) });
-      times(30, (_, t) => tuft(b, ...along(move(BANK_TOP, 0, 10), t), b.random(30, 62), { tones: FROSTED_TURF }));
-      frozenThrift(b, 760, 806, 62);
-      b.shade(bank, near(590, 918, 130, 22), { flow: -1.3 });
-      for (const [x, y] of b.scatter(bank, 9))
-        if (noise(x, y, 50, 24) > (y - 880) / 160)
-          b.flick(x, y, -1.6 + b.jitter(0.5), b.random(8, 22), 1.5, RIME(b.random(0.6, 1)), b.jitter(0.5));
+    sundries(b) {
+      b.shade(b.blob(620, 908, 76, 9, 0.1), 0.7, { flow: 0.2 });
+      b.at(656, 912, 0.38, 0, () => bristlingSundries(b));
+      b.detail('listening-cat', rect(562, 768, 176, 160));
     },
-    sundries: (b) => b.at(104, 172, 0.84, 0, () => bristlingSundries(b)),
-    frost(b) {
-      times(16, (_, t) =>
-        tuft(b, 516 + t * 220, b.random(928, 942), b.random(14, 24), { tones: FROSTED_TURF, blades: 7 }),
-      );
-      for (const [x, y] of points('770 976,470 984,-4 960,130 990')) tuft(b, x, y, 84, { tones: FROSTED_TURF });
-      frozenThrift(b, 50, 974, 76);
-      frozenThrift(b, 392, 970, 68);
-      frozenThrift(b, 22, 742, 22);
-      for (const [x, y] of points('130 880,292 872,66 490,452 540,150 660,600 540,742 926')) glint(b, x, y, 11, ICE(1));
+    seedHeads(b) {
+      frozenAngelica(b, '24 970,36 830,66 706', 62);
+      frozenAngelica(b, '30 900,14 850,6 812', 36);
+      frozenAngelica(b, '60 980,84 940,104 912', 44);
+      for (const [x, y] of points('10 984,170 990,500 984,770 968,720 996,590 1000'))
+        tussock(b, x, y, b.random(56, 80), 0.42);
+      for (const [x, y] of points('110 664,286 918,212 566,452 770,742 850,590 740')) glint(b, x, y, 8, ICE(1));
     },
   },
 );
