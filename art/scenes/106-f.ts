@@ -1,21 +1,18 @@
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
-import type { Person } from '../figure/person';
+import { dot, magnitude, minus, plus, unit } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { fromPath, near, rays, rings, type Field } from '../medium/fields';
-import { abs, atan2, clamp, cos, min, nth, PI, round, sin, step, TAU, times } from '../medium/maths';
+import { fromPath, near, rays, type Field } from '../medium/fields';
+import { abs, atan2, clamp, cos, exp, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  between,
   curve,
   distance,
-  grow,
   heading,
-  lengthOf,
   move,
   oval,
   patch,
@@ -34,46 +31,156 @@ import {
 import { oar } from '../motifs/boats';
 import { halo, lantern } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
-import { crag, pebble } from '../motifs/rock';
+import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { ripples } from '../motifs/sea';
-import { dulse, wrack } from '../motifs/seaweed';
 import { fish, shell } from '../motifs/shore-life';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
-import { view } from '../places/view';
+import { view, type Spot } from '../places/view';
 import { barnacle, bottomF, type PipeLie } from '../props/bottom-f';
 import { clinkerBoat, hullOf } from '../props/clinker-boat';
 import { featherOutline } from '../props/feather-outline';
+import { fractured, landform, type Ground, type Tract } from '../props/landform';
+import { banded, lace } from '../props/winter-sea';
 
-const CORALLINE = ramp('#38104c #80205c #cc4478 #f8849c #ffd0bc');
-const ROCK = ramp('#160c38 #38205c #70387c #b86498 #f4b0b8');
+const CORALLINE = ramp('#180c38 #401858 #84245c #cc4870 #f88c88 #ffd4a8');
 const WATER = ramp('#0c2050 #08546c #08947c #30d0a0 #a8f8c8 #fcffe0');
 const BRONZE = ramp('#301418 #78381c #c07830 #f0b860 #fff0c0');
 const LEATHER = ramp('#28101c #682c1c #a85828 #dc9048 #fcd090');
+const CEMENT = ramp('#382050 #806080 #c8a8a0 #f8e0c0');
 const PLUMAGE = ramp('#0a0c24 #0c2434 #105044 #389060 #b8dc88');
-const WEEDS = {
-  crimson: ramp('#40082c #981038 #e02c48 #fc8880'),
-  olive: ramp('#30281c #786418 #c8a428 #fce478'),
-  green: ramp('#083830 #187c40 #58c048 #c8f480'),
-};
-const JEWELS = ['#fc9028', '#a0f048', '#48e8d0', '#fff0d0', '#f83838'];
+const GUTWEED = ramp('#082830 #105840 #389c50 #c8f480');
+const NEST = ramp('#30281c #786418 #c8a428 #fce478');
 
-const PIPE: PipeLie = { toe: [279, 702], head: [184, 78], radii: [47, 76], bow: 0.5, gleam: 0.42 };
+/** We hang level with the pipe, and look down the cave to its mouth. */
+const EYE: Spot = [0, 0, 24];
+const LENS = 652;
+const VIEW = view({ eye: EYE, target: [0, 40, 7], scale: LENS / hypot(40, 17) });
 /** Where all uprights meet, far below the sheet. */
-const NADIR: Point = [470, 2100];
-const CAVE_MOUTH: Point = [640, 292];
-const LANTERN: Point = [598, 470];
-const CLEFT = rough(
-  poly(
-    '60 -10,296 -10,282 120,318 230,306 330,340 450,332 560,366 680,400 840,210 860,196 700,160 590,166 480,112 360,120 240,74 130',
-  ),
-  7,
-  26,
-);
+const NADIR = VIEW.point(0, 0, -1e5);
+const BOAT = VIEW.ground(580, 742);
+const LANTERN: Point = [594, 634];
+const LAMP = VIEW.ground(...LANTERN, 6);
+const PIPE: PipeLie = { toe: [206, 520], head: [150, 44], radii: [31, 43], bow: 0.26, gleam: 0.42 };
+const CLEFT = fromPath(segment(136, -80, 212, 590));
+/** The edge of the near buttress, against the cave beyond. */
+const BUTTRESS_EDGE = curve('352 1040,350 860,352 720,340 560,336 420,318 260,310 110,350 -80');
+/** The lips of the ledges on which the shags stand. */
+const LEDGES = [curve('-30 366,40 376,122 366'), curve('246 338,320 346,404 334')];
 
-const downwards = (x: number, y: number) => atan2(NADIR[1] - y, NADIR[0] - x);
+const downwards: Field = (x, y) => atan2(NADIR[1] - y, NADIR[0] - x);
+
+/** The ribs of the cave from its mouth inwards: the edge of each, its distance in feet, and its colours. */
+const RIBS = [
+  ['500 500,512 450,540 420,590 412,628 424,650 456,660 500', 62, ramp('#289890 #50c8a8 #98e8c0 #e8fcd8')],
+  ['462 570,476 480,500 392!,560 356,610 330!,660 400,672 490,660 570', 50, ramp('#103c68 #14687c #289c94 #80d8b0')],
+  [
+    '400 640,420 500,452 400!,480 290,560 206!,640 262,706 320!,716 440,690 560!,700 640',
+    39,
+    ramp('#181850 #303078 #684c98 #b870a8'),
+  ],
+  [
+    '320 760,350 520,420 330!,446 170,510 60!,620 110,724 140!,770 340,756 520!,722 620,716 760',
+    28,
+    ramp('#140c34 #301858 #682874 #b8487c'),
+  ],
+] as const;
+
+/** The place behind a point of the sheet that lies `north` feet along the cave. */
+function behind(x: number, y: number, north: number): Spot {
+  const ray = VIEW.inFeet([x - 384, 480 - y, LENS]);
+  return plus(EYE, ray, north / ray[1]);
+}
+
+/** Sea-worn sandstone: upright flutes about a unit wide, broken into facets. */
+const hewn: Field = (u, v) =>
+  0.5 -
+  1.1 * abs(noise(u - v * 0.2, v, 2.2, 5)) +
+  0.6 * fractured(u * 1.2, 0.5, (v + u * 0.3) / 1.7) +
+  0.1 * fractured(u * 2, 3.5, (v + u * 0.3) * 2.6);
+
+function rib(edge: Shape, north: number): Tract {
+  const block = 2100 / north;
+  return {
+    mesh: [900, 260],
+    place(u, v) {
+      const [inner, outwards] = [along(edge, u), lerp(PI, TAU, step(0.05, 0.95, u))];
+      const [x, y] = polar(
+        ...inner,
+        outwards,
+        v * 290 + block * 0.34 * fractured(inner[0] / block, 0.5, inner[1] / block) * step(0.5, 0, v),
+      );
+      const proud = hewn(x / block + north, y / block);
+      return [...behind(x, y, north * (1 + 0.07 * exp(-v * 9) - 0.14 * v - 0.06 * proud)), v];
+    },
+  };
+}
+
+/** The near rock, with the cleft that holds the pipe and a ledge to each side of it. */
+const BUTTRESS: Tract = {
+  mesh: [400, 900],
+  place(u, v) {
+    const [edge, y] = along(BUTTRESS_EDGE, v);
+    const bracket = step(322, 332, y) * step(450, 336, y);
+    const x = lerp(-30, edge + 84 * bracket + 13 * fractured(0.5, 0.5, y / 46), u);
+    const cleft = step(66, 54, CLEFT(x, y) + 10 * fractured(x / 200, 0.5, y / 50));
+    const lip = x < 180 ? 378 : 348;
+    const ledge = clamp((y - lip + 26) / 26) * step(lip + 100, lip + 14, y) * (1 - cleft);
+    const proud = hewn(x / 80, y / 80);
+    return [
+      ...behind(x, y, 11.6 - y / 600 + u ** 9 + 0.7 * u + 1.6 * cleft - 1.2 * ledge - 0.8 * proud),
+      proud - cleft * 5,
+    ];
+  },
+};
+
+/** What the gales brought down from the roof. */
+const FALLEN_SLAB: Tract = {
+  mesh: [220, 220],
+  place(u, v) {
+    const [east, north] = [lerp(7, 21, u), lerp(8, 25, v)];
+    const proud = fractured(east / 1.2, north / 1.4, 0.5);
+    return [east, north, 1.7 + proud * 0.6 - (hypot(east - 14.6 - (north - 15) * 0.3, north - 14.2) / 3) ** 2, proud];
+  },
+};
+
+/** The net of light that ripples throw: 1 on a thread and 0 between. */
+const ripplingLight: Field = (u, v) => step(0.13, 0.03, abs(noise(u + 0.4 * noise(u, v, 0.7), v, 1.7, 0.9)));
+
+function ribColour(tones: Ramp, { at, normal, proud: fromEdge, hollow }: Ground, x: number, y: number): Colour {
+  const height = at[2];
+  if (height < 0)
+    return fade(mix(tones(0.2), WATER(0.15), 0.5), 0.8 * step(-2.2, 0, height + 0.8 * noise(x, y, 30, 3)));
+  const facing = dot(normal, unit(minus([10, at[1] - 7, -4], at)));
+  const rock = tones(banded(0.3 + facing * 0.5 - fromEdge * 0.36 - hollow * 0.4, 12));
+  const lamplit = clamp(dot(normal, unit(minus(LAMP, at)))) * exp(-((magnitude(minus(LAMP, at)) / 19) ** 2));
+  const underlit = clamp(facing + 0.2) * step(0.16, 0, fromEdge);
+  const rippled = ripplingLight(x / 40, (y + x * 0.3) / 36) * step(0.3, 0.7, facing) * step(0.7, 0.1, fromEdge);
+  const lit = mix(
+    mix(rock, WATER(0.3 + underlit * 0.4), underlit * 0.8),
+    CORALLINE(0.36 + lamplit * 0.5 - normal[0] * 0.2 - hollow * 0.4),
+    step(0.08, 0.34, lamplit) * step(560, 660, x),
+  );
+  return mix(mix(lit, WATER(0.7), rippled * 0.6), tones(0), 0.7 * step(0.8, 0.5, height));
+}
+
+function buttressColour({ normal, proud, hollow }: Ground, x: number, y: number): Colour {
+  const facing = clamp(normal[0] * 0.62 - normal[1] * 0.42 + normal[2] * 0.62);
+  const pool = exp(-(((x - 290) / 270) ** 2) - ((y - 440) / 400) ** 2);
+  const crust = step(0.1, 0.14, noise(x, y, 46) + 0.35 * noise(x, y, 9));
+  const tone = banded(
+    0.08 + 0.26 * pool + facing * (0.3 + 0.46 * pool) + proud * 0.09 + crust * 0.05 - hollow * 0.4,
+    14,
+  );
+  const underlit = step(0.3, 0.8, normal[0] * 0.4 - normal[2] * 0.9) * step(-3, -1, proud) * (1 - hollow);
+  return mix(
+    CORALLINE(max(tone, 0.1 + facing * 0.16 - hollow * 0.2) * lerp(0.4, 1, step(-4, -2, proud))),
+    WATER(0.24 + 0.3 * ripplingLight(x / 26, y / 22)),
+    underlit * lerp(0.85, 0.3, step(240, 320, x)),
+  );
+}
 
 function anemone(b: Brush, x: number, y: number, radius: number, colour: Colour) {
   b.shadow(oval(x - 1, y + radius * 0.3, radius, radius * 0.75), 0.4);
@@ -99,73 +206,17 @@ function anemone(b: Brush, x: number, y: number, radius: number, colour: Colour)
 }
 
 function hangingWeed(b: Brush, x: number, y: number, length: number, tones: Ramp) {
-  times(10, () => {
-    const [offset, drop, phase] = [b.jitter(length * 0.2), length * b.random(0.5, 1), b.random(TAU)];
-    const rib = times(30, (_, t) =>
-      polar(x + offset + sin(t * 7 + phase) * length * 0.03, y - 6 + phase * 1.4, downwards(x, y), t * drop),
+  times(length, (_, t) => {
+    const offset = b.jitter(1);
+    b.flick(
+      x + offset * length * 0.3,
+      y + b.jitter(length * 0.12),
+      downwards(x, y) + b.jitter(0.06),
+      length * b.random(0.3, 1) * (1 - abs(offset) * 0.7),
+      2.2,
+      tones(t * 0.5 + b.random(0.3)),
+      b.jitter(0.15),
     );
-    const blade = ribbon(
-      rib,
-      (t) => (3 + length * 0.07) * abs(sin(PI * (0.01 + t * 0.99))) ** 0.6 * (1 + 0.2 * sin(t * 30 + phase)),
-    );
-    b.paint(blade, (u, v) => tones(0.6 + 0.36 * noise(u + phase * 40, v, 16, 34)), { flow: PI / 2, edge: 0.5 });
-    b.cut(rib, 1, tones(1), 0.8);
-  });
-}
-
-/** A bed of sandstone seen from above: a shelf crusted pink, over a broken face that the water lights green. */
-function ledge(b: Brush, lipLine: string, drop: number, tone: number) {
-  const course = curve(lipLine);
-  const count = round(lengthOf(course) / (drop * 0.5));
-  const lip = times(count + 1, (_, t): Point => {
-    const [x, y] = along(course, clamp(t + b.jitter(0.4 / count) * sin(t * PI)));
-    return [x, y + b.jitter(drop * 0.15)];
-  });
-  const foot = lip.map(([x, y]) => polar(x + b.jitter(drop * 0.2), y, downwards(x, y), drop * b.random(0.75, 1.2)));
-  b.shadow([...lip, ...move(foot, -4, drop * 0.22).reverse()], 0.45);
-  times(count, (fromEnd) => {
-    const i = count - 1 - fromEnd;
-    const [left, right] = [nth(lip, i), nth(lip, i + 1)];
-    const face = rough(poly([left, right, nth(foot, i + 1), nth(foot, i)]), drop * 0.04, drop * 0.3);
-    const turned = clamp(-heading([left, right], 0.5), -0.7, 0.7);
-    const level = (left[1] + right[1]) / 2;
-    const underlit = (x: number, y: number) =>
-      step(0.35, 1.3, (y - level) / drop + turned * 0.4 + 0.2 * noise(x, y, 40));
-    b.paint(
-      face,
-      (x, y) => mix(ROCK(tone - 0.22 + turned * 0.26 + 0.1 * noise(x, y, 90, 7)), WATER(0.5), underlit(x, y) * 0.75),
-      { flow: -turned, vary: 0.2, edge: 0 },
-    );
-    b.carve(face, {
-      flow: (x, y) => -turned + 0.6 * noise(x, y, 16),
-      gap: 4.5,
-      colour: WATER(0.72),
-      width: (x, y) => underlit(x, y) * 0.4,
-    });
-    b.cut([left, between(left, nth(foot, i), b.random(0.5, 1))], drop * 0.035, ROCK(0.05));
-  });
-  const [first, last] = [nth(lip, 0), nth(lip, -1)];
-  const shelf = rough(
-    poly([...lip, [last[0] - drop * 0.6, last[1] - drop * 1.1], [first[0], min(first[1], last[1]) - drop * 1.6]]),
-    drop * 0.04,
-    drop * 0.3,
-  );
-  const fromLip = fromPath(lip);
-  const crust = (x: number, y: number) =>
-    tone + 0.14 - 0.42 * step(0, drop * 1.2, fromLip(x, y)) + 0.12 * noise(x, y, 80, 44);
-  b.paint(shelf, (x, y) => CORALLINE(crust(x, y) - 0.08), { flow: -0.2, edge: drop * 0.02 });
-  b.clip(shelf, () => {
-    for (const [x, y] of b.scatter(shelf, drop * 0.2, drop * 0.14)) {
-      if (noise(x, y, drop * 0.7) < -0.15) continue;
-      const scale = b.blob(x, y, drop * b.random(0.08, 0.19), drop * 0.08, 0.25, 10);
-      b.shadow(move(scale, 0, drop * 0.025), 0.3);
-      b.fill(
-        scale,
-        mix(CORALLINE(crust(x, y) + b.jitter(0.1)), '#fca048', 0.6 * step(0.3, 0.7, noise(x + 300, y, 70))),
-      );
-      b.key(scale, 0.8, CORALLINE(crust(x, y) + 0.3));
-    }
-    b.line(lip, drop * 0.06, CORALLINE(tone + 0.35), 0.8);
   });
 }
 
@@ -216,49 +267,6 @@ function shag(b: Brush, x: number, y: number, scale: number, { peer = 0, drying 
   });
 }
 
-function boatParty(b: Brush) {
-  const above = view({ at: [618, 560], scale: 21, yaw: 0, pitch: 52 }).moved([0, 0, 0], -122);
-  const size = 150;
-  const gown: Person = { ...CAST.umphray, coat: { cut: 'long', cloth: '#d860a0' } };
-  const design = { length: 14, beam: 5.6, colour: '#d5382c', trim: '#fcf0d8', inside: '#78b0d8' };
-  b.shade(rough(move(hullOf(above, design).gunwale, -8, 40), 5, 12), 0.7, { colour: '#083c58', flow: 0 });
-  for (const side of [-1, 1]) ripples(b, ...above.point(0, side * 7, 0), 30, { tilt: 0.7, colour: WATER(0.9) });
-  clinkerBoat(b, above, design, {
-    aboard() {
-      b.shine(oval(...LANTERN, 120), near(620, 520, 44), '#ffa030');
-      figure(b, gown, {
-        at: above.point(-3.9, 0, 1.2),
-        on: 'seat',
-        size,
-        pose: 'sit',
-        facing: -32,
-        above: 30,
-        head: { nod: -24, turn: -14 },
-        rightHand: [612, 446],
-        leftHand: { to: [687, 446], grip: 'grip', nearer: 8 },
-        shadow: false,
-        between() {
-          b.flat(ribbon(segment(680, 520, 692, 384), 3.4), '#d89848');
-          metalRod(b, '693 368,692 388!,700 384,702 376', 2.6);
-        },
-      });
-      figure(b, CAST.lowrie, {
-        at: above.point(2.4, 0, 1),
-        on: 'seat',
-        size,
-        pose: 'row-pull',
-        adjust: { lean: 4 },
-        facing: 148,
-        above: 42,
-        shadow: false,
-        leftHand: above.point(1, -0.9, 2.6),
-        rightHand: above.point(1, 0.9, 2.6),
-      });
-    },
-  });
-  for (const side of [-1, 1]) oar(b, above.point(1, side * 0.9, 2.6), above.point(0, side * 7.4, 0), 4, '#f0c070');
-}
-
 /** A bronze strap over red felt, bolted to the rock on each side of the pipe. */
 function pipeClamp(b: Brush, strap: Shape, radius: number) {
   for (const [end, side] of [
@@ -288,12 +296,20 @@ function pipeClamp(b: Brush, strap: Shape, radius: number) {
 }
 
 function funnel(b: Brush) {
-  b.at(279, 704, 1, -0.14, () => {
-    const cement = rough(b.blob(0, 128, 124, 62, 0.1, 14), 4, 13);
-    b.shadow(move(cement, -4, 9), 0.5);
-    b.solid(cement, ramp('#484070 #9890a8 #dcd4c8 #fff8e0'), { depth: 9, vary: 0.3 });
-    for (const [x, y] of b.scatter(grow(cement, 0.92), 15))
-      pebble(b, x, y, b.random(2, 4.5), b.pick(['#988890', '#80789c', '#c8bcb4']));
+  b.at(...PIPE.toe, 0.56, -0.12, () => {
+    const cement = rough(
+      poly('-112 84,-40 70,50 70,118 84,124 150,84 200,50 250,10 310,-30 240,-86 204,-120 150'),
+      6,
+      26,
+    );
+    b.shadow(move(cement, -6, 8), 0.5);
+    b.paint(
+      cement,
+      (x, y) => CEMENT(0.6 + x / 500 - 0.3 * step(164, 180, y + (x * x) / 500) + 0.12 * noise(x, y, 40, 16)),
+      { vary: 0.2 },
+    );
+    for (const [x, y] of b.scatter('-80 190,80 190,10 280', 30, 20))
+      b.cut(arc(x, y - 14, 22, 14, 0.4, 2.4), 2.4, CEMENT(0.7));
     const hide: Surface = (u, v) => {
       const flare = 20 + 74 * v ** 1.5;
       return [flare * sin((u - 0.5) * PI), v * 112 + flare * 0.52 * cos((u - 0.5) * PI) - 6];
@@ -316,196 +332,239 @@ function funnel(b: Brush) {
   });
 }
 
+/** One of Mr Orde's iron pegs, with its tip at x, y and a stain of rust under its root. */
+function peg(b: Brush, [x, y]: Point, length: number) {
+  const root: Point = [x - length, y - length * 0.12];
+  b.flick(...root, downwards(...root), length * 0.9, length * 0.16, '#883018', 0, 0.5);
+  b.dot(...root, length * 0.12, CORALLINE(0));
+  metalRod(b, segment(...root, x, y), length * 0.13, METALS.iron);
+  b.solid(oval(x, y, length * 0.06, length * 0.12), METALS.iron);
+}
+
 export default scene(
   { colour: '#fff0c8', shade: '#2c1c64', ink: '#180e30', from: LANTERN },
   {
     water(b) {
-      const pool = rect(330, 180, 450, 790);
-      const [daylight, shoal] = [near(...CAVE_MOUTH, 150, 130), near(600, 560, 200, 260)];
-      const level: Field = (x, y) => 0.16 + 0.5 * daylight(x, y) + 0.4 * shoal(x, y) + 0.13 * noise(x, y, 64, 22);
-      b.paint(pool, (x, y) => WATER(level(x, y)), { flow: rings(640, 60), edge: 0 });
-      for (const [x, y] of b.scatter(rect(420, 620, 360, 340), 34))
-        if (noise(x, y, 90) > -0.1)
-          b.fill(
-            b.blob(x, y, b.random(8, 20), 11),
-            mix(WATER(level(x, y) - 0.16), b.pick(['#703880', '#084060', '#c8b860']), 0.25),
-            0.8,
+      const pool = rect(280, 380, 496, 590);
+      const daylight = near(582, 420, 100, 130);
+      const shoal = near(540, 690, 200, 240);
+      const level: Field = (x, y) => 0.14 + 0.56 * daylight(x, y) + 0.5 * shoal(x, y) + 0.15 * noise(x, y, 70, 20);
+      b.wash(
+        pool,
+        (x, y) => {
+          const [east, north] = VIEW.ground(x, y);
+          const bed = step(0.15, 0.3, noise(east, north, 3.4) + 0.3 * noise(east, north, 0.9, 0.3)) * step(560, 800, y);
+          const ring = sin(hypot(east - BOAT[0], north - BOAT[1]) * 3.4 + 2.6 * noise(east, north, 4));
+          const water = WATER(
+            banded(level(x, y) + ring * 0.045 - bed * 0.1, 16) + 0.26 * lace(east * 0.6, north * 0.7, 0.17),
           );
-      for (const { at, corners } of b.cells(pool, 50, 32))
-        b.key(
-          rough(
-            shape(corners.flatMap((corner, i) => [0.2, 0.8].map((t) => between(corner, nth(corners, i + 1), t)))),
-            4,
-            24,
-          ),
-          1.9,
-          WATER(level(...at) + 0.3),
-          0.8,
-        );
-      b.carve(pool, {
-        flow: rings(640, 180),
-        gap: 6,
-        length: 44,
-        colour: WATER(1),
-        width: (x, y) => daylight(x, y) * 0.7,
-      });
-      const lamplit = near(560, 505, 50, 56);
-      b.carve(pool, {
-        gap: 4.5,
-        colour: (x, y) => mix('#fca028', '#fff0a0', lamplit(x, y)),
-        width: (x, y) => lamplit(x, y) * 1.3 - 0.15,
-      });
+          return mix(water, '#783c88', bed * 0.22);
+        },
+        0.5,
+      );
+      b.carve(pool, { gap: 4, length: 30, colour: WATER(1), width: (x, y) => daylight(x, y) * 0.6 });
     },
     sillocks(b) {
-      times(22, (_, t) => {
-        const course = '760 630,700 700,620 730,560 800,570 900';
-        const [x, y] = along(course, t);
-        const at: Point = [x + b.jitter(30), y + b.jitter(26)];
-        b.flick(at[0] + 6, at[1] + 10, heading(course, t), 26, 6, WATER(0.1), 0, 0.4);
-        fish(b, ...at, b.random(26, 38), heading(course, t), ramp('#187888 #98f0d8 #fcffe8'));
+      const course = curve('620 880,560 924,480 920,420 870,420 810');
+      times(30, (_, t) => {
+        const at = polar(...along(course, t), b.random(TAU), b.random(14, 44));
+        b.flick(at[0] + 6, at[1] + 14, heading(course, t), 20, 4, WATER(0.05), 0, 0.5);
+        b.haze(WATER(0.6), 0.3, () =>
+          fish(b, ...at, b.random(18, 27), heading(course, t), ramp('#187888 #98f0d8 #fcffe8')),
+        );
       });
     },
-    farWall(b) {
-      b.paint(
-        poly('280 -8,776 -8,776 250,640 180,520 220,330 340'),
-        (x, y) => mix(ROCK(0.35), WATER(0.55), 0.5 + 0.3 * noise(x, y, 40, 9)),
-        { edge: 0 },
-      );
-      b.haze('#48b8a8', 0.2, () => {
-        ledge(b, '330 370,440 340,510 296,548 250', 36, 0.62);
-        ledge(b, '716 250,740 300,800 350', 36, 0.6);
-        ledge(b, '330 306,450 270,540 214,640 190,720 212,800 280', 40, 0.66);
-      });
-      b.haze('#584098', 0.16, () => ledge(b, '310 226,440 180,560 140,680 136,810 196', 52, 0.58));
-      b.haze('#302070', 0.24, () => ledge(b, '290 110,420 96,540 52,690 56,820 90', 72, 0.6));
-      b.haze('#201858', 0.3, () => ledge(b, '280 10,440 -6,600 -30,820 0', 58, 0.4));
+    ribs(b) {
+      for (const [edge, north, tones] of RIBS)
+        landform(b, rect(280, -8, 496, 790), VIEW, rib(curve(edge), north), {
+          colour: (ground, x, y) => ribColour(tones, ground, x, y),
+        });
+      b.glow(580, 440, 170, '#70f8c0', 0.4);
     },
-    farLife(b) {
-      const ledgeLight = near(640, 112, 130, 60);
-      for (const [x, y, length, tones] of [
-        [590, 200, 56, WEEDS.olive],
-        [690, 204, 50, WEEDS.crimson],
-        [470, -6, 96, WEEDS.green],
-        [745, 76, 70, WEEDS.olive],
-        [640, -8, 60, WEEDS.crimson],
-        [350, -8, 70, WEEDS.olive],
+    farRoost(b) {
+      b.at(700, 196, 1, 0, () => {
+        crag(b, poly('-84 2,-30 -8,80 -12,80 90,20 52,-40 34'), CORALLINE, {
+          block: [22, 30],
+          tone: (x, y) => 0.36 - y / 420 - x / 900,
+        });
+        b.paint(rough(poly('-84 2,-50 -12,80 -20,80 0,-20 8'), 2, 12), (x) => CORALLINE(0.66 - x / 500), { edge: 0.6 });
+        hangingWeed(b, -24, 12, 70, GUTWEED);
+        b.glow(-10, -46, 130, '#e860a0', 0.7);
+        shag(b, -56, -3, -0.66, { peer: 0.9 });
+        shag(b, 4, -6, 0.62, { peer: -0.5 });
+        shag(b, 44, -8, -0.7, { peer: 0.5 });
+      });
+      for (const [x, length] of [
+        [580, 64],
+        [610, 40],
+        [690, 70],
       ] as const)
-        hangingWeed(b, x, y, length, tones);
-      b.shine(oval(620, 120, 260, 130), (x, y) => 0.9 * ledgeLight(x, y), '#ffb8a8');
-      shag(b, 566, 134, 0.72, { peer: 0.5 });
-      shag(b, 660, 130, -0.8, { peer: 0.3, drying: true });
-      shag(b, 742, 218, -0.62, { peer: 0.6 });
-      shell(b, 'starfish', 520, 190, 13, '#fca030');
+        hangingWeed(b, x, -8, length, GUTWEED);
     },
-    boatParty,
+    lamplitWater(b) {
+      b.wash(oval(...LANTERN, 84), (x, y) => fade('#ffe080', step(84, 0, distance([x, y], LANTERN)) ** 1.5));
+      const lamplit = near(556, 690, 84, 66);
+      b.carve(rect(400, 560, 320, 280), {
+        gap: 4,
+        length: 20,
+        flow: (x, y) => 0.2 * noise(x, y, 30),
+        colour: (x, y) => mix('#fca028', '#fff0a0', lamplit(x, y)),
+        width: (x, y) => lamplit(x, y) * 1.2 - 0.12,
+      });
+    },
+    fallenSlab(b) {
+      landform(b, rect(560, 760, 216, 210), VIEW, FALLEN_SLAB, {
+        colour({ at: [, , height], normal, hollow }) {
+          const rock = CORALLINE(
+            0.4 - normal[0] * 0.2 + normal[1] * 0.42 - hollow * 0.3 - 0.16 * step(0.8, 0.5, height),
+          );
+          if (height < 0) return fade(mix(rock, WATER(0.25), 0.65), step(-2.6, 0, height));
+          return mix(rock, WATER(0.5), step(0.5, 0, height) * 0.7);
+        },
+      });
+      for (const [x, y] of points('716 912,748 884,700 944')) shell(b, 'starfish', x, y, b.random(7, 10), '#fcb030');
+    },
+    boatParty(b) {
+      const afloat = VIEW.moved(BOAT, -140, 0.88);
+      const size = 5.5 * afloat.scaleAt() * 1.34;
+      const design = { length: 13, beam: 5.2, colour: '#d5382c', trim: '#fcf0d8', inside: '#78b0d8' };
+      const oars = [-1, 1].map((side) => [afloat.point(1, side * 0.7, 2.4), afloat.point(0.4, side * 6.4, 0)] as const);
+      b.shade(rough(move(hullOf(afloat, design).gunwale, 2, 26), 4, 12), 0.7, { colour: '#083c58', flow: 0 });
+      for (const [, tip] of oars) ripples(b, ...tip, 26, { tilt: 0.6, colour: WATER(0.9) });
+      clinkerBoat(b, afloat, design, {
+        aboard() {
+          const [x, y] = afloat.point(-3.6, 0, 1.2);
+          b.shine(hullOf(afloat, design).gunwale, near(x - 20, y + 10, 60), '#ffa030');
+          figure(b, CAST.umphray, {
+            at: [x, y],
+            on: 'seat',
+            size,
+            pose: 'sit',
+            facing: -40,
+            above: 28,
+            head: { nod: -28, turn: -14 },
+            shadow: false,
+            rightHand: [LANTERN[0] + 2, LANTERN[1] - 18],
+            leftHand: { to: [x + 24, y - 28], grip: 'grip', nearer: 8 },
+            between({ leftHand: [u, v] }) {
+              b.flat(ribbon(segment(u - 6, v + 48, u + 7, v - 66), 3), '#d89848');
+              metalRod(b, move(curve('2 -16,0 2!,8 -2,10 -9'), u + 7, v - 66), 2.2);
+            },
+          });
+          figure(b, CAST.lowrie, {
+            at: afloat.point(2.4, 0, 1),
+            on: 'seat',
+            size: size * 0.98,
+            pose: 'row-pull',
+            adjust: { lean: 4 },
+            facing: 140,
+            above: 42,
+            head: { turn: 50, nod: -24 },
+            shadow: false,
+            leftHand: nth(oars, 0)[0],
+            rightHand: nth(oars, 1)[0],
+          });
+        },
+      });
+      for (const [grip, tip] of oars) oar(b, grip, tip, 3.6, '#f0c070');
+    },
     lantern(b) {
-      b.wash(oval(610, 466, 56), (x, y) => fade('#ffd060', step(56, 4, distance([x, y], [610, 466])) * 0.6));
-      halo(b, 610, 468, 54, '#ffb838');
-      lantern(b, 611, 484, 40, { metal: METALS.brass });
+      halo(b, ...LANTERN, 26, '#ffb838');
+      lantern(b, LANTERN[0], LANTERN[1] + 12, 30, { metal: METALS.iron });
     },
     buttress(b) {
-      ledge(b, '-20 1010,200 1010,420 990,540 966,566 920,500 880', 70, 0.6);
-      ledge(b, '-20 850,120 880,290 912,400 880,432 810', 80, 0.68);
-      ledge(b, '-20 690,90 716,240 730,370 716,410 660', 84, 0.6);
-      ledge(b, '-20 540,100 566,250 560,370 540,412 480', 80, 0.74);
-      ledge(b, '-20 356,90 384,260 380,400 366,462 330,440 296', 92, 0.7);
-      ledge(b, '-20 130,80 150,220 140,300 110,322 50', 104, 0.56);
+      const groundAt = landform(b, rect(-8, -8, 460, 976), VIEW, BUTTRESS, { colour: buttressColour });
+      for (const [x, y] of b.scatter(rect(0, 640, 350, 330), 8)) {
+        if (!groundAt(x + 12, y)) continue;
+        const bed = noise(x, y + x * 0.25, 90, 44) * step(600, 860, y);
+        if (bed > b.random(0.25, 0.7)) b.haze(CORALLINE(0.3), 0.25, () => barnacle(b, x, y, b.random(2.2, 4.6)));
+        if (bed < -b.random(0.45, 0.7))
+          b.at(x, y, 1, b.random(0.6, 2.4), () => shell(b, 'mussel', 0, 0, b.random(6, 8)));
+      }
+      points('46 690,78 716,40 742,250 850,222 880,262 892').forEach(([x, y], i) =>
+        anemone(b, x, y, b.random(11, 18), nth(['#fc9028', '#f83838', '#48e8d0', '#fff0d0'], i)),
+      );
+      shell(b, 'starfish', 92, 880, 21, '#fc9428');
+      shell(b, 'starfish', 190, 930, 15, '#f8c040');
     },
-    cleft(b) {
-      crag(b, CLEFT, ramp('#0c0828 #181040 #301c60 #583080'), { block: [20, 70], shear: 0.15 });
-      b.key(CLEFT, 4, ROCK(0));
-      b.key(grow(CLEFT, 1.012), 1.8, CORALLINE(0.85), 0.8);
-    },
-    nearLife(b) {
-      for (const [x, y, length, tones] of [
-        [26, 136, 96, WEEDS.green],
-        [396, 366, 110, WEEDS.olive],
-        [112, 566, 100, WEEDS.green],
-        [20, 548, 84, WEEDS.crimson],
-        [376, 884, 80, WEEDS.olive],
-        [190, 896, 80, WEEDS.crimson],
-      ] as const)
-        hangingWeed(b, x, y, length, tones);
-      points('34 70,372 510,150 690,286 892,40 520').forEach(([x, y], i) => {
-        anemone(b, x + (i % 2 ? -14 : 20), y - 24, 12, nth(JEWELS, i + 2));
-        anemone(b, x, y + 4, b.random(20, 25), nth(JEWELS, i));
-      });
-      for (const [x, y] of b.scatter(oval(124, 530, 34, 20), 13, 11))
-        b.at(x, y, 1, b.random(TAU), () => shell(b, 'mussel', 0, 0, 12));
-      for (const [x, y] of b.scatter(oval(40, 672, 44, 20), 15)) barnacle(b, x, y, b.random(5, 9));
-      shell(b, 'starfish', 84, 440, 32, '#fc9428');
+    roosts(b) {
+      for (const lip of LEDGES) {
+        times(12, () =>
+          b.flick(...along(lip, b.random(0.05, 0.9)), 1.5, b.random(8, 40), b.random(1, 3), '#fff0e0', 0, 0.5),
+        );
+        hangingWeed(b, ...along(move(lip, 0, 6), 0.6), 84, GUTWEED);
+      }
+      shag(b, 26, 366, 1.2, { peer: 0.3 });
+      shag(b, 84, 368, -1.1, { peer: 0.9 });
+      shag(b, 284, 338, -1.14, { peer: 0.7 });
+      b.glow(390, 270, 130, '#58e8b8', 0.5);
+      shag(b, 374, 335, 1.14, { peer: 0.8, drying: true });
+      times(110, () =>
+        b.flick(
+          b.random(-10, 44),
+          b.random(356, 376),
+          b.jitter(0.5),
+          b.random(8, 20),
+          1.8,
+          NEST(b.random()),
+          b.jitter(0.8),
+        ),
+      );
     },
     funnel,
     pipe(b) {
-      const place = bottomF(b, PIPE);
-      times(5, (i) => rope(b, arc(278 + i * 0.7, 691 + i * 4.6, 20 + i * 0.8, 10, -0.2, PI - 0.05), 5, '#f0d8a0'));
-      for (const level of [97, 153])
+      const place = bottomF(b, PIPE, 0.8);
+      times(4, (i) =>
+        rope(b, arc(PIPE.toe[0] + i * 0.4, PIPE.toe[1] - 6 + i * 3.2, 12.5, 5, -0.2, PI - 0.05), 3.4, '#f0d8a0'),
+      );
+      for (const level of [102, 158])
         pipeClamp(
           b,
           times(25, (_, t) => place((t - 0.5) * PI, level).at),
           place(0, level).radius,
         );
-      b.line([place(1.5, 9).at, [318, 690], [334, 676]], 2, '#fff0c8');
+      glint(b, ...place(0.45, 214).at, 15, '#fffce8');
     },
-    gloom(b) {
-      const [pool, pipeHead] = [near(560, 520, 340, 350), near(220, 200, 130, 260)];
-      b.relight((x, y) => min(1.08, 0.46 + 0.75 * pool(x, y) + 0.5 * pipeHead(x, y)), {
-        colour: '#ffd8a0',
-        dark: '#4838a0',
-      });
+    lanternLight(b) {
+      const pool = near(180, 340, 170, 330);
+      b.shine(rect(-8, -8, 560, 976), (x, y) => 0.3 * pool(x, y), '#ffd8a0');
     },
-    shags(b) {
-      for (const at of points('440 220,36 250,96 790')) b.glow(...at, 110, '#f870a0', 0.5);
-      shag(b, 46, 350, -1.45, { peer: 1 });
-      shag(b, 414, 334, 1.75, { peer: 0.6 });
-      shag(b, 84, 964, 2.25, { peer: -0.3 });
-    },
-    label(b) {
-      b.at(330, 678, 1, -0.36, () => {
-        const card = poly('-6 -12,10 -26,122 -26,122 26,10 26,-6 12');
-        b.shadow(move(card, -6, 6), 0.45);
-        b.paint(card, (x) => mix('#eab460', '#fff0b8', x / 110), { vary: 0.06 });
-        b.flat(oval(6, 0, 6), '#b85830');
-        b.dot(6, 0, 2.6);
-        b.line('6 0,-8 3,-20 2', 2, '#fff0c8');
-        write(b, 'Borrowed.', 67, 7, 22, { font: 'italic', align: 'centre', fit: 98, colour: b.ink });
-        b.cut('30 -21,70 -22,116 -20', 2.6, '#fffcf0');
-        b.detail('borrowed-label', rect(-14, -38, 146, 76));
-      });
+    pegs(b) {
+      points('338 868,356 910,344 946').forEach((tip, i) => peg(b, tip, 40 - i * 4));
     },
     ida(b) {
-      metalRod(b, segment(386, 770, 442, 774), 6, METALS.iron);
       figure(b, CAST.ida, {
-        at: [488, 930],
+        at: [350, 826],
         size: 300,
-        pose: 'reach-up',
-        facing: -128,
-        above: 26,
-        head: { nod: -20, turn: 14 },
-        adjust: { lean: 8 },
-        rightHand: [446, 660],
-        leftHand: [428, 773],
+        pose: 'climb',
+        facing: -78,
+        above: 16,
+        expression: 'surprised',
+        head: { nod: 6, turn: 16 },
+        adjust: { lean: 6 },
+        rightHand: { to: [286, 540], grip: 'pinch' },
+        leftHand: [296, 640],
+        behind({ leftFoot, rightFoot, leftHand }) {
+          for (const [x, y] of [leftFoot, rightFoot]) peg(b, [x + 16, y + 4], 52);
+          peg(b, [leftHand[0] + 14, leftHand[1] + 1], 46);
+        },
+        between() {
+          b.line('212 514,222 522,232 520', 1.4, '#fff0c8');
+          b.at(228, 519, 0.5, 0.12, () => {
+            const card = poly('-6 -12,10 -26,122 -26,122 26,10 26,-6 12');
+            b.shadow(move(card, -8, 8), 0.45);
+            b.paint(card, (x) => mix('#f0c878', '#fff4c8', x / 90), { vary: 0.04 });
+            b.flat(oval(6, 0, 5), '#b85830');
+            write(b, 'Borrowed.', 66, 6, 23, { font: 'italic', align: 'centre', fit: 102, colour: b.ink });
+          });
+        },
       });
-    },
-    nearRock(b) {
-      ledge(b, '636 930,660 968,740 990,830 950', 60, 0.62);
-      wrack(b, 776, 900, 130, -2.3, WEEDS.olive);
-      dulse(b, 660, 930, 84, -2.3, WEEDS.crimson);
-      for (const [x, y, radius] of [
-        [690, 912, 25],
-        [740, 936, 21],
-      ] as const) {
-        times(70, (i) => b.flick(x, y, (i * TAU) / 70, radius * b.random(1.2, 1.5), 2, b.pick(['#fff0e0', '#b878e8'])));
-        b.solid(oval(x, y, radius), ramp('#581858 #c84060 #fc9878 #fff0d0'));
-        times(10, (row) =>
-          times(5, (k) => b.dot(...polar(x, y, (row * TAU) / 10, 5 + (k * radius) / 5.6), 0.8 + k * 0.25, '#fff8e8')),
-        );
-      }
+      b.detail('borrowed-label', rect(196, 476, 120, 100));
     },
     drips(b) {
-      for (const [x, y] of points('500 420,730 420,486 590,720 780')) {
-        ripples(b, x, y, 22, { tilt: 0.7, colour: WATER(0.95) });
-        glint(b, x, y - 26, 6, '#fffce8');
+      for (const [x, y] of points('452 590,660 570,690 830,470 790')) {
+        ripples(b, x, y, y / 36, { tilt: 0.55, colour: WATER(0.95) });
+        times(3, (i) => b.flick(...polar(x, y, downwards(x, y), -24 - i * i * 34), downwards(x, y), 11, 1.6, WATER(1)));
       }
     },
   },
