@@ -12,8 +12,8 @@ import {
   along,
   arc,
   between,
+  curve,
   grow,
-  heading,
   loft,
   move,
   oval,
@@ -36,23 +36,22 @@ import { boat } from '../motifs/boats';
 import { bookRow } from '../motifs/books';
 import { cloth, patterned } from '../motifs/cloth';
 import { jug } from '../motifs/crockery';
-import { basket, cask, crate } from '../motifs/gear';
-import { candle, halo, lantern } from '../motifs/lamps';
+import { cask, crate, creel } from '../motifs/gear';
+import { candle, lantern } from '../motifs/lamps';
 import { scribble } from '../motifs/lettering';
 import { flagstones, stonework } from '../motifs/masonry';
 import { floral, stripes } from '../motifs/patterns';
-import { boulder, crag, strata } from '../motifs/rock';
-import { coil } from '../motifs/rope';
+import { crag, lichen } from '../motifs/rock';
 import { swell } from '../motifs/sea';
 import { fish } from '../motifs/shore-life';
 import { glint, sky } from '../motifs/sky';
 import { surf } from '../motifs/surf';
 import { GRASSES, METALS, ROCKS } from '../motifs/tones';
-import { fields, turf } from '../motifs/turf';
-import { bottle, metalRod } from '../motifs/turned';
+import { fields, tuft, turf } from '../motifs/turf';
+import { metalRod } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
-import { stool, wingChair } from '../places/indoors/chairs';
+import { wingChair } from '../places/indoors/chairs';
 import { stationClock } from '../places/indoors/clocks';
 import { dresser } from '../places/indoors/dresser';
 import { bed, chestOfDrawers, ragRug, table } from '../places/indoors/furniture';
@@ -64,6 +63,8 @@ import { aunts } from '../places/outdoors/cliffs';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 import { HEATHERS, heatherSprig } from '../props/heather-sprig';
+import { rhubarbLeaf } from '../props/rhubarb';
+import { wheelingSeabird } from '../props/wheeling-seabird';
 
 const WHITEWASH = ramp('#6c70b0 #b4b4d4 #f4ecdc #fffcec');
 const BAND_RED = ramp('#5c1434 #b02430 #e84428 #fc8050');
@@ -74,9 +75,11 @@ const CHALK = '#f4fcff';
 
 const AXIS = 262;
 const [GALLERY, WATCH_FLOOR, GROUND] = [250, 378, 742];
-const [STEPS, RISE] = [42, 8.3];
+const [STEPS, STEPS_PER_TURN, RISE, STAIR_FOOT] = [47, 20, 7.8, 728];
 const FLIGHT = times(STEPS, (count) => count);
-const isNear = (count: number) => (count + 1) % 18 < 9;
+const turnAt = (count: number) => 1.2 + (count / STEPS_PER_TURN) * TAU;
+const isNear = (count: number) => sin(turnAt(count + 0.5)) > 0;
+const PLAN = plane('92 806,300 790,352 916,84 948');
 const girth = (y: number) => lerp(112, 164, (y - GALLERY) / (GROUND - GALLERY));
 const SHAFT: Surface = (u, v) => {
   const y = lerp(GALLERY, GROUND, v);
@@ -96,29 +99,55 @@ const furnishing = (x: number, y: number, scale: number, yaw = 0) => view({ at: 
 
 /** A place on the stair, `reach` of the way from the well's middle to the wall. */
 function onStair(count: number, reach: number, lift = 0): Point {
-  const [level, turn] = [730 - count * RISE, 0.3 + (count / 18) * TAU];
-  const radius = (girth(level) - 40) * reach;
-  return [WELL + cos(turn) * radius, level + sin(turn) * radius * 0.11 - lift];
+  const [level, turn] = [STAIR_FOOT - count * RISE, turnAt(count)];
+  const radius = (girth(level) - 44) * reach;
+  return [WELL + cos(turn) * radius, level + sin(turn) * radius * 0.17 - lift];
 }
 
+/** One wedge of stone, from the wall in to the newel. */
 function stairStep(b: Brush, count: number) {
-  const corner = (part: number, reach: number, drop = 0) => onStair(count + part, reach, -part * RISE - drop);
-  const [shown, tone] = isNear(count) ? [1, 0.62] : [0.42, 0.34];
-  b.flat([corner(0, 0.42), corner(0, 1), corner(0, 1, 12), corner(0, 0.42, 12)], TREADS(0.4), 0.6);
-  b.flat([corner(0, 0.42), corner(0, 1), corner(1, 1), corner(1, 0.42)], TREADS(0.95), 0.6);
-  b.paint(
-    [corner(0, shown), corner(1, shown), corner(1, shown, 10), corner(0, shown, 10 + RISE)],
-    TREADS(tone + b.jitter(0.08)),
-    { edge: 0.7 },
-  );
+  const eye = 0.13;
+  const corner = (part: number, reach: number, drop = 0) => onStair(count + part, reach, (1 - part) * RISE - drop);
+  const depth = count ? RISE + 5 : RISE;
+  const side = (from: Point, to: Point, tone: number) =>
+    b.flat([corner(...from), corner(...to), corner(...to, depth), corner(...from, depth)], TREADS(tone), 0.5);
+  const light = 0.12 * sin(turnAt(count));
+  side([0, eye], [1, eye], 0.3);
+  if (cos(turnAt(count)) < 0) side([0, eye], [0, 1], 0.5 + light);
+  else side([1, eye], [1, 1], 0.3 + 0.1 * (count % 2));
+  if (isNear(count)) side([0, 1], [1, 1], 0.5 + b.jitter(0.06));
+  b.paint([corner(0, eye), corner(0, 1), corner(0.5, 1), corner(1, 1), corner(1, eye)], TREADS(0.86 + light), {
+    edge: 0.6,
+    vary: 0.06,
+  });
+  b.line([corner(0, eye), corner(0, 0.98)], 1.5, TREADS(1));
+}
+
+/** The unbroken curve of stone that carries the outer ends of the steps. */
+function stairString(b: Brush, count: number) {
+  const edge = (lift: number) => times(5, (_, t) => onStair(count + t * 1.04, 1, lift));
+  b.fill([...edge(-1), ...edge(-13).reverse()], TREADS(0.3 - 0.2 * cos(turnAt(count))));
+  for (const lift of [-1, -13]) b.fill(ribbon(edge(lift), 1.2), TREADS(0));
+}
+
+/** The pillar that the steps turn round, slotted to show the clock weight on its chain. */
+function hollowNewel(b: Brush) {
+  const height = STAIR_FOOT - WATCH_FLOOR;
+  b.paint(rect(WELL - 15, WATCH_FLOOR, 30, height), (x) => TREADS(0.95 - abs(x - WELL + 9) / 44), {
+    flow: PI / 2,
+    vary: 0.08,
+  });
+  b.flat(rect(WELL - 8, WATCH_FLOOR, 16, height - 14), TREADS(0.02));
+  times(43, (i) => b.key(oval(WELL, WATCH_FLOOR + i * 6, i % 2 ? 0.6 : 2.4, 4), 1.2, METALS.tin(0.8)));
+  times(4, (i) => b.solid(move(shape('-7 0!,0 -2,7 0!,7 8!,0 10,-7 8!'), WELL, 658 - i * 8), METALS.brass));
 }
 
 function banister(b: Brush, count: number) {
-  for (const part of [0.15, 0.5, 0.85])
-    b.line([onStair(count + part, 0.97, -part * RISE), onStair(count + part, 0.97, 30)], 1.1);
+  for (const part of [0.25, 0.75])
+    b.line([onStair(count + part, 0.97, (1 - part) * RISE), onStair(count + part, 0.97, 36)], 0.8);
   metalRod(
     b,
-    times(5, (_, t) => onStair(count + t * 1.05, 0.97, 30)),
+    times(5, (_, t) => onStair(count + t * 1.05, 0.97, 36)),
     2.8,
   );
 }
@@ -189,29 +218,52 @@ function heatherClump(b: Brush, x: number, y: number, height: number) {
     );
 }
 
+/** Lays part of a drawing 200 by 150 about its middle on the plan. */
+const onPlan = (drawing: Shape): Shape => drawing.map(([x, y]) => PLAN(x / 200 + 0.5, y / 150 + 0.5));
+
 /** The unwatched lamp in white line: a plain pillar, a small lens and a rank of cylinders. */
 function lampDrawing(b: Brush) {
   const drawn = (outline: Shape) => {
-    b.fill(outline, CHALK, 0.2);
-    b.key(outline, 1.9, CHALK);
+    b.fill(onPlan(move(outline, -16, 4)), CHALK, 0.2);
+    b.key(onPlan(move(outline, -16, 4)), 1.8, CHALK);
   };
+  const ruled = (path: Shape, width = 1) => b.line(onPlan(move(path, -16, 4)), width, CHALK);
   for (const part of [
-    '-17 52,-10 -22,10 -22,17 52',
-    '-24 52,24 52,24 58,-24 58',
-    '-18 -28,18 -28,18 -22,-18 -22',
-    '-13 -54,0 -65,13 -54',
+    '-16 52,-11 -18,11 -18,16 52',
+    '-23 52,23 52,23 58,-23 58',
+    '-18 -24,18 -24,13 -18,-13 -18',
+    '-15 -50,-4 -58,4 -58,15 -50',
+    '-4 -58,-4 -68,4 -68,4 -58',
   ])
     drawn(poly(part));
-  drawn(shape('-9 -28!,-14 -41,-9 -54!,9 -54!,14 -41,9 -28!'));
-  for (const y of [-47, -41, -35]) b.line(segment(-12, y, 12, y), 1, CHALK);
+  drawn(shape('-9 -24!,-14 -37,-9 -50!,9 -50!,14 -37,9 -24!'));
+  for (const y of [-43, -37, -31]) ruled(segment(-12, y, 12, y));
   for (const side of [0, PI])
-    for (const fan of [-0.26, 0, 0.26])
-      b.line([polar(0, -41, side + fan, 21), polar(0, -41, side + fan, 48)], 1.5, CHALK);
-  for (const x of [36, 50, 64]) drawn(move(shape('-5 58!,-5 30,0 23,5 30,5 58!'), x, 0));
-  b.line('64 23!,64 14!,14 14!', 1.3, CHALK);
-  b.line('-62 -64!,-54 -64!,-58 -64!,-58 58!,-62 58!,78 58!', 1, CHALK);
-  for (const radius of [7, 14]) b.key(oval(74, -44, radius), 1.2, CHALK);
-  times(3, (i) => scribble(b, 48, -16 + i * 8, 42, 5, CHALK));
+    for (const fan of [-0.26, 0, 0.26]) ruled([polar(0, -37, side + fan, 21), polar(0, -37, side + fan, 46)], 1.5);
+  for (const x of [36, 49, 62, 75]) {
+    drawn(move(shape('-4.5 58!,-4.5 30,0 23,4.5 30,4.5 58!'), x, 0));
+    ruled(segment(x, 23, x, 14));
+  }
+  ruled(segment(14, 14, 75, 14), 1.3);
+  ruled(curve('-62 -64!,-54 -64!,-58 -64!,-58 58!,-62 58!,86 58!'));
+  for (const radius of [6, 13]) ruled(arc(76, -44, radius, radius, 0, TAU), 1.2);
+  times(3, (i) => b.at(...PLAN(0.62, 0.42 + i * 0.055), 1, -0.09, () => scribble(b, 0, 0, 58, 5, CHALK)));
+}
+
+function bumblebee(b: Brush) {
+  for (const x of [-4, 2, 7]) b.flick(x, 6, 1.9, 10, 1.3, b.ink, 0.5);
+  b.coat(
+    oval(0, 0, 15, 10),
+    (x, _, tone) =>
+      b.lit(nth(['#fff8e4', '#28182c', '#fcb820', '#28182c', '#fcb820', '#28182c'], (x + 17) / 6), tone * 0.4),
+    { length: 4, edge: 0 },
+  );
+  b.dot(16, 2, 4.5);
+  for (const sweep of [-0.9, -0.4])
+    b.at(4, -7, 1, sweep, () => {
+      b.fill(oval(0, -10, 4.5, 11), CHALK, 0.7);
+      b.key(oval(0, -10, 4.5, 11), 0.6);
+    });
 }
 
 export default scene(
@@ -225,7 +277,7 @@ export default scene(
         [690, 226, 1.1],
         [60, 286, 0.66],
         [450, 284, 0.6],
-        [740, 40, 0.5],
+        [712, 40, 0.55],
       ] as const)
         scrollCloud(b, x, y, scale);
     },
@@ -262,7 +314,6 @@ export default scene(
         blade: [5, 18],
         flowers: ['#fff8e0', '#f890b8'],
       });
-      b.shade(poly('100 746,420 746,440 830,200 790'), 0.5, { flow: 0.2 });
       for (const [x, y] of points('20 690,76 680,44 730')) heatherClump(b, x, y, 46);
     },
     shaft(b) {
@@ -296,62 +347,78 @@ export default scene(
     stairwell(b) {
       b.clip(OPENING, () => {
         b.paint(OPENING, '#fff0c4', { flow: PI / 2, vary: 0.07 });
-        for (const turn of [-1, 0, 1]) {
-          const skirting = times(22, (_, t) => onStair(turn * 18 + 8.1 + t * 9.1, 1.15, -30));
-          b.paint([...skirting, ...move(skirting, 0, -84).reverse()], '#209484', { flow: PI / 2, edge: 0 });
-          b.shadow([...move(skirting, 0, 14), ...move(skirting, 0, -30).reverse()], 0.45);
+        for (const count of FLIGHT.filter((far) => !isNear(far))) {
+          const wall = (lift: number) => times(4, (_, t) => onStair(count + t * 1.04, 1.12, lift));
+          b.paint([...wall(-4), ...wall(40).reverse()], '#38ac98', { flow: PI / 2, edge: 0, vary: 0.06 });
         }
-        for (const [x, y] of points('214 406,338 516,196 580')) {
+        b.paint(rect(130, 668, 290, 60), '#38ac98', { flow: PI / 2, edge: 0, vary: 0.06 });
+        for (const lap of [0, 1])
+          for (const drop of [24, 36, 50]) {
+            const soffit = times(22, (_, t) => onStair(lap * STEPS_PER_TURN + 6 + t * 10.4, 1.14));
+            b.shadow([...soffit, ...move(soffit, 0, drop).reverse()], 0.16);
+          }
+        for (const [x, y] of points('208 426,352 500,196 586')) {
           b.glow(x, y, 50, '#fff0a0', 0.7);
           smallWindow(b, x, y);
         }
-        flagstones(b, plane('170 722,390 722,420 752,130 752'), 7, 2, ROCKS.slate);
-        b.shade(OPENING, (x, y) => 0.6 * step(0.45, 1.05, abs(x - WELL - 8) / (girth(y) - 30)), {
+        b.clip(oval(WELL, 734, 150, 36), () =>
+          flagstones(b, plane('150 696,410 696,440 752,110 752'), 8, 4, ROCKS.slate),
+        );
+        b.shade(OPENING, (x, y) => 0.7 * step(0.35, 1.05, abs(x - WELL - 16) / (girth(y) - 30)), {
           flow: PI / 2,
           colour: '#803c68',
         });
-        wood(b, shape('346 726!,346 662,368 640,390 662,390 726!'), '#208048', { angle: PI / 2 });
-        for (const y of [666, 708]) b.flick(392, y, PI, 36, 4.5);
-        b.solid(oval(353, 688, 3), METALS.brass);
+        b.flat('366 720!,366 654,380 636,396 660,396 736!', (_, y) => mix('#f07830', '#ffe090', (y - 636) / 90), 1.6);
+        b.shine(poly('366 720,396 736,340 750,290 736'), 0.7, '#ffc060');
+        wood(b, shape('366 720!,366 654!,352 636,336 648,336 714!'), '#208048', { angle: PI / 2 });
       });
       b.key(OPENING, 1.2);
     },
     stair(b) {
-      for (const count of FLIGHT.filter((far) => !isNear(far))) {
-        banister(b, count);
-        stairStep(b, count);
-      }
-      times(47, (i) => b.key(oval(WELL, WATCH_FLOOR + i * 6, i % 2 ? 0.8 : 2.4, 4), 1.3));
-      times(4, (i) =>
-        b.solid(
-          move(shape('-15 0!,0 -3,15 0!,15 9!,0 12,-15 9!'), WELL, 684 - i * 9),
-          i % 3 ? METALS.iron : METALS.brass,
-        ),
-      );
-      for (const count of FLIGHT) if (isNear(count)) stairStep(b, count);
+      cask(b, 312, 708, 36, { colour: '#2c60b8' });
+      b.clip(OPENING, () => {
+        for (const count of FLIGHT.filter((far) => !isNear(far))) {
+          banister(b, count);
+          stairStep(b, count);
+        }
+        hollowNewel(b);
+        for (const count of FLIGHT.filter(isNear)) {
+          stairStep(b, count);
+          if (count > 0) stairString(b, count);
+        }
+      });
     },
     onTheStair(b) {
-      const { hand } = figure(b, CAST.stroud, {
-        at: onStair(21.2, 0.8),
-        size: 98,
-        pose: 'hold-up',
-        facing: -65,
+      figure(b, CAST.stroud, {
+        at: onStair(20, 0.72, 5),
+        size: 94,
+        pose: 'walk',
+        facing: -62,
+        adjust: { lean: 12 },
+        head: { nod: -16 },
+        leftFoot: onStair(20.5, 0.76, 7),
+        rightFoot: onStair(19.5, 0.7, 7),
         carry: false,
         shadow: false,
-      });
-      measuringRod(b, [hand[0] + 14, hand[1] + 2], [hand[0] - 76, hand[1] - 10]);
-      figure(b, CAST.lowrie, {
-        at: onStair(2.2, 0.75),
-        size: 90,
-        pose: 'walk',
-        facing: 70,
-        expression: 'worried',
-        shadow: false,
+        leftHand: onStair(20.6, 0.72, 62),
+        between: ({ leftHand: [x, y] }) => measuringRod(b, [x - 10, y + 12], [x + 50, y - 56]),
       });
       for (const count of FLIGHT.filter(isNear)) banister(b, count);
-      for (const count of [5.5, 23.4, 38]) luggageLabel(b, ...onStair(count, 0.97, 30), 20);
-      for (const x of [172, 204]) cask(b, x, 746, 36, { colour: '#2c60b8' });
-      coil(b, 248, 740, 16);
+      metalRod(b, [onStair(0, 0.97, RISE), onStair(0, 0.97, 38)], 3.4);
+      b.solid(oval(...onStair(0, 0.97, 40), 3.6), METALS.brass);
+      for (const count of [3.5, 18]) luggageLabel(b, ...onStair(count, 0.97, 36), 20);
+    },
+    lowrieLooksIn(b) {
+      figure(b, CAST.lowrie, {
+        at: [352, 740],
+        size: 92,
+        pose: 'stand',
+        facing: 65,
+        adjust: { lean: 22 },
+        head: { nod: -16 },
+        leftHand: [394, 680],
+        expression: 'worried',
+      });
     },
     watchRoom(b) {
       b.clip(OPENING, () => {
@@ -360,17 +427,19 @@ export default scene(
         b.shade(rect(170, 270, 210, 94), (x, y) => 0.6 * step(304, 270, y) + 0.4 * step(230, 180, x));
         wood(b, rect(160, WATCH_FLOOR, 240, 9), '#7c3c28');
       });
-      smallWindow(b, 274, 310);
-      table(b, furnishing(228, 368, 15), { size: [4, 2, 2.5] });
-      logbook(b, 228, 324, 44, { open: true, tilt: 0.6 });
-      stool(b, furnishing(248, 376, 14));
+      smallWindow(b, 306, 306);
+      table(b, furnishing(228, 370, 15), { size: [4, 2, 2.5] });
+      logbook(b, 228, 328, 40, { open: true, tilt: 0.5 });
       bookRow(b, 202, 302, 44, 18);
-      metalRod(b, segment(262, 334, 290, 322), 5);
-      for (const x of [266, 276, 288]) b.line(segment(276, 330, x, 372), 1.6);
+      for (const x of [320, 332, 346]) b.line(segment(332, 332, x, 374), 1.6);
+      metalRod(b, segment(314, 322, 350, 338), 5);
       wood(b, rect(198, 302, 52, 3), '#7c3c28');
       stationClock(b, 340, 298, 24, { time: [10, 40] });
-      figure(b, CAST.stroud, { at: [312, 376], size: 92, pose: 'read', facing: -50, holdsInBoth: BELONGINGS.book });
-      measuringRod(b, [336, 376], [356, 296]);
+      figure(
+        b,
+        { ...CAST.stroud, hat: undefined },
+        { at: [272, 376], size: 98, pose: 'write', facing: -60, seat: 'stool', holds: BELONGINGS.pen },
+      );
     },
     lantern(b) {
       const panes: Surface = (u, v) => [AXIS - cos(u * PI) * 84, lerp(104, 216, v) - sin(u * PI) * 8];
@@ -436,62 +505,29 @@ export default scene(
       });
     },
     gallery(b) {
-      const { hand } = figure(b, CAST.stroud, {
-        at: [378, 250],
-        size: 98,
-        pose: 'point',
-        facing: 65,
-        wind: 0.9,
-        carry: false,
+      figure(b, CAST.stroud, {
+        at: [384, 252],
+        size: 100,
+        pose: 'lean-on-rail',
+        facing: 40,
+        adjust: { lean: 24 },
+        head: { turn: 24, nod: -10 },
+        leftHand: [428, 184],
+        rightHand: [398, 194],
+        wind: -1,
         shadow: false,
+        between: () => measuringRod(b, [388, 197], [508, 158]),
       });
-      measuringRod(b, [hand[0] - 14, hand[1] + 5], [hand[0] + 84, hand[1] - 12]);
-      standingGull(b, hand[0] + 70, hand[1] - 12, -38);
+      for (const x of [492, 495.6]) b.line(segment(x, 152, x, 162), 1.8);
+      standingGull(b, 494, 162, -32);
       for (const [from, to] of [
         [-0.9, 1.05],
         [PI - 1.05, PI + 0.9],
       ] as const) {
         for (const lift of [20, 38]) b.line(arc(AXIS, GALLERY - lift, 148, 17, from, to), 2.2);
-        for (const [x, y] of arc(AXIS, GALLERY, 148, 17, from, to, 8)) b.line(segment(x, y, x, y - 41), 2);
+        for (const [u, v] of arc(AXIS, GALLERY, 148, 17, from, to, 8)) b.line(segment(u, v, u, v - 41), 2);
       }
       duster(b, 140, 236, 28, { as: 'pegged' });
-    },
-    cellar(b) {
-      const cutting = rough(shape('396 750!,776 750!,776 930!,620 934,470 920,414 850'), 5, 24);
-      const vault = shape('470 896!,470 812,500 782,600 772,700 782,730 812,730 896!');
-      strata(b, cutting, ROCKS.sandstone, { bed: 15, dip: 0.06 });
-      times(44, (_, t) =>
-        b.at(...along(vault, t), 1, heading(vault, t), () =>
-          b.solid(rect(-8, -10, 16, 16), TREADS(b.random(0.5, 0.85)), { depth: 3 }),
-        ),
-      );
-      b.clip(vault, () => {
-        stonework(b, plane('460 766,740 766,740 880,460 880'), 11, 8, ramp('#181c48 #384078 #6068a0 #9898c0'));
-        flagstones(b, plane('480 876,720 876,750 900,450 900'), 8, 2, ROCKS.flag);
-        b.shine(vault, near(610, 820, 80, 60), '#ffa840');
-        for (const [x, y] of b.scatter(poly('466 890,470 826,500 820,548 890'), 13, 8))
-          b.at(x, y, 1, b.jitter(0.4), () => b.solid(rect(-9, -4, 18, 9), b.pick(['#6c3c28', '#8c5430'])));
-      });
-      b.key(vault, 1.4);
-      wood(b, rect(650, 822, 78, 4), '#d09850');
-      times(6, (i) =>
-        bottle(b, 657 + i * 12.5, 822, 28, { tint: nth(['#e04868', '#48b070', '#f0a030'], i), density: 0.85 }),
-      );
-      cask(b, 702, 890, 52);
-      basket(b, 652, 892, 40, { handle: false });
-      for (const [x, y] of b.scatter(oval(652, 868, 17, 8), 7, 5))
-        b.solid(oval(x, y, 5, 4), b.pick(['#e0b070', '#b85878']));
-      halo(b, 622, 802, 34);
-      lantern(b, 622, 816, 40, { lit: true });
-      const { hand } = figure(b, CAST.stroud, {
-        at: [566, 892],
-        size: 106,
-        pose: 'hold-up',
-        facing: 60,
-        carry: false,
-        head: { nod: -16 },
-      });
-      measuringRod(b, [hand[0], 776], [hand[0], 892]);
     },
     roof(b) {
       const loftRoom = poly(
@@ -566,72 +602,182 @@ export default scene(
       });
     },
     measuredCat(b) {
-      b.shade(oval(680, 700, 70, 46), near(680, 704, 52, 30));
-      sundries(b, { at: [682, 744], size: 260, pose: 'walk', facing: -85, look: 70 });
+      b.shade(oval(690, 670, 66, 70), near(684, 668, 52, 34));
+      b.shadow(oval(680, 744, 52, 6), 0.5);
+      table(b, furnishing(676, 744, 20), { size: [4.4, 2, 2.3] });
+      sundries(b, { at: [676, 698], size: 158, pose: 'walk', facing: -85, look: 70 });
       figure(b, CAST.stroud, {
-        at: [598, 748],
-        size: 138,
+        at: [602, 748],
+        size: 136,
         pose: 'kneel-on-one',
-        facing: 65,
-        leftHand: [636, 680],
-        between: () => measuringRod(b, [626, 679], [744, 685], 5),
+        facing: 60,
+        expression: 'intent',
+        leftHand: [640, 701],
+        between: () => measuringRod(b, [628, 701], [732, 702], 4),
       });
       b.detail('measured-cat', rect(570, 632, 180, 120));
     },
     gulls(b) {
-      flyingBird(b, 'gull', 610, 140, -190, { pose: 'up', rotation: 0.15 });
-      for (const [x, y, span] of [
-        [104, 160, 90],
-        [500, 236, -50],
-        [70, 470, 64],
-        [150, 30, 46],
+      wheelingSeabird(b, [612, 122], 230, { facing: -50, above: -24, bank: -18, beat: 0.5 });
+      wheelingSeabird(b, [92, 176], 110, { facing: 55, above: -14, bank: 22, beat: 0.6 });
+      wheelingSeabird(b, [64, 470], 84, { facing: 130, above: 36, bank: -14, beat: 0.3 });
+      flyingBird(b, 'gull', 520, 232, -44, { pose: 'glide', rotation: 0.2 });
+      flyingBird(b, 'gull', 150, 30, 46, { pose: 'glide' });
+    },
+    yard(b) {
+      const paving = plane('300 759,790 759,900 980,250 980');
+      b.clip(rough(shape('404 759!,780 759!,780 970!,330 970!,350 820'), 3, 14), () => {
+        flagstones(b, paving, 13, 13, ramp('#605080 #a88898 #e4b488 #fce8b8'));
+        b.shade(poly('330 758,520 758,470 860,420 970,330 970'), (x, y) => 0.5 * step(500, 440, x + (y - 760) * 0.3));
+        b.shine(rect(330, 758, 450, 210), near(600, 870, 110, 44), '#ffd890');
+        b.shade(rect(330, 758, 450, 40), (_, y) => 0.6 * step(786, 762, y), { flow: 0 });
+      });
+      b.shadow(oval(762, 818, 34, 7), 0.5);
+      cask(b, 744, 818, 60);
+      b.paint(rough(poly('396 762,560 762,556 786,388 796'), 2, 8), '#503040', { vary: 0.3, length: 5 });
+      for (const crown of points('420 786,466 786'))
+        times(7, (i) =>
+          rhubarbLeaf(
+            b,
+            crown,
+            polar(...crown, -PI / 2 + (i % 2 ? 1 : -1) * (0.2 + i * 0.22), 13),
+            22,
+            b.random(0.35, 0.8),
+          ),
+        );
+      for (const [kind, x] of [
+        ['marigold', 510],
+        ['redCampion', 534],
+        ['daisy', 552],
       ] as const)
-        flyingBird(b, 'gull', x, y, span, { pose: span > 60 ? 'up' : 'glide', rotation: b.jitter(0.3) });
+        wildFlower(b, kind, x, 786, 30);
+      b.shadow(oval(612, 790, 26, 5), 0.5);
+      creel(b, 602, 790, 42);
+    },
+    theDrain(b) {
+      b.flat(oval(556, 898, 22, 8), METALS.iron(0.55));
+      times(6, (_, t) => b.cut(segment(542 + t * 28, 892, 541 + t * 30, 904), 2.6));
+      for (const [x, y] of points('520 892,700 916')) b.shade(oval(x, y, 70, 16), near(x, y, 44, 9), { flow: 0.1 });
+      const stroud = figure(b, CAST.stroud, {
+        at: [506, 890],
+        size: 152,
+        pose: 'crouch',
+        facing: 38,
+        above: 14,
+        head: { nod: 8 },
+        expression: 'intent',
+        leftHand: [548, 876],
+      });
+      const ida = figure(b, CAST.ida, {
+        at: [676, 914],
+        size: 152,
+        pose: 'hands-on-hips',
+        facing: -52,
+        above: 14,
+        expression: 'smile',
+        head: { tilt: 12 },
+        rightHand: [638, 826],
+        wind: 0.4,
+      });
+      const [x, y] = between(stroud.leftHand, ida.rightHand, 0.5);
+      const tape = curve([stroud.leftHand, [x + 4, y + 9], ida.rightHand]);
+      b.line(tape, 4);
+      b.line(tape, 2.6, CHALK);
+      times(12, (_, t) => b.dot(...along(tape, t), 1.1, BAND_RED(0.5)));
+      for (const [u, v] of points('590 826,470 846,730 872,612 930')) tuft(b, u, v, 13);
     },
     heatherBank(b) {
-      for (const [x, y] of points('96 770,14 790,170 806,280 812,384 796,410 850,60 850'))
-        heatherClump(b, x, y, b.random(50, 62));
+      b.shade(oval(290, 768, 170, 14), 0.45, { flow: 0 });
+      for (const [x, y] of points('92 764,14 776,160 800,250 800,340 806,386 850'))
+        heatherClump(b, x, y, b.random(40, 50));
+    },
+    nearRock(b) {
+      const top = rough(shape('-12 812!,70 786,200 776,322 778,376 830,424 912,410 950,300 975!,-12 975!'), 4, 30);
+      const stone = ramp('#241840 #583458 #a06464 #e8b484');
+      for (const [x, y, height] of [
+        [372, 868, 72],
+        [410, 930, 80],
+      ] as const)
+        heatherClump(b, x, y, height);
+      crag(b, move(top, 16, 24), stone, { block: [22, 40], tone: () => -0.25 });
+      b.paint(
+        top,
+        (x, y) => stone(0.88 - 0.4 * step(790, 960, y) + 0.2 * noise(x, y, 60, 20) + 0.12 * noise(x, y, 9)),
+        { flow: -0.1, vary: 0.2, edge: 1.8 },
+      );
+      for (const crack of [
+        '0 840,50 846,90 880',
+        '150 780,170 796,160 812',
+        '120 944,150 952,156 970',
+        '340 800,346 850,392 880',
+      ])
+        b.cut(rough(curve(crack), 3, 9), 2.4, stone(0.1));
+      for (const [x, y, radius] of [
+        [346, 830, 16],
+        [60, 812, 20],
+        [386, 930, 20],
+        [250, 954, 22],
+        [190, 786, 11],
+      ] as const)
+        b.at(x, y, [1, 0.6], 0, () => lichen(b, 0, 0, radius, b.pick(['#f8a828', '#b8d0a0'])));
     },
     plan(b) {
-      b.at(222, 868, 1.08, -0.1, () => {
-        const sheet = shape('-110 -72!,-20 -76,110 -72!,114 72!,0 70,-116 74!');
-        b.shadow(move(sheet, 12, 10), 0.6);
-        b.paint(sheet, (x, y) => b.lit('#2058b8', 0.14 * noise(x, y, 60) - 0.5 * step(70, 112, x)), {
-          flow: PI / 2,
-          vary: 0.06,
-        });
-        times(17, (i) => b.line(segment(i * 12 - 96, -68, i * 12 - 98, 66), 0.6, CHALK, 0.25));
-        times(11, (i) => b.line(segment(-105, i * 12 - 60, 100, i * 12 - 60), 0.6, CHALK, 0.25));
-        b.line('110 -68!,-104 -68!,-109 67!,110 66!', 1, CHALK);
-        b.at(-14, 3, 1, 0, () => lampDrawing(b));
-        b.paint('96 -78!,112 -84,128 -78!,132 76!,98 76!', (x) => WHITEWASH(1 - abs(x - 107) / 32), { flow: PI / 2 });
-        b.flat(oval(115, 76, 17, 11), '#183c88');
-        b.line(
-          times(50, (_, t) => [115 + cos(t * 15) * 17 * (1 - t * 0.85), 76 + sin(t * 15) * 11 * (1 - t * 0.85)]),
-          1.6,
-          CHALK,
-        );
-        boulder(b, -92, 66, 40, 28);
-        b.detail('rolled-plan', rect(-112, -80, 244, 152));
+      const sheet = patch(PLAN);
+      b.shadow(move(sheet, 5, 6), 0.6);
+      b.paint(
+        sheet,
+        (x, y) => b.lit('#2058b8', 0.16 * sin((x - y * 0.2) / 26) - 0.5 * step(250, 310, x - (y - 790) * 0.4)),
+        { flow: 1.4, vary: 0.06 },
+      );
+      times(17, (_, t) => b.line([PLAN(t, 0), PLAN(t, 1)], 0.6, CHALK, 0.25));
+      times(13, (_, t) => b.line([PLAN(0, t), PLAN(1, t)], 0.6, CHALK, 0.25));
+      b.key(patch(PLAN, 0.03, 0.03, 0.97, 0.94), 1, CHALK);
+      lampDrawing(b);
+      const roll = shape('290 788!,298 774,314 780!,374 902!,336 914!');
+      b.shadow(move(roll, 12, 8), 0.55);
+      b.paint(roll, (x, y) => WHITEWASH(1 - abs(x - 296 - (y - 784) * 0.41) / 30), { flow: 1.17, vary: 0.05 });
+      b.flat(oval(355, 908, 20, 16), '#183c88');
+      b.line(
+        times(60, (_, t) => [355 + cos(t * 16) * 20 * (1 - t * 0.85), 908 + sin(t * 16) * 16 * (1 - t * 0.85)]),
+        1.8,
+        CHALK,
+      );
+      b.detail('rolled-plan', rect(80, 772, 300, 178));
+    },
+    paperweights(b) {
+      b.shadow(oval(106, 824, 34, 15), 0.6);
+      b.solid(oval(96, 816, 32, 19), '#582820');
+      b.solid(oval(96, 807, 32, 17), '#b86830', { depth: 6 });
+      b.key(oval(96, 807, 27, 13.5), 0.8, '#fcdca0');
+      b.solid(oval(96, 806, 12, 6.5), METALS.brass);
+      metalRod(b, '96 805!,114 799!,114 792!', 3);
+      b.at(206, 946, 1, -0.26, () => {
+        b.shadow(rect(2, 2, 112, 7), 0.55);
+        b.solid(rect(0, -4, 110, 8), BAND_RED);
+        b.flat(poly('0 -4,-18 0,0 4'), TREADS(0.95));
+        b.fill(poly('-12 -1.6,-20 0,-12 1.6'), b.ink);
       });
     },
     nearHeather(b) {
       for (const [x, y, height] of [
-        [140, 1004, 54],
-        [270, 996, 52],
-        [20, 930, 96],
-        [446, 950, 76],
-        [760, 980, 92],
-        [520, 984, 76],
-        [680, 992, 76],
-        [50, 1000, 104],
-        [390, 1012, 56],
+        [470, 990, 70],
+        [560, 1004, 66],
+        [650, 1010, 64],
       ] as const)
         heatherClump(b, x, y, height);
-      wildFlower(b, 'harebell', 604, 976, 70);
-      wildFlower(b, 'daisy', 460, 984, 60);
-      wildFlower(b, 'buttercup', 36, 850, 54);
-      wildFlower(b, 'daisy', 44, 984, 64);
+      heatherClump(b, 770, 1000, 130);
+      heatherClump(b, -24, 930, 130);
+      for (const [x, angle, length] of [
+        [-6, -1.4, 220],
+        [14, -1.36, 160],
+        [0, -1, 120],
+        [40, -1.2, 90],
+        [70, -0.7, 70],
+      ] as const)
+        heatherSprig(b, [x, 985], angle, length, b.pick(HEATHERS), 5);
+      wildFlower(b, 'harebell', 596, 990, 70);
+      wildFlower(b, 'daisy', 430, 994, 76);
+      b.at(50, 760, [-1, 1], 0.2, () => bumblebee(b));
     },
   },
 );
