@@ -2,7 +2,7 @@ import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { near, rays, type Field } from '../medium/fields';
-import { abs, atan2, cos, floor, hypot, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, floor, fract, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -11,7 +11,6 @@ import {
   grow,
   heading,
   lengthOf,
-  loft,
   move,
   oval,
   patch,
@@ -21,6 +20,7 @@ import {
   poly,
   rect,
   ribbon,
+  rotate,
   rough,
   segment,
   shape,
@@ -60,8 +60,65 @@ const HORIZON = 300;
 const WALL_TOP = rough(poly('-12 596,780 560,780 742,-12 800'), 4, 40);
 const WALL_FACE = poly('-12 780,780 724,780 970,-12 970');
 
-/** Draws on the lid of the case, which is 440 by 300 about its middle. */
-const onLid = (b: Brush, draw: () => unknown) => b.skewed([262, 520], [0.98, -0.07], [0.05, 0.98], draw);
+/** Draws on the front of the case, which is 440 by 300 about its middle. */
+const onFront = (b: Brush, draw: () => unknown) => b.skewed([262, 520], [0.98, -0.07], [0.05, 0.98], draw);
+
+/** Lays part of the chart, 300 by 240 about its middle, askew on the wall, so that one corner droops over the edge. */
+const draped = (drawing: Shape): Shape =>
+  rotate(drawing, 0.34, [0, 0]).map(([across, forward]): Point => {
+    const beyond = forward - 12;
+    const hanging = (beyond + hypot(beyond, 14)) / 2;
+    const lying = beyond - hanging;
+    const x = 362 + across - lying * 0.2 + hanging * 0.05 * sin(across / 26);
+    return [x, 799 - x * 0.073 + lying * 0.5 + hanging * (1.04 + 0.07 * cos(across / 26))];
+  });
+
+/** The Commissioners' crest in raised gilt, 200 across: a crowned lighthouse in a wreath. */
+function giltCrest(b: Brush) {
+  const gilt = ramp('#8c4414 #dc9420 #fcd050 #fff8c8');
+  const boss = (outline: Shape) => {
+    b.fill(move(outline, 2, 2), OXBLOOD(0), 0.8);
+    b.solid(outline, gilt, { depth: 4, edge: 0.6, vary: 0.06 });
+  };
+  for (const side of [-1, 1]) {
+    const bough = (turn: number): Point => [side * cos(turn) * 80, 10 + sin(turn) * 80];
+    boss(
+      ribbon(
+        times(30, (_, t) => bough(lerp(-0.5, 1.8, t))),
+        3.4,
+      ),
+    );
+    times(8, (_, t) => {
+      const turn = lerp(-0.42, 1.36, t);
+      const upwards = atan2(-cos(turn), side * sin(turn));
+      for (const splay of [-0.55, 0.5])
+        boss(move(rotate(shape('0 0!,11 -5.5,26 0!,11 5.5'), upwards + splay, [0, 0]), ...bough(turn)));
+    });
+    for (const fan of [-13, 0, 13])
+      boss([
+        [side * 17, -36 + fan * 0.3],
+        [side * 52, -39 + fan],
+        [side * 52, -33 + fan],
+      ]);
+  }
+  times(4, (i) => {
+    const [top, half] = [-18 + i * 21, 12 + i * 2.4];
+    boss([
+      [-half, top],
+      [half, top],
+      [half + 2, top + 17],
+      [-half - 2, top + 17],
+    ]);
+  });
+  for (const part of ['-32 66,32 66,36 73,-36 73', '-19 -26,19 -26,16 -20,-16 -20', '-12 -45,12 -45,12 -27,-12 -27'])
+    boss(poly(part));
+  for (const x of [-8.5, 1.5]) b.fill(rect(x, -42, 7, 12), OXBLOOD(0.2));
+  boss(shape('-15 -46!,-9 -54,0 -57,9 -54,15 -46!'));
+  b.fill('-5 63!,-5 53,0 48,5 53,5 63!', OXBLOOD(0.2));
+  boss(poly('-21 -69,-30 -92,-12 -80,0 -98,12 -80,30 -92,21 -69'));
+  boss(rect(-22, -68, 44, 6));
+  for (const pearl of points('-30 -94,0 -100,30 -94')) boss(oval(...pearl, 4));
+}
 
 function stitches(b: Brush, seam: Shape) {
   times(lengthOf(seam) / 9, (_, t) => b.flick(...along(seam, t), heading(seam, t), 5.5, 1.6, '#e8ac70'));
@@ -88,15 +145,14 @@ function report(b: Brush, title: string, colour: Colour, tape: Colour) {
 
 function strap(b: Brush, path: string) {
   const spine = curve(path);
-  const band = ribbon(spine, (t) => 30 * min(1, 0.3 + (1 - t) * 12));
-  b.shadow(move(band, 7, 6), 0.5);
+  const band = ribbon(spine, (t) => 28 * min(1, 0.2 + (1 - t) * 5));
   b.solid(band, ramp('#200818 #481420 #7c3028 #c87848'), { depth: 7 });
   for (const side of [-10, 10])
     stitches(
       b,
-      times(20, (_, t) => polar(...along(spine, t * 0.9), heading(spine, t * 0.9) + PI / 2, side)),
+      times(20, (_, t) => polar(...along(spine, t * 0.76), heading(spine, t * 0.76) + PI / 2, side)),
     );
-  times(4, (i) => b.flat(oval(...along(spine, 0.56 + i * 0.1), 2.6), '#e8b058'));
+  times(3, (i) => b.flat(oval(...along(spine, 0.44 + i * 0.17), 2.6), '#e8b058'));
 }
 
 function dialGauge(b: Brush, radius: number, needle: number) {
@@ -153,16 +209,16 @@ function harebellStem(b: Brush, [x, y]: Point, height: number, lean: number, siz
   }
 }
 
-function butterfly(b: Brush, kind: 'tortoiseshell' | 'blue') {
+/** `spreads` are the ways that its far and near wings reach, foreshortened. */
+function butterfly(b: Brush, kind: 'tortoiseshell' | 'blue', spreads: string) {
   const isBlue = kind === 'blue';
   const tones = isBlue ? ramp('#283498 #4890f0 #a0dcff') : ramp('#582018 #f06014 #fca830');
-  for (const side of [-1, 0.85])
-    b.at(0, 0, [side, 1], 0, () => {
+  for (const spread of points(spreads))
+    b.skewed([0, 0], spread, [0, 1], () => {
       for (const [wing, margin] of [
         ['2 0!,30 0,39 12,32 28,18 35,6 24', '35 4,36 14,30 26,16 32'],
         ['2 -4!,18 -26,46 -36!,48 -24,42 -12,39 2!', '45 -34,45 -23,40 -12,37 1'],
       ] as const) {
-        b.key(wing, 3, isBlue ? '#fffcf0' : '#f8d890');
         b.paint(wing, (x, y) => tones(hypot(x, y) / 38), { flow: rays(0, 0), edge: 0.7 });
         b.clip(wing, () => times(9, (i) => b.flick(2, 0, i * 0.27 - 0.95, 54, 0.7, tones(0))));
         b.line(margin, isBlue ? 2.4 : 6, '#281830');
@@ -195,6 +251,7 @@ export default scene(
       cumulus(b, 130, 262, 460, 270, THUNDER);
       cumulus(b, 640, 196, 440, 220, THUNDER);
       stormClouds(b, rect(180, -30, 340, 70), ramp('#181438 #383064 #70588c #c89498'), { size: 60 });
+      streak(b, 270, 126, 200, 20, THUNDER(0.45), THUNDER(0.75));
       const squall = poly('560 196,776 196,776 304,520 304');
       const heart = near(716, 200, 70, 190);
       const downpour: Field = (x, y) => heart(x + (y - 196) * 0.3, y);
@@ -223,10 +280,10 @@ export default scene(
         whitecaps: 0.15,
         tone: (x, y) => 0.36 * sunlit(x, y) - 0.2,
       });
-      theLoaf(b, 724, 352, 84);
+      theLoaf(b, 736, 336, 64);
     },
     shore(b) {
-      const land = shape('-20 250!,60 262,300 300,500 340,590 372,560 396,500 420,200 470,40 500,-20 520!');
+      const land = shape('-20 250!,60 262,300 300,500 340,596 372,584 402,560 440,500 470,200 490,40 500,-20 520!');
       crag(b, move(land, 3, 14), ramp('#38204c #8c4458 #e09060'), { block: [10, 18] });
       b.clip(land, () => fields(b, plane('-20 244,620 244,700 530,-100 530'), 16, 9));
       for (const [of, x, y] of [
@@ -235,14 +292,18 @@ export default scene(
         ['oldestMan', 538, 386],
       ] as const)
         house(b, view({ at: [x, y], scale: 0.9, yaw: -30, pitch: 18 }), { of });
-      pier(b, view({ at: [548, 398], scale: 0.8, yaw: -62, pitch: 22, stretch: 1.2 }), { tide: 0.6 });
     },
-    steamer(b) {
-      b.shadow(oval(664, 506, 92, 12), 0.4);
-      steamer(b, view({ at: [660, 494], scale: 1.5, yaw: 18, pitch: 20 }), { smoke: true });
+    steamerAtThePier(b) {
+      const harbour = view({ at: [548, 430], scale: 1.42, yaw: -68, pitch: 22 });
+      steamer(b, harbour.moved([23, -80, -5], -90), { smoke: false });
+      pier(b, harbour, { tide: 0.8 });
+      for (const [aboard, ashore] of points('-28 -10,-132 -140'))
+        b.line([harbour.point(18, aboard, 6), harbour.point(7, ashore, 0)], 0.9, '#f8e8c0');
+    },
+    gulls(b) {
       for (const [x, y, span] of [
         [574, 268, 40],
-        [742, 404, 26],
+        [590, 520, 34],
         [40, 36, 60],
         [470, 54, 70],
       ] as const)
@@ -272,20 +333,34 @@ export default scene(
           );
       }
     },
+    flap(b) {
+      b.shade(poly('56 694,490 664,720 628,690 570,480 570'), 0.8);
+      onFront(b, () => {
+        strap(b, '-116 -350,-117 -390,-124 -428');
+        strap(b, '226 -350,229 -388,240 -420');
+        const flap = shape('-186 -212!,-182 -330,-166 -362,-126 -372,56 -378,244 -372,280 -360,290 -328,274 -212!');
+        const lining = shape('-166 -214!,-162 -324,-150 -345,-120 -352,56 -357,240 -352,262 -344,269 -322,256 -214!');
+        const inks = ramp('#102c48 #186068 #38988c #f0d890 #186068 #102c48 #b83838 #e8a850 #102c48');
+        const combed: Field = (x, y) => (y + 13 * abs(sin(x / 10)) + 22 * noise(x, y, 70)) / 46;
+        b.solid(flap, OXBLOOD, { depth: 12 });
+        b.wash(lining, (x, y) => inks(fract(combed(x, y))), 0.5);
+        b.shade(lining, (x, y) => 0.8 * step(-330, -200, y) + 0.2 * step(100, 280, x));
+        b.key(lining, 1.4, GOLD);
+        stitches(b, curve('-176 -216,-172 -328,-158 -354,-122 -362,56 -367,242 -362,271 -352,280 -325,266 -216'));
+        b.solid('34 -352!,34 -384,56 -402,78 -384,78 -352!', METALS.brass, { depth: 7 });
+        b.flat(rect(50, -388, 12, 18), OXBLOOD(0.1));
+        for (const x of [42, 70]) b.flat(oval(x, -360, 2.4), METALS.brass(0.3));
+      });
+    },
     caseBack(b) {
-      b.shade(poly('60 690,490 660,660 640,630 580,480 570'), 0.75);
-      onLid(b, () => {
+      onFront(b, () => {
         b.solid('-186 -214!,274 -214!,280 -196,250 126!,-200 126!', OXBLOOD, { depth: 14 });
-        b.paint(
-          poly('-174 -202,262 -202,236 -100,-200 -100'),
-          (x, y) => nth(['#184c58', '#e0b860', '#287878', '#a83038'], (y + 400 + 9 * abs(sin(x / 9))) / 6),
-          { drift: 0 },
-        );
-        b.solid(poly('-224 -146,-186 -212,-180 -130'), OXBLOOD);
+        b.paint(poly('-178 -206,266 -206,236 -100,-210 -100'), OXBLOOD(0.06));
+        b.solid(poly('-224 -146,-208 -166,-206 -186,-186 -212,-180 -130'), OXBLOOD);
       });
     },
     contents(b) {
-      b.at(118, 330, 1, -0.36, () => {
+      b.at(110, 384, 1, -0.12, () => {
         b.solid(rect(-22, -190, 44, 290), ramp('#487890 #a0d0c8 #fcf8dc'), { flow: PI / 2 });
         b.clip(rect(-21, -190, 42, 290), () => {
           for (const [x, y] of points('12 -150,-12 -70,14 -26'))
@@ -301,23 +376,23 @@ export default scene(
         b.line('-22 -108,0 -102,22 -108', 7, WAX(0.4));
       });
       for (const [x, y, angle, title, colour, tape] of [
-        [214, 262, -0.2, 'NORTH ROCK', '#b8d4ec', '#c82848'],
-        [432, 278, 0.3, 'PORT AVERIL', '#f4c0ac', '#28588c'],
-        [322, 250, 0.05, 'ULLASAY', '#fff4d8', '#1c8058'],
-        [160, 376, -0.34, 'OIL RETURNS', '#ecc880', '#683890'],
-        [384, 388, 0.14, 'WICKS', '#c8e0b0', '#c82848'],
+        [204, 316, -0.12, 'NORTH ROCK', '#b8d4ec', '#c82848'],
+        [418, 306, 0.14, 'PORT AVERIL', '#f4c0ac', '#28588c'],
+        [312, 292, 0.02, 'ULLASAY', '#fff4d8', '#1c8058'],
+        [160, 424, -0.2, 'OIL RETURNS', '#ecc880', '#683890'],
+        [396, 424, 0.06, 'WICKS', '#c8e0b0', '#c82848'],
       ] as const)
         b.at(x, y, 1, angle, () => report(b, title, colour, tape));
-      b.at(484, 318, 1, 0.42, () => {
+      b.at(482, 340, 0.9, 0.16, () => {
         wood(b, shape('-15 -110,0 -122,15 -110,15 90!,-15 90!'), '#f0c068', { angle: PI / 2, knots: 0 });
         times(24, (i) => b.line(segment(i % 4 ? -7 : -12, i * 7 - 98, i % 4 ? 7 : 12, i * 7 - 98), 0.8));
         b.flat(rect(-3, -102, 6, 180), '#f0f8f4');
         b.fill(rect(-2.4, -62, 4.8, 140), WAX(0.4));
       });
-      b.at(268, 348, 1, -0.1, () => dialGauge(b, 42, -0.2));
+      b.at(270, 356, 1, -0.1, () => dialGauge(b, 38, -0.2));
     },
-    lid(b) {
-      onLid(b, () => {
+    front(b) {
+      onFront(b, () => {
         times(4, (i) =>
           b.paint(
             [
@@ -326,19 +401,19 @@ export default scene(
               [226 + i * 8, 142 - i * 6],
               [216 + i * 8, 148 - i * 6],
             ],
-            OXBLOOD(i % 2 ? 0.45 : 0.12),
+            (_, y) => OXBLOOD(i % 2 ? 0.55 - y / 500 : 0.1),
             { flow: 1.65 },
           ),
         );
-        const lid = shape(
+        const front = shape(
           '-208 -150,0 -146,208 -150,222 -136,223 0,222 136,208 150,0 152,-208 150,-222 136,-223 0,-222 -136',
         );
-        const { tone } = b.form(lid, { depth: 30 });
-        const sheen = near(-70, -60, 210, 130);
-        const hide: Field = (x, y) => 0.3 + 0.4 * tone(x, y) + 0.27 * sheen(x, y) + 0.13 * noise(x + y, y, 46, 110);
-        b.paint(lid, (x, y) => OXBLOOD(hide(x, y)), { flow: -0.3, vary: 0.08, edge: 2 });
-        b.clip(lid, () => {
-          for (const { at, corners } of b.cells(lid, 13, 9)) b.key(corners, 0.7, OXBLOOD(hide(...at) - 0.22), 0.55);
+        const { tone } = b.form(front, { depth: 30 });
+        const sheen = near(-120, -60, 190, 130);
+        const hide: Field = (x, y) => 0.3 + 0.4 * tone(x, y) + 0.42 * sheen(x, y) + 0.13 * noise(x + y, y, 46, 110);
+        b.paint(front, (x, y) => OXBLOOD(hide(x, y)), { flow: -0.3, vary: 0.08, edge: 2 });
+        b.clip(front, () => {
+          for (const { at, corners } of b.cells(front, 13, 9)) b.key(corners, 0.7, OXBLOOD(hide(...at) - 0.22), 0.55);
           times(26, () =>
             b.flick(b.jitter(210), b.jitter(140), -0.5 + b.jitter(0.5), b.random(10, 34), 1.3, OXBLOOD(0.9), 0.2, 0.7),
           );
@@ -349,34 +424,35 @@ export default scene(
             b.solid('176 152!,210 151,223 138,224 104!,204 116,190 132', METALS.brass, { depth: 9 });
             b.flat(oval(209, 137, 3), METALS.brass(0.3));
           });
-        b.haze(OXBLOOD(0), 1, () => crest(b, -7, 33, 196));
-        b.onto(
-          () => crest(b, -10, 30, 196),
-          () =>
-            b.carve(oval(-10, 30, 110), {
-              flow: -0.7,
-              gap: 3,
-              width: 0.6,
-              colour: (x, y) => METALS.brass(0.72 + 0.28 * sin((x + y) / 22)),
-            }),
-        );
-        b.solid('-30 -148!,30 -148!,30 -112,0 -96,-30 -112', METALS.brass, { depth: 9 });
-        b.dot(0, -128, 5);
-        b.fill(poly('-2 -126,2 -126,4 -112,-4 -112'), b.ink);
       });
     },
     pieRing(b) {
-      onLid(b, () => {
+      onFront(b, () => {
+        const [middleX, middleY, radius] = [36, -4, 120];
+        const outside: Field = (x, y) =>
+          hypot(x - middleX, y - middleY) - radius + 0.6 * sin(atan2(y - middleY, x - middleX) * 34);
         const offRing: Field = (x, y) =>
-          abs(hypot(x - 62, y + 22) - 70 + 0.8 * sin(atan2(y + 22, x - 62) * 26)) /
-          (1 + 0.5 * noise(x, y, 36) + 0.25 * noise(x, y, 4));
-        const scorch = ramp('#14080c #20100c #583018 #b88450 #98603c');
-        b.wash(oval(62, -22, 100), (x, y) => fade(scorch(offRing(x, y) / 14), step(22, 6, offRing(x, y))), 0.5);
-        b.detail('pie-ring', oval(62, -22, 92));
+          abs(outside(x, y)) / (1.05 + (x - middleX - y) / 380 + 0.3 * noise(x, y, 34) + 0.25 * noise(x, y, 4));
+        const scorch = ramp('#180a0c #28120c #643418 #c08848 #98603c');
+        b.shade(oval(middleX, middleY, radius), (x, y) => 0.5 * step(-50, 0, outside(x, y)), { colour: '#582818' });
+        b.wash(
+          oval(middleX, middleY, radius + 34),
+          (x, y) => fade(scorch(offRing(x, y) / 13), step(18, 5, offRing(x, y))),
+          0.5,
+        );
+        b.detail('pie-ring', oval(middleX, middleY, radius + 20));
       });
     },
-    straps(b) {
-      onLid(b, () => {
+    crestAndLock(b) {
+      onFront(b, () => {
+        b.at(-2, 24, 1, 0, () => giltCrest(b));
+        b.solid('-24 -148!,28 -148!,28 -120,2 -108,-24 -120', METALS.brass, { depth: 9 });
+        b.dot(2, -134, 4.4);
+        b.fill(poly('0 -132,4 -132,6 -120,-2 -120'), b.ink);
+      });
+    },
+    buckles(b) {
+      onFront(b, () => {
         for (const x of [-164, 176]) {
           b.solid(rect(x - 15, 60, 30, 92), OXBLOOD(0.22), { depth: 6 });
           metalRod(
@@ -387,13 +463,11 @@ export default scene(
           );
           metalRod(b, segment(x, 70, x + 5, 30), 4, METALS.brass);
         }
-        strap(b, '-164 -150,-166 -100,-186 -40,-226 10,-240 70');
-        strap(b, '176 -150,182 -110,214 -60,246 0,250 60');
       });
     },
     keys(b) {
-      b.line('142 382,143 398,146 416!,150 398,154 381', 2, '#f8e8c0');
-      b.at(146, 420, 0.9, 0.02, () => {
+      b.line('92 386,93 402,96 420!,100 402,104 385', 2, '#f8e8c0');
+      b.at(96, 424, 0.9, 0.02, () => {
         for (const [turn, tones] of [
           [0.36, METALS.tin],
           [0, METALS.brass],
@@ -408,58 +482,56 @@ export default scene(
       });
     },
     chart(b) {
-      const sheet = loft('226 690,212 740,204 784,212 830,206 916', '500 664,524 712,538 760,542 810,552 884');
-      const outline = patch(sheet);
-      b.shadow(move(outline, 12, 8), 0.55);
+      const flat = plane('-150 -120,150 -120,150 120,-150 120');
+      const curled = (outline: Shape) => outline.filter(([x, y]) => x + y < 216);
+      const outline = draped(curled(patch(flat, 0, 0, 1, 1, 60)));
+      const water = draped(curled(patch(flat, 0.035, 0.045, 0.93, 0.91, 60)));
+      b.shadow(
+        outline.map(([x, y]): Point => [x + 3 + 26 * step(770, 900, y), y + 2 + 12 * step(770, 900, y)]),
+        0.65,
+      );
       b.paint(outline, '#fcf0d0', { vary: 0.04 });
-      const water = patch(sheet, 0.04, 0.03, 0.92, 0.94);
-      b.paint(water, (x, y) => mix('#b8e4d0', '#58a8c0', 0.45 + 0.6 * noise(x, y, 50)), { vary: 0.07 });
+      b.paint(water, (x, y) => mix('#b8e4d0', '#48a0c0', 0.45 + 0.6 * noise(x, y, 50)), { vary: 0.07 });
       b.clip(water, () => {
-        times(7, (_, line) => {
-          b.line(
-            times(12, (__, t) => sheet(line, t)),
-            0.6,
-            '#38788c',
-          );
-          b.line(
-            times(12, (__, t) => sheet(t, line)),
-            0.6,
-            '#38788c',
-          );
+        times(9, (_, line) => {
+          b.line(draped(times(40, (__, t) => flat(line, t))), 0.6, '#38788c');
+          b.line(draped(times(40, (__, t) => flat(t, line))), 0.6, '#38788c');
         });
         for (const [coast, colour] of [
-          ['200 690,290 690,300 716,266 728,282 750,246 764,200 756', '#e8b058'],
-          ['246 806,270 796,280 818,304 826,284 846,290 868,256 872,238 850,252 832', '#e89078'],
-          ['356 790,372 776,384 796,406 806,396 826,410 846,372 850,346 842,354 820', '#90b848'],
-          ['446 772,476 760,508 772,494 790,466 796', '#c890c0'],
-          ['400 910,430 872,462 880,476 848,506 856,560 816,570 900', '#e8b058'],
-          ['450 660,520 660,524 716,496 702,470 708', '#90b848'],
+          ['-160 -120,-70 -120,-60 -80,-96 -60,-84 -24,-120 -6,-160 -20', '#e8b058'],
+          ['-110 50,-86 36,-72 58,-46 66,-64 82,-62 100,-96 100,-116 84', '#e89078'],
+          ['-10 30,8 14,22 36,44 46,34 66,46 88,8 94,-20 84,-10 60', '#90b848'],
+          ['72 6,100 -8,128 6,116 30,88 34', '#c890c0'],
+          ['60 130,70 92,96 86,112 58,160 50,160 130', '#e8b058'],
+          ['80 -130,160 -130,160 -60,124 -76,96 -70', '#90b848'],
         ] as const) {
-          const land = rough(coast, 5, 9);
-          b.key(land, 10, '#e0f4dc');
-          b.solid(land, colour, { depth: 14 });
+          const land = draped(rough(coast, 5, 9));
+          b.key(land, 8, '#e0f4dc');
+          b.paint(land, colour, { edge: 0.8 });
         }
-        const round = curve('470 876,430 830,478 782,420 780,376 822,326 800,268 842,250 790,256 738');
+        const round = draped(curve('104 84,70 56,100 18,56 0,12 66,-36 34,-84 78,-116 26,-108 -36'));
         times(56, (_, t) => b.flick(...along(round, t), heading(round, t), 5, 1.8, WAX(0.3)));
-        for (const [x, y] of points('256 738,268 842,376 824,478 782,484 874,494 698')) {
-          times(12, (i) => b.flick(x, y - 18, (i * TAU) / 12, 17, 3, '#fff078'));
+        for (const [x, y] of draped(points('-108 -36,-84 84,12 70,100 26,126 -84'))) {
+          times(12, (i) => b.flick(x, y - 18, (i * TAU) / 12, 15, 3, '#fff078'));
           b.flat(move(poly('-6 4,-3 -16,3 -16,6 4'), x, y), '#fffcf0');
           b.fill(rect(x - 4.2, y - 9, 8.4, 6), WAX(0.4));
           b.flat(oval(x, y - 18, 3.4), '#f89820');
         }
-        b.key(oval(332, 870, 14), 1);
-        b.flat(
-          times(16, (i) => polar(332, 870, (i * TAU) / 16, nth([23, 5, 14, 5], i))),
-          WAX(0.4),
-        );
+        b.flat(draped(times(16, (i) => polar(-56, -4, (i * TAU) / 16, nth([26, 6, 16, 6], i)))), WAX(0.4));
       });
-      b.shade(outline, (x, y) => 0.3 * step(780, 800, y + (x - 204) * 0.07) * step(930, 800, y));
-      b.solid(ribbon('202 918,380 904,556 886', 24), ramp('#8c7498 #e8d4b8 #fffae0'));
-      b.flat(oval(556, 886, 7, 12), '#a88878');
-      b.key(oval(556, 887, 3, 6), 1);
+      const belowEdge: Field = (x, y) => y - 799 + x * 0.073;
+      b.shine(outline, (x, y) => 0.5 * step(12, 0, abs(belowEdge(x, y) + 2)));
+      b.shade(
+        outline,
+        (x, y) => step(0, 16, belowEdge(x, y)) * (0.34 + 0.24 * step(0, 80, belowEdge(x, y)) * sin((x - 362) / 26)),
+        { flow: 1.5 },
+      );
+      const corner = draped(shape('94 120!,126 96,150 64!,124 68,96 56!,102 90'));
+      b.shadow(move(corner, -4, 5), 0.4);
+      b.solid(corner, ramp('#a88ca0 #f0dcbc #fffae0'));
     },
     spectacles(b) {
-      b.at(376, 728, [1, 0.82], -0.1, () => {
+      b.at(404, 734, [0.9, 0.66], -0.06, () => {
         const wires = [
           arc(-40, 0, 29, 29, 0, TAU),
           arc(40, 0, 29, 29, 0, TAU),
@@ -536,11 +608,13 @@ export default scene(
         [630, 140, -30, 1],
         [60, 104, -16, 0.9],
         [650, 104, 20, 0.9],
+        [540, 120, -14, 0.8],
+        [330, 72, 26, 0.75],
       ] as const)
         harebellStem(b, [x, 975], height, lean, size);
     },
     ladybird(b) {
-      b.at(206, 432, 1, 0.7, () => {
+      b.at(156, 440, 0.8, 0.7, () => {
         b.shadow(oval(4, 1, 11, 13), 0.6);
         times(6, (i) => b.flick(0, 0, (i % 2) * PI + floor(i / 2) * 0.7 - 0.7, 17, 1.6, b.ink, 0.2));
         b.dot(0, -11, 6);
@@ -553,10 +627,10 @@ export default scene(
       });
     },
     butterflies(b) {
-      b.at(540, 168, 1.05, 0.5, () => butterfly(b, 'tortoiseshell'));
-      b.at(34, 330, 0.7, -0.5, () => butterfly(b, 'blue'));
-      b.at(580, 790, 0.85, -0.4, () => butterfly(b, 'tortoiseshell'));
-      b.at(300, 84, 0.7, -0.3, () => butterfly(b, 'blue'));
+      b.at(652, 96, 1, -0.9, () => butterfly(b, 'tortoiseshell', '0.55 -0.5,1 0.1'));
+      b.at(606, 800, 0.85, -0.4, () => butterfly(b, 'tortoiseshell', '-0.6 -0.3,1 -0.1'));
+      b.at(236, 896, 0.66, 0.5, () => butterfly(b, 'blue', '0.6 -0.35,-1 0'));
+      b.at(262, 98, 0.66, 1, () => butterfly(b, 'blue', '-0.5 -0.5,-1 0.15'));
     },
   },
 );
