@@ -1,19 +1,23 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
+import { sundries } from '../cast/sundries';
 import { figure } from '../figure/figure';
+import { type Person } from '../figure/person';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { contours, fromEdge, rays, type Field } from '../medium/fields';
+import { mix, ramp, type Colour } from '../medium/colour';
+import { contours, fromEdge, near, rays, type Field } from '../medium/fields';
 import { HEIGHT, WIDTH } from '../medium/format';
-import { abs, cos, floor, hypot, lerp, max, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, floor, hypot, lerp, max, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   bounds,
   curve,
+  distance,
+  heading,
   inside,
   lengthOf,
   move,
@@ -28,18 +32,24 @@ import {
   shape,
   SHEET,
   type Point,
-  type Shape,
 } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
-import { flower } from '../motifs/foliage';
+import { kettle, teapot } from '../motifs/crockery';
+import { flower, leaf } from '../motifs/foliage';
+import { basket, cask, creel } from '../motifs/gear';
+import { lantern } from '../motifs/lamps';
 import { write, writeAlong } from '../motifs/lettering';
 import { paper } from '../motifs/papers';
 import { crag } from '../motifs/rock';
-import { rope } from '../motifs/rope';
+import { coil, rope } from '../motifs/rope';
+import { dulse, kelp, wrack } from '../motifs/seaweed';
 import { sheep } from '../motifs/sheep';
 import { fish, shell } from '../motifs/shore-life';
 import { surf } from '../motifs/surf';
+import { bloom } from '../motifs/wild-flowers';
+import { boatyard } from '../places/outdoors/boatyard';
+import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { pier } from '../places/outdoors/pier';
 import { cottage } from '../places/outdoors/station';
@@ -47,9 +57,14 @@ import { steamer } from '../places/outdoors/steamer';
 import { tower } from '../places/outdoors/tower';
 import { peatStack } from '../places/outdoors/yards';
 import { view } from '../places/view';
+import { eiderDuck } from '../props/eider-duck';
 import { GUNN_PAINT } from '../props/gunn-boats';
-import { havenInLittle } from '../props/haven-in-little';
+import { landform } from '../props/landform';
+import { perchedMigrant } from '../props/migrant-perched';
+import { rhubarbLeaf } from '../props/rhubarb';
+import { roostingBird } from '../props/roosting-birds';
 import { theLoaf } from '../props/the-loaf';
+import { woolBall } from '../props/wool-ball';
 
 const PARCHMENT = '#f8e8bc';
 const SEPIA = '#40202c';
@@ -57,19 +72,16 @@ const RED = '#c83028';
 const NAVY = '#1c3468';
 const GOLD = '#f0b838';
 const SEA = ramp('#d0f4d8 #70d8c8 #30b0b8 #1880b0 #18549c');
-const PASTURE = ramp('#28744c #58a840 #a0cc48 #e0e478');
-const MOORS = [
-  ramp('#582060 #a83c88 #e078b0 #fcc8d0'),
-  ramp('#60302c #a86030 #e0a040 #f8dc88'),
-  ramp('#482468 #8848a0 #c880c8 #f4c8e8'),
-];
+const PASTURE = ramp('#185450 #3c9044 #90c444 #e8e878');
+const HEATHER = ramp('#34185c #782c80 #c05098 #f098b8 #ffd8c8');
+const BRACKEN = ramp('#40243c #884830 #cc8430 #f0c050 #fcec9c');
 const VIOLET = ramp('#241c60 #4c3498 #8860c4 #c8a0e4 #ffe0d8');
 const SANDSTONE = ramp('#38204c #84385c #c86458 #f4b078');
 const BORDER = 48;
 
 const ULLASAY = rough(
   shape(
-    '206 690,232 712,256 716,272 704!,528 704!,546 724,574 716,596 686,602 650,578 610,590 562,640 526,652 478,598 440,566 404,616 366,626 302,592 270,590 208,524 186,490 148,478 104,420 94,370 126,360 184,324 208,268 200,230 256,232 322,194 380,230 436,208 502,250 560,242 606,208 636',
+    '206 690,228 716,244 756,272 768,288 740,304 708,346 684,400 676,454 684,496 706,518 738,530 768,558 758,576 720,596 686,602 650,578 610,590 562,640 526,652 478,598 440,566 404,616 366,626 302,592 270,590 208,524 186,490 148,478 104,420 94,370 126,360 184,324 208,268 200,230 256,232 322,194 380,230 436,208 502,250 560,242 606,208 636',
   ),
   5,
   20,
@@ -77,6 +89,36 @@ const ULLASAY = rough(
 const HEAD = rough(shape('164 700,150 676,112 666,76 680,72 712,64 742,88 746,112 730,146 724'), 3, 14);
 const [offUllasay, offHead] = [fromEdge(ULLASAY), fromEdge(HEAD)];
 const offshore: Field = (x, y) => min(offUllasay(x, y - 10), offHead(x, y - 10), hypot(x - 300, (y - 846) * 1.6) - 36);
+
+const SHORE_STREET = curve('276 730,296 696,342 674,400 666,458 674,504 697,530 730');
+const SHEPHERD: Person = {
+  ...islander('shepherd', 'man'),
+  face: { whiskers: 'fringe', lined: true },
+  hair: { colour: '#e8e4dc', style: 'short' },
+  hat: undefined,
+  top: { cloth: '#f4e8d0', neck: 'collar' },
+  coat: { cloth: '#208078', cut: 'waistcoat' },
+};
+
+const offMoor = fromEdge(shape('290 250,390 200,480 200,516 290,590 310,548 390,556 450,440 470,280 484,244 390'));
+const moorland: Field = (x, y) => step(16, -26, offMoor(x, y));
+const SHOULDERS = [
+  [near(306, 330, 40, 44), 34],
+  [near(474, 372, 42, 36), 36],
+  [near(340, 410, 50, 28), 22],
+  [near(440, 236, 40, 26), 30],
+  [near(572, 340, 30, 26), 18],
+] as const;
+const [summit, massif] = [near(392, 356, 52, 34), near(392, 350, 96, 76)];
+
+/** How far up the sheet the ground is lifted at a place on the plan. */
+const rise: Field = (x, y) => {
+  const bulk =
+    50 * summit(x, y) + 44 * massif(x, y) + SHOULDERS.reduce((sum, [hill, height]) => sum + height * hill(x, y), 0);
+  const bearing = atan2(y - 340, x - 392) + 0.3 * noise(x, y, 50);
+  const spurs = 0.6 - abs(sin(bearing * 4.5));
+  return bulk + spurs * min(bulk, 40) * 0.2 * step(14, 70, hypot(x - 392, y - 340)) + 3.5 * noise(x, y, 56, 40);
+};
 
 function label(b: Brush, text: string, x: number, y: number, angle = 0) {
   const half = text.length * 3.5 + 6;
@@ -106,27 +148,100 @@ function spout(b: Brush, x: number, y: number) {
   });
 }
 
-/** A whale as old charts have them, facing right with its flukes up, 190 long. */
-function whale(b: Brush, tones: Ramp, { killer = false } = {}) {
-  const body = shape(
-    '88 4,80 -22,44 -36,0 -28,-36 -14,-54 -20,-58 -38!,-42 -48,-34 -70!,-54 -64,-65 -53!,-78 -62,-98 -62!,-88 -44,-72 -36!,-74 -12,-62 12,-36 28,20 34,68 26',
-  );
-  if (killer) b.solid('-10 -22!,-6 -46,-10 -68!,12 -50,24 -28!', tones);
-  spout(b, 50, -34);
-  b.solid(body, tones);
-  b.clip(body, () => {
-    b.paint('92 0!,60 8,36 4,0 16,-44 18!,-30 44!,90 44!', '#f4ecd8');
-    if (killer) b.fill(oval(38, -15, 13, 6), '#f4ecd8');
-    else {
-      times(4, (i) => b.cut(move(curve('88 6,56 14,20 15,-30 22'), 0, i * 5), 1.3, tones(0.4)));
-      for (const at of b.scatter(oval(14, -16, 54, 11), 10, 7)) b.dot(...at, b.random(0.8, 2), tones(1));
-    }
+const WHALE_HIDE = ramp('#0c1030 #202c5c #48608c #a0c0d8');
+const WHALE_BELLY = ramp('#6878a8 #c8d4e0 #fffae8');
+
+function splash(b: Brush, x: number, y: number, reach: number) {
+  for (const ring of [1.1, 1.4]) b.cut(arc(x, y, reach * ring, reach * ring * 0.3, -0.5, PI + 0.5), 2, '#e0fcf0');
+  times(reach * 1.4, (_, t) => {
+    const [splay, height] = [t * 2 - 1, reach * b.random(0.15, 0.6)];
+    const root: Point = [x + splay * reach * 0.8, y + 5 * sin(t * PI)];
+    b.flick(...root, -PI / 2 + splay * 0.8, height, 2.6, b.pick(['#f8fff4', '#b0ece4']), splay * 0.5);
+    b.dot(...polar(...root, -PI / 2 + splay, height * 1.6), b.random(0.5, 1.3), '#f8fff4');
   });
-  b.line('88 1,62 8,44 4,40 -1', 1.6);
-  b.solid('26 12,20 34,-6 48!,0 28,8 12', tones);
-  b.flat(oval(56, -7, 4), '#fff8e0');
-  b.dot(57, -7, 2.2);
-  surf(b, curve('-74 20,-30 34,30 38,92 24'), 5);
+  surf(b, arc(x, y, reach * 0.9, 6, 0, PI), 3.4);
+}
+
+/** The fore part of a humpback, engraved as on an old chart. It points right, with its snout at 150. */
+function humpback(b: Brush) {
+  const body = shape(
+    '-30 -14!,4 -22,12 -31!,22 -25,62 -28,104 -21,136 -11,151 -3!,150 5,132 20,98 32,56 32,10 22,-30 12!',
+  );
+  const flipper = (spine: string) => {
+    const blade = ribbon(spine, (t) => 3 + 14 * sin(PI * lerp(0.25, 1, t)));
+    times(7, (_, t) =>
+      b.flat(
+        oval(...polar(...along(spine, 0.2 + t * 0.7), heading(spine, t) - PI / 2, 7 - t * 4.5), 2.4),
+        WHALE_BELLY(0.8),
+        0.6,
+      ),
+    );
+    b.solid(blade, WHALE_BELLY);
+    b.cut(move(curve(spine), -3, -1), 6, WHALE_HIDE(0.45));
+  };
+  flipper('84 -14,76 -44,52 -70');
+  const { tone, flow } = b.solid(body, WHALE_HIDE, { from: -1.4 });
+  b.carve(body, { flow, gap: 3, length: 20, width: (x, y) => 0.3 * tone(x, y), colour: WHALE_HIDE(1) });
+  b.clip(body, () => {
+    const throat = shape('153 1!,126 5,102 9,80 13,44 16,6 26!,60 42,130 32');
+    b.paint(throat, (x, y) => WHALE_BELLY(1.2 - (y + x * 0.12) / 52), { edge: 0 });
+    times(6, (i) =>
+      b.cut(
+        [
+          [151, 2],
+          [120, 8 + i * 3.4],
+          [78, 16 + i * 3.4],
+          [24, 22 + i * 2],
+        ],
+        1.2,
+        WHALE_HIDE(0.4),
+      ),
+    );
+  });
+  b.line('151 -2,128 -5,108 -3,98 4,92 5', 1.6);
+  for (const knob of points('142 -7,134 -10,126 -12,118 -14,110 -17,122 -8,112 -10,140 0,131 0'))
+    b.flat(oval(...knob, 1.6), WHALE_HIDE(0.9), 0.5);
+  b.cut(arc(93, -1, 4, 3, PI, TAU), 1, WHALE_HIDE(1));
+  b.dot(93, -1, 1.8);
+  b.key(body, 1.2);
+  flipper('80 12,68 44,40 76');
+}
+
+/** The flukes of a sounding whale, standing on 0, 0. */
+function flukes(b: Brush) {
+  const tail = shape(
+    '-12 2!,-7 -20,-9 -32,-30 -38,-46 -52,-50 -66!,-34 -58,-14 -58,0 -50!,14 -60,34 -62,52 -72!,46 -54,30 -39,9 -31,9 -18,16 2!',
+  );
+  b.solid(tail, WHALE_HIDE);
+  for (const blaze of ['-44 -58,-16 -53,-8 -42,-28 -43', '45 -63,16 -55,9 -43,29 -45'])
+    b.paint(rough(blaze, 1.5, 5), WHALE_BELLY(0.8), { edge: 0, flow: rays(0, -20) });
+  times(12, (_, t) => b.flick(t * 80 - 40, -32 - 56 * (t - 0.5) ** 2, PI / 2, b.random(8, 26), 1.3, '#f8fff4'));
+  splash(b, 2, 2, 24);
+}
+
+/** A killer whale's back and fin, breaking the water to the left. */
+function killerWhale(b: Brush, fin: number) {
+  const back = shape('-48 2!,-42 -11,-20 -20,8 -19,32 -10,48 2!,0 6');
+  b.solid(
+    [
+      ...curve([
+        [-10, -18],
+        [0, -18 - fin * 0.6],
+        [12, -18 - fin],
+      ]),
+      ...curve([
+        [12, -18 - fin],
+        [12, -18 - fin * 0.4],
+        [19, -14],
+      ]),
+    ],
+    WHALE_HIDE(0.08),
+  );
+  b.solid(back, (tone: number) => WHALE_HIDE(tone * 0.45));
+  b.fill('-34 -8,-26 -13,-15 -12,-22 -7', WHALE_BELLY(1));
+  b.fill('12 -17,26 -12,20 -7,6 -7,14 -11', WHALE_BELLY(0.3));
+  b.cut('-40 -11,-22 -18,-6 -18', 1.6, WHALE_HIDE(1));
+  surf(b, curve('-54 0,-30 6,10 7,58 2'), 3.4);
 }
 
 function baskingSeal(b: Brush, colour: Colour) {
@@ -137,56 +252,162 @@ function baskingSeal(b: Brush, colour: Colour) {
   b.flick(8, -3, 2.3, 11, 4, b.lit(colour, -0.6));
 }
 
-const SHORE_BIRDS = [
-  { back: '#202038', head: '#202038', bill: '#f05820', reach: 13, legs: 9 },
-  { back: '#98acc4', head: '#fffaf0', bill: '#f0b020', reach: 7, legs: 7 },
-  { back: '#a06c38', head: '#c89860', bill: '#40282c', reach: 13, legs: 10 },
-  { back: '#18544c', head: '#18544c', bill: '#e8b030', reach: 9, legs: 4 },
-  { back: '#c85c28', head: '#286848', bill: '#e03028', reach: 7, legs: 5 },
-] as const;
+/** One subject of the border, about 40 across and centred on 0, 0. */
+type Emblem = (b: Brush) => unknown;
 
-function shoreBird(b: Brush, { back, head, bill, reach, legs }: (typeof SHORE_BIRDS)[number]) {
-  for (const x of [-4, 1])
-    b.line(
-      points([
-        [x, 6],
-        [x, 8 + legs],
-      ]),
-      1.3,
-      '#e06030',
-    );
-  b.flat('-20 -1!,-6 -6,4 -9,10 -3,5 7,-6 8', '#fffaf0');
-  b.flick(8, -12, 0.1, reach + 2, 2.8, bill, reach / 50);
-  b.flat('0 -5,1 -14,7 -16,10 -11,9 -3', head);
-  b.solid('-20 -2!,-6 -7,3 -4,-3 3', back);
-  b.flat(oval(6, -12, 1.2), '#fffaf0', 0.8);
-}
+const puffin: Emblem = (b) => {
+  for (const x of [-4, 3]) b.flat(move(poly('0 13,2 13,2 18,7 20,-1 20'), x, 0), '#f86820', 0.5);
+  b.solid('-15 14!,-9 -2,-6 -16,2 -20,9 -14,8 -4,9 6,2 15', '#242440');
+  b.solid('7 -4,10 5,3 15,-5 13,0 2', '#fffaf0', { edge: 0.5 });
+  b.fill(oval(3, -12.5, 5.4, 5), '#fffaf0');
+  b.flat('8 -18!,14 -15,18 -10!,8 -7!', '#f05020', 0.6);
+  b.dot(4, -14, 1.1);
+};
+
+const crab: Emblem = (b) => {
+  for (const side of [-1, 1])
+    b.at(0, 2, [side, 1], 0, () => {
+      times(4, (i) => b.flick(8, i * 2, i * 0.3 - 0.1, 14, 2.6, '#f8a060', 0.6));
+      b.line('9 -4,16 -8,14 -13', 3, '#f8a060');
+      b.solid('16 -11,13 -19,4 -19!,9 -15!,4 -13!', '#f88040');
+    });
+  b.solid(oval(0, 2, 13, 9), '#e86830');
+  for (const x of [-3, 3]) b.dot(x, -7, 1.3, PARCHMENT);
+};
+
+const jellyfish: Emblem = (b) => {
+  times(7, (i) => b.flick(i * 3.6 - 11, -2, 1.5, b.random(15, 23), 1.8, '#f8c0d8', b.jitter(0.7)));
+  b.solid('-16 0!,-11 -14,0 -18,11 -14,16 0!,0 2', '#c8c8fc');
+  for (const x of [-7, 0, 7]) b.key(oval(x, -7, 2.6), 1.2, '#c04898');
+};
+
+const urchin: Emblem = (b) => {
+  times(40, (i) => b.flick(0, 0, (i * TAU) / 40, 20, 2, '#fcd8e0'));
+  b.solid(oval(0, 0, 13), '#e87890');
+  times(30, (i) => b.dot(...polar(0, 0, (i * TAU) / 10, 4 + floor(i / 10) * 3.4), 0.9, PARCHMENT));
+};
+
+const anchor: Emblem = (b) => {
+  for (const bar of ['0 -13,0 18', '-9 -9,9 -9', '-15 6,-10 15,0 18,10 15,15 6']) b.line(bar, 3.2, GOLD);
+  for (const x of [-15, 15]) b.fill(move(poly('-4 9,0 0,4 9'), x, 0), GOLD);
+  b.key(oval(0, -16, 3.6), 2, GOLD);
+};
+
+const posy =
+  (kind: Parameters<typeof bloom>[1]): Emblem =>
+  (b) => {
+    for (const angle of [-2.6, -0.6]) leaf(b, 0, 20, angle, 19, PASTURE(0.6));
+    for (const [x, y, radius] of [
+      [10, 1, 8],
+      [-6, -7, 12],
+    ] as const) {
+      b.line(
+        [
+          [0, 21],
+          [x * 0.6, 10],
+          [x, y],
+        ],
+        1.5,
+        PASTURE(0.7),
+      );
+      bloom(b, kind, x, y, radius);
+    }
+  };
+const perched =
+  (kind: Parameters<typeof perchedMigrant>[1], way = 1): Emblem =>
+  (b) =>
+    perchedMigrant(b, kind, [way * 3, 16], way * 45);
+const flying =
+  (kind: Parameters<typeof flyingBird>[1], pose: 'up' | 'soar' | 'down', way = 1): Emblem =>
+  (b) =>
+    flyingBird(b, kind, 0, pose === 'up' ? 9 : 0, way * (pose === 'soar' ? 43 : 56), { pose });
+const seashell =
+  (kind: Parameters<typeof shell>[1], colour: Colour): Emblem =>
+  (b) =>
+    shell(b, kind, 0, 0, 18, colour);
+
+/** The border takes from these two lists by turns, and repeats nothing. */
+const ON_DARK_TILES: readonly Emblem[] = [
+  seashell('scallop', '#fcc0a0'),
+  posy('daisy'),
+  crab,
+  flying('gannet', 'soar'),
+  posy('thrift'),
+  seashell('winkle', '#f8cc50'),
+  (b) => fish(b, 0, 0, 48, -0.7),
+  posy('primrose'),
+  anchor,
+  posy('campion'),
+  jellyfish,
+  (b) => standingGull(b, 0, 18, -32),
+  posy('marigold'),
+  seashell('mussel', '#88a8e0'),
+  (b) => sheep(b, 0, 15, -36),
+  posy('iris'),
+  urchin,
+  seashell('starfish', '#f89838'),
+  posy('clover'),
+  flying('tern', 'up'),
+  (b) => lantern(b, 0, 20, 40, { lit: true }),
+  posy('squill'),
+  seashell('limpet', '#f4e4c0'),
+  posy('buttercup'),
+  (b) => coil(b, 0, 0, 18, { tilt: 0.9 }),
+  flying('fulmar', 'soar', -1),
+  posy('redCampion'),
+  (b) => teapot(b, 0, 13, 25),
+  posy('cottonGrass'),
+  (b) => fish(b, 0, 0, 48, 0.7, ramp('#a82828 #f08038 #ffe0a0')),
+  posy('harebell'),
+  flying('gull', 'up'),
+  (b) => basket(b, 0, 18, 32),
+  posy('orchid'),
+];
+const ON_PALE_TILES: readonly Emblem[] = [
+  puffin,
+  (b) => wrack(b, 0, 21, 40, -PI / 2),
+  perched('robin', -1),
+  (b) => boat(b, 0, 14, 34, { sail: '#c86030', colour: NAVY, beached: true }),
+  flying('oystercatcher', 'up'),
+  posy('poppy'),
+  perched('starling'),
+  (b) => b.at(0, 19, 0.08, 0, () => eiderDuck(b)),
+  (b) => creel(b, 0, 13, 34),
+  perched('goldcrest', -1),
+  (b) => dulse(b, 0, 20, 36, -PI / 2),
+  flying('raven', 'up', -1),
+  (b) => woolBall(b, 0, 0, 16, RED),
+  perched('fieldfare', -1),
+  (b) => kettle(b, 0, 17, 32),
+  flying('goose', 'up', -1),
+  posy('heather'),
+  perched('blackbird', -1),
+  (b) => cask(b, 0, 17, 34, { colour: '#2c60b8' }),
+  (b) => b.at(0, 17, 0.35, 0, () => roostingBird(b, 'siskin', 'upright')),
+  (b) => rhubarbLeaf(b, [-14, 20], [-3, 4], 24, 0.5),
+  perched('brambling'),
+  (b) => sundries(b, { at: [0, 19], size: 130, pose: 'sit', facing: 20 }),
+  flying('thrush', 'up'),
+  (b) => kelp(b, 0, 21, 42, -PI / 2),
+  perched('redwing'),
+  (b) => sheep(b, 0, 15, 35, { fleece: '#684030', horns: true, pose: 'looking' }),
+  (b) => b.at(0, 17, 0.35, 0, () => roostingBird(b, 'chaffinch', 'upright')),
+  (b) => b.at(3, 8, 0.68, 0, () => baskingSeal(b, '#787898')),
+  perched('snowBunting'),
+  (b) => peatStack(b, view({ at: [0, 12], scale: 4.6, yaw: 24, pitch: 16 })),
+  (b) => b.at(0, 17, 0.35, 0, () => roostingBird(b, 'thrush', 'upright')),
+  (b) => boat(b, 0, 6, 40, { colour: RED, tilt: 0.7, turn: 0.5, beached: true }),
+  (b) => presently(b, { at: [-2, 17], size: 36, pose: 'stand', facing: 80 }),
+];
 
 function borderTile(b: Brush, x: number, y: number, index: number) {
-  const isBird = index % 2 === 1;
-  b.paint(
-    rect(x - 24, y - 24, 48, 48),
-    isBird
-      ? nth([PARCHMENT, '#f8d088', '#d8e8c8'], index / 2)
-      : nth([NAVY, '#a82c34', '#14686c', '#583070'], index / 2),
-    { vary: 0.08 },
-  );
-  if (isBird) b.at(x, y, b.pick([-1, 1]), 0, () => shoreBird(b, nth(SHORE_BIRDS, index / 2)));
-  else {
-    const [kind, colour] = nth(
-      [
-        ['scallop', '#fcc0a0'],
-        ['starfish', '#f89838'],
-        ['winkle', '#f8cc50'],
-        ['limpet', '#f4e4c0'],
-        ['mussel', '#88a8e0'],
-        ['scallop', '#fff0d8'],
-        ['winkle', '#f8a8a0'],
-      ] as const,
-      index / 2,
-    );
-    b.at(x, y, 1, b.jitter(0.5), () => shell(b, kind, 0, 0, 17, colour));
-  }
+  const tile = rect(x - 24, y - 24, 48, 48);
+  const [grounds, emblems] =
+    index % 2
+      ? [[PARCHMENT, '#f8d088', '#d8e8c8', '#f8d0c0', '#c8e4ec'], ON_PALE_TILES]
+      : [[NAVY, '#a82c34', '#14686c', '#583070'], ON_DARK_TILES];
+  b.paint(tile, nth(grounds, index / 2), { vary: 0.08 });
+  b.clip(tile, () => b.at(x, y, 1, 0, () => nth(emblems, index / 2)(b)));
 }
 
 function pointingHand(b: Brush) {
@@ -198,22 +419,6 @@ function pointingHand(b: Brush) {
   b.solid(poly('-66 -21,-34 -18,-34 18,-66 23'), '#e04028');
   b.flat(poly('-36 -19,-26 -17,-26 16,-36 19'), '#fffaf0');
   for (const x of [-56, -45]) b.flat(oval(x, 11, 3), GOLD);
-}
-
-/** A hill sign: a hump hachured on its shaded side, whose foot melts into the ground. */
-function hillock(b: Brush, hump: Shape, tones: Ramp) {
-  const { x, y, width, height } = bounds(hump);
-  const east: Field = (u, v) => (u - x) / width + 0.2 * noise(u, v, 16, 40) + (0.25 * (v - y)) / height;
-  const flow = rays(x + width * 0.45, y - height * 0.3);
-  const body = [...hump, ...arc(x + width / 2, y + height, width / 2, height * 0.16, 0, PI)];
-  b.paint(body, (u, v) => tones(1.02 - east(u, v) * 0.75), { flow, length: 9, edge: 0, drift: 1 });
-  b.carve(body, { flow, gap: 3.6, length: 18, width: (u, v) => east(u, v) * 0.7 - 0.3, colour: tones(0) });
-  b.cut(hump, 1.8, tones(0));
-  const tussock = (at: Point, colour: Colour) => times(3, (i) => b.flick(...at, i * 0.5 - 2.07, 6.5, 1.5, colour));
-  for (const at of b.scatter(body, 14, 10).filter(([, v]) => v > y + 8))
-    tussock(at, tones(east(...at) > 0.6 ? 0.8 : 0.25));
-  for (const at of arc(x + width / 2, y + height + 3, width / 2, height * 0.16, 0, PI, width / 5))
-    tussock(at, b.pick([tones(0.3), tones(0.6), PASTURE(0.1)]));
 }
 
 export default scene(
@@ -260,38 +465,81 @@ export default scene(
           edge: 1.3,
         });
       }
-      for (const [x, y] of b.scatter(ULLASAY, 15, 12).filter((at) => offUllasay(...at) < -6)) {
-        if (b.chance(0.6)) times(3, (i) => b.flick(x, y, i * 0.5 - 2.07, 7, 1.4, PASTURE(0.05)));
-        else flower(b, x, y, 3, [b.pick(['#fffaf0', '#f8a0c0', '#fce040']), '#e08020'], { edge: 0 });
-      }
       times(12, (_, t) => {
         b.flat(rect(160 + t * 48, 708 + 3 * sin(t * TAU + 2.6), 2, 8), '#fffaf0', 0.4);
         b.dot(161 + t * 48, 708 + 3 * sin(t * TAU + 2.6), 1.3);
       });
     },
-    moor(b) {
-      for (const [x, y] of b.scatter(
-        '300 250,390 206,480 210,520 290,590 320,540 390,560 450,440 470,280 486,250 390',
-        44,
-        23,
-        0.3,
-      )) {
-        const [half, rise] = [b.random(28, 38), b.random(17, 27)];
-        hillock(
+    hills(b) {
+      // Seen from half way up the sky, both depths and heights shrink by this much.
+      const slant = sqrt(0.5);
+      const [northSlope, peatMoss] = [near(396, 250, 70, 56), near(310, 456, 56, 26)];
+      b.clip(ULLASAY, () =>
+        landform(
           b,
-          curve([
-            [x - half, y + 8],
-            [x - half * 0.5, y + 8 - rise * 0.75],
-            [x, y + 8 - rise],
-            [x + half * 0.55, y + 8 - rise * 0.65],
-            [x + half, y + 8],
-          ]),
-          hypot(x - 392, y - 262) < 72 ? nth(MOORS, 1) : b.pick(MOORS),
+          ULLASAY,
+          view({ at: [0, 0], scale: 1, yaw: 0, pitch: 45 }),
+          {
+            mesh: [250, 340],
+            place(u, v) {
+              const [x, y] = [lerp(180, 670, u), lerp(790, 80, v)];
+              return [x, -y / slant, rise(x, y) / slant, 0];
+            },
+          },
+          {
+            colour({ at: [x, north, up], normal }) {
+              const y = -north * slant;
+              const ragged = 0.14 * noise(x, y, 12, 5) + 0.1 * noise(x, y, 3, 2);
+              const tone = 0.2 + 0.34 * normal[2] - 0.44 * normal[0] - 0.08 * normal[1] + ragged * 0.14;
+              const heath = mix(
+                HEATHER(tone),
+                BRACKEN(tone),
+                step(-0.08, 0.08, 0.5 * noise(x, y, 70, 30) - 0.16 + northSlope(x, y) + peatMoss(x, y) + ragged),
+              );
+              const hill = mix(heath, VIOLET(tone), step(44, 76, up + ragged * 40) * step(290, 330, y));
+              return mix(
+                PASTURE(tone + 0.06 + 0.1 * noise(x, y, 60, 26)),
+                hill,
+                step(0.4, 0.52, moorland(x, y) + ragged * 0.7),
+              );
+            },
+          },
+        ),
+      );
+      b.key(ULLASAY, 1.3);
+    },
+    hachures(b) {
+      const ground = b.snapshot();
+      const lifted = ([x, y]: Point): Point => [x, y - rise(x, y)];
+      for (const [x, y] of b.scatter(rect(240, 200, 360, 280), 4.4)) {
+        const [east, south] = [rise(x, y) - rise(x + 1, y), rise(x, y) - rise(x, y + 1)];
+        if (south < -0.4 || moorland(x, y) < 0.5 || !b.chance(hypot(east, south))) continue;
+        const [top, foot] = [lifted([x, y]), lifted(polar(x, y, atan2(south, east), 6))];
+        b.flick(
+          ...top,
+          heading([top, foot], 0.5),
+          distance(top, foot),
+          1.2,
+          b.lit(ground(...top), east < 0 && b.chance(0.5) ? 0.4 : -0.5),
         );
       }
     },
+    herbage(b) {
+      const ground = b.snapshot();
+      for (const [x, level] of b.scatter(ULLASAY, 12, 10).filter((at) => offUllasay(...at) < -12)) {
+        const y = level - rise(x, level);
+        const isMoor = moorland(x, level) > 0.5;
+        if (b.chance(0.5)) times(3, (i) => b.flick(x, y, i * 0.5 - 2.07, 6, 1.3, b.lit(ground(x, y), -0.6)));
+        else if (isMoor) times(6, () => b.dot(x + b.jitter(4), y + b.jitter(2.4), 0.9, b.lit(ground(x, y), 0.55)));
+        else if (b.chance(0.5))
+          flower(b, x, y, 2.6, [b.pick(['#fffaf0', '#f8a0c0', '#fce040']), '#e08020'], { edge: 0 });
+      }
+      const burn = rough(curve('412 340,424 380,412 412,430 450,436 488'), 4, 14);
+      b.cut(burn, 4.4, SEA(0.9));
+      b.cut(burn, 1.8, SEA(0.1));
+    },
     fields(b) {
-      const infield = shape('268 540,330 506,400 540,500 520,556 540,552 620,500 640,400 610,290 636,270 600');
+      const infield = shape('268 540,330 506,400 540,500 520,556 540,552 620,510 626,400 590,290 626,270 600');
       for (const { at, corners } of b.cells(infield, 40, 27, 0.2)) {
         if (!inside(infield, ...at)) continue;
         const crop = b.pick(['#f0c040', '#e09838', '#88b838', '#3c8c48', '#a86038', '#f4dc80']);
@@ -324,31 +572,45 @@ export default scene(
     },
     tracks(b) {
       for (const track of [
-        '212 694,250 698,290 700,528 699',
-        '520 698,534 660,480 600,400 560,378 510,420 462,510 420,530 350,492 270,470 200,430 150',
+        curve('212 694,250 700,284 712'),
+        SHORE_STREET,
+        rough(curve('510 700,540 656,490 596,400 560,378 510,420 466,510 440,536 370,506 290,486 216,430 150'), 3, 22),
       ]) {
-        b.line(track, 7.5, '#7c4838');
-        b.line(track, 5.5, '#f8dca0');
+        b.line(track, 5.6, '#7c4838');
+        b.line(track, 4, '#f8dca0');
       }
     },
-    ward(b) {
-      for (const hump of [
-        '290 372,316 326,350 286,392 270,436 286,468 326,500 372',
-        '276 396,304 358,338 342,372 362,404 396',
-        '376 404,410 368,446 352,480 372,506 404',
-      ])
-        hillock(b, curve(hump), VIOLET);
+    cairn(b) {
+      b.shadow(oval(404, 280, 46, 8), 0.45);
       times(5, (row) =>
         times(5 - row, (i) =>
-          b.solid(b.blob(378 + row * 3.6 + i * 7.4, 274 - row * 6, 5, 3.8), b.pick(['#d8c8c0', '#a898b0'])),
+          b.solid(b.blob(378 + row * 3.6 + i * 7.4, 264 - row * 6, 5, 3.8), b.pick(['#d8c8c0', '#a898b0'])),
         ),
       );
-      figure(
-        b,
-        { ...islander('shepherd', 'man'), coat: { cut: 'jacket', cloth: NAVY } },
-        { at: [418, 292], size: 92, pose: 'sit-on-ground', facing: 50 },
-      );
-      figure(b, CAST.ida, { at: [368, 300], size: 96, pose: 'sit-on-ground', facing: -55 });
+      const {
+        leftHand: [x, y],
+      } = figure(b, SHEPHERD, {
+        at: [416, 280],
+        size: 100,
+        pose: 'sit-on-ground',
+        facing: 35,
+        head: { turn: -50 },
+        leftHand: [442, 250],
+      });
+      for (const [width, colour] of [
+        [3, SEPIA],
+        [1.6, GOLD],
+      ] as const)
+        b.line(move(curve('-1 36,0 0,1 -24,6 -30,10 -25,8 -18'), x, y), width, colour);
+      figure(b, CAST.ida, {
+        at: [374, 282],
+        size: 102,
+        pose: 'sit-on-ground',
+        facing: -45,
+        leftHand: [364, 262],
+        rightHand: [352, 258],
+        between: () => b.flat(poly('346 250,361 252,366 265,351 264'), '#fffaf0', 0.6),
+      });
     },
     peatBanks(b) {
       for (const bank of ['262 452,290 440,322 436', '292 474,330 458,372 454']) {
@@ -358,7 +620,7 @@ export default scene(
       for (const at of points('282 436,306 430,336 450,360 446'))
         peatStack(b, view({ at, scale: 2.9, yaw: 24, pitch: 16 }));
       presently(b, {
-        at: [478, 446],
+        at: [486, 458],
         size: 54,
         pose: 'walk',
         facing: 80,
@@ -394,7 +656,7 @@ export default scene(
         b.cut(segment(x - 22, y + 2, x + 20, y - 1), 3.5, SANDSTONE(0));
         for (const aside of [-10, 8]) standingGull(b, x + aside + b.jitter(2), y, b.pick([-17, -17, 17]));
       }
-      for (const [x, y] of points('200 204,96 214,150 240'))
+      for (const [x, y] of points('200 214,84 214,140 196'))
         flyingBird(b, 'gannet', x, y, 48, { pose: b.pick(['up', 'glide', 'down']) });
     },
     stacksAndReef(b) {
@@ -420,7 +682,7 @@ export default scene(
     },
     flocks(b) {
       for (const [x, y] of points(
-        '250 392,250 512,560 470,596 492,616 478,578 340,560 372,330 240,400 200,458 128,300 822,570 676',
+        '250 392,250 512,560 470,596 492,616 478,578 340,560 372,330 240,400 200,458 128,300 822,570 676,548 738,262 748',
       ))
         sheep(b, x, y, b.pick([-21, 21]), { pose: b.pick(['grazing', 'standing']) });
     },
@@ -428,46 +690,62 @@ export default scene(
       for (const [of, x, y] of [
         ['northEnd', 414, 148],
         ['shepherd', 352, 504],
-        ['halcrows', 228, 664],
+        ['halcrows', 252, 660],
       ] as const)
         house(b, view({ at: [x, y], scale: 1.3, yaw: 14, pitch: 14, stretch: 1.15 }), { of, smoke: true });
-      havenInLittle(b, [416, 690], 1.02);
-      pier(b, view({ at: [520, 704], scale: 0.72, pitch: 32 }), { tide: 0.7 });
+      const plot = (at: Point) => view({ at, scale: 1, yaw: (at[0] - 370) / 5, pitch: 16, stretch: 1.15 });
+      const aboveTheShore = (t: number, back: number) =>
+        plot(polar(...along(SHORE_STREET, t), lerp(-2.2, -0.94, t), back));
+      chapel(b, view({ at: [424, 606], scale: 1, yaw: 14, pitch: 14 }), { graveyard: false, shadows: 0.5 });
+      house(b, plot([376, 604]), { of: 'crake', shadows: 0.5 });
+      (['yules', 'weaver', 'newlyWeds', 'umphray', 'lobsterman'] as const).forEach((of, i) =>
+        house(b, aboveTheShore(0.24 + i * 0.13, 34), { of, shadows: 0.5 }),
+      );
+      (['gunns', 'cooper', 'pilot', 'baker', 'sisters', 'smith', 'sevenBoys', 'oldestMan', 'rendall'] as const).forEach(
+        (of, i) => house(b, aboveTheShore(0.16 + i * 0.09, 6), { of, shadows: 0.5 }),
+      );
+      boatyard(b, view({ at: [278, 716], scale: 0.9, yaw: -35, pitch: 20 }), { shadows: 0.5 });
+      pier(b, view({ at: [494, 704], scale: 0.72, pitch: 36 }), { tide: 0.7 });
       times(24, (i) =>
         b.flick(...polar(102, 590, (i * TAU) / 24, 12), (i * TAU) / 24, i % 2 ? 26 : 42, 4.5, '#ffe878'),
       );
       cottage(b, view({ at: [130, 708], scale: 1.3, yaw: 10, pitch: 12 }));
       tower(b, view({ at: [102, 708], scale: 2, yaw: 10, pitch: 8 }), { lantern: 'lit', beam: 0 });
-      b.flat(oval(80, 734, 6, 4), b.ink);
-      b.at(78, 734, 0.5, -0.2, () => spout(b, 0, 0));
+      b.flat(b.blob(82, 736, 13, 7), SANDSTONE(0.7));
+      b.flat(oval(82, 736, 7, 4), b.ink);
+      b.at(81, 736, 0.62, -0.2, () => spout(b, 0, 0));
     },
     shipping(b) {
-      steamer(b, view({ at: [636, 786], scale: 1.15, yaw: 172, pitch: 8, stretch: 1.15 }), { smoke: true });
-      boat(b, 330, 768, 42, { colour: GUNN_PAINT.erland, trim: PARCHMENT, sail: '#c86030' });
-      boat(b, 400, 776, -42, { colour: GUNN_PAINT.fergus, sail: '#c86030' });
+      steamer(b, view({ at: [646, 792], scale: 1.05, yaw: 172, pitch: 8, stretch: 1.15 }), { smoke: true });
+      boat(b, 340, 752, 38, { colour: GUNN_PAINT.erland, trim: PARCHMENT, sail: '#c86030' });
+      boat(b, 396, 782, -40, { colour: GUNN_PAINT.fergus, sail: '#c86030' });
     },
     seaLife(b) {
-      b.at(134, 334, 0.78, -0.1, () => whale(b, ramp('#242058 #54509c #9890cc #e0d8f0')));
-      b.at(664, 664, -0.5, 0.1, () => whale(b, ramp('#0c0c24 #202444 #586490'), { killer: true }));
+      b.clip(rect(48, 200, 180, 184), () => b.at(104, 372, 0.92, -1.12, () => humpback(b)));
+      splash(b, 102, 382, 36);
+      b.at(672, 636, 0.8, 0, () => killerWhale(b, 40));
+      b.at(654, 690, 0.66, 0, () => killerWhale(b, 22));
       for (const [x, y] of b.scatter(oval(672, 400, 38, 52), 27, 15)) fish(b, x, y, 27, -0.5 + b.jitter(0.15));
-      b.at(530, 104, 0.4, 0.1, () => whale(b, ramp('#283c60 #587898 #a8c0d0')));
+      b.at(526, 122, 0.72, 0.08, () => flukes(b));
       boat(b, 676, 304, -46, { colour: '#f0e0b0', sail: '#b83828' });
       for (const [x, y] of b.scatter(oval(410, 866, 40, 28), 28, 15))
         fish(b, x, y, 28, 0.2, ramp('#a82828 #f08038 #ffe0a0'));
     },
     names(b) {
+      b.line('78 776,76 758,80 742', 1.6, PARCHMENT);
       for (const [name, x, y, angle] of [
         ['North End', 428, 170, 0],
         ['The Kirn', 540, 204, 0.1],
         ['The Pews', 276, 184, -0.05],
-        ['The Ward', 392, 332, 0],
+        ['The Ward', 366, 396, 0],
         ['Mill Loch', 466, 528, 0],
         ['Peat Banks', 286, 482, 0],
         ['The Aunts', 178, 544, 0],
         ['Long Sand', 660, 560, -0.2],
-        ['The Haven', 396, 724, 0],
-        ['The Wade', 204, 742, 0],
-        ['The Head', 110, 780, 0],
+        ['The Haven', 412, 714, 0],
+        ['The Wade', 186, 678, 0],
+        ['The Head', 152, 746, 0],
+        ['The Kettle', 104, 782, 0],
         ['The Harrows', 132, 896, 0],
         ['The Loaf', 298, 878, 0],
       ] as const)
