@@ -1,17 +1,18 @@
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
+import { through, type Knot } from '../figure/space';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp } from '../medium/colour';
-import { contours, fromEdge, fromPath, near, type Field } from '../medium/fields';
+import { fade, lightness, mix, ramp, type Rgb } from '../medium/colour';
+import { contours, fromPath, near, rays, type Field } from '../medium/fields';
 import { abs, exp, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
-  between,
   curve,
   distance,
+  heading,
   move,
   oval,
   plane,
@@ -29,6 +30,7 @@ import { stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
 import { glitter } from '../motifs/sea';
 import { fish } from '../motifs/shore-life';
+import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { fields } from '../motifs/turf';
 import { turnedMetal } from '../motifs/turned';
@@ -36,8 +38,10 @@ import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf, type Hull } from '../props/clinker-boat';
+import { under } from '../props/diorama-dressing';
 import { havenInLittle } from '../props/haven-in-little';
 import { NEAR_ENOUGH } from '../props/near-enough';
+import { lump, sculpture } from '../props/sculpture';
 
 const NIGHT = ramp('#0c0c3c #141c70 #2038a8 #3868c8 #70b0d8');
 const GALAXY = ramp('#1c2488 #3c3cb0 #7860c8 #a8a0e8 #d8ecfc');
@@ -45,13 +49,15 @@ const FIRE = ramp('#0c1048 #10307c #086c84 #10b878 #68f478 #e8ffc0');
 const STARLIGHT = ['#fff4c0', '#ffd060', '#c8ecff', '#ffb090', '#fffdf0'];
 const HORIZON = 486;
 const MILKY_WAY = curve('430 500,370 370,290 230,180 90,50 -30');
-const BOAT_VIEW = view({ at: [408, 668], scale: 39, yaw: 170, pitch: 17 });
-const OAR_TIP: Point = [206, 694];
+const BOAT_VIEW = view({ at: [412, 682], scale: 43, yaw: 172, pitch: 12 });
+const HANDLINE_TOP: Point = [606, 586];
+const MOSSIES_COLLAR: Point = [294, 484];
+const HAT_BRIM: Point = [424, 622];
 const WHIRLPOOLS = [
-  [212, 746, 66],
-  [600, 728, 56],
-  [716, 672, 40],
-  [704, 590, 28],
+  [196, 738, 50],
+  [622, 742, 52],
+  [722, 686, 38],
+  [724, 600, 28],
 ] as const;
 /** The brightest stars, round which the sky is carved. */
 const GREAT_STARS = [
@@ -135,102 +141,233 @@ function burningMackerel(b: Brush) {
   sparks(b, segment(-130, 0, 0, 0), 26, 18, 1.8);
 }
 
-/** A grey seal swimming to the right, 400 long. */
+/** The seal's spine and girth, from tail to nape, as he banks under the boat. */
+const SEAL_SPINE: readonly Knot[] = [
+  [306, 796, -30, 8],
+  [334, 826, -20, 21],
+  [384, 850, 0, 35],
+  [436, 846, 14, 33],
+  [474, 824, 28, 22],
+];
+
+/** A grey seal, dark where he faces us and alight wherever the water slides off him. */
 function burningSeal(b: Brush) {
-  const body = shape(
-    '196 -34,186 -48,168 -56,148 -70,118 -66,84 -44,30 -34,-40 -38,-104 -42,-146 -50!,-170 -78,-204 -90!,-196 -68,-180 -46!,-206 -36,-220 -16!,-184 -16,-150 -24!,-104 10,-40 44,36 54,100 34,142 0,172 -12,190 -20',
-  );
-  const flipper = shape('78 16!,62 48,30 78,-2 88!,4 66,22 40,38 18!');
-  times(12, () =>
+  const wake = curve('440 856,370 850,310 806,262 776,206 790');
+  times(26, () => {
+    const strand = move(wake, b.jitter(16), b.jitter(30));
+    const t = b.random(0.2, 0.85);
     b.flick(
-      b.random(-210, -180),
-      b.random(-70, -14),
-      PI + b.jitter(0.2),
-      b.random(30, 60),
-      b.random(1.5, 4),
-      FIRE(b.random(0.6, 1)),
-      0.4,
+      ...along(strand, t),
+      heading(strand, t),
+      b.random(30, 64),
+      b.random(1, 2.6),
+      FIRE(b.random(0.6, 0.95)),
+      b.jitter(0.3),
       0.8,
-    ),
+    );
+  });
+  times(7, (_, t) => {
+    const [x, y, , girth] = through(SEAL_SPINE, t);
+    b.glow(x, y, girth + 44, FIRE(0.62), 0.4);
+  });
+  const webbed = (root: Knot, tips: string) => points(tips).map(([x, y]) => lump(root, [x, y, root[2] + 6, 3.4], 5));
+  sculpture(
+    b,
+    [
+      ...times(12, (i) => lump(through(SEAL_SPINE, i / 12), through(SEAL_SPINE, (i + 1) / 12), 2)),
+      lump([490, 810, 38, 21], [514, 806, 54, 11], 8),
+      ...webbed([306, 796, -30, 6], '292 762,284 766,278 773'),
+      ...webbed([306, 798, -20, 6], '268 792,267 800,271 808'),
+      ...webbed([438, 862, 42, 9], '404 898,411 902,419 903'),
+    ],
+    {
+      colour({ at: [x, y], normal, open }, lift) {
+        const dapple = step(0.25, 0.45, noise(x, y, 8, 6)) * step(490, 450, x);
+        return FIRE(
+          0.3 +
+            0.7 * (1 - normal[2]) ** 1.2 -
+            0.2 * normal[1] +
+            0.14 * normal[0] +
+            0.24 * dapple +
+            0.16 * step(460, 510, x) -
+            0.12 * (1 - open) +
+            0.24 * step(320, 280, x) +
+            0.07 * lift,
+        );
+      },
+      grain: ({ at: [x] }) => [7, (400 - x) / 14, 0],
+      edge: FIRE(0.85),
+    },
   );
-  const { flow } = b.form(body);
-  const depth = fromEdge(body);
-  b.wash(rect(-260, -130, 500, 230), (x, y) => fade(FIRE(0.62), 0.7 * step(30, -6, depth(x, y))));
-  const glow: Field = (x, y) => 0.12 + 0.55 * exp(depth(x, y) / 13) + 0.2 * step(-20, 50, y);
-  b.paint(body, (x, y) => FIRE(glow(x, y)), { flow, edge: 0, vary: 0.06 });
-  b.carve(body, {
-    flow,
-    gap: 4.5,
-    length: 22,
-    width: (x, y) => glow(x, y) * 0.6 - 0.08,
-    colour: (x, y) => FIRE(glow(x, y) + 0.3),
+  for (const [x, y, radius] of [
+    [497, 803, 4.4],
+    [510, 795, 2.6],
+  ] as const) {
+    b.dot(x, y, radius, b.ink);
+    b.dot(x + 1, y - 1.4, radius * 0.3, FIRE(1));
+  }
+  b.fill('517 801,524 800,523 807,520 807', b.ink);
+  b.cut('522 808,516 814,505 814', 1.5);
+  times(5, (i) => {
+    for (const [x, angle] of [
+      [514, 1.3 + i * 0.26],
+      [524, i * 0.26 - 0.4],
+    ] as const) {
+      b.flick(x, 809, angle, 24, 0.9, FIRE(1));
+      b.dot(...polar(x, 809, angle, 25), 1.2, FIRE(1));
+    }
   });
-  for (const [x, y] of b.scatter(body, 15, 12))
-    if (x < 112 && depth(x, y) < -7)
-      b.fill(b.blob(x, y, b.random(1.4, 4.6), b.random(1.2, 2.8)), FIRE(b.random(0.5, 0.85)));
-  burningLine(b, loop(body), 2.4);
-  b.paint(flipper, (_, y) => FIRE(0.2 + y / 260), { flow: 2.2, edge: 0 });
-  burningLine(b, curve('78 16,62 48,30 78,-2 88!,4 66,22 40,38 18'), 2);
-  times(4, (i) => {
-    b.flick(34 + i * 6, 40 + i * 2, 2.2, 44 - i * 4, 1.6, FIRE(0.9));
-    b.flick(-156, -48, 3.6 + i * 0.1, 50, 1.4, FIRE(0.9));
-    b.flick(-160, -34, 2.85 + i * 0.09, 48, 1.4, FIRE(0.9));
+  times(420, () => {
+    const [x, y, , girth] = through(SEAL_SPINE, b.random());
+    const flank = b.pick([-1, 1]) * (PI / 2) + (400 - x) / 120;
+    b.dot(...polar(x, y, flank, girth + b.jitter(1) ** 3 * 18), b.random(0.4, 1.3), FIRE(b.random(0.8, 1)));
   });
-  b.dot(154, -45, 10.5, FIRE(0.75));
-  b.dot(154, -45, 8.6, '#060824');
-  b.dot(157, -48, 2.8, '#ffffff');
-  b.fill(oval(180, -29, 14, 10), FIRE(0.7));
-  b.fill('186 -45,196 -38,192 -31,185 -36', '#060824');
-  b.cut('192 -24,178 -18,162 -24', 2.4, '#060824');
-  times(6, (i) => {
-    b.flick(180 - (i % 2) * 4, -31 + i, 1.3 + i * 0.25, 46, 1.6, FIRE(1), 0.35);
-    b.flick(194, -30, -0.7 + i * 0.26, 34, 1.4, FIRE(1), 0.3);
+  sparks(b, wake.slice(wake.length / 2), 160, 34);
+}
+
+/** Mossie's sou'wester, hanging by its brim from a hand. */
+function souwester(b: Brush, [x, y]: Point) {
+  b.at(x + 17, y + 16, 0.95, 0.7, () => {
+    for (const tie of ['-10 12,2 24,20 26', '2 14,14 20,30 19']) b.line(tie, 1.2, '#f0d8a8');
+    b.solid('-25 2!,-14 0,16 0,28 14,36 28!,12 22,-14 13', '#d89848');
+    b.solid('-17 4!,-14 -10,0 -15,14 -10,18 7!,0 9', '#e8b058');
+    for (const seam of ['0 -15,-7 -4,-8 7', '0 -15,7 -4,8 8', '-18 8,8 16,28 20']) b.line(seam, 0.7);
   });
-  sparks(b, loop(body), 420, 20);
+}
+
+/** Mossie's head in profile, thrown back from a collar at 0, 0, with a star in her spectacles. */
+function upturnedHead(b: Brush) {
+  const skin = ramp('#b88078 #ecb898 #ffe4c4');
+  const hair = CAST.mossie.hair.colour;
+  const plait = (course: string) => {
+    times(8, (i, t) =>
+      b.at(...along(course, t), lerp(1, 0.62, t), heading(course, t) + (i % 2 ? 0.5 : -0.5), () => {
+        b.flat(oval(0, 0, 5, 3.8), i === 7 ? '#e84838' : hair, 0.6);
+        b.flick(-3, -1.4, 0, 6, 1, NIGHT(0.85));
+      }),
+    );
+    times(5, (_, t) =>
+      b.flick(...polar(...along(course, 1), heading(course, 0.98), 2), heading(course, 0.98) + t - 0.5, 10, 2.2, hair),
+    );
+  };
+  plait('24 -18,42 -18,60 -8');
+  b.flat('-6 2!,-7 -14!,10 -14!,7 2!,0 4', skin(0.45), 0.7);
+  b.at(5, -20, 1.04, 0.72, () => {
+    const face = shape(
+      '-14 -14,-18 -5,-17.5 0,-22.5 6,-18.5 8.5!,-19 11.5,-15.5 13.4!,-17.5 16,-15 21,-8 22,4 17,14 6,10 -14',
+    );
+    b.paint(face, (x, y) => mix(skin(0.62 - x / 50), FIRE(0.88), 0.7 * step(14, 23, y)), { vary: 0.02, edge: 0.8 });
+    const cheek = near(-7, 10, 5.5);
+    b.wash(face, (x, y) => fade('#f07880', 0.6 * cheek(x, y)), 0.5);
+    b.fill(oval(-16.2, 13.5, 2, 1.4), '#a03848');
+    const crown = shape('-17 -10!,-10 -19,4 -22,17 -15,21 -1,17 12,9 16!,6 2,-3 -6');
+    b.flat(crown, hair);
+    times(5, (i) =>
+      b.cut(
+        [
+          [-12 + i, -16 + i * 1.4],
+          [11 - i * 2, -15 + i * 3],
+          [18 - i * 2, 4 + i],
+        ],
+        0.9,
+        NIGHT(0.75),
+      ),
+    );
+    b.flat(oval(5, 5.5, 2.8, 4), skin(0.5), 0.5);
+    b.flat(oval(-12, 1, 3, 2.8), '#fffdf0', 0.5);
+    b.dot(-13.2, 0.5, 2);
+    b.cut('-16 -7,-12 -8.4,-8 -7', 1.2);
+    b.fill(oval(-13.5, 1, 5.2, 6), '#c8ecff', 0.22);
+    b.key(oval(-13.5, 1, 5.2, 6), 1.4, '#b87818');
+    b.line(segment(-8.4, 0, 4, 1.6), 1.1, '#b87818');
+    glint(b, -17, -3, 5, '#fffdf0');
+  });
+  plait('10 -2,28 2,42 14');
 }
 
 function crew(b: Brush, { spot }: Hull) {
   const seat = (x: number, z: number) => BOAT_VIEW.point(...spot(x, 0, z));
-  const seated = { on: 'seat', size: 300, above: 12, shadow: false } as const;
-  figure(b, CAST.jess, {
-    ...seated,
-    at: seat(-3.7, 1.1),
-    pose: 'sit-forward',
-    facing: -48,
-    expression: 'calm',
-    leftHand: { to: [580, 596], grip: 'point', nearer: 14 },
+  const aboard = { size: 310, above: 6, shadow: false, carry: false } as const;
+  for (const lift of [0, 0.3]) oar(b, seat(-0.5, 1.3), seat(-6.7 - lift, 2.3 + lift), 6, '#d8c080');
+  figure(b, CAST.ida, {
+    ...aboard,
+    on: 'seat',
+    at: seat(-3.2, 0.45),
+    pose: 'sit',
+    facing: -38,
+    expression: 'smile',
+    head: { turn: -16, nod: -16 },
+    adjust: { lean: -6 },
+    leftHand: { to: HANDLINE_TOP, grip: 'point', nearer: 14 },
   });
-  b.at(...seat(1.9, 0.7), 1, 0, () => {
+  b.at(...seat(-1.6, 0.85), 1, 0, () => {
     turnedMetal(b, '17 0,22 36', METALS.tin, { open: true });
-    b.glow(0, -40, 44, FIRE(0.7), 0.9);
     for (const lean of [-0.35, 0.3])
       b.clip(rect(-40, -90, 80, 58), () =>
         fish(b, lean * 20, -38, 50, PI / 2 + lean, (tone) => FIRE(0.6 + tone * 0.4)),
       );
   });
-  figure(b, CAST.ida, {
-    ...seated,
-    at: seat(0.1, 1),
+  b.clipOut(rect(276, MOSSIES_COLLAR[1] - 60, 70, 60), () =>
+    figure(
+      b,
+      { ...VARIANTS.mossieInSpectacles, hair: { ...CAST.mossie.hair, style: 'short' } },
+      {
+        ...aboard,
+        size: 330,
+        at: seat(2.8, 0.25),
+        pose: 'stand',
+        facing: -44,
+        head: { nod: -34 },
+        adjust: { lean: -5, curl: -5 },
+        leftHand: { to: [276, 520], nearer: 14 },
+        rightHand: { to: [238, 436], grip: 'point', palm: 'in' },
+      },
+    ),
+  );
+  const fist: Point = [326, 570];
+  b.paint('304 538!,314 558,327 566!,327 575!,314 580,300 592!,298 566', '#dc88a8', {
+    flow: rays(...fist),
+    edge: 0,
+    vary: 0.1,
+  });
+  for (const hem of points('305 538,298 554,296 572,303 591')) b.cut([hem, fist], 1.3, '#783868');
+  figure(b, CAST.jess, {
+    ...aboard,
+    on: 'seat',
+    at: seat(0.5, 0.45),
     pose: 'sit',
-    facing: 28,
+    facing: -58,
     expression: 'smile',
-    head: { turn: -66, nod: -6 },
-    rightHand: [410, 606],
-    leftHand: [428, 596],
+    head: { nod: -26 },
+    adjust: { lean: 10 },
+    rightHand: fist,
+    leftHand: { to: HAT_BRIM, grip: 'grip', nearer: 16 },
   });
-  figure(b, VARIANTS.mossieInSpectacles, {
-    ...seated,
-    size: 310,
-    at: seat(3.8, 1.75),
-    pose: 'kneel',
-    facing: 30,
-    expression: 'surprised',
-    head: { nod: -24 },
-    adjust: { lean: -6, curl: 0 },
-    rightHand: [232, 600],
-    carry: false,
-    leftHand: { to: [330, 466], grip: 'point', palm: 'in' },
-  });
+}
+
+/** Sinks what `draw` paints into the night, and lights it green from the sea, most of all along its under edges. */
+function seaLit(b: Brush, area: Shape, draw: () => unknown) {
+  const behind = b.snapshot();
+  draw();
+  const painted = b.snapshot();
+  const same = (one: Rgb, other: Rgb) => one.every((channel, i) => channel === other[i]);
+  const isClear = (x: number, y: number) => same(behind(x, y), painted(x, y));
+  const towardsTheSea = points('-1.5 1,-3 2,-4.5 3.5,-6 5,1.5 1.5,3 3');
+  b.wash(
+    area,
+    (x, y) => {
+      const own = painted(x, y);
+      if (isClear(x, y)) return fade(own, 0);
+      const rim = towardsTheSea.filter(([u, v]) => isClear(x + u, y + v)).length / 4;
+      const night = under(own, mix('#e0f4ff', '#d4ccec', step(480, 640, y)), 1 + 0.25 * step(510, 470, y));
+      const glare =
+        0.85 * rim * step(440, 520, y) +
+        0.8 * step(662, 700, y + 5 * sin(x / 9 + 3 * noise(x, y, 30, 6))) +
+        0.1 * step(540, 610, y) * step(630, 610, y);
+      return mix(night, FIRE(0.6 + lightness(own) * 0.45), glare * step(0.02, 0.16, lightness(own)));
+    },
+    0.5,
+  );
 }
 
 export default scene(
@@ -301,13 +438,13 @@ export default scene(
       const water = rect(-8, HORIZON, 784, 490);
       const current: Field = (x, y) =>
         hypot((x - 408) * lerp(0.06, 0.5, step(480, 800, y)), y - 640) + 16 * noise(x, y, 170, 90) * step(480, 700, y);
-      const [stirred, deep] = [near(408, 690, 340, 74), near(400, 850, 230, 80)];
+      const [stirred, deep] = [near(408, 704, 340, 70), near(400, 830, 230, 80)];
       const starlit = near(330, 520, 190, 44);
       const blaze: Field = (x, y) =>
         0.2 +
         0.3 * starlit(x, y) +
         0.5 * stirred(x, y) -
-        0.14 * deep(x, y) +
+        0.2 * deep(x, y) +
         0.13 * sin(current(x, y) / 10) +
         0.12 * noise(x, y, 120, 40);
       const flow = contours(current);
@@ -383,53 +520,43 @@ export default scene(
         [712, 752, 0.6, -0.7],
         [318, 940, 0.7, 0.1],
         [140, 790, 0.66, 0.6],
-        [118, 640, 0.42, 0.6],
+        [104, 650, 0.42, 0.6],
         [640, 868, 0.62, -0.5],
         [736, 942, 0.6, -0.5],
         [130, 950, 0.5, 0.3],
+        [250, 868, 0.56, 0.45],
+        [446, 944, 0.5, -0.05],
+        [590, 836, 0.5, -0.5],
       ] as const)
         b.at(x, y, scale, angle, () => burningMackerel(b));
     },
-    seal: (b) => b.at(424, 836, 0.98, -0.1, () => burningSeal(b)),
+    seal: burningSeal,
     boat(b) {
       const { waterline } = hullOf(BOAT_VIEW, NEAR_ENOUGH);
       const wash = BOAT_VIEW.path(times(40, (_, u) => waterline(1, u)));
-      const afloat = [...wash, ...points('120 640,120 400,700 400,700 640')];
-      b.onto(
-        () =>
-          b.seeded('boat', () =>
-            clinkerBoat(b, BOAT_VIEW, NEAR_ENOUGH, {
-              aboard: (hull) =>
-                b.clip(afloat, () => b.withLight({ from: -2.7, colour: '#fff0c8' }, () => crew(b, hull))),
-            }),
-          ),
-        () => {
-          b.blend('multiply', () => b.fill(rect(140, 420, 540, 300), '#d4d8fc'));
-          b.shine(rect(140, 420, 540, 300), (_, y) => 0.08 + 0.5 * step(640, 690, y), '#60ffa0');
-        },
+      const afloat = [...wash, ...points('120 640,120 380,740 380,740 640')];
+      seaLit(b, rect(130, 400, 610, 330), () =>
+        b.withLight({ from: 2, colour: '#a0ffb0' }, () =>
+          clinkerBoat(b, BOAT_VIEW, NEAR_ENOUGH, { aboard: (hull) => b.clip(afloat, () => crew(b, hull)) }),
+        ),
       );
+      b.at(...MOSSIES_COLLAR, 1, 0, () => upturnedHead(b));
+      b.carve('178 646,300 654,520 654,648 640,622 672,400 684,206 684', {
+        flow: (x) => 0.14 * sin(x / 14),
+        gap: 4.5,
+        length: 26,
+        width: (_, y) => 0.4 * step(636, 690, y),
+        colour: FIRE(0.85),
+        alpha: 0.7,
+      });
+      for (const [x, y] of points('360 560,274 590')) b.glow(x, y, 52, FIRE(0.7), 0.5);
+      b.glow(480, 606, 56, FIRE(0.7), 0.8);
+      b.haze(FIRE(0.5), 0.2, () => souwester(b, HAT_BRIM));
       burningLine(b, rough(wash, 2.5, 14), 3);
       sparks(b, wash, 300, 16);
     },
-    oar(b) {
-      const grip: Point = [424, 598];
-      oar(b, grip, OAR_TIP, 7, '#c8c880');
-      times(4, (i, t) => {
-        const [x, y] = between(grip, OAR_TIP, 0.78 + t * 0.22);
-        times(2, (drop) => b.flat(move('0 -7!,3 2,0 5,-3 2', x, y + 18 + drop * 17 + (i % 2) * 6), FIRE(1), 0.5));
-      });
-      burningLine(b, move([between(grip, OAR_TIP, 0.7), OAR_TIP], 4, 6), 1.8);
-    },
-    souwester(b) {
-      b.at(640, 560, 1, 0.45, () => {
-        for (const tie of ['-10 12,-4 30,4 42', '2 14,12 28,16 40']) b.line(tie, 1.2, '#e0c898');
-        b.solid('-25 2!,-14 0,16 0,28 14,36 28!,12 22,-14 13', '#90683c');
-        b.solid('-17 4!,-14 -10,0 -15,14 -10,18 7!,0 9', '#a07844');
-        for (const seam of ['0 -15,-7 -4,-8 7', '0 -15,7 -4,8 8', '-18 8,8 16,28 20']) b.line(seam, 0.7);
-      });
-    },
     handline(b) {
-      const line = curve('580 600,592 660,600 728');
+      const line = curve([HANDLINE_TOP, [618, 660], [622, 742]]);
       burningLine(b, line, 1);
       sparks(b, line, 50, 9);
     },
