@@ -2,8 +2,8 @@ import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays, rings, type Field } from '../medium/fields';
+import { fade, mix, ramp, type Ramp } from '../medium/colour';
+import { fromPath, near, rays, rings, type Field } from '../medium/fields';
 import { abs, atan2, cos, hypot, lerp, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
@@ -27,15 +27,16 @@ import {
 } from '../medium/shapes';
 import { mist, streak } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { write } from '../motifs/lettering';
+import { writeAlong } from '../motifs/lettering';
 import { drystoneWall } from '../motifs/masonry';
 import { glint } from '../motifs/sky';
 import { ROCKS } from '../motifs/tones';
-import { fields, stalk, tuft, turf } from '../motifs/turf';
+import { fields, tuft, turf } from '../motifs/turf';
 import { chapel, gravestone } from '../places/outdoors/chapel';
 import { view } from '../places/view';
 import { featherOutline } from '../props/feather-outline';
 import { kirnApple } from '../props/kirn-apple';
+import { lump, sculpture } from '../props/sculpture';
 
 const SUN: Point = [668, 268];
 const MORNING = ramp('#ffc838 #ffd460 #fcd49c #ccb8e0 #8c98e0 #5c74cc #3c54ac');
@@ -48,12 +49,14 @@ const ORANGE_LICHEN = ramp('#943818 #e87414 #fca824 #ffdc68');
 const GREY_LICHEN = ramp('#38585c #68988c #a4ccac #e0f0cc');
 const BUFF = ramp('#5c3c38 #a87850 #e0b880 #fff0c8');
 
-const STONE = rough(
-  shape('112 975!,110 730,132 632,200 552,290 514,366 506,442 514,532 552,600 632,622 730,620 975!'),
-  1.6,
-  24,
-);
-const PANEL = shape('176 770!,182 690,220 618,290 574,366 562,442 574,512 618,550 690,556 770!');
+/** An arc struck from the same centre as the round head of the stone, which is far wider than the picture. */
+const stoneArc = (radius: number, sweep = 1.1) => arc(340, 1120, radius, radius, -PI / 2 - sweep, -PI / 2 + sweep, 90);
+const BROW = rough(stoneArc(570), 1.8, 24);
+const STONE = [...BROW, ...points('850 975,-170 975')];
+const STONE_TOP = [...rough(move(stoneArc(570), 22, -50), 2, 20), ...[...BROW].reverse()];
+const PANEL = shape('96 910!,104 816,152 738,240 694,340 682,440 694,528 738,576 816,584 910!');
+const APPLE: Point = [350, 390];
+const APPLE_RADIUS = 145;
 
 const sunbeams: Field = (x, y) => sin(atan2(y - SUN[1], x - SUN[0]) * 17);
 
@@ -123,19 +126,17 @@ function scabious(b: Brush, x: number, y: number, radius: number, lean: number, 
   });
 }
 
-function admiralWings(b: Brush) {
-  const velvet = (x: number, y: number) => mix('#70402c', '#1c1428', hypot(x, y) / 42);
-  const hind = shape('3 -2!,34 -4,60 2,63 14,59 20!,58 30,51 33!,47 44,39 44!,32 53,24 50!,14 51,5 26');
-  const fore = shape('3 -8!,20 -34,52 -54,76 -58,81 -46,71 -30,69 -12,63 3!,30 2');
-  b.key(hind, 3, '#fff4e0');
-  b.paint(hind, velvet, { flow: rays(0, 0), edge: 0.6 });
-  b.clip(hind, () => b.line('60 6,53 26,40 40,22 46', 11, '#f85820'));
-  times(5, (_, t) => b.dot(...along('56 12,50 27,39 38,28 42', t), 1.5, '#1c1428'));
-  b.fill(oval(16, 44, 4, 2.6), '#68a0f8');
-  b.key(fore, 2.2, '#fff4e0');
-  b.paint(fore, velvet, { flow: rays(0, 0), edge: 0.9 });
-  b.clip(fore, () => {
-    b.paint(rough(ribbon('22 -42,36 -26,50 -16,57 2', 12), 1.6, 6), '#f04820', {
+const FOREWING = shape('3 -8!,20 -34,52 -54,76 -58,81 -46,71 -30,69 -12,63 3!,30 2');
+const HINDWING = shape('3 -2!,34 -4,60 2,63 14,59 20!,58 30,51 33!,47 44,39 44!,32 53,24 50!,14 51,5 26');
+
+function admiralWings(b: Brush, face: 'upper' | 'under') {
+  const velvet = (x: number, y: number) => mix('#94582c', '#241830', hypot(x, y) / 48);
+  const bark = ramp('#241830 #58384c #946448 #e0b888');
+  const veins = (from: number, to: number) =>
+    times(7, (_, t) => b.flick(4, -3, lerp(from, to, t), 80, 0.7, '#b88868', 0.1, 0.5));
+  b.paint(FOREWING, velvet, { flow: rays(0, 0), edge: 0.7 });
+  b.clip(FOREWING, () => {
+    b.paint(rough(ribbon('22 -42,36 -26,50 -16,57 2', 12), 1.6, 6), face === 'upper' ? '#f04820' : '#f05858', {
       flow: rays(0, 0),
       vary: 0.3,
       edge: 0,
@@ -145,18 +146,80 @@ function admiralWings(b: Brush) {
       b.dot(x, y, nth([2.8, 1.8, 1.5, 3, 1.3], i), '#fffaf0'),
     );
     b.cut('76 -52,75 -42,68 -28,66 -14', 1.3, '#7898e8');
-    times(6, (_, t) => b.flick(4, -5, lerp(-0.8, 0, t), 80, 0.6, '#1c1428', 0.1, 0.6));
+    if (face === 'under') b.key(oval(43, -36, 3, 5), 1.6, '#68a0f8');
+    veins(-0.8, 0);
   });
-  b.line('1 -18,7 -36,16 -50', 0.9);
-  b.dot(16, -50, 1.8, '#fff0c8');
+  if (face === 'under')
+    b.wash(
+      HINDWING,
+      (x, y) => bark(0.5 + 0.3 * sin(hypot(x, y) / 2.6 + 4 * noise(x, y, 9)) + 0.3 * noise(x, y, 14)),
+      0.5,
+    );
+  else {
+    b.paint(HINDWING, velvet, { flow: rays(0, 0), edge: 0 });
+    b.clip(HINDWING, () => b.line('60 6,53 26,40 40,22 46', 11, '#f85820'));
+    b.fill(oval(16, 44, 4, 2.6), '#68a0f8');
+  }
+  times(5, (_, t) => b.dot(...along('56 12,50 27,39 38,28 42', t), 1.5, '#1c1428'));
+  b.clip(HINDWING, () => veins(0.05, 1.3));
+  b.key(HINDWING, 0.8);
+  times(30, () => b.flick(3, b.jitter(8), b.random(-0.8, 1.3), b.random(10, 26), 0.7, RUSSET(0.7)));
 }
 
-function redAdmiral(b: Brush, x: number, y: number, scale: number, rotation: number, farWing = 1) {
-  b.at(x, y, scale, rotation, () => {
-    for (const spread of [-farWing, 1]) b.at(0, 0, [spread, 1], 0, () => admiralWings(b));
-    b.coat('0 -21,5 -15,7 -2,5 18,0 34,-5 18,-7 -2,-5 -15', (_x, _y, tone) => RUSSET(0.2 + tone * 0.25), { length: 5 });
-    for (const side of [-3.4, 3.4]) b.dot(side, -18, 2.2, '#c88848');
+/** `spreads` are the ways that its far and near wings reach. When both go to one side, the near one shows its underside. */
+function redAdmiral(b: Brush, [far, close]: readonly [Point, Point]) {
+  const sideOn = far[0] * close[0] > 0;
+  b.skewed([0, 0], far, [0, 1], () => b.haze('#f89040', 0.1, () => admiralWings(b, 'upper')));
+  if (sideOn)
+    for (const leg of ['0 -10!,-12 -18!,-22 -16!', '0 -4!,-13 -4!,-22 2!', '0 0!,-11 8!,-21 16!'])
+      b.at(0, 0, [Math.sign(close[0]), 1], 0, () => b.line(leg, 1.2));
+  b.coat('0 -21,4 -15,6 -2,4 16,0 30,-4 16,-6 -2,-4 -15', (_x, _y, tone) => RUSSET(0.2 + tone * 0.25), { length: 5 });
+  b.skewed([0, 0], close, [0, 1], () => admiralWings(b, sideOn ? 'under' : 'upper'));
+  for (const [reach] of [far, close]) {
+    b.line(
+      [
+        [0, -18],
+        [reach * 5, -38],
+        [reach * 15, -54],
+      ],
+      0.9,
+    );
+    b.dot(reach * 15, -54, 1.6);
+  }
+  b.dot(0, -18, 2.2, '#c88848');
+}
+
+/** A dead head of angelica on its ribbed stem, with the sun on its right side. */
+function angelica(b: Brush, course: string, spread: number) {
+  const stem = curve(course);
+  const head = along(stem, 1);
+  b.solid(
+    ribbon(stem, (t) => lerp(11, 5, t)),
+    RUSSET,
+  );
+  b.cut(move(stem, 2, 0), 2, BUFF(1));
+  times(13, (i, t) => {
+    const angle = heading(stem, 0.98) + lerp(-1.25, 1.25, t);
+    const tip = polar(...head, angle, spread * (i % 2 ? 0.72 : 1));
+    b.line([head, tip], 2.2, RUSSET(0.15));
+    b.line([head, tip], 1, RUSSET(0.9));
+    times(7, (_, fan) => {
+      const seed = polar(...tip, angle + lerp(-1.2, 1.2, fan), spread * b.random(0.16, 0.24));
+      b.line([tip, seed], 0.7, RUSSET(0.5));
+      b.flat(oval(...seed, 2.4), RUSSET(b.random(0.65, 1)), 0.5);
+    });
   });
+}
+
+function gardenSpider(b: Brush) {
+  for (const side of [-1, 1])
+    b.at(0, 0, [side, 1], 0, () => {
+      for (const leg of ['0 6!,8 13!,6 24!', '0 6!,12 9!,15 19!', '0 5!,11 2!,15 -3!', '0 4!,10 -6!,9 -17!'])
+        b.line(leg, 1.5, RUSSET(0.85));
+    });
+  b.solid(oval(0, 7, 3.6), RUSSET);
+  b.solid(oval(0, -3, 7, 8.5), ORANGE_LICHEN);
+  for (const bar of ['0 -9,0 3', '-4 -2,4 -2']) b.cut(bar, 1.8, BUFF(1));
 }
 
 /** Part of the mason's relief, standing proud of the sunken panel. */
@@ -185,52 +248,74 @@ function carvedSchooner(b: Brush) {
 }
 
 function barredFeather(b: Brush, root: Point, angle: number, length: number, tone: number) {
-  const { shaft, vane } = featherOutline(root, angle, length, 11);
-  b.flat(vane, RUSSET(tone), 0.7);
+  const { shaft, vane } = featherOutline(root, angle, length, 11, 0.08);
+  b.shadow(move(vane, -1, 2), 0.4);
+  b.paint(vane, RUSSET(tone), { flow: angle + 0.5, length: 5, edge: 0, vary: 0.2 });
   b.clip(vane, () =>
-    times(length / 7, (_, t) =>
-      b.flick(...polar(...along(shaft, 0.2 + t * 0.74), angle - PI / 2, 7), angle + PI / 2, 14, 1.7, RUSSET(0.1)),
-    ),
+    times(length / 7, (_, t) => {
+      const [x, y] = polar(...along(shaft, 0.2 + t * 0.74 + b.jitter(0.03)), angle - PI / 2, 7);
+      b.flick(x, y, angle + 1.4, 13, 2, RUSSET(0.1), 0.4, 0.8);
+      b.flick(...polar(x, y, angle, 2.4), angle + 1.4, 9, 1.3, RUSSET(tone + 0.35), 0.4);
+    }),
   );
 }
 
+/** The wren, leaning in to the apple with the sun behind it. */
 function wren(b: Brush) {
+  b.shade(STONE_TOP, near(574, 572, 40, 14), { flow: 0.4 });
   for (const [leg, x, y] of [
-    ['-16 -26,-24 -8!,-14 14', -14, 14],
-    ['8 -26,4 -14!,18 -2', 18, -2],
+    ['584 520,592 542!,570 562', 570, 562],
+    ['604 520,616 550!,596 576', 596, 576],
   ] as const) {
     b.line(leg, 4, RUSSET(0.1));
     b.line(leg, 2.2, '#e0a078');
-    for (const toe of [-0.55, 0.2, 2.6]) b.flat(featherOutline([x, y], toe, 15, 2.8, 0.2).vane, '#f0b890');
+    for (const toe of [0.2, 2.5, 3.2]) b.flat(featherOutline([x, y], toe, 16, 2.8, -0.3).vane, '#e8a878', 0.7);
   }
-  times(4, (i, t) => barredFeather(b, [-52 + i * 4.5, -70], lerp(-1.66, -1.5, t), 72, 0.4 + t * 0.2));
-  const body =
-    '63 -92,50 -109,26 -114,3 -102,-18 -91,-34 -90,-38 -102!,-57 -100!,-58 -60,-44 -32,-14 -18,20 -23,47 -46,59 -73';
-  const underside: Field = (x, y) => step(-14, 12, y + 58 + x * 0.56);
-  b.coat(body, (x, y, tone) => mix(RUSSET(0.42 + tone * 0.32), BUFF(0.82 + tone * 0.3), underside(x, y)), {
-    length: 10,
-    gap: 2,
-    vary: 0.2,
-    edge: 0.6,
-  });
-  for (const [x, y] of b.scatter('-50 -48,-10 -42,18 -40,6 -26,-22 -24', 7, 7))
-    b.flick(x, y - 3, 1.3, 8, 1.6, RUSSET(0.22), 0.5);
-  for (const [x, y] of b.scatter('-44 -76,0 -96,10 -86,-30 -70', 6, 6))
-    b.flick(x, y - 3, 1.1, 6, 1.2, RUSSET(0.2), 0.5);
-  times(6, (i, t) => barredFeather(b, [4 - i, -54 - i * 4.4], lerp(2.86, 2.76, t), lerp(68, 46, t), 0.72 - t * 0.2));
-  b.coat('20 -70,8 -83,-12 -80,-18 -64,-6 -50,12 -54', (_x, _y, tone) => RUSSET(0.5 + tone * 0.2), {
-    flow: 2.7,
-    length: 8,
-    edge: 0,
-  });
-  times(5, (_, t) => b.dot(...along('-16 -78,-17 -64,-7 -51', t), 1.7, BUFF(1)));
-  b.cut('58 -96,42 -92,16 -86', 5, RUSSET(0.2));
-  b.cut('58 -101,42 -103,26 -99,12 -92', 4.6, BUFF(1));
-  b.flat('59 -100!,76 -104,94 -104!,76 -98,61 -93!', RUSSET(0.08));
-  b.flat('61 -94!,90 -102!,76 -95,61 -89!', '#e8b068', 0.6);
-  b.dot(42, -94, 6.2, BUFF(0.9));
-  b.dot(42, -94, 5, '#180c18');
-  b.dot(40.6, -96, 1.6, '#ffffff');
+  times(5, (i, t) =>
+    barredFeather(b, [634 + i * 3.5, 478], lerp(-1.62, -1.3, t), 80 - 8 * abs(t - 0.5), 0.48 + t * 0.28),
+  );
+  const brow = fromPath(curve('522 449,538 442,556 444,574 454'));
+  const eyeStripe = fromPath(curve('518 456,540 453,568 461'));
+  sculpture(
+    b,
+    [
+      lump([590, 492, 0, 44]),
+      lump([548, 462, 10, 28], [568, 486, 6, 34], 14),
+      lump([610, 490, 0, 30], [640, 470, 0, 13], 12),
+      lump([530, 459, 12, 12], [519, 458, 12, 5], 8),
+    ],
+    {
+      colour({ at: [x, y], normal }, lift) {
+        const sunward = normal[0] * 0.6 - normal[1] * 0.8;
+        const breast = step(-12, 14, y - 466 - (x - 530) * 0.62);
+        const bars = step(0.3, 0.9, sin(x / 1.3 + y / 4 + 3 * noise(x, y, 8))) * step(566, 610, x);
+        const tone = 0.24 * sunward + 0.13 * lift - 0.22 * bars;
+        const plumage = mix(RUSSET(0.42 + tone - 0.3 * step(5, 1, eyeStripe(x, y))), BUFF(0.66 + tone * 1.5), breast);
+        const browed = mix(plumage, BUFF(0.95), step(3.6, 1.4, brow(x, y)));
+        return mix(browed, '#ffe498', step(0.72, 1, sunward) * 0.85);
+      },
+      grain: ({ at: [x] }) => [
+        lerp(4, 11, step(540, 590, x)),
+        lerp(1, 4, step(540, 560, x)) - 8 * step(590, 640, x),
+        0,
+      ],
+      gap: 1.8,
+      ruffle: 0.25,
+      edge: RUSSET(0.15),
+    },
+  );
+  times(6, (i, t) => barredFeather(b, [586 + i, 500 - i * 4.6], lerp(0.06, 0.2, t), lerp(62, 44, t), 0.36 + t * 0.2));
+  for (const [x, y] of b.scatter(oval(586, 486, 14, 15), 6, 5).sort(([one], [other]) => other - one)) {
+    const { vane } = featherOutline([x - 6, y], 0.25, 16, 7);
+    b.fill(move(vane, 1, 1), RUSSET(0.15), 0.6);
+    b.fill(vane, RUSSET(0.5 + (486 - y) / 110 + b.jitter(0.05)));
+    if (x > 592) b.dot(x + 8, y + 4, 1.3, BUFF(1));
+  }
+  b.flat('521 453!,506 454,490 460!,506 458,521 459!', RUSSET(0.08), 0.6);
+  b.flat('521 459!,494 460!,508 462,522 463!', '#e8b068', 0.6);
+  b.dot(539, 453, 5.8, BUFF(0.8));
+  b.dot(539, 453, 4.8, '#180c18');
+  b.dot(540.6, 451.2, 1.4, '#ffffff');
 }
 
 function snail(b: Brush) {
@@ -333,6 +418,8 @@ export default scene(
         [70, 26, 190, 12],
         [750, 282, 130, 9],
         [570, 262, 110, 8],
+        [250, 208, 150, 11],
+        [440, 212, 130, 9],
       ] as const)
         streak(b, x, y, width, thickness, '#d8a4d4', '#fff4c0');
     },
@@ -353,7 +440,7 @@ export default scene(
       );
       mist(b, rect(460, 400, 320, 70), '#fff4d4', 0.5);
     },
-    strayCow: (b) => b.haze('#ffe0a8', 0.2, () => b.at(612, 404, 0.56, 0, () => cow(b))),
+    strayCow: (b) => b.haze('#ffe0a8', 0.2, () => b.at(560, 392, 0.5, 0, () => cow(b))),
     sexton(b) {
       b.haze('#7c5c90', 0.22, () =>
         figure(b, CAST.crake, {
@@ -385,30 +472,22 @@ export default scene(
           }),
         () => b.relight((x, y) => 1.3 * step(380, 110, y - x * 0.3), { dark: '#484098' }),
       );
-      for (const [x, y, scale, kind] of [
-        [42, 640, 30, 'cross'],
-        [742, 640, 32, 'pointed'],
-      ] as const) {
-        b.haze('#342c7c', 0.55, () => gravestone(b, view({ at: [x, y], scale, yaw: 20 }), { kind }));
-        times(9, (_, t) => tuft(b, x + lerp(-40, 40, t), y + 8, 30, { tones: (tone) => GRASS(tone * 0.7) }));
-      }
-    },
-    cobwebs(b) {
-      for (const [x, y, height, lean] of [
-        [3, 900, 640, 0.01],
-        [766, 900, 360, 0],
-      ] as const)
-        stalk(b, x, y, height, lean);
-      dewyWeb(b, [104, 452], points('14 290,150 320,236 420,222 546,122 664,4 600,6 440'), 12);
-      dewyWeb(b, [684, 664], points('590 612,680 574,764 570,762 690,730 780,618 760'), 8);
+      b.haze('#342c7c', 0.45, () => gravestone(b, view({ at: [738, 640], scale: 26, yaw: 20 }), { kind: 'cross' }));
+      times(9, (_, t) => tuft(b, lerp(700, 780, t), 648, 26, { tones: (tone) => GRASS(tone * 0.8) }));
     },
     headstone(b) {
-      b.paint(move(STONE, 20, -7), (x, y) => mix('#ffe8a8', '#f0b878', 0.4 + noise(x, y, 30)), {
-        flow: -0.3,
-        edge: 1.5,
-      });
+      b.paint(
+        STONE_TOP,
+        (x, y) =>
+          mix(
+            MARBLE(0.62 + 0.1 * noise(x, y, 20)),
+            mix('#fff4c8', '#f8c880', 0.4 + noise(x, y, 30, 12)),
+            step(20, 330, x),
+          ),
+        { flow: rings(340, 1120), edge: 1.2 },
+      );
       const tone: Field = (x, y) =>
-        0.4 + 0.38 * step(120, 560, x - (y - 600) * 0.25) + 0.07 * noise(x, y, 26, 120) + 0.05 * noise(x, y, 50);
+        0.36 + 0.34 * step(40, 700, x - (y - 600) * 0.4) + 0.07 * noise(x, y, 26, 120) + 0.05 * noise(x, y, 50);
       b.paint(
         STONE,
         (x, y) => mix(MARBLE(tone(x, y)), '#88b098', 0.6 * step(800, 990, y + 60 * noise(x, y, 30, 110))),
@@ -416,33 +495,32 @@ export default scene(
       );
       for (const [x, y] of b.scatter(STONE, 11))
         if (noise(x, y, 50) > b.jitter(0.6)) b.flick(x, y, 1.1, b.random(3, 7), 1.3, MARBLE(tone(x, y) - 0.32));
-      const moulding = curve('140 960,138 732,158 644,218 574,296 540,366 532,436 540,514 574,574 644,594 732,592 960');
-      b.line(moulding, 13, (x, y) => MARBLE(tone(x, y) * 0.3));
+      const moulding = stoneArc(548);
+      b.line(moulding, 18, (x, y) => MARBLE(tone(x, y) * 0.3));
       times(104, (_, t) => {
         const [x, y] = along(moulding, t);
-        b.at(x, y, 1, heading(moulding, t) + 0.7, () => b.fill(oval(0, 0, 10, 3.1), MARBLE(tone(x, y) + 0.16)));
+        b.at(x, y, 1, heading(moulding, t) + 0.7, () => b.fill(oval(0, 0, 13, 3.8), MARBLE(tone(x, y) + 0.16)));
       });
-      for (const [word, y] of [
-        ['AMALIA', 832],
-        ['CRAKE', 888],
-      ] as const) {
-        write(b, word, 364, y + 2, 52, { font: 'sign', align: 'centre', colour: MARBLE(1) });
-        b.onto(
-          () => write(b, word, 366, y, 52, { font: 'sign', align: 'centre', colour: MARBLE(0) }),
-          () => write(b, word, 363, y + 2, 52, { font: 'sign', align: 'centre', colour: MARBLE(0.18) }),
-        );
-      }
+      for (const [aside, drop, depth] of [
+        [-2, 2.5, 1],
+        [1, -1, 0],
+        [-0.6, 0.6, 0.14],
+      ] as const)
+        writeAlong(b, 'AMALIA CRAKE', move(stoneArc(472, 0.6), aside, drop), 52, {
+          font: 'sign',
+          colour: MARBLE(depth),
+        });
     },
     ship(b) {
-      b.paint(PANEL, (x, y) => MARBLE(0.34 - 0.16 * step(400, 560, x) + 0.07 * sin(atan2(y - 770, x - 366) * 26)), {
-        flow: rays(366, 770),
+      b.paint(PANEL, (x, y) => MARBLE(0.3 - 0.16 * step(400, 580, x) + 0.07 * sin(atan2(y - 910, x - 340) * 26)), {
+        flow: rays(340, 910),
         edge: 0,
       });
       b.clip(PANEL, () => {
         b.clipOut(move(PANEL, -9, 8), () => b.shadow(PANEL, 0.5));
-        b.at(362, 730, 1.04, -0.04, () => carvedSchooner(b));
-        times(9, (i) =>
-          b.at(556 - i * 47, 770, 1, 0, () => {
+        b.at(334, 872, 1.2, -0.04, () => carvedSchooner(b));
+        times(11, (i) =>
+          b.at(580 - i * 47, 912, 1, 0, () => {
             relief(b, '-34 4!,-20 -16,-2 -32,16 -30,22 -18!,10 -18,10 -8,26 4!', -0.6);
             b.cut('-18 -2,-6 -18,6 -25,15 -23', 2, MARBLE(0.25));
           }),
@@ -451,32 +529,31 @@ export default scene(
       b.key(PANEL, 2, MARBLE(0.05));
     },
     lichens(b) {
-      b.clip(grow(STONE, 1.02), () => {
+      b.clip(move(STONE, 14, -40), () => {
         for (const [tones, patches] of [
           [
             GREY_LICHEN,
             [
-              [128, 690, 28],
-              [586, 790, 26],
-              [464, 536, 17],
-              [488, 552, 9],
-              [262, 532, 12],
-              [200, 880, 22],
-              [520, 900, 18],
+              [20, 720, 30],
+              [640, 770, 30],
+              [470, 548, 15],
+              [494, 566, 9],
+              [96, 762, 16],
+              [580, 742, 12],
             ],
           ],
           [
             ORANGE_LICHEN,
             [
-              [168, 598, 36],
-              [214, 556, 23],
-              [146, 652, 15],
-              [216, 598, 9],
-              [588, 700, 32],
-              [606, 748, 17],
-              [556, 742, 9],
-              [540, 836, 20],
-              [214, 836, 10],
+              [52, 612, 38],
+              [112, 578, 23],
+              [14, 664, 17],
+              [150, 590, 9],
+              [690, 668, 40],
+              [742, 716, 24],
+              [654, 716, 12],
+              [604, 800, 14],
+              [120, 748, 7],
             ],
           ],
         ] as const)
@@ -493,11 +570,15 @@ export default scene(
       });
     },
     grassShadows(b) {
+      b.shade(STONE, (x, y) => 1.1 * step(700, 900, y) * step(150, 380, abs(x - 356)) + 0.3 * step(860, 960, y), {
+        flow: -2,
+        colour: '#28306c',
+      });
       b.clip(STONE, () =>
         b.blend('multiply', () =>
           times(16, (_, t) =>
             b.flick(
-              lerp(330, 680, t),
+              lerp(430, 820, t),
               990,
               -2.05 + b.jitter(0.2),
               b.random(110, 170) + t * 120,
@@ -510,42 +591,67 @@ export default scene(
         ),
       );
     },
-    apple(b) {
-      const under = near(326, 514, 100, 26);
-      b.clip(STONE, () => b.shade(oval(310, 530, 200, 60), (x, y) => 1.5 * under(x, y), { flow: -0.3 }));
-      b.clip(STONE, () => b.shadow(oval(340, 516, 84, 15), 0.6));
-      kirnApple(b, 356, 364, 156, -0.05);
-      for (const [x, y, radius] of [
-        [268, 330, 8],
-        [286, 362, 4.5],
-        [250, 392, 5],
-        [332, 432, 9],
-        [420, 410, 5],
-        [300, 268, 4],
-        [452, 376, 7],
-      ] as const)
-        dewdrop(b, x, y, radius);
+    cobweb(b) {
+      const hub: Point = [108, 452];
+      dewyWeb(b, hub, points('30 388,92 346,168 330,208 440,176 540,96 562,22 520'), 11);
+      b.line('208 440,216 436', 0.9, '#fff0d8');
+      angelica(b, '24 470,40 384,92 346,168 330,190 300', 40);
+      angelica(b, '-4 900,16 640,24 470,14 330', 46);
+      b.at(...hub, 1, 0.2, () => gardenSpider(b));
     },
-    wren(b) {
+    apple(b) {
+      const under = near(310, 534, 110, 26);
+      b.shade(STONE_TOP, (x, y) => 1.4 * under(x, y), { flow: -0.3 });
+      b.shadow(oval(338, 530, 70, 11), 0.7);
+      kirnApple(b, ...APPLE, APPLE_RADIUS, -0.05);
+    },
+    bloom(b) {
+      b.at(...APPLE, APPLE_RADIUS / 100, -0.05, () => {
+        const skin = shape(
+          '0 -86,30 -93,68 -83,96 -46,102 2,89 50,62 85,32 96,4 93,-26 97,-58 85,-87 48,-102 -2,-96 -48,-68 -81,-32 -91',
+        );
+        const gleam = near(...polar(0, 0, b.lightAngle(), 60), 26, 34);
+        b.blend('multiply', () => b.wash(skin, (x, y) => fade('#f8c040', 1.3 * gleam(x, y))));
+        b.blend('multiply', () => b.wash(skin, (x, y) => fade('#c02848', 0.5 * step(50, -70, x - y * 0.5))));
+        const breath: Field = (x, y) =>
+          (0.08 + 0.34 * step(55, 108, hypot(x - 8, y - 16)) + 0.14 * noise(x, y, 26)) *
+          step(10, 36, hypot(x, (y + 72) * 1.2)) *
+          step(110, 40, y);
+        const powder = (x: number, y: number) => mix('#9ca4d0', '#dcdce4', step(-90, 70, x - y * 0.6));
+        b.wash(skin, (x, y) => fade(powder(x, y), breath(x, y)), 0.5);
+        for (const [x, y] of b.scatter(skin, 1.7))
+          if (b.chance(breath(x, y))) b.dot(x, y, b.random(0.25, 0.55), powder(x + 40, y), 0.6);
+        for (const [x, y, radius] of [
+          [-37, 38, 5.5],
+          [-58, -18, 4],
+          [-48, 0, 2.4],
+        ] as const)
+          dewdrop(b, x, y, radius);
+      });
+    },
+    moss(b) {
       for (const [x, y, radius] of [
-        [534, 562, 20],
-        [562, 586, 27],
-        [596, 618, 27],
+        [640, 596, 22],
+        [672, 612, 24],
+        [760, 672, 26],
+        [8, 606, 20],
       ] as const)
         mossCushion(b, x, y, radius);
-      b.at(586, 586, -1.2, 0.3, () => wren(b));
-      b.detail('wren', rect(510, 424, 200, 200));
     },
-    snail: (b) => b.at(512, 772, -0.8, 0, () => snail(b)),
+    wren(b) {
+      wren(b);
+      b.detail('wren', rect(480, 388, 204, 204));
+    },
+    snail: (b) => b.at(196, 552, 0.74, -0.26, () => snail(b)),
     longGrass(b) {
       for (const [x, y] of b.scatter(rect(-10, 950, 790, 40), 20))
-        tuft(b, x, y, 60 + 170 * step(130, 330, abs(x - 366)), {
+        tuft(b, x, y, 50 + 210 * step(170, 360, abs(x - 356)), {
           tones: (t) => GRASS(t * 0.75),
           blades: 6,
           wind: b.jitter(0.3),
         });
       times(30, (_, t) =>
-        leaf(b, t * 768, 980, -PI / 2 + b.jitter(0.8), b.random(50, 90), GRASS(b.random(0.3, 0.7)), {
+        leaf(b, t * 768, 980, -PI / 2 + b.jitter(0.8), b.random(44, 76), GRASS(b.random(0.3, 0.7)), {
           width: 0.3,
           edge: 0.9,
         }),
@@ -553,13 +659,13 @@ export default scene(
     },
     scabious(b) {
       for (const [x, y, radius, lean, tones] of [
-        [34, 690, 36, -0.3, MAUVE],
-        [728, 770, 40, 0.3, LILAC],
-        [646, 826, 48, -0.2, MAUVE],
-        [128, 826, 54, 0.2, LILAC],
+        [30, 770, 36, -0.3, MAUVE],
+        [738, 796, 40, 0.3, LILAC],
+        [650, 850, 48, -0.2, MAUVE],
+        [108, 850, 50, 0.2, LILAC],
         [26, 850, 44, -0.3, LILAC],
         [738, 892, 54, 0.2, LILAC],
-        [204, 916, 44, 0.3, LILAC],
+        [190, 940, 42, 0.3, LILAC],
         [80, 932, 58, -0.1, MAUVE],
         [596, 930, 56, -0.25, LILAC],
         [470, 956, 34, 0.1, MAUVE],
@@ -567,9 +673,24 @@ export default scene(
         scabious(b, x, y, radius, lean, tones);
     },
     redAdmirals(b) {
-      redAdmiral(b, 112, 772, 1.08, 0.3);
-      redAdmiral(b, 548, 138, 1.2, -0.5, 0.8);
-      redAdmiral(b, 236, 108, 0.62, 0.6, 0.6);
+      b.at(104, 822, 1, 0.5, () =>
+        redAdmiral(b, [
+          [-0.72, -0.22],
+          [1, -0.08],
+        ]),
+      );
+      b.at(648, 818, 1.15, -1.4, () =>
+        redAdmiral(b, [
+          [0.86, -0.3],
+          [1, 0.1],
+        ]),
+      );
+      b.at(520, 150, 1.1, -0.85, () =>
+        redAdmiral(b, [
+          [-0.4, -0.3],
+          [1, -0.05],
+        ]),
+      );
     },
   },
 );
