@@ -1,170 +1,287 @@
+import { knotsIn, made } from '../cast/belongings';
+import { paintAnimal, type AnimalOptions } from '../cast/animal';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
-import { figure } from '../figure/figure';
+import { figure, type FigureOptions } from '../figure/figure';
+import { knot, Model, type Skin } from '../figure/model';
 import type { Person } from '../figure/person';
+import { dot, plus, shifted, turned, unit, UPRIGHT, type Knot } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
-import { near } from '../medium/fields';
-import { abs, atan2, cos, lerp, nth, PI, sin, step, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { near, type Field } from '../medium/fields';
+import { abs, atan2, clamp, cos, fract, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  curve,
-  heading,
-  inside,
-  lengthOf,
-  loft,
-  move,
-  oval,
-  points,
-  polar,
-  poly,
-  rect,
-  ribbon,
-  rough,
-  segment,
-  type Point,
-  type Surface,
-} from '../medium/shapes';
-import { cumulus, stormClouds } from '../motifs/clouds';
+import { along, curve, loft, move, oval, points, rect, ribbon, rough, segment, type Point } from '../medium/shapes';
 import { write } from '../motifs/lettering';
 import { drystoneWall } from '../motifs/masonry';
-import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { sheep } from '../motifs/sheep';
-import { sky, sun } from '../motifs/sky';
-import { GRASSES, METALS, ROCKS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
-import { metalPlate, metalRod } from '../motifs/turned';
+import { fields, tuft } from '../motifs/turf';
 import { rain } from '../motifs/weather';
 import { wildFlower } from '../motifs/wild-flowers';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { drivenClouds } from '../props/driven-clouds';
 import { featherOutline } from '../props/feather-outline';
-import { spreadWing } from '../props/spread-wing';
+import { fractured, landform, type Ground, type Tract } from '../props/landform';
+import { wheelingSeabird } from '../props/wheeling-seabird';
 
-const EARTH = ramp('#1c0c20 #3c1c24 #6c3424 #a86034 #e8a868');
-const OX = ramp('#381420 #802c18 #c85818 #f09030 #ffd888');
+const EARTH = ramp('#180c28 #381c2c #683026 #a45c30 #e0a058 #fcdc98');
+const LEA = ramp('#10344c #206448 #4c9838 #a0c840 #f0ec78');
+const WALL_STONE = ramp('#241838 #583458 #9c5860 #d89070 #fcd8a0');
 const WHITE = ramp('#6878b0 #b8c4e0 #f4f0e8 #fffcf0 #fffef8');
-const MANTLE = ramp('#48588c #8498c0 #bccce0 #e8ecf0 #fffcf0');
 const PIED = ramp('#08081c #14142c #242448 #485888');
 const ORANGE = ramp('#a82010 #f05010 #ff8020 #ffc060');
-const PLOUGH_BLUE = ramp('#101c48 #1c58a8 #48a0e0 #d8f4fc');
 const HESSIAN = ramp('#684040 #b88850 #e8c880 #fcecb8');
-const YOKE = ramp('#20142c #502c28 #885030 #c89058');
-const VIOLET_SILK = ramp('#180c38 #3c1c78 #7040b0 #b078d8 #fcd0e0');
-const SUNDAY = '#22203a';
+const SILKS = {
+  violet: ramp('#180c38 #3c1c78 #7040b0 #b078d8 #fcd0e0'),
+  black: ramp('#0c0c24 #1c2040 #38446c #7888b0 #d8e0e8'),
+  green: ramp('#081c28 #0c4444 #1c7864 #68b890 #e0f4c8'),
+};
+const SUNDAY = '#2c2c4c';
+const OX_HAIR = ['#d06820', '#e88830', '#b4501c', '#f0a040'];
 
-/** u runs from the far headland to our feet, and v from the newest furrow to the oldest. */
-const FURROWS: Surface = loft(
-  '-60 590,240 608,500 664,470 744,190 790,-160 830',
-  '-60 396,520 420,1000 520,1200 800,900 1160,200 1400',
-);
+const [HORIZON, EYE_HEIGHT, LENS] = [310, 10, 800];
+const VIEW = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 40, EYE_HEIGHT], at: [384, HORIZON], scale: LENS / 40 });
+const TO_SUN = unit([-0.72, -0.3, 0.6]);
+const TEAM = { facing: -52, above: 17 };
+const SHARE: Point = [330, 552];
 
-function inSundayBlack(person: Person): Person {
+/** How tall Ida would stand at this level of the sheet. */
+const statureAt = (y: number) => ((y - HORIZON) * 5.5) / EYE_HEIGHT;
+
+const sweep = (north: number) => 11 * Math.tanh((north - 29) / 19) - max(0, north - 48) ** 2 / 190;
+const [SHARE_EAST, SHARE_NORTH] = VIEW.ground(...SHARE);
+/** Feet to the right of the furrow that is being cut. */
+const acrossField: Field = (east, north) => east - SHARE_EAST - sweep(north) + sweep(SHARE_NORTH);
+
+/** 1 where the ground is turned: everywhere but the strip ahead of the team, and the headland by the wall. */
+const ploughed: Field = (east, north) => {
+  const across = acrossField(east, north);
+  const edge = north > SHARE_NORTH ? 0 : 1;
+  return max(step(edge - 0.1, edge + 0.1, across) * step(10.1, 9.9, across), step(-8.9, -9.1, across));
+};
+
+const PUDDLE_LEVEL = -0.2;
+
+const BIG_FIELD: Tract = {
+  mesh: [760, 620],
+  place(u, v) {
+    const [east, north] = VIEW.ground(lerp(-20, 788, u), lerp(1010, 392, v));
+    const slice = fract(acrossField(east, north) + 0.05 * noise(east, north, 0.9));
+    const ridge = sin(PI * slice ** 1.3);
+    const clods = fractured(east / 0.24, north / 0.32, 0.5);
+    const furrow = max(PUDDLE_LEVEL, ridge * 0.42 - 0.22 + clods * 0.1 + 0.16 * noise(east, north, 2.4, 3.4));
+    return [east, north, furrow * ploughed(east, north), ridge];
+  },
+};
+
+const SUNBURST = near(300, 640, 520, 270);
+
+function fieldColour({ at: [east, north, up], normal, proud, hollow }: Ground, x: number, y: number): Colour {
+  const sun = SUNBURST(x, y);
+  if (ploughed(east, north) < 0.5) return LEA(0.3 + sun * 0.55 + 0.12 * noise(east, north, 2.4));
+  if (up < PUDDLE_LEVEL + 0.002) return mix('#6880c8', '#d8f0e8', 0.5 + 0.5 * noise(x, y, 60, 30));
+  return EARTH(0.13 + proud * 0.1 + clamp(dot(normal, TO_SUN)) * (0.34 + 0.36 * sun) - hollow * 0.2);
+}
+
+const THE_WARD: Tract = {
+  mesh: [400, 160],
+  place(u, v) {
+    const [east, north] = [lerp(-900, 900, u), lerp(900, 1700, v)];
+    const mass = 130 * near(380, 1450, 420, 300)(east, north) + 50 * near(-360, 1400, 400, 300)(east, north);
+    return [
+      east,
+      north,
+      mass * (1 - 0.2 * abs(noise(east, north, 190, 330)) - 0.05 * abs(noise(east, north, 50, 90))) - 14,
+      0,
+    ];
+  },
+};
+
+function inSundayBlack(person: Person, changes: Partial<Person> = {}): Person {
   const isMan = person.build.frame === 'man';
   return {
     ...person,
     apron: undefined,
     shawl: undefined,
+    carries: undefined,
     top: { cloth: isMan ? '#fcf4e0' : SUNDAY, neck: 'collar', collar: '#fcf4e0' },
     legs: { kind: person.legs.kind, cloth: SUNDAY },
-    coat: isMan ? { cloth: SUNDAY, cut: 'jacket' } : undefined,
+    coat: { cloth: SUNDAY, cut: 'jacket', oiled: true },
+    ...changes,
   };
 }
 
-const elder = (seed: number): Person => ({
-  ...inSundayBlack(islander(seed, 'man')),
-  face: { whiskers: nth(['full', 'walrus', 'chops', 'fringe'] as const, seed), lined: true },
+const SMITH = inSundayBlack(islander('smith', 'man'), {
+  face: { whiskers: 'walrus', nose: 1.4, skin: '#d89870' },
+  hair: { colour: '#201820', style: 'short' },
   hat: { kind: 'bowler', cloth: SUNDAY },
-  boots: { kind: 'laced' },
 });
+const BAKER = inSundayBlack(islander('baker', 'man'), {
+  build: { height: 0.94, frame: 'man', girth: 1.3, belly: 0.3 },
+  face: { whiskers: 'moustache' },
+  hat: { kind: 'brimmed', cloth: '#585068' },
+});
+const MOTHER_OF_SEVEN = inSundayBlack(islander('mother of seven', 'woman'), {
+  face: {},
+  hair: { colour: '#6c3c24', style: 'bun' },
+  hat: { kind: 'boater', cloth: '#d8c088', trim: SUNDAY },
+  shawl: { cloth: '#8890b8' },
+});
+const PILOT = inSundayBlack(islander('pilot', 'man'));
+const COOPER = inSundayBlack(islander('cooper', 'man'));
 
-function eye(b: Brush, x: number, y: number, radius: number, iris: Colour) {
-  b.dot(x, y, radius * 1.25, '#e84818');
-  b.dot(x, y, radius, iris);
-  b.dot(x, y, radius * 0.55);
-  b.dot(x - radius * 0.25, y - radius * 0.25, radius * 0.2, '#ffffff');
+function standing(b: Brush, person: Person, [x, y]: Point, options: Partial<FigureOptions>) {
+  const size = statureAt(y);
+  b.shade(b.blob(x + size * 0.2, y - size * 0.02, size * 0.36, size * 0.05, 0.1), 0.55, { flow: -1.3 });
+  figure(b, person, { at: [x, y], size, above: 14, wind: 0.25, ...options });
 }
 
-/** A herring gull braking over the furrow, facing right. `spread` opens the wings from upright; beyond 1.5 the near one is on its downstroke. */
-function gull(b: Brush, spread: number, calling = false) {
-  b.at(8, -10, [0.95, -1], spread > 1.5 ? -1.9 : -PI / 2 + spread * 0.9 - 0.25, () =>
-    spreadWing(b, (tone) => MANTLE(tone - 0.22), PIED(0.3)),
-  );
-  times(8, (_, t) =>
-    b.flat(featherOutline([-30, 10], lerp(2.3, 3.2, t), 38, 9).vane, WHITE(b.random(0.35, 0.8)), b.hairline * 0.5),
-  );
-  for (const x of [-12, -2])
-    b.at(x, 18, 1, -x / 30, () => {
-      b.flat(ribbon('0 0,-2 9,2 20', 2.2), '#f09888');
-      b.flat(poly('2 18,12 27,6 27,3 32,0 28,-5 29'), '#f8a890');
+/** The shepherd's ox, shaggy and wide in the horn, in the same units as the pony. */
+function ox(b: Brush, options: AnimalOptions<'walk'>) {
+  const model = new Model();
+  const hide = made('hide', '#c86020', 'fur');
+  const hair = (i: number) => made('hide', nth(OX_HAIR, i), 'hair');
+  const shag = (skin: Skin, count: number, drop: number) =>
+    times(count, (i) => {
+      const [around, t] = [b.jitter(0.66), b.random(0.08, 0.94)];
+      const lower = skin(around + Math.sign(around) * 0.14, t);
+      model.tube(hair(i), [
+        knot(skin(around, t), 1),
+        knot(plus(lower, [Math.sign(lower[0]), 0, 0]), 1.4),
+        knot(plus(lower, [Math.sign(lower[0]) * 3, -drop * b.random(0.6, 1.2), -2]), 0.2),
+      ]);
     });
-  b.solid('-42 12,-18 -6,10 -13,26 -22,40 -24,50 -16,48 -7,36 2,22 18,-6 23', WHITE, { vary: 0.06 });
-  b.at(47, -12, 1, calling ? 0.5 : 0.1, () => {
-    b.flat('0 -1!,9 0,15 1!,11 3.4,-1 3!', '#f8b820');
-    b.dot(11, 1.8, 1.3, '#e02818');
+  const upwards = { front: [0, 1, 0], flat: 1.2 } as const;
+  shag(
+    model.tube(
+      hide,
+      [
+        [0, 62, -52, 3],
+        [0, 58, -41, 18],
+        [0, 53, -18, 21],
+        [0, 53, 4, 22],
+        [0, 57, 24, 22],
+        [0, 58, 42, 15],
+        [0, 62, 56, 10],
+      ],
+      upwards,
+    ),
+    420,
+    17,
+  );
+  for (const side of [-1, 1]) {
+    const [x, swing] = [side * 11, side * -9];
+    const legs: Knot[][] = [
+      [
+        [x, 52, 25, 10],
+        [x, 32, 25 + swing * 0.3, 7.4],
+        [x, 19, 27 + swing * 0.7, 5.2],
+        [x, 5, 26 + swing, 4.8],
+      ],
+      [
+        [x, 56, -36, 12],
+        [x, 36, -33 - swing * 0.3, 9],
+        [x, 21, -41 - swing * 0.7, 5.2],
+        [x, 5, -39 - swing, 4.8],
+      ],
+    ];
+    for (const leg of legs) {
+      model.tube(hide, leg);
+      for (const toe of [-2.3, 2.3])
+        model.ball(made('hoof', '#382c38'), UPRIGHT, [x + toe, 2.4, nth(leg, -1)[2] + 1.5], [2.8, 3.4, 5.4]);
+    }
+  }
+  const head = turned(shifted(UPRIGHT, [0, 68, 60], 1.12), 22, 56);
+  model.tube(
+    made('face', '#c86020', 'fur'),
+    knotsIn(head, [0, 0, -8, 3], [0, 0, -2, 10], [0, 0, 7, 10.4], [0, 0, 16, 7.4], [0, 0, 23, 6.8]),
+    { front: head.up },
+  );
+  model.ball(made('muzzle', '#ecc8a4', 'skin'), head, [0, 0.4, 24], [8, 7, 5.6]);
+  for (const side of [-1, 1]) {
+    model.ball(made('muzzle', '#48242c'), head, [side * 3.5, 5.6, 25.4], [1.6, 1.2, 1.7]);
+    model.ball(made('eye', '#1c1020', 'gloss'), head, [side * 6.6, 6, 11], [1.7, 1.7, 1.7]);
+    model.tube(
+      made('ear', '#b4501c', 'fur'),
+      knotsIn(head, [side * 8, -2, 2, 2], [side * 14, -2, 4, 3.6], [side * 20, -2, 6, 0.6]),
+    );
+    model.tube(
+      made('horn', (_, fromTip) => mix('#483840', '#fcf0d0', step(2, 12, fromTip)), 'gloss'),
+      knotsIn(head, [side * 7, 1, -3, 3.2], [side * 18, 3, -3, 2.8], [side * 27, 8, -6, 2], [side * 29, 14, -16, 0.3]),
+    );
+  }
+  times(15, (i, t) => {
+    const x = (t - 0.5) * 17;
+    model.tube(
+      made(`fringe${i % 2}`, nth(OX_HAIR, i * 2 + 1), 'hair'),
+      knotsIn(
+        head,
+        [x * 0.4, 5, -7, 2],
+        [x * 0.8, 10.5 - abs(x) * 0.25, 0, 2.4],
+        [x * 1.1, 11.4 - abs(x) * 0.4, b.random(10, 15) - abs(x) * 0.6, 0.2],
+      ),
+    );
   });
-  b.flat('48 -17!,58 -15.4,63 -13,64 -9!,58 -11,45 -11.5!', '#ffd030');
-  eye(b, 40, -17, 1.5, '#fff0a0');
-  b.cut('35 -18.4,40 -19.2,44 -17.6', 1.1, MANTLE(0));
-  b.carve('-30 12,0 6,30 -6,20 16,-6 21', {
-    flow: -0.35,
-    gap: 2.6,
-    length: 8,
-    width: 0.3,
-    colour: WHITE(0.15),
-    alpha: 0.6,
-  });
-  const nearWing = () => spreadWing(b, MANTLE, PIED(0.3));
-  if (spread > 1.5) b.at(4, 2, [0.95, 1.05], spread, nearWing);
-  else b.at(2, -2, [1.08, -1.1], -PI / 2 - spread, nearWing);
+  model.tube(
+    made('collar', '#503028', 'gloss'),
+    times(13, (_, t): Knot => [20 * sin(t * TAU), 59 + 24 * cos(t * TAU), 39 - 4 * cos(t * TAU), 3]),
+  );
+  return paintAnimal(b, { model, scale: 1, head: head.origin, mouth: head.origin }, options);
 }
 
-function piedWing(b: Brush) {
-  const arm = curve('0 -8,24 -18,54 -14');
-  for (const [reach, tones] of [
-    [1, PIED],
-    [0.8, WHITE],
-    [0.42, PIED],
-  ] as const)
-    times(16, (_, inwards) => {
-      const t = 1 - inwards;
-      const length = reach * lerp(32, 50, t ** 3) * (tones === WHITE ? 1.1 - t * 0.4 : 1);
-      b.flat(
-        featherOutline(along(arm, t), lerp(1.6, 0.25, t ** 1.6), length, 7).vane,
-        tones(b.random(0.35, 0.8)),
-        b.hairline * 0.4,
-      );
-    });
+/** A swing plough with its share at the origin, its stilts behind and the whippletree across its nose. */
+function plough(b: Brush, options: AnimalOptions<'walk'>) {
+  const model = new Model();
+  const [iron, timber] = [made('iron', '#2c80d0', 'gloss'), made('timber', '#e04028')];
+  model.tube(iron, [
+    [0, 2, -12, 2.2],
+    [0, 20, -6, 2.2],
+    [0, 26, 14, 2],
+    [0, 22, 42, 1.8],
+  ]);
+  model.rod(made('steel', '#e0e8f0', 'gloss'), [0, 28, 12], [0, 0, 20], 1.2);
+  model.surface(made('steel', '#e0e8f0', 'gloss'), (around, t) => [
+    2 + t * (9 + around * 6 * t),
+    (around + 1) * 9 * t ** 0.6,
+    16 - t * 42,
+  ]);
+  for (const side of [-1, 1])
+    model.tube(iron, [
+      [0, 6, -10, 1.6],
+      [side * 5, 30, -34, 1.5],
+      [side * 11, 50, -58, 1.4],
+    ]);
+  model.rod(iron, [-7, 36, -41], [7, 36, -41], 0.9);
+  model.rod(timber, [-44, 22, 44], [18, 22, 44], 1.9);
+  return paintAnimal(b, { model, scale: 1, head: [0, 0, 0], mouth: [0, 0, 0] }, options);
 }
 
-/** Faces right, with its feet 54 below when it stands. */
-function oystercatcher(b: Brush, flying: boolean, nod: number) {
-  if (flying) b.at(10, -10, [0.9, -0.9], -1, () => piedWing(b));
-  for (const leg of flying ? ['-14 18,-34 24,-52 24'] : ['-8 18,-14 36,-10 54', '4 18,6 35,18 52']) {
+/** Faces right, with its feet 54 below. */
+function oystercatcher(b: Brush, nod: number) {
+  b.shadow(oval(8, 54, 46, 7), 0.5);
+  for (const leg of ['-8 18,-14 36,-10 54', '4 18,6 35,18 52']) {
     b.flat(ribbon(points(leg), 3), '#f88880');
-    if (!flying) times(3, (i) => b.flick(...along(curve(leg), 0.98), i * 0.45 - 0.4, 14, 2.8, '#f88880'));
+    times(3, (i) => b.flick(...along(curve(leg), 0.98), i * 0.45 - 0.4, 14, 2.8, '#f88880'));
   }
   const body = '-62 2!,-30 -12,6 -20,20 -28,36 -22,36 0,20 20,-8 23,-36 13';
   b.solid(body, WHITE, { vary: 0.06 });
   b.clip(body, () =>
     b.coat('-66 6,-40 -24,30 -40,44 -10,34 5,20 0,12 -8,-20 4', (_x, _y, tone) => PIED(0.4 + tone * 0.4), { edge: 0 }),
   );
-  if (flying) b.at(0, -6, [1, -1], -2.1, () => piedWing(b));
-  else
-    times(18, (i, t) => {
-      const { vane } = featherOutline(
-        [lerp(-22, 14, t), -12 + (i % 3) * 6 - t * 3],
-        2.95 - (i % 3) * 0.06,
-        lerp(38, 20, t),
-        8,
-      );
-      b.fill(vane, PIED(b.random(0.2, 0.7)));
-      b.key(vane, b.hairline * 0.6, '#7080b8');
-    });
+  times(18, (i, t) => {
+    const { vane } = featherOutline(
+      [lerp(-22, 14, t), -12 + (i % 3) * 6 - t * 3],
+      2.95 - (i % 3) * 0.06,
+      lerp(38, 20, t),
+      8,
+    );
+    b.fill(vane, PIED(b.random(0.2, 0.7)));
+    b.key(vane, b.hairline * 0.6, '#7080b8');
+  });
   b.at(30, -27, 1, nod, () => {
     b.solid('9 -4!,34 -2,56 1,56 3!,32 4,9 5!', ORANGE);
     b.cut('12 0.6,34 1,54 2', 0.7, ORANGE(0));
@@ -173,376 +290,227 @@ function oystercatcher(b: Brush, flying: boolean, nod: number) {
       flow: 2.2,
       length: 6,
     });
-    eye(b, 3, -3, 2.2, '#e82020');
+    b.dot(3, -3, 2.8, ORANGE(0.3));
+    b.dot(3, -3, 1.2);
   });
 }
 
-/** The shepherd's ox, walking left, with its feet on 0. */
-function ox(b: Brush) {
-  const hair = (shift: number) => (x: number, y: number, tone: number) =>
-    OX(0.56 + shift + tone * 0.34 + 0.12 * noise(x, y, 6, 26));
-  const hang = (x: number, y: number) => 1.45 + 0.3 * noise(x, y, 18);
-  const horn = (path: string) =>
-    b.solid(
-      ribbon(curve(path), (t) => lerp(12, 1, t ** 1.4)),
-      ramp('#584050 #c8a880 #f8e8c0 #fffcf0'),
-    );
-  for (const [leg, shift] of [
-    ['-40 -80,-30 -40,-16 -6', -0.3],
-    ['70 -90,70 -44,56 -6', -0.3],
-    ['-56 -90,-76 -44,-80 0', 0],
-    ['84 -100,108 -48,116 0', 0],
-  ] as const) {
-    const [x, y] = along(curve(leg), 1);
-    b.flat(move(poly('-8 -10,8 -10,10 3,-13 3'), x, y), '#302434');
-    b.coat(
-      ribbon(move(curve(leg), 0, -8), (t) => lerp(42, 15, t ** 0.6)),
-      hair(shift),
-      { flow: hang },
-    );
-  }
-  b.coat(
-    ribbon('108 -140,130 -116,138 -66', (t) => 6 + 11 * t),
-    hair(-0.1),
-    { flow: hang },
-  );
-  const barrel = '-104 -140,-56 -166,0 -154,70 -158,110 -142,112 -90,80 -62,0 -52,-66 -54,-100 -88';
-  b.coat(barrel, hair(0), { flow: hang, length: 26 });
-  const { tone } = b.form(barrel);
-  for (const [x, y] of b.scatter(barrel, 8, 14).reverse()) {
-    b.flick(x + 1.5, y, hang(x, y), 27, 4, OX(0.2 + tone(x, y) * 0.2), -0.25);
-    b.flick(x, y - 2, hang(x, y), 26, 4.4, hair(0.1)(x, y, tone(x, y)), -0.25);
-  }
-  b.solid(ribbon('-66 -168,-56 -130,-62 -92,-84 -70', 9), YOKE);
-  b.at(-118, -122, 1, 0.12, () => {
-    for (const side of [-1, 1]) b.coat(oval(side * 37, -8, 16, 8), hair(-0.15), { flow: side * 0.4 });
-    horn('-16 -24,-48 -28,-68 -42,-70 -68');
-    horn('18 -24,52 -28,76 -44,78 -72');
-    b.coat('-27 -24,0 -34,28 -24,26 14,12 46,-22 46,-28 12', hair(0), { flow: 1.65 });
-    b.coat('-24 36,-6 30,13 36,13 52,-6 59,-24 52', hair(0.3), { flow: 1.6, edge: 0 });
-    b.solid('-22 38,-6 35,11 38,8 50,-6 52,-19 50', ramp('#281828 #684450 #b08888'));
-    for (const side of [-1, 1]) b.flick(side * 13 - 6, 38, PI / 2 + side * 0.7, 11, 4.6);
-    b.cut('-20 53,-6 55,9 53', 1.4);
-    for (const x of [-20, 15]) {
-      b.fill(oval(x, 9, 4, 2.8), b.ink);
-      b.cut(segment(x - 6, 6, x + 6, 5), 2.4, OX(0.2));
-      b.dot(x - 1, 8.6, 0.9, '#ffffff');
-    }
-    times(110, (_, t) => {
-      const x = b.jitter(20);
-      b.flick(x, lerp(-20, -42, t), PI / 2 - x / 36, b.random(22, 34), 3.6, OX(b.random(0.4, 1)), b.jitter(0.3));
-    });
-  });
-}
-
-function worm(b: Brush, course: string) {
-  const path = curve(course);
-  b.flat(
-    ribbon(path, (t) => 7 * sin(lerp(0.1, 3, t)) ** 0.3),
-    '#e87878',
-  );
-  times(Math.round(lengthOf(path) / 3), (_, t) => {
-    const across = heading(path, t) + PI / 2;
-    b.flick(...polar(...along(path, t), across, -3), across, 6, 0.7, '#984050');
-  });
-  b.cut(move(path, -1, -1), 1.4, '#ffd8c8');
-}
-
-/** An open umbrella whose shaft runs from the hand to the middle of its rim. */
-function umbrella(b: Brush, hand: Point, [x, y]: Point, silk: Ramp) {
-  b.line([hand, [x, y]], 2, '#c88038');
-  b.at(x, y, 1, atan2(x - hand[0], hand[1] - y), () => {
-    b.line(segment(0, -26, 0, -35), 2);
+/** A dripping umbrella, whose shaft runs from the hand to the middle of its rim. */
+function umbrella(b: Brush, hand: Point, [x, y]: Point, radius: number, silk: Ramp) {
+  b.line([hand, [x, y]], radius / 22, '#f0d8a8');
+  b.at(x, y, radius / 42, atan2(x - hand[0], hand[1] - y) * 0.6, () => {
+    b.line(segment(0, -22, 0, -32), 1.6);
     const rib = (i: number) =>
-      times(12, (_, t): Point => [-42 * cos((i * PI) / 5) * sin((t * PI) / 2), -27 * cos((t * PI) / 2)]);
+      times(12, (_, t): Point => [
+        -42 * cos((i * PI) / 5) * sin((t * PI) / 2),
+        -24 * cos((t * PI) / 2) + 6 * t * sin((i * PI) / 5),
+      ]);
     times(5, (i) => {
       const [left, right] = [rib(i), rib(i + 1).reverse()];
-      const scallop: Point = [(nth(left, 11)[0] + nth(right, 0)[0]) / 2, -3];
-      b.flat([...left, scallop, ...right], (_, v) => silk(0.76 - i * 0.11 - v / 110));
+      const [tip, nextTip] = [nth(left, 11), nth(right, 0)];
+      const scallop: Point = [(tip[0] + nextTip[0]) / 2, (tip[1] + nextTip[1]) / 2 - 2.5];
+      b.paint([...left, scallop, ...right], (_, v) => silk(0.72 - i * 0.12 - v / 90), {
+        flow: PI / 2 + (2 - i) * 0.35,
+        vary: 0.08,
+      });
+      b.cut(move(left.slice(3, 10), 3, 0), 1.4, silk(1), 0.8 - i * 0.15);
+      times(3, (drop) => b.flick(nextTip[0], nextTip[1] + 2 + drop * b.random(6, 10), PI / 2, 4, 1.1, '#e0f0fc'));
     });
   });
 }
 
-/** A lump of turned earth, lit from the left. */
-function clod(b: Brush, x: number, y: number, size: number, tone: number) {
-  const lump = times(6, (i): Point => [
-    x + cos(i * 1.05) * size * b.random(0.8, 1.5),
-    y + sin(i * 1.05) * size * b.random(0.5, 1),
-  ]);
-  b.fill(move(lump, size * 0.4, size * 0.45), EARTH(tone - 0.4));
-  b.fill(lump, EARTH(tone));
-  b.fill(poly([...lump.slice(3), [x, y]]), EARTH(tone + 0.2));
+function seedSack(b: Brush) {
+  b.shadow(oval(16, 0, 56, 10), 0.5);
+  b.solid('-8 -86!,-22 -108!,-8 -104,0 -113!,8 -104,23 -107!,9 -86!', HESSIAN);
+  const sack = '-46 2!,-41 -12,-42 -40,-35 -70,-8 -88!,9 -88!,32 -74,40 -44,41 -12,47 1!,0 7';
+  b.solid(sack, HESSIAN);
+  for (const flow of [0, PI / 2]) b.carve(sack, { flow, gap: 2.6, width: 0.2, colour: HESSIAN(0.2), alpha: 0.4 });
+  times(5, (_, t) => b.flick(lerp(-6, 6, t), -86, lerp(2.2, 0.9, t), 26, 2.2, HESSIAN(0.1)));
+  for (const y of [-56, -14]) b.line(move(curve('-39 0,0 6,39 0'), 0, y), 3.4, '#c03028');
+  write(b, 'OATS', 0, -22, 21, { font: 'sign', align: 'centre', colour: '#20346c' });
+  for (const cord of ['-11 -88,0 -85,12 -88', '-10 -91,0 -88,11 -91', '0 -86,-10 -76,-9 -62', '2 -86,16 -92,30 -100'])
+    rope(b, cord, 3.4, '#d03828');
 }
 
 export default scene(
-  { colour: '#fff0b0', shade: '#343874', ink: '#1a1228', from: -2.5 },
+  { colour: '#fff0b0', shade: '#343874', ink: '#1a1228', from: -2.6 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 340), ramp('#2878a8 #68c0c8 #d8ecc0 #ffe098'), { sun: [40, 150] });
-      sun(b, 44, 176, 20);
-      cumulus(b, 600, 270, 420, 130, ramp('#384070 #5c6898 #9098b8 #e8d8c0'));
-      stormClouds(b, poly('200 -20,790 -20,790 170,520 130,330 60'), ramp('#20284c #3c4878 #6874a0 #b0a8c0 #fce8c8'));
-      b.carve(poly('380 90,776 130,776 320,460 320'), {
-        flow: 1.25,
-        gap: 3,
-        length: 90,
-        alpha: 0.6,
-        colour: '#586498',
-        width: (x, y) => step(400, 560, x) * (0.7 + 0.4 * noise(x - y / 3, 0, 26)),
+      const clear = ramp('#1c70b0 #50b4c8 #c8e8c8 #ffe098');
+      const cloud = ramp('#181c48 #2c3468 #4c5488 #8884a8 #e8c8a8 #fff4d0');
+      const clearing = near(700, 190, 250, 170);
+      drivenClouds(b, {
+        horizon: HORIZON + 10,
+        clear: (_, y) => clear(y / HORIZON),
+        cloud: (tone, x, y) => cloud(tone * (0.6 + 0.3 * clearing(x, y)) + 0.1 + 0.3 * clearing(x, y)),
+        cover: (x, y) => 0.58 - 0.7 * clearing(x, y),
+        from: -0.8,
+        slant: -0.12,
+        stretch: 1.7,
       });
     },
     ward(b) {
-      const hill = rough(
-        '-8 240!,70 222,140 198,200 188,260 196,320 224,400 250,560 266,776 250!,776 340!,-8 340!',
-        3,
-        24,
-      );
-      const gully = (x: number, y: number) => noise(x, y - abs(x - 205) * 0.3, 46, 9);
-      const heather = ramp('#302c64 #584890 #9868a0 #d89888 #f8d088');
-      b.paint(hill, (x, y) => heather(0.68 - 0.46 * step(130, 330, x) + 0.22 * gully(x, y)), {
-        flow: (x) => lerp(-0.3, 0.3, step(150, 260, x)),
-        length: 14,
-        edge: 0,
+      const heather = ramp('#282860 #4c4488 #8c5c98 #d88c78 #f8cc80');
+      landform(b, rect(-8, 200, 784, 150), VIEW, THE_WARD, {
+        colour: ({ normal }, x, y) =>
+          heather(0.2 + 0.4 * step(300, 640, x) - normal[0] * 0.9 + 0.08 * noise(x, y, 40, 7)),
       });
-      fields(b, loft('-40 276,200 250,500 284,800 272', '-120 390,200 380,500 390,900 390'), 9, 4, [
+    },
+    farFields(b) {
+      fields(b, loft('-40 322,200 316,500 322,800 316', '-120 410,200 404,500 404,900 410'), 9, 4, [
         '#88b838',
         '#489848',
         '#b8c848',
-        '#d8c060',
+        '#8c5438',
         '#68a840',
       ]);
+      house(b, view({ at: [660, 362], scale: 2.4, yaw: 24, pitch: 6 }), { of: 'shepherd', smoke: true, wind: 0.5 });
+      for (const [x, y] of points('540 352,566 362,730 384,500 378'))
+        sheep(b, x, y, b.pick([16, -16]), { pose: 'grazing' });
     },
-    croft(b) {
-      house(b, view({ at: [84, 322], scale: 2.3, yaw: 24, pitch: 8 }), { of: 'shepherd', smoke: true, wind: 0.5 });
-      for (const [x, y] of points('150 300,176 310,214 292,24 336'))
-        sheep(b, x, y, b.pick([17, -17]), { pose: 'grazing' });
+    bigField(b) {
+      const area = rect(-8, 386, 784, 584);
+      landform(b, area, VIEW, BIG_FIELD, { colour: fieldColour });
+      for (const [x, y, height] of b.recede(area, [2.5, 17], [0.8, 0.5])) {
+        const [east, north] = VIEW.ground(x, y);
+        const light = 0.5 * SUNBURST(x, y) + 0.2 * noise(east, north, 2.4);
+        if (ploughed(east, north) < 0.5)
+          tuft(b, x, y, height, { tones: (tone) => LEA(light + tone * 0.55), blades: 2 + height / 3 });
+      }
     },
-    headland: (b) =>
-      turf(b, rect(-8, 360, 784, 608), GRASSES.spring, {
-        blade: [4, 20],
-        tone: (x, y) => 0.25 * near(260, 670, 380, 140)(x, y),
-      }),
-    wall: (b) => drystoneWall(b, '-10 374,200 378,480 396,780 430', [26, 74], ROCKS.sandstone),
-    furrows(b) {
-      const count = 17;
-      const inSight = rect(-20, -20, 808, 1000);
-      const line = (across: number) => times(90, (_, t) => FURROWS(t, across));
-      const sunlit = near(300, 620, 460);
-      b.clip(rough('-20 420!,250 432,500 470,790 520!,790 980!,-20 980!', 4, 9), () =>
-        times(count, (i) => {
-          const u = (count - 1 - i) / count;
-          const strip = (from: number, to: number) => [...line(u + from / count), ...line(u + to / count).reverse()];
-          b.fill(strip(0, 1.02), EARTH(0.1));
-          b.fill(strip(0.02, 0.66), EARTH(0.36));
-          b.fill(strip(0.14, 0.46), EARTH(0.56));
-          if (i % 2) {
-            const puddle = line(u + 0.84 / count).slice(34 + (i % 5) * 4);
-            b.fill(
-              ribbon(puddle, (t, x, y) => sin(t * PI) ** 0.5 * (9 + 8 * noise(x, y, 30))),
-              (x, y) => mix('#5888c8', '#c8ece0', 0.5 + 0.5 * noise(x, y, 40, 6)),
-            );
-          }
-          for (const [across, tone] of [
-            [0.6, 0.36],
-            [0.08, 0.44],
-            [0.32, 0.62],
-          ] as const) {
-            const ridge = line(u + across / count);
-            times(260, (_, t) => {
-              const [x, y] = along(ridge, t);
-              if (!inside(inSight, x, y)) return;
-              const size = lerp(1.6, 9, step(440, 1040, y));
-              b.flick(x, y + b.jitter(size), heading(ridge, t), size * 6, size * 0.3, EARTH(tone + b.jitter(0.25)));
-              clod(
-                b,
-                x + b.jitter(size),
-                y + b.jitter(size * 0.6),
-                size * b.random(0.3, 1.15),
-                tone + b.jitter(0.1) + 0.16 * sunlit(x, y) - 0.05,
-              );
-            });
-          }
-        }),
-      );
+    walls(b) {
+      drystoneWall(b, '-10 398,300 394,600 398', 11, WALL_STONE);
+      drystoneWall(b, '570 398,660 432,730 486,800 560', [12, 84], WALL_STONE);
     },
-    deputation(b) {
-      const waiting = [
-        [elder(3), 424, 412, 'hands-behind', -62],
-        [inSundayBlack(CAST.erland), 520, 422, 'stand', -35],
-        [inSundayBlack(islander(8, 'woman')), 452, 428, 'hands-clasped', -70],
-        [elder(11), 618, 434, 'think', -75],
-        [inSundayBlack(CAST.umphray), 486, 438, 'hands-clasped', -55],
-        [inSundayBlack(CAST.jess), 572, 450, 'hands-on-hips', -50],
-        [elder(5), 654, 460, 'arms-folded', -60],
-      ] as const;
-      const sizeAt = (y: number) => 130 + (y - 410) * 0.7;
-      b.shadow('360 424,460 416,690 452,700 472,560 460', 0.35);
-      for (const [person, x, y, pose, facing] of waiting)
-        figure(b, person, {
-          at: [x, y],
-          size: sizeAt(y),
-          pose,
-          facing,
-          head: { nod: b.random(-4, 14) },
-          expression: 'worried',
-          wind: 0.35,
+    squall(b) {
+      const curtain: Field = (x, y) =>
+        step(470, 120, x) * step(120, 270, y) * step(480, 350, y) * (0.7 + 0.25 * noise(x - y * 0.3, y, 22, 400));
+      b.wash(rect(-8, 100, 500, 400), (x, y) => fade('#384478', curtain(x, y) * 0.8));
+    },
+    farGulls(b) {
+      const flock = '-10 20,330 10,380 160,500 250,560 400,520 470,450 490,420 400,300 420,180 380,-10 400';
+      const thickest = near(450, 400, 190, 150);
+      for (const [x, y] of b.scatter(flock, 30, 24)) {
+        if (!b.chance(0.3 + 0.6 * thickest(x, y)) || near(150, 100, 130, 70)(x, y) > 0.4) continue;
+        const towardsPlough = x < 400 ? 1 : -1;
+        wheelingSeabird(b, [x, y], b.random(30, 78 - 26 * thickest(x, y)), {
+          facing: towardsPlough * b.random(15, 75),
+          bank: b.jitter(35),
+          dive: b.random(30),
+          beat: b.random(0.1, 1),
         });
-      figure(b, CAST.rendall, {
-        at: [372, 428],
-        size: sizeAt(428),
-        pose: 'hands-clasped',
-        facing: -65,
-        leftHand: [352, 332],
-        wind: 0.35,
-        behind: () => umbrella(b, [352, 334], [362, 278], VIOLET_SILK),
-      });
-      figure(b, CAST.ida, { at: [290, 424], size: sizeAt(424), pose: 'talk', facing: 80, wind: 0.35 });
+      }
     },
-    sack(b) {
-      b.at(716, 470, 0.8, 0.07, () => {
-        b.shadow(oval(14, 0, 50, 9), 0.5);
-        b.solid('-8 -86!,-22 -108!,-8 -104,0 -113!,8 -104,23 -107!,9 -86!', HESSIAN);
-        const sack = '-46 2!,-39 -12,-40 -40,-35 -72,-8 -88!,9 -88!,32 -76,38 -44,40 -12,47 1!,0 5';
-        b.solid(sack, HESSIAN);
-        b.carve(sack, { gap: 2.4, width: 0.2, colour: HESSIAN(0.2), alpha: 0.5 });
-        times(5, (_, t) => b.flick(lerp(-6, 6, t), -86, lerp(2.2, 0.9, t), 26, 2.2, HESSIAN(0.1)));
-        for (const y of [-56, -14]) b.line(move(curve('-37 0,0 5,38 0'), 0, y), 3.4, '#c03028');
-        write(b, 'OATS', 0, -23, 21, { font: 'sign', align: 'centre', colour: '#20346c' });
-        for (const cord of [
-          '-11 -88,0 -85,12 -88',
-          '2 -86,20 -92,24 -80,2 -86',
-          '2 -86,-8 -74,-6 -62',
-          '2 -86,10 -74,16 -66',
-        ])
-          rope(b, cord, 3.6, '#d03828');
-        b.detail('seed-sack', rect(-52, -120, 104, 132));
-      });
-    },
-    ox(b) {
-      b.shade('96 640,200 626,380 630,430 656,300 668,150 660', 0.7, { flow: -1.3 });
-      b.at(210, 640, 1.08, 0, () => ox(b));
-    },
-    pony(b) {
-      b.shadow(oval(340, 686, 96, 11), 0.45);
-      const { project } = presently(b, { at: [314, 686], size: 226, pose: 'walk', facing: -76 });
-      const hames = project(0, 70, 22);
-      b.solid(
-        ribbon(
-          curve([
-            [132, 468],
-            [152, 464],
-            [200, 490],
-            [hames[0] - 8, hames[1] - 8],
-            [hames[0] + 14, hames[1] + 4],
-          ]),
-          13,
-        ),
-        YOKE,
-      );
-      for (const [x, y] of [
-        [146, 464],
-        [hames[0], hames[1] - 4],
-      ] as const)
-        metalRod(b, segment(x + 2, y - 10, x - 2, y + 8), 5);
-      rope(b, [project(10, 56, 26), [340, 592], [408, 626]], 3.4, '#584040');
-      rope(b, [hames, [350, 540], [470, 572], [566, 572]], 1.6, '#f0dcb0');
-    },
-    plough(b) {
-      b.shadow('420 684,500 676,680 696,690 716,560 712', 0.5);
-      metalRod(b, '486 660,526 604,568 570', 6, PLOUGH_BLUE);
-      const ploughman: Person = {
-        ...islander(21, 'man'),
-        face: { whiskers: 'full', lined: true },
+    ploughTeam(b) {
+      for (const underfoot of ['64 590,170 576,280 546', '164 644,240 630,330 600'])
+        b.shade(
+          rough(
+            ribbon(underfoot, (t) => 30 * sin(PI * t) ** 0.5),
+            3,
+            14,
+          ),
+          0.55,
+          { flow: -1.3 },
+        );
+      const size = 176;
+      const stilts = plough(b, { ...TEAM, at: SHARE, size: 150 });
+      const shepherd: Person = {
+        ...islander('shepherd', 'man'),
+        face: { whiskers: 'fringe', lined: true },
         hair: { colour: '#d8d0c8', style: 'short' },
-        hat: { kind: 'flat', cloth: '#487848' },
         top: { cloth: '#f4e8d0', neck: 'collar', rolledSleeves: true },
         coat: { cloth: '#208078', cut: 'waistcoat' },
-        legs: { kind: 'trousers', cloth: '#7890b8' },
         boots: { kind: 'sea', colour: SUNDAY },
       };
-      figure(b, ploughman, {
-        at: [622, 706],
-        size: 226,
+      figure(b, shepherd, {
+        ...TEAM,
+        at: stilts.project(0, 0, -86),
+        size: 142,
         pose: 'push',
-        facing: -82,
-        adjust: { lean: 24 },
-        head: { nod: 14 },
-        rightHand: [566, 572],
-        leftHand: [574, 590],
+        adjust: { lean: 22 },
+        head: { nod: 12 },
+        leftHand: stilts.project(11, 50, -58),
+        rightHand: stilts.project(-11, 50, -58),
       });
-      metalRod(b, segment(424, 620, 424, 662), 4, METALS.iron);
-      times(8, (i) => b.flick(424, 662, (i * PI) / 4, 16, 2.2, '#d03828'));
-      b.key(oval(424, 662, 15, 16), 5);
-      b.key(oval(424, 662, 15, 16), 3, '#e84830');
-      metalRod(b, '404 626,446 622,484 634,504 672', 9, PLOUGH_BLUE);
-      metalPlate(b, poly('460 614,466 614,464 650,450 678'), METALS.tin);
-      metalRod(b, '496 670,534 622,578 588', 7, PLOUGH_BLUE);
-      metalRod(b, segment(528, 603, 538, 618), 3, PLOUGH_BLUE);
-      b.solid('446 686!,478 662,508 652,540 640!,536 664,520 690!', METALS.tin, { flow: -0.4 });
-      const slice = curve('446 688,486 686,520 676,540 690,528 716');
-      b.solid(
-        ribbon(slice, (t) => 4 + 22 * t),
-        EARTH,
-      );
-      times(16, (_, t) => tuft(b, ...along(slice, t * 0.45), 9));
-      times(44, (_, t) => {
-        const [x, y] = along(slice, t);
-        clod(b, x + b.jitter(9), y + 4 + b.jitter(3 + 10 * t), b.random(2, 3 + t * 4), b.random(0.4, 0.8));
+      times(70, (_, t) => {
+        const [x, y] = stilts.project(4 + t * 14, 9 * sin(t * PI) * b.random(), 20 - t * 60);
+        const clod = b.blob(x, y, 2 + t * 3, 1.6 + t * 2, 0.3, 5);
+        b.fill(move(clod, 1, 1.4), EARTH(0.15));
+        b.fill(clod, EARTH(b.random(0.4, 0.75)));
       });
-    },
-    stonesAndWorms(b) {
-      for (const [x, y] of b.scatter(poly('560 740,776 600,776 960,60 960,60 860'), 110, 80))
-        pebble(b, x, y, (y - 480) / 55, b.pick(['#b87870', '#9888a8', '#c8a880']));
-      worm(b, '380 930,396 916,414 930,434 918');
-      clod(b, 378, 932, 9, 0.6);
-      for (const [x, y] of points('24 730,84 716,40 770')) wildFlower(b, 'primrose', x, y, 36);
-      for (const [x, y] of points('150 722,250 744,310 722,20 680,400 722')) wildFlower(b, 'daisy', x, y, 22);
-    },
-    sunburst(b) {
-      const sunlit = near(200, 560, 620, 420);
-      b.relight((x, y) => lerp(1, 0.74 + 0.4 * sunlit(x, y), step(250, 520, y)), { colour: '#ffc860' });
-    },
-    shower: (b) => rain(b, rect(-8, -8, 784, 976), { slant: 0.3, gap: 22, alpha: 0.4 }),
-    farGulls(b) {
-      const flock = '150 30,400 0,776 10,790 300,700 330,640 240,470 220,330 170,170 130';
-      for (const [x, y] of b.scatter(flock, 54, 44)) {
-        const way = y < 90 ? 1 : -1;
-        b.haze('#8890c0', b.random(0.3), () =>
-          b.at(x, y, way * b.random(0.13, 0.3), way * b.random(-0.3, 0.7), () =>
-            gull(b, b.pick([0.2, 0.7, 1.2, 1.4, 1.8, 2.2])),
-          ),
-        );
-      }
+      const beast = ox(b, { ...TEAM, at: [134, 578], size });
+      rope(b, [beast.project(22, 54, 38), stilts.project(-36, 22, 44)], 2.2, '#584040');
+      const pony = presently(b, { ...TEAM, at: [208, 630], size, pose: 'walk' });
+      rope(b, [pony.project(11, 54, 28), stilts.project(16, 22, 44)], 2.6, '#584040');
+      b.line([pony.mouth, pony.project(12, 58, -10), stilts.project(11, 50, -58)], 1, '#f0dcb0');
     },
     nearGulls(b) {
-      for (const [x, y, scale, turn, spread] of [
-        [84, 92, 0.62, 0.1, 1.2],
-        [290, 100, 0.86, 0.35, 2.1],
-        [520, 130, 0.8, 0.5, 0.4],
-        [696, 226, -0.74, -0.5, 2],
-        [440, 510, -0.36, -0.4, 1.2],
-        [508, 526, -0.32, -0.2, 1.9],
-        [730, 550, -0.5, -0.5, 2.2],
-        [726, 660, -0.66, -0.6, 0.3],
-        [236, 744, 0.56, 0.2, 1.3],
-        [366, 850, 0.8, 0.3, 0.6],
-        [604, 872, -1.75, -0.22, 1.05],
-      ] as const) {
-        if (y > 500) b.shadow(oval(x + 20, y + 62 * abs(scale), 60 * abs(scale), 10 * abs(scale)), 0.4);
-        b.at(x, y, scale, turn, () => gull(b, spread, spread < 1.1));
-      }
+      for (const [x, y, span, facing, bank, beat, kind] of [
+        [476, 508, 56, -50, 10, 1, 'gull'],
+        [330, 384, 84, 60, 30, 0.7, 'gull'],
+        [520, 300, 90, -70, -30, 0.5, 'gull'],
+        [640, 90, 110, -76, -36, 0.6, 'oystercatcher'],
+        [716, 186, 86, -70, -20, 0.1, 'oystercatcher'],
+        [84, 340, 130, 64, 26, 0.8, 'gull'],
+        [440, 76, 130, -40, 16, 0.6, 'gull'],
+        [390, 230, 170, 60, 4, 1, 'gull'],
+        [150, 130, 300, 66, 44, 0.45, 'gull'],
+        [214, 760, 150, 70, 14, 0.95, 'gull'],
+      ] as const)
+        wheelingSeabird(b, [x, y], span, { kind, facing, bank, beat, dive: 10, above: (y - HORIZON) / 20 });
     },
-    oystercatchers(b) {
-      b.at(150, 410, 0.56, 0.2, () => oystercatcher(b, true, 0.1));
-      b.at(26, 226, 0.2, 0, () => oystercatcher(b, true, 0.1));
-      b.at(380, 212, 0.26, 0.1, () => oystercatcher(b, true, 0.1));
-      b.at(690, 70, -0.55, -0.2, () => oystercatcher(b, true, 0.1));
-      b.shadow(oval(424, 750, 34, 6), 0.45);
-      b.at(414, 720, 0.54, 0, () => oystercatcher(b, false, 0.8));
-      b.shadow(oval(150, 936, 100, 14), 0.45);
-      worm(b, '270 838,274 870,268 900,284 930');
-      clod(b, 286, 932, 10, 0.6);
-      b.at(128, 836, 1.85, 0, () => oystercatcher(b, false, 0.55));
+    deputation(b) {
+      standing(b, PILOT, [584, 620], { pose: 'hands-behind', facing: -50, expression: 'sad' });
+      standing(b, MOTHER_OF_SEVEN, [524, 664], {
+        pose: 'hands-clasped',
+        facing: -35,
+        rightHand: [502, 540],
+        behind: ({ rightHand }) => umbrella(b, rightHand, [514, 462], 46, SILKS.green),
+      });
+      standing(b, SMITH, [676, 690], {
+        pose: 'think',
+        facing: -55,
+        head: { nod: -12 },
+        behind: ({ chest }) => umbrella(b, chest, [678, 456], 52, SILKS.black),
+      });
+      standing(b, BAKER, [622, 736], { pose: 'hands-clasped', facing: -48, expression: 'worried' });
+      standing(b, inSundayBlack(CAST.erland, { carries: CAST.erland.carries }), [730, 806], {
+        pose: 'stand',
+        facing: -48,
+        carry: 'right',
+      });
+      standing(b, inSundayBlack(CAST.jess), [566, 800], { pose: 'hands-on-hips', facing: -42, head: { tilt: 8 } });
+      standing(b, CAST.rendall, [474, 900], {
+        pose: 'hands-clasped',
+        facing: -62,
+        rightHand: [424, 692],
+        behind: ({ rightHand }) => umbrella(b, rightHand, [450, 576], 62, SILKS.violet),
+      });
     },
+    ida(b) {
+      b.withLight({ from: -1.2 }, () =>
+        standing(b, CAST.ida, [338, 944], { pose: 'talk', facing: 62, expression: 'calm', size: 326 }),
+      );
+    },
+    cooper(b) {
+      b.at(586, 944, 1.16, 0, () => seedSack(b));
+      standing(b, COOPER, [712, 950], {
+        pose: 'kneel-on-one',
+        facing: -74,
+        size: 330,
+        adjust: { lean: 16 },
+        head: { nod: 12 },
+        expression: 'sad',
+        leftHand: [622, 828],
+        rightHand: [614, 838],
+      });
+      b.detail('seed-sack', rect(520, 798, 140, 160));
+    },
+    waders(b) {
+      b.at(62, 668, 0.46, 0, () => oystercatcher(b, 0.9));
+      wheelingSeabird(b, [116, 868], 230, { kind: 'oystercatcher', facing: 74, bank: 50, beat: 0.45, above: 6 });
+      for (const [x, y] of points('424 962,478 952')) wildFlower(b, 'primrose', x, y, 26);
+    },
+    shower: (b) => rain(b, rect(-8, -8, 784, 976), { slant: 0.22, gap: 19, alpha: 0.45 }),
   },
 );
