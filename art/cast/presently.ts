@@ -22,7 +22,7 @@ const POSES = {
 const patched =
   (seed: number): Cloth =>
   (across, along) =>
-    noise(Math.abs(across) + seed, along, 34, 26) + 0.08 * noise(across, along, 3) > 0.05 ? WHITE : BROWN;
+    noise(Math.abs(across) + seed, along, 44, 60) + 0.06 * noise(across, along, 3) > 0.05 ? WHITE : BROWN;
 
 function lock(model: Model, index: number, ...knots: Knot[]): void {
   model.tube(made(`lock${index % 3}`, MANE[index % 3] ?? WHITE, 'hair'), knots);
