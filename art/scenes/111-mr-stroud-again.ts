@@ -1,57 +1,78 @@
+import { bailiff } from '../cast/bailiff';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
+import { figure, type Anchors } from '../figure/figure';
+import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { ramp } from '../medium/colour';
-import { near, rays } from '../medium/fields';
-import { atan2, lerp, PI, sin, step, TAU, times } from '../medium/maths';
+import { mix, ramp, type Colour } from '../medium/colour';
+import { abs, cos, hypot, lerp, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
-  arc,
-  between,
   curve,
   loft,
   move,
   oval,
-  patch,
-  plane,
   points,
   polar,
   poly,
   rect,
-  ribbon,
-  rough,
   segment,
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { cumulus, mackerel } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
-import { crate } from '../motifs/gear';
 import { write } from '../motifs/lettering';
-import { flagstones, stonework } from '../motifs/masonry';
 import { swell } from '../motifs/sea';
-import { glint } from '../motifs/sky';
-import { GRASSES, METALS, SEAS } from '../motifs/tones';
-import { fields, tuft, turf } from '../motifs/turf';
+import { glint, sky } from '../motifs/sky';
+import { METALS, SEAS } from '../motifs/tones';
+import { fields, tuft } from '../motifs/turf';
 import { metalPlate, metalRod } from '../motifs/turned';
-import { planks, wood } from '../motifs/wood';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
-import { view } from '../places/view';
-import { featherOutline } from '../props/feather-outline';
+import { view, type Spot } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
+import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
+import { grained } from '../props/diorama-boat';
+import { bodyShadow, coursed, gilded, hoopedCask, transfer } from '../props/diorama-dressing';
+import { havenInLittle } from '../props/haven-in-little';
+import { heapedCloud } from '../props/heaped-cloud';
 import { certifiedLowrie } from '../props/keepers-jersey';
 import { brassNut, gasBottle, pressureGauge, smallLens, unwatchedLamp } from '../props/unwatched-lamp';
 
-const SKY = ramp('#143c98 #1c68c4 #48a4dc #a4dce4 #fcf0c8');
+const SKY = ramp('#103c9c #1c68c4 #48a4dc #a4dce4 #fcf0c8');
 const STRAW = ramp('#6c3820 #b87424 #e8b040 #fce080 #fff8d0');
-const RAVEN = ramp('#08081c #141434 #28245c #4850a0 #98b0e8');
-const CLOUD = ramp('#5870bc #8ca0dc #d0d4ec #fcf0d4 #fffef4');
-const DEAL = '#e8a450';
-const SUNWARD: Point = [-140, -60];
-const SHADOW_FALL: Point = [0.75, 0.16];
+const CLOUD = ramp('#6078c0 #98a8dc #d8d8ec #fcf0d4 #fffef4');
+const FLAGS = ramp('#483858 #9c7084 #d4a088 #ecc898 #fce8c0');
+const GRASS = ramp('#1c4838 #38783c #70a03c #b8c850');
+const [DEAL, COPPER] = ['#e0a858', '#e87840'];
+const SUNLIT = { rim: '#fff4c0' };
+
+const HORIZON = 446;
+const YARD = view({ eye: [0, -16, 6.3], target: [0, 0, 6.3], at: [424, HORIZON], scale: 61 });
+const onFlags = (x: number, y: number) => YARD.ground(x, y);
+const sizeAt = (spot: Spot) => YARD.scaleAt(spot) * 5.3;
+/** The steps' own feet, about the ground under their platform: x towards the lamp, and y across the treads. */
+const STEPS = stance([-2.35, 0.3, 0], 34);
+const [PLATFORM, STEPS_SPREAD] = [6.95, 2.1];
+const onSteps = (z: number, side: number, ahead = 0) =>
+  STEPS(STEPS_SPREAD * (z / PLATFORM - 1) - 0.6 + ahead, side * lerp(1.1, 0.75, z / PLATFORM), z);
+const IDA = STEPS(0, 0, PLATFORM);
+const [STROUD, LOWRIE] = [onFlags(86, 832), onFlags(548, 706)];
+const BOTTLES = times(4, (i) => onFlags(622 + i * 43, 764 + i * 14));
+const RAVENS_CRATE = onFlags(630, 1036);
+const OPEN_CRATES = [stance(onFlags(116, 1056), 14), stance(onFlags(250, 640), -20)] as const;
+
+const set = new Diorama(YARD, {
+  sun: [-0.8, -0.52, 0.72],
+  skylight: '#8484cc',
+  bounce: '#a88ca4',
+  sunlight: '#c8ac48',
+  focus: [0, 14, 3],
+  reach: 32,
+  opening: ([x, y]) => step(4, 7, abs(y - x * 0.37 - 34) + 3 * noise(x, y, 6)),
+});
 
 function straw(b: Brush, heap: ShapeLike, length: number) {
   b.solid(heap, (tone: number) => STRAW(tone * 0.6), { edge: 0 });
@@ -79,7 +100,7 @@ function coltsfoot(b: Brush, x: number, y: number, height: number, lean: number)
     [x + lean * height * 0.25, y - height * 0.5],
     [headX, headY],
   ]);
-  const radius = 4 + height * 0.22;
+  const radius = 2 + height * 0.17;
   b.line(stem, radius * 0.3, '#30402c');
   b.line(stem, radius * 0.2, '#c0d098');
   times(7, (i, t) =>
@@ -100,295 +121,352 @@ function coltsfoot(b: Brush, x: number, y: number, height: number, lean: number)
   });
 }
 
-function wing(b: Brush, edge: string, [inner, outer]: Point, tone: number, whiteFeather = -1) {
-  const arm = curve(edge);
-  for (const reach of [1, 0.56, 0.3])
-    times(15, (i, t) => {
-      const { shaft, vane } = featherOutline(
-        along(arm, t ** 0.75),
-        lerp(inner, outer, t ** 1.7),
-        reach * lerp(58, 98, t ** 2),
-        13,
-        0.12,
-      );
-      const white = reach === 1 && i === whiteFeather;
-      b.flat(vane, white ? '#fffaec' : RAVEN(tone + (1 - reach) * 0.3 + b.jitter(0.1)));
-      b.cut(shaft, 1.4, RAVEN(tone + 0.5));
-    });
-  b.cut(arm, 11, RAVEN(tone + 0.15));
-  b.cut(move(arm, 1, -2), 2.5, RAVEN(0.95));
+/** Feet beyond the edge of the paving. */
+const beyondFlags = ([x, y]: Spot) =>
+  hypot((x + 1) * 0.95, (y - 3) * 0.62) - 8 + 1.1 * noise(x, y, 2.4) + 0.3 * noise(x, y, 0.5);
+
+function yardFloor({ spot }: Touch): Colour {
+  const [x, y] = spot;
+  if (beyondFlags(spot) > 0) return GRASS(0.66 + 0.26 * noise(x, y, 4, 3));
+  const flag = coursed(x * 0.94 + y * 0.34, y * 0.94 - x * 0.34, [1.9, 1.2], FLAGS);
+  return mix(flag, GRASS(0.6), 0.3 * step(0.3, 0.8, noise(x, y, 1.8) + 0.3 * noise(x, y, 0.2)));
 }
 
-function timber(b: Brush, from: Point, to: Point, width: number, shade = 0) {
-  wood(b, ribbon([from, to], width), b.lit(DEAL, shade), { angle: atan2(to[1] - from[1], to[0] - from[0]), knots: 0 });
+/** A battened packing case. An open one has no lid. */
+function packingCase(b: Brush, at: Stance, [length, depth, height]: Spot, number: number, { open = false } = {}) {
+  const [x, y, wide, high] = [length / 2, depth / 2, length * 90, height * 90];
+  const deal = mix(DEAL, '#98502c', b.random(0.2, 0.55));
+  const stencilled = transfer(b, [wide, high], (side) => {
+    times(4, (i) =>
+      side.paint(rect(-4, (i * high) / 4, wide + 8, high / 4 + 2), b.lit(deal, b.jitter(0.2)), { flow: 0 }),
+    );
+    write(side, `No. ${number}`, wide / 2, high * 0.56, 44, {
+      font: 'sign',
+      align: 'centre',
+      fit: wide * 0.6,
+      colour: '#882428',
+    });
+  });
+  set.box(at, [-x, -y, 0], [x, y, height - 0.1], grained(deal, number));
+  set.panel(at(-x, -y - 0.01, 0), at(x, -y - 0.01, 0), at(-x, -y - 0.01, height), stencilled);
+  const batten = grained(mix(deal, '#fff0c0', 0.25), number);
+  for (const end of [-1, 1]) {
+    for (const z of [0, height - 0.22]) {
+      set.box(at, [-x, end * y, z], [x, end * (y + 0.07), z + 0.22], batten, { edge: 0.7 });
+      set.box(at, [end * x, -y, z], [end * (x + 0.07), y, z + 0.22], batten, { edge: 0.7 });
+    }
+    for (const side of [-1, 1])
+      set.box(
+        at,
+        [end * (x - 0.2), side * (y - 0.2), 0],
+        [end * (x + 0.08), side * (y + 0.08), height - 0.01],
+        batten,
+        { edge: 0.7 },
+      );
+  }
+  if (open) set.box(at, [-x, -y, height - 0.1], [x, y, height - 0.08], STRAW(0.05));
+  else
+    times(4, (i) =>
+      set.box(
+        at,
+        [-x, (i * depth) / 4 - y, height - 0.1],
+        [x, ((i + 0.94) * depth) / 4 - y, height + 0.04],
+        grained(deal, i),
+        { edge: 0.7 },
+      ),
+    );
+}
+
+/** Held between Ida's eye and the valve. */
+function readingGlass(b: Brush, { eyes: [x, y], rightHand }: Anchors) {
+  const rim = oval(x + 19, y + 2, 8, 13);
+  metalRod(
+    b,
+    [
+      [rightHand[0], rightHand[1] + 8],
+      [x + 19, y + 15],
+    ],
+    4,
+    METALS.iron,
+  );
+  b.fill(rim, '#e0f8f8', 0.6);
+  b.key(rim, 4.2);
+  b.key(rim, 2.6, METALS.brass(0.75));
 }
 
 export default scene(
   { colour: '#fff0b8', shade: '#343c94', ink: '#1c1430', from: -2.6 },
   {
     sky(b) {
-      const air = rect(-8, -8, 784, 530);
-      const shaft = (x: number, y: number) => sin(atan2(y - SUNWARD[1], x - SUNWARD[0]) * 34);
-      const depth = (x: number, y: number) => y / 620 + 0.3 * near(100, 0, 420)(x, y) + 0.08 + 0.05 * shaft(x, y);
-      b.paint(air, (x, y) => SKY(depth(x, y)), { flow: rays(...SUNWARD), length: 50, vary: 0.08, edge: 0 });
-      b.carve(air, {
-        flow: rays(...SUNWARD),
-        gap: 6,
-        length: 90,
-        width: (x, y) => 0.3 * shaft(x, y),
-        colour: (x, y) => SKY(depth(x, y) + 0.25),
-      });
+      sky(b, rect(-8, -8, 784, HORIZON + 12), SKY, { wind: -0.25 });
+      const maresTail = ramp('#68a0dc #c0d8f0 #fffcec');
+      cloudBank(b, '90 110,220 50,380 -6', 26, maresTail);
+      cloudBank(b, '480 56,620 36,800 -20', 30, maresTail);
+      cloudBank(b, '500 160,590 122,690 100', 18, maresTail);
+      const density = (_: number, y: number) => step(440, 390, y);
+      heapedCloud(
+        b,
+        [
+          [730, 220, 70],
+          [640, 290, 62],
+          [770, 330, 70],
+          [550, 360, 46],
+          [660, 380, 50],
+        ],
+        CLOUD,
+        { tone: -0.06, density },
+      );
+      heapedCloud(
+        b,
+        [
+          [240, 290, 62],
+          [160, 340, 50],
+          [320, 360, 50],
+        ],
+        CLOUD,
+        { tone: -0.02, density },
+      );
     },
-    clouds(b) {
-      mackerel(b, '120 -30,560 -40,800 -20,800 110,520 130,300 170,120 200', CLOUD, { size: 13 });
-      cumulus(b, 660, 456, 400, 140, CLOUD);
-      cumulus(b, 190, 380, 280, 130, CLOUD);
+    island(b) {
+      const ward = '440 450!,540 424,630 396,690 382,736 386,776 402!,776 450!';
+      b.solid(ward, ramp('#5858a0 #8870b0 #d0a8b8'), { edge: 0 });
+      b.carve(ward, { flow: (x) => (x - 705) / 160, gap: 4, length: 16, width: 0.35, colour: '#585098', alpha: 0.5 });
+      b.haze('#c0d8e8', 0.15, () =>
+        fields(b, loft('430 452,560 430,680 422,790 424', '410 458,560 460,680 462,790 464'), 9, 3, [
+          '#8cb860',
+          '#c8c868',
+          '#609860',
+          '#b08868',
+        ]),
+      );
+      havenInLittle(b, [690, 460], 0.34);
+      swell(b, poly('-8 446,420 446,430 458,776 463,776 560,-8 560'), SEAS.day, { whitecaps: 0.5 });
     },
-    sea(b) {
-      const ward = '500 502!,570 484,640 462,690 440,730 444,776 466!,776 502!';
-      b.solid(ward, ramp('#403c88 #7860a8 #d0a0b8'), { edge: 0 });
-      b.carve(ward, { flow: (x) => (x - 705) / 160, gap: 4, length: 16, width: 0.35, colour: '#484088', alpha: 0.6 });
-      fields(b, loft('490 504,600 488,700 478,790 480', '480 508,600 508,700 508,790 508'), 9, 2, [
-        '#8cb860',
-        '#c8c868',
-        '#609860',
-        '#b08868',
-      ]);
-      swell(b, rect(-8, 504, 784, 90), SEAS.day, { whitecaps: 0.5 });
-      flyingBird(b, 'gull', 730, 318, 50, { pose: 'glide' });
-      flyingBird(b, 'gull', 540, 334, 38, { pose: 'soar', rotation: -0.5 });
-    },
-    green: (b) =>
-      turf(b, poly('-8 556,500 560,776 572,776 968,-8 968'), GRASSES.spring, { blade: [4, 20], flowers: ['#ffd830'] }),
     station(b) {
-      stonework(b, plane('440 552,776 566,776 606,440 582'), 16, 3, ramp('#8888c0 #e0d8d8 #fcf4e0'));
-      const yard = view({ at: [20, 580], scale: 11, yaw: 8, pitch: 2, distance: 200 });
-      tower(b, yard);
-      cottage(b, view({ at: [290, 588], scale: 11, yaw: -14, pitch: 2, distance: 200 }), { smoke: false });
-      flyingBird(b, 'gull', 84, 130, 70, { pose: 'up' });
-      flyingBird(b, 'gull', 72, 380, 52, { pose: 'glide', rotation: -0.3 });
-      flyingBird(b, 'gull', 176, 214, 58, { pose: 'down' });
-      flyingBird(b, 'gull', 480, 146, 40, { pose: 'up' });
+      b.paint(rect(-8, 500, 470, 50), GRASS(0.75), { edge: 0 });
+      const site = view({ at: [44, 512], scale: 9.4, yaw: 10, pitch: 2, distance: 200 });
+      tower(b, site);
+      cottage(b, site.moved([25.5, 0, 0]), { smoke: false });
     },
-    paving(b) {
-      const yard = rough(
-        '-20 690,120 650,250 596,330 596,440 640,620 650,790 680,800 900,620 930,420 985,-20 985',
-        8,
-        30,
-      );
-      b.clip(yard, () =>
-        flagstones(b, plane('-20 588,790 588,1900 990,-1130 990'), 30, 14, ramp('#48407c #b07888 #f0c094 #fff4c8')),
-      );
-      for (const [x, y] of b.scatter(rect(0, 650, 768, 280), 70, 44)) tuft(b, x, y, (y - 540) / 16);
+    yard() {
+      const wall = stance([0, 62, 0], -38);
+      set.surface((u, w) => [lerp(-50, 0, u), lerp(-8, 58, w), 0], [20, 30], yardFloor, { edge: 0 });
+      set.surface((u, w) => towards([u * 30, -8, 0], wall(u * 38, 0, 0), w), [20, 30], yardFloor, { edge: 0 });
+      const limewashed = ramp('#8880a8 #c8bcc0 #e8dcc8 #fff4e0');
+      set.box(wall, [0, 0, 0], [40, 1.4, 3.2], ({ spot }) => coursed(spot[0], spot[2], [1.3, 0.8], limewashed));
+      times(20, (i) => set.box(wall, [i * 2, -0.15, 3.2], [i * 2 + 1.94, 1.5, 3.55], '#d89070', { edge: 0.5 }));
+      for (const [x, y] of points('620 566,660 570,640 576'))
+        hoopedCask(set, stance(onFlags(x, y), 0, 2.7), '#2c64c0', '#201c34');
     },
     crates(b) {
-      b.shadow(poly('-8 752,110 748,230 772,60 780'), 0.45);
-      crate(b, 36, 756, 110, 74, { colour: DEAL, label: 'No. 4' });
-      crate(b, 28, 682, 84, 58, { colour: '#c88850', label: 'No. 7' });
-      straw(b, '-8 624,20 604,60 606,82 620,40 628', 22);
+      const piled = (x: number, y: number, up: number, turn: number) => stance(plus(onFlags(x, y), [0, 0, up]), turn);
+      packingCase(b, piled(20, 640, 0, -24), [3.4, 2.2, 2.1], 1);
+      packingCase(b, piled(14, 640, 2.14, -40), [2.2, 1.6, 1.4], 7);
+      packingCase(b, piled(160, 596, 0, -28), [4.6, 2, 1.7], 2);
+      packingCase(b, piled(502, 612, 0, -26), [2.4, 2, 1.7], 3);
+      packingCase(b, piled(750, 620, 0, -44), [3.2, 2, 2.2], 6);
+      packingCase(b, piled(748, 620, 2.24, -24), [2, 1.5, 1.4], 8);
+      packingCase(b, stance(RAVENS_CRATE, -16), [2.3, 1.6, 1.5], 9);
+      OPEN_CRATES.forEach((at, i) => packingCase(b, at, [2.6, 1.6, 1.4], 4 + i, { open: true }));
+      const coil = stance(onFlags(330, 912));
+      times(4, (i) =>
+        set.tube(
+          (t) => coil(0.5 * cos(t * TAU) + 0.04 * sin(i * 4), 0.5 * sin(t * TAU), 0.05 + i * 0.085),
+          0.09,
+          COPPER,
+          { gloss: 0.8, edge: 0.7 },
+        ),
+      );
+    },
+    steps() {
+      const ash = grained('#f0c070');
+      for (const side of [-1, 1]) {
+        set.box((z, y, ahead) => onSteps(z, side + y, ahead), [0, -0.06, -0.13], [PLATFORM, 0.06, 0.13], ash);
+        const prop = [STEPS(0.5, side * 0.7, PLATFORM), STEPS(1.1, side * 1.1 + 0.5, 0)] as const;
+        set.tube(prop, 0.17, '#c88848');
+        set.tube([onSteps(3, side), towards(...prop, 0.57)], 0.1, '#c88848');
+        set.tube((t) => STEPS(-0.6 * cos(t * PI), side * 0.75, PLATFORM + 2.7 * abs(sin(t * PI)) ** 0.4), 0.1, ash);
+      }
+      times(7, (i) =>
+        set.box(
+          (y, ahead, up) => onSteps(((i + 1) * PLATFORM) / 8 + up, y, ahead),
+          [-1, -0.22, -0.1],
+          [1, 0.2, 0],
+          ash,
+        ),
+      );
+      set.box(STEPS, [-0.8, -0.88, PLATFORM - 0.2], [0.72, 0.88, PLATFORM], ash);
+    },
+    sunAndShadow(b) {
+      const unseen = { kind: 'shadow' } as const;
+      set.turned(stance([0, 0, 0]), '1.6 0,1.1 1,0.75 7!,1.45 7.7!,1.45 10!,0.5 11!,0.5 13', b.ink, unseen);
+      for (const spot of BOTTLES) set.tube([spot, plus(spot, [0, 0, 2.8])], 0.9, b.ink, unseen);
+      for (const spot of [STROUD, LOWRIE, IDA]) bodyShadow(set, spot);
+      set.paint(b);
+    },
+    grass(b) {
+      const sward = b.snapshot();
+      for (const [x, y] of b.scatter(rect(-8, 520, 784, 300), 5, 3.4)) {
+        const spot = set.spotAt(x, y);
+        if (!spot || spot[2] > 0.01 || beyondFlags(spot) < 0) continue;
+        const blade = (y - HORIZON) / 21;
+        b.flick(x, y, -1.4 + b.jitter(0.4), blade * b.random(0.6, 1.3), 1.4, b.lit(sward(x, y), b.jitter(0.4)));
+        if (noise(x, y, 50, 14) > 0.3 && b.chance(0.25)) b.dot(x, y - blade, blade * 0.24, '#ffd830');
+      }
+    },
+    gulls(b) {
+      flyingBird(b, 'gull', 724, 96, 56, { pose: 'glide', rotation: -0.2 });
+      flyingBird(b, 'gull', 490, 96, 34, { pose: 'up' });
+      flyingBird(b, 'gull', 40, 160, 50, { pose: 'up' });
+      flyingBird(b, 'gull', 268, 84, 40, { pose: 'soar', rotation: 0.3 });
     },
     lowrie(b) {
-      b.shadow('504 668,530 662,660 690,640 698', 0.4);
       certifiedLowrie(b, {
-        at: [522, 668],
-        size: 176,
-        pose: 'stand',
-        facing: -48,
-        head: { nod: -24 },
-        expression: 'worried',
-        carry: 'left',
+        at: YARD.point(...LOWRIE),
+        size: sizeAt(LOWRIE),
+        pose: 'think',
+        facing: -44,
+        above: 10,
+        adjust: { lean: -6 },
+        head: { nod: -24, turn: -8 },
+        expression: 'calm',
       });
     },
-    steps(b) {
-      b.cast(
-        792,
-        SHADOW_FALL,
-        () => {
-          for (const [x, y] of points('344 771,282 763,252 803')) b.shadow(oval(x, y, 16, 4), 0.5);
-          timber(b, [296, 392], [338, 770], 10, -0.45);
-          timber(b, [250, 392], [276, 762], 10, -0.45);
-          b.line('264 640,292 642,322 622', 2.4, '#684028');
-          const rails = [
-            [
-              [228, 392],
-              [150, 790],
-            ],
-            [
-              [292, 396],
-              [246, 802],
-            ],
-          ] as const;
-          times(8, (i) => {
-            const t = 0.12 + i * 0.112;
-            timber(b, between(rails[0][0], rails[0][1], t), between(rails[1][0], rails[1][1], t), 10, 0.15);
-          });
-          for (const [top, foot] of rails) timber(b, top, foot, 12);
-          timber(b, [204, 389], [312, 391], 15, 0.2);
-        },
-        0.4,
+    bottles(b) {
+      const manifoldAt = (x: number) => 588 + (x - 600) * 0.14;
+      metalRod(
+        b,
+        curve([
+          [780, manifoldAt(780)],
+          [690, manifoldAt(690)],
+          [616, manifoldAt(616)],
+          [594, 594],
+          [588, 616],
+          [588, 700],
+          [586, 748],
+          [562, 764],
+          [470, 766],
+        ]),
+        8,
+        METALS.copper,
+      );
+      for (const spot of BOTTLES) {
+        const foot = YARD.point(...spot);
+        b.shadow(oval(foot[0] + 4, foot[1] + 3, 30, 9), 0.6);
+        const [x, y] = gasBottle(b, ...foot, YARD.scaleAt(spot) * 2.9);
+        const pigtail = times(60, (_, t): Point => [
+          x + 9 * sin(t * TAU * 2) * sin(t * PI) ** 0.5,
+          lerp(y, manifoldAt(x), t) + 6 * cos(t * TAU * 2) * sin(t * PI),
+        ]);
+        metalRod(b, pigtail, 3.6, METALS.copper);
+        metalPlate(b, rect(x - 5, manifoldAt(x) - 7, 10, 14));
+      }
+      metalRod(b, segment(686, 598, 686, 584), 5);
+      pressureGauge(b, 686, 574, 15);
+    },
+    lamp(b) {
+      b.at(...YARD.point(0, 0), 1, 0, () => unwatchedLamp(b, { eye: 400 }));
+      glint(b, 400, 68, 15, '#fffbe0');
+    },
+    ida(b) {
+      const [x, y] = YARD.point(...IDA);
+      const area = rect(160, 60, 280, 380);
+      set.inset(b, plus(IDA, [0, -0.15, 0]), rect(200, 230, 130, 190), () =>
+        gilded(b, area, SUNLIT, () =>
+          figure(b, CAST.ida, {
+            at: [x, y],
+            size: sizeAt(IDA),
+            pose: 'stand',
+            facing: 72,
+            above: -2,
+            adjust: { lean: 24, hips: [0, 50.5, 3], leftFoot: { at: [4, 0, 0] }, rightFoot: { at: [-4, 0, -2] } },
+            head: { nod: -26, turn: 10, tilt: -6 },
+            expression: 'smile',
+            rightHand: { to: [364, 164], grip: 'grip', elbow: [0.2, -1, 0] },
+            leftHand: { to: [374, 190], grip: 'flat', palm: 'down' },
+            wind: -0.3,
+            shadow: false,
+            between: (anchors) => readingGlass(b, anchors),
+          }),
+        ),
       );
     },
     stroud(b) {
-      b.cast(
-        788,
-        SHADOW_FALL,
-        () =>
-          figure(b, CAST.stroud, {
-            at: [138, 788],
-            size: 290,
-            pose: 'stand',
-            facing: 80,
-            head: { nod: -24 },
-            expression: 'calm',
-            rightHand: [181, 632],
-            leftHand: [193, 574],
-            carry: false,
-            shadow: false,
-          }),
-        0.4,
+      gilded(b, rect(0, 480, 260, 390), SUNLIT, () =>
+        figure(b, CAST.stroud, {
+          at: YARD.point(...STROUD),
+          size: sizeAt(STROUD),
+          pose: 'stand',
+          facing: 42,
+          above: 10,
+          adjust: { lean: 5, leftFoot: { at: [7, 0, 5], splay: 20 }, rightFoot: { at: [-7, 0, -8], splay: 30 } },
+          head: { nod: -13, turn: 2, tilt: -8 },
+          expression: 'calm',
+          leftHand: YARD.point(...onSteps(4.3, 1)),
+          rightHand: YARD.point(...onSteps(3.1, 1)),
+          leftFoot: YARD.point(...onSteps(PLATFORM / 8 - 0.12, 0.3, -0.1)),
+          wind: -0.2,
+          shadow: false,
+        }),
       );
     },
-    bottles(b) {
-      b.shadow(poly('560 770,776 780,776 880,700 860'), 0.45);
-      timber(b, [572, 668], [776, 690], 13, -0.3);
-      const main = curve('776 552,690 552,600 552,578 558,570 580,570 640,564 716,530 730,450 730');
-      metalRod(b, main, 10, METALS.copper);
-      times(4, (i) => {
-        b.shadow(oval(594 + i * 44 + i * i * 3, 770 + i * 26, 34 + i * 4, 10), 0.6);
-        const [x, y] = gasBottle(b, 586 + i * 44 + i * i * 3, 768 + i * 26, 156 + i * 24);
-        const pigtail = times(60, (_, t): Point => [
-          x + 13 * sin(t * TAU * 2) * sin(t * PI) ** 0.5,
-          lerp(y, 554, t) + 8 * sin(t * TAU * 2 + PI / 2) * sin(t * PI),
-        ]);
-        metalRod(b, pigtail, 4.6, METALS.copper);
-        metalPlate(b, rect(x - 7, 544, 14, 17));
-      });
-      metalRod(b, segment(668, 548, 668, 520), 6);
-      pressureGauge(b, 668, 510, 21);
-      metalPlate(b, rect(468, 718, 14, 24));
-    },
-    lamp(b) {
-      b.shade(poly('380 856,490 812,776 872,776 930'), 0.85, { flow: 0.2 });
-      b.at(404, 828, 1.01, 0, () => unwatchedLamp(b, { eye: 330 }));
-      glint(b, 380, 66, 17, '#fffbe0');
-    },
-    ida(b) {
-      figure(b, CAST.ida, {
-        at: [262, 386],
-        size: 296,
-        pose: 'lean-on-rail',
-        facing: 62,
-        above: -8,
-        head: { nod: -20 },
-        expression: 'smile',
-        rightHand: [322, 196],
-        leftHand: [338, 150],
-        leftFoot: [268, 384],
-        rightFoot: [240, 385],
-        wind: -0.35,
-        shadow: false,
-        behind: () => {
-          metalRod(b, segment(337, 156, 346, 122), 4, METALS.iron);
-          b.dot(349, 108, 14, '#e0f8f8', 0.7);
-          b.key(oval(349, 108, 14), 4.6);
-          b.key(oval(349, 108, 14), 3, METALS.brass(0.75));
-        },
-      });
-    },
-    raven(b) {
-      b.at(616, 214, 0.96, -0.14, () => {
-        wing(b, '22 -8,46 -54,42 -106', [-2.9, -1.15], 0.16, 10);
-        times(7, (_, t) => {
-          const { shaft, vane } = featherOutline([-44, 14], lerp(2.5, 3.2, t), 66 + 18 * sin(t * PI), 15);
-          b.flat(vane, RAVEN(b.random(0.2, 0.45)));
-          b.cut(shaft, 1.3, RAVEN(0.8));
-        });
-        for (const x of [-14, 2]) {
-          b.line(
-            [
-              [x, 26],
-              [x - 6, 48],
-              [x - 18, 56],
-            ],
-            4,
-          );
-          times(3, (i) => b.flick(x - 15, 54, 1.7 + i * 0.6, 15, 3, b.ink, -0.6));
-        }
-        b.coat(
-          '-62 16,-24 -10,24 -18,50 -30,74 -30,86 -16,80 2,60 20,24 36,-22 34',
-          (_x, _y, tone) => RAVEN(0.36 + tone * 0.4),
-          { flow: -0.3 },
+    packing(b) {
+      const bedding = (at: Stance, from: number, to: number) =>
+        straw(
+          b,
+          YARD.outline(times(16, (_, t) => at(1.25 * cos(lerp(from, to, t)), 0.75 * sin(lerp(from, to, t)), 1.45))),
+          YARD.scaleAt(at(0, 0, 0)) * 0.34,
         );
-        times(16, () =>
-          b.flick(b.random(52, 76), b.random(0, 10), 2.2 + b.jitter(0.2), 24, 4, RAVEN(b.random(0.1, 0.7))),
-        );
-        wing(b, '14 -2,-4 -52,-38 -92', [-3.6, -1.95], 0.3);
-        b.solid('80 -6!,100 -2,118 4!,98 7,76 3!', RAVEN);
-        brassNut(b, 122, -2, 17);
-        b.solid('78 -27!,102 -24,118 -14,123 -3!,104 -10,80 -9!', RAVEN);
-        b.cut('84 -24,102 -21,117 -11', 2, RAVEN(1));
-        b.dot(68.5, -17, 4.2, RAVEN(1));
-        b.dot(68, -17, 3.2);
-        b.dot(67, -18, 1, '#ffffff');
-        glint(b, 133, -14, 12, '#fffbe0');
-        b.detail('raven-inspects', rect(-102, -192, 246, 258));
-      });
-    },
-    litter(b) {
-      straw(b, '250 842,290 816,330 836,390 858,330 868', 26);
-      for (const [x, y] of b.scatter(rect(240, 866, 340, 100), 30, 20))
-        b.flick(x, y, b.jitter(0.9), b.random(14, 34), 1.7, STRAW(b.random(0.5, 1)), b.jitter(0.5));
-      b.at(392, 908, [1, 0.75], -0.2, () => {
-        const spanner = poly('-62 -6,34 -6,42 -19,62 -21,74 -10,52 -9,49 0,52 9,74 10,62 21,42 19,34 6,-62 6,-68 0');
-        b.shadow(move(spanner, 5, 6), 0.5);
-        metalPlate(b, spanner, METALS.tin);
-      });
-      for (const [x, y] of points('372 942,486 868,506 880')) {
-        b.shadow(oval(x + 6, y + 5, 12, 6), 0.5);
-        b.at(x, y, [1, 0.75], 0, () => brassNut(b, 0, 0, 10));
-      }
-    },
-    openCrate(b) {
-      b.shade(poly('200 968,286 912,350 930,340 968'), 0.5);
-      const front = plane('-20 862,206 884,204 990,-20 980');
-      const end = plane('206 884,286 826,282 930,204 990');
-      b.flat(poly('-20 862,50 812,286 826,206 884'), '#583028');
-      planks(b, front, 3, DEAL, { nails: true });
-      planks(b, end, 3, DEAL, { nails: true });
-      b.shade(patch(end), 0.6);
-      timber(b, [196, 884], [194, 980], 20, 0.2);
-      b.at(92, 938, 1, 0.08, () => write(b, 'GLASS', 0, 0, 38, { font: 'sign', colour: '#b82424', align: 'centre' }));
-      straw(b, '-16 850,20 812,90 800,180 806,266 822,214 868,100 866', 34);
-      times(4, (i) => metalRod(b, arc(206 + i * 2, 836 - i * 6, 42, 20, 0, TAU), 7, METALS.copper));
-      b.at(52, 822, 0.72, -0.3, () => {
+      const [nearer, further] = OPEN_CRATES;
+      set.inset(b, further(0, -3, 0), rect(170, 560, 160, 60), () =>
+        straw(b, oval(...YARD.point(...further(0, 0, 1.55)), 38, 8), 14),
+      );
+      bedding(nearer, 0, TAU);
+      b.at(...YARD.point(...nearer(-0.5, 0, 1.78)), 0.56, -0.4, () => {
         smallLens(b, 0.2);
         metalPlate(b, oval(0, -62, 42, 11));
         b.flat(oval(0, -62, 30, 6), '#0c3850');
       });
-      straw(b, '-10 850,110 856,190 856,214 866,186 886,150 874,70 880,-10 866', 30);
+      bedding(nearer, PI + 0.2, TAU - 0.2);
+      for (const [x, y] of b.scatter(rect(220, 880, 300, 90), 24, 16))
+        b.flick(x, y, b.jitter(0.9), b.random(12, 28), 1.5, STRAW(b.random(0.5, 1)), b.jitter(0.5));
+      b.at(440, 930, [0.6, 0.42], -0.3, () => {
+        const spanner = poly('-62 -6,34 -6,42 -19,62 -21,74 -10,52 -9,49 0,52 9,74 10,62 21,42 19,34 6,-62 6,-68 0');
+        b.shadow(move(spanner, 5, 6), 0.5);
+        metalPlate(b, spanner, METALS.tin);
+      });
     },
     coltsfoot(b) {
-      const bank = '456 975,500 930,590 900,690 884,790 866,790 975';
-      turf(b, bank, GRASSES.spring, { blade: [20, 30], tone: () => -0.25 });
-      b.shade(bank, (_, y) => 0.5 * step(890, 960, y));
-      for (const [x, y] of points('524 800,300 770')) {
-        tuft(b, x + 6, y + 2, 20);
-        times(5, (_, t) => coltsfoot(b, x + t * 12, y, b.random(8, (y - 600) / 8), t - 0.5));
+      for (const [x, y, flowers] of [
+        [512, 740, 5],
+        [534, 790, 5],
+        [250, 838, 7],
+        [752, 860, 12],
+        [270, 966, 12],
+        [486, 976, 12],
+        [650, 990, 14],
+      ] as const) {
+        const height = (y - HORIZON) / 15;
+        b.shadow(oval(x + height * 0.4, y, height * 0.9, height * 0.22), 0.4);
+        for (const side of [-1, 0, 1]) tuft(b, x + side * flowers, y + 4, height * 0.7);
+        times(flowers, (_, t) =>
+          coltsfoot(b, x + b.jitter(flowers * 1.7), y - 3 + t * 7, height * b.random(0.55, 1.2), b.jitter(0.45)),
+        );
       }
-      for (const [x, y] of b.scatter(bank, 26, 22)) coltsfoot(b, x, y + 10, b.random(24, 48), b.jitter(0.4));
-      for (const [x, y, height, lean] of [
-        [742, 950, 128, 0.02],
-        [700, 956, 112, -0.2],
-        [640, 960, 96, -0.24],
-        [574, 966, 76, -0.2],
-        [716, 980, 96, 0.08],
-        [660, 990, 84, 0],
-        [520, 976, 52, -0.3],
-        [756, 1000, 70, 0],
-        [600, 1000, 62, 0],
-        [700, 1008, 60, 0.05],
-      ] as const)
-        coltsfoot(b, x, y, height, lean);
+    },
+    nearShade: (b) => b.shade(rect(-8, 850, 784, 118), (_, y) => 0.24 * step(860, 970, y), { flow: 0 }),
+    raven(b) {
+      const [x, y] = YARD.point(...plus(RAVENS_CRATE, [0.1, 0, 1.54]));
+      for (const [across, down] of points('-74 -6,-56 8,-38 -14')) {
+        b.shadow(oval(x + across + 5, y + down + 2, 9, 4), 0.5);
+        b.at(x + across, y + down, [1, 0.7], 0, () => brassNut(b, 0, 0, 8));
+      }
+      b.shadow(oval(x + 32, y - 3, 52, 10), 0.5);
+      const { mouth } = bailiff(b, { at: [x, y], size: 470, pose: 'stand', facing: -78, above: 16, look: 6 });
+      b.flick(x + 18, y - 43, 0.52, 36, 6, '#fbf6ea');
+      brassNut(b, mouth[0] - 2, mouth[1] + 3, 9);
+      glint(b, mouth[0] - 9, mouth[1] - 3, 9, '#fffbe0');
+      b.detail('raven-inspects', rect(x - 96, y - 120, 180, 140));
     },
   },
 );
