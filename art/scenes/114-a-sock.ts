@@ -1,13 +1,15 @@
+import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
+import { inWinter } from '../cast/variants';
 import { stripes } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import { dye } from '../figure/model';
-import { type Person } from '../figure/person';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour } from '../medium/colour';
 import { near, rings } from '../medium/fields';
-import { atan2, cos, hypot, lerp, min, nth, PI, sin, step, times } from '../medium/maths';
+import { atan2, clamp, cos, hypot, lerp, min, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -15,12 +17,12 @@ import {
   between,
   curve,
   distance,
-  heading,
   loft,
   oval,
   patch,
+  plane,
   points,
-  polar,
+  poly,
   rect,
   ribbon,
   rough,
@@ -28,110 +30,132 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
-import { cumulus } from '../motifs/clouds';
 import { kettle } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
 import { halo, lantern } from '../motifs/lamps';
-import { drystoneWall } from '../motifs/masonry';
+import { flagstones, stonework } from '../motifs/masonry';
 import { rope } from '../motifs/rope';
+import { calm, glitter } from '../motifs/sea';
 import { glint, moon } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
-import { fields } from '../motifs/turf';
+import { turf } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
 import { beam } from '../motifs/weather';
+import { wildFlower } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
-import { house } from '../places/outdoors/households';
+import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
+import { gilded } from '../props/diorama-dressing';
+import { heapedCloud } from '../props/heaped-cloud';
+import { stockingStitch } from '../props/stocking-stitch';
 import { unwatchedLamp } from '../props/unwatched-lamp';
 
 const NIGHT = ramp('#0c1048 #14208c #2040b8 #2874c8 #58b8c8');
-const POLE: Point = [150, 120];
-const HAND_LANTERN: Point = [250, 740];
-const WOOL = {
-  cream: '#fcecc8',
-  navy: '#1c2c64',
-  madder: '#d03030',
-  moss: '#58902c',
-  gold: '#f4b030',
-  teal: '#109088',
-  rust: '#d86420',
-  sky: '#80c8e8',
-  peat: '#603424',
-  rose: '#f49090',
-  violet: '#7440d8',
-};
+const POLE: Point = [634, 112];
+const HORIZON = 730;
+const HAND_LANTERN: Point = [300, 722];
+const [CREAM, INDIGO, MADDER, MOSS, GOLD, TEAL] = ['#fcecc8', '#22347c', '#d03030', '#58902c', '#f4b030', '#109088'];
+const [BLUE, PEAT, ROSE, VIOLET, STRING] = ['#2a62b8', '#603424', '#f49090', '#7c3cd0', '#e8d0a0'];
 
-type Band = readonly [ground: Colour, figure: Colour, chart: string];
+/** A chart is one repeat, row by row: a dot is the ground, x the figure and o the accent. */
+type Band = readonly [ground: Colour, figure: Colour, accent: Colour, chart: string];
 
-/** Each house's pattern, from the cuff to the toe. A chart's rows run the same way. */
-const BANDS: readonly Band[] = [
-  [WOOL.cream, WOOL.teal, '0011 0011 0011 0011'],
-  [WOOL.madder, WOOL.cream, '0100 1010 0100'],
-  [WOOL.cream, WOOL.navy, '0 00111000 01010100 10010010 00010000 00111000 00010000 0'],
-  [WOOL.moss, WOOL.gold, '1000 0101 0010'],
-  [WOOL.violet, WOOL.violet, '0 0 0 0'],
-  [WOOL.gold, WOOL.peat, '0 00010000 01010100 10101010 01101100 0'],
-  [WOOL.teal, WOOL.cream, '1 100 100 1'],
-  [WOOL.madder, WOOL.cream, '0 001000 011100 111110 010100 0'],
-  [WOOL.sky, WOOL.navy, '1100 0110 0011'],
-  [WOOL.cream, WOOL.rust, '001000 010100 101010 010100 001000'],
-  [WOOL.peat, WOOL.rose, '0 10 0'],
-  [WOOL.moss, WOOL.cream, '100010 010100 001000 010100 100010'],
-  [WOOL.gold, WOOL.madder, '1100 1100 0011 0011'],
-  [WOOL.cream, '#2860c0', '001000 011100 111110 011100 001000'],
-  [WOOL.rust, WOOL.cream, '0 100 0'],
-  [WOOL.teal, WOOL.gold, '1000 0101 0010 0'],
-  [WOOL.rose, WOOL.madder, '0100 1110 0100'],
-  [WOOL.cream, WOOL.navy, '10 01'],
-  [WOOL.madder, WOOL.madder, '0 0 0 0 0 0 0 0'],
-];
-const ROWS = BANDS.flatMap(([ground, pattern, chart]) =>
-  chart.split(' ').map((row) => [...row].map((stitch) => (stitch === '1' ? pattern : ground))),
-);
-const STITCHES = 25;
+const HOUSES = {
+  baker: [CREAM, MOSS, MADDER, 'xx.. xx.. ..oo ..oo'],
+  cooper: [MADDER, CREAM, GOLD, '. .xxx.. x...x. x.o.xx x...x. .xxx.. .'],
+  lobsterman: [TEAL, CREAM, GOLD, '. ...xxxx... ..xx..xx.. .xxx.o.... .xxxx..... xxxxxxx..x'],
+  newlyWeds: [CREAM, MADDER, GOLD, '. .xx.xx.. xxxxxxx. xxxoxxx. .xxxxx.. ..xxx..o ...x.... .'],
+  northEnd: [ROSE, PEAT, CREAM, '. ...x.. ..xxx. .xxoxx xxooox'],
+  oldestMan: [
+    GOLD,
+    PEAT,
+    MADDER,
+    '. .xxx.....xxx... x...x...x...x.. x.x..x.x..x.x.. .xx..x.x..xx... ......x......oo .',
+  ],
+  pilot: [INDIGO, CREAM, ROSE, 'o . ....x..... ..xxxxx... ....x....o x...x...x. xx..x..xx. .xxxxxxx.. ...xxx.... . o'],
+  rendall: [VIOLET, '#e0c4fc', VIOLET, '. . xxxxx. x...x. x.x.x. x.xxx. x..... xxxxxx . .'],
+  sevenBoys: [GOLD, MADDER, INDIGO, 'xxxx x... x.o. x... xxxx'],
+  sisters: [MOSS, CREAM, GOLD, '. .xx.xx.. .xx.xx.. ...o...o .xx.xx.. .xx.xx.. .'],
+  smith: [GOLD, PEAT, MADDER, 'xx.o.. .xx.o. ..xx.o .xx.o. xx.o..'],
+  yules: [
+    CREAM,
+    BLUE,
+    MADDER,
+    '. ...x.....o.....x.....x.....x.....x.. ..xxx...ooo...xxx...xxx...xxx...xxx. .xxxxx.ooooo.xxxxx.xxxxx.xxxxx.xxxxx ..xxx...ooo...xxx...xxx...xxx...xxx. ...x.....o.....x.....x.....x.....x.. .',
+  ],
+} as const satisfies Record<string, Band>;
+const RIBBING: Band = [CREAM, TEAL, TEAL, '..xx ..xx ..xx ..xx ..xx ..xx ..xx'];
+const TOE: Band = [MADDER, MADDER, MADDER, '. . . . . . . . .'];
 
-const SPINE = curve('384 474,382 380,384 280,392 196,428 136,500 122,590 150,690 212');
-/** Half the sock's width along its spine, on the heel's side and on the instep's. */
-const HEEL_SIDE = [88, 76, 92, 94, 84, 76, 104, 104, 66, 64, 72, 72, 70];
-const INSTEP_SIDE = [88, 76, 92, 94, 84, 70, 58, 54, 56, 60, 64, 66, 66];
-const girth = (widths: readonly number[]) => {
-  const last = widths.length - 1;
-  return (v: number) => {
-    const place = Math.min(v * last, last - 0.001);
-    return (
-      lerp(nth(widths, place), nth(widths, place + 1), step(0, 1, place % 1)) *
-      Math.sqrt(Math.max(0.01, 1 - Math.max(0, (v - 0.88) / 0.12) ** 2))
-    );
-  };
-};
-const [heelGirth, instepGirth] = [girth(HEEL_SIDE), girth(INSTEP_SIDE)];
-const SOCK: Surface = (u, v) => {
-  const across = lerp(u * 2 - 1, -cos(u * PI), 0.5);
-  const angle = heading(SPINE, v);
-  const bowed = polar(...along(SPINE, v), angle, 15 * sin(u * PI) * step(1, 0.8, v));
-  return polar(...bowed, angle + PI / 2, lerp(-heelGirth(v), instepGirth(v), (across + 1) / 2));
-};
-
-function knitting(b: Brush) {
-  ROWS.forEach((row, i) =>
-    times(STITCHES, (column) => {
-      const [u, v, du, dv] = [column / STITCHES, i / ROWS.length, 1 / STITCHES, 1 / ROWS.length];
-      const inHeel = hypot(u / 0.42, (v - 0.54) / 0.085) < 1;
-      const light = 0.42 * sin(u * 3.4 + 0.7) - 0.26 + 0.07 * noise(column, i, 5);
-      const yarn = b.lit(inHeel ? WOOL.madder : nth(row, column), light);
-      b.fill(patch(SOCK, u, v, du * 1.05, dv * 1.05), b.lit(yarn, -0.5));
-      const root = SOCK(u + du / 2, v - dv * 0.25);
-      for (const side of [0.04, 0.96])
-        b.cut(
-          [root, SOCK(u + du * side, v + dv * 1.3)],
-          distance(SOCK(u, v), SOCK(u + du, v)) * 0.56,
-          b.lit(yarn, b.jitter(0.08) + 0.12 - side * 0.14),
-        );
-    }),
+const rowsOf = (...bands: readonly Band[]) =>
+  bands.flatMap(([ground, figured, accent, chart]) =>
+    chart
+      .split(' ')
+      .map((row) => [...row].map((stitch) => (stitch === 'x' ? figured : stitch === 'o' ? accent : ground))),
   );
+
+/** A knitted tube between two edges, with u across it. Its rows dip by `sag` in the middle. */
+function tube(oneEdge: string, otherEdge: string, sag: number): Surface {
+  const flat = loft(oneEdge, otherEdge);
+  return (u, v) => {
+    const [x, y] = flat(clamp(v), lerp(u, (1 - cos(u * PI)) / 2, 0.45));
+    return [x, y + (sag + 4 * noise(x, y, 34, 44)) * sin(u * PI)];
+  };
 }
+
+/** The part that is pulled over the valve and the bottle, from the top down to the cuff. */
+const LEG = tube(
+  '396 84,382 130,380 190,380 236,386 262,372 284,352 306',
+  '448 77,474 96,482 136,506 148,540 166,542 196,522 244,486 264,506 306',
+  -9,
+);
+/** The empty part, which falls over the top and hangs by its own weight. */
+const FOOT = tube(
+  '448 76,410 66,364 76,332 116,316 164,296 210,294 262,282 306,262 330,222 364,200 402,212 430',
+  '440 104,414 112,396 128,388 170,384 216,378 262,384 320,370 372,326 392,280 424,244 440,214 432',
+  4,
+);
+
+interface Knitting {
+  readonly stitches: number;
+  readonly rows: readonly (readonly Colour[])[];
+  /** From -1 in a crease to 1 where the lantern catches it. */
+  readonly light: (u: number, at: Point) => number;
+  readonly heel?: Point;
+}
+
+function knitted(b: Brush, surface: Surface, { stitches, rows, light, heel }: Knitting) {
+  const outline = patch(surface, 0, 0, 1, 1, 80);
+  for (const u of [0, 1])
+    b.line(
+      times(80, (_, v) => surface(u, v)),
+      4,
+    );
+  stockingStitch(b, surface, [stitches, rows.length], (column, row, at) => {
+    const inHeel = heel && hypot(at[0] - heel[0], at[1] - heel[1]) < 50;
+    return b.lit(inHeel ? MADDER : nth(nth(rows, row), column), light(column / stitches, at));
+  });
+  times(260, (_, t) => b.flick(...along(outline, t), b.random(7), b.random(3, 7), 0.6, '#ffe0a8', b.jitter(1), 0.6));
+}
+
+const RAILS = [
+  [
+    [512, 330],
+    [560, 980],
+  ],
+  [
+    [566, 338],
+    [648, 980],
+  ],
+] as const;
+const RUNGS = 11;
+/** A place on a rung, counted from the top. */
+const onRung = (rung: number, across: number) => {
+  const down = (rung + 0.6) / RUNGS;
+  return between(between(...RAILS[0], down), between(...RAILS[1], down - 0.012), across);
+};
 
 function constellation(b: Brush, stars: string) {
   const path = points(stars);
@@ -155,7 +179,7 @@ export default scene(
           return mix(
             NIGHT(0.12 + y / 1900 + 0.24 * noise(radius, x + y, 26, 500)),
             '#6830a0',
-            0.6 * near(760, 380, 300)(x, y),
+            0.6 * near(120, 560, 340)(x, y),
           );
         },
         { flow: rings(...POLE), length: 50, edge: 0 },
@@ -188,201 +212,276 @@ export default scene(
     },
     constellations(b) {
       glint(b, ...POLE, 24, '#fff8e0');
-      constellation(b, '150 120,130 160,104 186,72 196,50 228,22 208,44 180,72 196');
-      constellation(b, '590 30,630 66,666 40,702 84,746 52');
-      constellation(b, '610 436,640 432,664 452,692 470,690 510,742 522,752 478,692 470');
-      constellation(b, '516 262,560 286,600 268,640 276,690 262,738 236,746 160');
-      constellation(b, '640 508,632 556,660 574');
-      constellation(b, '40 50,96 26,200 36,262 70');
+      constellation(b, '634 112,654 152,680 178,712 188,734 220,756 200,740 172,712 188');
+      constellation(b, '24 84,76 110,126 62,172 112,226 70');
+      constellation(b, '690 380,718 404,722 440,740 474,712 500,730 540,758 516,740 474');
+      constellation(b, '186 440,206 486,244 520,290 560,236 584,244 520');
     },
-    ward(b) {
-      b.dot(712, 606, 28, NIGHT(0.3));
-      moon(b, 712, 606, 28, { phase: 0.3, facing: 2.6 });
-      const moonlit = ramp('#182070 #2c48a0 #5888d0 #a8d0ec #f0f4e0');
-      cumulus(b, 680, 770, 330, 120, moonlit);
-      cumulus(b, 250, 836, 260, 60, moonlit);
-      b.solid('120 880!,250 826,400 800,560 764,660 786,776 816!,776 968!,120 968!', ramp('#141450 #302878 #6058b0'), {
+    distance(b) {
+      moon(b, 716, 600, 20, { phase: 0.3, facing: 2.6 });
+      const moonlit = ramp('#202878 #3450a8 #5888d0 #a8d0ec #f0f4e0');
+      heapedCloud(
+        b,
+        [
+          [520, 650, 44],
+          [600, 680, 36],
+          [740, 672, 34],
+          [670, 694, 28],
+        ],
+        moonlit,
+        { from: -0.9 },
+      );
+      heapedCloud(
+        b,
+        [
+          [250, 650, 40],
+          [330, 630, 44],
+        ],
+        moonlit,
+        { from: -0.9, tone: -0.15 },
+      );
+      const sound = rect(-8, HORIZON, 784, 70);
+      calm(b, sound, ramp('#101858 #20409c #4890d0'));
+      glitter(b, sound, 716, { width: 30, colour: '#e0f0f0' });
+      b.solid('440 738!,520 716,600 696,660 704,776 724!,776 738!', ramp('#141450 #302878 #6058b0'), {
         edge: 0,
         from: -0.8,
       });
-    },
-    haven(b) {
-      fields(b, loft('400 812,560 792,680 806,790 830', '380 910,560 910,680 910,800 910'), 6, 3, [
-        '#205870',
-        '#284880',
-        '#307078',
-        '#483c84',
-      ]);
-      const kettlesOn = [
-        ['yules', 486, 822],
-        ['baker', 636, 822],
-        ['cooper', 660, 846],
-        ['weaver', 560, 836],
-      ] as const;
-      for (const [of, x, y] of kettlesOn) {
-        house(b, view({ at: [x, y], scale: 1.15, yaw: -20, pitch: 3 }), { of, night: true, shadows: 0 });
-        b.glow(x, y - 6, 22, '#ffa040', 0.6);
+      for (const [x, y] of points('506 730,522 726,540 732,556 722,664 728,690 731')) {
+        b.glow(x, y, 9, '#ffa040', 0.8);
+        b.dot(x, y, 1.5, '#ffe890');
       }
     },
-    conspirators(b) {
-      b.haze('#283890', 0.22, () => {
-        for (const [person, x, crown, facing] of [
-          [CAST.grannyYule, 276, 846, 50],
-          [CAST.jess, 306, 832, 55],
-          [CAST.erland, 470, 834, -60],
-        ] as const)
-          figure(b, person, {
-            at: [x, crown + 180 * person.build.height],
-            size: 180,
-            pose: 'think',
-            facing,
-            head: { nod: -20 },
-            expression: 'worried',
-            shadow: false,
-          });
+    yard(b) {
+      turf(b, poly('-8 764,420 768,776 790,776 968,-8 968'), ramp('#101c50 #184060 #2c6868 #70986c'), {
+        blade: [4, 16],
       });
-      drystoneWall(b, '100 976,440 970,790 966', 78, ramp('#242c70 #6068a8 #b0b0d0 #f0e8e0'));
-      for (const [x, metal] of [
-        [238, METALS.copper],
-        [522, METALS.brass],
-      ] as const) {
-        b.solid(rough(rect(x - 26, 894, 52, 11), 1.5, 9), '#a0a0c8');
-        kettle(b, x, 896, 38, metal);
-        steam(b, x - 23, 872, 44);
-      }
+      b.clip(rough('60 790,180 792,330 830,480 850,600 910,640 990,-20 990,-20 900,90 850', 6, 26), () =>
+        flagstones(b, plane('-20 780,790 780,1700 990,-930 990'), 30, 9, ramp('#383470 #80688c #c09c90 #f0d4a8')),
+      );
     },
     greatLight(b) {
-      b.at(66, 990, 1, 0.085, () => {
-        const lookingUp = view({ at: [0, 0], scale: 10.6, yaw: 10, pitch: -14, distance: 220 });
-        const [x, y] = lookingUp.point(0, 0, 59);
-        for (const angle of [-0.2, PI - 0.14]) beam(b, x, y, angle, 1150, { spread: 0.1 });
-        metalRod(b, [lookingUp.point(0, 0, 66), lookingUp.point(0, 0, 72)], 3);
-        tower(b, lookingUp, { night: true, lantern: 'lit', beam: 0, shadows: 0 });
+      const lookingUp = view({ eye: [14, -110, 5], target: [0, 0, 5], at: [84, 742], scale: 8.8 });
+      const [x, y] = lookingUp.point(0, 0, 59);
+      for (const angle of [0.06, PI + 0.06]) beam(b, x, y, angle, 1150, { spread: 0.1 });
+      metalRod(b, [lookingUp.point(0, 0, 66), lookingUp.point(0, 0, 72)], 3);
+      b.onto(
+        () => tower(b, lookingUp, { night: true, lantern: 'lit', beam: 0, shadows: 0 }),
+        () => {
+          const shaft = poly('22 380,148 380,172 800,-8 800');
+          b.shade(shaft, (across) => 0.4 * step(110, 0, across), { flow: PI / 2 });
+          b.carve(shaft, {
+            flow: 0,
+            gap: 4.5,
+            length: 20,
+            colour: '#ffc078',
+            alpha: 0.55,
+            width: (across) => 0.8 * step(90, 165, across),
+          });
+        },
+      );
+      b.haze(NIGHT(0.3), 0.2, () =>
+        cottage(b, lookingUp.moved([25.5, 0, 0]), { night: true, shadows: 0, smoke: false }),
+      );
+    },
+    conspirators(b) {
+      const coping = (x: number) => 812 + (x - 470) * 0.06;
+      b.haze('#283890', 0.16, () => {
+        for (const [person, x, facing, metal] of [
+          [islander('baker', 'woman'), 524, -20, METALS.tin],
+          [CAST.erland, 742, -50, undefined],
+          [CAST.jess, 668, -35, METALS.copper],
+          [CAST.rendall, 712, -40, METALS.brass],
+        ] as const) {
+          const handle: Point = [x - 14, coping(x) - 33];
+          figure(b, person, {
+            at: [x, coping(x) + 88],
+            size: 186,
+            pose: 'stand',
+            carry: false,
+            inFront: 'hands',
+            facing,
+            head: { nod: -20 },
+            leftHand: handle,
+            expression: 'calm',
+            shadow: false,
+            between: () => metal && kettle(b, handle[0], coping(x) - 5, 27, metal),
+          });
+          if (metal) steam(b, handle[0] - 14, handle[1] + 6, 30);
+        }
       });
+      const wall = plane([
+        [470, coping(470)],
+        [776, coping(776)],
+        [776, 972],
+        [470, 922],
+      ]);
+      stonework(b, wall, 7, 5, ramp('#384088 #7880b8 #b8b8d8 #f0e8e0'));
+      stonework(b, (u, v) => wall(u, v * 0.1 - 0.02), 6, 1, ramp('#583868 #a06878 #d8a090'));
+      b.shade(patch(wall), (x, y) => 0.3 * step(30, 110, y - coping(x)));
+    },
+    wallFoot(b) {
+      for (const [x, y] of points('668 962,716 968,760 972')) wildFlower(b, 'primrose', x, y, 34, { stems: 9 });
     },
     stroud(b) {
-      b.haze('#20308c', 0.2, () => {
-        cask(b, 712, 990, 118);
-        figure(b, CAST.stroud, {
-          at: [706, 874],
-          on: 'seat',
-          size: 250,
-          pose: 'sit',
-          facing: -82,
-          above: 4,
-          head: { nod: -22 },
-          expression: 'calm',
-        });
+      const inOvercoat: Person = {
+        ...inWinter(CAST.stroud, '#a83440'),
+        hands: undefined,
+        coat: { cut: 'long', cloth: '#9898a4', doubleBreasted: true, buttons: '#2c2938' },
+      };
+      b.shadow(oval(136, 940, 30, 6), 0.6);
+      b.shadow(poly('30 930,110 934,60 968,-10 968,-10 944'), 0.6);
+      b.at(66, 932, [1.35, 1], 0, () => cask(b, 0, 0, 84, { tilt: 0.2, colour: '#8c6448' }));
+      figure(b, inOvercoat, {
+        at: [82, 852],
+        on: 'seat',
+        size: 244,
+        pose: 'sit',
+        facing: 52,
+        above: 6,
+        adjust: { leftFoot: { at: [5, -9, 25] }, rightFoot: { at: [-5, -10, 19] } },
+        head: { nod: -6, turn: 6 },
+        expression: 'calm',
+        behind: () => b.shadow(oval(84, 852, 26, 8), 0.6),
+      });
+    },
+    ida(b) {
+      b.shadow(poly('198 938,244 944,200 968,110 968'), 0.6);
+      figure(b, CAST.ida, {
+        at: [222, 942],
+        size: 252,
+        pose: 'hold-up',
+        facing: 62,
+        above: 3,
+        adjust: { lean: -4 },
+        head: { nod: -20 },
+        expression: 'surprised',
+        leftHand: [HAND_LANTERN[0] - 3, HAND_LANTERN[1] - 28],
+        wind: -0.4,
+        carry: false,
       });
     },
     lamp(b) {
-      const lamp = () => b.at(384, 1240, 1.2, 0, () => unwatchedLamp(b, { eye: 220 }));
-      b.onto(lamp, () => b.shade(rect(250, 280, 280, 690), (x, y) => 0.1 + 0.55 * step(350, 480, x)));
-      b.blend('multiply', () => b.fill(oval(384, 580, 76, 82), '#5080f8', 0.75));
-    },
-    sock(b) {
-      const outline = patch(SOCK, 0, 0, 1, 1, 80);
-      b.key(outline, 5);
-      knitting(b);
-      times(420, (_, t) =>
-        b.flick(...along(outline, t), b.random(7), b.random(4, 9), 0.7, '#ffe0a8', b.jitter(1), 0.7),
-      );
-      const first = ROWS.findIndex(([yarn]) => yarn === WOOL.violet);
-      b.detail('violet-row', patch(SOCK, 0, (first - 5) / ROWS.length, 1, 14 / ROWS.length));
+      const lamp = () => b.at(430, 1130, 1.3, 0, () => unwatchedLamp(b, { eye: 300 }));
+      b.onto(lamp, () => b.shade(rect(300, 80, 280, 890), (x) => 0.1 + 0.55 * step(400, 520, x)));
+      b.blend('multiply', () => b.fill(oval(430, 416, 82, 88), '#5080f8', 0.75));
     },
     ladder(b) {
-      const rails = [
-        [
-          [476, 520],
-          [556, 980],
-        ],
-        [
-          [512, 512],
-          [640, 980],
-        ],
-      ] as const;
-      times(8, (i) =>
+      times(RUNGS, (i) => wood(b, ribbon([onRung(i, 0), onRung(i, 1)], 7 + i * 0.3), '#b87440', { knots: 0 }));
+      for (const rail of RAILS)
         wood(
           b,
-          ribbon(
-            rails.map(([top, foot]) => between(top, foot, 0.1 + i * 0.12)),
-            8 + i * 0.5,
-          ),
-          '#c88040',
-          { knots: 0 },
-        ),
-      );
-      for (const rail of rails)
-        wood(
-          b,
-          ribbon(rail, (t) => 10 + t * 6),
-          '#e09c50',
-          { angle: 1.35, knots: 0 },
+          ribbon(rail, (t) => 10 + t * 5),
+          '#d8944c',
+          { angle: 1.45, knots: 0 },
         );
     },
-    lowrie(b) {
-      rope(
-        b,
-        times(20, (_, u) => SOCK(u, 0.07)),
-        4,
-        '#e8d0a0',
+    bottle(b) {
+      b.at(516, 146, 1, 0.42, () => {
+        b.solid('-30 26!,-27 4,-11 -6,-9 -20!,9 -20!,11 -6,27 4,30 26!', ramp('#683828 #b87838 #e8b870 #fff0c8'));
+        b.solid(rect(-12, -25, 24, 7), '#8c4828');
+        b.solid('-7 -25!,-9 -36,0 -40,9 -36,7 -25!', METALS.brass);
+      });
+      steam(b, 534, 106, 70, { lean: 0.2 });
+    },
+    leg(b) {
+      const rows = rowsOf(
+        HOUSES.sisters,
+        HOUSES.baker,
+        HOUSES.rendall,
+        HOUSES.oldestMan,
+        HOUSES.yules,
+        HOUSES.cooper,
+        HOUSES.smith,
+        RIBBING,
       );
+      const [swelling, hollow] = [near(500, 200, 34, 50), near(452, 200, 15, 50)];
+      knitted(b, LEG, {
+        stitches: 32,
+        rows,
+        light: (u, [x, y]) =>
+          0.4 * sin(u * 3 + 0.3) - 0.27 + 0.5 * swelling(x, y) - 0.25 * hollow(x, y) - 0.2 * step(130, 90, y),
+      });
+      b.shade(
+        ribbon('484 140,470 172,452 224,470 246,512 252', (t) => 15 * sin(t * PI)),
+        0.4,
+      );
+      rope(b, '384 264,430 256,486 264', 3.6, STRING);
+      rope(b, '382 269,432 263,486 267', 3.6, STRING);
+      b.detail('violet-row', rect(386, 96, 124, 88));
+    },
+    foot(b) {
+      const rows = rowsOf(
+        HOUSES.northEnd,
+        HOUSES.lobsterman,
+        HOUSES.sevenBoys,
+        HOUSES.newlyWeds,
+        HOUSES.pilot,
+        HOUSES.oldestMan,
+        HOUSES.cooper,
+        HOUSES.sisters,
+        HOUSES.yules,
+        HOUSES.lobsterman,
+        HOUSES.northEnd,
+        HOUSES.sevenBoys,
+        HOUSES.baker,
+        TOE,
+      );
+      const creases = (u: number, [x, y]: Point) =>
+        0.34 * sin(u * 13 + y / 50) * step(300, 130, y) +
+        0.26 * sin(atan2(y - 300, x - 250) * 11) * near(280, 320, 56)(x, y);
+      b.shadow(
+        ribbon('436 106,410 118,394 150,388 216,382 262,388 320,374 378,340 394', (t) => 15 * sin(t * PI)),
+        0.6,
+      );
+      knitted(b, FOOT, {
+        stitches: 20,
+        rows,
+        heel: [380, 364],
+        light: (u, at) => 0.36 * sin(u * 3 + 0.6) - 0.17 + creases(u, at),
+      });
+    },
+    lowrie(b) {
       const inNightshirt: Person = {
         ...CAST.lowrie,
         // The jersey is cut as a jacket to hang over the nightshirt. A jacket's levels run 51 below a top's.
         coat: { cut: 'jacket', cloth: (across, level) => dye(CAST.lowrie.top.cloth, across, min(84, level + 51)) },
-        legs: { kind: 'skirt', cloth: stripes('#f4f0e8', '#e09898', 3, 0.25), hem: 0.52, stockings: '#f0b088' },
+        legs: { kind: 'skirt', cloth: stripes('#f4f0e8', '#88a8d8', 3, 0.25), hem: 0.62, stockings: '#f0b088' },
       };
-      const { leftHand } = figure(b, inNightshirt, {
-        at: [556, 790],
-        size: 320,
-        pose: 'climb',
-        facing: -118,
-        above: -4,
-        adjust: { lean: 14, hips: [0, 54, -2] },
-        head: { nod: 4, turn: 40 },
-        expression: 'calm',
-        leftHand: { to: [470, 446], grip: 'pinch' },
-        rightHand: { to: [474, 426], grip: 'pinch' },
-        rightFoot: [574, 784],
-        leftFoot: [548, 784],
-        shadow: false,
-      });
-      for (const end of [
-        [
-          [486, 402],
-          [470, 396],
-        ],
-        [
-          [478, 456],
-          [470, 486],
-        ],
-      ] as const)
-        rope(b, curve([SOCK(1, 0.07), leftHand, ...end]), 3, '#e8d0a0');
-    },
-    ida(b) {
-      figure(b, CAST.ida, {
-        at: [168, 1064],
-        size: 372,
-        pose: 'hold-up',
-        facing: 118,
-        above: 0,
-        head: { nod: -16, turn: -10 },
-        expression: 'calm',
-        rightHand: [250, 688],
-        leftHand: [160, 880],
-        wind: -0.5,
-        carry: false,
-        shadow: false,
-      });
+      const pinch: Point = [512, 274];
+      rope(b, curve([[484, 265], pinch, [516, 296], [506, 322]]), 3, STRING);
+      rope(b, '484 265,496 250,506 256,486 266,490 290', 3, STRING);
+      gilded(b, rect(470, 220, 240, 460), { rim: '#ffc060', tint: '#f8ecec' }, () =>
+        figure(b, inNightshirt, {
+          at: [590, 656],
+          size: 350,
+          pose: 'climb',
+          facing: -122,
+          above: -3,
+          adjust: { lean: 14, hips: [0, 50.5, -1] },
+          head: { nod: -2, turn: 36 },
+          expression: 'calm',
+          leftHand: between(...RAILS[0], 0.11),
+          rightHand: { to: pinch, grip: 'pinch' },
+          rightFoot: onRung(5, 0.76),
+          leftFoot: onRung(5, 0.42),
+          shadow: false,
+        }),
+      );
     },
     lanternLight(b) {
-      const [pool, wool] = [near(...HAND_LANTERN, 270), near(340, 380, 240)];
-      b.relight((x, y) => lerp(1, 0.68, step(520, 900, y)) + 0.85 * pool(x, y) + 0.2 * wool(x, y), {
-        colour: '#ff9838',
-      });
-      halo(b, ...HAND_LANTERN, 110);
-      b.glow(...lantern(b, 250, 776, 90, { metal: METALS.brass }), 46, '#fff0b0', 0.9);
+      const [pool, flags, wool] = [near(...HAND_LANTERN, 190), near(280, 915, 150, 60), near(330, 330, 200)];
+      b.relight(
+        (x, y) =>
+          lerp(1, 0.66, step(520, 780, y)) -
+          0.4 * step(800, 900, y) +
+          0.75 * pool(x, y) +
+          1.15 * flags(x, y) +
+          0.2 * wool(x, y),
+        { colour: '#ff9838', dark: '#2830a0' },
+      );
+      halo(b, ...HAND_LANTERN, 56);
+      b.glow(...lantern(b, HAND_LANTERN[0], HAND_LANTERN[1] + 22, 52, { metal: METALS.brass }), 28, '#fff0b0', 0.9);
     },
   },
 );
