@@ -1,82 +1,110 @@
-import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
+import { CAST } from '../cast/people';
+import { presently } from '../cast/presently';
+import { checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
+import { dye } from '../figure/model';
 import type { Person } from '../figure/person';
+import { plus, towards, unit } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour } from '../medium/colour';
-import { near } from '../medium/fields';
-import { cos, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { abs, clamp, cos, floor, fract, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import {
-  along,
-  loft,
-  move,
-  oval,
-  plane,
-  points,
-  poly,
-  rect,
-  ribbon,
-  rough,
-  segment,
-  shape,
-  SHEET,
-} from '../medium/shapes';
+import { along, curve, loft, move, oval, points, poly, rect, ribbon, rough, segment, shape } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
-import { cloth, patterned } from '../motifs/cloth';
-import { cumulus, streak } from '../motifs/clouds';
+import { patterned } from '../motifs/cloth';
 import { jug, plate, teapot } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { basket } from '../motifs/gear';
 import { write } from '../motifs/lettering';
-import { cobbles, flagstones } from '../motifs/masonry';
+import { boulder } from '../motifs/rock';
 import { calm, glitter, ripples } from '../motifs/sea';
-import { sky, sun } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { fields } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
-import { wood } from '../motifs/wood';
-import { windsorChair } from '../places/indoors/chairs';
-import { dresser } from '../places/indoors/dresser';
-import { ragRug } from '../places/indoors/furniture';
-import { anchor } from '../places/indoors/parts';
 import { luggageLabel } from '../places/indoors/records';
-import { rod } from '../places/indoors/turnery';
+import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { view, type Spot } from '../places/view';
-import { calicoQuilt } from '../props/calico-quilt';
+import { Diorama, stance, type Pigment, type Stance, type Touch } from '../props/diorama';
+import { berthed, fittedBoat, grained } from '../props/diorama-boat';
+import { bodyShadow, coursed, enter, transfer, type Player } from '../props/diorama-dressing';
+import { drivenClouds } from '../props/driven-clouds';
 import { longcaseClock, mantelClock } from '../props/house-clocks';
 import { roostingBird } from '../props/roosting-birds';
-import { calico, type PrintName } from '../props/wreck-prints';
+import { calico, calicoCloth, type PrintName } from '../props/wreck-prints';
 import { OLDEST_MAN } from './008-minutes-of-a-meeting';
 
-const HORIZON = 330;
-const QUAY = view({ eye: [0, -14, 5.6], target: [0, 0, 5.6], at: [384, HORIZON], scale: 76 });
-const PEARL = ramp('#4878b8 #68a4d0 #98ccd4 #ecccd0 #ffe0b0');
+const PEARL = ramp('#5890c8 #88c0d8 #c8e0dc #fce4cc');
+const NACRE = ramp('#8888c0 #b8b0d4 #e8d8e0 #fff0dc #fffdf0');
+const HEATHER = ramp('#6860a8 #9880b8 #d0b0b8');
+const SETTS = ramp('#4c4468 #88789c #b898a0 #d8bca8 #f0e0c8');
+const KERB = ramp('#482c48 #905858 #c88868 #e8b890');
+const HARBOUR = ramp('#144070 #18789c #38a8ac #98d8cc #fcece0');
 const GLAZE = ramp('#6868a8 #b4b8d8 #f0e8e4 #fffaec #ffffff');
 const RUSSET = ramp('#481828 #90301c #cc5c24 #f09848');
-const [CREAM, GILT, RIBBON] = ['#fff4dc', '#f0b838', '#f06890'];
+const [CREAM, GILT, RIBBON, PINE, MAHOGANY] = ['#fff4dc', '#f0b838', '#f06890', '#e09c48', '#8c3c28'];
+const TWENTY_PAST_NOON = [12, 20] as const;
+
+const HORIZON = 190;
+/** Feet from the water up to the quay. */
+const LEVEL = 4;
+const QUAY = view({ eye: [0, 0, LEVEL + 9.5], target: [0, 20, LEVEL + 9.5], at: [384, HORIZON], scale: 58 });
+const onQuay = (x: number, y: number) => QUAY.ground(x, y, LEVEL);
+/** On the sheet, from the near end round the head of the harbour. */
+const EDGE = curve('-60 900,60 690,170 520,236 410,232 352,150 322,-40 306');
+const DRESSER = stance(onQuay(446, 668), -16);
+const CHAIR = stance(onQuay(478, 812), -32);
+const KIST = stance(onQuay(196, 968), 10);
+const TABLE = stance(onQuay(190, 716));
+const LAMP_POST = stance(onQuay(44, 770));
+const LONGCASE = onQuay(618, 668);
+
+const set = new Diorama(QUAY, {
+  sun: [-0.72, -0.3, 0.85],
+  skylight: '#9c98d4',
+  bounce: '#b89ca8',
+  sunlight: '#a08c48',
+  focus: [0, 40, LEVEL],
+  reach: 36,
+  opening: ([x, y]) => 1 - 0.6 * step(8, 3, abs(y - 46 + x * 0.5) + 3 * noise(x, y, 5)),
+  air: (colour, { spot }) => mix(colour, '#f0e4e4', 0.3 * step(30, 130, spot[1])),
+});
 
 function oldSister(seed: number, shawl: Colour): Person {
   return {
     ...islander(seed, 'woman'),
     face: { lined: true, spectacles: '#584030' },
-    hair: { colour: '#f2eee8', style: 'bun' },
-    hat: { kind: 'mutch', cloth: '#fff8ec' },
-    shawl: { cloth: shawl },
+    hair: { colour: '#c4c0c8', style: 'bun' },
+    hat: undefined,
+    shawl: { cloth: checks(shawl, mix(shawl, CREAM, 0.4), 5), fringe: CREAM },
   };
 }
 
-/** Something soft in a calico cover. */
-function padded(b: Brush, outline: string, print: PrintName, repeat = 34) {
-  const cover = shape(outline);
-  patterned(b, cover, calico(print, repeat), b.jitter(0.3));
-  const { tone } = b.form(cover);
-  b.shade(cover, (x, y) => 0.12 - 0.75 * tone(x, y));
-  b.key(cover);
-}
+const NEIGHBOURS: readonly Player[] = [
+  { person: islander('cooper', 'man'), spot: onQuay(700, 430), pose: 'carry-on-back', facing: -62 },
+  {
+    person: oldSister(6, '#d84870'),
+    spot: onQuay(250, 474),
+    pose: 'hands-clasped',
+    facing: -110,
+    head: { nod: 14 },
+    expression: 'sad',
+    wind: 0.2,
+  },
+  {
+    person: oldSister(3, '#38805c'),
+    spot: onQuay(282, 482),
+    pose: 'hands-clasped',
+    facing: -120,
+    leftHand: [256, 376],
+    head: { nod: 10, tilt: 12 },
+    expression: 'sad',
+    wind: 0.2,
+  },
+];
 
 /** A chimneypiece spaniel, 100 tall, sitting on 0, 0 with its chest to the right. */
 function chinaDog(b: Brush) {
@@ -155,351 +183,471 @@ function paintedPosy(b: Brush, x: number, y: number, radius: number, colour: Col
   flower(b, x, y, radius, [colour, CREAM, GILT], { petals: 8, edge: 0 });
 }
 
-function hoodedCradle(b: Brush) {
-  const paint = '#58a8a0';
-  b.shade(oval(660, 946, 160, 28), 0.7);
-  b.solid(ribbon('680 900,716 930,776 924', 14), '#884028');
-  b.paint('640 850!,640 790,664 750,700 746,716 790,716 872!', '#284858');
-  padded(b, '628 846,646 812,690 810,716 846,690 872', 'spots', 26);
-  wood(b, '672 746!,730 738,770 760,784 810,780 916!,714 936!,714 810,702 766', paint, { knots: 0, angle: 1.4 });
-  b.solid(ribbon('640 836,640 790,660 752,690 752,712 796,715 870', 9), '#f0c070');
-  wood(b, poly('552 888,716 862,714 936,562 968'), paint, { knots: 0, angle: -0.16 });
-  calicoQuilt(b, loft('494 846,560 826,640 826', '566 880,630 860,704 856'), 4, 2, [
-    'sprigsOnPink',
-    'spots',
-    'rosesOnRed',
-    'spotsOnBlue',
-    'roses',
-  ]);
-  calicoQuilt(b, loft('566 880,630 860,704 856', '576 936,640 926,702 904'), 4, 1, [
-    'spotsOnBlue',
-    'roses',
-    'sprigsOnGreen',
-    'sprigsOnPink',
-  ]);
-  b.solid('456 912!,500 934,560 956,600 956!,566 976,494 954', '#a85830');
-  wood(b, '482 846!,500 834,524 836,546 858,560 884!,562 956!,492 928!', b.lit(paint, 0.25), { knots: 0, angle: 0.4 });
-  b.at(524, 890, [0.62, 1], 0.3, () => paintedPosy(b, 0, 0, 17, '#e04858'));
-  for (const [x, y] of points('484 838,560 876')) {
-    b.solid(ribbon(segment(x, y, x + 5, y + 88), 9), '#f0c070');
-    b.solid(oval(x, y - 4, 8), '#f0c070');
+/** One of the wreck's prints, repeating so many times each way over a surface. */
+function printed(name: PrintName, across: number, up = across) {
+  const cloth = calicoCloth(name, 1);
+  return ({ u, w }: Touch) => dye(cloth, u * across, w * up);
+}
+
+function patchwork(columns: number, rows: number): Pigment {
+  const prints = (
+    ['sprigsOnPink', 'spotsOnBlue', 'roses', 'sprigsOnGreen', 'rosesOnRed', 'spots', 'paisley'] as const
+  ).map((name) => printed(name, columns, rows));
+  return (touch) => {
+    const [column, row] = [touch.u * columns, touch.w * rows];
+    const seam = step(0.36, 0.5, max(abs(fract(column) - 0.5), abs(fract(row) - 0.5)));
+    return mix(nth(prints, floor(column) + floor(row) * 3)(touch), '#584070', 0.4 * seam);
+  };
+}
+
+/** A painted board with a posy on it, `width` by `height` feet. */
+const posyBoard = (b: Brush, [width, height]: readonly [number, number], ground: Colour, bloom: Colour) =>
+  transfer(b, [width * 100, height * 100], (board) => {
+    board.paint(rect(-4, -4, width * 100 + 8, height * 100 + 8), ground, { flow: 0 });
+    board.key(rect(9, 9, width * 100 - 18, height * 100 - 18), 3, GILT);
+    paintedPosy(board, width * 50, height * 50, min(width * 13, height * 26), bloom);
+  });
+
+const spindle = (from: Spot, to: Spot, girth: number, colour: Colour) =>
+  set.tube([from, to], (t) => girth * (0.8 + 0.3 * sin(t * 19) * sin(t * PI)), colour, { gloss: 0.25, edge: 0.7 });
+
+/** Belongings knotted up in calico, a foot across before `at` enlarges them. */
+function bundle(at: Stance, print: PrintName) {
+  const gathered = (u: number, w: number) => {
+    const radius = 0.5 * abs(sin(lerp(0.5, PI - 0.04, w))) ** 0.7 * (1 + 0.14 * w * sin(u * TAU * 8));
+    return at(radius * cos(u * TAU), radius * sin(u * TAU), w * 0.7);
+  };
+  set.surface(gathered, [64, 20], printed(print, 7, 2.2));
+  for (const side of [-1, 1])
+    set.tube(
+      (t) => at(side * t * 0.32, 0, 0.68 + 0.2 * sin(t * 2)),
+      (t) => 0.03 + 0.15 * sin(t * PI),
+      printed(print, 1),
+    );
+}
+
+function rushChair(at: Stance, colour: Colour, back = 3.4) {
+  for (const side of [-0.75, 0.75]) {
+    spindle(at(side, -0.75, 0), at(side, -0.75, 1.3), 0.17, colour);
+    set.tube([at(side, 0.55, 0), at(side, 0.75, back)], 0.15, colour);
+    set.turned(stance(at(side, 0.75, back)), '0 0,0.11 0.1,0 0.24', colour);
+    set.tube([at(side, -0.75, 0.5), at(side, 0.58, 0.5)], 0.08, colour);
   }
-  b.at(750, 850, [0.55, 1], -0.15, () => paintedPosy(b, 0, 0, 18, '#e04858'));
+  set.tube([at(-0.75, -0.75, 0.6), at(0.75, -0.75, 0.6)], 0.08, colour);
+  set.box(at, [-0.8, -0.8, 1.12], [0.8, 0.62, 1.27], grained('#e0b868'));
+  times(4, (_, t) =>
+    set.box(at, [-0.75, 0.66, lerp(1.7, back - 0.4, t)], [0.75, 0.72, lerp(1.7, back - 0.4, t) + 0.24], colour),
+  );
 }
 
 export default scene(
-  { colour: '#fff2d4', shade: '#50488c', ink: '#241c38', from: -2.1 },
+  { colour: '#fff2d4', shade: '#50488c', ink: '#241c38', from: -2.3 },
   {
     sky(b) {
-      sky(b, rect(-8, -8, 784, 350), PEARL);
-      sun(b, 96, 70, 26, { colour: '#fffbe8', reach: 4 });
-      const nacre = ramp('#6068a8 #9498c8 #d4cce0 #fcecdc #fffdf0');
-      for (const [x, y, width, height] of [
-        [520, 116, 270, 96],
-        [730, 132, 220, 120],
-        [214, 168, 190, 62],
-        [70, 290, 230, 64],
-      ] as const)
-        cumulus(b, x, y, width, height, nacre);
-      for (const [x, y, width] of [
-        [20, 36, 150],
-        [70, 112, 210],
-        [30, 176, 180],
-        [400, 26, 200],
-        [170, 212, 170],
-      ] as const)
-        streak(b, x, y, width, 14, '#9490c8', '#fffae4');
-      flyingBird(b, 'gull', 200, 58, 70, { pose: 'glide', rotation: 0.2 });
-      flyingBird(b, 'gull', 622, 44, 76, { pose: 'up', rotation: -0.2 });
+      drivenClouds(b, {
+        horizon: 220,
+        clear: (_, y) => PEARL(y / 190),
+        cloud: (tone) => NACRE(tone + 0.08),
+        cover: () => 0.14,
+        from: -2,
+        slant: -0.08,
+        stretch: 2.2,
+      });
     },
     bay(b) {
-      const water = rect(-8, HORIZON - 6, 500, 300);
-      calm(b, water, ramp('#204c84 #28809c #50b0b0 #a8d8cc #fce8dc'), { horizon: HORIZON - 6 });
-      glitter(b, water, 90, { width: 60, colour: '#fffbe8' });
-      b.solid('-40 332!,-16 308,16 302,42 314,56 332!', '#68a088', { edge: 0 });
-      ripples(b, 68, 386, 34, { tilt: 0.14 });
-      boat(b, 68, 386, 58, { colour: '#d84838', tilt: 0.2, sail: '#c87040' });
+      const water = rect(-8, HORIZON, 420, 110);
+      calm(b, water, HARBOUR);
+      glitter(b, water, 110, { width: 50, colour: '#fffbe8' });
+      boat(b, 170, 254, 40, { colour: '#2868b0', tilt: 0.2, sail: '#c86038' });
     },
     hill(b) {
-      b.solid('420 340!,480 200,590 150,690 126,790 140!,790 340!', '#9884b8', { edge: 0 });
-      b.haze('#e8e0e8', 0.25, () =>
-        fields(b, loft('440 250,600 190,790 176', '400 380,600 380,790 380'), 6, 5, [
+      const ward = shape('170 204!,270 164,400 108,540 62,640 56,790 84!,790 300!,260 300!,250 226');
+      b.paint(ward, (x, y) => HEATHER(0.62 - (x - 500) / 900 + 0.3 * noise(x + y, y, 110, 26)), {
+        flow: (x) => (x - 620) / 800,
+        edge: 0,
+      });
+      b.haze('#e8e0e8', 0.2, () =>
+        fields(b, loft('176 203,330 164,540 116,800 118', '270 270,420 300,640 300,900 300'), 8, 5, [
           '#78a858',
           '#a8c068',
-          '#987060',
+          '#a07860',
           '#58946c',
         ]),
       );
+      b.haze('#e8e0e8', 0.15, () =>
+        chapel(b, view({ at: [440, 186], scale: 2.1, yaw: 24, pitch: 2 }), { time: [12, 0], graveyard: false }),
+      );
     },
     quay(b) {
-      const ground = poly('-8 606,330 520,480 372,776 372,776 968,-8 968');
-      b.paint(ground, '#c8a8a0');
-      b.clip(ground, () => {
-        cobbles(b, plane('100 372,800 372,1500 980,-700 980'), 40, 48, ramp('#605080 #9c7c90 #d0a498 #ecd0b0 #fcf0d4'));
-        b.shade(ground, (x, y) => 0.1 + 0.2 * noise(x, y, 170, 50) + 0.3 * step(700, 960, y));
-      });
-      flagstones(b, plane('-30 600,330 512,346 528,-30 636'), 10, 1, ramp('#783c48 #b86858 #e09870 #f8c898'));
-    },
-    shoreStreet(b) {
-      const street = view({ eye: [0, -14, 5.6], target: [0, 0, 5.6], at: [384, HORIZON], scale: 76 });
-      b.haze('#f0e4e4', 0.15, () => house(b, street.moved([26, 84, 0], -38), { of: 'sisters' }));
-      house(b, street.moved([27, 54, 0], -38), { of: 'oldestMan', open: true });
-    },
-    porters(b) {
-      figure(b, islander('cooper', 'man'), {
-        at: [640, 444],
-        size: 118,
-        pose: 'carry-on-back',
-        facing: -55,
-        behind: ({ back: [x, y] }) =>
-          b.at(x + 10, y - 10, 1, 0.35, () => padded(b, '-18 -34,0 -38,20 -32,22 30,0 36,-18 32', 'stripes', 20)),
-      });
-      figure(b, islander('fifth boy', 'boy'), {
-        at: [602, 448],
-        size: 122,
-        pose: 'carry',
-        facing: -35,
-        between: ({ hand: [x, y] }) => mantelClock(b, x + 5, y + 6, 38, 'steeple', '#b85830', [12, 20]),
+      const edge = (t: number) => onQuay(...along(EDGE, t));
+      const setts = ({ spot: [x, y], x: across, y: down }: Touch) => {
+        const stone = coursed(x * 0.96 - y * 0.28, y * 0.96 + x * 0.28, [0.8, 0.55], SETTS);
+        return mix(stone, '#a8c8e0', 0.4 * step(0.2, 0.6, noise(across, down, 110, 44)));
+      };
+      set.surface((u, w) => onQuay(lerp(along(EDGE, w)[0], 800, u), along(EDGE, w)[1]), [8, 90], setts, { edge: 0 });
+      for (const [left, top, foot] of [
+        [240, 256, 288.5],
+        [-60, 288, 306.5],
+        [-60, 899, 990],
+      ] as const)
+        set.surface((u, w) => onQuay(lerp(left, 800, u), lerp(foot, top, w)), [8, 8], setts, { edge: 0 });
+      const wall = ({ spot: [x, y, z] }: Touch) =>
+        mix(coursed(x - y, z, [2.6, 1], KERB), '#486838', step(1.8, 0.6, z + noise(x, y, 1)));
+      set.surface((u, w) => plus(edge(u), [0, 0, -LEVEL * w]), [90, 2], wall);
+      times(34, (i) => {
+        const [from, to] = [edge(i / 34), edge((i + 0.96) / 34)];
+        const inland = unit([to[1] - from[1], from[0] - to[0], 0]);
+        set.box(
+          (t, back, up) => plus(plus(towards(from, to, t), inland, back), [0, 0, up]),
+          [0, -0.1, -0.5],
+          [1, 0.85, 0.06],
+          KERB(b.random(0.6, 1)),
+          { edge: 0.6 },
+        );
       });
     },
-    lampPost(b) {
-      const green = ramp('#102830 #185040 #2c8058 #a0d8a0');
-      b.shadow(oval(18, 618, 22, 5), 0.4);
-      metalRod(b, segment(14, 616, 16, 196), 9, green);
-      metalRod(b, segment(14, 618, 14, 540), 17, green);
-      metalRod(b, segment(-8, 216, 84, 216), 4.4, green);
-      b.flat(poly('2 196,30 196,39 150,-7 150'), '#e0f4e8');
-      for (const bar of ['2 196,-7 150', '30 196,39 150', '17 196,18 150', '0 196,32 196'])
-        metalRod(b, poly(bar), 2.6, green);
-      b.solid('-12 151!,6 132,16 118!,26 132,44 151!', green);
-      b.line(segment(74, 214, 74, 234), 1.6);
-      b.line(segment(52, 282, 96, 282), 1.6);
-      b.at(75, 282, 0.3, 0, () => roostingBird(b, 'siskin', 'upright'));
-      times(8, (_, t) =>
-        metalRod(
-          b,
-          [
-            [74, 234],
-            [54 + t * 40, 246],
-            [49 + t * 50, 268],
-            [49 + t * 50, 298],
-          ],
-          0.9,
-        ),
+    harbour() {
+      const water = ({ spot: [east, north], x, y, sun }: Touch) => {
+        const ripple = noise(east + 0.5 * noise(east, north, 1.2), north, 1.9, 0.8);
+        const own = HARBOUR(
+          lerp(0.66, 0.24, step(340, 800, y)) + sun * 0.08 + 0.12 * ripple + 0.26 * step(0.1, 0.02, abs(ripple - 0.35)),
+        );
+        return mix(own, set.mirrored(x + ripple * 7, y + ripple * 4) ?? own, 0.5 * step(0.3, 0.1, ripple));
+      };
+      set.surface((u, w) => QUAY.ground(lerp(-20, 260, u), lerp(900, 330, w)), [4, 20], water, {
+        kind: 'water',
+        edge: 0,
+      });
+      const yole = berthed(
+        { length: 14, beam: 5.2, colour: '#d84838', trim: CREAM },
+        { at: QUAY.ground(96, 470), course: 74, size: 0.8 },
+        set,
       );
-      b.solid(rect(46, 294, 56, 11), METALS.brass);
+      fittedBoat(set, yole);
+      rushChair((x, y, z) => yole.spot(x + 2, y, z + 1.2), '#2868b0');
+      bundle(stance(yole.spot(-1.4, 0, 1.1), 0, 2.8), 'rosesOnRed');
     },
-    sisters(b) {
-      figure(b, oldSister(6, '#e05880'), {
-        at: [94, 622],
-        size: 200,
-        pose: 'hands-clasped',
-        facing: -100,
-        head: { nod: 14 },
-        expression: 'sad',
-        wind: 0.2,
+    lampPost() {
+      const green = '#20705c';
+      set.turned(LAMP_POST, '0.36 0,0.32 0.3!,0.2 0.5,0.18 1.6!,0.24 1.7!,0.11 2,0.08 9.6!,0.2 9.8,0 9.85', green, {
+        gloss: 0.4,
       });
-      figure(b, oldSister(3, '#8c48a8'), {
-        at: [54, 632],
-        size: 206,
-        pose: 'hands-clasped',
-        facing: 125,
-        head: { nod: 12 },
-        expression: 'sad',
-        wind: 0.2,
+      const corner = (i: number, reach: number, z: number) =>
+        LAMP_POST(reach * cos((i * PI) / 2 + 0.6), reach * sin((i * PI) / 2 + 0.6), z);
+      times(4, (i) => {
+        const pane = (u: number, w: number) =>
+          towards(corner(i, 0.3 + w * 0.25, 9.85 + w), corner(i + 1, 0.3 + w * 0.25, 9.85 + w), u);
+        set.surface(pane, [1, 1], ({ u, w }) => PEARL(0.6 + 0.35 * sin(u * 4 + w * 5)), { kind: 'window' });
+        set.tube([pane(0, 0), pane(0, 1)], 0.06, green);
+        set.surface(
+          (u, w) => towards(towards(corner(i, 0.64, 10.85), corner(i + 1, 0.64, 10.85), u), LAMP_POST(0, 0, 11.4), w),
+          [1, 4],
+          green,
+        );
       });
+      set.tube((t) => LAMP_POST(t * 1.1, 0, 8.5 + 0.45 * sin(t * 2.4)), 0.06, green);
     },
     dresser(b) {
-      b.shade(poly('200 700,540 670,640 700,600 752,250 760'), 0.5);
-      const stance = QUAY.moved([0.05, 2.7, 0], -9);
-      const front = poly('200 200,564 200,562 229,549 229,549 500,556 510,552 736,200 736');
-      // The clip drops the shadow that a dresser indoors throws on its wall.
-      b.clip(front, () => dresser(b, stance, { colour: '#e09c48', bare: true }));
-      const shelf = (level: number, share: number) =>
-        anchor(stance, [share * 4.4 - 2.2, level ? -0.4 : -1.3, nth([2.92, 4.25, 5.6], level)]);
-      const glazes = ['#2450a8', '#c83838', '#20846c', '#2450a8', '#884098'];
-      for (const level of [2, 1])
-        times(level + 3, (i, t) => {
-          const { x, y, foot } = shelf(level, 0.1 + t * 0.8);
-          const radius = foot * (level === 2 ? 0.45 : 0.54);
-          if (level === 2 && i === 3)
-            return jug(b, x, y, foot * 0.85, { colour: '#f090a8', pattern: 'spots', accent: CREAM });
-          plate(b, x, y - radius, radius, {
-            accent: nth(glazes, i + level * 2),
-            border: nth(['sprigs', 'lattice', 'band'] as const, i + level),
-            middle: (i + level) % 2 ? 'flower' : 'ship',
-          });
-        });
-      const top = (share: number) => [shelf(0, share).x, shelf(0, share).y] as const;
-      const [x, y] = top(0.52);
-      cloth(
-        b,
-        plane([
-          [x - 46, y - 8],
-          [x + 50, y - 6],
-          [x + 46, y + 96],
-          [x - 52, y + 84],
-        ]),
-        calico('sprigsOnGreen', 40),
-        { folds: 3, fringe: 9 },
+      const pine = grained(PINE);
+      const rack = transfer(b, [420, 330], (back) => {
+        times(9, (i) =>
+          back.paint(rect(i * 47 - 2, -4, 47, 340), back.lit('#58a8a8', back.jitter(0.15)), { flow: PI / 2 }),
+        );
+        const glazes = ['#2450a8', '#c83838', '#20846c', '#2450a8', '#884098'];
+        for (const [count, radius, shelf] of [
+          [5, 36, 116],
+          [4, 43, 222],
+        ] as const)
+          times(count, (i) =>
+            plate(back, 14 + ((i + 0.5) * 392) / count, shelf - radius, radius, {
+              accent: nth(glazes, i + count),
+              border: nth(['sprigs', 'lattice', 'band'] as const, i + count),
+              middle: (i + count) % 2 ? 'flower' : 'ship',
+            }),
+          );
+      });
+      set.panel(DRESSER(-2.1, 0.45, 2.9), DRESSER(2.1, 0.45, 2.9), DRESSER(-2.1, 0.45, 6.2), rack, { sheer: 1 });
+      for (const z of [3.9, 4.96]) set.box(DRESSER, [-2.1, 0.3, z], [2.1, 0.6, z + 0.08], pine);
+      for (const side of [-1, 1]) {
+        set.box(DRESSER, [side * 2.05, 0.2, 2.9], [side * 2.2, 0.7, 6.2], pine);
+        for (const y of [-0.6, 0.5]) set.turned(stance(DRESSER(side * 1.95, y, 0)), '0.1 0,0.2 0.18,0.12 0.36', PINE);
+      }
+      set.box(DRESSER, [-2.25, 0.26, 6.2], [2.25, 0.7, 6.42], pine);
+      set.box(DRESSER, [-2.38, 0.14, 6.42], [2.38, 0.8, 6.54], pine);
+      set.box(DRESSER, [-2.2, -0.75, 0.35], [2.2, 0.7, 2.76], pine);
+      set.box(DRESSER, [-2.32, -0.86, 2.76], [2.32, 0.7, 2.9], grained('#f0b868'));
+      times(3, (i) => {
+        const x = (i - 1) * 1.42;
+        set.box(DRESSER, [x - 0.62, -0.8, 2.14], [x + 0.62, -0.7, 2.6], grained('#ecb058', i));
+        set.box(DRESSER, [x - 0.62, -0.8, 0.5], [x + 0.62, -0.7, 2.02], grained('#ecb058', i + 3));
+        set.panel(
+          DRESSER(x - 0.42, -0.81, 0.7),
+          DRESSER(x - 0.42, -0.81, 1.82),
+          DRESSER(x + 0.42, -0.81, 0.7),
+          grained('#c87c38', i),
+        );
+        for (const knob of [DRESSER(x, -0.88, 2.3), DRESSER(x + 0.52, -0.88, 1.2)])
+          set.turned(stance(knob), '0 0,0.07 0.07,0 0.14', CREAM);
+      });
+      set.box(stance(LONGCASE), [-0.6, 0, 0], [0.6, 0.8, 6.6], b.ink, { kind: 'shadow' });
+    },
+    spinningWheel() {
+      const [at, teal] = [stance(onQuay(684, 812), -12, 0.95), '#208c94'];
+      const bench: Stance = (x, y, z) => at(x, y, 1.3 + z - x * 0.16);
+      const hub = at(0.35, 0, 2.5);
+      const rim = (turn: number) => at(0.35 + 0.95 * cos(turn * TAU), 0, 2.5 + 0.95 * sin(turn * TAU));
+      set.box(bench, [-1.3, -0.26, -0.1], [0.9, 0.26, 0.1], teal);
+      for (const [x, y] of points('-1.35 0,0.95 -0.7,0.95 0.7'))
+        spindle(at(x, y, 0), bench(x * 0.7, y * 0.2, 0), 0.17, teal);
+      for (const y of [-0.2, 0.2]) {
+        spindle(bench(0.25, y, 0), at(0.35, y, 2.65), 0.14, teal);
+        spindle(bench(-1.05 + y, y, 0), at(-1.05 + y * 1.4, y, 2.6), 0.11, teal);
+      }
+      set.tube(rim, 0.16, '#c84838', { gloss: 0.3 });
+      times(12, (i) => spindle(hub, rim(i / 12), 0.07, '#f0c070'));
+      set.tube([at(-1.28, -0.17, 2.36), at(-0.82, 0.17, 2.36)], (t) => 0.2 + 0.16 * sin(t * PI), CREAM);
+      for (const turn of [0.3, 0.72]) set.tube([at(-0.85, 0.1, 2.36), rim(turn)], 0.03, CREAM, { edge: 0.2 });
+      set.box(at, [-0.4, -0.66, 0.16], [0.85, -0.34, 0.22], grained(PINE));
+      set.tube([at(0.75, -0.4, 0.2), at(0.5, -0.32, 2.4)], 0.05, PINE);
+    },
+    oddments() {
+      const rug = stance(onQuay(450, 812));
+      const rags = ['#a83840', '#d87858', '#784068', '#e8b878', '#3c5890', '#c05860'];
+      const plaited = ({ u, w }: Touch) =>
+        mix(nth(rags, floor(w * 11)), '#402848', 0.35 * step(0.5, 1, fract(u * 14 * (1 + floor(w * 11)) + w * 11)));
+      set.surface((u, w) => rug(w * 2.1 * cos(u * TAU), w * 1.8 * sin(u * TAU), 0.04), [48, 4], plaited);
+      rushChair(CHAIR, '#58a0c8', 3.7);
+      bodyShadow(set, CHAIR(0, -0.2, 0), 4.2);
+      set.turned(TABLE, '0.1 0.6,0.2 0.9,0.09 1.4,0.14 2!,0.95 2.02!,0.95 2.12!,0 2.12', MAHOGANY, { gloss: 0.3 });
+      for (const turn of [0.4, 2.5, 4.6])
+        set.tube(
+          (t) => TABLE(t * 0.85 * cos(turn), t * 0.85 * sin(turn), 0.75 * cos((t * PI) / 2) + 0.05),
+          0.15,
+          MAHOGANY,
+        );
+      bundle(stance(onQuay(302, 742), 0, 1.5), 'paisleyOnRed');
+      bundle(stance(onQuay(48, 904), 30, 1.5), 'paisley');
+      for (const t of [0.6, 0.8, 0.92])
+        set.turned(
+          stance(plus(onQuay(...along(EDGE, t)), [0.5, 0.5, 0])),
+          '0.42 0,0.3 0.3,0.28 0.8,0.44 1,0.3 1.25,0 1.3',
+          '#485070',
+          { gloss: 0.4 },
+        );
+    },
+    bedstead() {
+      const at = stance(onQuay(742, 570), 58, 0.9);
+      for (const [x, height] of [
+        [-2.8, 3],
+        [2.8, 3.9],
+      ] as const) {
+        for (const y of [-1.7, 1.7]) {
+          set.tube([at(x, y, 0), at(x, y, height)], 0.16, GILT, { gloss: 0.6 });
+          set.turned(stance(at(x, y, height)), '0 0,0.17 0.16,0 0.34', GILT, { gloss: 0.8 });
+        }
+        for (const z of [1.2, height - 0.3]) set.tube([at(x, -1.7, z), at(x, 1.7, z)], 0.11, GILT);
+        times(5, (i) =>
+          set.tube([at(x, (i - 2) * 0.57, 1.2), at(x, (i - 2) * 0.57, height - 0.3)], 0.08, GILT, { edge: 0.6 }),
+        );
+      }
+      set.surface(
+        (u, w) => at(lerp(-2.7, 2.7, u), 1.75 * cos(w * PI), 0.7 + 1.3 * abs(sin(w * PI)) ** 0.35),
+        [2, 30],
+        patchwork(6, 6),
       );
-      teapot(b, ...top(0.16), 58, { pattern: 'flowers' });
-      mantelClock(b, x, y, 84, 'humped', '#30385c', [12, 20]);
-      jug(b, ...top(0.8), 62, { pattern: 'bands' });
-      b.shade(front, (u, v) => 0.3 * step(380, 560, u) * step(240, 420, v) + 0.36 * step(560, 730, v), {
-        colour: '#884860',
-        flow: PI / 2,
+      set.tube([at(2.2, -1.4, 2.2), at(2.2, 1.4, 2.2)], 0.7, CREAM);
+    },
+    quilts(b) {
+      (['spotsOnBlue', 'rosesOnRed', 'sprigsOnGreen', undefined] as const).forEach((print, i) => {
+        const at = stance(plus(onQuay(730, 940), [0, 0, 0.15 + i * 0.27]), b.jitter(12) - 14);
+        const squared = (side: number) => Math.sign(side) * abs(side) ** 0.35;
+        const folded = (u: number, w: number) =>
+          at(0.9 * (u * 2 - 1), 0.65 * cos(w * TAU), 0.16 * squared(sin(w * TAU)) * squared(sin(u * PI)));
+        set.surface(folded, [24, 40], print ? printed(print, 4, 6) : patchwork(4, 8));
       });
     },
-    gannet(b) {
-      b.at(340, 209, 1.25, 0, () => {
-        const dome = shape('-58 -8!,-58 -80,-48 -122,0 -146,48 -122,58 -80,58 -8!');
-        b.wash(dome, (_, y) => mix('#286c94', '#78c4c4', step(-150, 0, y)));
-        b.at(0, -8, 1, 0, () => stuffedGannet(b));
-        b.key(dome, 1.2);
-        b.cut('-50 -24,-51 -80,-41 -117,-16 -136', 5, '#ffffff', 0.8);
-        b.cut('52 -20,53 -56,51 -90', 2.4, '#ffffff', 0.6);
-        b.solid('-64 2!,-64 -6,-58 -10!,58 -10!,64 -6,64 2!', '#582830');
-        luggageLabel(b, -58, -6, 40, [], { angle: 0.2 });
-      });
-      standingGull(b, 478, 207, -88);
+    cradle(b) {
+      const [at, paint] = [stance(onQuay(562, 962), 24, 0.86), '#58b0a8'];
+      const hood = (x: number, over: number) => at(x, -0.58 * cos(over * PI), 1.15 + 0.8 * abs(sin(over * PI)) ** 0.6);
+      for (const side of [-1, 1]) {
+        set.box(at, [-1.3, side * 0.52, 0.3], [1.3, side * 0.58, 1.15], paint);
+        set.box(at, [side * 1.24, -0.55, 0.3], [side * 1.3, 0.55, 1.2], paint);
+        set.tube(
+          (t) => at(side * 1.05, t * 2 - 1, 0.1 + 0.26 * (t * 2 - 1) ** 2),
+          (t) => 0.1 + 0.16 * sin(t * PI),
+          MAHOGANY,
+        );
+        set.turned(stance(at(-1.3, side * 0.56, 0.3)), '0.06 0,0.06 0.9!,0.04 0.94,0.1 1.04,0 1.14', '#f0c070');
+      }
+      set.panel(
+        at(-1.25, -0.59, 0.3),
+        at(1.3, -0.59, 0.3),
+        at(-1.25, -0.59, 1.15),
+        posyBoard(b, [2.5, 0.85], paint, '#e04858'),
+      );
+      set.surface((u, w) => hood(lerp(0.5, 1.3, u), w), [1, 28], paint);
+      set.surface((u, w) => towards(at(1.3, 0, 1.15), hood(1.3, u), w), [28, 1], paint);
+      set.tube((t) => hood(0.5, t), 0.09, '#f0c070');
+      set.surface((u, w) => at(lerp(-1.24, 0.3, u), w * 1.04 - 0.52, 1 + 0.2 * sin(w * PI)), [4, 12], patchwork(4, 3));
+      set.tube([at(0.55, -0.48, 1.08), at(0.55, 0.48, 1.08)], (t) => 0.3 + 0.2 * sin(t * PI), CREAM);
     },
-    longcase(b) {
-      b.shade(oval(196, 722, 76, 16), 0.6);
-      longcaseClock(b, 166, 724, 480, [12, 20], -0.015);
-    },
-    spinningWheel(b) {
-      const v = QUAY.moved([5, 3.2, 0], -8, 1.08);
-      const teal = '#208c94';
-      const turning = [0.08, 0.15, 0.08, 0.17, 0.12, 0.07, 0.14];
-      const onRim = (turn: number): Spot => [cos(turn * TAU) * 1.05, 0, 2.7 + sin(turn * TAU) * 1.05];
-      b.shade(v.floor().map(oval(0.3, -0.1, 1.5, 0.8)), 0.5);
-      for (const [x, y] of points('0.5 0.6,-0.9 -0.3,1.3 -0.5'))
-        rod(
-          b,
-          v,
-          [
-            [x, y, 0],
-            [x * 0.7, 0, 1.35 + x * 0.15],
-          ],
-          turning,
-          teal,
-        ).draw();
-      rod(
-        b,
-        v,
-        [
-          [-0.9, 0, 1.25],
-          [1.6, 0, 1.65],
-        ],
-        0.24,
-        teal,
-      ).draw();
-      times(12, (i) => rod(b, v, [[0, 0, 2.7], onRim(i / 12)], [0.05, 0.1, 0.04, 0.08, 0.04], '#f0c070').draw());
-      rod(
-        b,
-        v,
-        times(60, (_, t) => onRim(t)),
-        0.17,
-        teal,
-      ).draw();
-      rod(
-        b,
-        v,
-        [
-          [0.1, -0.15, 1.4],
-          [0, -0.15, 2.8],
-        ],
-        turning,
-        teal,
-      ).draw();
-      b.solid(oval(...v.point(0, -0.2, 2.7), 7), METALS.brass);
-      times(9, (i) =>
-        b.key(oval(742 + b.jitter(3), 606, 7 + i * 0.6, 32 + b.jitter(3)), 2, b.lit('#d83848', b.jitter(0.5))),
+    kist(b) {
+      set.box(KIST, [-1.5, -0.75, 0], [1.5, 0.75, 1.4], '#b02c34');
+      for (const x of [-1.5, 0])
+        set.panel(
+          KIST(x, -0.76, 0.4),
+          KIST(x + 1.5, -0.76, 0.4),
+          KIST(x, -0.76, 1.36),
+          posyBoard(b, [1.5, 0.96], '#c03038', x ? '#68a8e0' : '#f8a8b8'),
+        );
+      set.box(KIST, [-1.57, -0.8, 1.4], [1.57, 0.8, 1.56], grained('#2454a0'));
+      const lace = ({ u, w }: Touch) => (abs(w - 0.88) < 0.04 && fract(u * 36) < 0.45 ? '#2454a0' : '#e8d0d0');
+      set.surface(
+        (u, w) =>
+          KIST(
+            w * (1.25 + 0.04 * sin(u * TAU * 36)) * cos(u * TAU),
+            w * (0.56 + 0.03 * sin(u * TAU * 36)) * sin(u * TAU),
+            1.58,
+          ),
+        [144, 2],
+        lace,
+        { edge: 0.3 },
       );
     },
-    bedding(b) {
-      b.shade(oval(690, 744, 80, 16), 0.6);
-      (['paisley', 'roses', 'sprigsOnGreen', 'paisleyOnRed', 'spots'] as const).forEach((print, i) =>
-        b.at(690 + b.jitter(7), 742 - i * 24, 0.85, b.jitter(0.05), () => {
-          padded(b, '-62 -2,-72 -18,-60 -36,0 -42,66 -36,70 -4,0 3', print, 44);
-          b.cut('-58 -16,-10 -14,60 -18', 2.4);
-        }),
-      );
+    noon(b) {
+      for (const { spot, person } of NEIGHBOURS) bodyShadow(set, spot, person.build.height * 5.3);
+      set.paint(b);
     },
-    oldestMan(b) {
-      ragRug(b, QUAY.moved([1.7, -1, 0]), 1.65);
-      b.shade(oval(520, 782, 90, 17), 0.55);
-      const { seat } = windsorChair(b, QUAY.moved([2.2, -0.4, 0], -26), { colour: '#884028' });
-      const { chest } = figure(b, OLDEST_MAN, {
-        at: [seat.x, seat.y],
-        on: 'seat',
-        size: 440,
-        pose: 'sit',
-        facing: -36,
-        above: 14,
-        expression: 'asleep',
-        head: { nod: 2, tilt: 8, turn: -10 },
-        holds: BELONGINGS.cup,
-        shadow: false,
+    shoreStreet(b) {
+      for (const [x, y] of points('240 256,232 268,240 278,226 288')) boulder(b, x, y, 26, 14, { tones: KERB });
+      const street = [
+        ['cooper', 296, 258],
+        ['smith', 376, 270],
+        ['baker', 474, 286],
+        ['sisters', 596, 306],
+        ['oldestMan', 756, 334],
+      ] as const;
+      for (const [of, x, y] of street) {
+        const frontage = view({ at: [x, y], scale: (y - HORIZON) / 17, yaw: 38, pitch: 6, stretch: 1.15 });
+        b.haze('#f0e4e4', 0.2 * step(800, 200, x), () =>
+          house(b, frontage, { of, open: x > 400, smoke: x < 400, wind: 0.4 }),
+        );
+      }
+    },
+    cart(b) {
+      b.shadow(oval(326, 317, 58, 6), 0.4);
+      presently(b, {
+        at: [290, 320],
+        size: 68,
+        pose: 'stand',
+        facing: -70,
+        inCart: ({ seat }) =>
+          figure(b, CAST.jess, { at: seat, on: 'seat', size: 68, pose: 'sit-forward', facing: -70 }),
       });
-      luggageLabel(b, chest[0] + 24, chest[1] - 22, 78, ['This', 'way', 'up'], { angle: -0.22 });
     },
-    bundle(b) {
-      padded(b, '-30 800!,-30 700,20 674,70 678,122 716,140 800!', 'paisley', 50);
-      padded(b, '30 682!,2 664,-2 646!,24 654,36 668!,48 652,70 648!,62 670', 'paisley', 50);
+    neighbours(b) {
+      const mattress = shape('672 296,690 282,724 286,748 316,752 368,730 378,712 366,706 322,690 304');
+      patterned(b, mattress, calico('stripes', 22), -0.3);
+      const { tone } = b.form(mattress);
+      b.shade(mattress, (x, y) => 0.12 - 0.75 * tone(x, y));
+      b.key(mattress);
+      for (const neighbour of NEIGHBOURS) enter(b, set, neighbour, { rim: CREAM });
     },
-    crockeryBasket(b) {
-      b.shade(poly('330 820,460 850,450 968,330 968'), 0.6);
-      basket(b, 404, 856, 96, {
+    birdcage(b) {
+      b.at(...QUAY.point(...LAMP_POST(1.08, 0, 8.8)), 0.9, 0, () => {
+        b.line(segment(0, 0, 0, 20), 1.6);
+        b.line(segment(-22, 68, 22, 68), 1.6);
+        b.at(1, 68, 0.26, 0, () => roostingBird(b, 'siskin', 'upright'));
+        times(8, (_, t) =>
+          metalRod(
+            b,
+            [
+              [0, 20],
+              [t * 40 - 20, 32],
+              [t * 50 - 25, 54],
+              [t * 50 - 25, 84],
+            ],
+            0.9,
+          ),
+        );
+        b.solid(rect(-28, 80, 56, 11), METALS.brass);
+      });
+    },
+    crockery(b) {
+      const top = (x: number) => QUAY.point(...DRESSER(x, -0.3, 2.9));
+      for (const x of [-1.4, 0.1, 1.5]) b.shadow(oval(...top(x + 0.2), 26, 5), 0.4);
+      teapot(b, ...top(-1.4), 42, { pattern: 'flowers' });
+      mantelClock(b, ...top(0.1), 58, 'humped', '#30385c', TWENTY_PAST_NOON);
+      jug(b, ...top(1.5), 46, { colour: '#f090a8', pattern: 'spots', accent: CREAM });
+      set.inset(b, plus(LONGCASE, [0, -1, 0]), rect(570, 540, 110, 140), () =>
+        longcaseClock(b, ...QUAY.point(...LONGCASE), 350, TWENTY_PAST_NOON),
+      );
+      b.shadow(oval(392, 930, 50, 14), 0.5);
+      basket(b, 376, 934, 88, {
         handle: false,
         contents: () => {
-          plate(b, -16, -12, 26, { accent: '#c83838' });
-          plate(b, 16, -6, 24, { accent: '#2450a8', border: 'sprigs' });
+          plate(b, -14, -12, 25, { accent: '#c83838' });
+          plate(b, 14, -6, 23, { accent: '#2450a8', border: 'sprigs' });
         },
       });
     },
-    kist(b) {
-      wood(b, poly('-8 880,372 872,368 968,-8 968'), '#b02c34', { knots: 0 });
-      b.shade(rect(-8, 880, 380, 24), 0.5);
-      wood(b, poly('-8 782,340 776,380 868,-8 876'), '#204c94', { knots: 0 });
-      wood(b, poly('-8 876,380 868,380 884,-8 893'), '#3874b8', { knots: 0 });
-      for (const x of [14, 196]) {
-        b.key(rect(x, 908 - x / 50, 156, 70), 2.4, GILT);
-        paintedPosy(b, x + 78, 938, 21, x < 100 ? '#f8a8b8' : '#68a8e0');
-      }
-      times(46, (i) => {
-        const [x, y] = [180 + 162 * cos((i / 46) * TAU), 830 + 31 * sin((i / 46) * TAU)];
-        b.fill(oval(x, y, 12, 6), CREAM);
-        b.fill(oval(x, y + 1, 4, 2), '#204c94');
+    gannet(b) {
+      b.at(...QUAY.point(...TABLE(0, 0, 2.12)), [-0.76, 0.86], 0, () => {
+        const dome = shape('-58 -4!,-58 -80,-48 -122,0 -146,48 -122,58 -80,58 -4!,0 10');
+        b.solid(oval(0, 0, 63, 17), '#482430');
+        b.fill(dome, '#284878', 0.18);
+        b.at(0, 2, 1.04, 0, () => stuffedGannet(b));
+        b.wash(dome, (x) => fade('#e8fcff', 0.55 * clamp(abs(x) / 58) ** 5));
+        b.key(dome, 1.1);
+        b.cut('50 -24,51 -80,41 -117,16 -136', 4.4, '#ffffff', 0.8);
+        b.cut('-52 -20,-53 -56,-51 -90', 2.4, '#ffffff', 0.6);
       });
-      b.paint(oval(180, 830, 152, 26), '#f0d8d0', { edge: 0 });
+    },
+    gulls(b) {
+      standingGull(b, ...QUAY.point(...DRESSER(1.2, 0.2, 6.54)), -58, { afloat: true });
+      ripples(b, 88, 574, 26, { tilt: 0.3 });
+      standingGull(b, 88, 574, 44, { afloat: true });
+      flyingBird(b, 'gull', 180, 66, 56, { pose: 'glide', rotation: 0.2 });
+      flyingBird(b, 'gull', 320, 50, 44, { pose: 'up', rotation: -0.2 });
+    },
+    oldestMan(b) {
+      b.shadow(
+        QUAY.outline([CHAIR(-0.6, -0.8, 1.27), CHAIR(0.7, -0.8, 1.27), CHAIR(0.8, 0.6, 1.27), CHAIR(-0.6, 0.6, 1.27)]),
+        0.4,
+      );
+      const { chest } = figure(b, OLDEST_MAN, {
+        at: QUAY.point(...CHAIR(0.16, 0.12, 1.25)),
+        on: 'seat',
+        size: QUAY.scaleAt(CHAIR(0, 0, 0)) * 5.5,
+        pose: 'sit',
+        facing: -36,
+        above: 22,
+        adjust: { lean: -10, leftFoot: { at: [8, 0, 24] }, rightFoot: { at: [-8, 0, 26] } },
+        expression: 'asleep',
+        head: { nod: 6, tilt: 10, turn: 4 },
+      });
+      luggageLabel(b, chest[0] + 14, chest[1] - 8, 54, ['This', 'way', 'up'], { angle: -0.22 });
     },
     chinaDogs(b) {
-      b.at(106, 834, 1.78, 0, () => chinaDog(b));
-      b.at(254, 832, [-1.78, 1.78], 0, () => chinaDog(b));
-      b.flat(ribbon('150 726,166 738,181 740,196 737,210 724', 7), RIBBON);
-      b.line('181 742,178 800,157 848', 1.4, '#a06820');
-      for (const side of [-1, 1])
-        b.at(181, 742, [side, 1], 0, () => {
-          b.solid(ribbon('0 0,9 18,8 34,17 50', 9), RIBBON);
-          b.solid('0 0!,14 -16,28 -12,27 6,14 8', RIBBON);
-          b.flick(3, 0, -0.3, 17, 3, b.lit(RIBBON, -0.6));
+      b.at(...QUAY.point(...KIST(0, 0, 1.58)), 0.88, 0, () => {
+        for (const side of [-1, 1]) b.at(side * 42, 4, [-side, 1], 0, () => chinaDog(b));
+        b.flat(ribbon('-18 -57,0 -49,18 -57', 4), RIBBON);
+        b.line('0 -48,-2 0,-22 32', 1.2, '#a06820');
+        for (const side of [-1, 1])
+          b.at(0, -48, [side * 0.6, 0.6], 0, () => {
+            b.solid(ribbon('0 0,9 18,8 34,17 50', 9), RIBBON);
+            b.solid('0 0!,14 -16,28 -12,27 6,14 8', RIBBON);
+          });
+        b.solid(oval(0, -48, 3.6), RIBBON);
+        b.at(6, 31, 0.8, -0.08, () => {
+          const card = poly('-44 -8,-34 -17,44 -17,44 17,-34 17,-44 8');
+          b.shadow(move(card, 3, 4), 0.5);
+          b.paint(card, '#f8dc9c', { vary: 0.05 });
+          b.flat(oval(-35, 0, 3.4), '#b85830');
+          write(b, 'For Dot', 7, 7, 21, { font: 'italic', align: 'centre', fit: 66 });
         });
-      b.solid(oval(181, 742, 6), RIBBON);
-      b.at(192, 846, 1, -0.08, () => {
-        const card = poly('-44 -8,-34 -17,44 -17,44 17,-34 17,-44 8');
-        b.shadow(move(card, 3, 4), 0.5);
-        b.paint(card, '#f8dc9c', { vary: 0.05 });
-        b.flat(oval(-35, 0, 3.4), '#b85830');
-        write(b, 'For Dot', 7, 7, 21, { font: 'italic', align: 'centre', fit: 66 });
+        b.detail('wedding-present', rect(-112, -112, 224, 170));
       });
-      b.detail('wedding-present', rect(6, 646, 350, 226));
-    },
-    cradle: (b) => b.at(-150, -222, 1.22, 0, () => hoodedCradle(b)),
-    noon(b) {
-      const pool = near(240, 420, 520);
-      b.shine(SHEET, (x, y) => 0.16 * pool(x, y));
     },
   },
 );
