@@ -1,13 +1,17 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Ramp } from '../medium/colour';
-import { near, rays } from '../medium/fields';
-import { abs, clamp, cos, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
+import { near, rays, type Field } from '../medium/fields';
+import { abs, atan2, clamp, cos, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  between,
+  curve,
+  grow,
   heading,
+  loft,
   move,
   oval,
   patch,
@@ -15,19 +19,21 @@ import {
   polar,
   poly,
   rect,
+  ribbon,
   rough,
   segment,
   shape,
   type Point,
   type Surface,
 } from '../medium/shapes';
-import { bowl } from '../motifs/crockery';
+import { bowl, jug } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { flame, halo } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
 import { rope } from '../motifs/rope';
 import { METALS } from '../motifs/tones';
 import { turnedMetal } from '../motifs/turned';
+import { wood } from '../motifs/wood';
 import { star } from '../places/indoors/lantern-room';
 import { organ } from '../places/indoors/organ';
 import { view } from '../places/view';
@@ -45,11 +51,32 @@ const [GILT, RIBBON] = ['#f4c048', '#d42430'];
 
 /** The place of each flame, and the level that its candlestick stands on. */
 const CANDLES = [
-  [176, 330, 690],
-  [594, 306, 660],
-  [640, 392, 660],
-  [34, 664, 850],
+  [128, 372, 742],
+  [186, 470, 790],
+  [76, 500, 776],
 ] as const;
+const CANDLELIGHT: Point = [140, 430];
+const CHANCEL = view({
+  target: [0, -2, 5],
+  at: [330, 590],
+  scale: 76,
+  yaw: -26,
+  pitch: 0,
+  distance: 22,
+  stretch: 0.91,
+});
+
+/** The shadow that the candles throw across the cloth from a thing `radius` wide, standing on x, y. */
+function thrownShadow(b: Brush, x: number, y: number, radius: number, length = radius * 2.4) {
+  b.at(x, y, [1, 0.42], 0, () =>
+    b.at(0, 0, 1, atan2((y - 730) * 1.5, x - 110), () => {
+      b.shade(oval(length * 0.36, 0, length * 0.7, radius), (u) => 0.5 + 0.6 * step(length, 0, u), {
+        colour: '#20205c',
+      });
+      b.shadow(oval(0, 0, radius * 0.9), 0.6);
+    }),
+  );
+}
 
 function oatEar(b: Brush, root: Point, angle: number, length: number, tone: number) {
   const stalk = times(12, (_, t) => polar(...root, angle + cos(angle) * 0.55 * t ** 3, length * t));
@@ -156,44 +183,104 @@ function driedFish(b: Brush, x: number, y: number, scale: number, swing: number)
   });
 }
 
-function cabbage(b: Brush, x: number, y: number, radius: number, tones: Ramp) {
-  const blade = (angle: number, out: number, size: number, tone: number) =>
-    b.at(...polar(0, 0, angle, out), size, out > 20 ? angle + 2.3 : angle, () => {
-      const outline = rough(shape('0 0!,18 -36,58 -48,92 -28,102 0,92 28,58 48,18 36'), 4, 9);
-      b.shadow(move(outline, 3, 4), 0.45);
-      b.paint(outline, (u, v) => tones(tone - 0.2 + u / 330 + abs(v) / 300 + 0.13 * noise(u + angle * 99, v, 6)), {
-        flow: rays(0, 0),
-        length: 8,
-        vary: 0.08,
-        edge: 0,
-      });
-      b.key(outline, 1.8, tones(tone + 0.36));
-      b.cut('-4 0,50 2,98 0', 6, tones(tone + 0.45));
-      times(4, (i) =>
-        [-1, 1].forEach((side) =>
-          b.flick(12 + i * 19, 0, side * 0.95, 48 - i * 6, 2.6, tones(tone + 0.4), -side * 0.3),
-        ),
-      );
-    });
-  b.shadow(oval(x, y + radius * 0.7, radius * 1.05, radius * 0.3), 0.7);
-  b.at(x, y, [radius / 100, radius / 112], 0, () => {
-    times(7, (i) => blade(i * 2.69, 4, b.random(0.82, 1.08), 0.26));
-    b.shadow(oval(2, 4, 64), 0.6);
-    const heart = oval(0, -6, 58);
-    b.solid(heart, (tone: number) => tones(tone * 0.5 + 0.45));
-    b.clip(heart, () => {
-      for (const angle of [-1.6, 0.3, 2.2]) blade(angle, 62, 0.95, 0.62);
-      const { tone } = b.form(heart);
-      b.shade(heart, (u, v) => -0.7 * tone(u, v));
-    });
-    b.key(heart, 1.4, tones(0));
-    for (const [side, angle] of [
-      [1, -0.75],
-      [-1, -0.6],
-      [1, -0.1],
-    ] as const)
-      b.at(-side * 12, 62, [side * 0.95, 0.8], 0, () => blade(angle, 0, 1, 0.46));
+/** A leaf's outline from the stalk round to the stalk, its midrib, and its tone. */
+type CabbageLeaf = readonly [outline: string, midrib: string, tone: number];
+
+const OUTER_LEAVES: readonly CabbageLeaf[] = [
+  ['0 40!,-44 -20,-42 -72,0 -92,46 -74,48 -20', '0 40,4 -30,0 -88', 0.34],
+  ['0 50!,-66 30,-102 -14,-90 -60,-48 -72,-16 -30', '0 50,-50 4,-86 -54', 0.42],
+  ['0 50!,20 -30,56 -68,94 -52,104 -6,68 34', '0 50,54 6,90 -48', 0.36],
+];
+const HEART_LEAVES: readonly CabbageLeaf[] = [
+  ['0 50!,-52 16,-54 -36,-4 -66,50 -40,54 16', '0 50,-14 -10,4 -64', 0.82],
+  ['10 54!,-8 10,-8 -30,16 -62,52 -42,62 4,44 40', '10 54,40 4,24 -58', 0.7],
+  ['-4 56!,-46 38,-62 -4,-48 -46,-18 -34,14 -2,30 34', '-4 56,-32 14,-44 -42', 0.72],
+];
+const CUPPING_LEAVES: readonly CabbageLeaf[] = [
+  ['6 72!,16 36,48 10,74 -22,102 -8,94 30,58 64', '6 72,58 40,94 -10', 0.42],
+  ['6 72!,-50 66,-88 38,-106 0,-76 -14,-44 18,-4 38', '6 72,-54 44,-96 -4', 0.52],
+  ['0 60!,-40 50,-52 72,-22 92,24 94,58 76,44 50', '0 52,2 72,0 93', 0.5],
+];
+
+function cabbageLeaf(b: Brush, [edge, midrib, tone]: CabbageLeaf, tones: Ramp, frill: number) {
+  const [smooth, rib] = [shape(edge), curve(midrib)];
+  const outline = rough(smooth, frill, 9);
+  const form = b.form(smooth);
+  const level: Field = (x, y) => tone + 0.26 * form.tone(x, y) - x / 620 - y / 520;
+  b.shadow(grow(outline, 1.07), 0.4);
+  b.paint(outline, (x, y) => tones(level(x, y) + frill * 0.025 * noise(x, y, 5)), {
+    flow: form.flow,
+    length: 8,
+    vary: 0.06,
+    edge: 0,
   });
+  b.clip(outline, () => {
+    times(5, (_, t) => {
+      const share = lerp(0.1, 0.74, t);
+      for (const side of [-1, 1]) {
+        const tip = along(smooth, 0.5 + side * lerp(0.3, 0.05, t));
+        b.cut(
+          [along(rib, share), between(along(rib, share + 0.06), tip, 0.55), between(tip, along(rib, 1), 0.16)],
+          2.2,
+          (x, y) => tones(level(x, y) + 0.26),
+        );
+      }
+    });
+    b.fill(
+      ribbon(rib, (t) => lerp(7, 1, t)),
+      (x, y) => tones(level(x, y) + 0.3),
+    );
+    b.key(outline, 5, (x, y) => tones(level(x, y) + 0.24));
+  });
+  b.key(outline, 1, tones(0.05));
+}
+
+function cabbage(b: Brush, x: number, y: number, radius: number, tones: Ramp, lean: number) {
+  thrownShadow(b, x, y + radius * 0.72, radius * 0.85);
+  b.at(x, y, radius / 100, lean, () => {
+    for (const blade of OUTER_LEAVES) cabbageLeaf(b, blade, tones, 4.5);
+    b.shade(oval(4, -4, 84, 78), near(8, -2, 90, 84), { colour: tones(0.1) });
+    for (const blade of HEART_LEAVES) cabbageLeaf(b, blade, tones, 1);
+    for (const blade of CUPPING_LEAVES) cabbageLeaf(b, blade, tones, 4);
+  });
+}
+
+/** A jug of marigolds standing on 0, 0. */
+function marigolds(b: Brush) {
+  const heads = points('-4 -176,34 -160,-40 -156,58 -126,-58 -122,8 -142,-24 -120,28 -112');
+  jug(b, 0, 0, 96, { pattern: 'flowers' });
+  for (const [x, y] of heads) {
+    b.line(
+      [
+        [x * 0.25, -91],
+        [x * 0.5, (y - 94) / 2],
+        [x, y],
+      ],
+      3,
+      GREEN_CABBAGE(0.45),
+    );
+    for (const side of [-1, 1])
+      leaf(b, x * 0.5, (y - 90) / 2, -PI / 2 + x / 50 + side * 0.7, 34, GREEN_CABBAGE(b.random(0.3, 0.6)), {
+        edge: 0.6,
+      });
+  }
+  for (const [x, y] of heads)
+    b.at(x, y, 1, x / 90, () =>
+      flower(b, 0, 0, b.random(19, 24), [b.pick(['#f05810', '#f88414']), '#fca420', '#ffd040', '#802818'], {
+        petals: 16,
+        edge: 0.5,
+        tilt: b.random(0.65, 0.95),
+      }),
+    );
+}
+
+/** An apple in the creel. Those from the shady side of the tree are mostly gold. */
+function heapedApple(b: Brush, x: number, y: number) {
+  const gold = b.pick([0, 0, 0.3, 0.7]);
+  b.recolour(
+    ([red, green, blue]) => [red, lerp(green, max(green, red * 0.84), gold), blue],
+    () => ripeApple(b, x, y, b.random(21, 24), b.jitter(1), gold ? 0.1 : b.random(0.4, 1)),
+  );
 }
 
 const CREEL: Surface = (u, v) => {
@@ -218,7 +305,7 @@ function wickerwork(b: Brush) {
       const weaver = times(12, (_, t) =>
         CREEL(lerp(clamp(middle - 1.05 / stakes, 0.04), clamp(middle + 1.05 / stakes, 0, 0.96), t), (row + 0.8) / rows),
       );
-      const tone = 0.3 + 0.4 * sin(middle * PI) - row * 0.008 + b.jitter(0.08) - (row % 8 > 5 ? 0.22 : 0);
+      const tone = 0.4 + 0.36 * sin(middle * PI + 0.7) - row * 0.008 + b.jitter(0.08) - (row % 8 > 5 ? 0.22 : 0);
       b.cut(weaver, 13, WILLOW(0));
       b.cut(weaver, 10.4, WILLOW(tone));
       b.cut(move(weaver.slice(2, -2), 0, -2), 2.8, WILLOW(tone + 0.3));
@@ -311,7 +398,7 @@ function plaitedLoaf(b: Brush) {
 
 /** The genuine article, for comparison. */
 function turnip(b: Brush, x: number, y: number, scale: number, rotation: number) {
-  b.shadow(oval(x + 4, y + 32 * scale, 42 * scale, 12 * scale), 0.6);
+  thrownShadow(b, x, y + 32 * scale, 36 * scale);
   b.at(x, y, scale, rotation, () => {
     for (const spread of [-0.5, 0.45, 0])
       leaf(b, 0, -16, -PI / 2 + spread, 76, GREEN_CABBAGE(b.random(0.4, 0.7)), { edge: 0.8 });
@@ -324,9 +411,9 @@ function turnip(b: Brush, x: number, y: number, scale: number, rotation: number)
 }
 
 function mouse(b: Brush) {
-  const fur = ramp('#402838 #94684c #dcb080 #fff0d8');
+  const fur = ramp('#301c30 #70442c #b07c4c #f8dcb0');
   b.shadow(oval(4, 0, 30, 6), 0.6);
-  b.cut('14 -4,44 0,60 -16,52 -38', 3.6, '#f0a898');
+  b.cut('14 -4,44 0,60 -16,52 -38', 3.6, '#c06868');
   b.coat(
     '-14 0,-18 -22,-12 -38,-32 -46!,-16 -58,2 -54,10 -38,22 -20,18 0',
     (x, y, tone) => fur(0.5 + tone * 0.3 + 0.5 * near(-16, -18, 10, 20)(x, y)),
@@ -341,7 +428,7 @@ function mouse(b: Brush) {
 }
 
 export default scene(
-  { colour: '#ffe4a0', shade: '#38286c', ink: '#1c1028', from: [250, 330] },
+  { colour: '#ffe4a0', shade: '#38286c', ink: '#1c1028', from: CANDLELIGHT },
   {
     starredVault(b) {
       const vault = rect(-8, -8, 784, 720);
@@ -352,52 +439,78 @@ export default scene(
       for (const at of b.scatter(vault, 42, 42, 0.2)) b.fill(move(star(b.random(8, 13), 8), ...at), GILT);
     },
     organ(b) {
-      const { gap } = organ(b, view({ at: [384, 716], scale: 54, yaw: 0, pitch: 0 }));
+      const { gap } = organ(b, CHANCEL);
       b.detail('organ-gap', gap);
-      b.shade(rect(-8, 420, 784, 300), (_, y) => step(424, 510, y) * 1.1, { colour: '#202060' });
+      b.shade(rect(-8, 590, 784, 130), (_, y) => step(600, 700, y) * 0.8, { colour: '#202060' });
+      b.shade('430 640!,440 440,500 350,580 320,680 380,720 640!', (x) => 0.7 * step(430, 520, x));
+    },
+    emptyRack(b) {
+      const front = CHANCEL.face([0, -2, 0]);
+      [5.9, 6.9, 7.8, 8.7, 9.6, 10.5, 11.4].forEach((height, i) => {
+        wood(b, front.rect(-1.1, height, 0.76, 0.17), mix('#94542c', '#583460', i / 6));
+      });
+      const hub: Point = [284, 84];
+      const moorings = points('308 48,308 84,308 122,276 128,252 100,254 62,284 40');
+      for (const mooring of moorings) b.line([hub, mooring], 0.8, '#e0d8f0');
+      for (const share of [0.22, 0.42, 0.62, 0.8])
+        b.key(poly(moorings.map((mooring) => between(hub, mooring, share))), 0.8, '#e0d8f0');
+      b.flat(oval(...front.point(-0.72, 4.96), 11, 3.4), b.ink);
     },
     cloth(b) {
-      const table = rect(-8, 650, 784, 320);
-      const fold = rays(384, 380);
-      b.paint(table, (x, y) => VELVET(0.52 + 0.3 * sin(fold(x, y) * 26 + noise(x, y, 90) * 2)), {
+      const table = rect(-8, 680, 784, 290);
+      const fold = rays(200, 420);
+      b.paint(table, (x, y) => VELVET(0.86 - x / 2600 + 0.18 * sin(fold(x, y) * 26 + noise(x, y, 90) * 2)), {
         flow: fold,
         edge: 0,
       });
-      for (const at of b.scatter(table, 44, 30, 0.1)) flower(b, ...at, 8, [GILT, RIBBON], { petals: 4, tilt: 0.7 });
+      for (const at of b.scatter(table, 30, 20, 0.05)) b.fill(move(poly('-6 0,0 -3,6 0,0 3'), ...at), GILT, 0.8);
     },
-    shadows(b) {
-      const pools = [
-        near(160, 830, 130, 44),
-        near(400, 820, 210, 50),
-        near(590, 860, 110, 40),
-        near(690, 770, 120, 34),
-      ];
-      b.shade(rect(-8, 650, 784, 320), (x, y) => max(step(760, 660, y), ...pools.map((pool) => pool(x, y))));
+    runner(b) {
+      const linen = loft('-30 740,120 850,250 990', '230 690,440 820,680 980');
+      b.shadow(move(patch(linen), 3, 5), 0.5);
+      b.paint(patch(linen), (x, y) => SALT_FISH(0.8 + 0.12 * noise(x - y, y, 40, 200)), { flow: 0.7, vary: 0.04 });
+      for (const hem of [0.02, 0.87]) {
+        for (const across of [hem, hem + 0.11])
+          b.line(
+            times(20, (_, u) => linen(u, across)),
+            2.4,
+            RIBBON,
+          );
+        times(20, (i) =>
+          b.fill(
+            poly([
+              linen(i / 20, hem + 0.055),
+              linen((i + 0.5) / 20, hem + 0.015),
+              linen((i + 1) / 20, hem + 0.055),
+              linen((i + 0.5) / 20, hem + 0.095),
+            ]),
+            i % 2 ? RIBBON : VELVET(0.6),
+          ),
+        );
+      }
     },
     sheaves(b) {
-      b.at(84, 566, 1.08, -0.04, () => sheaf(b));
-      b.at(716, 560, 1, 0.06, () => sheaf(b));
+      b.at(-4, 580, 0.95, -0.06, () => sheaf(b));
+      b.at(706, 540, 1.22, 0.04, () => sheaf(b));
     },
     hangings(b) {
-      strawCrown(b, 84, 34, 1.1);
-      strawCrown(b, 192, 4, 0.66);
-      strawCrown(b, 560, 4, 0.56);
+      strawCrown(b, 70, 40, 1);
+      strawCrown(b, 530, 22, 0.74);
       for (const [x, y, swing] of [
         [640, 40, 0.12],
-        [734, 44, -0.08],
-        [688, 52, 0.02],
+        [728, 44, -0.08],
+        [686, 52, 0.02],
       ] as const) {
         rope(b, segment(688, -20, x, y + 8), 3);
-        driedFish(b, x, y, 1.05, swing);
+        driedFish(b, x, y, 0.98, swing);
       }
     },
     leeks(b) {
       for (const [x, lean] of [
-        [226, -0.22],
-        [560, 0.14],
-        [578, 0.3],
+        [630, 0.1],
+        [650, 0.3],
       ] as const)
-        b.at(x, 740, 1, lean, () => {
+        b.at(x, 760, 1, lean, () => {
           times(6, (i) =>
             leaf(b, 0, -96, -PI / 2 + (i - 2.5) * 0.1, 140, mix(GREEN_CABBAGE(b.random(0.4, 0.7)), '#389c9c', 0.4), {
               width: 0.12,
@@ -406,11 +519,40 @@ export default scene(
           );
           b.solid('-9 -110!,9 -110!,11 -10,0 2,-11 -10', (_, y) => GREEN_CABBAGE(1.15 + y / 200));
         });
+      cabbage(b, 730, 690, 70, GREEN_CABBAGE, 0.3);
+    },
+    cheeses(b) {
+      cheese(b, [250, 716], 84, 50, ramp('#300c24 #881828 #cc3430 #f88058'));
+      cheese(b, [254, 662], 62, 44, CRUST, true);
+    },
+    creel(b) {
+      thrownShadow(b, 470, 776, 160, 330);
+      b.at(90, -22, 1, 0, () => {
+        rope(b, arc(384, 594, 175, 40, 0, TAU, 90), 20, WILLOW(0.62));
+        const heap = shape('228 590!,256 524,312 470,380 446,452 468,512 522,542 590!,470 618,384 626,298 618');
+        b.fill(grow(heap, 0.84, [384, 620]), '#300820');
+        b.fill(oval(384, 598, 160, 30), '#300820');
+        for (const [x, y] of [
+          ...points('384 436,290 498,480 490,252 548,524 552,238 578'),
+          ...b.scatter(heap, 39, 28, 0.16),
+        ]) {
+          b.shadow(oval(x + 4, y - 1, 24), 0.6);
+          b.haze('#481448', 0.3 * step(390, 570, x + (y - 520) * 0.3), () => heapedApple(b, x, y));
+          if (b.chance(0.2))
+            leaf(b, x, y - 16, -PI / 2 + b.jitter(1.4), 32, GREEN_CABBAGE(b.random(0.45, 0.7)), {
+              width: 0.5,
+              edge: 0.7,
+            });
+        }
+        wickerwork(b);
+        b.shade(patch(CREEL, 0, 0.06, 1, 1), (x, y) => step(340, 560, x) * 0.8 + step(720, 820, y) * 0.4);
+      });
     },
     candlesticks(b) {
       for (const [x, top, foot] of CANDLES) {
-        const socket = lerp(top, foot, 0.38);
-        b.at(x, foot, [1, (foot - socket) / 200], 0, () =>
+        const socket = lerp(top, foot, 0.42);
+        b.shadow(oval(x + 3, foot + 5, 42, 13), 0.6);
+        b.at(x, foot, [0.9, (foot - socket) / 200], 0, () =>
           turnedMetal(
             b,
             '34 0,32 8!,12 24,7 50,16 66,7 82,6 130,14 146,6 162,10 180,24 188!,12 190!,13 200',
@@ -425,41 +567,20 @@ export default scene(
         for (const side of [-8, 2, 8]) b.flick(x + side, top + 2, PI / 2, b.random(18, 46), 5, '#fffce8');
       }
     },
-    cheeses(b) {
-      cheese(b, [660, 730], 104, 62, ramp('#300c24 #881828 #cc3430 #f88058'));
-      cheese(b, [664, 664], 80, 58, CRUST, true);
-    },
-    creel(b) {
-      b.shadow(oval(396, 790, 190, 44), 0.8);
-      rope(b, arc(384, 594, 175, 40, 0, TAU, 90), 20, WILLOW(0.62));
-      b.fill('224 596,270 520,384 474,500 520,546 596,384 634', '#300820');
-      for (const [x, y, angle] of [
-        [330, 470, -2.3],
-        [450, 462, -0.7],
-        [270, 520, -2.6],
-        [510, 516, -0.5],
-        [240, 566, -2.9],
-        [534, 566, -0.2],
-      ] as const)
-        for (const fan of [-0.35, 0.4])
-          leaf(b, x, y, angle + fan, 58, GREEN_CABBAGE(0.55 + fan * 0.3), { width: 0.5, edge: 0.8 });
-      for (const at of points(
-        '392 452,334 478,452 482,284 522,500 526,392 504,340 536,446 540,246 570,528 572,298 580,478 588,392 560,356 600,424 604',
-      ))
-        ripeApple(b, ...at, b.random(34, 39), b.jitter(1), b.pick([0.05, 0.5, 0.8, 1]));
-      wickerwork(b);
-      b.shade(patch(CREEL, 0, 0.06, 1, 1), (x, y) => step(60, 200, abs(x - 366)) * 0.8 + step(700, 820, y) * 0.5);
-    },
     cabbages(b) {
-      cabbage(b, 160, 736, 108, GREEN_CABBAGE);
-      cabbage(b, 584, 790, 88, RED_CABBAGE);
+      cabbage(b, 306, 764, 88, GREEN_CABBAGE, -0.2);
+      cabbage(b, 654, 780, 90, RED_CABBAGE, 0.22);
+    },
+    loaf(b) {
+      thrownShadow(b, 500, 884, 80, 150);
+      b.at(490, 852, 0.8, -0.16, () => plaitedLoaf(b));
     },
     eggs(b) {
-      b.shadow(oval(690, 930, 80, 18), 0.7);
-      bowl(b, 684, 930, 164, { pattern: 'bands', tilt: 0.32, within: '#a87838' });
-      b.clip([...arc(684, 854, 80, 25, 0, PI), ...points('590 780,780 780')], () => {
-        for (const [x, y] of points('664 830,704 828,634 850,736 850,684 850,656 870,712 870'))
-          b.at(x, y, 1, b.jitter(1.2), () => {
+      thrownShadow(b, 696, 936, 46);
+      bowl(b, 696, 940, 124, { pattern: 'bands', tilt: 0.32, within: '#a87838' });
+      b.clip([...arc(696, 882, 60, 19, 0, PI), ...points('620 820,780 820')], () => {
+        for (const [x, y] of points('682 866,710 864,658 880,734 880,696 880,675 895,717 895'))
+          b.at(x, y, 0.72, b.jitter(1.2), () => {
             b.solid(
               '0 -26,15 -13,19 6,11 21,-11 21,-19 6,-15 -13',
               b.pick(['#fff4dc', '#e8ac74', '#c4e8dc', '#f8d4a4']),
@@ -469,9 +590,18 @@ export default scene(
           });
       });
     },
+    marigolds(b) {
+      thrownShadow(b, 62, 916, 36);
+      b.at(62, 920, 1, 0, () => marigolds(b));
+    },
+    turnips(b) {
+      turnip(b, 196, 868, 0.8, 0.4);
+      turnip(b, 146, 918, 0.86, -0.3);
+    },
     carrots(b) {
-      times(5, (i) =>
-        b.at(548 + b.jitter(10), 880 + i * 11, 1, 3.1 - i * 0.11, () => {
+      times(4, (i) =>
+        b.at(572 + b.jitter(10), 914 + i * 10, 0.86, 3.1 - i * 0.09, () => {
+          b.shadow('0 0,6 -22,50 -20,120 -6!,50 4', 0.5);
           times(9, () =>
             leaf(b, -b.random(26), b.jitter(6), PI + b.jitter(0.9), 26, GREEN_CABBAGE(b.random(0.35, 0.8)), {
               width: 0.25,
@@ -482,22 +612,17 @@ export default scene(
         }),
       );
     },
-    loaf: (b) => b.at(326, 836, 1.02, 0.05, () => plaitedLoaf(b)),
-    turnips(b) {
-      turnip(b, 132, 884, 0.95, 0.5);
-      turnip(b, 56, 918, 1.05, -0.5);
-    },
-    strewings(b) {
-      for (const [x, y] of points('252 776,500 812,752 762,192 936,380 940,600 944')) {
-        for (const angle of [0.3, 2.6]) leaf(b, x, y, angle + b.jitter(0.4), 36, GREEN_CABBAGE(0.5), { edge: 0.6 });
-        flower(b, x, y, 21, ['#f86c14', '#fca420', '#802818'], { petals: 14, edge: 0.5 });
+    spiltApples(b) {
+      for (const [x, y] of points('350 868,250 918,424 934')) {
+        thrownShadow(b, x, y + 21, 20, 60);
+        ripeApple(b, x, y, 25, b.jitter(0.9));
       }
-      b.at(278, 948, 1, 0, () => mouse(b));
+      b.at(320, 948, 0.9, 0, () => mouse(b));
     },
     card(b) {
-      b.at(388, 640, 1, -0.07, () => {
+      b.at(462, 646, 0.96, -0.07, () => {
         const card = rect(-92, -36, 184, 76);
-        b.shadow(move(card, 6, 9), 0.7);
+        b.shadow(move(card, 12, 10), 0.7);
         b.paint(card, '#fff6dc', { vary: 0.03 });
         b.key(rect(-85, -29, 170, 62), 1.4, '#c02882');
         write(b, 'TURNIPS', 0, 9, 33, { font: 'italic', align: 'centre', fit: 156, colour: '#341848' });
@@ -507,16 +632,10 @@ export default scene(
       });
     },
     candlelight(b) {
-      const pools = [near(384, 640, 290, 300), near(680, 800, 150), ...CANDLES.map(([x, y]) => near(x, y, 170))];
-      b.relight(
-        (x, y) =>
-          0.3 + 0.86 * max(...pools.map((pool) => pool(x, y)), 0.58 * step(90, 190, abs(x - 384)) * step(260, 160, y)),
-        { colour: '#ff9c30' },
-      );
-      for (const [x, y] of CANDLES) {
-        halo(b, x, y - 16, 66);
-        flame(b, x, y + 2, 42);
-      }
+      const [pool, core] = [near(300, 640, 440, 400), near(...CANDLELIGHT, 170, 200)];
+      b.relight((x, y) => 0.5 + 0.66 * pool(x, y) + 0.4 * core(x, y), { colour: '#ff9c30' });
+      for (const [x, y] of CANDLES) halo(b, x, y - 16, 66);
+      for (const [x, y] of CANDLES) flame(b, x, y + 2, 46, -0.2);
     },
   },
 );
