@@ -1,18 +1,20 @@
+import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { inWinter, VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
+import { figure, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
+import type { Pose } from '../figure/skeleton';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
-import { fromEdge, rings, type Field } from '../medium/fields';
-import { abs, clamp, cos, lerp, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { fromEdge, near, type Field } from '../medium/fields';
+import { abs, clamp, lerp, min, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   curve,
-  distance,
+  grow,
   move,
   oval,
   poly,
@@ -23,67 +25,65 @@ import {
   shape,
   type Point,
 } from '../medium/shapes';
-import { streak } from '../motifs/clouds';
+import { flyingBird } from '../motifs/birds';
 import { boulder, crag } from '../motifs/rock';
 import { ripples } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
-import { sky, sun } from '../motifs/sky';
+import { sky } from '../motifs/sky';
 import { ROCKS } from '../motifs/tones';
 import { bottomF, type PipeLie } from '../props/bottom-f';
+import { cloudBank } from '../props/cloud-bank';
+import { gilded } from '../props/diorama-dressing';
 import { featherOutline } from '../props/feather-outline';
-import { havenInLittle } from '../props/haven-in-little';
+import { heapedCloud } from '../props/heaped-cloud';
 
-const HAIL_CLOUD = ramp('#20285c #404c88 #7884b4 #c0b8c8 #f4d8a0 #fff8dc');
-const CLEAR_SKY = ramp('#1468a8 #30a4c4 #88d4cc #fcdc88 #f8b458');
+const HAIL_CLOUD = ramp('#161c50 #303c7c #6470a8 #b4acc4 #f8d8a0 #fffae0');
+const CLEAR_SKY = ramp('#105c9c #249cbc #80d4cc #fce498 #fcc060');
 const SAND = ramp('#583858 #a86840 #e0a040 #f8d078 #fff4c8');
 const CHANNEL = ramp('#10285c #0c5c84 #14949c #68d0c0 #e0fce8');
 const RAVEN = ramp('#0c0a24 #181c44 #2c3478 #5458b0 #a0b4ec');
-const SETTS = ramp('#401c40 #883440 #c85840 #f09464 #ffd8a8');
+const SETTS = ramp('#38183c #7c3444 #b85844 #e89464 #ffd8a8');
 const WRACK = ramp('#38201c #805018 #c88c1c #f4c438 #fff0a0');
 const DOWN = ramp('#6870a8 #b8c0dc #f8f4e8 #fffef4');
 const PEAT = ramp('#1c1020 #44241c #7c4828 #c08850');
-const CRAB = ramp('#681420 #c83818 #f87028 #ffc078');
+const CRAB = ramp('#142820 #305828 #68903c #b8c060 #f8e8a8');
 
-const HORIZON = 528;
+const HORIZON = 500;
 /** The causeway comes nearer as it runs to the right. */
-const SLOPE = 0.075;
-const roadAt = (x: number) => 592 + x * SLOPE;
-const sizeAt = (x: number) => 176 + x * 0.125;
-const PIPE: PipeLie = { toe: [628, 408], head: [14, 428], radii: [27, 18], bow: -0.2, gleam: 0.35 };
+const SLOPE = 0.04;
+const roadAt = (x: number) => 612 + x * SLOPE;
+const sizeAt = (x: number) => (roadAt(x) - HORIZON) * 2.12;
+const PIPE: PipeLie = { toe: [578, 393], head: [56, 404], radii: [24, 20], bow: -0.3, gleam: 0.35 };
+const undersideAt = (x: number) => lerp(424, 417, (x - 66) / 500);
 
-/** Each bearer, and where he or she has got to. */
-const BEARERS: readonly (readonly [Person, number])[] = [
-  [islander('smith', 'man'), 34],
-  [islander('cooper', 'man'), 126],
-  [CAST.nilo, 168],
-  [CAST.lowrie, 264],
-  [CAST.ida, 320],
-  [CAST.erland, 432],
-];
+/** Moments of a laden walk. Nobody is in step. */
+const STRIDES = {
+  long: { leftFoot: { at: [4, 0, 16], heel: -14 }, rightFoot: { at: [-4, 0, -16], heel: 34 } },
+  short: { leftFoot: { at: [4, 0, -11], heel: 20 }, rightFoot: { at: [-4, 0, 13], heel: -10 } },
+  passing: { leftFoot: { at: [4, 5, -15], heel: 60 }, rightFoot: { at: [-4, 0, 6] } },
+  lifting: { leftFoot: { at: [4, 0, -4] }, rightFoot: { at: [-4, 7, 9], heel: 16 } },
+  pushing: { leftFoot: { at: [4, 0, 8] }, rightFoot: { at: [-4, 0, -22], heel: 44 } },
+} as const satisfies Record<string, Partial<Pose>>;
 
-/** One heaped mass of cloud, its billows bright towards the sun. `tone` is its lightness from place to place. */
-function cloudBank(b: Brush, mass: string, billow: number, tone: Field) {
-  b.paint(mass, (x, y) => HAIL_CLOUD(tone(x, y)), { edge: 0 });
-  for (const [x, y] of b.scatter(mass, billow * 1.25, billow * 0.8)) {
-    const radius = billow * b.random(0.7, 1.3);
-    const phase = b.random(TAU);
-    const puff = times(90, (_, t): Point => {
-      const reach = radius * (0.88 + 0.14 * abs(sin(t * PI * 7 + phase)) + 0.05 * abs(sin(t * PI * 17)));
-      return [x + reach * 1.2 * cos(t * TAU), y + reach * 0.85 * sin(t * TAU)];
-    });
-    const hollow: Point = [x - radius * 0.5, y + radius * 0.6];
-    const rim: Field = (u, v) => step(radius * 0.6, radius * 1.9, distance([u, v], hollow));
-    const colour = (u: number, v: number) => HAIL_CLOUD(tone(u, v) - 0.08 + 0.3 * rim(u, v));
-    b.wash(puff, (u, v) => fade(colour(u, v), step(0, 0.25, rim(u, v))));
-    b.carve(puff, {
-      flow: rings(...hollow),
-      gap: 3.4,
-      colour: (u, v) => b.lit(colour(u, v), b.random(-0.1, 0.25)),
-      width: (u, v) => rim(u, v) * 0.7,
-    });
-  }
+interface Bearer extends Pick<FigureOptions, 'head' | 'expression'> {
+  readonly person: Person;
+  readonly x: number;
+  readonly stride: keyof typeof STRIDES;
 }
+
+const SMITH: Person = { ...islander('smith', 'man'), build: { frame: 'man', height: 1.13, girth: 1.25 } };
+/** The tall ones go on the far side with bent knees, and look over the pipe. */
+const FAR_BEARERS: readonly Bearer[] = [
+  { person: SMITH, x: 76, stride: 'pushing', head: { nod: -6, turn: -14 }, expression: 'squint' },
+  { person: CAST.lowrie, x: 208, stride: 'lifting', head: { nod: -22, turn: -10 }, expression: 'smile' },
+  { person: CAST.erland, x: 338, stride: 'long', head: { nod: -10 }, expression: 'calm' },
+];
+const NEAR_BEARERS: readonly Bearer[] = [
+  { person: islander('cooper', 'man'), x: 134, stride: 'short', head: { nod: 6 }, expression: 'intent' },
+  { person: CAST.ida, x: 264, stride: 'long', head: { nod: -4 }, expression: 'smile' },
+  { person: CAST.nilo, x: 402, stride: 'passing', head: { nod: 4, turn: 10 }, expression: 'smile' },
+];
 
 /** A raven's wing from a shoulder at 0, 0 to fingers near 150, 0, with its leading edge uppermost. */
 function ravenWing(b: Brush, tone: number, whiteFeather = false) {
@@ -124,7 +124,7 @@ function ravenWing(b: Brush, tone: number, whiteFeather = false) {
 
 /** A raven flying to the right, with its wings spread above and below it. */
 function raven(b: Brush, { whiteFeather = false, croaking = false } = {}) {
-  b.at(8, -8, [0.95, -0.95], -1.72, () => ravenWing(b, 0.36, whiteFeather));
+  b.at(8, -8, [0.8, -0.9], -1.9, () => ravenWing(b, 0.36, whiteFeather));
   for (const fan of [-1, 1, -0.66, 0.66, -0.33, 0.33, 0]) {
     const { shaft, vane } = featherOutline([-40, 2], PI + fan * 0.36, 82 - abs(fan) * 20, 14);
     b.paint(vane, RAVEN(0.36 - abs(fan) * 0.14), { edge: 0.8 });
@@ -139,93 +139,121 @@ function raven(b: Brush, { whiteFeather = false, croaking = false } = {}) {
   b.at(70, -7, 1, croaking ? 0.42 : 0, () => b.solid('0 -2!,31 -1!,18 4,0 6!', '#383c5c'));
   b.solid('70 -19!,88 -17,99 -12,104 -5!,88 -8,70 -7!', '#505878');
   times(5, (i) => b.flick(66, -18 + i * 1.6, 0.12, 17, 2, RAVEN(0.25)));
-  b.dot(61, -12, 3.9, '#d8dcf0');
+  b.dot(61, -12, 3.5, RAVEN(0.8));
   b.dot(61.4, -12, 2.8);
   b.dot(62.2, -13, 0.9, '#ffffff');
   b.at(10, 6, 0.92, 1.9, () => ravenWing(b, 0.4));
 }
 
-/** A shore crab from the front, standing on 0, 0 with its claws up. */
+/** A green shore crab from above, about the middle of its shell, with its eyes uppermost. */
 function crab(b: Brush) {
+  const joint = (limb: string, girth: number, tone: number) =>
+    b.flat(
+      ribbon(limb, (t) => girth * (1 - t ** 2 * 0.85)),
+      mix(CRAB(tone), '#e89038', 0.3),
+      0.9,
+    );
   for (const side of [-1, 1])
     b.at(0, 0, [side, 1], 0, () => {
-      times(4, (i) =>
-        b.flat(
-          ribbon(
-            curve([
-              [12, -14 + i * 2],
-              [31 - i * 3, -19 + i * 6, 1],
-              [38 - i * 6, -4 + i * 5],
-            ]),
-            (t) => 5 - t * 4,
-          ),
-          CRAB(0.72 - i * 0.07),
-        ),
-      );
-      b.solid(ribbon('14 -22,28 -30!,27 -40', 6.5), CRAB);
-      b.solid('26 -36,19 -44,19 -54,23 -61!,25 -50!,31 -50!,33 -62!,38 -53,35 -42', CRAB);
-      b.line('5 -26,6 -35', 2.2, CRAB(0.3));
-      b.flat(oval(6, -36, 3.2), '#fffcf0');
-      b.dot(6, -36, 1.7);
+      for (const leg of ['8 10,19 19!,17 31', '12 7,28 13!,31 27', '14 3,32 4!,41 17', '15 -1,32 -6!,44 3'])
+        joint(leg, 5.4, b.random(0.6, 0.85));
+      b.at(14, -6, 1, side * 0.25, () => {
+        b.solid(ribbon('0 0,13 -8!,9 -17', 6.5), CRAB);
+        b.solid('13 -16,10 -25,0 -29,-11 -26!,-2 -23!,-9 -18!,2 -15', (tone: number) => CRAB(tone + 0.25));
+      });
+      b.line('5 -12,6 -17', 2.2, CRAB(0.7));
+      b.dot(6, -17.5, 1.7);
     });
-  b.solid('0 -30,14 -28,19 -25!,22 -20!,17 -10,8 -4,-8 -4,-17 -10,-22 -20!,-19 -25!,-14 -28', CRAB, { edge: 1.3 });
-  for (const at of b.scatter(oval(0, -19, 15, 8), 5)) b.dot(...at, 0.9, CRAB(1));
-  b.cut('-6 -11,0 -14,6 -11', 1.5);
+  b.solid(
+    '0 -14,9 -13!,12 -14!,14 -10!,17 -11!,18 -6!,22 -5!,17 5,8 14,-8 14,-17 5,-22 -5!,-18 -6!,-17 -11!,-14 -10!,-12 -14!,-9 -13!',
+    CRAB,
+    { edge: 1.2 },
+  );
+  for (const at of b.scatter(oval(0, -2, 15, 9), 5)) b.dot(...at, 0.8, CRAB(0.95));
+  for (const groove of ['-8 -7,-4 1,-6 8', '8 -7,4 1,6 8', '-4 1,0 2,4 1']) b.cut(groove, 1.2, CRAB(0.15));
 }
 
-function procession(b: Brush, shadow: boolean) {
+/** Fingers hooked over the top of the pipe from behind. */
+function fingersOver(b: Brush, x: number) {
+  const top = undersideAt(x) - lerp(41, 49, (x - 66) / 500);
+  times(4, (i) => b.flat(oval(x + i * 3.3, top + 3.5, 1.9, 5.6 - abs(i - 1.4) * 0.8), '#eeb48c', 0.6));
+}
+
+function bearer(b: Brush, { person, x, stride, ...manner }: Bearer, side: 'near' | 'far') {
+  const size = sizeAt(x);
+  const isNear = side === 'near';
+  figure(b, person, {
+    at: [x, roadAt(x) + (isNear ? 3 : -7)],
+    size,
+    pose: 'walk',
+    facing: 66,
+    above: 2,
+    carry: false,
+    wind: 0.4,
+    shadow: false,
+    adjust: {
+      ...STRIDES[stride],
+      hips: [0, isNear ? 49 : 48, 0],
+      lean: isNear ? 10 : 6,
+      twist: isNear ? -22 : 0,
+      head: { turn: isNear ? 18 : 0 },
+    },
+    ...(isNear
+      ? { leftHand: { to: [x + size * 0.2, undersideAt(x) - 9], grip: 'flat', palm: 'back', nearer: 10 } }
+      : {
+          rightHand: { to: [x + size * 0.12, undersideAt(x) - 8], grip: 'grip' },
+          leftHand: [x + size * 0.15, undersideAt(x) - 20],
+        }),
+    ...manner,
+  });
+}
+
+function procession(b: Brush) {
   b.seeded('procession', () => {
-    const place = bottomF(b, PIPE, 1.1);
-    for (const level of [30, 38])
-      wrack(b, ...place(-1.5, level).at, 34, PI / 2 + 0.2, ramp('#083830 #187c40 #58c048 #c8f480'));
-    BEARERS.forEach(([person, x], i) => {
-      const size = sizeAt(x) / person.build.height ** 0.6;
-      figure(b, person, {
-        at: [x, roadAt(x)],
-        size,
-        pose: 'walk',
-        otherHanded: i % 3 === 1,
-        facing: 80 - (i % 2) * 8,
-        above: 3,
-        carry: false,
-        wind: 0.3,
-        shadow,
-        adjust: { lean: 7 + (person.build.height - 1) * 70 },
-        head: { nod: nth([4, -12, -6, -14, -10, -12], i), turn: nth([0, -14, 6, 4, 2, 0], i) },
-        expression: nth(['squint', 'talk', 'smile', 'smile', 'calm', 'calm'] as const, i),
-        leftHand: [x + size * 0.2, lerp(443, 432, x / 500)],
-      });
-    });
+    for (const far of FAR_BEARERS)
+      b.onto(
+        () => bearer(b, far, 'far'),
+        () => b.shade(rect(far.x - 80, 400, 160, 240), (_, y) => 0.2 + 0.5 * step(450, 415, y)),
+      );
+    const place = bottomF(b, PIPE, 0.9);
+    for (const { x } of FAR_BEARERS) fingersOver(b, x + 36);
+    for (const nearer of NEAR_BEARERS) {
+      b.shadow(oval(nearer.x + 4, undersideAt(nearer.x) - 11, 20, 11), 0.4);
+      bearer(b, nearer, 'near');
+    }
+    const [mouthX, mouthY] = place(0, 31).at;
+    b.at(mouthX + 3, mouthY + 26, 0.72, 2.75, () => crab(b));
     figure(
       b,
       { ...inWinter(VARIANTS.mossieInSpectacles, '#28907c'), boots: { kind: 'sea' } },
       {
-        at: [572, roadAt(572) - 4],
-        size: 240,
-        pose: 'point',
-        facing: -50,
-        above: 3,
-        head: { nod: -20, turn: -18 },
-        adjust: { lean: -14 },
-        rightHand: { to: [540, 470], grip: 'point' },
-        expression: 'laugh',
+        at: [560, roadAt(556) + 4],
+        size: sizeAt(556),
+        pose: 'hold-up',
+        facing: -28,
+        above: 2,
+        head: { nod: -14, turn: -8 },
+        adjust: { lean: -6 },
+        rightHand: [506, 474],
+        holds: BELONGINGS.pail,
+        expression: 'smile',
         carry: false,
-        wind: 0.3,
-        shadow,
+        wind: 0.5,
+        shadow: false,
       },
     );
     figure(b, CAST.umphray, {
-      at: [690, roadAt(690)],
-      size: 268,
+      at: [676, roadAt(676) - 6],
+      size: sizeAt(500),
       pose: 'walk',
-      facing: 78,
-      above: 3,
-      head: { nod: -14, turn: 4 },
+      facing: 74,
+      above: 2,
+      head: { nod: -10, turn: 4 },
+      leftHand: { to: [738, 408], grip: 'point' },
       expression: 'smile',
-      wind: -0.4,
-      shadow,
+      wind: 0.2,
+      shadow: false,
     });
-    b.at(...place(0.2, 31).at, 0.92, 0.3, () => crab(b));
   });
 }
 
@@ -290,75 +318,107 @@ function sandBar(b: Brush, outline: string) {
   const bar = rough(shape(outline), 3, 22);
   const ribs: Field = (x, y) => sin((2600 / (y - 440 + x * 0.06 + 5 * noise(x, y, 34, 40))) * 9);
   b.fill(move(bar, 0, 2.5), '#fffcec', 0.8);
-  b.paint(bar, (x, y) => SAND(0.6 + 0.2 * ribs(x, y) + 0.14 * noise(x, y, 90, 30)), { edge: 0, drift: 1, flow: -0.05 });
+  b.paint(bar, (x, y) => SAND(0.62 + 0.1 * ribs(x, y) + 0.2 * noise(x, y, 90, 12)), { edge: 0, drift: 1, flow: -0.05 });
+}
+
+/** One of the Wade's white posts, over its reflection. */
+function post(b: Brush, x: number, y: number) {
+  b.at(x, y, (y - HORIZON) / 150, 0, () => {
+    b.carve(rect(-8, 0, 16, 84), {
+      gap: 2.4,
+      length: 20,
+      width: 0.9,
+      colour: (_, down) => (down > 64 ? RAVEN(0.3) : DOWN(0.7)),
+      loose: true,
+    });
+    b.solid(poly('-8 -92,8 -92,9 0,-9 0'), DOWN, { flow: PI / 2 });
+    b.solid(poly('-9 -92,0 -98,9 -92,9 -74,-9 -74'), RAVEN(0.2));
+    for (const angle of [0.2, 2.9]) wrack(b, 0, -2, 30, angle, WRACK);
+  });
 }
 
 export default scene(
-  { colour: '#fff2c8', shade: '#383c84', ink: '#181634', from: -0.55 },
+  { colour: '#fff0b8', shade: '#383c84', ink: '#181634', from: -0.45 },
   {
-    sky: (b) => sky(b, rect(-8, -8, 784, HORIZON + 12), CLEAR_SKY, { sun: [728, 318] }),
-    sun: (b) => sun(b, 728, 318, 25),
+    sky: (b) => sky(b, rect(-8, -8, 784, HORIZON + 12), CLEAR_SKY, { wind: -0.12 }),
+    thunderhead(b) {
+      cloudBank(b, '560 90,680 70,820 30', 22, ramp('#78b8d0 #e0ecdc #fff4d0'));
+      heapedCloud(
+        b,
+        [
+          [760, 330, 50],
+          [690, 350, 40],
+        ],
+        HAIL_CLOUD,
+        { tone: 0.2, density: (_, y) => step(385, 345, y) },
+      );
+      heapedCloud(
+        b,
+        [
+          [400, 40, 110],
+          [210, 10, 130],
+          [520, 150, 88],
+          [20, 50, 130],
+          [350, 170, 110],
+          [622, 232, 58],
+          [150, 190, 120],
+          [490, 262, 72],
+          [-10, 240, 100],
+          [310, 290, 80],
+        ],
+        HAIL_CLOUD,
+        {
+          tone: (x, y) => lerp(-0.24, 0.1, step(20, 440, x)) - 0.34 * step(190, 330, y),
+          density: (_, y) => step(350, 300, y),
+        },
+      );
+    },
     hailCurtain(b) {
-      const fall = poly('-8 200,420 240,520 530,-8 530');
-      const thickness: Field = (x, y) =>
-        step(380, 20, x - (y - 300) * 0.3) * (0.62 + 0.35 * noise(x - y * 0.3, y, 26, 600)) * step(640, 300, y);
-      b.wash(fall, (x, y) => fade(HAIL_CLOUD(0.36), thickness(x, y) * 1.2));
+      const fall = rect(-8, 240, 784, HORIZON - 236);
+      const streaks: Field = (x, y) => noise(x - y * 0.3, y, 34, 600) + 0.4 * noise(x - y * 0.3, y, 9, 400);
+      const thickness: Field = (x, y) => step(680, 520, x - (y - 300) * 0.3 + 50 * streaks(x, y)) * step(250, 305, y);
+      const tone: Field = (x, y) => 0.13 + 0.16 * step(400, 700, x) + (0.22 + 0.17 * streaks(x, y)) * step(290, 390, y);
+      b.wash(fall, (x, y) => fade(HAIL_CLOUD(tone(x, y)), thickness(x, y)));
       b.carve(fall, {
         flow: 1.28,
         gap: 5,
         length: 70,
-        colour: '#f4f4fc',
-        alpha: 0.7,
-        width: (x, y) => thickness(x, y) * 0.45,
+        colour: (x, y) => HAIL_CLOUD(tone(x, y) + 0.2),
+        width: (x, y) => thickness(x, y) * 0.35 * step(300, 380, y),
       });
-    },
-    clouds(b) {
-      cloudBank(
-        b,
-        '-30 -30,470 -30,520 70,610 140,660 240,560 290,300 290,-30 300',
-        50,
-        (x, y) => 0.16 + min(x / 860, 0.58) - step(220, 330, y) * 0.16,
-      );
-      for (const [x, y, width, thickness, tone] of [
-        [70, 304, 380, 34, 0.16],
-        [330, 318, 380, 24, 0.36],
-        [560, 312, 260, 16, 0.52],
-        [730, 70, 190, 13, 0.85],
-        [750, 178, 130, 10, 0.85],
-        [770, 232, 130, 12, 0.6],
-        [740, 354, 190, 11, 0.5],
-        [780, 412, 120, 9, 0.56],
-      ] as const)
-        streak(b, x, y, width, thickness, HAIL_CLOUD(tone), HAIL_CLOUD(tone + 0.3));
+      const scud = ramp('#8888b8 #444c8c #1c2458');
+      cloudBank(b, '-80 262,120 278,380 290', 34, scud);
+      cloudBank(b, '260 300,500 304,740 284', 26, ramp('#f8d8a8 #9490b8 #384080'));
     },
     land(b) {
-      b.paint(
-        '430 530!,500 504,570 494,650 470,720 452,780 462!,780 530!',
-        (x, y) => mix('#8868b0', '#a8b848', step(470, 515, y + 12 * noise(x, y, 40, 12))),
-        { flow: -0.3, edge: 0 },
-      );
-      havenInLittle(b, [524, 528], 0.3);
-      const head = shape('-10 462!,40 466,84 480!,98 506,128 531!,-10 531!');
-      b.haze(HAIL_CLOUD(0.45), 0.4, () => {
-        crag(b, head, ROCKS.sandstone, { block: [12, 26] });
-        b.cut('-30 462,40 466,88 482', 9, '#589858');
+      const ward = '560 502!,620 484,680 462,730 444,780 440!,780 502!';
+      b.paint(ward, (x, y) => mix('#a080b8', '#c8c450', step(462, 496, y + 12 * noise(x, y, 40, 8))), {
+        flow: -0.3,
+        edge: 0,
+      });
+      const head = rough(shape('-10 424!,24 430,48 444!,56 474,84 503!,-10 503!'), 3, 12);
+      b.haze(HAIL_CLOUD(0.35), 0.3, () => {
+        crag(b, head, ROCKS.sandstone, { block: [10, 22] });
+        b.cut('-40 422,20 429,50 445', 8, '#78a850');
       });
     },
     wetSand(b) {
       const above = b.snapshot();
-      b.paint(
-        rect(-8, HORIZON, 784, 440),
-        (x, y) =>
-          mix(
-            above(clamp(x + 8 * noise(x, y, 60, 5), 1, 766), HORIZON - 2 - (y - HORIZON) * 0.7),
-            '#88b8e0',
-            0.8 * step(0, 0.25, noise(x, y, 150, 13) - x / 1500),
-          ),
-        { edge: 0, length: 40, vary: 0.08 },
-      );
-      b.cut(segment(60, HORIZON + 2, 560, HORIZON + 2), 9, CHANNEL(0.45));
-      sandBar(b, '-30 552,120 546,330 553,150 562');
-      sandBar(b, '330 572,520 552,800 542,800 590,600 582');
+      const mirrored = (x: number, y: number) => {
+        const image = above(
+          clamp(x + 8 * noise(x, y, 60, 5), 1, 766),
+          clamp(HORIZON - 2 - (y - HORIZON) * 1.15, 1, HORIZON),
+        );
+        const silver = mix('#a8c4e4', '#fff0c0', step(150, 640, x));
+        return mix(image, silver, 0.3 + 0.3 * step(-0.1, 0.35, noise(x, y, 170, 13)));
+      };
+      b.paint(rect(-8, HORIZON, 784, 470), mirrored, { edge: 0, length: 40, vary: 0.06 });
+      b.paint(poly('-8 500,660 500,520 509,200 515,-8 513'), (x, y) => CHANNEL(0.56 + 0.2 * noise(x, y, 40, 3)), {
+        edge: 0,
+      });
+      for (const x of [10, 170, 330, 470]) b.cut(segment(x, 514 - x / 100, x + 130, 513 - x / 70), 2.6, CHANNEL(1));
+      sandBar(b, '-30 528,120 522,380 530,150 544,-30 548');
+      sandBar(b, '360 556,560 530,800 520,800 572,600 568');
     },
     reflection(b) {
       b.clip(
@@ -369,76 +429,70 @@ export default scene(
           [-8, 968],
         ]),
         () =>
-          b.skewed([0, roadAt(0) * 1.9 + 20], [1, SLOPE * 1.9], [0, -0.9], () =>
-            b.haze('#98a8cc', 0.2, () => procession(b, false)),
+          b.skewed([0, roadAt(0) * 1.82 + 20], [1, SLOPE * 1.82], [0, -0.82], () =>
+            b.haze('#5868a8', 0.16, () => procession(b)),
           ),
       );
       const still = b.snapshot();
-      const flats = rect(-8, 600, 784, 368);
-      b.wash(flats, (x, y) => still(clamp(x + (1 + (y - 600) / 80) * noise(x, y, 70, 5), 1, 766), min(y, 958)), 0.5);
+      const flats = rect(-8, 620, 784, 348);
+      b.wash(flats, (x, y) => still(clamp(x + (1 + (y - 620) / 80) * noise(x, y, 70, 5), 1, 766), min(y, 958)), 0.5);
       b.carve(flats, {
-        gap: 6,
-        length: 50,
+        gap: 7,
+        length: 60,
         colour: '#f8f4e8',
-        alpha: 0.6,
-        width: (x, y) => 0.3 * noise(x, y, 120, 16) + 0.06,
+        alpha: 0.5,
+        width: (x, y) => 0.3 * noise(x, y, 120, 16),
       });
     },
     causeway(b) {
       b.fill(
         [
-          [-8, roadAt(-8) - 9],
-          [776, roadAt(776) - 15],
-          [776, roadAt(776) + 29],
-          [-8, roadAt(-8) + 19],
+          [-8, roadAt(-8) - 17],
+          [776, roadAt(776) - 21],
+          [776, roadAt(776) + 33],
+          [-8, roadAt(-8) + 27],
         ],
-        SETTS(0.1),
+        SETTS(0.08),
       );
-      times(6, (row) => {
-        for (let x = -20 + (row % 2) * 8; x < 790; x += sizeAt(x) * 0.085) {
-          const unit = sizeAt(x) / 200;
-          const kerb = row === 5;
-          const y = roadAt(x) + (row * 5 - 9 + (kerb ? 2 : 0)) * unit;
-          const tone = (kerb ? 0.32 : 0.6) + b.jitter(0.17);
-          b.flat(b.blob(x, y, 8.6 * unit, (kerb ? 5.4 : 3.2) * unit, 0.12), SETTS(tone), 0.5);
-          b.flick(x - 4 * unit, y - 1.6 * unit, 0.05, 11 * unit, 1.4, SETTS(tone + 0.3));
+      times(7, (row) => {
+        const isKerb = row === 6;
+        for (let x = -30 + b.random(12), width = 0; x < 790; x += width) {
+          const unit = sizeAt(x) / 240;
+          width = unit * (isKerb ? b.random(24, 44) : b.random(13, 23));
+          const [y, depth] = [roadAt(x) + (row * 5 - 18) * unit, (isKerb ? b.random(11, 15) : 5) * unit];
+          const tone = (isKerb ? 0.34 : 0.58) + b.jitter(0.16) + x / 6000;
+          const sett = grow(rough(rect(x, y, width, depth), 1.2, 7), 0.94);
+          b.paint(sett, b.chance(0.16) ? mix(SETTS(tone), DOWN(0.3), 0.5) : SETTS(tone), { edge: 0.4 });
+          b.flick(x + 2, y + 1.2, SLOPE, width - 3, isKerb ? 2.6 : 1.3, SETTS(tone + 0.32));
         }
       });
-      for (const x of [14, 160, 178, 322, 530, 556, 610, 750])
-        wrack(b, x, roadAt(x) + 19, 30, b.pick([0.4, 2.7]), WRACK);
+      for (const x of [...[...FAR_BEARERS, ...NEAR_BEARERS].map((walker) => walker.x), 566, 676])
+        b.shadow(oval(x - 24, roadAt(x) - 2, 58, 7), 0.4);
+      for (const x of [14, 34, 160, 178, 322, 346, 530, 556, 750])
+        wrack(b, x, roadAt(x) + 17, b.random(26, 40), b.pick([0.5, 2.6]), WRACK);
     },
-    procession: (b) => procession(b, true),
+    procession(b) {
+      gilded(b, rect(0, 300, 768, 370), { rim: '#fff0b0' }, () => procession(b));
+      b.detail('crab-in-pipe', rect(454, 356, 104, 104));
+    },
     posts(b) {
-      for (const x of [84, 500])
-        b.at(x, roadAt(x) + sizeAt(x) * 0.12, sizeAt(x) / 250, 0, () => {
-          b.carve(rect(-8, 0, 16, 84), {
-            gap: 2.4,
-            length: 20,
-            width: 0.9,
-            colour: (_, y) => (y > 64 ? RAVEN(0.3) : DOWN(0.7)),
-            loose: true,
-          });
-          b.solid(poly('-8 -92,8 -92,9 0,-9 0'), DOWN, { flow: PI / 2 });
-          b.solid(poly('-9 -92,0 -98,9 -92,9 -74,-9 -74'), RAVEN(0.2));
-          for (const angle of [0.2, 2.9]) wrack(b, 0, -2, 30, angle, WRACK);
-        });
+      for (const x of [8, 604]) post(b, x, roadAt(x) + 34);
     },
-    clue: (b) => b.detail('crab-in-pipe', rect(452, 334, 126, 116)),
     channel(b) {
-      sandBar(b, '-40 806,110 812,300 846,480 872,640 900,800 880,800 990,-40 990');
-      const water = rough(shape('-30 834,120 840,300 872,460 896,560 930,590 990,-30 990'), 4, 30);
+      sandBar(b, '-40 868,110 872,300 892,480 912,640 912,800 884,800 990,-40 990');
+      const water = rough(shape('-30 882,120 886,300 902,440 918,540 944,560 990,-30 990'), 4, 30);
       const depth = fromEdge(water);
       b.paint(
         water,
-        (x, y) => CHANNEL(0.8 - step(0, 40, -depth(x, y)) * 0.2 - (y - 840) / 330 + 0.14 * noise(x, y, 60, 7)),
+        (x, y) => CHANNEL(0.8 - step(0, 40, -depth(x, y)) * 0.2 - (y - 880) / 260 + 0.18 * noise(x, y, 60, 7)),
         { edge: 0, length: 34 },
       );
       b.key(water, 2.6, CHANNEL(1));
     },
     ducks(b) {
-      longTailedDuck(b, 268, 890, 0.95, false);
-      longTailedDuck(b, 128, 916, 1.35, true);
-      longTailedDuck(b, 420, 942, 1.2, true);
+      longTailedDuck(b, 212, 918, 0.72, false);
+      longTailedDuck(b, 112, 936, 1, true);
+      longTailedDuck(b, 372, 944, -0.86, true);
     },
     nearRocks(b) {
       boulder(b, 738, 972, 150, 74, { tones: ROCKS.sandstone });
@@ -447,22 +501,31 @@ export default scene(
         [720, 930, 2.5],
       ] as const)
         wrack(b, x, y, 80, angle, WRACK);
-      shell(b, 'scallop', 616, 934, 15);
-      shell(b, 'mussel', 590, 912, 11);
+      shell(b, 'scallop', 606, 942, 10);
+      shell(b, 'mussel', 574, 930, 8);
     },
     ravens(b) {
-      b.at(262, 166, 1.02, 0.42, () => raven(b, { whiteFeather: true, croaking: true }));
-      b.at(570, 150, 0.94, PI + 0.9, () => raven(b));
+      b.at(296, 128, 0.8, 0.5, () => raven(b, { whiteFeather: true, croaking: true }));
+      b.at(500, 160, 0.72, PI + 0.45, () => raven(b));
+    },
+    gulls(b) {
+      flyingBird(b, 'gull', 62, 300, 46, { pose: 'glide', rotation: 0.3 });
+      flyingBird(b, 'gull', 168, 322, 30, { pose: 'up' });
+      flyingBird(b, 'gull', 716, 150, 40, { pose: 'soar', rotation: -0.3 });
     },
     hail(b) {
-      for (const [x, y] of b.scatter(rect(0, 0, 768, 830), 34)) {
-        if (!b.chance(step(620, 0, x - y * 0.2)) || (y > 390 && y < 460)) continue;
-        const radius = b.random(1.4, 3.2);
-        b.flick(x, y, -1.86, radius * 8, radius * 0.7, '#f4f8ff', 0, 0.5);
-        b.dot(x - 0.5, y + 0.6, radius, DOWN(0));
-        b.dot(x, y, radius * 0.9, DOWN(1));
-        if (y > roadAt(x) + 36) b.key(oval(x, y + 3, radius * 4, radius), 0.8, DOWN(1));
+      const faces = near(300, 385, 330, 50);
+      for (const [x, y] of b.scatter(rect(0, 130, 768, 750), 23)) {
+        if (!b.chance(step(640, 100, x - y * 0.2) * step(100, 300, y)) || faces(x, y) > 0.3) continue;
+        const radius = 0.9 + 1.7 * b.random() ** 2;
+        b.flick(x, y, -1.86, radius * 9, radius * 0.7, '#f4f8ff', 0, 0.4);
+        b.dot(x, y, radius, DOWN(1));
+        if (y > roadAt(x) + 36 && radius > 1.5) b.key(oval(x, y + 2, radius * 4, radius), 0.7, DOWN(1));
       }
+      times(170, () => {
+        const x = 700 * b.random() ** 1.5;
+        b.dot(x, roadAt(x) + b.random(5, 15), b.random(0.8, 1.7), DOWN(b.random(0.5, 1)));
+      });
     },
   },
 );
