@@ -2,16 +2,18 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { near, rays, rings, type Field } from '../medium/fields';
-import { abs, cos, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   curve,
+  grow,
   heading,
   loft,
   move,
   oval,
+  patch,
   plane,
   points,
   polar,
@@ -22,33 +24,42 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
+import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
 import { plate } from '../motifs/crockery';
-import { flower } from '../motifs/foliage';
+import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
+import { flagstones } from '../motifs/masonry';
 import { gingham } from '../motifs/patterns';
 import { rope } from '../motifs/rope';
-import { glint, rainbow } from '../motifs/sky';
+import { glitter } from '../motifs/sea';
+import { glint, sun } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { fields } from '../motifs/turf';
 import { lathe, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { INDIGO_CLOTH } from '../places/indoors/kitchen';
 import { luggageLabel } from '../places/indoors/records';
+import { cloudBank } from '../props/cloud-bank';
 import { havenInLittle } from '../props/haven-in-little';
 import { ripeApple } from '../props/kirn-orchard';
+import { lump, sculpture, type Touch } from '../props/sculpture';
 
 const RUBY = ramp('#48082c #a00c30 #e82038 #ff6c50 #ffd098');
 const ROSE = ramp('#400830 #980c44 #e82458 #ff6c78 #ffd0b0');
 const AMBER = ramp('#501414 #b03c08 #f07c0c #ffbc28 #fff4a0');
 const GINGER = ramp('#541c2c #a8401c #e87c28 #fcb458 #ffe4b0');
+const PINK_FUR = ramp('#701848 #d83470 #ff78a0 #ffd4dc');
 const BIB = ramp('#80588c #e0b0bc #fff0e0');
 const PAINTWORK = ramp('#382450 #8c5c64 #e8b880 #fff4cc');
 const FLANNEL = ramp('#78587c #d0acac #fcecd4 #fffcec');
+const ELM = ramp('#40182c #8c4424 #cc843c #fcd488');
 const GLEAM = '#fffcec';
 
 const GLASS = rect(120, 16, 528, 432);
 const HORIZON = 268;
+const SUN: Point = [560, 30];
+const TABLE = oval(690, 900, 340, 176);
 const JAR_PROFILES = ['30 0,35 6,35 66,28 78,29 88', '24 0,37 18,39 46,28 72,28 82', '26 0,28 4,33 50,35 84'];
 
 /** A jar of jelly with the sun behind it, standing on x, y. */
@@ -140,119 +151,180 @@ function peel(b: Brush, line: ShapeLike, turns: number, radius: number, width: n
     });
 }
 
-function chairBack(b: Brush, x: number, way: number) {
+function chairPost(b: Brush, x: number, top: number, girth: number) {
+  b.solid(rect(x - girth, top, girth * 2, 980 - top), ELM, { flow: PI / 2 });
+  for (const level of [0, 112, 200, 288]) b.solid(oval(x, top + level, girth + 2.5, 5), ELM);
+  b.solid(oval(x, top - 16, girth + 1, 15), ELM);
+}
+
+/** A ladder-back chair from the side, less the near post, which passes in front of the broom. */
+function chair(b: Brush, x: number, way: number) {
   b.at(x, 0, [way, 1], 0, () => {
-    for (const level of [566, 612, 658]) wood(b, move('0 0!,26 -12,56 -14!,56 4!,26 6,0 18!', 0, level), '#c88840');
-    for (const [across, top] of [
-      [56, 536],
-      [0, 548],
-    ] as const) {
-      b.solid(rect(across - 6, top, 12, 190), '#b87434');
-      b.solid(oval(across, top - 4, 8, 10), '#d89848');
-    }
+    chairPost(b, -24, 556, 9);
+    for (const level of [576, 664, 752])
+      wood(b, move('-18 0!,8 -6,40 16!,40 56!,8 34,-18 32!', 0, level), '#d8944c', { angle: 0.3 });
+    const seat = plane('-24 842,150 842,230 922,40 922');
+    b.flat(patch(seat), AMBER(0.2));
+    times(15, (_, v) => rope(b, [seat(0, v), seat(1, v)], 5.4, '#e4bc60'));
+    wood(b, poly('-24 842,40 922,40 946,-24 862'), '#a86430', { angle: 0.9 });
+    wood(b, rect(40, 922, 190, 24), '#c07c3c');
   });
 }
 
-/** Ginger fur with tabby bars where `bars` is high, and white where `white` is. */
-function fur(b: Brush, outline: ShapeLike, bars: Field, white: Field, flow?: Field) {
-  b.coat(
-    outline,
-    (x, y, tone) => {
-      const ginger = GINGER(0.54 + tone * 0.42 - 0.27 * step(0.1, 0.6, bars(x, y)));
-      const own = mix(ginger, BIB(0.8 + tone * 0.5), step(0.35, 0.5, white(x, y)));
-      return mix(own, '#ff5c90', 0.08 + 0.5 * step(-0.1, 0.7, tone));
-    },
-    { length: 11, edge: 0.4, ...(flow && { flow }) },
+/** Sundries sitting on 0, 0: haunches, chest, legs, tail and head. */
+const CAT = [
+  lump([40, -84, 0, 88]),
+  lump([30, -100, 0, 80], [-14, -190, 10, 66], 24),
+  lump([-34, -162, 34, 58], [-20, -90, 24, 54], 20),
+  lump([66, -62, 52, 56], [56, -50, 58, 48], 7),
+  lump([54, -10, 88, 16], [16, -4, 104, 16], 4),
+  lump([-58, -140, 34, 29], [-78, -30, 54, 18]),
+  lump([-80, -18, 58, 19], [-98, -12, 64, 16], 8),
+  lump([-4, -146, 58, 34], [-30, -20, 90, 19]),
+  lump([-32, -8, 94, 19], [-44, -2, 102, 17], 8),
+  lump([112, -36, 50, 18], [104, 4, 110, 18], 3),
+  lump([100, 8, 112, 18], [58, 28, 130, 17], 3),
+  lump([54, 29, 130, 17], [-6, 34, 140, 14], 3),
+  lump([-50, -260, 56, 45], [-26, -262, 56, 46], 6),
+  lump([-72, -240, 62, 31], [-4, -242, 62, 34], 8),
+  lump([-50, -268, 86, 15], [-56, -246, 104, 9], 8),
+  lump([-66, -233, 98, 14], [-44, -233, 100, 15], 5),
+  lump([-56, -220, 94, 12], [-52, -220, 94, 12], 4),
+];
+const WHITE_FUR = [
+  near(-48, -160, 36, 62),
+  near(-55, -226, 32, 20),
+  near(-55, -250, 6, 18),
+  near(-96, -10, 38, 26),
+  near(-38, 0, 32, 26),
+  near(10, -2, 22, 18),
+  near(-14, 34, 26, 22),
+];
+const underJowl = near(16, -200, 50, 16);
+const JELLY_LIGHT = [near(-6, -296, 70, 44), near(56, -176, 70, 64), near(-70, -130, 40, 70)];
+
+/** High along each tabby stripe: up the brow, across the cheeks, and round the legs, flank and tail. */
+const tabby: Field = (x, y) => {
+  const ripple = 1.7 * noise(x, y, 24);
+  if (y < -278) return step(40, 28, abs(x + 46)) * cos((x + 48) / (2.3 - (y + 278) / 50));
+  if (y < -212 && x < 30) return step(36, 48, abs(x + 46)) * sin((y - abs(x + 46) * 0.3) / 2.6);
+  if (y > 12 || (x > 88 && y > -24)) return sin((x - y) / 4.4);
+  return x < 8 ? sin((y - x * 0.2) / 4 + ripple) : sin(hypot(x - 10, y + 270) / 5 - x / 22 + ripple);
+};
+
+function catFur({ at: [x, y], normal: [right, down, out], open }: Touch, lift: number) {
+  const light = 0.3 - 0.2 * right - 0.2 * down + 0.3 * open + 0.09 * lift - 0.3 * underJowl(x, y);
+  const white = step(0.34, 0.46, max(...WHITE_FUR.map((spot) => spot(x, y))) + 0.06 * noise(x, y, 4, 12));
+  const own = mix(GINGER(light - 0.24 * step(0, 0.7, tabby(x, y))), BIB(light + 0.36), white);
+  const stained = mix(
+    own,
+    PINK_FUR(light + 0.06 - 0.16 * step(0, 0.7, tabby(x, y)) * (1 - white)),
+    0.8 * max(...JELLY_LIGHT.map((pool) => pool(x, y))) * (1 - 0.5 * white),
   );
+  return mix(stained, '#ffd8c8', step(0.5, 0.15, out) * step(0.2, -0.5, down + 0.4 * right));
 }
 
+function catEar(b: Brush) {
+  b.coat('-22 12!,-12 -20,8 -42!,20 -16,22 20!', (_x, _y, tone) => GINGER(0.6 + 0.3 * tone), { length: 6, edge: 0.5 });
+  b.paint('-11 4!,7 -31!,15 8!', (_, y) => ROSE(0.62 - y / 120), { flow: -1.3, edge: 0 });
+  times(7, (i) => b.flick(-9 + i, 2 - i * 2.4, -0.5, 15, 1, GLEAM, 0.3));
+}
+
+/** About the top of the nose. He is watching the peel from under his lids. */
 function catFace(b: Brush) {
-  for (const side of [-1, 1])
-    b.at(0, 0, [side, 1], 0, () => {
-      fur(
-        b,
-        '10 -42!,32 -64,54 -74!,62 -48,58 -14!',
-        () => 0,
-        () => 0,
-      );
-      b.paint('25 -42!,50 -64!,53 -28!', (_, y) => ROSE(0.4 - y / 170), { flow: -1, edge: 0 });
-    });
-  const [muzzle, blaze] = [near(-10, 30, 34, 24), near(-10, 4, 6, 24)];
-  fur(
-    b,
-    '0 -50,40 -42,60 -12,68 18,44 44,-6 55,-48 42,-66 16,-58 -14,-40 -42',
-    (x, y) =>
-      y < -18 && abs(x + 6) < 30 ? cos((x + 7) / 2.5) : step(34, 48, abs(x + 4)) * sin((y - abs(x) * 0.25) / 2.8),
-    (x, y) => muzzle(x, y) + blaze(x, y) * 0.6,
-    rays(-10, 16),
-  );
-  for (const [x, side] of [
-    [-33, -0.9],
-    [17, 1],
+  for (const [x, y, side] of [
+    [-20, -18, -0.84],
+    [28, -20, 1],
   ] as const) {
-    const eye = shape('-14 5!,-7 -9,6 -11,15 -4!,9 8,-3 10').map(([u, v]): Point => [x + u * side, v - 5]);
-    b.wash(eye, (_, y) => mix('#3c8838', '#d0ec60', (y + 14) / 16), 0.5);
-    b.fill(oval(x - 5, -5, 5.4, 9), b.ink);
-    b.key(eye, 2.2);
-    b.dot(x - 1, -10, 2.3, GLEAM);
+    const eye = shape('-13 6!,-7 -5,4 -8,14 -5!,9 6,-2 9').map(([u, v]): Point => [x + u * side, y + v]);
+    b.fill(grow(eye, 1.35), GINGER(0.98), 0.8);
+    b.wash(eye, (_, v) => mix('#2c7834', '#d0ec60', (v - y + 7) / 13), 0.5);
+    b.clip(eye, () => b.fill(oval(x - 3.5, y, 3.2, 8), b.ink));
+    b.key(eye, 1.2);
+    b.cut(
+      [
+        [x - 15 * side, y + 9],
+        [x - 7 * side, y - 5],
+        [x + 5 * side, y - 7],
+        [x + 19 * side, y - 5],
+      ],
+      3,
+    );
+    b.dot(x + 0.5, y - 2.5, 1.8, GLEAM);
   }
-  b.flat('-19 14!,-11 13,-3 14!,-11 23!', '#e86c7c');
+  b.flat('-8 0!,0 -1.5,8 0!,0 9!', '#e86c7c', 0.7);
   for (const side of [-1, 1]) {
     b.line(
       [
-        [-11, 23],
-        [-11 + side * 5, 31],
-        [-11 + side * 16, 30],
+        [0, 9],
+        [side * 2, 16],
+        [side * 10, 20],
+        [side * 19, 18],
       ],
-      1.4,
+      1.3,
+      GINGER(0),
     );
-    times(4, (i) =>
-      b.flick(-11 + side * 16, 22 + i * 2, PI / 2 - side * (1.75 - i * 0.17), 62, 1.2, GLEAM, side * 0.2),
-    );
+    times(4, (i) => {
+      b.dot(side * (11 + (i % 2) * 4), 7 + i * 2.4, 0.8, GINGER(0.2));
+      b.flick(side * 18, 8 + i * 2, PI / 2 - side * (1.7 - i * 0.16), 60, 1.1, GLEAM, side * 0.25);
+    });
   }
 }
 
-/** Sundries, sitting on 0, 0 with a paw out to the left. */
 function cat(b: Brush) {
-  const ripple: Field = (x, y) => 1.6 * noise(x, y, 26);
-  const toes = (x: number, y: number, angle: number) =>
-    [-5, 4].forEach((gap) => b.flick(...polar(x, y, angle + PI / 2, gap), angle, 10, 1.4, BIB(0)));
-  b.shadow(oval(0, 6, 124, 30), 0.7);
-  fur(
-    b,
-    ribbon('76 -50,104 -10,72 26,14 34,-34 30', (t) => 30 * (1 - t ** 12) ** 0.5),
-    (x, y) => sin((x - y) / 4.6),
-    (x) => step(0, -30, x),
+  b.shadow(oval(20, 14, 140, 44), 0.7);
+  b.at(-76, -294, [-0.9, 1], 0, () => catEar(b));
+  b.at(-2, -296, 1, 0.1, () => catEar(b));
+  sculpture(b, CAT, {
+    colour: catFur,
+    grain: ({ at: [x, y] }) => (y < -208 ? [(x + 56) / 7, (y + 244) / 8, -1] : [(x + 30) / 20, 10, 0]),
+    edge: GINGER(0.05),
+    gap: 2,
+  });
+  for (const [x, y] of points('-104 -8,-48 3,8 1'))
+    for (const gap of [-4, 6]) b.flick(x + gap, y, 1.9, 12, 1.5, BIB(0));
+  b.solid(
+    ribbon('-82 -208,-50 -199,-4 -203,32 -226', (t) => 4 + 7 * sin(t * PI)),
+    '#1c9c9c',
   );
-  const [bib, raisedPaw, forepaw] = [near(-44, -160, 32, 62), near(-152, -186, 34), near(-30, 4, 70, 26)];
-  const bars: Field = (x, y) =>
-    sin(lerp((y - x * 0.55 * step(-20, 30, x)) / 5, (x + y * 0.5) / 4, step(-56, -80, x)) + ripple(x, y));
-  fur(
-    b,
-    '-56 -214,20 -226,50 -180,90 -126,108 -56,88 -4,20 4,-10 -2!,-22 10,-54 10,-60 -4,-48 -22,-52 -70,-62 -112!,-104 -120,-136 -146,-164 -176,-162 -198,-140 -200,-118 -172,-96 -160,-68 -174!',
-    bars,
-    (x, y) => bib(x, y) + raisedPaw(x, y) + forepaw(x, y),
-    (x) => (x < -66 ? 0.6 : 1.5 - x / 190),
+  b.solid(oval(-50, -187, 7.5), METALS.brass);
+  b.at(-56, -246, 1, 0, () => catFace(b));
+}
+
+function jellyBag(b: Brush) {
+  const bag = shape('186 584!,214 584!,246 616,278 664,270 716,232 750,200 764!,166 748,128 714,122 664,154 616');
+  const form = b.form(bag);
+  const soaked: Field = (x, y) => step(630, 700, y + 26 * noise(x, y, 16, 70));
+  b.paint(
+    bag,
+    (x, y) =>
+      mix(
+        FLANNEL(0.56 + 0.5 * form.tone(x, y)),
+        mix(AMBER(0.62 + 0.4 * form.tone(x, y)), ROSE(0.5 + 0.4 * form.tone(x, y)), step(650, 750, y)),
+        soaked(x, y) * 0.9,
+      ),
+    { flow: form.flow, vary: 0.1, edge: 1.3 },
   );
-  const hollow = near(2, -36, 18, 60);
-  b.shade('-14 -110,20 -110,30 0!,-14 0!', (x, y) => 1.1 * hollow(x, y), { flow: 1.5, colour: '#601c38' });
-  for (const contour of ['-6 -112,-12 -60,-13 -6', '72 -112,34 -100,16 -60,26 -18'])
-    times(44, (_, t) => b.flick(...along(contour, t), 1.9 + b.jitter(0.4), 8, 1.6, GINGER(0.08)));
-  fur(
-    b,
-    '0 0,12 -16,50 -16,70 -2,24 8',
-    () => 0,
-    (x) => step(64, 20, x),
-  );
-  for (const [x, y, angle] of [
-    [-40, 0, 1.7],
-    [-152, -188, -2.3],
-    [14, -2, 2.6],
-  ] as const)
-    toes(x, y, angle);
-  b.solid(ribbon('-60 -186,-16 -177,36 -202', 12), '#1c9c9c');
-  b.solid(oval(-22, -165, 7), METALS.brass);
-  b.at(-24, -240, 1.08, -0.2, () => catFace(b));
+  b.carve(bag, { flow: rings(200, 520), gap: 3.4, length: 6, width: 0.25, colour: FLANNEL(0.9), alpha: 0.5 });
+  for (const spread of [-62, -36, -10, 20, 48]) {
+    const crease = curve([
+      [200 + spread * 0.15, 586],
+      [200 + spread * 0.7, 630],
+      [200 + spread, b.random(670, 710)],
+    ]);
+    b.cut(crease, 6, '#68305c', 0.45);
+    b.cut(move(crease, 5, 0), 3, GLEAM, 0.6);
+  }
+  b.solid('188 590!,160 590,146 578!,174 578,196 574!,220 578,254 578!,238 592,212 590!', FLANNEL, {
+    flow: rays(200, 596),
+    vary: 0.3,
+  });
+  rope(b, '194 586,192 564,200 554,208 564,206 586', 4.4, '#c83030');
+  for (const y of [583, 589]) rope(b, arc(200, y, 17, 3, 0, PI), 5, '#c83030');
+  for (const y of [772, 798]) {
+    b.flat(move('0 -10!,5 2,0 7,-5 2', 200, y), ROSE(0.65));
+    b.dot(201, y + 1, 1.6, GLEAM);
+  }
 }
 
 const SILL_JARS = [
@@ -275,24 +347,27 @@ export default scene(
   {
     shower(b) {
       const weather = ramp('#242c68 #44549c #6c94c0 #b0dcd8 #fff0a8');
-      b.paint(GLASS, (x, y) => weather((x - 120) / 1000 + y / 520 - 0.04), {
+      b.paint(GLASS, (x, y) => weather((x - 120) / 900 + y / 900 + 0.12), {
         flow: 1.9,
         length: 50,
-        vary: 0.1,
+        vary: 0.08,
         edge: 0,
       });
       b.clip(GLASS, () => {
-        rainbow(b, 430, 372, 214, { width: 34, alpha: 0.8 });
-        for (const [x, y] of points('600 150,520 128,170 176,250 150,430 110,330 110,610 70,180 80,500 40,290 30')) {
-          for (const [u, v] of b.scatter(oval(x, y, 74, 24), 24, 18).reverse()) {
-            const billow = b.blob(u, v, b.random(22, 34), b.random(13, 19), 0.12);
-            b.paint(billow, (_, level) => weather(0.2 + 0.55 * step(330, 640, u) + (level - v) / 110), {
-              flow: rings(u, v - 30),
-              vary: 0.08,
-              edge: 0,
-            });
-          }
-        }
+        sun(b, ...SUN, 26, { reach: 12 });
+        b.carve(poly('120 150,360 150,310 270,120 270'), {
+          flow: 1.9,
+          gap: 4,
+          length: 60,
+          width: 0.4,
+          colour: weather(0.2),
+          alpha: 0.6,
+        });
+        for (const [course, depth] of [
+          ['20 70,240 50,500 30', 70],
+          ['0 170,220 160,470 140', 62],
+        ] as const)
+          cloudBank(b, course, depth, weather);
       });
     },
     theWade(b) {
@@ -311,6 +386,7 @@ export default scene(
         b.at(0, 0, 0.5, 0, () => fields(b, loft('240 520,460 502,640 500', '240 608,480 602,600 596'), 10, 4)),
       );
       b.cut('120 311,330 305,480 299,604 285', 5, '#fcecc0');
+      glitter(b, rect(400, 302, 248, 146), 520, { width: 70, colour: '#fff4c0' });
       havenInLittle(b, [452, 294], 0.56);
       const road = curve('410 452,396 400,360 360,356 330,336 304');
       times(150, (_, share) => {
@@ -338,6 +414,16 @@ export default scene(
         });
       });
     },
+    sunbeams(b) {
+      const bearing = rays(...SUN);
+      b.shine(
+        GLASS,
+        (x, y) => 0.6 * step(0, 0.8, sin(bearing(x, y) * 17)) * step(2.5, 2.1, bearing(x, y)) * step(400, 200, y),
+        '#ffe088',
+      );
+      flyingBird(b, 'gull', 580, 204, 64, { pose: 'up' });
+      flyingBird(b, 'gull', 300, 206, 40, { pose: 'glide' });
+    },
     raindrops(b) {
       for (const [x, y] of b.scatter(GLASS, 34, 40, 0.6)) {
         const size = b.random(1.6, 3.6);
@@ -358,7 +444,7 @@ export default scene(
     },
     wall(b) {
       b.clipOut(GLASS, () => {
-        const wall = rect(-8, -8, 784, 740);
+        const wall = rect(-8, -8, 784, 790);
         b.paint(wall, '#882c2c', { flow: PI / 2, edge: 0 });
         for (const at of b.scatter(wall, 44, 36, 0.08))
           flower(b, ...at, 10, ['#e09440', '#c86830', '#701c28'], { petals: 6 });
@@ -402,31 +488,66 @@ export default scene(
         });
     },
     label: (b) => luggageLabel(b, 656, 208, 100, ['Sticks.', 'Thump', 'here.'], { angle: 0.08 }),
+    colouredShafts(b) {
+      for (const [x, jelly] of [
+        [150, RUBY],
+        [280, AMBER],
+        [420, AMBER],
+        [520, ROSE],
+        [660, RUBY],
+      ] as const) {
+        const slant = (x - 420) / 420;
+        b.shine(
+          rect(x - 180, 536, 360, 220),
+          (u, v) => 0.8 * step(40, 20, abs(u - x - (v - 536) * slant * 0.5)) * step(800, 540, v),
+          jelly(0.7),
+        );
+      }
+    },
+    floor(b) {
+      flagstones(b, plane('-8 780,560 780,700 970,-140 970'), 5, 3, ramp('#20285c #38688c #68a8a8 #d0e0b8'));
+      wood(b, rect(-8, 752, 560, 30), '#288078');
+      b.shade(rect(-8, 752, 560, 220), (_, y) => 0.7 * step(900, 760, y));
+    },
     chairs(b) {
-      chairBack(b, 92, -1);
-      chairBack(b, 310, 1);
+      chair(b, 104, -1);
+      chair(b, 340, 1);
+    },
+    broom(b) {
+      b.solid(ribbon('10 560,250 566,496 560', 16), '#2c9c8c');
+      times(70, (_, t) =>
+        b.flick(30, 512 + t * 96, PI + (0.5 - t) * 0.5, b.random(40, 52), 3, AMBER(b.random(0.3, 0.9))),
+      );
+      wood(b, rect(26, 506, 15, 108), '#288078', { angle: PI / 2 });
+      for (const x of [62, 382]) chairPost(b, x, 562, 11);
     },
     table(b) {
-      b.at(0, 0, 1.7, 0, () =>
-        cloth(b, plane('-18 415,470 415,530 580,-76 580'), INDIGO_CLOTH, { folds: 3, depth: 0.2 }),
-      );
-      const top = rect(-8, 706, 784, 270);
-      b.shade(top, 0.55, { flow: 0 });
-      b.clip(top, () =>
+      b.shadow(move(TABLE, -14, 40), 0.6);
+      b.flat(move(TABLE, 0, 60), '#181c50');
+      b.clip(TABLE, () => {
+        b.at(0, 0, 1.7, 0, () =>
+          cloth(b, plane('170 415,470 415,530 580,130 580'), INDIGO_CLOTH, { folds: 3, depth: 0.2 }),
+        );
+        b.shade(TABLE, 0.2, { flow: 0 });
         b.blend('screen', () => {
           for (const [x, jelly] of [
-            [90, RUBY],
-            [300, AMBER],
-            [510, ROSE],
-            [690, AMBER],
+            [430, AMBER],
+            [540, ROSE],
+            [720, AMBER],
           ] as const)
-            stainedLight(b, [x, 706], 46, 170, jelly);
-        }),
-      );
+            stainedLight(b, [x, 724], 46, 200, jelly);
+        });
+      });
+      b.key(TABLE, 3, '#8c9ce0');
+    },
+    stool(b) {
+      for (const x of [142, 266]) b.solid(rect(x, 930, 22, 50), ELM);
+      b.solid(oval(214, 916, 116, 38), ELM);
+      wood(b, oval(214, 904, 116, 35), '#dca058');
     },
     copperPan(b) {
-      b.at(178, 904, 0.94, 0, () => {
-        b.shadow(oval(-10, 22, 156, 44), 0.7);
+      b.at(214, 892, 0.74, 0, () => {
+        b.shadow(oval(0, 18, 134, 36), 0.7);
         turnedMetal(b, '112 0,134 20,148 60,154 92', METALS.copper, { tilt: 0.28, open: true });
         for (const [x, y] of b.scatter('-140 -56,0 -38,140 -56,118 6,0 28,-118 6', 13, 10, 0.2))
           b.cut(arc(x, y, 4.4, 3, 0.2, 2.9, 7), 1.3, METALS.copper(0.9), 0.55);
@@ -450,80 +571,38 @@ export default scene(
           b.at(0, 0, [side, 1], 0, () => metalRod(b, '140 -58,170 -74,182 -104,166 -116,150 -98', 8));
       });
     },
-    broom(b) {
-      b.solid(ribbon('30 538,250 544,486 540', 14), '#e0b068');
-      times(70, (_, t) =>
-        b.flick(34, 496 + t * 84, PI + (0.5 - t) * 0.5, b.random(40, 52), 3, AMBER(b.random(0.05, 0.8))),
-      );
-      wood(b, rect(26, 490, 20, 96), '#288078', { angle: PI / 2 });
-    },
-    jellyBag(b) {
-      const bag = shape('186 584!,214 584!,246 616,278 664,270 716,232 750,200 764!,166 748,128 714,122 664,154 616');
-      const form = b.form(bag);
-      const soaked: Field = (x, y) => step(630, 700, y + 26 * noise(x, y, 16, 70));
-      b.paint(
-        bag,
-        (x, y) =>
-          mix(
-            FLANNEL(0.56 + 0.5 * form.tone(x, y)),
-            mix(AMBER(0.62 + 0.4 * form.tone(x, y)), ROSE(0.5 + 0.4 * form.tone(x, y)), step(650, 750, y)),
-            soaked(x, y) * 0.9,
-          ),
-        { flow: form.flow, vary: 0.1, edge: 1.3 },
-      );
-      b.carve(bag, { flow: rings(200, 520), gap: 3.4, length: 6, width: 0.25, colour: FLANNEL(0.9), alpha: 0.5 });
-      for (const spread of [-62, -36, -10, 20, 48]) {
-        const crease = curve([
-          [200 + spread * 0.15, 586],
-          [200 + spread * 0.7, 630],
-          [200 + spread, b.random(670, 710)],
-        ]);
-        b.cut(crease, 6, '#68305c', 0.45);
-        b.cut(move(crease, 5, 0), 3, GLEAM, 0.6);
-      }
-      b.solid('188 586!,160 566,150 548!,178 556,196 548!,216 556,250 550!,236 570,212 586!', FLANNEL, {
-        flow: rays(200, 596),
-        vary: 0.3,
-      });
-      rope(b, '194 586,192 550,200 533,208 550,206 586', 4.4, '#c83030');
-      for (const y of [583, 589]) rope(b, arc(200, y, 17, 3, 0, PI), 5, '#c83030');
-      for (const y of [772, 798]) {
-        b.flat(move('0 -10!,5 2,0 7,-5 2', 200, y), ROSE(0.65));
-        b.dot(201, y + 1, 1.6, GLEAM);
-      }
-    },
+    jellyBag: (b) => b.at(22, 0, 1, 0, () => jellyBag(b)),
     lastJar(b) {
-      stainedLight(b, [368, 790], 44, 110, ROSE);
-      b.shadow(oval(366, 794, 50, 11), 0.7);
-      jar(b, [366, 790], 1.3, ROSE, 3, true);
+      b.shadow(oval(538, 782, 44, 11), 0.7);
+      jar(b, [536, 778], 1.1, AMBER, 3, true);
     },
-    cat: (b) => b.at(644, 850, 1, 0, () => cat(b)),
+    cat: (b) => b.at(656, 868, 1, 0, () => cat(b)),
     longPeel(b) {
-      b.solid(ribbon('446 560,450 532,460 532,462 552', 12), RUBY);
-      b.shadow(oval(540, 944, 44, 12), 0.7);
-      ripeApple(b, 536, 912, 38, 0.2, 1);
-      const pared = shape('499 920!,500 892,520 876,540 880,560 880,575 900,573 926!,536 932');
-      b.solid(pared, ramp('#b88850 #f0d890 #fff8d4'), { flow: 0.1, vary: 0.05 });
-      for (const level of [886, 899, 912]) b.cut(arc(537, level, 35, 9, 0.2, 3), 1.6, '#b89050');
-      b.cut('540 886,542 874,549 864', 4, '#60381c');
-      peel(b, '452 550,450 650,446 760,446 840,470 892,512 920', 9.5, 26, 19);
-      b.detail('long-peel', rect(408, 526, 172, 430));
+      b.solid(ribbon('452 580,456 553,466 553,468 574', 12), RUBY);
+      b.shadow(oval(486, 904, 50, 12), 0.5);
+      peel(b, '458 570,458 660,454 760,452 830,476 880,534 908', 9.5, 25, 18);
+      b.detail('long-peel', rect(408, 540, 140, 380));
+    },
+    paredApple(b) {
+      b.at(548, 918, 1, 0.15, () => {
+        b.shadow(oval(6, 30, 40, 11), 0.7);
+        const flesh = shape('0 -27,18 -31,34 -16,36 6,24 28,0 31,-24 28,-36 6,-33 -17,-17 -31');
+        b.solid(flesh, ramp('#c09050 #f4e098 #fffad8'), { flow: 0.1, vary: 0.05 });
+        b.clip(flesh, () => times(5, (i) => b.cut(arc(0, i * 11 - 28, 38, 12, 0.1, 3), 1.5, '#c8a058')));
+        for (const sliver of ['-30 -10,-22 -7,-12 -5', '10 6,22 4,31 0', '-18 15,-8 17,2 17'])
+          b.cut(sliver, 2.4, RUBY(0.5));
+        leaf(b, 4, -36, -0.3, 30, '#5ca038', { width: 0.5, edge: 0.7 });
+        b.fill(oval(0, -23, 11, 5), RUBY(0.4));
+        b.cut('0 -22,2 -34,9 -44', 4, '#60381c');
+      });
     },
     leavings(b) {
-      plate(b, 700, 940, 66, { tilt: 0.45, border: 'lattice' });
-      b.solid(b.blob(700, 938, 28, 12), RUBY, { from: 1.5 });
-      b.cut('682 936,696 931,712 933', 2.6, GLEAM);
-      for (const [x, y, radius] of [
-        [36, 730, 27],
-        [84, 744, 24],
-        [30, 930, 34],
-      ] as const) {
-        b.shadow(oval(x, y + radius, radius * 1.1, radius * 0.35), 0.6);
-        ripeApple(b, x, y, radius, b.jitter(0.6));
-      }
-      peel(b, '80 950,120 944,160 956', 2, 13, 11);
-      peel(b, '352 848,372 868,402 880', 2, 16, 11);
-      b.at(306, 934, 1.4, 1.3, () => {
+      plate(b, 690, 950, 62, { tilt: 0.42, border: 'lattice' });
+      b.solid(b.blob(690, 947, 26, 10), RUBY, { from: 1.5 });
+      for (const x of [680, 688, 696]) b.cut(arc(x, 947, 4, 6, -1.2, 1.2, 8), 1.6, RUBY(0.95));
+      b.shadow(oval(394, 910, 30, 9), 0.6);
+      ripeApple(b, 392, 884, 28, -0.3);
+      b.at(440, 940, 1.3, 1.4, () => {
         b.solid('-5 -8!,-4 -30,4 -46,18 -50,28 -38!,16 -39,8 -30,5 -8!', METALS.tin);
         b.solid('-6 -10!,6 -10!,6 20,9 36,-2 40,-7 22', '#d8904c');
         for (const y of [0, 24]) b.dot(0, y, 1.5, AMBER(0.9));
