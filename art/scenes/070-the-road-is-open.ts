@@ -1,5 +1,3 @@
-import { figure } from '../figure/figure';
-import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Rgb } from '../medium/colour';
@@ -19,13 +17,14 @@ import {
   poly,
   rect,
   ribbon,
+  rough,
   shape,
   type Point,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { streak } from '../motifs/clouds';
 import { cobbles, stonework } from '../motifs/masonry';
 import { boulder, pebble } from '../motifs/rock';
+import { rope } from '../motifs/rope';
 import { calm, glitter, ripples } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
@@ -35,10 +34,12 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
+import { lump, sculpture, type Touch } from '../props/sculpture';
 
 const DUSK = ramp('#241860 #143478 #085884 #108490 #60a888 #f09858');
 const STRAW = ramp('#281c48 #5c3848 #a86430 #e8a438 #fcd868 #fff8c0');
-const TURNIP = ramp('#581460 #9c2880 #e05060 #ff9830 #ffe070');
+const TURNIP = ramp('#581460 #9c2880 #d85078 #ffb860 #fff0b8');
 const FLAME = ramp('#f86010 #ffb020 #ffe870 #fffff0');
 const SETTS = ramp('#24143c #54244c #8c3c4c #c86850');
 const SAND = ramp('#241c4c #48346c #7c5484 #c08890 #f8c898');
@@ -54,40 +55,31 @@ const NEAR_KERB = curve('-20 640,220 620,460 586,660 538,768 488,730 446,622 422
 /** The level about which whatever stands on the causeway is mirrored in the pool. */
 const waterline = (x: number) => 632 - x * 0.075 - (x / 768) ** 2 * 62;
 
-const SMALL_IDA: Person = {
-  build: { frame: 'child', height: 0.58, girth: 1.05 },
-  face: { freckled: true, nose: 0.9 },
-  hair: { colour: '#8c5028', style: 'bun' },
-  top: { cloth: '#f03c24', neck: 'roll', collar: '#fff4e0' },
-  coat: { cut: 'jacket', cloth: '#f03c24', buttons: '#ffd860', doubleBreasted: true },
-  legs: { kind: 'skirt', cloth: '#283c80', hem: 0.7, stockings: '#d8ccb8' },
-  boots: { kind: 'laced', colour: '#302030' },
-};
+const FLANNEL = ramp('#581438 #b01c30 #f03c24 #ff8840');
+const SKIN = ramp('#a8586c #f0a078 #ffd0a0 #ffe8c0');
+const NIGHT_CLOUD = ramp('#30206c #582c84 #984890 #e07888 #ffc088');
 
+/** Faces as a spoon and a penknife make them: eyes of two sizes, and a mouth that may be pegged with matchsticks. */
 const GRINS = [
-  [
-    '-27 -4,-17 -22,-7 -4',
-    '7 -4,17 -22,27 -4',
-    '-4 6,0 -2,4 6',
-    '-30 8,-19 14,-14 10,-8 17,0 12,8 17,14 10,19 14,30 8,20 28,12 24,6 32,-6 32,-12 24,-20 28',
-  ].map(poly),
-  [oval(-16, -10, 8, 10), oval(16, -10, 8, 10), oval(0, 19, 10, 13)],
-  ['-29 -18!,-6 -6!,-20 -2', '29 -18!,6 -6!,20 -2', '-29 8!,-8 14!,-8 21!,1 21!,1 14!,29 8!,16 28,0 33,-16 28'].map(
-    shape,
-  ),
+  {
+    holes: [
+      '-26 -8,-18 -16,-9 -10,-11 -1,-22 0',
+      '8 -11,15 -15,22 -10,19 -3,10 -4',
+      '-27 8!,0 15,27 4!,17 24,-2 30,-18 24',
+    ],
+    pegs: [-7, 6],
+  },
+  { holes: ['-22 -10,-15 -15,-9 -9,-14 -3', '6 -8,14 -17,23 -10,17 0', '-8 14,2 9,10 17,4 28,-6 26'], pegs: [] },
+  {
+    holes: [
+      '-28 -6!,-18 -13,-7 -7!,-17 -3',
+      '6 -9!,16 -16,27 -11!,17 -5',
+      '-3 2,1 0,3 5,-2 6',
+      '-22 15!,2 14,26 5!,20 21,2 27,-14 24',
+    ],
+    pegs: [8],
+  },
 ];
-
-/** A drift of small clouds, each lit from beneath by the moon. */
-function cloudlets(b: Brush, course: string) {
-  const drift = ribbon(course, (t) => 22 + 46 * sin(t * PI));
-  const slope = heading(curve(course), 0.5) * 0.6;
-  for (const [x, y] of b.scatter(drift, 36, 15))
-    b.at(x, y, b.random(0.5, 1.2), slope, () => {
-      const puff = b.blob(0, 0, 24, 6.5, 0.25, 11);
-      b.fill(move(puff, 0, 2.4), mix('#fcb078', '#c05c98', hypot(x - MOON[0], y - MOON[1]) / 600));
-      b.paint(puff, mix('#482878', '#84408c', b.random()), { edge: 0 });
-    });
-}
 
 /** A hollowed turnip on a string from `hand`, about 90 across at a scale of 1. */
 function turnipLantern(b: Brush, hand: Point, scale: number, grin: number) {
@@ -110,18 +102,45 @@ function turnipLantern(b: Brush, hand: Point, scale: number, grin: number) {
         2,
         '#f8dca0',
       );
-    b.solid(
-      '-28 -36!,0 -32,28 -36!,45 -12,42 18,22 40,7 48,5 62,-4 76!,-3 60,-8 47,-26 38,-43 16,-45 -12',
-      (x, y) => TURNIP(0.42 + y / 76 + 0.12 * noise(x, y, 7, 40)),
-      { flow: (x, y) => PI / 2 + (x * y) / 1500 },
+    const bulb = rough(
+      shape('-28 -32!,0 -29,28 -33!,46 -14,44 14,26 36,8 45,3 56!,-7 45,-30 35,-46 12,-44 -16'),
+      2.4,
+      22,
     );
-    for (const y of [34, 41]) b.cut(arc(0, y - 8, 58 - y, 9, 0.4, 2.7, 10), 1.4, TURNIP(0.4));
-    b.flat(oval(0, -35, 28, 7), FLAME(0.7));
-    b.flick(0, -32, -PI / 2, 30, 10, FLAME(1), 0.2);
-    for (const hole of nth(GRINS, grin)) {
-      b.flat(move(hole, -4, 0), FLAME(0.15));
-      b.clip(move(hole, -4, 0), () => b.fill(move(hole, -2, -1.6), (x, y) => FLAME(1.1 - hypot(x, y - 6) / 60)));
+    b.cut('2 48,5 62,-3 74,2 86', 4, TURNIP(0.95));
+    times(7, (i) => b.flick(b.jitter(7), 42 + i * 3, PI / 2 + b.jitter(1.4), 15, 1, TURNIP(1), 0.5));
+    b.solid(bulb, (x, y) => TURNIP(0.48 + y / 64 + 0.14 * noise(x, y, 7, 40)), {
+      flow: (x, y) => PI / 2 + (x * y) / 1500,
+    });
+    for (const y of [34, 40]) b.cut(arc(0, y - 8, 58 - y, 9, 0.4, 2.7, 10), 1.2, TURNIP(0.5));
+    b.cut('-30 -32,0 -28,30 -33', 6, FLAME(0.75));
+    times(5, (i) =>
+      b.flick(
+        i * 3 - 6,
+        -42,
+        -PI / 2 + (i - 2) * 0.32,
+        b.random(18, 28),
+        6,
+        i % 2 ? '#a8cc50' : '#4c9440',
+        b.jitter(0.3),
+      ),
+    );
+    b.solid('-29 -35!,-16 -45,2 -48,18 -46,29 -37!,0 -32', TURNIP(0.2));
+    const { holes, pegs } = nth(GRINS, grin);
+    for (const hole of holes) {
+      b.key(move(hole, -4, 0), 5, FLAME(0.05), 0.7);
+      b.flat(move(hole, -4, 0), FLAME(0.3), 0.8);
+      b.clip(move(hole, -4, 0), () => b.fill(move(hole, -2.6, -1.4), (x, y) => FLAME(1.15 - hypot(x, y - 6) / 60)));
     }
+    for (const x of pegs)
+      b.line(
+        [
+          [x - 4, 12],
+          [x - 4 + b.jitter(2), 21],
+        ],
+        3.4,
+        TURNIP(0.05),
+      );
   });
 }
 
@@ -250,50 +269,110 @@ function guiser(b: Brush, index: number, hat: number, lean: number, hand: Point,
   b.solid(move('8 -4,2 -7,-6 -8,-12 -2,-9 5,-2 5,1 9,8 6', ...hand), nth(colours, 0));
 }
 
+/** A child's round face with its nose in the air, under a saucepan with a cardboard peak. */
+function haughtyHead(b: Brush) {
+  times(5, (i) => b.solid(oval(24 + i * 4.4, 8 + i * 5 - i * i * 0.5, 5.6 - i * 0.5), '#8c5028'));
+  b.flat(poly('40 20,50 12,51 24,40 20,36 30,46 31'), '#30c8c0');
+  b.solid(oval(5, -2, 25, 23), '#8c5028');
+  b.solid('-22 -16!,-25 -3,-27 8,-21 20,-8 25,8 21,16 10,14 -16!', (tone: number) => SKIN(0.3 + tone * 0.6), {
+    vary: 0.02,
+    from: 2.6,
+    edge: 0.7,
+  });
+  b.solid(oval(16, 5, 4.4, 5.6), SKIN(0.5), { edge: 0.5, vary: 0.02 });
+  times(13, (i) => b.flick(i * 3 - 22, -17, 1.7, b.random(7, 10) + (i > 10 ? 9 : 0), 4, '#8c5028'));
+  for (const [x, radius] of [
+    [-22, 3.6],
+    [3, 6],
+  ] as const)
+    b.dot(x, 11, radius, '#f86858', 0.5);
+  for (const x of [-19, -2]) {
+    b.cut(arc(x, 0, 4.4, 3, 0.1, 3, 10), 1.8);
+    b.cut(arc(x, -3, 4.4, 3.4, -2.8, -0.3, 10), 1, '#8c5028');
+  }
+  b.fill(oval(-13, 7, 3.4, 2.7), '#f49070');
+  b.dot(-14, 6, 1, SKIN(1));
+  for (const at of points('-4 8,0 7,2 10,-20 8')) b.dot(...at, 0.6, '#a85830');
+  b.cut('-15.5 15.6,-11 15.8,-6 15', 2.4, '#a82c38');
+  b.at(2, -14, 1, 0.06, () => {
+    metalRod(b, '26 -8,44 -20,60 -40', 7, METALS.copper);
+    b.flat('-24 -6!,-50 2!,-34 6,0 1!', '#283c80');
+    turnedMetal(b, '30 0,30 25,28 30,22 32', METALS.copper, { tilt: 0.1 });
+    metalRod(b, '-33 -1,0 2,33 -1', 4, METALS.copper);
+    b.line('-30 -7,0 -4,30 -8', 1.4, '#f8dca0');
+  });
+}
+
+/** A petticoat made into a jacket: the lace is still on the hem, the seams are tacked and the buttons are paper. */
+function petticoatJacket(b: Brush) {
+  const hem = curve('-44 -74,-20 -66,12 -66,42 -76');
+  times(11, (_, t) => {
+    const [x, y] = along(hem, t);
+    b.flat(oval(x, y + 2, 5, 7), '#fff4e0', 0.6);
+    b.dot(x, y + 4.5, 1.3, FLANNEL(0.2));
+  });
+  b.solid('-14 -158!,-30 -144,-36 -120,-33 -104!,-46 -74!,-20 -66,12 -66,44 -76!,25 -106!,28 -136,20 -156!', FLANNEL, {
+    flow: PI / 2,
+  });
+  for (const x of [-24, -6, 10, 20])
+    b.cut(
+      [
+        [x, -102],
+        [x * 1.25, -86],
+        [x * 1.45, -70],
+      ],
+      2.6,
+      FLANNEL(0.16),
+      0.7,
+    );
+  for (const seam of ['-10 -152,-21 -128,-19 -104,-24 -74', '-38 -80,-18 -73,12 -73,36 -81'])
+    times(9, (_, t) => b.flick(...along(seam, t), heading(curve(seam), t) + b.jitter(0.5), 5.4, 1.5, '#fff4e0'));
+  for (const at of points('-27 -136,-8 -138,-29 -118,-9 -121')) b.flat(b.blob(...at, 4.4, 4.4, 0.2), '#ffd860', 0.5);
+  rope(b, '-34 -105,-6 -100,26 -106', 3);
+  rope(b, '4 -84,2 -101,12 -108,10 -99,2 -101,12 -88', 2);
+  b.solid(ribbon('-17 -157,2 -152,22 -158', 9), '#fff4e0');
+}
+
+/** The leader, marching on 0, 0 with her ruler at the slope. */
 function smallIda(b: Brush) {
-  b.shadow(oval(134, 608, 56, 8), 0.6);
-  const { head, leftHand, rightHand } = figure(b, SMALL_IDA, {
-    at: [126, 614],
-    size: 420,
-    pose: 'walk',
-    facing: -48,
-    head: { nod: -6, turn: 12 },
-    adjust: { lean: -7 },
-    expression: 'stern',
-    rightHand: [56, 450],
-    leftHand: [192, 486],
-    above: 6,
-    inFront: 'hands',
-    between: ({ leftHand: grip }) =>
-      b.at(...grip, 0.94, 0.14, () => {
-        b.flat(rect(-7, -92, 14, 116), '#fce098');
-        times(23, (i) =>
-          b.line(
-            [
-              [-7, -87 + i * 4.8],
-              [i % 4 ? -2 : 3, -87 + i * 4.8],
-            ],
-            1,
-          ),
-        );
-      }),
-  });
-  b.at(head[0] + 3, head[1] - 14, 1, 0.2, () => {
-    metalRod(b, '24 -8,48 -16,70 -28', 7, METALS.copper);
-    b.flat('-22 -4!,-46 5!,-30 8,0 1!', '#202c60');
-    turnedMetal(b, '27 0,27 24,25 29,20 31', METALS.copper, { tilt: 0.1 });
-    metalRod(b, '-30 -1,0 2,30 -1', 4, METALS.copper);
-  });
-  turnipLantern(b, rightHand, 0.78, 0);
-  b.detail(
-    'small-ida',
-    poly([
-      [20, head[1] - 56],
-      [leftHand[0] + 46, head[1] - 56],
-      [leftHand[0] + 46, 624],
-      [20, 624],
-    ]),
+  const fist: Point = [-72, -150];
+  b.shadow(oval(6, -2, 52, 8), 0.6);
+  for (const [leg, x, y, tip] of [
+    ['10 -56,12 -34,14 -14', 14, -13, 0],
+    ['-10 -56,-24 -38,-36 -22', -38, -19, 0.6],
+  ] as const) {
+    b.solid(ribbon(leg, 13), (_, v) => mix('#f0e0c8', '#a89098', step(0.4, 1, sin(v))));
+    b.at(x, y, 1.2, tip, () => {
+      b.solid('-8 -9!,8 -9!,9 11!,-19 11!,-18 3,-8 0', '#54302c');
+      for (const level of [-6, -3, 0]) b.flick(-8, level, 0.2, 7, 1, '#f8dca0');
+    });
+  }
+  b.solid('-32 -80!,-44 -48!,-14 -40,14 -40,38 -46!,30 -80!', (x, _) =>
+    mix('#283c80', '#4868c0', step(-0.4, 0.6, sin(x / 2.4))),
   );
+  b.solid('-20 -152,-44 -146,-64 -158!,-74 -140!,-48 -125,-20 -130', FLANNEL);
+  petticoatJacket(b);
+  b.at(2, -180, 1.08, 0.2, () => haughtyHead(b));
+  b.solid('8 -144,20 -151,31 -138,38 -128!,46 -135!,55 -118!,37 -107,20 -119', FLANNEL);
+  b.at(54, -126, 1, 0.36, () => {
+    b.flat(rect(-6, -70, 12, 92), '#fce098');
+    times(19, (i) =>
+      b.line(
+        [
+          [-6, -66 + i * 4.8],
+          [i % 4 ? -2 : 3, -66 + i * 4.8],
+        ],
+        0.9,
+      ),
+    );
+    b.solid(oval(-3, 1, 8, 8.5), SKIN(0.5), { edge: 0.6, vary: 0.02 });
+    times(4, (i) => b.flat(oval(3, i * 3.8 - 4, 5.6, 2.2), SKIN(0.6), 0.5));
+    b.flat(oval(-3, -6.5, 5, 2.6), SKIN(0.7), 0.5);
+  });
+  turnipLantern(b, fist, 0.68, 0);
+  b.solid(oval(...fist, 8, 7), SKIN(0.6), { edge: 0.6, vary: 0.02 });
+  times(3, (i) => b.flick(fist[0] - 4 + i * 3.4, fist[1], PI / 2, 6, 0.8, SKIN(0)));
+  b.detail('small-ida', rect(-106, -240, 196, 248));
 }
 
 /** Lays in the pool the image of whatever has been painted since `before`. */
@@ -323,65 +402,66 @@ function mirrorInPool(b: Brush, before: (x: number, y: number) => Rgb) {
   );
 }
 
+/** The seal's neck, skull, long nose and muzzle, rising from the water at 0, 0. */
+const SEAL = [
+  lump([14, 30, 0, 66], [4, -44, 6, 45]),
+  lump([2, -68, 10, 42], [-12, -72, 16, 38], 16),
+  lump([-24, -76, 30, 25], [-56, -72, 52, 16], 14),
+  lump([-62, -62, 48, 14], [-44, -59, 62, 16], 5),
+  lump([-24, -48, 34, 18], [-50, -47, 50, 10], 4),
+];
+const sealThroat = near(-30, -30, 36, 46);
+
+function wetPelt({ at: [x, y], normal: [right, down, out], open }: Touch, lift: number) {
+  const dapple = step(0.28, 0.42, noise(x, y, 13, 10)) * step(30, 60, hypot(x + 40, y + 70));
+  const tone = 0.2 + 0.26 * open - 0.16 * right - 0.12 * down + 0.34 * sealThroat(x, y) - 0.24 * dapple + 0.05 * lift;
+  return mix(PELT(tone), '#ffc878', step(0.62, 0.25, out) * step(0.1, -0.6, down + 0.6 * right));
+}
+
 function youngSeal(b: Brush) {
-  const flippers = shape(
-    '96 -4!,118 -24,116 -46,104 -72!,116 -70,124 -76,132 -68,140 -70!,138 -42!,152 -62!,156 -52,165 -50,162 -42,168 -34!,146 -22,132 2!',
+  const sunk = shape('-50 4,-20 34,50 44,120 26,160 4!,196 14!,184 -6!,198 -28!,158 -14!,110 -26,40 -24');
+  const depth = fromEdge(sunk);
+  b.wash(
+    oval(70, 8, 160, 60),
+    (x, y) =>
+      fade(
+        mix(PELT(0.58 - 0.26 * step(0.2, 0.4, noise(x, y, 18, 7))), '#2890a0', 0.3 + x / 900),
+        0.85 * step(2, -6, depth(x + 7 * noise(x, y, 40, 4), y)),
+      ),
+    0.5,
   );
-  const body = shape(
-    '-52 6!,-56 -26,-52 -56,-62 -90,-50 -126,-14 -142,26 -134,48 -106,52 -76,70 -46,104 -26,130 0!,40 16',
+  b.carve(oval(-4, 36, 56, 36), {
+    gap: 5,
+    length: 40,
+    width: 0.6,
+    colour: (x) => (x < -34 ? '#f0b870' : PELT(0.45 - x / 170)),
+  });
+  ripples(b, 6, 2, 150, { tilt: 0.24, colour: '#a0e0d0' });
+  const surface = times(40, (_, t): Point => [lerp(80, -70, t), -6 + 19 * sin(t * PI) + 1.6 * sin(t * 24)]);
+  b.clip([...surface, [-110, -130], [80, -130]], () =>
+    sculpture(b, SEAL, { colour: wetPelt, grain: ({ at: [, y] }) => [2.5, (y + 80) / 22, 0], edge: PELT(0) }),
   );
-  for (const part of [flippers, body]) {
-    const depth = fromEdge(part);
-    b.coat(
-      part,
-      (x, y, tone) =>
-        mix(
-          PELT(0.42 + tone * 0.3 - 0.3 * near(-14, -46, 50, 10)(x, y) + 0.24 * near(-20, -30, 44, 50)(x, y)),
-          '#ffc070',
-          step(-12, 0, depth(x, y)) * step(0.1, 0.8, tone) * 0.85,
-        ),
-      { from: -2.5, length: 8 },
-    );
-    b.clip(part, () => {
-      for (const [x, y] of b.scatter(part, 13))
-        if (hypot(x + 18, y + 88) > 40 && b.chance(0.7))
-          b.fill(b.blob(x, y, b.random(1.6, 5), b.random(1.5, 3.4), 0.35), PELT(0.14), 0.7);
-    });
-  }
-  for (const toe of ['126 -34,114 -66', '130 -36,127 -68', '140 -30,154 -50', '142 -27,160 -40'])
-    b.cut(toe, 1.8, PELT(0.05));
-  for (const y of [-48, -32]) b.cut(arc(-6, y - 12, 52, 20, 0.4, 2.7), 2.4, PELT(0.3), 0.7);
-  for (const [x, y, radius] of [
-    [-43, -104, 9],
-    [8, -104, 12],
+  b.cut(surface, 3.4, '#c8f0dc');
+  for (const [x, y, half] of [
+    [-46, -91, 4.4],
+    [-11, -83, 9],
   ] as const) {
-    b.fill(oval(x, y, radius + 4, 16), PELT(0.34), 0.6);
-    b.fill(oval(x, y, radius, 12.5), '#0c0c20');
-    b.dot(x - 3, y - 4.5, 3.2, '#fff8e0');
-    b.cut(arc(x, y, radius * 0.7, 9, 0.6, 2.4, 8), 2, FLAME(0.3));
-    times(3, (i) => b.flick(x, y - 19, -1.9 + i * 0.35, 15, 0.9, PELT(1), 0.3));
+    b.fill(oval(x + 1, y, half + 2.5, half * 0.5 + 6), PELT(0.2), 0.5);
+    b.fill(oval(x, y, half, half * 0.5 + 4), '#0c0c20');
+    b.dot(x - half * 0.3, y - 3, half * 0.28, '#fff8e0');
+    b.cut(arc(x, y, half * 0.7, half * 0.7, 0.8, 2.4, 8), 1.3, FLAME(0.3));
+    times(3, (i) => b.flick(x, y - 12, -1.9 + i * 0.35, 13, 0.8, PELT(1), 0.3));
   }
-  b.solid(oval(-25, -60, 17, 10), (t: number) => PELT(0.5 + t * 0.4), { edge: 0.6 });
-  for (const side of [-1, 1])
-    b.solid(oval(-26 + side * 14, -73, 18, 14), (t: number) => PELT(0.62 + t * 0.42), { edge: 0 });
-  b.fill('-38 -88,-27 -91,-15 -88,-20 -79,-27 -73!,-34 -79', '#242038');
-  b.cut('-34 -87,-27 -89,-20 -87', 1.8, PELT(0.75));
-  for (const side of [-1, 1]) {
-    b.line(
-      [
-        [-27, -75],
-        [-27 + side * 4, -64],
-        [-27 + side * 16, -60],
-        [-27 + side * 27, -65],
-      ],
-      1.5,
-    );
-    times(7, (i) => {
-      const root: Point = [-27 + side * (12 + (i % 3) * 5), -78 + i * 1.9];
-      b.dot(...root, 1);
-      b.flick(...root, PI / 2 - side * (1.7 - i * 0.13), b.random(34, 48), 1.1, '#fff8e0', side * 0.3);
-    });
-  }
+  b.fill('-70 -76,-61 -81,-50 -77,-53 -68,-61 -64!,-68 -68', '#343450');
+  for (const nostril of ['-67 -77,-65 -72,-62 -68', '-53 -77,-56 -72,-60 -68']) b.cut(nostril, 2.8, '#0c0c20');
+  b.line('-61 -65,-60 -56,-48 -49,-34 -50,-24 -56', 1.4);
+  b.line('-61 -60,-64 -53,-70 -53', 1.2);
+  times(8, (i) => {
+    const root: Point = [-48 + (i % 3) * 5, -66 + i * 1.6];
+    b.dot(...root, 0.9);
+    b.flick(...root, -0.05 + i * 0.12, b.random(30, 44), 1, '#fff8e0', 0.35);
+    if (i % 2) b.flick(-71, -66 + i, PI - i * 0.1, 30, 1, '#fff8e0', -0.35);
+  });
 }
 
 export default scene(
@@ -390,8 +470,7 @@ export default scene(
     sky(b) {
       sky(b, rect(-8, -8, 784, HORIZON + 10), DUSK, { sun: MOON, wind: -0.16, swirl: 1.6 });
       stars(b, rect(0, 0, 768, 200), { gap: 44 });
-      for (const [x, y] of points('24 14,160 168,560 22,740 84,84 196,400 76,276 146,226 140'))
-        glint(b, x, y, b.random(11, 17), '#fff4c8');
+      for (const [x, y] of points('160 168,84 196,400 76,276 146,226 140')) glint(b, x, y, b.random(11, 17), '#fff4c8');
     },
     moon(b) {
       b.glow(...MOON, 250, '#ff9040', 0.6);
@@ -419,20 +498,16 @@ export default scene(
         });
     },
     cloudBars(b) {
-      for (const [x, y, width, thickness] of [
-        [60, 250, 280, 20],
-        [720, 250, 240, 18],
-        [10, 322, 200, 16],
-        [230, 286, 150, 10],
+      for (const [course, depth] of [
+        ['-120 170,100 96,300 48,500 30', 56],
+        ['-80 50,60 20,220 -4', 36],
+        ['470 56,640 62,880 130', 52],
+        ['580 4,700 10,840 40', 26],
+        ['-100 256,60 250,230 256', 26],
+        ['-80 322,20 318,130 322', 16],
+        ['540 278,680 256,860 250', 26],
       ] as const)
-        streak(b, x, y, width, thickness, '#542c7c', '#f8a078');
-      for (const course of [
-        '-20 190,120 96,300 30,480 6',
-        '-20 80,60 36,170 0',
-        '470 50,620 66,790 150',
-        '620 6,700 18,790 54',
-      ])
-        cloudlets(b, course);
+        cloudBank(b, course, depth, NIGHT_CLOUD);
       points('590 170,630 150,672 166,712 186').forEach(([x, y], i) =>
         b.haze('#181440', 0.85, () => flyingBird(b, 'goose', x, y, -48, { pose: i % 2 ? 'up' : 'glide' })),
       );
@@ -512,13 +587,13 @@ export default scene(
           [668, 516, 0.56, 160, -0.05, [-70, -200]],
           [586, 540, 0.76, 170, 0.2, [-68, -140]],
           [470, 568, 0.86, 130, -0.16, [-70, -196]],
-          [322, 594, 1.16, 180, 0.08, [-70, -128]],
+          [330, 594, 1.16, 180, 0.08, [-70, -128]],
         ] as const
       ).forEach(([x, y, scale, hat, lean, hand], i) => {
         b.shadow(oval(x + 4 * scale, y, 44 * scale, 6 * scale), 0.5);
         b.at(x, y, scale, 0, () => guiser(b, i, hat, lean, hand, i === 5));
       });
-      smallIda(b);
+      b.at(122, 612, 1.08, 0, () => smallIda(b));
       mirrorInPool(b, before);
     },
     lanternsInThePool(b) {
@@ -533,12 +608,10 @@ export default scene(
         });
       }
     },
-    seal(b) {
-      b.shade(oval(620, 870, 190, 70), near(620, 862, 120, 44), { flow: 0 });
-      ripples(b, 610, 862, 190, { tilt: 0.24, colour: '#a0e0d0' });
-      b.at(580, 856, 1.1, -0.04, () => youngSeal(b));
-      b.cut('508 860,560 874,630 874,700 860,760 848', 4, '#c8f0dc');
+    starsInThePool(b) {
+      for (const at of points('738 744,708 792')) glint(b, ...at, 12, '#fff4c8');
     },
+    seal: (b) => b.at(548, 852, 1.05, 0, () => youngSeal(b)),
     sandBar(b) {
       const bar = shape('-8 850!,80 858,190 892,330 908,470 936,620 944,776 926!,776 968!,-8 968!');
       const ribs: Field = (x, y) => sin((y - x * 0.1) * 0.5 + 4 * noise(x, y, 60, 40));
