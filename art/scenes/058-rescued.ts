@@ -2,10 +2,11 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
-import { fromPath, near, rays, rings, type Field } from '../medium/fields';
+import { near, rays, rings, type Field } from '../medium/fields';
 import { abs, atan2, cos, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
@@ -13,38 +14,40 @@ import {
   arc,
   between,
   curve,
+  grow,
   heading,
   lengthOf,
+  move,
   oval,
   points,
   polar,
   poly,
   rect,
   ribbon,
-  rotate,
   rough,
   shape,
   SHEET,
   type Point,
 } from '../medium/shapes';
 import { leaf } from '../motifs/foliage';
-import { halo, lantern } from '../motifs/lamps';
 import { rope } from '../motifs/rope';
 import { glint, stars } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
+import { metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
-import { appleLimb, fern, KIRN_ROCK, ripeApple } from '../props/kirn-orchard';
+import { appleLimb, fern, ripeApple } from '../props/kirn-orchard';
 
 const NIGHT = ramp('#141450 #24288c #3c50b8 #6c88d8');
 const LAMPLIT_LEAVES = ramp('#0c1430 #0c343c #1c6440 #5c9c34 #c4cc3c #ffec80');
-const NIGHT_ROCK = ramp('#141038 #38246c #782c60 #bc443c #f08c40 #ffd080');
+const NIGHT_ROCK = ramp('#121240 #302c7c #68408c #c04c44 #f48c3c #ffe090');
+const STEPS = ramp('#1c1848 #4c448c #9878a0 #f0b880 #fff0c0');
 const FELT = ramp('#0c0a1c #1c1830 #383048 #80645c #e8b068');
 const GOLD = ramp('#582030 #c07420 #f8c030 #fff0a0');
 const CRIMSON = ramp('#28082c #700c30 #bc1830 #f04c3c');
 
-const ZENITH: Point = [404, 330];
-const RIM = 176;
-const LAMP: Point = [476, 836];
+const ZENITH: Point = [392, 326];
+const RIM = 186;
+const LAMP: Point = [480, 806];
 const lamplit = near(...LAMP, 400, 380);
 const outwards = rays(...ZENITH);
 
@@ -55,45 +58,118 @@ function onWall(angle: number, drop: number): Point {
 }
 
 /** The stair winds clockwise from the rim, `t` of the way down. */
-const onStair = (t: number, below = 0) => onWall(lerp(-2.75, 0.75, t), lerp(0.5, 1.04, t) + below);
+const onStair = (t: number, below = 0) => onWall(lerp(-3.75, 0.8, t), lerp(0.33, 0.94, t ** 1.25) + below);
+const sizeOnStair = (t: number) => lerp(46, 134, t ** 1.25);
 
-const ON_THE_RIM = [
-  islander(3, 'man'),
-  CAST.umphray,
-  islander(5, 'boy'),
-  CAST.fergus,
-  islander(8, 'woman'),
-  islander(11, 'man'),
-  CAST.erland,
-  islander(2, 'girl'),
-  CAST.grannyYule,
-  islander(14, 'man'),
-  islander(21, 'woman'),
-  islander(9, 'boy'),
-  islander(17, 'man'),
-  islander(6, 'woman'),
-  islander(31, 'man'),
-  islander(12, 'girl'),
-].map((person, i, all) => ({ person, angle: ((i + 0.22 * sin(i * 2.3)) / all.length) * TAU, lit: i % 4 !== 3 }));
+/** An islander in one strong colour, which tells at a distance where a pattern would not. */
+function searcher(
+  seed: number,
+  kind: (typeof NEIGHBOURS)[number],
+  dyes = ['#1c48a0', '#0c7074', '#402c80', '#1c6838'],
+): Person {
+  const person = islander(seed, kind);
+  return { ...person, top: { ...person.top, cloth: nth(dyes, seed) } };
+}
 
+const BRIGHT_DYES = ['#e84830', '#38b8a0', '#f09030', '#fff0d0', '#e06098'];
+const NEIGHBOURS = ['man', 'woman', 'boy', 'woman', 'man', 'girl'] as const;
+const WELL_KNOWN = new Map<number, Person>([
+  [2, CAST.umphray],
+  [6, CAST.fergus],
+  [15, CAST.grannyYule],
+]);
+
+/** The searchers lie round the rim in knots, each given as its first bearing and its number. */
+const ON_THE_RIM = (
+  [
+    [0.3, 4],
+    [1.1, 4],
+    [2.1, 3],
+    [2.85, 5],
+    [3.85, 3],
+    [4.5, 5],
+    [5.45, 2],
+    [5.9, 3],
+  ] as const
+)
+  .flatMap(([first, count]) => times(count, (i) => first + i * 0.135))
+  .map((angle, i) => ({
+    person: WELL_KNOWN.get(i) ?? searcher(i + 2, nth(NEIGHBOURS, i), BRIGHT_DYES),
+    angle,
+    lit: i % 2 === 1,
+  }));
+
+/** Who is on the stair, how far down, and whether with a lantern. */
 const ON_THE_STAIR = [
-  [islander(40, 'woman'), 0.05],
-  [islander(41, 'man'), 0.13],
-  [islander(42, 'boy'), 0.22],
-  [islander(43, 'boy'), 0.26],
-  [islander(44, 'boy'), 0.3],
-  [CAST.rendall, 0.39],
-  [VARIANTS.mossieInSpectacles, 0.69],
-  [islander(58, 'woman'), 0.765],
-  [CAST.lowrie, 0.86],
-  [CAST.jess, 0.96],
+  [searcher(33, 'man'), 0.04, true],
+  [searcher(34, 'girl'), 0.075, false],
+  [searcher(35, 'woman'), 0.15, true],
+  [searcher(36, 'man'), 0.19, false],
+  [searcher(40, 'woman'), 0.28, true],
+  [searcher(42, 'boy'), 0.355, true],
+  [searcher(43, 'boy'), 0.385, false],
+  [searcher(44, 'boy'), 0.41, true],
+  [CAST.rendall, 0.535, true],
+  [VARIANTS.mossieInSpectacles, 0.745, true],
+  [CAST.lowrie, 0.85, true],
+  [CAST.jess, 0.955, true],
 ] as const;
-const stairPools = [...ON_THE_STAIR.map(([, t]) => t), 0.5, 0.6].map((t) =>
-  near(...onStair(t + 0.02, -0.2), lerp(42, 84, t)),
-);
-const [rimGlow, behindHat] = [near(...ZENITH, 280), near(270, 630, 140, 120)];
+const pools = [
+  ...ON_THE_STAIR.filter(([, , lit]) => lit).map(([, t]) => near(...onStair(t, -0.15), 4 + sizeOnStair(t) * 0.46)),
+  near(...onStair(0.655, -0.15), 44),
+];
+const behindHat = near(250, 690, 130, 125);
+const rimPools = ON_THE_RIM.filter(({ lit }) => lit).map(({ angle }) => near(...onWall(angle, 0), 44));
 const wallLight: Field = (x, y) =>
-  max(0.5 * rimGlow(x, y), 0.85 * behindHat(x, y), ...stairPools.map((pool) => pool(x, y) * 0.9));
+  max(0.9 * behindHat(x, y), ...pools.map((pool) => pool(x, y)), ...rimPools.map((pool) => 0.42 * pool(x, y)));
+
+/** One pillar of the cliff between two bearings, in jointed blocks that each show two faces and an underside. */
+function pillar(b: Brush, first: number, last: number) {
+  const standing = b.jitter(0.07);
+  for (let top = 0; top < 2.2;) {
+    const [from, to] = [first - b.random(0.05), last + b.random(0.03)];
+    const foot = top + b.random(0.1, 0.3);
+    const [arris, jut] = [lerp(from, to, b.random(0.3, 0.7)), b.random(0.02, 0.07)];
+    const [left, corner, right] = [onWall(from, foot), onWall(arris, foot - jut), onWall(to, foot)];
+    const own = 0.27 + standing + b.jitter(0.07);
+    const facet = (corners: readonly Point[], turn: number) => {
+      const tone: Field = (x, y) => lerp(own + turn, 0.96 + turn * 0.4, wallLight(x, y));
+      b.paint(rough(poly(corners), 1.5, 10), (x, y) => NIGHT_ROCK(tone(x, y)), {
+        flow: rings(...ZENITH),
+        length: 9,
+        vary: 0.09,
+        edge: 0,
+      });
+      b.carve(poly(corners), {
+        flow: rings(...ZENITH),
+        gap: 4 + top * 3,
+        length: 22,
+        width: 0.18,
+        alpha: 0.6,
+        colour: (x, y) => NIGHT_ROCK(tone(x, y) + b.jitter(0.2)),
+      });
+    };
+    facet([onWall(from, top), onWall(arris, top), corner, left], 0.09);
+    facet([onWall(arris, top), onWall(to, top), right, corner], -0.07);
+    b.fill(poly([left, corner, right, onWall(arris, foot + 0.03)]), NIGHT_ROCK(0.03 + 0.36 * wallLight(...corner)));
+    b.cut([onWall(arris, top), corner], 1.2, NIGHT_ROCK(own + 0.26 + 0.56 * wallLight(...corner)));
+    b.cut([onWall(from, top), left], 1.6 + top * 2, NIGHT_ROCK(0.3 * wallLight(...left)));
+    top = foot;
+  }
+}
+
+/** A slack rope, which thickens as it comes down towards us. */
+function danglingRope(b: Brush, course: string, girth: number) {
+  const path = curve(course);
+  times(14, (i, t) =>
+    rope(
+      b,
+      times(12, (_, share) => along(path, (i + share) / 14)),
+      lerp(1.5, girth, t ** 1.3),
+      '#f8d48c',
+    ),
+  );
+}
 
 /** Draws about `at`, turned so that up is towards the zenith. */
 function upright(b: Brush, at: Point, draw: () => void) {
@@ -103,12 +179,19 @@ function upright(b: Brush, at: Point, draw: () => void) {
 /** A far lantern, hanging from x, y. */
 function farLantern(b: Brush, [x, y]: Point, size: number) {
   b.at(x, y, size / 20, 0, () => {
-    b.glow(0, 12, 46, '#ff9c30', 0.95);
+    b.wash(oval(0, 12, 26), (u, v) => fade('#ff8c28', 0.9 * step(26, 2, hypot(u, v - 12))));
     b.line(arc(0, 4, 4, -5, 0, PI), 1);
     b.flat('-4 5!,4 5!,6.5 12,4 19!,-4 19!,-6.5 12', '#ffe478', 0.7);
     b.dot(0, 12.5, 3.6, '#fffef0');
     for (const cap of ['-5 6,0 1,5 6', '-5 18,5 18,6 21,-6 21']) b.fill(poly(cap), '#60301c');
   });
+}
+
+function poolOfLight(b: Brush, at: Point, across: number, down: number) {
+  const pool = near(...at, across, down);
+  b.wash(oval(...at, across * 2, down * 2), (x, y) =>
+    fade(NIGHT_ROCK(0.78 + 0.24 * pool(x, y)), step(0.1, 0.7, pool(x, y)) * 0.92),
+  );
 }
 
 /** An apple from underneath, with its eye towards us. */
@@ -167,25 +250,66 @@ function bough(b: Brush, line: string, girth: number, size: number) {
   }
 }
 
-/** Crake's hat from below, about the middle of its brim. */
+/** Crake's hat from below, about the middle of its brim: we look up into the lining, and the crown tapers away. */
 function tallHat(b: Brush) {
   const crown = shape(
-    '-52 0!,-50 -50,-56 -84!,-48 -100,-54 -138!,-20 -154,22 -152,52 -132!,47 -96,52 -70!,48 -44,52 0!',
+    '-56 0!,-48 -62,-50 -96!,-45 -110,-48 -142!,-24 -164,22 -165,47 -142!,44 -108,48 -88!,48 -56,56 0!',
   );
-  const sheen: Field = (x, y) => 0.22 + 0.6 * step(18, 0, abs(x - 30 - 5 * sin(y / 15))) + 0.1 * noise(x, y, 26, 12);
-  b.paint(crown, (x, y) => FELT(sheen(x, y)), { flow: (x) => x / 110, vary: 0.08, edge: 1.6 });
+  const sheen: Field = (x, y) =>
+    0.22 + 0.6 * step(16, 0, abs(x - 34 - y * 0.05 - 3 * sin(y / 12))) + 0.1 * noise(x, y, 26, 12);
+  b.paint(crown, (x, y) => FELT(sheen(x, y)), { flow: (x) => x / 60, vary: 0.08, edge: 1.6 });
   b.clip(crown, () =>
-    b.paint(ribbon(arc(0, -26, 60, -28, 0, PI), 22), (x) => mix('#383450', '#b08c70', step(-20, 50, x)), {
+    b.paint(ribbon(arc(0, -36, 60, -46, 0, PI), 16), (x) => mix('#383450', '#b08c70', step(-20, 50, x)), {
       vary: 0.08,
     }),
   );
-  for (const dent of ['-54 -86,-30 -100,-2 -96', '52 -72,30 -88,10 -86', '-46 -126,-20 -136,4 -132'])
-    b.cut(dent, 2.6, FELT(0.74));
-  const brim = shape('-92 2,-70 -28,0 -42,68 -30,94 -4,72 30,0 46,-68 34');
-  b.paint(brim, (x, y) => FELT(0.46 + (x + y) / 300), { flow: b.form(brim).flow, vary: 0.1, edge: 1.6 });
-  b.cut('-70 32,0 45,72 29,93 -4,68 -30', 4, FELT(1));
-  b.paint(oval(0, 2, 52, 29), '#b87040', { flow: rings(0, 2), edge: 1.6 });
-  b.paint(oval(0, 7, 45, 22), (x) => mix('#8c2838', '#180c24', step(-50, 20, x)), { flow: rays(0, 30) });
+  for (const dent of ['-48 -88,-30 -106,-4 -108', '46 -92,32 -110,12 -116', '-40 -138,-20 -151,4 -152'])
+    b.cut(dent, 2.4, FELT(0.74));
+  const brim = shape('-86 4,-68 -44,0 -72,66 -46,88 0,68 50,0 76,-66 52');
+  b.paint(brim, (x, y) => FELT(0.42 + (x + y) / 330), { flow: rings(0, 2), vary: 0.1, edge: 1.6 });
+  b.key(grow(brim, 0.93), 1.2, FELT(0.75));
+  b.cut('-66 51,0 75,68 49,87 0,66 -45,0 -71', 4.4, FELT(1));
+  const opening = oval(0, 3, 55, 48);
+  b.paint(opening, (x, y) => GOLD(0.3 - (x + y) / 300), { flow: rings(0, 3), edge: 1.6 });
+  b.clip(opening, () => {
+    const pleat = rays(0, -28);
+    b.paint(oval(0, -6, 49, 44), (x, y) => CRIMSON(0.42 + (y - x) / 150 + 0.16 * sin(pleat(x, y) * 22)), {
+      flow: pleat,
+    });
+    b.flat(oval(0, -34, 31, 24), CRIMSON(0.04));
+  });
+  for (const at of arc(0, -1, 51, 46, 0.2, 2.9, 20)) b.dot(...at, 0.9, GOLD(0.95));
+}
+
+/** A storm lantern from below, about its flame: the round foot is nearest, and the globe and cap lie beyond it. */
+function lanternOverhead(b: Brush) {
+  metalRod(b, '-38 -44,-30 -84,0 -104,30 -84,38 -44', 3.4, METALS.brass);
+  b.solid(oval(0, -50, 21, 19), METALS.brass);
+  b.paint(oval(0, -30, 39, 33), (_, y) => GOLD(1.2 + y / 70), { flow: rings(0, -24) });
+  for (const at of arc(0, -30, 33, 28, -2.6, -0.54, 7)) b.dot(...at, 1.9, GOLD(0));
+  b.paint(oval(0, 0, 54, 51), (x, y) => mix('#fffef0', '#ffc838', step(14, 58, hypot(x, y + 8))), {
+    flow: rings(0, -8),
+    vary: 0.03,
+    edge: 0.6,
+  });
+  glint(b, 0, -12, 34, '#ffffff');
+  for (const side of [-1, 1])
+    b.at(0, 0, [side, 1], 0, () => {
+      b.line('24 30,36 0,31 -28,16 -48', 1.8, GOLD(0.14));
+      metalRod(b, '40 56,64 34,62 -10,46 -44,30 -50', 8, METALS.brass);
+    });
+  b.line(arc(0, 6, 52, 42, PI, TAU), 1.8, GOLD(0.14));
+  b.solid(oval(0, 42, 46, 39), METALS.brass, { from: -PI / 2 });
+  const spun = rays(0, 54);
+  b.paint(oval(0, 54, 49, 41), (x, y) => GOLD(0.26 + 0.2 * cos(spun(x, y) * 2 + 1)), {
+    flow: rings(0, 54),
+    vary: 0.06,
+    edge: 1.4,
+  });
+  for (const radius of [44, 30, 12]) {
+    b.key(oval(0, 54, radius, radius * 0.84), 1.4, GOLD(0));
+    b.cut(arc(0, 54, radius + 2, radius * 0.84 + 2, -3.4, 0.2), 2.2, GOLD(0.85));
+  }
 }
 
 function moth(b: Brush, at: Point, scale: number) {
@@ -206,7 +330,7 @@ export default scene(
   { colour: '#ffdc88', shade: '#34246c', ink: '#160e28', from: LAMP },
   {
     sky(b) {
-      const dome = oval(...ZENITH, 230);
+      const dome = oval(...ZENITH, 240);
       b.paint(dome, (x, y) => NIGHT(hypot(x - 380, y - 300) / 250 + 0.12 * noise(x, y, 60)), {
         flow: rings(...ZENITH),
         length: 40,
@@ -215,15 +339,16 @@ export default scene(
       });
       stars(b, dome, { gap: 15, milkyWay: '300 480,400 340,520 190' });
       b.cut('300 372,340 392,392 410', 3, '#d8e8ff', 0.8);
-      for (const at of points('392 410,330 290,362 322,392 296,428 326,456 282')) glint(b, ...at, 10, '#fff8d8');
+      for (const at of points('392 410,284 326,330 290,362 322,392 296,428 326,456 282'))
+        glint(b, ...at, 10, '#fff8d8');
     },
     faces(b) {
       for (const { person, angle, lit } of ON_THE_RIM)
         b.withLight({ from: ZENITH }, () =>
           upright(b, onWall(angle, 0), () => {
-            const size = 150;
+            const size = 84;
             const { hand } = figure(b, person, {
-              at: [0, size * person.build.height * 0.62],
+              at: [0, size * person.build.height * b.random(0.5, 0.62)],
               size,
               pose: lit ? 'hold-up' : 'point',
               facing: b.jitter(24),
@@ -233,39 +358,44 @@ export default scene(
               carry: false,
               shadow: false,
             });
-            if (lit) farLantern(b, hand, 17);
+            if (!lit) return;
+            const hook: Point = [hand[0] * 1.2, hand[1] - 24];
+            b.line([hand, [hand[0] * 0.6, hook[1] - 1], hook], 1.3, '#e8b070');
+            farLantern(b, hook, 14);
           }),
         );
     },
     walls(b) {
-      // The rock is laid out flat, 100 units to a radian and to a doubling, then bent round the zenith.
-      const bent = ([x, y]: Point) => onWall(x / 100, max(0, y) / 100);
-      for (const { at, corners } of b.cells(rect(0, 0, TAU * 100, 230), 13, 28, 0.1)) {
-        const outline = rough(poly(corners).map(bent), 1.6, 12);
-        const facing = b.jitter(0.08) + 0.07 * sin(at[0] * 0.11);
-        const tone: Field = (x, y) => 0.15 + facing + 0.68 * wallLight(x, y);
-        b.paint(outline, (x, y) => NIGHT_ROCK(tone(x, y)), { flow: rings(...ZENITH), vary: 0.13, edge: 0 });
-        corners.forEach((corner, i) => {
-          const next = nth(corners, i + 1);
-          const turned = cos(atan2(next[1] - corner[1], next[0] - corner[0]) - 2.2);
-          const bevel = poly([corner, next, between(next, at, 0.4), between(corner, at, 0.3)]).map(bent);
-          b.fill(bevel, NIGHT_ROCK(tone(...bent(at)) + turned * 0.17), 0.75);
-          if (turned < 0) b.cut(curve([corner, next]).map(bent), 2.4, KIRN_ROCK(0));
+      const bearings = times(36, (i) => ((i + 0.36 * sin(i * 2.2)) / 36) * TAU);
+      b.clipOut(
+        times(120, (_, t) => onWall(t * TAU, 0.02)),
+        () => b.fill(SHEET, NIGHT_ROCK(0.1)),
+      );
+      bearings.forEach((from, i) => pillar(b, from, bearings[i + 1] ?? TAU));
+    },
+    greenery(b) {
+      times(26, (i) => {
+        const [start, drop] = [i * 2.4, b.random(0.14, 1.1)];
+        times(46, (_, t) => {
+          const angle = start + t * 0.16;
+          const at = onWall(angle, drop + b.jitter(0.015));
+          if (wallLight(...at) < 0.5)
+            b.flick(
+              ...at,
+              angle + b.jitter(0.4),
+              b.random(4, 10 + 22 * drop) * (0.3 + sin(t * PI)),
+              2.6,
+              LAMPLIT_LEAVES(b.random(0.25, 0.6) + 0.5 * wallLight(...at)),
+            );
         });
-      }
-      times(46, () => {
-        const [start, drop, sweep] = [b.random(TAU), b.random(0.08, 1.7), b.random(0.2, 0.7)];
-        const ledge = (below: number) => times(24, (_, t) => onWall(start + t * sweep, drop + below));
-        b.cut(ledge(0), 2 + drop * 2, NIGHT_ROCK(0.05), 0.6);
-        b.cut(ledge(0.014), 1.6 + drop, NIGHT_ROCK(0.46 + 0.6 * wallLight(...onWall(start + sweep / 2, drop))), 0.8);
       });
       times(700, () => {
         const angle = b.random(TAU);
         b.flick(
-          ...onWall(angle, b.random(0.01, 0.07)),
+          ...onWall(angle, b.random(0.01, 0.05)),
           angle + PI + b.jitter(0.6),
-          b.random(6, 14),
-          2.2,
+          b.random(4, 8),
+          1.8,
           LAMPLIT_LEAVES(b.random(0.15, 0.75)),
         );
       });
@@ -278,89 +408,97 @@ export default scene(
           });
       });
     },
-    ropes(b) {
-      for (const line of [
-        '396 496,390 550,402 620,394 720',
-        '500 478,522 530,540 600,586 690',
-        '240 380,180 402,100 420,-10 464',
-        '236 290,170 282,100 262,-10 250',
-      ])
-        rope(b, line, 4, '#f4cc80');
-    },
     procession(b) {
-      const offStair = fromPath(times(60, (_, t) => onStair(lerp(0.04, 0.96, t), -0.16)));
-      const litWall = [
-        ...times(60, (_, t) => onStair(t * 1.2 - 0.1)),
-        ...times(60, (_, t) => onWall(lerp(1.1, -3.1, t), 0.07)),
-      ];
-      b.wash(litWall, (x, y) =>
-        fade(NIGHT_ROCK(1.05 - offStair(x, y) / 170), 0.8 * step(lerp(40, 100, step(100, 700, x)), 10, offStair(x, y))),
-      );
-      upright(b, onStair(0.005), () =>
-        b.fill(rough(shape('-13 8!,-15 -30,-2 -56,13 -28,13 8!'), 3, 12), NIGHT_ROCK(0)),
-      );
-      b.carve(litWall, {
-        flow: outwards,
-        gap: 4.4,
-        length: 26,
-        colour: NIGHT_ROCK(0.72),
-        alpha: 0.7,
-        width: (x, y) => 0.3 * step(70, 20, offStair(x, y)),
-      });
-      for (const [person, t] of ON_THE_STAIR)
+      upright(b, onStair(0), () => b.flat(rough(shape('-8 4!,-9 -16,-1 -32,8 -15,8 4!'), 2, 9), NIGHT_ROCK(0)));
+      for (const [person, t, lit] of ON_THE_STAIR)
         upright(b, onStair(t), () =>
-          b.withLight({ from: onStair(t + 0.1, -0.3) }, () => {
-            const size = lerp(76, 150, t);
-            const { leftHand } = figure(b, person, {
+          b.withLight({ from: onStair(t + 0.1, -0.3), colour: '#ffa850' }, () => {
+            const size = sizeOnStair(t);
+            const height = size * person.build.height;
+            poolOfLight(b, [-size * 0.08, -height * 0.55], size * 0.32, height * 0.46);
+            const { rightHand } = figure(b, person, {
               at: [0, 0],
               size,
               pose: 'walk',
-              facing: -55,
-              above: -18,
-              head: { nod: 20 },
+              facing: -42 + b.jitter(16),
+              above: -28,
+              head: { nod: 26, turn: 20 },
+              adjust: { lean: 12 },
               expression: 'worried',
-              leftHand: [-size * 0.3, -size * 0.7 * person.build.height],
+              leftHand: [size * 0.04, -height * 0.42],
+              rightHand: [-size * 0.26, -height * 0.68],
               carry: false,
               shadow: false,
             });
-            farLantern(b, leftHand, size * 0.18);
+            if (lit) farLantern(b, rightHand, 5 + size * 0.14);
           }),
         );
-      upright(b, onStair(0.555), () => {
+      upright(b, onStair(0.65), () => {
+        poolOfLight(b, [0, -50], 52, 32);
         for (const [seed, x] of [
-          [50, -44],
-          [53, 46],
+          [50, -32],
+          [53, 36],
         ] as const)
-          figure(b, islander(seed, 'man'), {
-            at: [x, -x * 0.12 - 3],
-            size: 104,
-            pose: 'carry',
+          figure(b, searcher(seed, 'man'), {
+            at: [x, -x * 0.12 - 2],
+            size: sizeOnStair(0.65) * 0.85,
+            pose: 'walk',
+            leftHand: [x * 0.9, -47 - x * 0.12],
+            rightHand: [x * 0.9 - 8, -46 - x * 0.12],
+            carry: false,
             facing: -60,
-            above: -18,
+            above: -24,
             shadow: false,
           });
-        b.at(0, -46, 1, -0.12, () => {
+        b.at(0, -34, 0.76, -0.12, () => {
           wood(b, rect(-50, -19, 100, 38), '#38a0a8');
           for (const corner of points('-43 -14,-43 3,4 -14,4 3')) b.flat(rect(...corner, 38, 11), '#207484');
           b.flat(oval(0, -13, 3), '#ffd860');
+          farLantern(b, [0, -42], 22);
         });
       });
     },
     stair(b) {
-      const count = 54;
-      b.shade([...times(60, (_, t) => onStair(t, 0.06)), ...times(60, (_, t) => onStair(1 - t, 0.2))], 0.7);
+      const count = 72;
+      b.shade([...times(60, (_, t) => onStair(t, 0.03)), ...times(60, (_, t) => onStair(1 - t, 0.14))], 0.6);
       times(count, (i) => {
-        const [from, to] = [i / count, (i + 1.1) / count];
-        const tread = [onStair(from, 0.012), onStair(to, -0.022)];
-        b.paint(poly([...tread, onStair(to, 0.07), onStair(from, 0.1)]), KIRN_ROCK(b.random(0.36, 0.56)), { edge: 1 });
-        b.line(tread, 2.4, KIRN_ROCK(1));
-        if (i % 4 === 0) b.line([onStair(from, 0.02), onStair(from, -0.17)], 1.8);
+        const [from, to] = [i / count, (i + 1.05) / count];
+        const tread = [onStair(from, 0.012), onStair(to, -0.02)];
+        const lit = wallLight(...onStair(from, -0.12));
+        b.paint(poly([...tread, onStair(to, 0.036), onStair(from, 0.068)]), STEPS(0.3 + 0.45 * lit + b.jitter(0.08)), {
+          edge: 0.8,
+        });
+        b.line(tread, 1.2 + from * 1.4, STEPS(0.65 + 0.35 * lit));
+        if (i % 4 === 0) b.line([onStair(from, 0.02), onStair(from, -0.1)], 0.8 + from);
       });
       rope(
         b,
-        times(109, (i, t) => onStair(t, -0.165 + 0.03 * abs(sin((i * PI) / 8)))),
-        2,
-        '#8c4828',
+        times(count * 2 + 1, (i, t) => onStair(t, -0.098 + 0.025 * abs(sin((i * PI) / 8)))),
+        1.3,
+        '#e8b070',
+      );
+    },
+    ropes(b) {
+      danglingRope(b, '470 498,484 524,474 552,500 574,530 566,524 546,502 560,520 612,566 640,580 700', 5.4);
+      danglingRope(b, '412 512,420 540,404 568,412 604,388 640,372 690,392 740,372 800', 6);
+      danglingRope(b, '262 462,250 490,222 498,214 530,236 548,246 528,214 520,176 560,120 580', 5);
+    },
+    erland(b) {
+      upright(b, onWall(1.84, 0), () =>
+        b.withLight({ from: ZENITH }, () => {
+          const { lap } = figure(b, CAST.erland, {
+            at: [0, 3],
+            on: 'seat',
+            size: 84,
+            pose: 'sit-forward',
+            facing: 12,
+            above: -12,
+            expression: 'worried',
+            carry: false,
+            shadow: false,
+          });
+          rope(b, move(curve('-44 8,-28 0,-12 -6,0 -3,12 -6,28 1,48 6'), ...lap), 1.8, '#f8d48c');
+        }),
       );
     },
     farBoughs(b) {
@@ -383,13 +521,13 @@ export default scene(
     },
     stairFoot: (b) => bough(b, '740 720,700 650,672 590', 16, 40),
     hat(b) {
-      b.at(236, 728, 1.12, 0.3, () => {
+      b.at(232, 738, 1.08, 0.36, () => {
         tallHat(b);
-        b.detail('crake-hat', poly('-94 0,-54 -154,54 -154,96 0,60 46,-60 46'));
+        b.detail('crake-hat', poly('-92 0,-50 -168,50 -168,94 0,60 70,-60 70'));
       });
-      appleLimb(b, '20 930,90 868,166 850,214 802,226 756,238 716', [48, 15]);
-      const hollow = near(238, 720, 30, 22);
-      b.wash(rotate(oval(234, 735, 50, 24), 0.3), (x, y) => fade(FELT(0.1), 1.4 * hollow(x, y)));
+      appleLimb(b, '20 930,90 872,160 856,204 810,226 762,240 714', [48, 11]);
+      const hollow = near(242, 710, 20, 18);
+      b.wash(oval(238, 724, 34), (x, y) => fade(CRIMSON(0.04), 1.4 * hollow(x, y)));
     },
     lowBoughs(b) {
       bough(b, '0 990,110 940,220 950,330 940', 30, 60);
@@ -406,16 +544,21 @@ export default scene(
       appleLimb(b, '580 672,530 664,480 670,436 660', [22, 9]);
       const gilding = near(...LAMP, 250);
       b.shine(SHEET, (x, y) => 0.6 * gilding(x, y), '#ffb038');
-      halo(b, ...LAMP, 150);
-      b.at(LAMP[0], LAMP[1] + 68, 1, 0, () => {
-        rope(b, '0 -194,-8 -226,0 -246,9 -226,0 -194', 5);
-        lantern(b, 0, 0, 200, { metal: METALS.brass });
-        b.solid(oval(0, 0, 41, 15), METALS.brass);
+      b.wash(oval(...LAMP, 150), (x, y) => fade('#c82830', 0.7 * step(150, 30, hypot(x - LAMP[0], y - LAMP[1]))));
+      b.glow(...LAMP, 180, '#f89828', 0.8);
+      b.carve(oval(...LAMP, 140), {
+        flow: rays(...LAMP),
+        gap: 7,
+        length: 44,
+        colour: '#ffd468',
+        width: (x, y) => 0.5 * step(140, 50, hypot(x - LAMP[0], y - LAMP[1])),
       });
-      b.glow(...LAMP, 70, '#ffd060', 0.9);
-      moth(b, [410, 898], 0.8);
-      moth(b, [548, 860], 0.7);
-      moth(b, [452, 572], 0.55);
+      upright(b, LAMP, () => lanternOverhead(b));
+      rope(b, '461 709,450 684,456 656,467 682,461 709', 4.4, '#f8d48c');
+      b.glow(LAMP[0], LAMP[1] - 16, 120, '#ffb838', 0.75);
+      moth(b, [420, 918], 0.8);
+      moth(b, [572, 858], 0.7);
+      moth(b, [452, 604], 0.55);
     },
   },
 );
