@@ -1,6 +1,6 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { mix, ramp, type Ramp } from '../medium/colour';
 import { fromEdge, near, rays } from '../medium/fields';
 import { abs, cos, lerp, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -42,7 +42,7 @@ const JADE = ramp('#0c4040 #1c8048 #60c048 #c8f078');
 const PURPLE = ramp('#241450 #582888 #9850b8 #dc9ce0 #fce4f4');
 const IVORY = ramp('#54406c #a87868 #e4b884 #fce8bc #fffcec');
 const GOLD_WEED = ramp('#40301c #8c6418 #d09c20 #f8d858');
-const LEATHER = ramp('#140e24 #2c1c28 #54302c #8c5838 #d8a878');
+const LEATHER = ramp('#0c0c20 #181830 #2c2c44 #50587c #a8c8d8');
 
 function bedShadow(b: Brush, outline: ShapeLike, height: number) {
   b.shadow(move(outline, ...polar(0, 0, b.lightAngle() + PI, height)), 0.5);
@@ -231,23 +231,38 @@ function prawn(b: Brush, x: number, y: number, angle: number) {
   });
 }
 
-function seaBoot(b: Brush, x: number, y: number, side: number) {
-  b.at(x, y, side, side * 0.2, () => {
-    const upper = shape('-8 -122,28 -112,52 -70,58 -10,52 70!,-50 70!,-54 -10,-50 -70,-36 -108');
-    const welt = grow(upper, 1.12);
-    bedShadow(b, welt, 14);
-    b.paint(welt, '#b07840');
-    times(70, (_, t) => b.flick(...along(grow(upper, 1.06), t), heading(upper, t), 5, 1.8, '#fff0c8'));
-    b.solid(upper, LEATHER);
-    b.line('-51 -56,0 -68,54 -54', 2);
-    times(18, (_, t) => b.dot(...along('-47 -50,0 -62,51 -48', t), 1.2, '#e8c088'));
-    for (const reach of [0, 12])
-      b.cut(arc(0, -40, 70 + reach, 102 + reach, 3.1 + reach / 30, 6.2), 2.6, '#f0fff0', 0.85);
-    b.cut('-34 -84,-22 -104,2 -110', 8, '#c8e4e0', 0.8);
-    for (const crease of ['-42 -22,-4 -34,40 -24', '-36 -4,4 -16,46 -4']) {
+/** A boot as its wearer sees it, with the ankle at 0, 0: the foot under water, and the leg widening towards us. */
+function seaBoot(b: Brush, x: number, y: number, side: number, angle: number) {
+  b.at(x, y, [side * 1.14, 1.14], angle, () => {
+    const foot = shape('-4 -92,24 -84,37 -56,35 -14,30 30!,-30 30!,-33 -14,-36 -56,-28 -82');
+    const leg = shape('0 -22,24 -15,36 6,46 42,58 84!,-58 84!,-47 42,-36 6,-24 -15');
+    const welt = grow(foot, 1.1);
+    bedShadow(b, welt, 10);
+    b.haze(WATER(0.3), 0.2, () => {
+      b.paint(welt, '#8c5838');
+      b.solid(foot, LEATHER);
+      b.cut('-25 -56,-18 -76,2 -82', 6, '#c8e4e0', 0.8);
+      for (const crease of ['-26 -34,-2 -43,26 -36', '-24 -24,2 -33,28 -24']) b.cut(crease, 2.6, LEATHER(0.8));
+    });
+    for (const reach of [0, 13]) b.cut(arc(0, 10, 45 + reach, 36 + reach, 2.5, 6.9), 3.4 - reach / 9, '#f0fff0', 0.85);
+    b.solid(leg, LEATHER, { flow: PI / 2 });
+    for (const crease of ['-30 6,-4 -6,28 2', '-34 24,4 9,38 22']) {
       b.cut(crease, 4, LEATHER(0));
-      b.cut(move(curve(crease), 0, -4), 3, LEATHER(0.85));
+      b.cut(move(curve(crease), 0, -4), 2.6, LEATHER(0.8));
     }
+    b.cut('-16 -12,-24 16,-32 48', 6, LEATHER(1), 0.7);
+    const stocking = shape('0 38,36 45,58 66,68 130!,-68 130!,-58 66,-36 45');
+    b.solid(stocking, (tone: number) => IVORY(0.3 + tone * 0.7));
+    b.clip(stocking, () =>
+      times(13, (rib) =>
+        times(11, (row) => {
+          const across = rib - 6;
+          const [u, v] = [across * (9 + row * 0.3), 46 + row * 7 + across ** 2 * 0.6];
+          const yarn = row === 2 || row === 3 ? '#2c4488' : IVORY(0.3);
+          for (const splay of [-0.5, 0.5]) b.flick(u, v, splay - PI / 2, 9, row === 2 || row === 3 ? 4 : 1.8, yarn);
+        }),
+      ),
+    );
   });
 }
 
@@ -366,12 +381,15 @@ export default scene(
     starfish(b) {
       starfish(b, 634, 690, 104, 5, ramp('#782420 #d86018 #f8a020 #ffd860 #fff8d0'));
       starfish(b, 196, 334, 46, 11, PURPLE);
+      starfish(b, 574, 886, 44, 11, JAM);
+      starfish(b, 198, 904, 34, 5, CORAL);
     },
     swimmers(b) {
       blenny(b, 376, 226, 1.05, 2.9);
       blenny(b, 490, 306, 0.66, -2.8);
       prawn(b, 318, 306, 0.1);
-      prawn(b, 236, 730, -2);
+      prawn(b, 222, 706, -1.7);
+      blenny(b, 414, 742, 0.62, 0.55);
     },
     shoreCrab(b) {
       const carapace = ramp('#182c30 #486828 #98a838 #e8e088');
@@ -509,39 +527,9 @@ export default scene(
         wrack(b, x, y, length, angle, GOLD_WEED);
       }
     },
-    reflection(b) {
-      const broken = (outline: ShapeLike, colour: Colour, waver = 3) => {
-        const edge = fromEdge(outline);
-        const width = (x: number, y: number) => 1.05 * step(8, -10, edge(x + waver * sin(y / 3.4), y));
-        b.wash(grow(outline, 1.3), (x, y) => fade(b.lit(colour, -0.2), 0.86 * step(0.5, 0.9, width(x, y))), 0.5);
-        b.carve(grow(outline, 1.3), {
-          flow: (x, y) => (x - 384) / 700 + 0.14 * sin(x / 13 + y / 9),
-          gap: 5,
-          length: 46,
-          width,
-          colour: () => b.lit(colour, b.jitter(0.2)),
-          alpha: 0.85,
-        });
-      };
-      broken('384 796,430 800,486 814,526 870,546 990!,226 990!,244 870,284 814,340 800', '#f04024', 12);
-      b.carve(oval(384, 880, 170, 96), {
-        flow: (x, y) => (x - 384) / 700 + 0.2 * sin(x / 13 + y / 9),
-        gap: 10,
-        length: 70,
-        width: 0.26,
-        colour: WATER(0.5),
-        loose: true,
-      });
-      broken(oval(384, 764, 38, 26), '#54301c');
-      broken(oval(384, 772, 31, 36), '#f8c498');
-      broken('346 754!,338 724,384 708,430 724,422 754!', '#1c2c64');
-      for (const x of [372, 396]) b.flick(x - 6, 768, 0, 12, 3.4, '#54301c');
-      b.cut('374 785,384 789,395 785', 3, '#b84838');
-      for (const y of [730, 832, 872, 914]) b.fill(b.blob(384 + b.jitter(3), y, 8, 4.5, 0.3), '#ffd860');
-    },
     boots(b) {
-      seaBoot(b, 292, 976, -1);
-      seaBoot(b, 478, 984, 1);
+      seaBoot(b, 304, 862, -1, -0.1);
+      seaBoot(b, 466, 870, 1, 0.14);
     },
     surface(b) {
       for (const gleam of [
@@ -553,7 +541,7 @@ export default scene(
       b.clip(POOL, () =>
         times(9, (i) => {
           const [reach, from] = [170 + (i % 3) * 22, b.random(3.7, 5.2)];
-          b.cut(arc(384, 980, reach * 1.15, reach * 0.95, from, from + b.random(0.3, 0.7)), 2, '#d0fff0', 0.55);
+          b.cut(arc(384, 910, reach * 1.15, reach * 0.95, from, from + b.random(0.3, 0.7)), 2, '#d0fff0', 0.55);
         }),
       );
       for (const at of points('560 290,200 560,590 450,540 760')) glint(b, ...at, 12, '#fffff0');
