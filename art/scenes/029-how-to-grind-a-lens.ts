@@ -3,7 +3,7 @@ import { presently } from '../cast/presently';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromEdge, fromPath, near, rings } from '../medium/fields';
 import { abs, atan2, hypot, lerp, min, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -157,11 +157,34 @@ function brassWire(b: Brush, path: Shape, width: number) {
 
 function blot(b: Brush, at: Point, radius: number, pattern: Pattern, tint: (lift: number) => Colour) {
   b.at(...at, radius / 50, b.jitter(0.3), () => {
-    b.dot(0, 0, 56, tint(0), 0.35);
-    b.paint(b.blob(0, 0, 50, 50, 0.04), (x, y) => tint(-(x + y) / 700), { flow: rings(0, 0), loose: true, edge: 0 });
+    b.wash(oval(0, 0, 70), (x, y) => fade(tint(0.04), 0.8 * step(70, 44, hypot(x, y))));
+    b.paint(b.blob(0, 0, 49, 49, 0.08), (x, y) => tint(-(x + y) / 700), { flow: rings(0, 0), loose: true, edge: 0 });
     pattern(b, tint);
     b.carve(oval(0, 0, 50), { flow: rings(0, 0), colour: tint(0.1), alpha: 0.4, width: 0.3, loose: true });
   });
+}
+
+/** Runs the rim of each blot into its neighbours, as on wet paper, and leaves the pattern in its middle. */
+function bleedRims(b: Brush, blots: readonly (readonly [Point, number])[]) {
+  const crisp = b.snapshot();
+  const blurred = (x: number, y: number) =>
+    times(14, (i, t): Colour => crisp(...polar(x, y, i * 2.4, sqrt(t) * 6))).reduce((blend, sample, i) =>
+      mix(blend, sample, 1 / (i + 1)),
+    );
+  for (const [at, radius] of blots) {
+    const wetness = (x: number, y: number) => step(0.42, 0.06, abs(distance(at, [x, y]) / radius - 1));
+    b.wash(oval(...at, radius * 1.42), (x, y) => fade(blurred(x, y), wetness(x, y)), 1);
+  }
+  for (const [at, radius] of blots)
+    b.carve(oval(...at, radius * 1.3), {
+      flow: rings(...at),
+      gap: 3.2,
+      length: 12,
+      alpha: 0.6,
+      loose: true,
+      width: (x, y) => 0.45 * step(0.65, 0.9, distance(at, [x, y]) / radius),
+      colour: (x, y) => b.lit(blurred(x, y), b.random(-0.1, 0.24)),
+    });
 }
 
 function blottedBoat(b: Brush, x: number, y: number, size: number, hull: Ramp) {
@@ -256,7 +279,7 @@ export default scene(
       drystoneWall(b, '400 540,450 520,500 512', 14);
       house(b, view({ at: [586, 504], scale: 3.7, yaw: 20, pitch: 12 }), { of: 'halcrows', smoke: true });
       washingLine(b, view({ at: [474, 516], scale: 5, yaw: 10, pitch: 10 }), {
-        washing: ['drawers', 'shirt', 'duster', 'sock'],
+        washing: ['drawers', 'shirt', 'sock', 'sock'],
         wind: 0.4,
       });
       sheep(b, 424, 584, 38, { pose: 'looking' });
@@ -264,7 +287,7 @@ export default scene(
     },
     jessWaving(b) {
       b.shadow(oval(642, 634, 70, 10), 0.35);
-      presently(b, { at: [666, 640], size: 108, pose: 'stand', facing: 48, cart: true, above: 14 });
+      presently(b, { at: [668, 640], size: 112, pose: 'stand', facing: 52, cart: true, above: 14 });
       b.shadow('500 722,560 706,630 700,600 720,530 732', 0.4);
       figure(b, CAST.jess, {
         at: [516, 724],
@@ -287,7 +310,7 @@ export default scene(
         ['poppy', 686, 712],
       ] as const)
         wildFlower(b, kind, x, y, 38);
-      b.detail('jess-waving', rect(448, 508, 142, 226));
+      b.detail('jess-waving', oval(...RIGHT_EYE, RADIUS));
     },
     blots(b) {
       outsideLenses(b, () => {
@@ -309,6 +332,10 @@ export default scene(
             mix(tones(own + lift), stray(own + lift), tones === SKY || tones === SEA ? 0.34 : 0);
           blot(b, at, radius, pattern, tint);
         }
+        bleedRims(
+          b,
+          placed.filter(([, radius]) => radius > 20),
+        );
       });
     },
     blottedBoats(b) {
