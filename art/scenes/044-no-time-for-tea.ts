@@ -34,6 +34,7 @@ import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
 import { bowl, jug, mug, plate } from '../motifs/crockery';
 import { leaf } from '../motifs/foliage';
+import { cask } from '../motifs/gear';
 import { candle } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
 import { floral, gingham, stripes } from '../motifs/patterns';
@@ -51,7 +52,7 @@ import { stove } from '../places/indoors/stove';
 import { BLUE_TILES, limewash, OCHRE_STENCIL } from '../places/indoors/surfaces';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { HEATHERS, heatherSprig } from '../props/heather-sprig';
+import { HEATHERS } from '../props/heather-sprig';
 
 const BOILED = ramp('#480c28 #a81420 #ec3418 #fc7838 #ffd8a0');
 const ALIVE = ramp('#0c1030 #182c70 #2c58b0 #68a0e0 #e0f0fc');
@@ -68,7 +69,7 @@ const GREENS = ramp('#08342c #1c7438 #68b840 #d0ec80');
 const GLEAM = '#fffcec';
 
 const TABLE: Shape = [...curve('-10 412,240 388,520 388,780 410'), [780, 970], [-10, 970]];
-const WINDOW = plane('520 58,752 22,752 312,520 296');
+const WINDOW = plane('516 40,752 40,752 304,516 304');
 
 /** A piece of wet shell: rounded, freckled, and with a gleam on the side towards the window. */
 function armour(b: Brush, outline: ShapeLike, tones: Ramp) {
@@ -331,6 +332,41 @@ function parsley(b: Brush, x: number, y: number) {
   );
 }
 
+/** The round, crusty end of a loaf, with its torn face to the right. */
+function heelOfLoaf(b: Brush) {
+  b.solid('8 -17!,-8 -16,-20 -6,-21 8,-12 14,8 15!', (tone: number) => CRUST(tone * 0.6));
+  for (const x of [-13, -5]) b.flick(x, -12, 1.9, 14, 2.6, CRUST(0.85));
+  const crumb = rough(oval(8, -1, 8, 15), 1.4, 4);
+  b.flat(crumb, CRUST(0.95), 0.6);
+  for (const hole of b.scatter(grow(crumb, 0.7), 4)) b.dot(...hole, b.random(0.5, 1.1), CRUST(0.45));
+}
+
+/** A crooked, woody stem of ling, which forks into short twigs of scale leaves and tiny bells. */
+function ling(b: Brush, foot: Point, angle: number, length: number, tones: Ramp) {
+  const stem = curve(times(5, (_, t) => polar(...foot, angle + b.jitter(0.12), length * t)));
+  b.line(stem, 2, '#48282c');
+  times(length / 9, (i, t) => {
+    const root = along(stem, lerp(0.35, 1, t));
+    const [towards, reach] = [angle + (i % 2 ? 1 : -1) * b.random(0.2, 0.95), b.random(18, 32)];
+    b.line([root, polar(...root, towards, reach)], 1, '#48282c');
+    times(10, (k, up) =>
+      b.flick(
+        ...polar(...root, towards, reach * up),
+        towards + (k % 2 ? 0.6 : -0.6),
+        6.5,
+        2,
+        GREENS(b.random(0.05, 0.5)),
+      ),
+    );
+    if (b.chance(0.55 - t)) return;
+    times(13, (_, up) => {
+      const [x, y] = polar(...polar(...root, towards, reach * lerp(0.4, 1, up)), b.random(TAU), b.random(1, 4));
+      b.dot(x + 0.4, y + 0.6, 2, tones(0.2));
+      b.dot(x, y, 1.6, tones(b.random(0.5, 1)));
+    });
+  });
+}
+
 export default scene(
   { colour: '#fff0b8', shade: '#2c2878', ink: '#1c122c', from: -0.8 },
   {
@@ -381,45 +417,43 @@ export default scene(
           [730, 'cooper'],
         ] as const)
           house(b, view({ at: [x, 182], scale: 1, yaw: -20, pitch: 6 }), { of });
-        flyingBird(b, 'gull', 672, 74, -46, { pose: 'glide' });
+        flyingBird(b, 'gull', 672, 68, -46, { pose: 'glide' });
         turf(b, rect(510, 236, 260, 90));
       });
     },
     purser(b) {
       b.clip(patch(WINDOW), () => {
-        const { leftHand } = figure(b, CAST.tibbet, {
-          at: [640, 640],
-          size: 570,
-          pose: 'hands-clasped',
-          facing: -18,
-          head: { tilt: 8, nod: -8 },
-          expression: 'worried',
+        cask(b, 664, 392, 124, { tilt: 0.16 });
+        const tibbet = { ...CAST.tibbet, face: { ...CAST.tibbet.face, lined: true, nose: 1.35 } };
+        figure(b, tibbet, {
+          at: [654, 266],
+          on: 'seat',
+          size: 340,
+          pose: 'sit',
+          facing: -52,
+          head: { turn: 12, tilt: 5, nod: 4 },
+          expression: 'sad',
           carry: false,
-          leftHand: { to: [676, 280], grip: 'grip', nearer: 10, elbow: [0.2, -1, 0] },
-          rightHand: { to: [566, 236], grip: 'grip', nearer: 10, elbow: [0.2, -1, 0] },
+          shadow: false,
+          rightHand: { to: [602, 212], grip: 'grip', palm: 'up' },
+          inFront: 'near-arm-and-hands',
+          between: ({ rightHand }) => b.at(rightHand[0] - 1, rightHand[1] - 11, 0.9, -0.4, () => heelOfLoaf(b)),
         });
-        b.at(leftHand[0] - 4, leftHand[1] - 16, 1, -0.4, () => {
-          const heel = shape('-14 14!,-14 -4!,-18 -12,0 -20,18 -12,14 -4!,14 14!');
-          b.solid(move(heel, 5, -2), CRUST(0.3));
-          b.paint(heel, CRUST(0.92), { length: 3, vary: 0.25, edge: 0 });
-          b.key(heel, 2.4, CRUST(0.3));
-        });
-        for (const x of [560, 716]) b.fill(ribbon(segment(x + 50, 20, x - 50, 320), 16), GLEAM, 0.16);
+        for (const x of [540, 730]) b.fill(ribbon(segment(x + 50, 20, x - 50, 320), 16), GLEAM, 0.16);
       });
     },
     window(b) {
-      for (const bar of [patch(WINDOW, 0, 0.26, 1, 0.025), patch(WINDOW, 0.5, 0, 0.03, 0.26)]) b.flat(bar, GLEAM);
+      for (const bar of [patch(WINDOW, 0, 0.19, 1, 0.025), patch(WINDOW, 0.485, 0, 0.03, 0.19)]) b.flat(bar, GLEAM);
       b.key(patch(WINDOW), 7, GLEAM);
-      wood(b, poly('494 298,776 316,776 340,486 316'), '#f0cc88');
-      b.shadow(poly('486 316,776 340,776 372,490 336'));
+      wood(b, rect(488, 304, 288, 19), '#f0cc88');
+      b.shadow(poly('488 323,776 323,776 346,482 346'));
       for (const fall of [
-        loft('486 36,524 30,570 24', '484 290,500 294,520 290'),
-        loft('712 2,750 -4,790 -8', '750 310,770 314,790 312'),
+        loft('486 18,524 18,566 18', '486 296,504 299,524 296'),
+        loft('704 18,746 18,786 18', '744 296,764 299,786 296'),
       ])
         cloth(b, fall, gingham('#4878c8', 7), { folds: 3 });
-      metalRod(b, segment(478, 36, 776, -8), 5);
+      metalRod(b, segment(476, 18, 776, 18), 5);
     },
-    escapingLobster: (b) => b.at(500, 404, 0.5, 0.1, () => lobster(b, ALIVE, 0)),
     table(b) {
       patterned(b, TABLE, floral('#24347c', ['#f8e4b8', '#f0a060', '#e88878'], 44, '#6c9ca0'), -0.3);
       const sunlit = (x: number, y: number) => step(250, 230, abs(y + x * 0.75 - 960));
@@ -438,23 +472,30 @@ export default scene(
       );
     },
     eggs(b) {
-      bowl(b, 486, 476, 92, { pattern: 'bands', accent: '#188878', tilt: 0.4 });
-      for (const [x, y] of points('486 416,464 426,508 426,486 434'))
-        b.at(x, y, 1, b.jitter(0.6), () =>
-          b.solid('0 -17,10 -7,12 5,0 14,-12 5,-10 -7', b.pick(['#fcdcb0', '#fff0d8']), { vary: 0.03 }),
-        );
+      b.at(548, 310, 0.66, 0, () => {
+        b.shadow(oval(-6, 0, 36, 7), 0.5);
+        bowl(b, 0, 0, 92, { pattern: 'bands', accent: '#188878', tilt: 0.3 });
+        for (const [x, y] of points('0 -60,-22 -52,22 -52,0 -45'))
+          b.at(x, y, 1, b.jitter(0.6), () =>
+            b.solid('0 -17,10 -7,12 5,0 14,-12 5,-10 -7', b.pick(['#fcdcb0', '#fff0d8']), { vary: 0.03 }),
+          );
+      });
+    },
+    escapingLobster(b) {
+      b.shadow(oval(502, 450, 84, 48), 0.5);
+      plate(b, 506, 442, 84, { tilt: 0.58, accent: '#e8a030', border: 'band' });
+      b.at(500, 446, [1, 0.72], 0, () => b.at(0, 0, 0.42, 0.8, () => lobster(b, ALIVE, -0.6)));
     },
     heather(b) {
       jug(b, 88, 500, -146, { colour: '#f0c050', accent: '#c0402e', tilt: 0.25, within: '#284830' });
-      for (const reach of [200, 156, 110, 70])
-        times(11, (i, t) =>
-          heatherSprig(
+      for (const reach of [150, 116, 80, 46])
+        times(8, (i, t) =>
+          ling(
             b,
-            [66 + t * 44, 358],
-            -2.5 - (200 - reach) / 300 + t * (1.85 + (200 - reach) / 150) + b.jitter(0.08),
-            reach * b.random(0.85, 1.08),
+            [68 + t * 40, 360],
+            -PI / 2 + (t - 0.5) * (3 - reach / 110) + b.jitter(0.1),
+            reach * b.random(0.88, 1.1),
             nth(HEATHERS, i),
-            3.3,
           ),
         );
     },
