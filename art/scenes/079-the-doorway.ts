@@ -1,4 +1,4 @@
-import { mix, ramp, type Ramp } from '../medium/colour';
+import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { fromEdge, rays } from '../medium/fields';
 import { abs, clamp, cos, floor, fract, hypot, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -17,13 +17,13 @@ import {
   polar,
   poly,
   rect,
-  rough,
   segment,
   shape,
   SHEET,
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { write } from '../motifs/lettering';
 import { shell } from '../motifs/shore-life';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
@@ -195,26 +195,32 @@ function nail(b: Brush, x: number, y: number) {
 }
 
 function barque(b: Brush) {
-  for (const [x, height] of points('-52 66,-6 82,40 74')) {
-    b.line(segment(x, 26, x, 20 - height), 1.8, '#502820');
-    b.line(segment(x, 22 - height, x + 52, 18), 0.6);
+  const canvas = ramp('#585480 #b89c88 #f0dcb0 #fffcec');
+  for (const [x, height] of points('-52 66,-6 80,40 72')) {
+    for (const reach of [-26, -20, -14, 50]) b.line(segment(x, 22 - height, x + reach, 21), 0.6, HEMP(0.85));
+    metalRod(b, segment(x, 26, x, 18 - height), 2, TAR);
     times(3, (tier) => {
-      const [half, top, drop] = [10 + tier * 4.5, 25 - height + tier * height * 0.29, height * 0.26];
-      b.solid(
-        move(
-          `${-half} 0!,${half} 0!,${half + 5} ${drop / 2},${half + 2} ${drop}!,0 ${drop - 3},${-half - 1} ${drop}!,${2 - half} ${drop / 2}`,
-          x,
-          top,
-        ),
-        '#fffaec',
-        { edge: 0.6 },
-      );
+      const [half, top, drop] = [10 + tier * 4.5, 26 - height + tier * height * 0.29, height * 0.26];
+      b.at(x, top, 1, -0.1, () => {
+        const sail = shape(
+          `${-half} 0!,${half} 0!,${half + 7} ${drop / 2},${half + 3} ${drop}!,3 ${drop - 4},${-half} ${drop}!,${4 - half} ${drop / 2}`,
+        );
+        b.shadow(move(sail, 3, 4), 0.4);
+        b.solid(sail, (tone: number) => canvas(tone + 0.14), { edge: 0.5, flow: PI / 2 });
+        for (const seam of [-0.45, 0.05, 0.55])
+          b.cut(`${seam * half} 0,${seam * half + 4} ${drop / 2},${seam * half + 2} ${drop - 3}`, 0.7, canvas(0.2));
+        b.line(segment(-half - 3, 0, half + 3, 0), 1.8, TAR(0.7));
+      });
     });
-    b.fill(poly(`${x} ${18 - height},${x + 12} ${20 - height},${x} ${24 - height}`), RED(0.66));
+    b.flick(x, 20 - height, 0, 15, 4, RED(0.7), 0.4);
   }
-  b.flat(poly('52 -40,98 14,66 14'), '#fffaec', 0.6);
-  b.solid('-82 18!,0 23,86 15!,66 38!,-72 38!', '#2c2438');
-  b.line('-78 26,0 30,76 24', 3, RED(0.7));
+  for (const jib of ['50 -42!,82 -14,104 7!,80 8!', '56 -24!,72 -6,82 12!,64 13!']) b.solid(jib, canvas, { edge: 0.5 });
+  metalRod(b, segment(76, 18, 108, 7), 2, HEMP);
+  b.solid(rect(-40, 15, 24, 9), HEMP, { edge: 0.5 });
+  b.solid('-84 14!,-60 16!,-58 21!,10 23,86 14!,76 32,62 44!,-70 44!,-80 30', RED, { flow: 0 });
+  b.line('-80 24,0 30,80 22', 5, canvas(0.8));
+  b.line('-84 15,-58 20,10 23,86 14', 1.8, HEMP(0.8));
+  times(11, (_, t) => b.dot(...along('-72 25,0 30,72 23', t), 1.6));
 }
 
 /** One of the flags painted round the frame. */
@@ -238,13 +244,50 @@ function signalFlag(b: Brush, at: Point, angle: number, index: number) {
   });
 }
 
-/** Ida's foot of cord, with a knot for her father and one for Dot. */
+/** Ida's foot of cord, hanging from 0, 0, with a knot for her father and one for Dot. */
 function cordOfTwoKnots(b: Brush) {
-  const overhand = (y: number) =>
-    `0 ${y - 22} 1,4 ${y - 8} 1.3,-2 ${y + 4} -1,-4 ${y + 14} 0.6,6 ${y + 15} 1.3,14 ${y} 0.6,6 ${y - 15} -1,-5 ${y - 12} 0,-3 ${y - 2} 1.3,3 ${y + 8} 0,1 ${y + 15} -1,0 ${y + 26} 1`;
-  knotwork(b, led(`0 0 1,${overhand(48)},${overhand(112)},0 160 1`, 7.5, [HEMP]), 7.5);
-  tassel(b, 0, 160, 20, HEMP);
-  nail(b, 0, 0);
+  const overhand = (y: number, side: number) =>
+    (
+      [
+        [-9, -58, 1],
+        [-3, -36, 1.4],
+        [8, -17, 0.4],
+        [-1, 0, -1],
+        [-11, 17, 0.4],
+        [-3, 37, 1.4],
+        [20, 40, 1.2],
+        [37, 22, 1],
+        [41, 0, 1],
+        [37, -22, 0.8],
+        [20, -40, 0],
+        [-3, -37, -1],
+        [-11, -17, 0.4],
+        [-1, 0, 1.4],
+        [8, 17, 0.4],
+        [-3, 36, -1],
+        [-9, 58, 0.6],
+      ] as const
+    )
+      .map(([across, down, rise]) => `${(across + 4) * side} ${y + down} ${rise}`)
+      .join();
+  knotwork(b, led(`0 0 1,${overhand(94, -1)},${overhand(234, 1)},0 324 1`, 17, [WHITE]), 17);
+  tassel(b, 0, 324, 34, WHITE);
+  for (const y of [2, 314]) times(5, (i) => b.flat(oval(0, y + i * 3, 10.5, 2), BLUE(0.45), 0.5));
+  nail(b, 0, -2);
+  for (const [name, side, y] of [
+    ['Dot', -1, 104],
+    ['Father', 1, 208],
+  ] as const)
+    b.at(side * 46, y, 1, -0.7, () => {
+      const card = poly(
+        `${side * 8} -8,${side * 20} -19,${side * 96} -19,${side * 96} 19,${side * 20} 19,${side * 8} 8`,
+      );
+      b.shadow(move(card, 0, 7), 0.5);
+      b.paint(card, HEMP(0.92), { vary: 0.05 });
+      b.flat(oval(side * 19, 0, 4.5), TAR(0.7));
+      b.line(segment(side * -14, 0, side * 19, 0), 2.4, BLUE(0.35));
+      write(b, name, side * 60, 7, 23, { font: 'italic', align: 'centre', fit: 62 });
+    });
 }
 
 export default scene(
@@ -319,19 +362,20 @@ export default scene(
       ]);
     },
     bowline(b) {
-      b.at(388, 424, 1, 0, () => {
+      b.at(621, 394, 0.62, 0, () => {
         const standingPart =
-          '-8 -152 1,-8 -122 1,-10 -92 1.3,-20 -60 0,-42 -26 -1,-54 8 -0.4,-36 38 1.2,4 46 1.4,42 36 1.3,58 8 0.8,36 -14 -0.6,0 -18 -0.6,-44 -12 1.2';
+          '-8 -232 1,-8 -176 1,-8 -122 1,-10 -92 1.3,-20 -60 0,-42 -26 -1,-54 8 -0.4,-36 38 1.2,4 46 1.4,42 36 1.3,58 8 0.8,36 -14 -0.6,0 -18 -0.6,-44 -12 1.2';
         const bight =
           '-80 22 1.2,-92 90 1,-66 160 1,-4 192 1,52 168 1,66 120 1,44 76 0.5,27 42 -1,25 14 0.2,27 -16 1.4';
         const workingEnd =
           '28 -56 1.1,18 -88 0.2,-10 -102 -1,-36 -90 0.2,-34 -64 1.4,-14 -42 1.5,-6 -16 1.5,-5 14 0.2,-6 44 -1,-10 80 0.7,-16 122 1';
-        knotwork(b, led([standingPart, bight, workingEnd].join(), 16, [WHITE]), 16);
+        knotwork(b, led([standingPart, bight, workingEnd].join(), 17, [WHITE]), 17);
         tassel(b, -16, 124, 26, WHITE);
-        for (const [x, y] of points('-15 112,-8 -156'))
+        for (const [x, y] of points('-15 112,-8 -236'))
           times(5, (i) => b.flat(oval(x, y + i * 3, 10, 2), BLUE(0.45), 0.5));
         b.detail('one-hand-knot', rect(-108, -162, 194, 368));
       });
+      nail(b, 616, 245);
     },
     bellRope(b) {
       b.shadow(shape('140 60,180 90,212 186,90 190,104 96'), 0.55);
@@ -358,7 +402,7 @@ export default scene(
       );
     },
     figureOfEight(b) {
-      b.at(596, 392, 1, 0, () => {
+      b.at(200, 318, 0.7, 0, () => {
         knotwork(
           b,
           led(
@@ -373,28 +417,28 @@ export default scene(
       });
     },
     monkeysFist(b) {
-      plait(b, segment(684, 250, 684, 470), 11, 3.5, 5.4, [
+      plait(b, segment(698, 250, 698, 512), 11, 4, 5.4, [
         [RED, RED],
         [WHITE, WHITE],
         [RED, RED],
       ]);
-      turban(b, 684, 250, 20, WHITE);
-      const ball = oval(684, 502, 40);
+      turban(b, 698, 250, 20, WHITE);
+      const ball = oval(698, 544, 40);
       b.shadow(move(ball, 7, 11), 0.6);
       b.flat(ball, WHITE(0.3));
       b.clip(ball, () => {
         knotwork(
           b,
           led(
-            '684 458 -1,684 480 1,684 502 -1,684 524 0.6,684 546 -1',
+            '698 500 -1,698 522 1,698 544 -1,698 566 0.6,698 588 -1',
             11,
             times(7, () => WHITE),
           ),
           11,
         );
-        knotwork(b, led('640 496 -1,662 502 1,684 504 1.3,706 502 0.6,728 496 -1', 11, [WHITE, WHITE, WHITE]), 11);
+        knotwork(b, led('654 538 -1,676 544 1,698 546 1.3,720 544 0.6,742 538 -1', 11, [WHITE, WHITE, WHITE]), 11);
       });
-      b.shade(ball, (x, y) => 0.6 * step(30, 66, hypot(x - 670, y - 486)));
+      b.shade(ball, (x, y) => 0.6 * step(30, 66, hypot(x - 684, y - 528)));
     },
     reefKnot(b) {
       b.at(388, 722, 0.95, 0, () => {
@@ -427,7 +471,7 @@ export default scene(
         );
       });
     },
-    twoKnots: (b) => b.at(202, 214, 1, 0, () => cordOfTwoKnots(b)),
+    twoKnots: (b) => b.at(384, 278, 1, 0, () => cordOfTwoKnots(b)),
     shelf(b) {
       times(3, (i) =>
         wood(b, rect(-8, 812 + i * 41, 784, 42), nth(['#b8642c', '#d4843c', '#c47030'], i), { knots: 2 }),
@@ -447,20 +491,27 @@ export default scene(
         );
         b.shadow(oval(30, 68, 170, 13), 0.55);
         for (const x of [-90, 60]) b.solid(poly(`${x - 18} 44,${x + 18} 44,${x + 28} 74,${x - 28} 74`), METALS.brass);
-        b.paint(flask, (_, y) => mix('#58b8b0', '#d8f0c8', step(-70, 40, y)), { flow: 0, vary: 0.08 });
+        const wall = fromEdge(flask);
+        b.wash(flask, (_, y) => fade(mix('#0c5868', '#48b8a8', step(-60, 40, y)), 0.74));
         b.clip(flask, () => {
-          b.dot(-108, -8, 15, '#fcd860');
-          for (const [x, y] of points('100 -18,118 2,-96 -36'))
-            b.line(
-              `${x - 8} ${y - 2},${x - 4} ${y - 4},${x} ${y}!,${x + 4} ${y - 4},${x + 8} ${y - 2}`,
-              1.5,
-              '#146058',
+          const putty = ramp('#0c2858 #146098 #30a8c0 #c8f8ec');
+          const waves = (y: number) =>
+            times(11, (i) =>
+              b.at(i * 26 - 136 + b.jitter(6), y + b.jitter(2), 1, 0, () => {
+                b.solid('-24 12!,-12 0,2 -5,12 1,24 12!', (tone: number) => putty(tone * 0.75), { edge: 0 });
+                b.cut('-13 1,-4 -4,5 -4,7 2', 2.8, '#f4fff4');
+              }),
             );
-          b.at(-14, 2, 1, 0, () => barque(b));
-          b.paint(rough(rect(-150, 36, 290, 40), 4, 14), '#147884');
-          times(14, (i) => b.flick(i * 20 - 140, 40 + b.random(10), -0.2, 15, 3, '#f4fff4', 0.5));
+          b.fill(rect(-150, 34, 290, 40), putty(0.25));
+          waves(30);
+          b.at(-16, 0, 1, -0.03, () => barque(b));
+          for (const y of [44, 52]) waves(y);
         });
-        b.key(flask, 3, '#146058');
+        b.wash(flask, (x, y) => fade('#90f0d0', 0.7 * step(-15, 1, wall(x, y)) ** 2), 0.5);
+        b.key(flask, 1.8, '#0c4048');
+        b.cut(arc(-126, -2, 12, 50, -1.4, 1.4), 3, '#c8fce8', 0.6);
+        b.cut('-104 -46,-10 -50,96 -42', 11, '#fff', 0.24);
+        b.cut('100 46,126 28,152 12', 4, '#e0fff0', 0.7);
         for (const glint of ['-132 -10,-126 -44,-92 -57', '70 -55,104 -46,136 -20', '156 -10,172 -10,190 -10'])
           b.cut(glint, 5, '#fff', 0.85);
         b.solid(rect(196, -14, 22, 28), '#c88848');
