@@ -5,7 +5,9 @@ import { near, rays } from '../medium/fields';
 import { abs, atan2, clamp, cos, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
+  along,
   arc,
+  curve,
   move,
   oval,
   patch,
@@ -89,40 +91,131 @@ function primroseLeaf(b: Brush, x: number, y: number, angle: number, length: num
   });
 }
 
-/** About 0, 0, with the cheeks 70 to each side. */
-function sleepingFace(b: Brush) {
-  const bothSides = (draw: () => void) => [-1, 1].forEach((side) => b.at(0, 0, [side, 1], 0, draw));
-  bothSides(() => {
-    b.coat('16 -44!,38 -68,60 -80!,66 -50,60 -18!', (_, __, tone) => GINGER(0.5 + tone * 0.3), {
-      flow: -1.1,
-      length: 8,
-    });
-    b.paint('31 -44!,44 -60,56 -68!,59 -48,55 -30!', '#f09c98', { edge: 0, flow: -1.1 });
-    times(5, (i) => b.flick(36 + i * 4, -40 + i * 2, -1.1, 17, 1.4, BIB(0.8)));
-  });
-  b.coat(
-    '0 -52,38 -46,62 -20,72 12,54 38,22 52,0 55,-22 52,-54 38,-72 12,-62 -20,-38 -46',
-    (x, y, tone) =>
-      hypot(x / 36, (y - 36) / 25) < 1 || abs(x) < (y + 8) * 0.4 ? BIB(0.7 + tone * 0.3) : GINGER(0.62 + tone * 0.3),
-    { flow: rays(0, 18), length: 9 },
+function posy(b: Brush) {
+  for (const [angle, length] of [
+    [-1.9, 160],
+    [-1.2, 166],
+    [-2.4, 166],
+    [-0.7, 164],
+    [-2.85, 150],
+    [-0.25, 150],
+    [3.2, 128],
+    [-0.04, 126],
+  ] as const)
+    primroseLeaf(b, 300 + cos(angle) * 26, 346, angle, length);
+  b.fill(oval(300, 300, 108, 62), LEAF(0.08));
+  for (const [x, y] of points('196 214,262 176,352 180,420 232')) {
+    b.line(
+      [
+        [300, 320],
+        [lerp(300, x, 0.6), y + 40],
+        [x, y],
+      ],
+      2.6,
+      '#d0c088',
+    );
+    primrose(b, x, y, 21, atan2(y - 320, x - 300), 0.62, 0.8);
+  }
+  const heads = b.scatter(oval(300, 284, 128, 82), 36, 31, 0.26);
+  const outward = ([x, y]: Point) => hypot((x - 300) / 128, (y - 296) / 90);
+  for (const head of heads.sort((p, q) => outward(q) - outward(p)))
+    primrose(
+      b,
+      ...head,
+      b.random(21, 26),
+      atan2(head[1] - 300, head[0] - 300),
+      1 - 0.3 * outward(head) ** 2,
+      0.68 + (head[0] - head[1]) / 700,
+    );
+  for (const [x, y] of points('222 262,300 226,368 300,268 322,396 262'))
+    flower(b, x, y, 12, ['#7840c0', '#c8a0f0', '#fcd040'], { petals: 5 });
+}
+
+/** One of the three round wicks: a brass tube, and a band of woven cotton charred along its top. */
+function wickRing(b: Brush, radius: number) {
+  turnedMetal(b, `${radius} 0,${radius} 12`, BRASS, { tilt: 0.2 });
+  const cotton: Surface = (u, v) => [-cos(u * PI) * (radius - 2), sin(u * PI) * radius * 0.2 - 12 - v * 18];
+  const scorch = ramp('#f0d8a8 #d09858 #683424 #281828');
+  times(9, (i, t) =>
+    b.wash(patch(cotton, 0, i / 9, 1, 0.16), (x, y) =>
+      b.lit(scorch(t ** 2.2 + 0.1 * noise(x, y, 8)), (0.3 * x) / radius - 0.08),
+    ),
   );
-  b.cut('0 -52,0 -36,0 -16', 7, GINGER(0.22));
-  bothSides(() => {
-    for (const stripe of [
-      '17 -50,14 -36,10 -20',
-      '34 -44,28 -34,24 -24',
-      '70 2,58 2,46 6',
-      '66 22,56 17,44 18',
-      '60 -20,52 -14,45 -6',
-    ])
-      b.cut(stripe, 6, GINGER(0.22));
-    b.cut('12 4,26 13,44 3', 8, GINGER(0.95));
-    b.cut('11 1,20 8,32 8,44 -1', 4);
-    b.line('0 27,3 34,11 37,19 33', 1.6, '#683040');
-    for (const [x, y] of points('14 26,20 24,20 29')) b.dot(x, y, 0.9, GINGER(0.2));
-    times(4, (i) => b.flick(24, 25 + i * 2.4, -0.16 + i * 0.15, 66, 1.3, '#fffcf0', 0.2));
+  for (const flow of [0.8, -0.8])
+    b.carve(patch(cotton), { flow, gap: 3, width: 0.22, colour: scorch(0.6), alpha: 0.45 });
+  b.line(
+    times(20, (_, u) => cotton(u, 0.26)),
+    1.5,
+    '#3860b0',
+  );
+  b.flat(rough(oval(0, -30, radius - 1, radius * 0.2 + 1), 1, 4), '#281828');
+  b.key(oval(0, -31, radius - 10, radius * 0.2 - 3), 1.6, BRASS(0.6));
+}
+
+/** A head in three-quarter view, about 0, 0, with the nose to the lower left. */
+function sleepingHead(b: Brush) {
+  b.coat('-52 -14!,-60 -46,-54 -74!,-32 -60,-14 -42!', (_, __, tone) => GINGER(0.42 + tone * 0.3), {
+    flow: -1.9,
+    length: 8,
+    edge: 0.3,
   });
-  b.flat('-8 18,0 17,8 18,5 24,0 28!,-5 24', '#ec7c88');
+  b.paint('-50 -30!,-53 -48,-51 -62!,-36 -44!', '#c87078', { edge: 0, flow: -1.9 });
+  const [brow, cheek, jaw] = [near(-6, -24, 40, 24), near(26, 22, 30, 16), near(40, 54, 56, 22)];
+  const sockets = [near(12, 4, 22, 13), near(-42, 4, 14, 13)];
+  b.coat(
+    '-4 -52,36 -46,64 -20,76 14,60 42,20 54,-20 54,-46 42,-62 22,-58 -6,-42 -38',
+    (x, y, tone) =>
+      GINGER(
+        0.56 +
+          tone * 0.3 +
+          0.2 * brow(x, y) +
+          0.3 * cheek(x, y) -
+          0.2 * jaw(x, y) -
+          0.2 * max(...sockets.map((socket) => socket(x, y))),
+      ),
+    { flow: rays(-22, 24), length: 10, edge: 0 },
+  );
+  for (const [x, y] of [...arc(8, 10, 62, 40, -0.2, 1.3, 26), ...arc(0, 12, 56, 36, 2.4, 3.3, 12)])
+    b.flick(x, y, atan2(y, x) + b.jitter(0.3), b.random(10, 18), 3, GINGER(b.random(0.6, 0.92)));
+  b.coat('16 -42!,36 -68,58 -80!,66 -50,60 -18!,40 -28', (_, __, tone) => GINGER(0.66 + tone * 0.3), {
+    flow: -1.1,
+    length: 8,
+    edge: 0,
+  });
+  b.cut('16 -46,36 -69,58 -81!,67 -50,62 -22', 2.6, GINGER(0.05));
+  b.solid('32 -38!,43 -58,55 -68!,59 -48,55 -28!', ramp('#f8b0a0 #e08888 #883850'), { edge: 0 });
+  times(6, (i) => b.flick(32 + i * 4, -37 + i * 2, -1.1, 18, 1.6, BIB(0.8)));
+  for (const stripe of [
+    '-20 -12,-17 -32,-6 -51',
+    '-8 -14,0 -30,12 -44',
+    '-31 -12,-32 -28,-24 -45',
+    '32 2,50 0,70 -8',
+    '30 22,52 22,72 14',
+    '30 36,46 38,62 34',
+    '-50 16,-56 15,-61 12',
+  ])
+    b.coat(
+      ribbon(stripe, (t) => 1 + 4.5 * sin(t * PI)),
+      () => GINGER(0.28),
+      { flow: rays(-22, 24), length: 7, edge: 0 },
+    );
+  for (const white of [
+    oval(-19, 46, 17, 10),
+    shape('-22 -4!,-12 18,-20 28,-32 20'),
+    oval(-35, 33, 13, 11),
+    oval(-8, 34, 19, 13),
+  ])
+    b.coat(white, (_, y, tone) => BIB(0.78 + tone * 0.3 - y / 220), { flow: rays(-22, 24), length: 6, edge: 0 });
+  for (const lid of ['-3 6,6 10,18 9,30 1', '-34 7,-40 9,-47 7,-52 1']) {
+    b.cut(move(curve(lid), 0, 4), 6, GINGER(0.98));
+    b.cut(lid, 3.4, '#48202c');
+  }
+  b.solid('-32 21,-24 19,-15 21,-19 27,-25 31!,-30 26', '#ec7c88', { edge: 0.5 });
+  for (const lip of ['-25 30,-23 39,-12 43,0 39', '-25 30,-27 38,-33 41,-40 39']) b.cut(lip, 1.7, '#683040');
+  times(4, (i) => {
+    b.flick(-2, 31 + i * 2.4, -0.06 + i * 0.15, 62, 1.2, '#fffcf0', 0.2);
+    b.flick(-40, 31 + i * 2, PI + 0.06 - i * 0.16, 42, 1.2, '#fffcf0', -0.2);
+  });
 }
 
 export default scene(
@@ -143,10 +236,10 @@ export default scene(
       ] as const)
         streak(b, x, y, width, thickness, '#a04890', '#ffc888');
       for (const [x, y, radius] of [
-        [536, 22, 17],
-        [488, 24, 11],
-        [606, 26, 8],
-        [180, 130, 9],
+        [170, 18, 11],
+        [520, 138, 15],
+        [604, 146, 9],
+        [160, 112, 9],
       ] as const)
         glint(b, x, y, radius, '#fff8e0');
     },
@@ -175,10 +268,9 @@ export default scene(
       turf(b, brink, ramp('#181c40 #203c54 #386860 #a09860'), { blade: [6, 10], flowers: ['#f8e890'] });
     },
     beam(b) {
-      const lantern: Point = [-90, 14];
+      const lantern: Point = [-90, 56];
       const bearing = rays(...lantern);
-      const strength = (x: number, y: number) =>
-        step(0.1, 0.05, abs(bearing(x, y) - 0.135)) * (1 - 0.42 * step(150, 720, x));
+      const strength = (x: number, y: number) => step(0.085, 0.04, abs(bearing(x, y))) * (1 - 0.3 * step(150, 720, x));
       b.wash(OPENING, (x, y) => fade(mix('#ff9860', '#fff4b8', strength(x, y)), strength(x, y)));
       b.carve(OPENING, {
         flow: bearing,
@@ -190,7 +282,7 @@ export default scene(
     },
     geese: (b) =>
       b.haze('#482058', 0.6, () => {
-        for (const [x, y] of points('486 98,536 88,572 122,624 104'))
+        for (const [x, y] of points('494 62,540 46,578 78,626 58'))
           flyingBird(b, 'goose', x, y, b.random(38, 46), { pose: 'up' });
       }),
     wall(b) {
@@ -238,6 +330,15 @@ export default scene(
       b.shade('196 606,150 630,96 650!,370 650!,404 616', 0.6);
       b.at(300, 610, 1, 0, () => {
         turnedMetal(b, '104 0,104 10!,92 14!,66 22,36 40,28 56!,40 60,28 66', BRASS, { tilt: 0.2 });
+        times(6, (_, t) =>
+          b.at(86 * cos(0.5 + t * 2.5), -12 + 17 * sin(0.5 + t * 2.5), 1, 0, () =>
+            turnedMetal(b, '7 0,7 7', METALS.iron, { tilt: 0.4 }),
+          ),
+        );
+        metalRod(b, '-96 -104,-132 -100,-146 -80,-146 -24', 11, METALS.copper);
+        for (const y of [-68, -28]) metalPlate(b, rect(-156, y, 20, 15), BRASS);
+        metalRod(b, segment(-156, -61, -170, -61), 5, BRASS);
+        b.solid('-172 -61,-178 -74,-172 -80,-166 -74,-169 -61,-166 -48,-172 -42,-178 -48', '#d83828');
         turnedMetal(b, '30 62,88 80,120 112,116 144,84 170,44 184', BRASS, { tilt: 0.2 });
         metalRod(b, arc(0, -128, 121, 22, 0, PI), 6, BRASS);
         times(19, (_, t) =>
@@ -251,54 +352,23 @@ export default scene(
         metalRod(b, segment(-122, -196, 122, -196), 8, BRASS);
         for (const side of [-1, 1]) gearWheel(b, side * 126, -196, 21, { teeth: 14, tones: BRASS });
         turnedMetal(b, '44 180,48 196,76 208!,76 244!,86 252', BRASS, { tilt: 0.2, open: true });
+        for (const [foot, radius] of points('246 70,274 52,302 34')) b.at(0, -foot, 1, 0, () => wickRing(b, radius));
         times(11, (_, t) => {
           const turn = 0.3 + t * (PI - 0.6);
           b.flat(oval(74 * cos(turn), -224 + 15 * sin(turn), 5 * sin(turn), 9), BRASS(0.02));
         });
+        metalRod(b, segment(-36, -190, -70, -172), 7, BRASS);
+        b.shadow(oval(-76, -164, 21), 0.6);
+        gearWheel(b, -72, -170, 21, { teeth: 14, tones: BRASS });
         glint(b, 54, -140, 22, '#fffce8');
       });
     },
     primroses(b) {
-      for (const [angle, length] of [
-        [-1.9, 160],
-        [-1.2, 166],
-        [-2.4, 166],
-        [-0.7, 164],
-        [-2.85, 150],
-        [-0.25, 150],
-        [3.05, 128],
-        [0.12, 126],
-      ] as const)
-        primroseLeaf(b, 300 + cos(angle) * 26, 346, angle, length);
-      b.fill(oval(300, 300, 108, 62), LEAF(0.08));
-      primroseLeaf(b, 272, 334, 2.4, 84);
-      primroseLeaf(b, 330, 334, 0.7, 80);
-      for (const [x, y] of points('196 214,262 176,352 180,420 232')) {
-        b.line(
-          [
-            [300, 320],
-            [lerp(300, x, 0.6), y + 40],
-            [x, y],
-          ],
-          2.6,
-          '#d0c088',
-        );
-        primrose(b, x, y, 21, atan2(y - 320, x - 300), 0.62, 0.8);
-      }
-      const heads = b.scatter(oval(300, 284, 128, 82), 36, 31, 0.26);
-      const outward = ([x, y]: Point) => hypot((x - 300) / 128, (y - 296) / 90);
-      for (const head of heads.sort((p, q) => outward(q) - outward(p)))
-        primrose(
-          b,
-          ...head,
-          b.random(21, 26),
-          atan2(head[1] - 300, head[0] - 300),
-          1 - 0.3 * outward(head) ** 2,
-          0.68 + (head[0] - head[1]) / 700,
-        );
-      for (const [x, y] of points('222 262,300 226,368 300,268 322,396 262'))
-        flower(b, x, y, 12, ['#7840c0', '#c8a0f0', '#fcd040'], { petals: 5 });
-      primrose(b, 150, 606, 19, PI / 2, 0.6, 0.7);
+      times(13, (_, t) =>
+        b.line(`${284 + t * 32} 280,${280 + t * 40} 258,${258 + t * 84} 226`, 3.2, LEAF(b.random(0.4, 1))),
+      );
+      b.at(36, -66, 0.88, 0, () => posy(b));
+      primrose(b, 140, 622, 19, PI / 2, 0.6, 0.7);
     },
     duster(b) {
       b.shadow(poly('466 600,590 584,632 636,486 650'), 0.45);
@@ -362,17 +432,31 @@ export default scene(
           GINGER(0.58 + tone * 0.36 - 0.28 * step(0.1, 0.6, sin(hypot(x - 540, y - 880) / 4.6 + noise(x, y, 30)))),
         { edge: 0.4 },
       );
-      b.coat('380 850,440 820,490 836,496 876,440 896', (_, __, tone) => BIB(0.36 + tone * 0.3), {
+      b.coat(
+        '392 790,424 744,478 734,520 770,526 830,496 876,420 880',
+        (x, y, tone) =>
+          GINGER(0.58 + tone * 0.26 - 0.28 * step(0.1, 0.6, sin(hypot(x - 390, y - 840) / 4.4 + noise(x, y, 30)))),
+        { edge: 0, flow: rays(390, 840) },
+      );
+      b.solid(ribbon('454 762,488 790,493 826,476 856', 12), '#1c8c90');
+      for (const foreleg of ['430 866,380 872,326 868', '516 850,470 888,376 898']) {
+        const limb = ribbon(foreleg, (t) => (42 - t * 10) * clamp((1.005 - t) * 8) ** 0.5);
+        const [toeX, toeY] = along(foreleg, 1);
+        b.shadow(move(limb, -3, 6), 0.4);
+        b.coat(
+          limb,
+          (x, y, tone) =>
+            x + 6 * noise(x, y, 6) < toeX + 44
+              ? BIB(0.62 + tone * 0.4)
+              : GINGER(0.6 + tone * 0.3 - 0.26 * step(0.1, 0.6, sin(x / 4))),
+          { length: 7, flow: 0, edge: 0 },
+        );
+        for (const toe of [-4, 5]) b.flick(toeX + 1, toeY + toe, 0, 15, 1.6, BIB(0));
+      }
+      b.coat('400 860,440 836,482 834,476 860,440 880', (_, __, tone) => BIB(0.55 + tone * 0.3), {
         edge: 0,
         flow: 0.9,
       });
-      b.solid(ribbon('452 784,480 818,452 866', 13), '#1c8c90');
-      const nape = near(470, 800, 70, 70);
-      b.shade(oval(484, 800, 70, 76), (x, y) => 0.5 * nape(x, y) - 0.16, { colour: '#883040' });
-      for (const [x, y] of points('366 884,432 896')) {
-        b.coat(oval(x, y, 36, 18), (_, __, tone) => BIB(0.6 + tone * 0.4), { length: 7, flow: 0 });
-        for (const toe of [-2, 7]) b.flick(x - 34, y + toe, -0.1, 17, 1.6, BIB(0));
-      }
       const tail = ribbon(
         '676 800,682 860,630 904,550 918,478 906',
         (t) => 50 * clamp((1.005 - t) * 12) ** 0.5 * clamp(0.2 + t * 5),
@@ -382,7 +466,7 @@ export default scene(
         length: 10,
         edge: 0,
       });
-      b.at(404, 822, 1.08, -0.24, () => sleepingFace(b));
+      b.at(408, 822, 1, -0.3, () => sleepingHead(b));
     },
     dusk(b) {
       const [window, bed] = [near(400, 330, 520, 620), near(470, 790, 380, 240)];
