@@ -13,6 +13,7 @@ import {
   curve,
   distance,
   heading,
+  lengthOf,
   loft,
   move,
   oval,
@@ -26,7 +27,6 @@ import {
   rotate,
   rough,
   segment,
-  shape,
   SHEET,
   type Point,
   type Shape,
@@ -34,13 +34,16 @@ import {
 } from '../medium/shapes';
 import { leaf } from '../motifs/foliage';
 import { cask } from '../motifs/gear';
+import { writeAlong } from '../motifs/lettering';
 import { flagstones, stonework } from '../motifs/masonry';
+import { crag } from '../motifs/rock';
 import { net } from '../motifs/rope';
 import { reflect, ripples, swell } from '../motifs/sea';
 import { fish, shell } from '../motifs/shore-life';
 import { sun } from '../motifs/sky';
 import { foam, surf } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
+import { tuft, turf } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { beam } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
@@ -49,6 +52,7 @@ import { duster } from '../places/indoors/station-things';
 import { cottage, oilStore } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
+import { flungSpray } from '../props/winter-sea';
 
 const BOTTLE = ramp('#081c38 #06404c #067058 #20a468 #88d868 #f0f8a0');
 const FOAM = ramp('#0c3c54 #2c8490 #84ccc0 #d4f0d8 #fffbe4');
@@ -57,16 +61,26 @@ const FLAGS = ramp('#342454 #6c4470 #b0707c #e4a888 #fcd8a0');
 const KELP = ramp('#301c14 #6c4818 #b88c20 #f0d060');
 const CASK_BLUE = ramp('#101c50 #1c409c #3470d0 #88c0f4');
 const PLUMAGE = ramp('#8c7098 #e8d0b8 #fff8e4 #fffef4');
-const RHUBARB = ramp('#0c3038 #1c6438 #58a038 #c8dc58');
+const BUFF = ramp('#582418 #b06428 #eca850 #fcdc98 #fff8dc');
+const SANDSTONE = ramp('#28143c #682848 #b44838 #e88444 #fcc878');
+const WINTER_GRASS = ramp('#1c3040 #386038 #80982c #d0c848 #f8e888');
+const LIMEWASH = ramp('#7078b0 #b8b8d8 #f8ecd8');
+const TERRACOTTA = ramp('#481830 #a03828 #e06830 #fcb070');
 
-const WAVE_BACK = curve('-330 700,-130 400,30 205,190 100,370 56,540 70,660 135,722 225,712 300');
-const WAVE_FACE = curve('800 668,580 640,440 560,384 430,402 300,478 216,580 198,664 232,712 300');
+const WAVE_BACK = curve('-400 890,-290 640,-130 400,30 205,190 100,370 56,540 70,660 135,722 225,712 300');
+const WAVE_FACE = curve('740 760,560 660,436 560,384 430,402 300,478 216,580 198,664 232,712 300');
 /** u runs from the wave's foot to its lip, and v from its back to its hollow face. */
 const WAVE = loft(WAVE_BACK, WAVE_FACE);
 const WAVE_BANDS = 13;
 const sunThrough = near(285, 235, 210, 190);
-const STATION = view({ at: [540, 684], scale: 6.1, yaw: 14, pitch: 7 });
-const YARD = poly('-8 676,776 668,776 968,-8 968');
+const HORIZON = 566;
+const STATION = view({ at: [548, 612], scale: 5.1, yaw: 14, pitch: 7 });
+/** The foot of the wall that runs along the brink of the cliff, from the oil store to the viewer. */
+const BRINK = curve('420 620,452 646,440 696,366 764,200 826,-12 862');
+const YARD: Shape = [...BRINK, ...points('-12 968,776 968,776 604,420 604')];
+
+/** How tall Ida would stand at a level of the yard. */
+const sizeAt = (y: number) => (y - HORIZON) * 0.68;
 
 const waveLine = (v: number, from = 0, to = 1) => times(70, (_, t) => WAVE(lerp(from, to, t), v));
 
@@ -155,49 +169,65 @@ function kelpFrond(b: Brush, x: number, y: number, length: number, angle: number
   });
 }
 
-function tenant(b: Brush) {
-  b.solid('-12 -14,-22 -26,-10 -25!,-12 -39,-1 -28!,4 -41,9 -27!,19 -32,14 -12', '#f02c24');
-  b.coat('-15 -8,0 -18,15 -10,17 14,26 42,0 50,-27 42,-19 14', (_, __, tone) => PLUMAGE(0.7 + tone * 0.4), {
-    flow: 1.5,
+function straw(b: Brush, bed: string, count: number) {
+  times(count, () => {
+    const [x, y] = along(curve(bed), b.random());
+    b.flick(x, y + b.jitter(4), b.jitter(0.8) + b.pick([0, PI]), 16, 1.5, b.pick(['#fce080', '#d09830']), 0.5);
   });
-  times(18, () => b.flick(b.jitter(17), b.random(18, 36), 1.3, 13, 2, '#584058'));
-  b.solid('7 6,17 6,21 21,12 25,6 16', '#f02c24');
-  b.flat('13 -7!,33 0!,13 6!', '#fcb428');
-  b.line('14 0,30 0', 0.8);
-  b.flat(oval(4, -4, 5.6), '#fcc040');
-  b.dot(4, -4, 3);
-  b.dot(3, -5, 1, '#ffffff');
+}
+
+/** A plump speckled hen, craning to the right. */
+function tenant(b: Brush) {
+  for (const [x, y] of points('11 -34,16 -37,21 -36,25 -33')) b.flat(oval(x, y, 3.2, 4.2), '#f03c30', 0.6);
+  const body = '-30 8,-36 -14!,-22 -4,-6 -4,3 -16,8 -30,19 -34,28 -26,27 -12,33 6,29 26,8 37,-18 32';
+  b.coat(body, (_, y, tone) => BUFF(0.62 + tone * 0.3 - y / 130), { flow: 1.9 });
+  for (const [x, y] of b.scatter(oval(17, 14, 13, 18), 6.5, 6)) b.cut(arc(x, y, 3, 3, 0, PI), 1.2, BUFF(0.12));
+  b.solid('8 8,-4 2,-20 4,-32 12!,-18 26,0 26', BUFF(0.36));
+  times(4, (i) => b.flick(2 - i, 9 + i * 4.4, 3.1 + i * 0.06, 26 - i * 3, 1.6, BUFF(0.95), 0.3));
+  times(8, (_, t) => b.flick(7 + t * 18, -14, 2.1 - t * 0.7, 13, 1.2, BUFF(0.35)));
+  b.flat(oval(26, -16, 2.6, 3.6), '#f03c30', 0.5);
+  b.fill(oval(22, -24, 6, 5), '#f07860');
+  b.flat('26 -28!,37 -23!,26 -20!', '#fcc038', 0.7);
+  b.flat(oval(20, -25, 3.8), '#fff8e4', 0.6);
+  b.dot(20.4, -25, 2.2);
+}
+
+/** The row of nests on the long wall, with its lid blown up. */
+function nestBox(b: Brush) {
+  wood(b, poly('-100 -2,-38 8,-48 -16,-112 -25'), '#3c88c8', { angle: 0.15, knots: 0 });
+  b.flat(poly('-100 -2,-38 8,-52 26,-116 14'), '#38142c');
+  straw(b, '-108 12,-80 15,-50 20', 50);
+  for (const [x, y] of points('-96 8,-79 10,-62 14')) b.solid(rotate(oval(x, y, 6.5, 8.5), x), PLUMAGE);
+  planks(b, plane('-116 14,-52 26,-52 54,-116 40'), 3, '#2c68b0', { worn: 0.3, nails: true });
+  wood(b, poly('-52 26,-38 8,-38 48,-52 54'), '#68b0e0', { angle: PI / 2, knots: 0 });
 }
 
 function henHouse(b: Brush) {
-  for (const [x, y] of points('-84 36,-24 60,54 56')) wood(b, rect(x, y - 6, 9, 36), '#a87040', { angle: PI / 2 });
-  planks(b, plane('-88 -36,-24 -24,-24 62,-88 40'), 5, '#b02c30', { worn: 0.3, nails: true });
-  const gable = poly('-24 -24,20 -76,66 -26,66 58,-24 62');
-  b.clip(gable, () => planks(b, plane('-24 64,-24 -78,66 -78,66 64'), 6, '#f0702c', { worn: 0.3 }));
+  net(b, loft('-104 30,-136 22,-168 30', '-96 76,-130 62,-158 70'), 8, 5, { colour: '#e8f0e0', width: 0.9 });
+  for (const [x, y] of points('-102 40,-24 58,56 54')) {
+    wood(b, rect(x, y - 6, 8, 40), '#c88848', { angle: PI / 2 });
+    b.solid(b.blob(x + 4, y + 36, 10, 6), '#6c4030');
+    tuft(b, x + 4, y + 34, 13, { tones: WINTER_GRASS, wind: 1 });
+  }
+  planks(b, plane('-104 -40,-24 -26,-24 62,-104 44'), 6, '#c02c30', { worn: 0.3, nails: true });
+  const gable = poly('-24 -26,20 -70,66 -28,66 58,-24 62');
+  b.clip(gable, () => planks(b, plane('-24 64,-24 -78,66 -78,66 64'), 7, '#e84830', { worn: 0.3 }));
   b.key(gable, 3, '#fce8c0');
-  b.flat(poly('-72 -8,-42 -2,-42 24,-72 16'), '#28183c');
-  net(b, plane('-72 -8,-42 -2,-42 24,-72 16'), 4, 4, { colour: '#fce8c0' });
-  b.key(poly('-72 -8,-42 -2,-42 24,-72 16'), 2.4, '#fce8c0');
-  flagstones(b, plane('-52 -88,20 -82,-30 -16,-100 -30'), 5, 4, ramp('#583c60 #b08078 #f0c898'));
-  for (const eave of ['20 -82,-32 -16', '20 -82,76 -20']) wood(b, ribbon(eave, 8), '#fce8c0', { knots: 0 });
-  const popHole = shape('-10 50!,-10 -4,21 -34,52 -4,52 48!');
+  flagstones(b, plane('-68 -84,20 -76,-30 -24,-116 -38'), 6, 4, ramp('#583c60 #b08078 #f0c898'));
+  for (const eave of ['20 -76,-32 -22', '20 -76,76 -24']) wood(b, ribbon(eave, 7), '#fce8c0', { knots: 0 });
+  nestBox(b);
+  const vent = plane('4 -44,38 -45,38 -25,4 -24');
+  b.flat(patch(vent), '#28183c');
+  net(b, vent, 5, 3, { colour: '#fce8c0', width: 0.7 });
+  b.key(patch(vent), 2.4, '#fce8c0');
+  const popHole = poly('-10 -14,52 -16,52 48,-10 50');
   b.flat(popHole, '#24102c');
   b.key(popHole, 3, '#fce8c0');
-  b.at(21, 4, 0.92, 0.1, () => tenant(b));
-  const gangway = plane('-6 50,50 48,104 86,54 98');
-  wood(b, patch(gangway), '#dca860', { angle: 0.6 });
-  times(4, (_, t) => b.line([gangway(0, 0.2 + t * 0.7), gangway(1, 0.2 + t * 0.7)], 3, '#74401c'));
-  times(26, () =>
-    b.flick(
-      b.random(-10, 50),
-      b.random(44, 52),
-      b.jitter(1) + b.pick([0, PI]),
-      18,
-      1.6,
-      b.pick(['#fce080', '#d09830']),
-      0.5,
-    ),
-  );
+  const ladder = plane('14 50,38 49,104 96,80 104');
+  for (const u of [0, 1]) wood(b, ribbon([ladder(u, 0), ladder(u, 1)], 4), '#c88848', { knots: 0 });
+  times(5, (_, t) => b.flat(ribbon([ladder(-0.15, 0.2 + t * 0.72), ladder(1.15, 0.2 + t * 0.72)], 3.6), '#f8d890'));
+  b.at(30, 14, 1.05, 0.12, () => tenant(b));
+  straw(b, '-8 50,20 52,52 48', 30);
 }
 
 /** A cask on its side with its head towards us and its belly running away to the right. */
@@ -233,7 +263,7 @@ function rollingCask(b: Brush, x: number, y: number, size: number, angle: number
     oilCask(b, 0, 0, 102, { racked: true, bung, angle, shadow: false });
     if (bung === 'tarred')
       b.solid(b.blob(...polar(0, 0, angle + PI / 2, 24), 12, 12, 0.08), ramp('#040410 #0c0c1c #404060'));
-    times(5, (_, t) => foamClaw(b, [t * 70 - 10, 56 - t * t * 22], -1, b.random(22, 34)));
+    times(3, (_, t) => foamClaw(b, [34 + t * 40, 48 - t * 30], -1, b.random(20, 30)));
   });
 }
 
@@ -244,19 +274,24 @@ function bucket(b: Brush, x: number, y: number, scale: number, angle: number, to
   });
 }
 
-function rhubarbLeaf(b: Brush, root: Point, [x, y]: Point, scale: number, angle: number) {
-  b.solid(
-    ribbon([root, [lerp(root[0], x, 0.44), lerp(root[1], y, 0.56)], [x, y]], (t) => (17 - t * 8) * scale),
-    '#e82c50',
-  );
-  b.at(x, y, scale, angle, () => {
-    b.solid(rough('0 0!,-16 -24,14 -42,56 -34,90 0,56 32,14 40,-16 24', 9, 13), RHUBARB);
-    for (const side of [-1, 1])
-      times(5, (i, t) => {
-        b.flick(i * 14 + 5, side * 2, side * (1.5 - t * 0.7), 35 - i * 4, 4, RHUBARB(0.15), -side * 0.4, 0.6);
-        b.flick(i * 14, 0, side * (1.5 - t * 0.7), 36 - i * 4, 2.2, '#f4c0a0', -side * 0.4);
-      });
-    b.cut('-14 0,40 -2,88 0', 4.4, '#f4607c');
+/** The clay bell under which rhubarb spends the winter, standing on 0, 0. */
+function forcingPot(b: Brush) {
+  b.solid('-34 0!,-35 -30,-26 -62,-15 -80!,15 -80!,26 -62,35 -30,34 0!,0 8', TERRACOTTA);
+  for (const [y, radius] of points('-8 34,-60 26')) b.cut(arc(0, y, radius, 6, 0, PI), 2.6, TERRACOTTA(1));
+  writeAlong(b, 'RHUBARB', '-30 -32,0 -27,30 -32', 10, { font: 'sign', colour: '#fff0d0' });
+  b.solid(oval(0, -81, 20, 6), TERRACOTTA);
+  b.solid(oval(0, -88, 6, 5), TERRACOTTA);
+}
+
+/** Seawater draining off the cliff, in threads that spread as they fall. */
+function cascade(b: Brush, [x, y]: Point, drop: number) {
+  times(26, () => {
+    const [drift, start] = [b.jitter(1), b.random(0.6) ** 2];
+    const thread = times(12, (_, t): Point => {
+      const fallen = lerp(start, start + 0.64, t);
+      return [x + drift * (3 + fallen * 9) + fallen ** 2 * 14, y + fallen * drop];
+    });
+    b.cut(thread, b.random(1, 2.6), FOAM(b.random(0.5, 1)));
   });
 }
 
@@ -281,14 +316,14 @@ export default scene(
       }
       sun(b, 62, 58, 30, { reach: 3 });
     },
-    farSea: (b) => swell(b, rect(380, 566, 400, 120), BOTTLE, { steep: 2, whitecaps: 1 }),
+    farSea: (b) => swell(b, rect(380, HORIZON, 400, 60), BOTTLE, { steep: 2, whitecaps: 1 }),
     wave: (b) => times(WAVE_BANDS, (band) => waveBand(b, band)),
     codInTheWave(b) {
       for (const [u, v, length] of [
-        [0.56, 0.5, 74],
-        [0.66, 0.4, 46],
-        [0.63, 0.68, 50],
-        [0.5, 0.3, 48],
+        [0.6, 0.5, 74],
+        [0.69, 0.5, 46],
+        [0.67, 0.72, 50],
+        [0.55, 0.33, 48],
       ] as const)
         fish(b, ...WAVE(u, v), length, heading(waveLine(v), u), ramp('#082c38 #587838 #f0e8a0'));
     },
@@ -301,7 +336,7 @@ export default scene(
       ] as const)
         times(count, (_, order) => {
           const t = 1 - order;
-          const u = lerp(0.35, 0.96, t) + b.jitter(0.008);
+          const u = lerp(0.43, 0.965, t) + b.jitter(0.008);
           const root = WAVE(u, v * (0.3 + t * t * 3.4));
           foamClaw(
             b,
@@ -314,7 +349,7 @@ export default scene(
     },
     fallingSpray(b) {
       times(420, () => {
-        const u = b.random(0.42, 1);
+        const u = b.random(0.49, 1);
         b.dot(
           ...polar(...along(WAVE_BACK, u), heading(WAVE_BACK, u) - 1, 24 + b.random() ** 2 * 90),
           b.random(0.7, 3),
@@ -325,59 +360,98 @@ export default scene(
         b.dot(700 + b.jitter(40 + t * 50), 330 + t * t * 250, b.random(0.7, 4 - t * 2.4), FOAM(b.random(0.6, 1))),
       );
     },
-    yardWall(b) {
-      for (const [y, tone] of [
-        [626, 0.6],
-        [648, 1],
+    burstOverTheBrow(b) {
+      for (const [x, y, size, tone] of [
+        [236, 600, 108, 0.66],
+        [130, 612, 100, 0.62],
+        [282, 606, 84, 1],
+        [226, 610, 66, 0.95],
+        [166, 618, 104, 1],
+        [108, 650, 92, 1],
+        [78, 706, 84, 0.85],
       ] as const)
-        times(20, (_, t) =>
-          foamClaw(b, [t * 800 - 40, y + b.jitter(10)], -1.3 + b.jitter(0.3), b.random(50, 90), tone),
+        foamClaw(b, [x, y], -1.6 + b.jitter(0.15), size, tone);
+      for (const at of b.scatter(oval(210, 550, 130, 34), 15)) b.dot(...at, b.random(0.6, 2.2), FOAM(0.95));
+    },
+    cliff(b) {
+      const face = poly('132 622,470 606,470 850,70 850,84 770,104 752,100 706,122 684,116 646');
+      crag(b, face, SANDSTONE, {
+        block: [17, 44],
+        tone: (x, y) => 0.72 - 0.3 * step(620, 800, y) - 0.3 * step(280, 450, x),
+      });
+      b.shade(face, (_, y) => 0.75 * step(650, 790, y), { flow: PI / 2 });
+      const brow = rough('120 626,150 608,250 596,470 590,470 634,380 628,300 636,210 630,160 634', 4, 12);
+      b.shadow(move(brow, 3, 7), 0.6);
+      turf(b, brow, WINTER_GRASS, { blade: [4, 7], wind: 1 });
+      for (const [x, drop] of points('164 150,206 70,318 130,384 60')) cascade(b, [x, 630], drop);
+    },
+    boilingSea(b) {
+      flungSpray(b, '150 830,176 764,232 730,286 734,330 762,396 740,380 830', [250, 900], FOAM, 11);
+      for (const [course, tone, size] of [
+        ['-40 722,30 734,84 752', 0.6, 70],
+        ['-40 756,40 764,110 780', 0.85, 74],
+        ['-30 796,130 804,250 812', 0.7, 52],
+        ['-30 826,80 822,170 816', 1, 58],
+      ] as const) {
+        const line = curve(course);
+        b.paint(rough([...line, ...move(line, 30, 70).reverse()], 5, 16), FOAM(tone - 0.45), { edge: 0 });
+        times(lengthOf(line) / 24, (_, t) =>
+          foamClaw(b, along(line, t), -1.4 + b.jitter(0.3), size * b.random(0.75, 1.2), tone),
         );
-      stonework(b, plane('-8 646,776 642,776 672,-8 680'), 30, 3, ramp('#7078b0 #b8b8d8 #f8ecd8'));
-      stonework(b, plane('-8 640,776 637,776 644,-8 648'), 36, 1, FLAGS);
+      }
     },
     yard(b) {
-      b.clip(YARD, () => flagstones(b, plane('-60 666,830 666,1300 980,-620 980'), 17, 11, FLAGS));
-      const sunlit = near(400, 790, 330, 120);
-      b.shade(YARD, (x, y) => 0.6 - 0.8 * sunlit(x, y), { flow: 0.1 });
-      b.shine(YARD, (x, y) => 0.5 * sunlit(x, y), '#ffc860');
+      stonework(b, plane('420 590,776 590,776 606,420 606'), 30, 2, LIMEWASH);
+      b.clip(YARD, () => flagstones(b, plane('330 600,800 600,1300 980,-620 980'), 19, 17, FLAGS));
+      const sunlit = near(500, 760, 260, 190);
+      b.shade(YARD, (x, y) => 0.5 - 0.8 * sunlit(x, y), { flow: 0.1 });
+      b.shine(YARD, (x, y) => 0.55 * sunlit(x, y), '#ffc860');
+    },
+    yardWall(b) {
+      const raised = (share: number) => BRINK.map(([x, y]): Point => [x - share * 40, y - sizeAt(y) * share]);
+      b.shadow([...BRINK, ...move(BRINK, 18, 9).reverse()], 0.45);
+      stonework(b, loft(raised(0.17), BRINK), 26, 3, LIMEWASH);
+      stonework(b, loft(raised(0.23), raised(0.17)), 30, 1, (tone) => FLAGS(0.4 + tone * 0.6));
     },
     puddles(b) {
       for (const [x, y, reach] of [
-        [50, 820, 90],
-        [90, 944, 170],
-        [440, 950, 130],
+        [60, 890, 80],
+        [90, 944, 150],
+        [430, 954, 130],
       ] as const) {
-        const puddle = b.blob(x, y, reach, reach * 0.17, 0.35, 12);
-        b.paint(puddle, (u, v) => FOAM(0.26 + 0.3 * noise(u, v, 60, 5)), { edge: 0 });
+        const puddle = b.blob(x, y, reach, reach * 0.15, 0.35, 12);
+        b.paint(puddle, (u, v) => FOAM(0.3 + 0.3 * noise(u, v, 60, 5)), { edge: 0 });
         b.key(puddle, 2, FOAM(0.8));
         times(3, () => ripples(b, x + b.jitter(reach * 0.6), y + b.jitter(6), 18, { tilt: 0.25 }));
       }
     },
     station(b) {
-      oilStore(b, view({ at: [-6, 746], scale: 11.5, yaw: 36, pitch: 9 }));
-      const stripped = poly('14 556,44 560,41 570,50 572,42 594,24 592,21 600,2 597,7 582,-2 580');
+      oilStore(b, STATION.moved([-32, 2, 0]));
+      const stripped = poly('352 516,378 518,376 526,384 528,378 540,362 538,358 543,346 540');
       b.flat(stripped, STORM(0));
-      b.clip(stripped, () => times(5, (i) => b.line(segment(-8, 556 + i * 9, 56, 564 + i * 9), 2.6, '#d8a060')));
+      b.clip(stripped, () => times(5, (i) => b.line(segment(340, 516 + i * 6, 390, 518 + i * 6), 1.6, '#d8a060')));
+      surf(b, '300 612,350 616,410 616', 5);
+      for (const [x, size] of points('390 38,384 34,344 36,336 44,324 56,316 44')) foamClaw(b, [x, 617], -1.3, size);
       tower(b, STATION, { lantern: 'curtained', wind: 2 });
       cottage(b, STATION.moved([25.5, 0, 0]), { smoke: false });
     },
     flood(b) {
-      const edge = curve('776 712,660 716,580 712,520 724,530 750,580 770,610 804,690 826,776 830');
-      const pool = [...edge, [776, 712] as const];
-      b.paint(pool, (x, y) => FOAM(0.22 + 0.3 * noise(x, y, 70, 8)), { edge: 0 });
-      reflect(b, pool, 694, { alpha: 0.65, depth: 200 });
-      foam(b, pool, edge, { reach: 26 });
-      surf(b, edge, 5);
+      const edge = curve('776 640,660 640,590 642,576 660,640 682,664 722,700 750,776 764');
+      const pool = [...edge, [776, 640] as const];
+      b.paint(pool, (x, y) => FOAM(0.26 + 0.3 * noise(x, y, 70, 8)), { edge: 0 });
+      reflect(b, pool, 626, { alpha: 0.55, depth: 160 });
+      foam(b, pool, edge, { reach: 20 });
+      surf(b, edge, 4);
     },
     waterButt(b) {
-      cask(b, 716, 840, 96, { colour: '#8c6044', contents: () => b.fill(oval(0, 0, 31, 9), BOTTLE(0.6)) });
-      b.clip(rect(660, 648, 116, 98), () => fish(b, 716, 742, 100, 1.9, ramp('#804018 #e8a840 #fcf0c0')));
-      for (const way of [-1, 1]) foamClaw(b, [716 + way * 10, 748], -1.1, way * 38);
+      b.shadow(oval(734, 800, 46, 11), 0.55);
+      cask(b, 722, 798, 92, { colour: '#8c6044', contents: () => b.fill(oval(0, 0, 30, 9), BOTTLE(0.6)) });
+      b.clip(rect(660, 610, 116, 98), () => fish(b, 722, 704, 96, 1.9, ramp('#804018 #e8a840 #fcf0c0')));
+      for (const way of [-1, 1]) foamClaw(b, [722 + way * 12, 711], -1.1, way * 28);
     },
     sunbeams(b) {
       const fromShaft = fromPath('62 58,640 760');
-      b.shade(rect(-8, 520, 784, 450), (x, y) => 0.42 * step(520, 660, y) * step(190, 400, abs(x - 410)), {
+      b.shade(rect(-8, 520, 784, 450), (x, y) => 0.3 * step(520, 660, y) * step(220, 420, abs(x - 410)), {
         flow: -0.2,
       });
       b.shine(SHEET, (x, y) => 0.36 * step(50 + y * 0.1, 24 + y * 0.07, fromShaft(x, y)), '#ffd870');
@@ -390,37 +464,55 @@ export default scene(
     },
     lowrie(b) {
       figure(b, inWinter(CAST.lowrie, '#b83838'), {
-        at: [310, 730],
-        size: 128,
+        at: [456, 756],
+        size: sizeAt(756),
         pose: 'push',
-        facing: 72,
+        facing: 80,
         wind: 1,
         expression: 'squint',
-        adjust: { lean: 48 },
-        leftHand: [364, 680],
-        rightHand: [358, 686],
+        adjust: { lean: 58 },
+        leftHand: [514, 696],
+        rightHand: [505, 702],
+        inFront: 'arms',
+        between: () => rollingCask(b, 520, 732, 58, 0.5, 'tarred'),
       });
-      rollingCask(b, 378, 710, 60, 0.5, 'tarred');
-      rollingCask(b, 458, 706, 56, -0.7, 'tarred');
+      rollingCask(b, 598, 738, 60, -0.7, 'tarred');
     },
     ida(b) {
-      b.shadow(oval(210, 924, 130, 15), 0.5);
-      figure(b, inWinter(CAST.ida), {
-        at: [150, 926],
-        size: 300,
+      b.shadow(oval(214, 930, 110, 12), 0.5);
+      const { seat } = figure(b, inWinter(CAST.ida, '#58b8a8'), {
+        at: [176, 930],
+        size: sizeAt(930),
         pose: 'push',
-        facing: 68,
+        facing: 84,
         wind: 1,
-        expression: 'surprised',
-        adjust: { lean: 50 },
-        head: { nod: -46, turn: -24 },
-        leftHand: [270, 804],
-        rightHand: [256, 820],
+        expression: 'squint',
+        adjust: { hips: [0, 43, 0], lean: 50, curl: 10, rightFoot: { at: [-5, 0, -34], heel: 50 } },
+        head: { nod: -14 },
+        leftHand: { to: [290, 816], grip: 'open', palm: 'down' },
+        rightHand: { to: [276, 830], grip: 'open', palm: 'down' },
+        inFront: 'arms',
+        between: () => rollingCask(b, 306, 880, 114, -0.5, 'new'),
       });
-      duster(b, 166, 838, 66, { as: 'hung', angle: -0.5 });
-      rollingCask(b, 290, 872, 124, -0.5, 'new');
-      rollingCask(b, 452, 866, 120, 0.6, 'new');
-      b.detail('new-bungs', rect(222, 800, 296, 140));
+      duster(b, seat[0] + 14, seat[1] + 2, 46, { as: 'hung', angle: -0.7 });
+      rollingCask(b, 462, 878, 112, 0.6, 'new');
+      b.detail('new-bungs', rect(240, 810, 290, 134));
+    },
+    drenching(b) {
+      times(7, (_, t) => cascade(b, [t * 92 - 6, 814 - t * 8], 62 - t * 8));
+      surf(b, '-8 884,50 880,116 866', 8);
+      for (const [x, y, size] of [
+        [66, 816, 92],
+        [22, 822, 80],
+        [-24, 828, 96],
+      ] as const)
+        foamClaw(b, [x, y], -1.3, size);
+      times(170, () => {
+        const flown = b.random();
+        const y = 762 - 18 * sin(flown * PI) + flown * 44 + b.jitter(10 + flown * 26);
+        b.dot(112 + flown * 104, y, b.random(0.6, 2.4 - flown), FOAM(b.random(0.6, 1)));
+      });
+      times(12, (_, t) => b.flick(122 + t * 120, 902 + t * 10 + b.random(8), 1.2, 7, 1.6, FOAM(0.8)));
     },
     gusts(b) {
       for (const gust of [
@@ -429,19 +521,17 @@ export default scene(
         '10 530,70 506,130 500',
         '300 470,400 470,500 430',
         '580 470,680 440,776 450',
-        '570 530,660 520,740 490',
       ])
         times(3, (i) => b.cut(move(curve(gust), b.jitter(16), i * 6), 2, FOAM(1), 0.75));
     },
     slates(b) {
       for (const [x, y, size] of [
-        [76, 520, 0.7],
-        [134, 540, 0.75],
-        [196, 566, 0.85],
-        [268, 548, 1],
-        [340, 556, 1.15],
-        [446, 372, 1.1],
-        [640, 520, 1],
+        [396, 496, 0.4],
+        [428, 470, 0.5],
+        [452, 424, 0.65],
+        [446, 356, 0.9],
+        [492, 272, 1],
+        [650, 500, 0.8],
       ] as const)
         b.skewed([x, y], polar(0, 0, x, size * 0.9), polar(0, 0, x + 0.95, size), () => {
           b.flat(rect(-11, -15, 26, 36), '#dcd4f4');
@@ -450,29 +540,45 @@ export default scene(
         });
     },
     flotsam(b) {
-      kelpFrond(b, 30, 330, 110, -0.6);
-      kelpFrond(b, 640, 466, 110, -0.15);
-      bucket(b, 424, 486, 1.05, 1.1, METALS.tin);
+      kelpFrond(b, 30, 340, 110, -0.6);
+      kelpFrond(b, 650, 440, 110, -0.15);
+      bucket(b, 26, 590, 1, 1.1, METALS.tin);
       bucket(b, 612, 350, 0.8, 2.1, ramp('#481020 #d83028 #fcb890'));
     },
     henHouse(b) {
-      b.at(212, 396, 1.12, -0.26, () => {
+      b.at(226, 392, 1.14, -0.22, () => {
         henHouse(b);
-        b.detail('flying-hen-house', oval(0, 2, 106, 100));
+        b.detail('flying-hen-house', oval(-6, 8, 112, 98));
       });
-      for (const [x, y] of points('330 372,362 338')) b.solid(rotate(oval(x, y, 9, 12), x), PLUMAGE);
-      for (const [x, y] of points('306 330,344 410,96 486,372 392'))
+      for (const [x, y] of points('346 372,372 332')) b.solid(rotate(oval(x, y, 9, 12), x), PLUMAGE);
+      for (const [x, y] of points('316 320,344 414,150 530,372 396'))
         leaf(b, x, y, b.jitter(1.2), 26, PLUMAGE(0.8), { width: 0.2, bend: 0.5, edge: 0.6 });
     },
-    rhubarb(b) {
-      fish(b, 160, 944, 74, 0.1);
+    stranded(b) {
+      kelpFrond(b, 606, 826, 74, -0.4);
+      fish(b, 130, 946, 64, 0.1);
       shell(b, 'starfish', 34, 930, 22, '#f87830');
-      for (const [x, y, scale, angle] of [
-        [626, 868, 0.8, -0.9],
-        [690, 862, 1, -0.3],
-        [706, 922, 0.95, 0.1],
-      ] as const)
-        rhubarbLeaf(b, [400 + x * 0.3, 985], [x, y], scale, angle);
+    },
+    rhubarb(b) {
+      turf(b, rough('580 970!,610 900,680 846,780 826!,780 970!', 5, 14), WINTER_GRASS, { blade: [10, 16], wind: 1 });
+      b.paint(b.blob(712, 930, 92, 42), '#542c38', { vary: 0.3, edge: 0 });
+      b.shadow(oval(750, 912, 44, 10), 0.6);
+      b.at(734, 908, 1, 0.04, () => forcingPot(b));
+      for (const [x, y, height] of [
+        [652, 930, 56],
+        [664, 936, 40],
+        [640, 938, 34],
+        [706, 954, 26],
+      ] as const) {
+        const tip: Point = [x + height * 0.4, y - height];
+        b.solid(
+          ribbon([[x, y], [x + height * 0.08, y - height * 0.55], tip], (t) => 9 - t * 4),
+          '#f83868',
+        );
+        b.solid(b.blob(...tip, 11, 8, 0.4, 14), '#d8dc50');
+        times(4, (i) => b.flick(tip[0] - 4, tip[1] + 5, -1.9 + i * 0.55, 12, 1.2, '#e85068'));
+      }
+      straw(b, '626 942,690 952,770 916', 70);
     },
   },
 );
