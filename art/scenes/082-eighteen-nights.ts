@@ -1,12 +1,13 @@
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
-import { fromPath, near, rays, rings } from '../medium/fields';
+import { contours, fromPath, near, rays, rings } from '../medium/fields';
 import { abs, floor, lerp, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  bounds,
   curve,
   heading,
   loft,
@@ -28,20 +29,21 @@ import {
   type Surface,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
-import { boat } from '../motifs/boats';
+import { cloth } from '../motifs/cloth';
 import { pot, teacup } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
 import { stonework } from '../motifs/masonry';
 import { paper } from '../motifs/papers';
+import { gingham } from '../motifs/patterns';
 import { rope } from '../motifs/rope';
-import { glitter, swell } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { glint } from '../motifs/sky';
-import { surf } from '../motifs/surf';
+import { breaker, foam } from '../motifs/surf';
 import { lathe, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { luggageLabel } from '../places/indoors/records';
+import { flungSpray } from '../props/winter-sea';
 
 const SUNSET = ramp('#200c38 #501048 #98143c #dc2830 #f87030 #fcc050 #fff4b8');
 const AMBER = ramp('#480c10 #a03404 #ec7c04 #fcc420 #fff8a0');
@@ -49,9 +51,11 @@ const BRINE = ramp('#041c34 #024850 #048858 #50cc68 #ecfc98');
 const COPPER = ramp('#300c24 #7c2420 #c85024 #f48c44 #fcc888 #fff8e0');
 const SHELL = ramp('#588c90 #c8c8b8 #fce8d4 #fffcf0');
 const WALL = ramp('#102440 #1c4858 #347874 #70a890');
+const GALE = ramp('#140c38 #20205c #204084 #207098 #48b0a8 #e8e8a0');
+const SPUME = ramp('#583878 #c06888 #fcb098 #fff0d0');
 const CHALK = '#f4f0e4';
-const SUN: Point = [548, 318];
-const HORIZON = 352;
+const SUN: Point = [560, 246];
+const HORIZON = 300;
 const TILT = 0.2;
 
 const archOf = (halfWidth: number, rise: number, foot: number): Point[] => [
@@ -138,8 +142,10 @@ function jar(b: Brush, { at, profile, layers, moulding, corked, within }: Jar) {
           width: (x, y) => focus(x, y) * 0.5,
           colour: (x, y) => tones(tone(x, y) + 0.3),
         });
-        b.paint(oval(0, top, radius, radius * TILT), (x, y) => tones(0.8 + 0.3 * noise(x, y, 30, 4)), { edge: 0 });
-        b.key(oval(0, top, radius, radius * TILT), 1.6, tones(0.15));
+        if (tones === nth(layers, 0)[0]) {
+          b.paint(oval(0, top, radius, radius * TILT), (x, y) => tones(0.8 + 0.3 * noise(x, y, 30, 4)), { edge: 0 });
+          b.key(oval(0, top, radius, radius * TILT), 1.6, tones(0.15));
+        } else b.line(arc(0, top, radius, radius * TILT, 0, PI), 2, tones(1));
         times(radius / 6, () =>
           b.key(oval(...surface(b.random(0.15, 0.85), b.random(0.08, level - 0.05)), b.random(1.5, 4)), 1, tones(1)),
         );
@@ -257,7 +263,7 @@ const JARS: readonly Jar[] = [
   {
     at: [640, 636],
     profile: '42 0,46 8,46 180,36 214,20 236,20 280',
-    layers: [[BRINE, 0.72]],
+    layers: [[AMBER, 0.72]],
     moulding: 'hoops',
     corked: true,
   },
@@ -267,7 +273,7 @@ const JARS: readonly Jar[] = [
     profile: '58 0,64 10,64 226,52 252,52 276',
     layers: [
       [AMBER, 0.76],
-      [BRINE, 0.42],
+      [BRINE, 0.66],
     ],
   },
   {
@@ -282,7 +288,7 @@ const JARS: readonly Jar[] = [
 /** The coloured light that a jar throws across the sill, away from the sun. */
 function stainedShadow(b: Brush, { at: [x, y], profile, layers }: Jar) {
   const radius = nth(points(profile), 1)[0];
-  const [tones] = nth(layers, 0);
+  const [tones] = nth(layers, -1);
   b.skewed([x, y], [1, 0], [(x - SUN[0]) / 520, 1], () => {
     const pool = shape([
       [-radius, 0],
@@ -316,6 +322,65 @@ function stormRag(b: Brush, x: number, y: number, length: number, depth: number,
       edge: 0,
     });
   });
+}
+
+/** One storm sea under `crest`: light shows through its top, and the sunset lies in its trough. */
+function stormSea(b: Brush, crest: string, depth: number) {
+  const ridge = rough(curve(crest), depth * 0.025, 12);
+  const face = [...ridge, ...move(ridge, 0, depth * 2).reverse()];
+  const fromCrest = fromPath(ridge);
+  const sunward = near(SUN[0], 330, 260, 300);
+  const tone = (x: number, y: number) => 0.12 + (0.62 + 0.24 * sunward(x, y)) * step(depth * 0.7, -6, fromCrest(x, y));
+  b.paint(face, (x, y) => GALE(tone(x, y)), { flow: contours(fromCrest), length: 26, vary: 0.2, edge: 0 });
+  b.carve(face, {
+    flow: contours(fromCrest),
+    gap: 5,
+    length: 30,
+    width: (x, y) => step(depth * 0.3, depth * 0.7, fromCrest(x, y)) * (0.3 * sunward(x, y) + 0.5 * noise(x, y, 50, 9)),
+    colour: (x, y) => SUNSET(0.45 + 0.35 * sunward(x, y)),
+  });
+  foam(b, face, ridge, { reach: depth * 0.42, tilt: 0.5, colour: SPUME(0.9) });
+  spindrift(b, ridge, depth);
+}
+
+/** Foam along a crest, thickest at the summit and blown to the right. */
+function spindrift(b: Brush, ridge: Shape, depth: number) {
+  const { y: summit, height } = bounds(ridge);
+  for (const lightness of [0.35, 0.7, 1])
+    times(420, () => {
+      const [x, y] = along(ridge, b.random());
+      const size = depth * 0.075 * (0.25 + step(summit + height * 0.8, summit, y)) * b.random(0.4, 1);
+      b.fill(b.blob(x, y + (1.1 - lightness) * size * b.random(1, 5), size * 1.3, size * 0.7, 0.4), SPUME(lightness));
+      if (!b.chance(0.3)) return;
+      b.flick(x, y, -0.45 + b.jitter(0.2), size * b.random(3, 8), size * 0.35, SPUME(lightness), 0.5);
+      b.dot(x + size * b.random(3, 10), y - size * b.random(1, 4), b.random(0.5, 1.4), SPUME(1));
+    });
+}
+
+/** A barque running to the right under two reefed topsails, about the middle of her waterline. */
+function barque(b: Brush) {
+  const tar = '#240c28';
+  for (const [x, height] of points('-34 70,-4 98,28 90')) {
+    b.line(segment(x, -8, x, -height), 2.2, tar);
+    for (const spread of [-13, -9, -5]) b.line(segment(x, -height * 0.72, x + spread, -10), 0.6, tar);
+    b.line(segment(x, -height * 0.95, x + 52, -26), 0.6, tar);
+    if (x < -20) continue;
+    times(4, (i) =>
+      b.cut(
+        segment(x - 19 + i * 3, -height * (0.36 + i * 0.17) + 2, x + 19 - i * 3, -height * (0.36 + i * 0.17) - 2),
+        3,
+        tar,
+      ),
+    );
+    b.solid(move(shape('-14 2!,15 -2!,23 7,19 16!,4 14,-15 20!,-9 10'), x, -height * 0.54), SPUME, { edge: 0.8 });
+  }
+  b.line(segment(-34, -40, -56, -54), 1.6, tar);
+  b.flat('-4 -98!,8 -99,20 -95!,8 -94,-4 -92!', tar, 0);
+  b.flat('-58 -20!,-36 -18!,-34 -13!,10 -12,56 -20!,46 8!,-50 8!', tar);
+  b.line(segment(50, -18, 82, -28), 2, tar);
+  b.cut('-55 -9,0 -6,52 -12', 3.4, SPUME(0.8));
+  times(9, (_, t) => b.dot(t * 80 - 40, -6.4 - 3.4 * (t * 2 - 0.85) ** 2, 1.1, tar));
+  glint(b, 36, -19, 6, '#88f8a8');
 }
 
 function copperMeasure(b: Brush, x: number, y: number, height: number, capacity: string) {
@@ -359,14 +424,14 @@ export default scene(
   {
     sunset(b) {
       const blaze = near(...SUN, 330, 190);
-      const heavens = rect(100, 10, 600, HORIZON - 6);
+      const heavens = rect(100, 10, 600, HORIZON + 20);
       b.paint(heavens, (x, y) => SUNSET(0.36 + 0.52 * blaze(x, y) + 0.08 * noise(x, y - x * 0.2, 120, 14)), {
         flow: 0.2,
         length: 40,
         edge: 0,
       });
       b.carve(heavens, {
-        flow: rays(...SUN),
+        flow: 0.2,
         gap: 6,
         length: 70,
         width: (x, y) => 0.45 * blaze(x, y),
@@ -377,14 +442,11 @@ export default scene(
     clouds(b) {
       for (const [x, y, length, depth, tone] of [
         [420, 44, 460, 70, 0],
-        [640, 150, 300, 50, 0.05],
-        [240, 100, 380, 60, 0.02],
-        [430, 176, 300, 34, 0.12],
-        [190, 196, 300, 46, 0.08],
-        [640, 240, 220, 24, 0.22],
-        [340, 262, 280, 24, 0.2],
-        [170, 296, 220, 30, 0.12],
-        [500, 300, 170, 10, 0.36],
+        [640, 130, 320, 56, 0.03],
+        [240, 96, 380, 60, 0.02],
+        [180, 180, 300, 46, 0.06],
+        [630, 200, 240, 24, 0.16],
+        [540, 232, 170, 11, 0.3],
       ] as const)
         times(3, (layer) =>
           stormRag(
@@ -397,19 +459,25 @@ export default scene(
           ),
         );
       for (const [x, y, span] of [
-        [490, 122, 62],
-        [566, 206, 40],
-        [310, 160, 44],
+        [500, 104, 62],
+        [300, 130, 44],
       ] as const)
         flyingBird(b, 'gull', x, y, span, { rotation: b.jitter(0.6), pose: 'soar' });
     },
-    sea(b) {
-      const water = rect(100, HORIZON, 600, 270);
-      const tones = ramp('#140c38 #381858 #8c2450 #f07048');
-      swell(b, water, tones, { steep: 2, whitecaps: 0.8, size: 300, horizon: HORIZON - 40 });
-      glitter(b, water, SUN[0], { width: 90, colour: '#ffd870' });
-      b.haze('#280c30', 0.7, () => b.at(416, 372, 1, 0.2, () => boat(b, 0, 0, 76, { sail: '#a03828' })));
-      surf(b, '366 366,410 376,462 378', 4, { under: '#c04860', over: '#ffd8b0' });
+    farSeas(b) {
+      b.fill(rect(100, HORIZON + 10, 600, 310), GALE(0.15));
+      stormSea(b, '90 290,170 296,290 272!,350 296,450 290,510 270!,560 284,620 274,664 252!,720 286', 50);
+    },
+    barque: (b) => b.at(408, 284, 1.2, 0.2, () => barque(b)),
+    nearSeas(b) {
+      stormSea(b, '90 350,220 330,290 304,338 280!,400 296,480 314,550 334,630 322,720 330', 76);
+      flungSpray(b, '130 310,150 250,200 214,262 206,244 244,226 300', [160, 350], SPUME, 12);
+      breaker(b, 176, 388, 122, GALE);
+      breaker(b, 540, 414, 108, GALE);
+      for (const lip of ['104 300,160 270,222 272,272 304', '466 346,524 312,584 312,628 346'])
+        spindrift(b, curve(lip), 70);
+      stormSea(b, '80 384,170 388,260 380,350 352!,400 380,480 408,586 410,720 384', 70);
+      stormSea(b, '80 440,130 420,200 392!,270 440,400 470,490 432!,560 470,720 450', 100);
     },
     rainOnTheGlass(b) {
       for (const [x, y] of b.scatter(rect(120, 40, 560, 300), 62, 54)) {
@@ -446,12 +514,15 @@ export default scene(
     },
     jars: (b) => JARS.forEach((each) => b.seeded(each.profile, () => jar(b, each))),
     labels(b) {
-      for (const [x, y, radius, word, angle] of [
-        [160, 458, 46, 'Bottom', 0.3],
-        [566, 440, 54, 'Top', -0.3],
+      for (const [x, y, radius, words, angle] of [
+        [160, 458, 46, ['Bottom'], 0.3],
+        [640, 374, 22, ['Good', 'cask'], -0.4],
+        [566, 440, 54, ['Top'], 0.1],
+        [268, 328, 18, ['Good', 'cask'], -0.35],
+        [198, 644, 48, ['Ditto'], -0.25],
       ] as const) {
         rope(b, arc(x, y, radius, radius * TILT, 0, PI), 2.6, '#e8c888');
-        luggageLabel(b, x - angle * 130, y + 6, 92, [word], { angle });
+        luggageLabel(b, x - Math.sign(angle) * radius * 0.8, y + 4, 88, words, { angle });
       }
     },
     calendar: (b) => b.at(84, 196, 1, -0.04, () => calendar(b)),
@@ -484,13 +555,20 @@ export default scene(
       b.solid(oval(148, 53, 3.6), COPPER);
     },
     measures(b) {
-      copperMeasure(b, 44, 764, 176, '1 GAL');
-      copperMeasure(b, 716, 730, 170, 'QUART');
-      copperMeasure(b, 98, 836, 96, 'PINT');
+      copperMeasure(b, 46, 764, 186, '1 GAL');
+      copperMeasure(b, 700, 716, 116, 'QUART');
+      copperMeasure(b, 98, 836, 92, 'PINT');
+    },
+    glassCloth(b) {
+      const linen = gingham('#d03838', 9, '#fcecd0');
+      b.shadow(poly('540 900,690 900,684 968,538 968'), 0.5);
+      cloth(b, loft('556 866,620 862,680 860', '552 898,620 900,690 898'), linen, { folds: 3 });
+      cloth(b, loft('552 897,620 899,690 897', '550 938,620 956,694 944'), linen, { folds: 3 });
     },
     slate(b) {
-      b.at(634, 850, 1, 0.1, () => {
-        b.shadow(rect(-136, -88, 266, 210), 0.55);
+      b.skewed([634, 806], [0.86, -0.045], [0.14, 0.66], () => {
+        b.shadow(rect(-136, -88, 260, 212), 0.55);
+        wood(b, rect(-129, -88, 252, 202), '#884830');
         wood(b, rect(-126, -98, 252, 200), '#d89850');
         b.paint(rect(-110, -82, 220, 168), (x, y) => mix('#202848', '#586890', 0.3 + 0.5 * noise(x + y, y, 60, 24)), {
           flow: -0.5,
@@ -513,7 +591,7 @@ export default scene(
         b.cut(gleam, 2.6, AMBER(1));
     },
     corks(b) {
-      for (const [x, y] of points('28 868,44 886'))
+      for (const [x, y] of points('26 822,40 874'))
         b.at(x, y, 1, 0, () => {
           b.shadow(oval(-6, 5, 18, 7), 0.6);
           pot(b, '16 0,13 22', '#e0a060', { within: '#f8d090' });
