@@ -1,5 +1,7 @@
 import { CAST } from '../cast/people';
+import { sundries } from '../cast/sundries';
 import { inWinter } from '../cast/variants';
+import { checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
@@ -11,13 +13,13 @@ import {
   along,
   arc,
   bounds,
-  centre,
   curve,
   distance,
   grow,
   heading,
   inside,
   lengthOf,
+  loft,
   move,
   oval,
   patch,
@@ -32,12 +34,14 @@ import {
   type Shape,
 } from '../medium/shapes';
 import { flower, leaf } from '../motifs/foliage';
-import { halo, lantern } from '../motifs/lamps';
+import { candle, flame, halo } from '../motifs/lamps';
 import { write, writeAlong } from '../motifs/lettering';
 import { coil, rope } from '../motifs/rope';
 import { glint, stars } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
-import { lathe, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
+import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
+import { beam } from '../motifs/weather';
+import { wood } from '../motifs/wood';
 import { star } from '../places/indoors/lantern-room';
 import { logbook, luggageLabel } from '../places/indoors/records';
 import { gearWheel } from '../places/indoors/station-things';
@@ -53,6 +57,12 @@ const LAMPLIT = near(200, 100, 440);
 const FLOORLIT = near(430, 680, 330, 300);
 const OPENING = rect(78, 372, 384, 408);
 
+const HEMP = '#f0c878';
+const SILVERING = ramp('#182868 #2858a8 #68a8d8 #d8f0f8');
+const FLAME_IN_GLASS = ramp('#c04830 #f89030 #ffd860 #fffbe0');
+
+/** The place on the taut cord at a level of the sheet. */
+const onCord = (y: number): Point => [596 + (y - 60) * 0.075, y];
 const fromLamp = (x: number, y: number) => distance([x, y], LAMP) / 800;
 
 function frostFern(b: Brush, root: Point, angle: number, length: number, curl: number) {
@@ -120,6 +130,40 @@ function brokenChain(b: Brush, course: string, [first, last]: Point) {
     });
 }
 
+/** Lowrie's lens about its middle: rings of bottle neck above and below a clear belt, framed in herring tin. */
+function modelLens(b: Brush) {
+  b.glow(0, 0, 52, '#68e890', 0.6);
+  for (const [y, radius] of points('-34 13,-28.5 18,-23 22,-17.5 25,-12 27,29 22,23.5 25,18 27,12.5 28')) {
+    const ring = move(
+      poly([
+        [3 - radius, -2.2],
+        [radius - 3, -2.2],
+        [radius + 1, 2],
+        [-radius - 1, 2],
+      ]),
+      0,
+      y,
+    );
+    b.wash(ring, (x) => BOTTLE(0.9 - abs(x) / radius / 1.9 - abs(y) / 170), 0.5);
+    b.key(ring, 0.5, BOTTLE(0.1));
+    b.cut(segment(-radius * 0.8, y - 0.8, -radius * 0.1, y - 0.8), 1.2, '#ffffff');
+    b.flick(radius * b.random(0.2, 0.5), y, 0, 6, 1.8, b.pick(['#f88878', '#ffd860', '#78b8f8']), 0);
+  }
+  const belt = '-27 -9!,27 -9!,29 0,28 9.5!,-28 9.5!,-29 0';
+  b.wash(belt, (x) => mix('#fff8c0', BOTTLE(0.6), step(4, 30, abs(x))), 0.5);
+  b.key(belt, 1.2, METALS.tin(0.8));
+  for (const side of [-1, 1])
+    b.at(0, 0, [side, 1], 0, () => metalRod(b, '8 -37,16 -20,19 0,18 18,14 33', 1.3, METALS.tin));
+  b.key(rect(20, -6, 6, 12), 0.8, METALS.tin(0.3));
+  b.dot(21.6, 0, 1, BRASS(0.3));
+  b.key(oval(-6, -17.5, 1.4), 0.5, BOTTLE(0));
+  b.at(0, -36, 1, 0, () => turnedMetal(b, '14 0,11 3,3 7,2 9,3.4 11,0.5 14', METALS.tin, { tilt: 0.06 }));
+  b.flat(rect(-27, 33, 54, 12), '#d83830', 0.7);
+  for (const y of [33, 45]) metalRod(b, segment(-28, y, 28, y), 1.8, METALS.tin);
+  write(b, 'FINEST HERRI', 0, 41.4, 6.4, { font: 'sign', colour: '#fff0d0', align: 'centre', fit: 50 });
+  flame(b, 0, 8, 16);
+}
+
 function enamelled(b: Brush, piece: Shape, flow = 0) {
   b.paint(piece, (x, y) => ENAMEL(0.95 - y / 1500 + 0.16 * noise(x, y, 70)), { flow });
 }
@@ -176,6 +220,28 @@ export default scene(
       );
       b.shadow(poly('-8 830,500 815,560 850,500 880,-8 892'), 0.6);
     },
+    mirrorScreen(b) {
+      const screen = loft('-8 60,180 50,372 10', '-8 312,180 306,372 280');
+      const flameImage = near(150, 250, 130, 170);
+      wood(b, rect(344, 270, 12, 60), '#58a0d0', { angle: PI / 2, knots: 0 });
+      times(30, (i) => {
+        const [strip, slip] = [patch(screen, i / 30, 0, 1 / 30, 1), b.jitter(26)];
+        b.wash(strip, (x, y) => {
+          const heat = flameImage(x + slip * 0.6, y + slip);
+          const night = SILVERING(0.5 + 0.6 * noise(x, y + x * 1.2 + slip, 90, 20));
+          return mix(night, FLAME_IN_GLASS(heat * 1.3 - 0.25), step(0.24, 0.36, heat));
+        });
+        b.key(strip, 0.8, SILVERING(0));
+        b.cut([screen((i + 0.2) / 30, 0), screen((i + 0.2) / 30, 1)], 1.2, '#ffffff', 0.7);
+      });
+      b.flat(rect(334, 206, 16, 66), '#f8f4ec', 0.7);
+      [...'SOAP'].forEach((letter, i) =>
+        write(b, letter, 342, 221 + i * 15, 14, { font: 'sign', align: 'centre', colour: '#d03030' }),
+      );
+      for (const batten of ['-8 314,180 308,376 282', '372 0,372 286'])
+        wood(b, ribbon(batten, 10), '#e0a048', { knots: 0 });
+      times(30, (i) => b.flat(move(oval(...screen((i + 0.5) / 30, 1), 4, 3), 0, -4), '#f8ecd8', 0.5));
+    },
     lensOverhead(b) {
       const prisms = ramp('#105058 #28987c #b8d070 #ffc848 #fff8d0');
       times(7, (i) => {
@@ -208,39 +274,60 @@ export default scene(
     },
     keepersAtTheCord(b) {
       metalRod(b, segment(566, -8, 566, 60), 8, STEEL);
-      rope(b, '300 -4,440 22,566 33', 5, '#f0c878');
+      rope(b, '300 -4,440 22,566 33', 5, HEMP);
       b.solid(oval(566, 64, 31), METALS.copper);
       b.key(oval(566, 64, 23), 1.5);
       metalRod(b, segment(566, 20, 566, 64), 9, STEEL);
       b.solid(oval(566, 64, 8), BRASS);
-      b.shadow('560 800,680 780,790 810,790 850,640 835', 0.5);
-      figure(b, inWinter(CAST.lowrie, '#388858'), {
-        at: [702, 796],
-        size: 375,
-        pose: 'carry',
-        facing: -48,
-        adjust: { lean: -3 },
-        leftHand: [634, 524],
-        rightHand: [634, 446],
-        expression: 'talk',
-        head: { nod: 12 },
+      b.shadow('520 812,680 786,790 810,790 846,600 846', 0.5);
+      const cord = (from: number, to: number) => rope(b, [onCord(from), onCord(to)], 5, HEMP);
+      cord(60, 670);
+      rope(b, '641.7 670,644 720,640 796,652 822,686 832', 5, HEMP);
+      const lowrie = inWinter({ ...CAST.lowrie, top: { ...CAST.lowrie.top, outgrown: false } }, '#d84838');
+      figure(b, lowrie, {
+        at: [698, 800],
+        size: 350,
+        pose: 'haul',
+        facing: -72,
+        above: 2,
+        adjust: {
+          hips: [0, 42, -5],
+          lean: -24,
+          curl: 26,
+          twist: 0,
+          leftFoot: { at: [7, 0, 13], heel: -8 },
+          rightFoot: { at: [-6, 0, -8], heel: 10 },
+        },
+        leftHand: { to: onCord(548), grip: 'grip', palm: 'in' },
+        rightHand: { to: onCord(478), grip: 'grip', palm: 'in' },
+        expression: 'sad',
+        head: { nod: 6, turn: -8, tilt: 10 },
+        inFront: 'hands',
+        between: () => cord(450, 570),
       });
-      figure(b, inWinter(CAST.ida, '#40a0b0'), {
-        at: [556, 812],
-        size: 375,
-        pose: 'walk',
-        facing: 50,
-        adjust: { lean: 4 },
-        carry: false,
-        leftHand: [636, 482],
-        rightHand: [643, 562],
-        expression: 'smile',
-        head: { nod: -14 },
-        between: () => rope(b, '596 60!,643 566!,644 690,638 796,650 818,676 828', 5, '#f0c878'),
-      });
-      coil(b, 700, 826, 40, { tilt: 0.3, colour: '#f0c878' });
-      b.shadow(oval(562, 850, 36, 8), 0.6);
-      halo(b, ...lantern(b, 560, 848, 132, { metal: METALS.copper }), 48);
+      const blanket = { cloth: checks('#f4e0b8', '#884878', 4), fringe: '#e8d8b0' };
+      figure(
+        b,
+        { ...inWinter(CAST.ida, '#58b8a8'), shawl: blanket },
+        {
+          at: [580, 830],
+          size: 362,
+          pose: 'kneel',
+          facing: 72,
+          above: 2,
+          adjust: { hips: [0, 20, -10], lean: -2, curl: 26 },
+          leftHand: { to: onCord(580), grip: 'grip', palm: 'in' },
+          rightHand: { to: onCord(652), grip: 'grip', palm: 'in', elbow: [0.3, -1, 0] },
+          expression: 'asleep',
+          head: { nod: -4, turn: -16, tilt: 14 },
+          inFront: 'hands',
+          between: () => cord(630, 670),
+        },
+      );
+    },
+    catUnhurt(b) {
+      coil(b, 716, 838, 46, { tilt: 0.3, colour: HEMP });
+      sundries(b, { at: [716, 826], size: 330, pose: 'sleep', facing: 70 });
     },
     caseAndDoor(b) {
       enamelled(b, rect(48, 345, 444, 470), PI / 2);
@@ -318,37 +405,12 @@ export default scene(
       luggageLabel(b, 318, 520, 74, ['Mind', 'fingers.'], { angle: -0.1 });
     },
     modelLens(b) {
-      b.wash(oval(412, 235, 120), (x, y) => fade('#281c58', 0.85 * step(120, 60, hypot(x - 412, y - 235))));
-      b.at(412, 300, 1, 0, () => {
-        const { outline, surface } = lathe('44 0,56 30,58 60,50 94,32 122,16 134', 0.06);
-        b.key(outline, 5);
-        times(11, (row) =>
-          times(6, (column) => {
-            const shard = patch(surface, column / 6, row / 11, 1 / 6, 1 / 11);
-            const [tone, [, middle]] = [b.jitter(0.16), centre(shard)];
-            b.flat(shard, (x, y) => BOTTLE(0.95 - hypot(x + 8, y + 64) / 110 + tone - (y - middle) / 26), 0.6);
-          }),
-        );
-        for (const u of [0.02, 0.33, 0.67, 0.98])
-          metalRod(
-            b,
-            times(16, (_, v) => surface(u, v)),
-            2.6,
-            METALS.tin,
-          );
-        for (const v of [0.27, 0.55])
-          metalRod(
-            b,
-            times(16, (_, u) => surface(u, v)),
-            2.6,
-            METALS.tin,
-          );
-        b.at(0, -131, 1, 0, () => turnedMetal(b, '24 0,18 9,5 18,4 24,7 28,1 34', METALS.tin, { tilt: 0.06 }));
-        b.flat(rect(-49, 0, 98, 18), '#c83830');
-        write(b, 'FINEST HERRI', 0, 13, 10, { font: 'sign', colour: '#fff0d0', align: 'centre' });
-        glint(b, -8, -62, 24, '#ffffff');
-        b.detail('model-lens', rect(-68, -170, 136, 194));
-      });
+      const heart: Point = [448, 265];
+      b.wash(oval(...heart, 76), (x, y) => fade('#20205c', 0.92 * step(76, 44, distance([x, y], heart))));
+      for (const angle of [0, PI])
+        beam(b, ...heart, angle, angle ? 76 : 130, { spread: 0.17, colour: '#e0ffc0', alpha: 0.8 });
+      b.at(...heart, 1.16, 0, () => modelLens(b));
+      b.detail('model-lens', rect(392, 200, 112, 126));
     },
     snappedChain(b) {
       brokenChain(b, '428 600,446 630,450 680,452 712', [30, 34]);
@@ -363,6 +425,8 @@ export default scene(
         left: ['21 Dec.', '2.55 Lit.', 'Wind N.', 'Hard frost.'],
         right: 7,
       });
+      b.shadow(oval(528, 950, 30, 7), 0.6);
+      halo(b, ...candle(b, 530, 946, 70), 44);
       b.shadow(oval(52, 944, 50, 10), 0.6);
       metalRod(b, '42 900,48 860,78 818', 6, METALS.copper);
       b.at(42, 942, 1, 0, () => turnedMetal(b, '38 0,38 8!,32 28,12 44,9 54', METALS.copper, { tilt: 0.12 }));
