@@ -2,13 +2,14 @@ import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Ramp } from '../medium/colour';
+import { fade, lightness, mix, ramp, type Ramp } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
-import { atan2, cos, exp, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { atan2, cos, exp, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
+  between,
   curve,
   heading,
   move,
@@ -31,11 +32,13 @@ import { cumulus } from '../motifs/clouds';
 import { write } from '../motifs/lettering';
 import { gingham } from '../motifs/patterns';
 import { glint } from '../motifs/sky';
+import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { lathe, metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { brickCourses } from '../props/brick-courses';
-import { IDA_AT_HOME, workman, wristBurn } from '../props/cradwell-folk';
+import { IDA_AT_HOME, workman } from '../props/cradwell-folk';
+import { healedBurn } from '../props/dot-likeness';
 
 const BRICK = ramp('#1c1c50 #442868 #88345c #cc5038 #f8903c #ffd070');
 const FIRE = ramp('#a01c20 #f05818 #ffa828 #ffe880 #fffce8');
@@ -47,6 +50,9 @@ const LENS = ramp('#14485c #28948c #84dcc0 #f4fff0');
 const ROSE = ramp('#a02860 #ec6c94 #ffb4bc #fff4ec');
 const [TIMBER, SPARKLE] = ['#54283c', '#fffcec'];
 const EYE_OF_THE_CONE: Point = [372, 112];
+/** The two ends of the gaffer's iron. */
+const LIPS: Point = [312, 591];
+const GATHER: Point = [186, 496];
 const FLOOR_LEVEL = 716;
 const VESSELS = [
   '15 0,17 4!,17 52,13 64,6 74,5.5 92!,7 93,7 98',
@@ -108,17 +114,27 @@ function vessel(b: Brush, x: number, y: number, height: number, kind: number, to
   });
 }
 
-/** A bull's-eye and its rings of prisms. */
+/** A bull's-eye, which holds the furnace upside down, and rings of prisms that each bend what is behind them. */
 function lensRings(b: Brush, radius: number, count: number): void {
+  const behind = b.snapshot();
+  const [fireX, fireY] = b.toLocal(392, 400);
+  const width = radius / (count * 1.4);
   times(count, (i) => {
-    const outer = radius * (1 - i / (count + 0.6));
-    const width = radius / (count + 0.6);
-    const prism = (x: number, y: number) =>
-      LENS(0.2 + (0.5 * (outer - hypot(x, y))) / width + 0.24 * cos(2 * atan2(y, x) + 1.2 + i * 0.25));
+    const outer = radius - i * width;
+    const isEye = i === count - 1;
+    const prism = (x: number, y: number) => {
+      const inward = (outer - hypot(x, y)) / width;
+      const bend = 0.75 + 0.35 * inward;
+      const seen = isEye ? behind(fireX - (x / outer) * 140, fireY - (y / outer) * 170) : behind(x * bend, y * bend);
+      if (isEye) return mix(seen, LENS(0.6), step(0.4, 0.1, inward));
+      const sheen = step(-0.5, 0.9, cos(2 * atan2(y, x) + 1.5 + i * 0.2));
+      const green = LENS(lightness(seen) * 1.1 + 0.38 - inward * 0.3);
+      return mix(b.lit(seen, 0.15), green, max(0.92 * sheen, step(0.45, 0.2, inward)));
+    };
     b.wash(oval(0, 0, outer), prism, 0.5);
-    b.key(oval(0, 0, outer), 1.2, LENS(0));
+    b.key(oval(0, 0, outer), 1, LENS(0.95));
     const middle = outer - width * 0.45;
-    b.cut(arc(0, 0, middle, middle, 1.6 + b.jitter(0.2), 2.9 + b.jitter(0.2)), width * 0.55, FIRE(b.random(0.35, 0.7)));
+    b.cut(arc(0, 0, middle, middle, 1.8 + b.jitter(0.2), 2.9 + b.jitter(0.2)), width * 0.35, FIRE(b.random(0.5, 0.85)));
     ['#f05878', '#ffd860', '#5888f8'].forEach((colour, k) =>
       b.cut(
         arc(0, 0, middle, middle, 3.7 + k * 0.22 + i * 0.12, 4.05 + k * 0.22 + i * 0.12),
@@ -184,6 +200,33 @@ function chain(b: Brush, course: string, links: number): void {
       b.key(oval(0, 0.5, 7, i % 2 ? 1 : 4), 1.3, BRICK(0.85));
     }),
   );
+}
+
+/** A pudding basin slung in a cloth, hanging from its knot at 0, 0. */
+function dinnerBasin(b: Brush): void {
+  b.solid('-42 50!,42 50!,37 76,22 94!,22 99!,-22 99!,-22 94!,-37 76', '#f8ecd8');
+  for (const [y, radius] of points('70 38,80 32')) b.cut(arc(0, y, radius, 6, 0, PI), 4.4, COBALT(0.5));
+  for (const part of [
+    '0 0!,-14 -22,-30 -22!,-20 -6',
+    '0 0!,-2 -22,10 -32!,12 -14',
+    '-5 2!,5 2!,18 26,44 46,42 60!,18 60,0 72!,-18 60,-42 60!,-44 46,-18 26',
+  ]) {
+    patterned(b, part, gingham('#2850b0', 5, '#fff4e0'), 0.6);
+    b.shade(part, (x) => step(-10, 60, x) * 0.6);
+    b.key(part, 1.3);
+  }
+  for (const x of [-30, -12, 10, 28])
+    b.cut(
+      [
+        [0, 8],
+        [x * 0.4, 32],
+        [x, 54],
+      ],
+      1.8,
+      COBALT(0.1),
+      0.7,
+    );
+  steam(b, -40, 44, 54, { lean: -0.2 });
 }
 
 export default scene(
@@ -340,7 +383,7 @@ export default scene(
       chain(b, '640 44,640 90,641 136', 9);
       chain(b, '641 136,600 166,566 200', 9);
       chain(b, '641 136,682 166,716 200', 9);
-      b.at(642, 284, [0.94, 1], 0, () => lensRings(b, 116, 7));
+      b.at(642, 284, [0.94, 1], 0, () => lensRings(b, 116, 6));
     },
     witchBalls(b) {
       for (const [x, y, radius, tones] of [
@@ -357,14 +400,17 @@ export default scene(
       }
     },
     ida(b) {
-      const { hand } = figure(b, IDA_AT_HOME, {
-        at: [672, 726],
+      figure(b, IDA_AT_HOME, {
+        at: [676, 726],
         size: 200,
-        pose: 'hold-up',
-        facing: -50,
-        head: { nod: -8 },
+        pose: 'read',
+        facing: -55,
+        head: { nod: -18 },
+        expression: 'intent',
+        leftHand: [648, 579],
+        rightHand: [626, 570],
+        between: () => b.at(639, 562, 1, 0, () => lensRings(b, 17, 2)),
       });
-      b.at(hand[0] - 4, hand[1] - 14, 1, 0, () => lensRings(b, 16, 2));
     },
     gatherer(b) {
       b.shade(poly('474 794,580 790,700 870,590 890'), 0.45, { flow: 0.6 });
@@ -381,16 +427,17 @@ export default scene(
             leftHand: [520, 664],
             rightHand: [486, 650],
             shadow: false,
+            between: () => metalRod(b, segment(566, 682, 470, 642.6), 2.7, METALS.iron),
           },
         ),
       );
-      blowingIron(b, [566, 682], [410, 618], 12);
+      blowingIron(b, [476, 645], [410, 618], 12);
     },
     blower(b) {
-      b.shade(poly('244 884,352 884,290 968,170 968'), 0.5, { flow: 2.3 });
+      b.shade(poly('262 884,376 890,310 968,190 968'), 0.5, { flow: 2.3 });
       times(9, (i) =>
         b.cut(
-          arc(291, 594, 130 + i * 7, 130 + i * 7, -2.3, -1.6 + b.jitter(0.2)),
+          arc(...LIPS, 136 + i * 7, 136 + i * 7, -2.3, -1.75 + b.jitter(0.2)),
           2.6,
           FIRE(b.random(0.4, 0.85)),
           0.85,
@@ -399,18 +446,24 @@ export default scene(
       const gaffer = { ...workman('#2848a8'), apron: { cloth: '#8c5030' }, scarf: { cloth: '#d83030' } };
       rimLit(b, 1, () =>
         figure(b, gaffer, {
-          at: [296, 890],
+          at: [322, 890],
           size: 330,
-          pose: 'walk',
-          facing: -65,
-          adjust: { lean: -8 },
-          head: { nod: -26 },
-          leftHand: [330, 716],
-          rightHand: [252, 556],
+          pose: 'hands-on-hips',
+          facing: -72,
+          adjust: {
+            hips: [0, 49, 0],
+            lean: -7,
+            leftFoot: { at: [9, 0, -10], splay: 40 },
+            rightFoot: { at: [-8, 0, 12], splay: 10 },
+          },
+          head: { nod: -20, turn: -16, tilt: 3 },
+          leftHand: { to: between(LIPS, GATHER, 0.27), grip: 'grip', palm: 'in', elbow: [0.3, -1, 0.2] },
+          rightHand: { to: between(LIPS, GATHER, 0.44), grip: 'grip', palm: 'in', elbow: [0.2, -1, 0.2] },
           shadow: false,
+          between: ({ mouth }) => metalRod(b, [mouth, between(LIPS, GATHER, 0.6)], 4.2, METALS.iron),
         }),
       );
-      blowingIron(b, [291, 594], [180, 482], 40);
+      blowingIron(b, between(LIPS, GATHER, 0.54), GATHER, 36);
     },
     bottleRack(b) {
       const colours = [COBALT, BOTTLE_GREEN, AMBER, COBALT, RUBY, BOTTLE_GREEN, LENS];
@@ -453,11 +506,11 @@ export default scene(
       }
     },
     carboys(b) {
-      b.shadow(oval(700, 900, 110, 30), 0.5);
-      b.at(716, 816, [0.8, 1], 0.15, () => lensRings(b, 76, 5));
-      vessel(b, 640, 950, 170, 1, BOTTLE_GREEN);
-      vessel(b, 748, 972, 140, 2, RUBY);
-      vessel(b, 700, 978, 124, 0, COBALT);
+      b.shadow(oval(520, 944, 120, 24), 0.5);
+      vessel(b, 548, 930, 112, 3, AMBER);
+      vessel(b, 486, 950, 160, 1, BOTTLE_GREEN);
+      vessel(b, 420, 966, 124, 0, COBALT);
+      vessel(b, 566, 976, 120, 2, RUBY);
     },
     glassPig(b) {
       const ledge: Surface = (u, v) => [lerp(-8, 226, u), lerp(916, 968, v)];
@@ -496,34 +549,20 @@ export default scene(
       });
     },
     dot(b) {
-      const grip: Point = [428, 858];
+      const grip: Point = [666, 828];
       figure(b, VARIANTS.dotUnladen, {
-        at: [520, 1330],
-        size: 560,
-        pose: 'walk',
-        facing: -175,
-        head: { turn: -15, nod: -10 },
-        leftHand: { to: grip, grip: 'flat', palm: 'up' },
+        at: [797, 1116],
+        size: 480,
+        pose: 'stand',
+        facing: -150,
+        adjust: { sway: -8 },
+        leftHand: { to: grip, grip: 'grip', palm: 'down', elbow: [0.3, -1, -0.4] },
         shadow: false,
+        inFront: 'hands',
+        between: ({ leftHand }) => b.at(...leftHand, 1, 0.04, () => dinnerBasin(b)),
       });
-      wristBurn(b, [430, 883], 13, 0);
-      b.at(...grip, 1, -0.05, () => {
-        b.solid('-42 -46!,42 -46!,36 -18,20 -2!,-20 -2!,-36 -18', '#f8ecd8');
-        b.cut(arc(0, -24, 36, 7, 0, PI), 5, COBALT(0.5));
-        for (const part of [
-          '-46 -44,-28 -60,0 -66,28 -60,46 -44,40 -34,16 -34,0 -22!,-16 -34,-40 -34',
-          '0 -64!,-14 -84,-30 -86!,-20 -68',
-          '0 -64!,12 -86,28 -90!,20 -70',
-        ]) {
-          patterned(b, part, gingham('#2850b0', 5, '#fff4e0'), 0.6);
-          b.key(part, 1.3);
-        }
-        b.solid(oval(0, -66, 7, 6), COBALT(0.7));
-        const cuppedHand = curve('-7 14,-14 4,-27 -5,-33 -15,-27 -14,-14 -5,4 -4,15 -8,22 -14,25 -9,16 3,10 14');
-        b.solid(cuppedHand, '#f0b894', { edge: 0 });
-        b.line(cuppedHand, 0.8, '#70382c');
-      });
-      b.detail('dot', rect(374, 762, 210, 198));
+      healedBurn(b, grip[0] + 22, grip[1] + 1, 10);
+      b.detail('dot', rect(608, 750, 160, 200));
     },
   },
 );
