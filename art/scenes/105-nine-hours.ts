@@ -1,13 +1,14 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { inOilskins, inWinter } from '../cast/variants';
-import { figure } from '../figure/figure';
+import { banded, gansey, ribbed } from '../figure/cloths';
+import { figure, type FigureOptions } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { contours, fromPath, near, type Field } from '../medium/fields';
-import { abs, floor, fract, lerp, nth, PI, sin, step, times } from '../medium/maths';
+import { abs, floor, fract, lerp, min, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -35,13 +36,14 @@ import { oar } from '../motifs/boats';
 import { flame, halo } from '../motifs/lamps';
 import { flagstones, stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
-import { coil, rope } from '../motifs/rope';
+import { rope } from '../motifs/rope';
 import { calm, glitter, ripples } from '../motifs/sea';
-import { glint, sky, sun } from '../motifs/sky';
+import { sky, sun } from '../motifs/sky';
 import { foam } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
+import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf, type Hull } from '../props/clinker-boat';
@@ -53,12 +55,13 @@ const SWELL = ramp('#d8f090 #44b078 #147c64 #0c5054 #142c48 #34205c #70306c #b84
 const FROTH = ramp('#604888 #c088a0 #fcd0a8 #fff8dc');
 const PIER = ramp('#241030 #582440 #94403c #d07848 #f8c078');
 const LAMP_GREEN = ramp('#081c24 #0c4038 #1c7850 #58b068 #f0e890');
+const RAIL_RED = ramp('#301020 #782028 #c84830 #fcc080');
 const COD = ramp('#40301c #8c6828 #d0a848 #e4e4cc #fffcf0');
 
 const SUN: Point = [300, 232];
 const HORIZON = 276;
 /** The rope, from the pilot's stem to the last hand on it. */
-const ropeLevel = (x: number) => 632 + (x - 350) * 0.36;
+const ropeLevel = (x: number) => 596 + (x - 296) * 0.44;
 
 const hill = (x: number, middle: number, breadth: number) => near(middle, 0, breadth)(x, 0);
 const CRESTS = {
@@ -156,10 +159,48 @@ function cod(b: Brush, x: number, y: number, length: number, angle: number) {
   });
 }
 
-const inSkirt = (seed: number, cloth: Colour): Person => ({
-  ...islander(seed, 'woman'),
-  legs: { kind: 'skirt', cloth, hem: 0.9 },
+/** A woman with her skirt kilted up out of the wet. */
+const kilted = (woman: Person, stockings: Colour, cloth = woman.legs.cloth): Person => ({
+  ...woman,
+  apron: undefined,
+  legs: { kind: 'skirt', cloth, hem: 0.6, stockings },
 });
+
+/** Nilo, with his rust jersey darkened by the sea. */
+const SOAKED_NILO: Person = {
+  ...CAST.nilo,
+  top: {
+    ...CAST.nilo.top,
+    cloth: banded(ribbed('#b8341c'), [66, 76, CAST.nilo.top.cloth]),
+    sleeves: ribbed('#b8341c'),
+  },
+};
+
+/** The near corner of the tread that is `count` steps down from the pier. */
+const stair = (count: number): Point => [474 - count * 28, 838 + count * 17];
+const ACROSS_STAIRS: Point = [-46, -52];
+const DRY_STEPS = 5;
+
+function stairTread(b: Brush, count: number) {
+  const [x, y] = stair(count);
+  const [farX, farY] = [x + ACROSS_STAIRS[0], y + ACROSS_STAIRS[1]];
+  b.paint(
+    poly([
+      [x, y],
+      [farX, farY],
+      [farX, farY + 17],
+      [x, y + 17],
+    ]),
+    PIER(0.25),
+  );
+  const tread = poly([
+    [x, y],
+    [farX, farY],
+    [farX + 29, farY],
+    [x + 29, y],
+  ]);
+  b.solid(rough(tread, 1.2, 10), mix(PIER(0.92), '#b8c868', count / 7), { depth: 5, vary: 0.3, flow: 0 });
+}
 
 const aboardAt = (hull: Hull, x: number, y: number, z: number) => hull.view.point(...hull.spot(x, y, z));
 
@@ -230,7 +271,6 @@ function runningBoat(b: Brush, [x, y]: Point, foot: number, [pitch, yaw]: Point,
         });
         if (!steers) grips.push(hand);
       }
-      times(5, () => cod(b, ...aboardAt(hull, b.random(5.5, 8), b.jitter(1), 4.2), foot * 3.2, b.jitter(1)));
     });
     for (const grip of grips) {
       const tip: Point = [grip[0] - foot * 5, grip[1] + foot * 6];
@@ -273,9 +313,11 @@ export default scene(
     head(b) {
       calm(b, rect(-8, HORIZON, 784, 50), CLOUD);
       glitter(b, rect(180, HORIZON, 240, 50), SUN[0], { width: 40 });
-      b.haze('#783868', 0.3, () =>
-        tower(b, view({ at: [590, 228], scale: 1.6, yaw: 70, pitch: 0 }), { lantern: 'lit', beam: 0 }),
-      );
+      const station = view({ at: [574, 218], scale: 1.5, yaw: 20, pitch: 0 });
+      b.haze('#783868', 0.35, () => {
+        tower(b, station.moved([0, 0, -16]), { lantern: 'curtained' });
+        cottage(b, station.moved([25.5, 0, 6]), { smoke: false });
+      });
       b.haze('#582868', 0.42, () => {
         crag(b, '392 296!,404 256,420 232!,520 222,600 212,700 230,776 262!,776 300!', PIER, { block: [13, 34] });
         b.paint(
@@ -285,7 +327,6 @@ export default scene(
         );
       });
       b.cut('416 236,450 222,520 210,600 202,700 218', 2.4, CLOUD(1));
-      glint(b, 590, 134, 20, '#fff8d0');
       wash(b, curve('380 294,520 292,776 300'), 13, -0.2);
     },
     flyingLid(b) {
@@ -319,7 +360,7 @@ export default scene(
     middleSwell(b) {
       glassySwell(b, CRESTS.middle, 140);
       runningBoat(b, [560, 424], 8, [-0.22, 44], ['#f08828', '#205898']);
-      runningBoat(b, [490, 540], 10.5, [0.04, 26], ['#d83028', '#fcf0d8']);
+      runningBoat(b, [520, 530], 10, [0.04, 26], ['#d83028', '#fcf0d8']);
     },
     greatSwell(b) {
       glassySwell(b, CRESTS.great, 270);
@@ -328,52 +369,57 @@ export default scene(
       wash(b, lip, 17, 0.7);
     },
     pilotsBoat(b) {
-      b.at(172, 644, 1, 0.33, () => {
-        const hull = codBoat(b, 18.5, 22, ['#f8ecd0', '#e03828'], (boat) => {
-          const crew = { size: 140, shadow: false };
-          const { hand } = figure(b, inOilskins(islander('pilot', 'man'), 'tan'), {
+      b.at(146, 606, 1, 0.36, () =>
+        codBoat(b, 16.5, 22, ['#f8ecd0', '#e03828'], (boat) => {
+          const crew = { size: 128, shadow: false };
+          figure(b, inOilskins(islander('pilot', 'man'), 'tan'), {
             ...crew,
             at: aboardAt(boat, -6, 0, 0.8),
             pose: 'hold-up',
             facing: 50,
+            adjust: { lean: -14 },
             expression: 'sad',
+            between: ({ hand }) => b.flat(move(poly('-3 26,2 26,4 -30,2 -24,0 -38,-2 -26,-4 -32'), ...hand), '#f0c070'),
           });
-          b.flat(move(poly('-3 22,2 22,4 -30,2 -24,0 -38,-2 -26,-4 -32'), ...hand), '#884820');
-          times(22, () =>
-            cod(
-              b,
-              ...aboardAt(boat, b.random(-4, 1), b.jitter(2.4), b.random(3, 4.2)),
-              b.pick([-54, 58]),
-              b.jitter(0.8),
-            ),
+          figure(
+            b,
+            { ...islander(31, 'man'), coat: undefined, top: { cloth: gansey('#2c54b0', '#6890e0'), neck: 'roll' } },
+            {
+              ...crew,
+              at: aboardAt(boat, -1.6, 0, 2.6),
+              on: 'seat',
+              pose: 'sit-forward',
+              facing: -30,
+              head: { turn: -40 },
+              expression: 'surprised',
+            },
           );
-          for (const [place, oilskin] of [
-            [3, 'olive'],
-            [6.4, 'tan'],
+          for (const [place, oilskin, lean] of [
+            [2.8, 'black', -46],
+            [6.4, 'tan', -34],
           ] as const)
             figure(b, inOilskins(islander(place * 5, 'man'), oilskin), {
               ...crew,
               at: aboardAt(boat, place, 0, 0.8),
               pose: 'haul',
               facing: 70,
-              adjust: { lean: -40 },
-              leftHand: aboardAt(boat, place + 1.6, 0, 4.6),
-              rightHand: aboardAt(boat, place + 0.8, 0, 4.6),
-              between: () => rope(b, [aboardAt(boat, place - 2.4, 0, 4.4), aboardAt(boat, 9.8, 0, 4.7)], 4),
+              adjust: { lean },
+              expression: 'squint',
+              leftHand: aboardAt(boat, place + 1.2, 0, 4.6),
+              rightHand: aboardAt(boat, place + 0.4, 0, 4.6),
+              between: () => rope(b, [aboardAt(boat, place - 2.4, 0, 4.4), aboardAt(boat, 9.8, 0, 4.7)], 3.4),
             });
-        });
-        const [x, y] = aboardAt(hull, -3, -3.4, 3);
-        for (const [dx, dy, angle] of [
-          [-14, -12, 2.2],
-          [14, -6, 0.7],
-          [-2, 26, 1.25],
-        ] as const)
-          cod(b, x + dx, y + dy, 54, angle);
+        }),
+      );
+      wash(b, curve('170 638,220 662,262 670,288 652'), 19, 0.7);
+    },
+    oarBlade(b) {
+      ripples(b, 84, 668, 46, { colour: FROTH(0.8) });
+      wood(b, poly('40 656,84 662,120 671,112 672,124 677,110 676,82 671,38 668'), '#f0c070', {
+        knots: 0,
+        angle: 0.15,
       });
-      wash(b, curve('200 676,260 700,304 708,330 690'), 19, 0.7);
-      wash(b, curve('78 634,98 642,120 646'), 13, 0);
-      ripples(b, 96, 690, 40, { colour: FROTH(0.8) });
-      cod(b, 96, 686, -58, 0.2);
+      b.flat(poly('40 656,52 657.6,50 669,38 668'), '#e03828');
     },
     gulls(b) {
       for (const [x, y, span, pose] of [
@@ -384,9 +430,9 @@ export default scene(
         flyingBird(b, 'gull', x, y, span, { pose });
     },
     nearestSwell: (b) => glassySwell(b, CRESTS.nearest, 230),
-    sprayAtThePier: (b) => wash(b, curve('344 812,362 786,420 776,520 756'), 34, -0.3),
+    sprayAtThePier: (b) => wash(b, curve('400 800,440 776,500 762,580 744'), 26, -0.3),
     pier(b) {
-      const [edge, farEdge] = ['366 786,450 870,560 980', '800 690,900 820,1000 980'];
+      const [edge, farEdge] = ['442 770,530 870,628 980', '800 690,900 820,1000 980'];
       stonework(b, loft(edge, '362 930,446 1020,556 1130'), 6, 7, (tone) => PIER(tone * 0.75));
       const deck = loft(edge, farEdge);
       flagstones(b, (u, v) => deck(v, u), 9, 8, PIER);
@@ -398,78 +444,78 @@ export default scene(
         b.solid(rough(patch(deck, 0, i / 10, 0.06, 0.1), 1.5, 14), PIER(b.random(0.7, 0.95)), { depth: 5 }),
       );
     },
+    drownedSteps(b) {
+      const sea = b.snapshot();
+      b.haze(SWELL(0.16), 0.45, () => times(5, (i) => stairTread(b, DRY_STEPS + 4 - i)));
+      const depth: Field = (x, y) => 0.3 + 0.7 * step(330, 160, x) + 0.4 * step(920, 970, y);
+      b.wash(rect(150, 850, 260, 120), (x, y) => fade(sea(x, y), min(1, depth(x, y))), 0.5);
+      b.glow(290, 920, 100, SWELL(0.14), 0.45);
+    },
     steps(b) {
-      times(7, (i) => {
-        const [x, y] = [236 + i * 30, 948 - i * 15];
+      times(DRY_STEPS, (i) => {
+        const count = DRY_STEPS - 1 - i;
+        const [x, y] = stair(count);
+        const end = 502 + count * 15;
         stonework(
           b,
           plane([
             [x, y],
-            [548 - i * 17, y],
-            [565 - i * 17, y + (i ? 15 : 24)],
-            [x, y + (i ? 15 : 24)],
+            [end, y],
+            [end + 15, y + 17],
+            [x, y + 17],
           ]),
-          7 - i,
+          count + 1,
           1,
-          (tone) => PIER(tone * 0.6),
+          (tone) => PIER(tone * 0.75),
         );
-        b.paint(
-          poly([
-            [x, y],
-            [x - 40, y - 40],
-            [x - 40, y - 25],
-            [x, y + 15],
-          ]),
-          PIER(0.3),
-        );
-        b.solid(
-          rough(
-            poly([
-              [x, y],
-              [x - 40, y - 40],
-              [x - 9, y - 40],
-              [x + 31, y],
-            ]),
-            1.2,
-            10,
-          ),
-          mix('#789850', PIER(0.88), i / 4),
-          { depth: 5, vary: 0.3, flow: 0 },
-        );
+        stairTread(b, count);
       });
-      times(150, () =>
-        b.flick(
-          b.random(270, 500),
-          b.random(934, 956),
-          PI / 2 + b.jitter(0.15),
-          b.random(10, 26),
-          3,
-          b.pick(['#286040', '#588838', '#184838']),
-        ),
-      );
-      metalRod(b, arc(420, 916, 12, 14, 0, 6.4), 4, METALS.copper);
-      b.solid(oval(420, 901, 5), METALS.iron);
+      const lapping = curve('340 924,440 922,520 926,580 924');
+      const lee: Shape = [...lapping, ...points('618 968,290 968')];
+      b.wash(lee, (x, y) => fade(SWELL(0.3 + 0.3 * noise(x, y, 50, 6)), step(300, 366, x)), 0.5);
+      foam(b, lee, lapping, { reach: 30, colour: FROTH(0.85) });
+      metalRod(b, arc(480, 898, 10, 12, 0, 6.4), 4, METALS.copper);
+      b.solid(oval(480, 885, 4.4), METALS.iron);
+      wash(b, lapping, 9, 0.2);
+      wash(b, curve('312 868,334 896,356 922'), 8, 0.4);
+    },
+    handrail(b) {
+      const onRail = (count: number): Point => [
+        stair(count)[0] + ACROSS_STAIRS[0] + 14,
+        stair(count)[1] + ACROSS_STAIRS[1] - 50,
+      ];
+      for (const [count, length] of points('1 52,3.6 52,8.2 14')) {
+        const [x, y] = onRail(count);
+        metalRod(b, segment(x, y, x, y + length), 5, RAIL_RED);
+        b.solid(oval(x, y - 2, 5), RAIL_RED);
+      }
+      metalRod(b, [onRail(1), onRail(9.2)], 5, RAIL_RED);
+      ripples(b, ...onRail(9), 22, { colour: FROTH(0.8) });
     },
     nilo(b) {
-      ripples(b, 170, 908, 70, { colour: FROTH(0.8) });
-      b.clipOut(rough(rect(60, 908, 220, 170), 3, 16), () => {
-        const { hand } = figure(b, CAST.nilo, {
-          at: [166, 992],
+      ripples(b, 268, 904, 56, { colour: FROTH(0.8) });
+      b.clipOut(rough(rect(170, 904, 220, 170), 3, 16), () =>
+        figure(b, SOAKED_NILO, {
+          at: [272, 1016],
           size: 226,
-          pose: 'haul',
-          facing: 62,
-          adjust: { lean: -8 },
-          head: { nod: -24 },
-          leftHand: [206, 828],
-          rightHand: [190, 856],
+          pose: 'stand',
+          facing: -40,
+          adjust: { lean: 6 },
+          head: { nod: -24, turn: -40 },
+          leftHand: [312, 846],
+          rightHand: [222, 790],
           shadow: false,
           expression: 'talk',
-        });
-        rope(b, [[204, 906], [192, 884], hand], 2, FROTH(0.9));
-        rope(b, [hand, [206, 828], [280, 736], [350, 634]], 2, FROTH(0.9));
-      });
-      wash(b, arc(164, 904, 40, 8, 0, PI), 9, 0);
-      wash(b, curve('200 926,236 960,330 972'), 18, 0.4);
+          inFront: 'hands',
+          between: ({ leftHand: [x, y], rightHand }) => {
+            rope(b, `${rightHand.join(' ')},180 726,132 636,102 534`, 2, FROTH(0.9));
+            rope(b, [rightHand, [236, 862], [280, 884], [x, y]], 2, FROTH(0.9));
+            times(3, (i) => rope(b, arc(x + i, y + 15 + i * 2, 7 + i * 2, 16 + i * 2, 0, 6.4), 1.8, FROTH(0.9)));
+          },
+        }),
+      );
+      b.solid(oval(102, 532, 4), FROTH(0.9));
+      wash(b, arc(270, 902, 30, 7, 0, PI), 7, 0);
     },
     lampPost(b) {
       b.at(704, 756, 1, 0, () => {
@@ -503,45 +549,74 @@ export default scene(
       });
     },
     women(b) {
-      rope(b, segment(346, ropeLevel(346), 790, ropeLevel(790)), 6);
-      (
-        [
-          [inWinter(CAST.ida), 448],
-          [inSkirt(12, '#c83038'), 508],
-          [CAST.jess, 568],
-          [inSkirt(5, '#208890'), 630],
-          [CAST.rendall, 694],
-          [islander(9, 'woman'), 760],
-        ] as const
-      ).forEach(([woman, x], i) => {
-        const [size, ground] = [226 + i * 12, 796 + i * 27];
-        const grip = (reach: number): Point => [x - size * reach, ropeLevel(x - size * reach)];
-        b.cast(ground, [0.3, 0.4], () =>
+      const onRope = (x: number): Point => [x, ropeLevel(x)];
+      rope(b, [onRope(296), onRope(790)], 5);
+      const hauler = (woman: Person, [first, second]: Point, stance: Omit<FigureOptions, 'size'>) => {
+        const [x, ground] = stance.at;
+        b.cast(ground, [0.3, 0.3], () =>
           figure(b, woman, {
-            at: [x, ground],
-            size,
+            size: (ground - HORIZON) * 0.39,
             pose: 'haul',
-            facing: nth([-80, -70, -62, -85, -66, -75], i),
             above: 14,
             shadow: false,
-            adjust: { lean: nth([-24, -32, -28, -18], i) },
-            expression: nth(['worried', 'intent', 'talk'] as const, i),
-            leftHand: grip(0.08),
-            rightHand: grip(0.18),
-            between: () => rope(b, segment(...grip(0.3), ...grip(-0.3)), 6),
+            leftHand: onRope(second),
+            rightHand: onRope(first),
+            between: () => rope(b, [onRope(x - 60), onRope(x + 70)], 5),
+            ...stance,
           }),
         );
+      };
+      hauler(kilted(inWinter(CAST.ida), '#e8dcc0'), [472, 490], {
+        at: [500, 792],
+        facing: -84,
+        adjust: { hips: [0, 38, -9], lean: -34 },
+        expression: 'squint',
+      });
+      hauler(kilted(islander(12, 'woman'), '#283058', '#d03038'), [540, 558], {
+        at: [558, 822],
+        facing: -62,
+        adjust: {
+          hips: [0, 33, -12],
+          lean: -40,
+          leftFoot: { at: [6, 0, 22], heel: -24 },
+          rightFoot: { at: [-7, 0, 8] },
+        },
+        head: { nod: 14 },
+        expression: 'cross',
+      });
+      hauler(kilted(CAST.rendall, '#c8b8d8'), [742, 726], {
+        at: [690, 890],
+        pose: 'push',
+        facing: 96,
+        adjust: { lean: 36 },
+        expression: 'stern',
+      });
+      hauler(kilted(CAST.jess, '#c83030'), [612, 630], {
+        at: [626, 872],
+        facing: -76,
+        otherHanded: true,
+        adjust: { lean: -26, curl: 24 },
+        head: { nod: 8 },
+        expression: 'cross',
+      });
+      hauler(kilted(islander(5, 'woman'), '#f0d8a8', '#20a0a8'), [700, 716], {
+        at: [704, 958],
+        pose: 'sit-on-ground',
+        facing: -70,
+        adjust: { lean: -30, rightFoot: { at: [-6, 6, 43], heel: -50 } },
+        leftHand: { to: [738, 958], grip: 'flat', palm: 'down' },
+        rightHand: { to: [690, 842], grip: 'open' },
+        between: undefined,
+        expression: 'surprised',
       });
     },
     afterglow(b) {
       b.shine(rect(0, 480, 776, 490), (x, y) => 0.45 * near(540, 690, 190, 70)(x, y), '#ffa850');
     },
-    gear(b) {
-      b.shadow(oval(570, 960, 40, 14), 0.6);
-      b.at(556, 952, 0.8, 0, () => turnedMetal(b, '28 0,22 8,19 46,29 56,26 68,8 75', METALS.iron));
-      coil(b, 690, 968, 44);
-      for (const y of [934, 940]) rope(b, arc(556, y, 18, 6, -0.3, PI + 0.3), 5);
-      rope(b, '572 940,610 952,650 950', 5);
+    codAtLiberty(b) {
+      ripples(b, 132, 934, 30, { colour: FROTH(0.8) });
+      cod(b, 122, 908, -66, 0.8);
+      wash(b, arc(138, 932, 16, 4, 0, PI), 7, 0);
     },
     flotsam(b) {
       ripples(b, 62, 850, 58, { colour: FROTH(0.8) });
