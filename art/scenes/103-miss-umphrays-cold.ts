@@ -33,10 +33,10 @@ import {
 import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
 import { streak } from '../motifs/clouds';
-import { pot } from '../motifs/crockery';
+import { plate, pot, teacup, teapot } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { flame } from '../motifs/lamps';
-import { scribble, writeAlong } from '../motifs/lettering';
+import { scribble, write, writeAlong } from '../motifs/lettering';
 import { paper } from '../motifs/papers';
 import { floral, knit, stripes, tartan } from '../motifs/patterns';
 import { rope } from '../motifs/rope';
@@ -47,6 +47,7 @@ import { bottle, glass, metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { drapery } from '../props/drapery';
 import { featherOutline } from '../props/feather-outline';
 
 const MAGENTA = ramp('#2c0830 #701858 #c02882 #ec5ca4 #ffb0c8');
@@ -56,7 +57,9 @@ const WHITE = ramp('#484478 #8c88b0 #d0c8d4 #f8f0e0 #fffef4');
 const SKIN = ramp('#884050 #d48c78 #f4c4a0 #ffe4c0');
 const GREEN = ramp('#0c2c34 #185c4c #389064 #88c488 #d8f0b8');
 const { brass: BRASS, copper: COPPER, tin: TIN, iron: IRON } = METALS;
+const POLISHED = ramp('#200c20 #501820 #983c28 #f8b070');
 const MAHOGANY = '#782c20';
+const PINK_CHALK = '#ffa0bc';
 const HAIR = '#7a5a44';
 
 const BED = loft('176 566,390 548,606 566', '-40 1000,390 1010,830 1000');
@@ -297,72 +300,107 @@ function composer(b: Brush, hair: 'mane' | 'wig' | 'beard') {
     });
 }
 
-/** A hand in a black lace mitten, striking a chord. The wrist is at 0, 0. */
-function playingHand(b: Brush, lifted: boolean) {
-  const fingers = [
-    lifted ? '-12 26,-21 33,-29 36' : '-12 26,-17 37,-17 46',
-    '-4 28,-7 42,-6 53',
-    '4 28,3 44,4 56',
-    '11 28,13 42,13 53',
-    '10 14,21 24,24 36',
-  ];
-  for (const course of fingers) {
-    const finger = ribbon(course, (t) => (10 - t * 3) * (1 - step(0.82, 1.02, t) ** 2) ** 0.5);
-    b.fill(finger, SKIN(0.8));
-    b.cut(move(curve(course), 2.2, -1), 2.6, SKIN(0.42));
-    b.key(finger, 0.8, SKIN(0));
-  }
-  const mitten = shape('-12 -4!,12 -4!,17 12,20 20!,15 24!,16 33!,0 35,-18 31!,-15 12');
-  b.solid(mitten, '#583068');
-  for (const [x, y] of b.scatter(grow(mitten, 0.9), 4.4, 4.4, 0.1)) b.dot(x, y, 1.1, SKIN(0.6));
-  lace(b, curve('-16 -5,0 -1,16 -5'), 4);
+/** A slim finger that follows `course` to a rounded tip. */
+function finger(b: Brush, course: string, width = 7.4) {
+  const tip = width * 0.34;
+  const parts = [ribbon(course, (t) => lerp(width, tip * 2, t)), oval(...along(course, 1), tip)];
+  for (const part of parts) b.key(part, 1.3, SKIN(0));
+  for (const part of parts) b.fill(part, SKIN(0.78));
+  b.cut(move(curve(course), 0.4, 1.8), 2.2, SKIN(0.42));
+  b.at(...along(course, 0.96), 1, heading(course, 0.96), () => b.fill(oval(0, -0.3, 2.5, 1.6), PINK(0.62)));
 }
 
-/** Her profile, turned to the steam with the eyes shut, listening to what her fingers play. */
-function profile(b: Brush) {
+/** A fingerless lace mitten that points left from a wrist at 0, 0. */
+function mitten(b: Brush) {
+  const back = shape('4 -9!,-8 -9,-18 -14!,-29 -12!,-32 0,-26 15!,-12 12,4 9!');
+  b.solid(back, '#583068');
+  for (const [x, y] of b.scatter(grow(back, 0.86), 4.2, 4.2, 0.1)) b.dot(x, y, 1, SKIN(0.6));
+  lace(b, curve('5 -12,2 0,5 13'), 4);
+}
+
+/** Ida's question, corrected. */
+function slate(b: Brush) {
+  b.shadow(rect(-80, -54, 184, 128), 0.5);
+  wood(b, rect(-90, -64, 180, 128), '#dca860', { knots: 0 });
+  b.paint(rect(-79, -53, 158, 106), (x, y) => mix('#1c243c', '#485868', 0.3 + 0.4 * noise(x, y, 40, 16)), {
+    flow: -0.4,
+  });
+  for (const [words, y] of [
+    ['Who do you have', 12],
+    ['to look after you?', 39],
+  ] as const)
+    write(b, words, -66, y, 19, { font: 'italic', align: 'left', colour: WHITE(1), fit: 136 });
+  b.cut('-70 11,-48 6,-26 1', 2.8, PINK_CHALK);
+  write(b, 'WHOM', -62, -20, 29, { font: 'sign', align: 'left', colour: PINK_CHALK, fit: 108 });
+  for (const y of [-14, -10]) b.cut(segment(-62, y, 50, y - 1), 2, PINK_CHALK);
+}
+
+/** Three parts turned to the left, with the brows up and the lids down, pronouncing the word. */
+function face(b: Brush) {
   const hair = (piece: ShapeLike, flow: Field) => {
     b.solid(piece, HAIR, { flow, vary: 0.3, edge: 0.7 });
     b.carve(piece, { flow, gap: 3, length: 26, width: 0.25, colour: '#c09868' });
   };
-  hair(oval(47, 6, 19, 21), rings(47, 6));
+  hair(oval(48, 20, 17, 19), rings(48, 20));
+  hair('-34 -40,-48 -20,-47 4,-36 20,30 30,50 8,52 -20,40 -42', rings(0, -6));
   const outline = shape(
-    '-26 -42!,-33 -26,-35 -14,-34 -8,-41 1,-49 11,-46 15,-38 17!,-39 22,-40 25,-36 28!,-38 31,-35 36,-36 43,-29 50,-19 55,-14 70!,32 62!,31 36,40 6,36 -42!',
+    '-30 -42!,-36 -22,-36 -8,-36 0,-39 15,-36 31,-28 44,-21 54,-6 59,14 54,30 40,37 18,38 -10,32 -42!',
   );
-  const [cheek, nose, lid, jaw] = [
-    near(-12, 17, 15, 12),
-    near(-46, 11, 11, 10),
-    near(-22, -7, 10, 6),
-    fromPath('-22 54,2 48,18 30'),
-  ];
+  const [nearCheek, farCheek, tip] = [near(11, 21, 15, 12), near(-35, 19, 8, 10), near(-21, 16, 9, 8)];
+  const [lids, besideNose, jaw] = [near(2, -4, 13, 6), near(-9, 9, 4, 12), fromPath('-20 52,-4 52,16 44,30 26')];
   b.wash(
     outline,
     (x, y) => {
-      const tone =
-        0.92 - 0.42 * step(-30, 40, x) - 0.2 * lid(x, y) - 0.16 * step(8, 0, jaw(x, y)) - 0.3 * step(-18, -34, y);
-      return mix(SKIN(tone), '#ec5860', 0.5 * cheek(x, y) + 0.75 * nose(x, y));
+      const hollows = 0.2 * lids(x, y) + 0.2 * besideNose(x, y) + 0.12 * step(6, 0, jaw(x, y));
+      const tone = 0.9 - 0.42 * step(-10, 42, x) - hollows - 0.34 * step(-12, -28, y);
+      return mix(SKIN(tone), '#ec5860', 0.5 * nearCheek(x, y) + 0.4 * farCheek(x, y) + 0.75 * tip(x, y));
     },
     0.5,
   );
-  b.carve(outline, {
-    flow: rings(-16, 12),
-    gap: 3,
-    colour: SKIN(0.3),
-    alpha: 0.4,
-    width: (x) => 0.3 * step(-6, 34, x),
-  });
+  b.carve(outline, { flow: rings(-8, 14), gap: 3, colour: SKIN(0.3), alpha: 0.4, width: (x) => 0.3 * step(4, 36, x) });
   b.key(outline, 1.1, SKIN(0));
-  const lashes = curve('-30 -4,-24 -1,-14 -3');
-  b.cut(lashes, 2);
-  times(5, (_, t) => b.flick(...along(lashes, 0.1 + t * 0.7), 2.2 - t * 0.7, 4, 0.9));
-  b.cut('-33 -15,-24 -19,-10 -13', 2.2, b.lit(HAIR, -0.4));
-  b.cut('-41 14,-35 14,-33 9', 1.3, CRIMSON(0.3));
-  b.fill('-40 24!,-35 25,-27 28!,-33 31,-38 32!,-36 28!', CRIMSON(0.62));
-  b.cut('-37 28,-31 28.4,-24 26.6', 1.2, CRIMSON(0.1));
-  b.cut('-27 49,-16 49,-6 45', 1, SKIN(0.2));
-  hair('-26 -42!,-14 -26,2 -15,9 0!,22 18,33 30!,45 8,46 -20,38 -44!', rays(50, 14));
-  b.solid('9 2,15 -4,22 1,21 13,14 21,10 15', SKIN(0.6), { edge: 0.5, vary: 0.03 });
-  b.coat(b.blob(14, 7, 6, 6.5), (_x, _y, lit) => WHITE(0.9 + lit * 0.3), { flow: rays(14, 7), edge: 0, length: 5 });
-  b.solid(oval(14, 26, 3, 4.4), BRASS, { edge: 0.5 });
+  for (const [lashes, fan] of [
+    ['-6 0,3 4,14 0', 1.2],
+    ['-33 0,-27 3.4,-20 1', 2],
+  ] as const) {
+    b.cut(lashes, 2.1);
+    times(5, (_, t) => b.flick(...along(lashes, 0.2 + t * 0.65), fan + 0.3 - t * 0.6, 3.8, 0.9));
+  }
+  for (const brow of ['-7 -12,3 -17,17 -10', '-34 -11,-28 -16,-20 -12']) b.cut(brow, 2.1, b.lit(HAIR, -0.4));
+  b.cut('-16 -6,-19 5,-26 15,-24 20,-17 22', 1.6, SKIN(0));
+  b.cut('-17 21,-12 20,-8 20,-8 14', 1.4, CRIMSON(0.3));
+  b.fill('-23 35!,-20 30,-16 30.6!,-12 29.6,-6 35!,-10 40.6,-19 41', CRIMSON(0.62));
+  b.fill(oval(-15, 35.2, 3.6, 2.7), CRIMSON(0));
+  b.cut('-20 51,-10 53,2 50', 1, SKIN(0.2));
+  hair('-14 -40!,2 -27,20 -17,29 2,33 12!,46 4,48 -20,38 -44!', rings(-10, 16));
+  hair('-12 -40!,-26 -26,-36 -14,-38 0!,-45 -14,-38 -40!', rings(10, 10));
+  b.solid('32 8,38 1,44 5,43 17,37 25,32 21', SKIN(0.6), { edge: 0.5, vary: 0.03 });
+  b.coat(b.blob(37, 12, 5, 6), (_x, _y, lit) => WHITE(0.9 + lit * 0.3), { flow: rays(37, 12), edge: 0, length: 5 });
+  b.solid(oval(37, 30, 3, 4.6), BRASS, { edge: 0.5 });
+}
+
+function hat(b: Brush) {
+  const edge = '-116 -26!,-84 -22,-40 -29,10 -29,64 -18,98 -18,116 -30!';
+  const brim = shape(`${edge},88 -54,0 -68,-82 -54`);
+  b.solid(brim, (tone: number) => MAGENTA(0.25 + tone * 0.6), { vary: 0.16 });
+  for (const share of [0.72, 0.86]) b.key(grow(brim, share, [0, -48]), 0.9, MAGENTA(0.2));
+  b.cut(edge, 4, MAGENTA(0.88));
+  b.shadow('-30 -44,40 -60,92 -44,80 -30,30 -36', 0.4);
+  b.solid('-47 -48!,-44 -86,0 -99,44 -88,50 -46!,0 -39', MAGENTA);
+  b.solid('-48 -46!,-48 -64!,0 -57,50 -63!,51 -44!,0 -37', MAGENTA(0.22));
+  const quill = curve('-24 -60,-4 -110,42 -140,104 -134');
+  times(150, (i, t) =>
+    b.flick(
+      ...along(quill, t),
+      heading(quill, t) + (i % 2 ? 0.6 : -0.6),
+      30 * sin(PI * (0.1 + t * 0.8)),
+      3.2,
+      WHITE(i % 2 ? 1 : b.random(0.4, 0.8)),
+    ),
+  );
+  b.cut(quill, 2, WHITE(0.2));
+  for (const angle of [2.7, 3.5, 0.3]) leaf(b, -28, -54, angle, 34, GREEN(0.55), { width: 0.4 });
+  rose(b, -30, -56, 15, PINK);
 }
 
 export default scene(
@@ -414,33 +452,16 @@ export default scene(
         b.flat(bar, WHITE(0.6));
       wood(b, rect(-8, 448, 168, 15), WHITE(0.8), { knots: 0 });
     },
-    emptyFrame(b) {
-      const [x, y] = [686, 150];
-      b.line(poly('650 90,686 22,722 90'), 2, MAGENTA(0.3));
-      b.solid(oval(686, 22, 6), BRASS);
-      b.shadow(ribbon(arc(x + 9, y + 6, 56, 76, 0, TAU), 20), 0.55);
-      metalRod(b, arc(x, y, 56, 76, 0, 6.4, 70), 17);
-      times(44, (_, t) => b.flat(oval(x + cos(t * TAU) * 48, y + sin(t * TAU) * 68, 3), BRASS(0.85), 0.5));
-      times(22, (_, t) =>
-        leaf(b, x + cos(t * TAU) * 61, y + sin(t * TAU) * 81, t * TAU + 1.2, 22, BRASS(0.7), { edge: 0.8, bend: 0.5 }),
-      );
-      for (const end of [-1, 1]) {
-        times(7, (_, t) =>
-          b.solid(featherOutline([x, y + end * 74], (end * PI) / 2 + (t - 0.5) * 2.6, 32, 11).vane, BRASS),
-        );
-        b.solid(oval(x, y + end * 76, 7), BRASS);
-      }
-    },
     bracket(b) {
-      for (const x of [630, 744])
-        wood(b, move('-7 0!,7 0!,8 20,3 34,0 50!,-3 34,-8 20', x, 436), MAHOGANY, { knots: 0 });
-      wood(b, rect(590, 424, 190, 14), MAHOGANY);
-      lace(b, segment(600, 438, 776, 438), 8);
+      for (const x of [622, 754])
+        wood(b, move('-7 0!,7 0!,8 14,3 24,0 36!,-3 24,-8 14', x, 172), MAHOGANY, { knots: 0 });
+      wood(b, rect(590, 162, 190, 12), MAHOGANY);
+      lace(b, segment(600, 175, 776, 175), 7);
       for (const [x, hair] of [
-        [730, 'beard'],
-        [640, 'wig'],
+        [728, 'beard'],
+        [646, 'wig'],
       ] as const)
-        b.cast(426, [0.12, -0.94], () => b.at(x, 424, 0.5, 0, () => composer(b, hair)), 0.7);
+        b.cast(164, [0.12, -0.94], () => b.at(x, 162, 0.47, 0, () => composer(b, hair)), 0.7);
     },
     tester(b) {
       cloth(b, plane('220 20,560 20,570 580,210 580'), '#145c50', { folds: 13, depth: 0.9 });
@@ -482,6 +503,52 @@ export default scene(
       });
       times(5, (i) => rose(b, 190 + i * 100, 22, 17, BRASS));
     },
+    chevalFrame(b) {
+      b.at(686, 668, [0.64, 0.96], 0, () => {
+        const moulding = curve('0 -100!,-84 -100!,-84 -370!,-58 -418,0 -438,58 -418,84 -370!,84 -100!,0 -100!');
+        b.shadow(ribbon(move(moulding, 22, 4), 24), 0.45);
+        b.line('-84 -352,0 -340,84 -354', 1.8, GREEN(0.1));
+        for (const x of [-34, 30]) {
+          const bedSock = move('-17 0!,19 0!,18 50,14 92,16 116,-6 130,-34 138,-38 124,-14 104,-16 56', x, -344);
+          b.shadow(move(bedSock, 16, 8), 0.4);
+          patterned(
+            b,
+            bedSock,
+            stripes([
+              ['#2850a8', 10],
+              [WHITE(0.85), 6],
+            ]),
+            PI / 2,
+          );
+          model(b, bedSock);
+          wood(b, rect(x - 3, -354, 8, 22), '#dca860', { knots: 0 });
+        }
+        metalRod(b, segment(-112, -40, 112, -40), 13, POLISHED);
+        for (const side of [-1, 1])
+          b.at(side * 116, 0, 1, 0, () => {
+            metalRod(b, '-34 14,-22 -10,0 -24,22 -18,34 4', 14, POLISHED);
+            metalRod(b, segment(-side * 30, -256, side * 18, -256), 8);
+            b.at(0, -20, 1.08, 0, () =>
+              turnedMetal(b, '12 0,9 90,16 110,8 124,13 170,8 196,13 206,13 226,5 234,12 246,2 262', POLISHED),
+            );
+          });
+        metalRod(
+          b,
+          times(300, (_, t) => along(moulding, t)),
+          23,
+          POLISHED,
+        );
+        times(56, (_, t) =>
+          b.at(...along(moulding, t), 1, heading(moulding, t), () => b.fill(poly('-6 0,0 -3.5,6 0,0 3.5'), '#f8d890')),
+        );
+        for (const side of [-1, 1])
+          b.at(0, -454, [side * 1.7, 1.2], 0, () => {
+            times(3, (i) => leaf(b, 4 + i * 9, 2, -1 + i * 0.42, 26, BRASS(0.75 - i * 0.1), { edge: 0.8, bend: 0.4 }));
+            metalRod(b, '2 6,20 9,36 5,40 -5,32 -9,28 -2', 4.5);
+          });
+        b.at(0, -454, [1.5, 1], 0, () => rose(b, 0, 0, 14, BRASS));
+      });
+    },
     pillows(b) {
       for (const pillow of [
         '214 420!,300 404,400 420!,400 580!,196 574!,214 500',
@@ -499,7 +566,7 @@ export default scene(
       }
     },
     bedJacket(b) {
-      const bodice = shape('390 340,470 366,510 440,526 530,510 590!,270 590!,254 530,270 440,310 366');
+      const bodice = shape('396 340,470 366,500 440,510 530,504 590!,284 590!,274 520,284 440,326 366');
       b.shadow(move(bodice, 26, 4), 0.5);
       b.solid(bodice, (tone: number) => MAGENTA(tone * 0.7));
     },
@@ -540,24 +607,20 @@ export default scene(
       lace(b, hem, 9);
       b.solid(patch(quilted, 0, 0, 1, 0.11, 40), (tone: number) => WHITE(tone * 0.8 + 0.32), { vary: 0.1 });
     },
-    hands(b) {
-      for (const [side, y, lifted] of [
-        [1, 572, false],
-        [-1, 556, true],
-      ] as const)
-        b.at(390 - side * 74, y, [side * 1.15, 1.15], -side * 0.25, () => {
-          b.solid('-34 -92!,0 -90!,4 -44,16 -2!,-16 0!,-42 -26,-47 -58', MAGENTA, { vary: 0.25 });
-          for (const crease of ['-44 -40,-24 -34,0 -40', '-34 -22,-14 -20,8 -27', '-22 -10,-6 -10,12 -15'])
-            b.cut(crease, 2.4, MAGENTA(0.15));
-          b.shade(oval(0, 42, 50, 36), near(side * 4, 44, 28, 18), { flow: 0 });
-          playingHand(b, lifted);
-        });
+    upperArms(b) {
+      drapery(b, '290 420!,330 450!,290 530,266 584,230 590,212 566,226 520,254 470', MAGENTA, {
+        folds: ['280 490,256 520,240 548'],
+      });
+      drapery(b, '460 420!,516 420!,544 490,556 546,540 574,488 582!,484 552!,502 536!,480 490', MAGENTA, {
+        folds: ['500 534,522 538,546 560', '500 540,510 558,508 578', '496 520,520 516,548 526'],
+        breadth: 5,
+      });
     },
     shawls(b) {
       for (const [wrap, hem, stuff, fringe] of [
         [
-          '390 340,474 362,516 430,536 496!,460 510,390 560!,320 510,244 496!,264 430,306 362',
-          '244 496,320 510,390 560!,460 510,536 496',
+          '400 336,478 356,524 420,548 484!,470 500,410 510,346 548!,296 500,244 486!,276 424,322 364',
+          '244 486,296 500,346 548!,410 510,470 500,548 484',
           tartan([
             ['#1c6c58', 16],
             ['#202858', 11],
@@ -568,8 +631,8 @@ export default scene(
           GREEN(0.5),
         ],
         [
-          '390 334,468 354,500 396,512 432!,450 448,390 496!,330 448,268 432!,280 396,312 354',
-          '268 432,330 448,390 496!,450 448,512 432',
+          '400 330,472 348,508 386,524 422!,470 438,410 448,348 480!,308 444,272 428!,292 394,326 358',
+          '272 428,308 444,348 480!,410 448,470 438,524 422',
           knit([MAGENTA(0.55), '#fce8d8', '#f8a0b0', MAGENTA(0.2)], 5),
           MAGENTA(0.7),
         ],
@@ -579,64 +642,65 @@ export default scene(
           b.flick(...along(curve(hem), t), PI / 2 + b.jitter(0.2), 19, 2.6, b.lit(fringe, b.jitter(0.4))),
         );
         for (const side of [-1, 1])
-          b.clip(rect(side < 0 ? 200 : 390, 300, 190, 300), () => patterned(b, wrap, stuff, -side * 0.45));
+          b.clip(rect(side < 0 ? 138 : 348, 300, 210, 300), () => patterned(b, wrap, stuff, 0.18 - side * 0.48));
         model(b, wrap);
         b.clip(wrap, () => {
           for (const side of [-1, 1])
             times(4, (i) =>
-              b.at(390, 372 + i * 30, [side, 1], 0, () => b.cut('136 -14,84 28,10 66', 7, b.light.shade, 0.3)),
+              b.at(348, 366 + i * 30, [side + 0.3, 1], 0, () => b.cut('136 -14,84 28,10 66', 7, b.light.shade, 0.3)),
             );
         });
       }
-      const shetland = shape('390 330,450 342,480 372!,430 394,390 440!,350 394,300 372!,330 342');
+      const shetland = shape('400 324,456 336,490 364!,450 382,404 394,356 428!,332 394,310 376!,340 346');
       b.shadow(move(shetland, 4, 16), 0.45);
-      lace(b, curve('302 372,350 396,390 440!,430 396,478 372'), 9);
+      lace(b, curve('310 376,332 396,356 428!,404 396,450 384,488 364'), 9);
       b.solid(shetland, WHITE(0.8), { vary: 0.05, edge: 0.4 });
       for (const [x, y] of b.scatter(grow(shetland, 0.92), 10, 9, 0.1))
         times(4, (i) => b.dot(...polar(x, y, (i * PI) / 2, 2.4), 1, MAGENTA(0.5)));
-      b.solid(oval(390, 394, 13, 16), BRASS);
-      b.flat(oval(390, 394, 9, 12), PINK(0.35));
-      b.fill('386 403!,388 397,385 393,388 386,394 388,394 396,396 403!', WHITE(1));
-    },
-    head(b) {
-      b.at(390, 282, 1.1, 0.17, () => {
-        const brim = shape('-122 -30,-84 -62,0 -76,80 -74,120 -56,96 -26,40 -14,-60 -10');
-        b.shadow(move(brim, 14, 16), 0.5);
-        b.paint(brim, (x, y) => MAGENTA(0.4 - x / 1200 - 0.26 * near(6, -30, 74, 34)(x, y)), {
-          flow: rays(0, -24),
-          vary: 0.25,
-        });
-        b.carve(brim, { flow: rays(0, -40), gap: 5, length: 40, width: 0.25, colour: MAGENTA(0.6) });
-        b.key(brim, 2.4, MAGENTA(0.7));
-        profile(b);
-        b.solid(
-          '-122 -30!,-84 -62,0 -76,80 -74,120 -56!,70 -44,0 -36,-66 -32',
-          (tone: number) => MAGENTA(0.25 + tone * 0.6),
-          { vary: 0.2 },
-        );
-        b.cut('-123 -30,-66 -32,0 -36,70 -44,121 -56', 4, MAGENTA(0.88));
-        b.solid('-50 -66!,-46 -104,0 -116,46 -108,54 -70!,0 -62', MAGENTA);
-        b.solid('-51 -64!,-51 -82!,0 -78,53 -86!,54 -68!,0 -58', MAGENTA(0.22));
-        const quill = curve('-26 -82,-6 -130,40 -160,104 -156');
-        times(150, (i, t) =>
-          b.flick(
-            ...along(quill, t),
-            heading(quill, t) + (i % 2 ? 0.6 : -0.6),
-            30 * sin(PI * (0.1 + t * 0.8)),
-            3.2,
-            WHITE(i % 2 ? 1 : b.random(0.4, 0.8)),
-          ),
-        );
-        b.cut(quill, 2, WHITE(0.2));
-        rose(b, -30, -84, 14, PINK);
-      });
+      b.solid(oval(364, 390, 11.5, 16), BRASS);
+      b.flat(oval(363, 390, 8, 12), PINK(0.35));
+      b.fill('359 399!,361 393,358 389,361 382,367 384,367 392,369 399!', WHITE(1));
     },
     flannel(b) {
-      for (const turn of [
-        '346 350,390 352,430 340,436 356,396 376,356 368',
-        '354 338,386 340,422 326,430 340,392 360,356 354',
-      ])
-        b.solid(turn, CRIMSON, { vary: 0.3, flow: -0.15 });
+      drapery(b, '348 326,390 320,430 306,442 330,426 356,380 372,350 358', CRIMSON, {
+        folds: ['346 342,384 356,438 322', '356 358,392 364,434 340'],
+        breadth: 5,
+      });
+    },
+    head(b) {
+      b.at(386, 278, 1.14, 0.07, () => {
+        const underBrim = shape('-116 -26!,-60 -50,60 -50,116 -30!,96 -8,50 2,-40 -2,-92 -10');
+        b.shadow(move(underBrim, 14, 16), 0.5);
+        b.paint(underBrim, MAGENTA(0.2), { flow: rays(0, -30), vary: 0.25 });
+        face(b);
+        hat(b);
+      });
+    },
+    correction(b) {
+      b.at(346, 574, 1, -0.08, () => {
+        b.at(-110, -10, [-1.15, 1.25], -0.2, () => mitten(b));
+        slate(b);
+        for (const course of [
+          '-95 12,-86 13,-79 17',
+          '-96 3,-84 3,-74 8',
+          '-96 -6,-83 -7,-72 -2',
+          '-95 -15,-84 -17,-74 -12',
+        ])
+          finger(b, course, 9);
+      });
+      b.at(484, 567, 1.2, -0.12, () => {
+        b.shadow('0 14,-30 -4,-62 -2,-54 22,-30 26', 0.4);
+        finger(b, '-14 -8,-30 -18,-50 -18', 9);
+        b.flat(ribbon(segment(-44, -13, -72, -18), 5.4), PINK_CHALK, 0.6);
+        for (const course of [
+          '-22 11,-33 18,-43 21',
+          '-26 5,-42 7,-52 6',
+          '-28 -1,-45 -1,-57 -4',
+          '-26 -8,-43 -8,-57 -12',
+        ])
+          finger(b, course);
+        mitten(b);
+      });
     },
     onTheQuilt(b) {
       b.at(306, 856, 1, 0, () => {
@@ -649,20 +713,16 @@ export default scene(
         b.shadow(ribbon(move(curve(part), 4, 5), 6), 0.6);
         metalRod(b, part, 5, BRASS);
       }
-      music(b, 530, 646, [0.8, 0.56], -0.4);
-      music(b, 268, 690, [0.95, 0.68], 0.45);
+      music(b, 520, 654, [0.8, 0.56], -0.4);
+      music(b, 272, 724, [0.95, 0.68], 0.45);
       music(b, 450, 930, [1.1, 0.9], 0.4);
       music(b, 400, 940, [1.1, 0.9], -0.15);
-      b.at(412, 752, [1, 0.82], -0.1, () => {
-        b.shadow(rect(-74, -48, 164, 118), 0.6);
-        wood(b, rect(-82, -58, 164, 116), '#dca860');
-        b.paint(rect(-71, -47, 142, 94), (x, y) => mix('#242c44', '#586878', 0.3 + 0.4 * noise(x, y, 40, 16)), {
-          flow: -0.4,
-        });
-        times(4, (i) => scribble(b, -60, -26 + i * 20, i < 3 ? 120 : 70, 15, WHITE(1)));
-        b.key(oval(-42, -30, 24, 12), 1.8, '#fc88b0');
-        for (const y of [19, 23]) b.cut(segment(8, y, 60, y - 1), 2, '#fc88b0');
-      });
+    },
+    teaTray(b) {
+      b.shadow(oval(444, 782, 98, 42), 0.6);
+      plate(b, 434, 770, 96, { tilt: 0.42, accent: '#2850a8', border: 'lattice', middle: 'plain' });
+      teapot(b, 464, 768, 76, { colour: '#3060b8', accent: WHITE(0.9), pattern: 'spots', tilt: 0.3 });
+      teacup(b, 398, 788, 38, { accent: CRIMSON(0.6), pattern: 'flowers', tilt: 0.4 });
     },
     canary(b) {
       b.line(segment(104, -8, 104, 120), 2.4, BRASS(0.3));
@@ -768,20 +828,20 @@ export default scene(
       });
     },
     afternoon(b) {
-      const shaft = (x: number, y: number) => step(290, 130, abs(y - 190 - x * 0.62));
-      const onQuill = near(470, 130, 110, 70);
+      const shaft = (x: number, y: number) => step(270, 140, abs(y - 170 - x * 0.62));
+      const aloft = near(580, 110, 260, 110);
       const atFoot = near(420, 860, 300, 240);
       const atWindow = near(40, 240, 130, 300);
       b.relight(
         (x, y) =>
-          0.42 + max(0.98 * shaft(x, y) - x / 3000, 0.84 * atWindow(x, y), 0.7 * onQuill(x, y), 0.56 * atFoot(x, y)),
+          0.36 + max(1.02 * shaft(x, y) - x / 3000, 0.88 * atWindow(x, y), 0.54 * aloft(x, y), 0.56 * atFoot(x, y)),
         {
           colour: '#ffc870',
           dark: '#68408c',
         },
       );
-      for (const pane of ['230 620,330 612,420 690,290 706', '346 612,440 610,560 680,438 688'])
-        b.shine(poly(pane), 0.45, '#ffd080');
+      for (const pane of ['220 664,320 656,400 730,270 746', '336 656,430 650,540 716,418 728'])
+        b.shine(poly(pane), 0.4, '#ffd080');
     },
     steam(b) {
       const drift = curve('192 412,216 380,214 330,236 280,222 220,240 170');
