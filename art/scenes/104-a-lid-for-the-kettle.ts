@@ -60,6 +60,7 @@ const BONE = ramp('#80503c #d0a070 #f8e4b8 #fffcec');
 const SLATE = ramp('#101c38 #1c4060 #347888 #88c0b8');
 const SEA = ramp('#102860 #106890 #14a8b0 #68dcc8 #e0fce0');
 const CLOUD = ramp('#4880b0 #88b8d0 #d0e4e0 #fff4dc #fffef4');
+const WINTER_GRASS = ramp('#403040 #7c6040 #b09450 #dcc888 #f8f4e0');
 const AIR = '#fffcec';
 const CREW = { size: 86, above: 12 };
 
@@ -73,12 +74,12 @@ const SECTION = rough(
 );
 const CAVE = rough(
   shape(
-    '60 640!,130 644,176 616,206 560,222 490,212 420,220 322!,298 322!,304 410,296 480,322 546,378 596,404 680,384 764,320 806,220 812,124 802,60 832!',
+    '62 604!,68 562,92 532,130 524,178 528,210 508,220 470,212 420,220 322!,298 322!,304 410,296 480,322 546,378 596,404 680,384 764,320 806,220 812,124 802,60 832!',
   ),
   6,
   30,
 );
-const LEVELS = [310, 476, 512, 566, 590, 742, 772, 822, 846, 950, 1040];
+const LEVELS = [310, 468, 512, 566, 590, 742, 772, 822, 846, 950, 1040];
 
 /** The beds lie level under the turf, and are folded more the deeper they go. */
 const folded = (x: number, level: number): Point => [
@@ -222,6 +223,39 @@ function dourSkull(b: Brush) {
     b.line(suture, 1, BONE(0));
 }
 
+/** A split slab from the cartload, 360 long, and the fish that was found in it. */
+function fossilSlab(b: Brush) {
+  const slab = rough(poly('-178 6,-156 -56,-84 -78,30 -80,96 -58,172 -68,180 0,170 60,84 62,-30 80,-150 66'), 2.5, 18);
+  b.shadow(move(slab, 12, 24), 0.6);
+  for (const layer of [3, 2, 1]) b.flat(move(slab, layer * 1.5, layer * 5), VIOLET(0.4 + (layer % 2) * 0.3));
+  b.paint(slab, (x, y) => VIOLET(0.2 + 0.12 * noise(x, y, 30)));
+  b.key(slab, 2, VIOLET(0.9));
+  const spine = curve('-70 -8,0 -10,60 -2,118 0');
+  times(11, (_, t) => rib(b, [114, 0], (t - 0.5) * 1.9, 40 + abs(t - 0.5) * 44, 5));
+  times(8, (_, t) => rib(b, [-14 + t * 50, -42 + t * 10], -1.2 + t * 0.6, 30 - t * 8, 4));
+  times(6, (_, t) => rib(b, [36 + t * 30, 30 - t * 8], 1.1 - t * 0.4, 28 - t * 6, 4));
+  times(16, (_, t) => {
+    const reach = 46 * sin(PI * (0.36 + t * 0.58));
+    rib(b, along(spine, t), -1.45, reach * 0.9, 4.6, 0.36);
+    rib(b, along(spine, t), 1.55, reach * 1.25, 4.6, -0.36);
+  });
+  times(16, (_, t) => bone(b, oval(...along(spine, t), 5.6, 9 - t * 4)));
+  times(15, (column) =>
+    times(7, (row) => {
+      const [x, y] = [112 - column * 7.5, (row - 3 + (column % 2) / 2) * 11];
+      if (abs(y - column * 0.3) < 8 + column * 2.4 && noise(x, y, 18) + x / 60 > 0.55)
+        b.solid(
+          move(shape('-8 0!,0 -6.5,8 0,0 6.5'), x, y),
+          mix(SEA(0.6), OCHRE(0.8), step(-24, 34, y + b.jitter(10))),
+          { edge: 0.6, depth: 3 },
+        );
+    }),
+  );
+  times(6, (_, t) => rib(b, [-66, 30], 0.5 + t * 0.8, 46 - t * 10, 5));
+  dourSkull(b);
+  return slab;
+}
+
 function trilobite(b: Brush, x: number, y: number, size: number, angle: number) {
   b.at(x, y, size / 60, angle, () => {
     times(9, (_, t) => {
@@ -347,16 +381,26 @@ export default scene(
     },
     farSea(b) {
       swell(b, rect(-8, 250, 784, 460), SEA, { size: 70, steep: 0.8 });
-      crag(b, '130 300!,84 306!,66 380,72 450,48 540,44 590!,140 640!', BRICK, { block: [18, 50] });
+      crag(b, '130 300!,84 306!,66 380,68 450,44 530,36 592!,70 606!,140 600!', BRICK, { block: [18, 50] });
       boat(b, 40, 290, 44, { colour: '#d83828', sail: '#c8602c' });
       flyingBird(b, 'fulmar', 36, 380, 50, { pose: 'soar', rotation: 0.4 });
-      surf(b, '30 588,80 612,130 640', 6);
+      surf(b, '20 588,46 600,72 606', 5);
     },
     top(b) {
-      turf(b, '108 344!,80 306!,150 276,320 254,480 222,640 206,790 214!,790 346!', GRASSES.spring, {
+      turf(b, '108 344!,80 306!,150 276,320 254,480 222,640 206,790 214!,790 346!', WINTER_GRASS, {
         blade: [3, 7],
-        tone: 0.14,
+        tone: 0.06,
       });
+      for (const [x, y, reach] of [
+        [116, 306, 24],
+        [186, 286, 30],
+        [356, 266, 36],
+        [440, 250, 30],
+        [500, 322, 26],
+        [716, 292, 52],
+        [690, 322, 26],
+      ] as const)
+        b.solid(rough(b.blob(x, y, reach, 6, 0.3), 1.6, 7), (tone: number) => CLOUD(tone + 0.3), { edge: 0 });
       b.paint(
         ribbon('600 268,540 296,440 312,320 316', (t) => 8 + 14 * t),
         OCHRE(0.8),
@@ -397,20 +441,32 @@ export default scene(
         const [x, y] = along('112 338,300 342,520 330,790 334', t);
         if (abs(x - 258) < 92) return;
         b.flick(x, y, PI / 2 + b.jitter(0.4), b.random(8, 26), 1.1, BONE(0.5), b.jitter(0.8));
-        tuft(b, x, y + 3, 11, { blades: 6 });
+        tuft(b, x, y + 3, 11, { blades: 6, tones: WINTER_GRASS });
       });
     },
     cave(b) {
       const inward = fromEdge(CAVE);
-      b.clip(SECTION, () => {
+      b.clip(poly('0 334,420 334,420 700,200 700,60 604,0 604'), () => {
         crag(b, CAVE, ramp('#0c1030 #14284c #185868 #289890'), { block: [30, 44] });
         b.shade(CAVE, (x, y) => step(-34, 0, inward(x, y)) * 0.8);
-        b.shine(CAVE, near(270, 690, 130, 90), '#58f0c0');
+        b.shine(CAVE, near(250, 620, 150, 120), '#58f0c0');
         b.key(CAVE, 2.4);
-        for (const [x, y] of b.scatter(CAVE, 7))
-          if (y > 540 && noise(x, y, 26) + inward(x, y) / 40 > -0.3)
-            b.flat(b.blob(x, y, b.random(2.5, 6), 3.4), mix('#a03878', '#fc98b0', b.random()), 0.4);
+        for (const [x, y] of b.scatter(CAVE, 6))
+          if (y > 560 && noise(x, y, 26) + (y - x * 0.16 - 590) / 30 > 0)
+            b.flat(b.blob(x, y, b.random(2, 5), 3), mix('#a03878', '#fc98b0', b.random()), 0.4);
       });
+    },
+    inlet(b) {
+      const farShore = '56 604!,130 616,220 636,310 640,394 646!';
+      b.clip(`-8 604!,${farShore},404 690!,390 740!,-8 740!`, () =>
+        swell(b, rect(-8, 560, 430, 190), SEA, {
+          size: 44,
+          steep: 0.6,
+          horizon: 250,
+          tone: (x) => -0.16 * step(40, 200, x),
+        }),
+      );
+      surf(b, farShore, 3);
     },
     water(b) {
       const surface = curve('-10 690,40 668,100 690,170 716,240 708,310 676,360 668,420 690');
@@ -435,11 +491,12 @@ export default scene(
       b.clipOut(SECTION, () => b.seeded('flood', flood));
       for (const [x, y] of points('14 846,96 816,350 790')) wrack(b, x, y, 70, -1.4);
       for (const [x, y] of points('56 836,160 808,306 808')) dulse(b, x, y, 40, -1.5);
-      for (const [x, y] of points('28 716,74 730,36 748,120 746')) fish(b, x, y, 42, 0.15);
+      for (const [x, y] of points('24 712,60 722,30 738,98 734,68 748,136 748,108 762,174 756,150 774'))
+        fish(b, x, y, 28, 0.15);
       shell(b, 'starfish', 206, 802, 15, '#fc8830');
     },
     seal(b) {
-      b.at(262, 748, 1, -0.3, () => {
+      b.at(276, 744, 0.72, -0.3, () => {
         const hide = ramp('#202848 #586888 #a0b0c0 #f0f0e0');
         for (const angle of [2.7, 3.5]) b.solid(featherOutline([-62, 0], angle, 32, 16).vane, hide);
         const body = shape('-68 0,-36 -16,10 -24,44 -22,62 -30,80 -24,90 -14,80 -4,58 6,20 22,-30 16');
@@ -466,122 +523,87 @@ export default scene(
       times(8, (i) => b.flick(408 - (i % 2) * 3, 436 - i * 12.5, -PI / 2 + (i % 2 ? 0.3 : -0.3), 10, 3.4, AIR));
     },
     geode(b) {
-      const hollow = b.blob(660, 786, 44, 28, 0.12);
+      const hollow = b.blob(668, 836, 40, 23, 0.12);
       [OCHRE(0.2), AIR, SEA(0.55), VIOLET(0.05)].forEach((band, i) => b.flat(grow(hollow, 1.16 - i * 0.1), band, 0.5));
       times(34, (_, t) => {
         const root = along(grow(hollow, 0.86), t);
-        b.at(...root, b.random(0.7, 1.2), heading([root, [660, 786]], 0.5) + b.jitter(0.3), () => {
+        b.at(...root, b.random(0.7, 1.2), heading([root, [668, 836]], 0.5) + b.jitter(0.3), () => {
           b.flat(poly('0 -4,11 -4,17 0,11 4,0 4'), '#a058d8', 0.5);
           b.fill(poly('0 -4,11 -4,17 0,0 0'), '#e8c0fc');
         });
       });
-      glint(b, 646, 778, 10, AIR);
+      glint(b, 656, 830, 10, AIR);
     },
     air(b) {
-      arrow(b, '0 630,60 650,150 664', 10, 20);
-      arrow(b, '170 690,250 660,272 600,256 540', 12, 26);
-      arrow(b, '290 660,340 648,368 606', 7, 13, '#ffc8a8');
-      arrow(b, '196 650,222 590,236 520', 6, 0, '#ffe890');
+      arrow(b, '0 654,80 640,140 596,196 580', 10, -17);
+      arrow(b, '190 668,256 644,276 592,260 536', 12, 22);
+      arrow(b, '296 650,342 640,368 606', 7, 12, '#ffc8a8');
+      arrow(b, '104 566,190 552,226 520,236 480', 6, 0, '#ffe890');
       arrow(b, '266 520,274 450,258 380', 9, 18);
       flyingBird(b, 'gannet', 28, 490, 50, { pose: 'up', rotation: 0.3 });
     },
     warren(b) {
+      const rooms = points('478 372,446 420,530 412,580 368,612 420,560 452,672 378,690 436,746 404');
       const tunnels = [
-        '452 330,456 366,490 392',
-        '490 396,550 380,590 420',
-        '600 436,660 440,700 396',
-        '700 390,744 366,756 332',
-        '500 400,466 420,440 424',
-      ].map((course) => ribbon(course, 25));
-      const chambers = [
-        oval(500, 394, 46, 33),
-        oval(602, 436, 62, 30),
-        oval(700, 394, 42, 40),
-        oval(440, 424, 20, 18),
-      ].map((room) => rough(room, 2, 14));
+        '440 328,448 356,478 376',
+        '478 376,470 402,446 424',
+        '478 376,510 388,530 416',
+        '530 416,558 398,580 372',
+        '580 372,628 362,672 382',
+        '530 416,536 442,560 456',
+        '560 456,594 448,612 424',
+        '612 424,650 424,690 440',
+        '672 382,646 400,612 424',
+        '690 440,726 432,746 408',
+        '746 408,738 366,756 330',
+      ].map((course) => ribbon(course, 14));
+      const hollows = [...tunnels, ...rooms.map((at) => rough(oval(...at, 27, 18), 1.5, 12))];
       b.clip(SECTION, () => {
-        for (const hollow of [...tunnels, ...chambers]) b.key(hollow, 7, EARTH(0.95));
-        for (const hollow of [...tunnels, ...chambers])
-          b.paint(hollow, (x, y) => EARTH(0.14 + 0.1 * noise(x, y, 14)), { edge: 0, vary: 0.2 });
+        for (const hollow of hollows) b.key(hollow, 6, EARTH(0.95));
+        for (const hollow of hollows)
+          b.paint(hollow, (x, y) => EARTH(0.1 + 0.1 * noise(x, y, 14)), { edge: 0, vary: 0.2 });
       });
-      for (const [x, y] of points('500 418,582 456,622 456,700 424'))
-        times(60, () =>
-          b.flick(x + b.jitter(26) - 7, y + b.jitter(5), b.jitter(0.6), 15, 1.4, OCHRE(b.random(0.4, 1))),
+      rooms.forEach(([x, y], i) => {
+        const bedding = nth([OCHRE, GRASSES.spring], i);
+        times(44, () =>
+          b.flick(x + b.jitter(17) - 5, y + 13 + b.jitter(3), b.jitter(0.6), 10, 1.3, bedding(b.random(0.5, 1))),
         );
-      rabbit(b, 502, 416, -1.1, 'deafened');
-      rabbit(b, 702, 424, -0.95, 'alert');
-      for (const [x, y, scale] of [
-        [604, 442, 0.62],
-        [572, 455, 0.66],
-        [630, 457, -0.66],
-      ] as const)
-        rabbit(b, x, y, scale, 'asleep');
-      rabbit(b, 440, 438, 0.5, 'alert');
-      rabbit(b, 730, 328, -0.4, 'alert');
+        const mood = nth(['deafened', 'asleep', 'alert', 'alert'] as const, i);
+        if (mood === 'asleep') for (const side of [-1, 1]) rabbit(b, x - side * 12, y + 12, side * 0.34, mood);
+        else rabbit(b, x, y + 13, i % 3 ? 0.44 : -0.46, mood);
+      });
+      rabbit(b, 626, 369, 0.3, 'deafened');
+      rabbit(b, 734, 328, -0.32, 'alert');
+    },
+    boatGrave(b) {
+      b.at(358, 404, 0.92, -0.14, () => {
+        const hull = shape('-42 -24!,-35 -24!,-32 -7!,0 -3,34 -7!,38 -24!,44 -30!,45 -4,32 17!,0 19,-30 17!,-42 -2');
+        b.shadow(move(hull, 2, 4), 0.6);
+        wood(b, poly('-3 0,3 0,12 -34,8 -30,6 -38'), BONE(0.4), { knots: 0 });
+        b.solid(hull, SLATE);
+        for (const drop of [0, 5]) b.cut(move(curve('-38 2,0 9,40 2'), 0, drop), 1.2, SLATE(1));
+        b.solid('-34 -22!,-32 -34,-29 -41!,-38 -38,-52 -35!,-44 -31!,-50 -27!,-42 -22!', METALS.brass);
+        b.dot(-39, -34, 1.3);
+        times(6, (i, t) => {
+          const at = along('-28 -4,0 0,28 -4', t);
+          b.flat(oval(...at, 5.6), nth([BRICK(0.6), AIR, SEA(0.5)], i));
+          b.dot(...at, 1.5);
+        });
+      });
     },
     hoard(b) {
-      b.at(350, 392, 1, 0.9, () => {
-        b.solid('-12 -26!,12 -26!,11 -18,23 -2,14 22!,-14 22!,-23 -2,-11 -18', SLATE);
+      b.at(148, 386, 0.55, 0.9, () => {
+        b.solid('-12 -26!,12 -26!,11 -18,23 -2,14 22!,-14 22!,-23 -2,-11 -18', SEA);
         b.line(poly('-20 0,-13 -7,-7 0,0 -7,7 0,13 -7,20 0'), 1.6, BONE(0.7));
       });
-      for (const [x, y] of b.scatter('368 370!,380 376,392 398,402 420!,368 422!,378 398', 6, 5)) {
-        b.flat(oval(x, y + 1.4, 5.6, 3.6), METALS.brass(0.4), 0.5);
-        b.flat(oval(x, y, 5.6, 3.6), METALS.brass(b.random(0.7, 0.95)), 0.5);
-      }
-      glint(b, 386, 396, 8, AIR);
-      for (const worm of [
-        '560 356,572 350,584 360,598 354,608 362',
-        '694 464,706 454,720 462,734 452,746 456',
-        '486 456,498 466,512 458,526 468',
-      ]) {
-        b.solid(
-          ribbon(worm, (t) => 6 * sin(PI * lerp(0.05, 0.95, t)) ** 0.4),
-          ROSE(0.75),
-          { edge: 0.6 },
-        );
-        times(9, (_, t) => b.dot(...along(worm, lerp(0.1, 0.9, t)), 0.9, ROSE(0.2)));
-      }
-      bone(b, '612 388!,644 374,646 360!,658 360!,657 376,648 381,613 391!');
-      b.at(164, 376, 0.9, -0.3, () => {
+      for (const [x, y] of b.scatter('158 374!,168 380,180 390,194 402!,158 402!,164 390', 4, 3.4))
+        b.flat(oval(x, y, 3.4, 2.3), METALS.brass(b.random(0.65, 0.95)), 0.4);
+      glint(b, 174, 388, 7, AIR);
+      b.at(176, 362, 0.5, 0.1, () => {
         metalPlate(b, poly('-20 -5,40 -4,50 0,40 4,-20 5'), METALS.tin);
         metalRod(b, segment(-40, 0, -20, 0), 6, METALS.copper);
         metalRod(b, '-17 -14,-21 0,-17 14', 5);
         b.solid(oval(-43, 0, 6, 8), METALS.brass);
-      });
-    },
-    fossilFish(b) {
-      b.at(586, 664, 0.98, 0.05, () => {
-        const print = rough(
-          shape('-160 10,-140 -50,-70 -70,10 -74,70 -48,112 -30,168 -62,164 0,166 54,110 32,60 60,-40 72,-130 72'),
-          4,
-          18,
-        );
-        b.key(move(print, 1, 2), 5, VIOLET(0.9));
-        b.paint(print, (x, y) => VIOLET(0.12 + 0.1 * noise(x, y, 30)));
-        const spine = curve('-70 -8,0 -10,60 -2,118 0');
-        times(11, (_, t) => rib(b, [114, 0], (t - 0.5) * 1.9, 40 + abs(t - 0.5) * 44, 5));
-        times(8, (_, t) => rib(b, [-14 + t * 50, -42 + t * 10], -1.2 + t * 0.6, 30 - t * 8, 4));
-        times(6, (_, t) => rib(b, [36 + t * 30, 30 - t * 8], 1.1 - t * 0.4, 28 - t * 6, 4));
-        times(16, (_, t) => {
-          const reach = 46 * sin(PI * (0.36 + t * 0.58));
-          rib(b, along(spine, t), -1.45, reach * 0.9, 4.6, 0.36);
-          rib(b, along(spine, t), 1.55, reach * 1.25, 4.6, -0.36);
-        });
-        times(16, (_, t) => bone(b, oval(...along(spine, t), 5.6, 9 - t * 4)));
-        times(15, (column) =>
-          times(7, (row) => {
-            const [x, y] = [112 - column * 7.5, (row - 3 + (column % 2) / 2) * 11];
-            if (abs(y - column * 0.3) < 8 + column * 2.4 && noise(x, y, 18) + x / 60 > 0.55)
-              b.solid(
-                move(shape('-8 0!,0 -6.5,8 0,0 6.5'), x, y),
-                mix(SEA(0.6), OCHRE(0.8), step(-24, 34, y + b.jitter(10))),
-                { edge: 0.6, depth: 3 },
-              );
-          }),
-        );
-        times(6, (_, t) => rib(b, [-66, 30], 0.5 + t * 0.8, 46 - t * 10, 5));
-        dourSkull(b);
-        b.detail('fossil-fish', print);
       });
     },
     seaDragon(b) {
@@ -614,25 +636,30 @@ export default scene(
     smallFossils(b) {
       for (const [x, y, radius, tones] of [
         [70, 912, 44, OCHRE],
-        [164, 540, 27, BONE],
-        [742, 812, 28, SLATE],
-        [470, 770, 24, BONE],
+        [340, 520, 18, BONE],
+        [744, 792, 28, SLATE],
+        [424, 764, 22, BONE],
         [340, 942, 18, SLATE],
-        [690, 540, 20, BONE],
+        [730, 544, 20, BONE],
       ] as const)
         ammonite(b, x, y, radius, tones);
-      trilobite(b, 560, 806, 54, 1.2);
+      trilobite(b, 540, 826, 40, 1.2);
       for (const [x, y, scale, angle] of [
-        [490, 528, 0.9, 0.2],
-        [600, 540, -0.8, 0.05],
-        [420, 818, 0.8, -0.1],
-        [700, 880, -0.9, 0.2],
-        [166, 470, 0.8, 0],
+        [450, 518, 0.5, 0.25],
+        [500, 540, 0.55, 0.15],
+        [552, 534, 0.45, 0.1],
+        [612, 538, -0.5, 0.05],
+        [668, 540, -0.5, 0.1],
+        [396, 818, 0.5, -0.1],
+        [452, 812, 0.55, 0.1],
+        [716, 884, -0.6, 0.2],
+        [150, 464, 0.5, 0],
+        [182, 490, 0.5, 0.1],
       ] as const)
         b.at(x, y, scale, angle, () => fossilSprat(b));
       trilobite(b, 146, 930, 44, -0.6);
       trilobite(b, 744, 944, 40, 0.7);
-      for (const [x, y] of points('350 500,150 594,250 936'))
+      for (const [x, y] of points('338 478,436 590,250 936'))
         b.at(x, y, 1, b.jitter(1), () => shell(b, 'scallop', 0, 0, 13, BONE(0.7)));
     },
     carting(b) {
@@ -643,7 +670,8 @@ export default scene(
         facing: 68,
         inCart: ({ seat }) => stoneHeap(b, seat[0] - 5, seat[1] + 2, 3, 6),
       });
-      stoneHeap(b, 396, 328, 3, 5);
+      stoneHeap(b, 578, 324, 4, 5.4);
+      b.at(590, 320, 0.11, 0.25, () => fossilSlab(b));
       figure(b, CAST.jess, { ...CREW, at: [540, 322], pose: 'hands-on-hips', facing: -64 });
     },
     lid(b) {
@@ -678,13 +706,14 @@ export default scene(
     committee(b) {
       figure(b, CAST.lowrie, {
         ...CREW,
-        at: [348, 326],
-        pose: 'haul',
+        at: [348, 328],
+        pose: 'walk',
         facing: -70,
-        head: { nod: -20 },
-        leftHand: [337, 272],
-        rightHand: [331, 265],
-        between: () => rope(b, '262 196!,337 272!,344 300,362 330', 1.8, EARTH(0.4)),
+        adjust: { lean: -3 },
+        head: { nod: -16 },
+        leftHand: [334, 266],
+        rightHand: [326, 254],
+        between: () => rope(b, '262 196!,326 254!,334 266!,334 300,326 326,342 333', 2.4, EARTH(0.5)),
       });
       figure(b, CAST.nilo, {
         ...CREW,
@@ -699,6 +728,22 @@ export default scene(
         },
       });
       figure(b, inWinter(CAST.ida), { ...CREW, at: [168, 332], pose: 'point', facing: 70, head: { nod: -14 } });
+    },
+    fossilFigure(b) {
+      b.at(590, 676, 1, 0, () => {
+        const card = oval(0, 0, 168, 120);
+        const middle = near(-20, -20, 170, 130);
+        b.shadow(move(card, 6, 10), 0.6);
+        b.paint(card, (x, y) => OCHRE(0.55 + 0.55 * middle(x, y)), { flow: rays(0, 0), vary: 0.1 });
+        b.at(0, -4, 0.82, 0.03, () => b.detail('fossil-fish', fossilSlab(b)));
+        write(b, 'Fig. 3', 0, -86, 19, { font: 'italic', align: 'centre', colour: BRICK(0.1) });
+        b.at(0, 94, 1, -0.06, () => {
+          b.shadow(rect(-58, 0, 116, 8), 0.4);
+          wood(b, rect(-62, -4, 112, 8), BRICK(0.55), { knots: 0 });
+          metalPlate(b, poly('38 14,52 14,52 -8,45 -22,38 -8'), METALS.tin);
+        });
+        rope(b, arc(0, 0, 168, 120, 0, 6.3, 100), 7);
+      });
     },
     loafFigure(b) {
       b.at(122, 102, 1, 0, () => {
