@@ -1,8 +1,8 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rings } from '../medium/fields';
-import { abs, atan2, cos, min, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, cos, min, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -27,18 +27,28 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
+import { flyingBird } from '../motifs/birds';
+import { boat } from '../motifs/boats';
 import { patterned } from '../motifs/cloth';
+import { cumulus } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
 import { paper } from '../motifs/papers';
 import { rope } from '../motifs/rope';
-import { glint } from '../motifs/sky';
-import { METALS } from '../motifs/tones';
+import { swell } from '../motifs/sea';
+import { moon, sky, stars } from '../motifs/sky';
+import { CLOUDS, GRASSES, METALS, SEAS, SKIES } from '../motifs/tones';
+import { turf } from '../motifs/turf';
 import { metalPlate, metalRod } from '../motifs/turned';
 import { bloom } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
 import { jigsawPiece } from '../places/indoors/jigsaw-pieces';
 import { crest } from '../places/indoors/station-things';
+import { steamer } from '../places/outdoors/steamer';
+import { tower } from '../places/outdoors/tower';
+import { view } from '../places/view';
+import { eiderDuck } from '../props/eider-duck';
+import { kirnApple } from '../props/kirn-apple';
 import { calico } from '../props/wreck-prints';
 
 const STEEL = ramp('#141c48 #284c88 #5890c0 #b0d8ec #fcfff8');
@@ -150,24 +160,30 @@ function abelsFretsaw(b: Brush) {
   }
 }
 
-/** A dozen new blades in a paper band. */
-function blades(b: Brush, x: number, y: number, angle: number, band: Colour) {
-  b.at(x, y, 1, angle, () => {
-    times(12, (_, t) =>
-      b.at(b.jitter(4), (t - 0.5) * 68, 1, b.jitter(0.025), () => {
-        b.shadow(rect(-64, 2, 132, 2.6), 0.5);
-        b.flat(
-          [[-66, 1.4], [66, 1.4], ...times(54, (i): Point => [66 - i * 2.5, i % 2 && i > 4 && i < 49 ? -3.4 : -1])],
-          STEEL(b.random(0.7, 0.98)),
-          0.35,
-        );
-      }),
-    );
-    lift(b, rect(-14, -41, 28, 82), 3);
-    b.paint(rect(-14, -41, 28, 82), band);
-    b.flat(oval(0, 0, 10.5), '#fff8e4');
-    write(b, '12', 0, 4, 12, { font: 'sign', align: 'centre', colour: b.ink });
+/** A new blade, long enough to span the saw's jaws, running right from 0, 0. */
+function spareBlade(b: Brush) {
+  const teeth = times(30, (i) => move(points('0 -1.6,0 -4.4,-5 -1.6'), 182 - i * 5, 0)).flat();
+  b.shadow(rect(1, 1, 208, 4.4), 0.5);
+  b.flat([...points('0 -1.6,0 2,208 2,208 -1.6'), ...teeth], (x) => STEEL(0.34 + 0.14 * sin(x / 30)), 0.4);
+  b.cut(segment(2, 0.4, 206, 0.4), 1.1, STEEL(0.9));
+}
+
+/** Two dozen: one still in its sleeve, and one fanned out on its wrapper. */
+function blades(b: Brush) {
+  const wrapper = rough(poly('-68 58,160 55,164 156,-66 154'), 0.8, 20);
+  lift(b, wrapper, 2);
+  b.paint(wrapper, '#ecd8b0', { vary: 0.08 });
+  b.key(grow(wrapper, 0.93), 1.6, WAX(0.45));
+  times(12, (i) => b.at(-58, 92, 1, i < 5 ? i * 0.055 - 0.13 : 0.11 + i * 0.005, () => spareBlade(b)));
+  times(6, (i) => metalRod(b, segment(-42 + i * 3.4, 86, -44 + i * 3.4, 99), 2.2, METALS.copper));
+  b.at(22, 140, 1, -0.05, () => {
+    times(6, (i) => b.at(b.jitter(3), i * 3.6 - 9, 1, 0, () => metalRod(b, segment(0, 0, 208, 0), 2.6, STEEL)));
+    lift(b, rect(34, -17, 140, 34), 4);
+    b.solid(rect(34, -17, 140, 34), '#e89830', { depth: 5 });
+    b.key(rect(38, -13, 132, 26), 1.4, WAX(0.3));
+    write(b, '12 FRET BLADES', 104, 5, 14, { font: 'sign', align: 'centre', colour: WAX(0.1), fit: 122 });
   });
+  wingNut(b, 212, 86, 0.9, -0.5);
 }
 
 function scissors(b: Brush) {
@@ -181,124 +197,102 @@ function scissors(b: Brush) {
   screw(b, 0, 0);
 }
 
-/** Scraps of earlier pictures, each painted within 70 of 0, 0. */
+const SCRAP = rect(-100, -100, 200, 200);
+
+/** Scraps of earlier pictures, each painted within 100 of 0, 0. */
 const SCRAPS = {
-  tower(b: Brush) {
-    b.paint(rect(-80, -80, 160, 160), (_, y) => mix('#182868', '#3878b8', (y + 50) / 110), { edge: 0 });
-    for (const at of b.scatter(rect(-70, -70, 140, 140), 20)) glint(b, ...at, b.random(1.5, 3.5), '#fff4c8');
+  lantern(b: Brush) {
+    sky(b, SCRAP, ramp('#281860 #7040a0 #f08878'));
+    stars(b, SCRAP, { gap: 16 });
+    moon(b, 40, -42, 9);
     for (const side of [-1, 1])
-      b.paint(
-        [
-          [0, -20],
-          [side * 80, -38],
-          [side * 80, -4],
-        ],
-        '#fce088',
-        { edge: 0 },
+      b.at(0, -6, [side, 1], 0, () =>
+        b.paint(poly('0 0,100 -24,100 22'), (x) => mix('#fff8c8', '#f8b048', x / 100), { edge: 0 }),
       );
-    times(5, (i) =>
-      b.solid(
-        poly([
-          [-11 - i, i * 15 - 8],
-          [11 + i, i * 15 - 8],
-          [12 + i, i * 15 + 7],
-          [-12 - i, i * 15 + 7],
-        ]),
-        i % 2 ? '#d83428' : '#fcf4e0',
-      ),
-    );
-    b.flat(rect(-8, -28, 16, 18), '#fff8c0');
-    b.line('-8 -28,8 -10!,8 -28!,-8 -10', 0.7);
-    b.solid('-10 -28!,-7 -36,0 -41!,7 -36,10 -28!', '#48b098');
-    b.key(rect(-15, -15, 30, 7), 1.4);
+    tower(b, view({ at: [-4, -6], target: [0, 0, 59], scale: 3.7, yaw: 20, pitch: 6 }), { lantern: 'lit', beam: 0 });
   },
-  puffin(b: Brush) {
-    b.paint(rect(-80, -80, 160, 160), (_, y) => mix('#b0dc60', '#388c48', (y + 50) / 110), {
-      flow: 1.3,
-      vary: 0.3,
-      edge: 0,
-    });
-    for (const at of points('38 34,22 50,44 -36,-48 -30')) bloom(b, 'thrift', ...at, 9);
-    b.solid('-44 70,-34 16,-32 -16,-10 -34,14 -22,16 10,12 30,16 70', '#242848');
-    b.solid('-14 70,-12 34,10 26,16 70', '#fcf8ec');
-    b.solid('-22 -8,-8 -24,12 -20,14 8,-6 12', '#fcf8ec');
-    b.solid('11 -23!,32 -15,44 2!,30 10,11 11!', '#f05020');
-    b.flat('11 -23!,20 -20!,23 -5,20 11!,11 11!', '#6880a8');
-    b.cut('11 -24,13 -6,11 12', 3.4, '#fcc838');
-    b.cut('10 -1,28 -1,44 2', 1.2);
-    b.dot(-2, -10, 3.8, '#e04028');
-    b.dot(-2, -10, 2.4);
+  eider(b: Brush) {
+    swell(b, rect(-100, -110, 200, 130), SEAS.day, { size: 40, tone: 0.25 });
+    turf(b, '-100 6!,0 14,100 -4!,100 100!,-100 100!', GRASSES.spring, { blade: [5, 10] });
+    b.at(-4, 50, 0.21, 0, () => eiderDuck(b, { sitting: true }));
+    for (const at of b.scatter(rect(-100, 36, 200, 64), 17)) bloom(b, 'thrift', ...at, b.random(5, 8));
   },
   steamer(b: Brush) {
-    b.paint(rect(-80, -80, 160, 100), (_, y) => mix('#f08858', '#fce8a0', (y + 50) / 60), { edge: 0 });
-    b.paint(rect(-80, 16, 160, 70), (x, y) => mix('#106888', '#58c8b8', 0.5 + 0.6 * noise(x, y, 18, 4)), { edge: 0 });
-    b.cut('0 -22,-16 -36,-58 -38', 10, '#886898');
-    for (const mast of [-26, 28]) b.line(segment(mast, 12, mast - 2, -28), 1.4);
-    b.flat(rect(-5, -22, 10, 24), '#d83428');
-    b.fill(rect(-5, -24, 10, 6), b.ink);
-    b.flat(rect(-20, 0, 40, 12), '#fcf4e0');
-    b.flat(poly('-42 10,46 7,40 24,-37 24'), '#242848');
-    times(6, (i) => b.dot(i * 6 - 15, 5, 1.3));
-    b.cut('-50 25,0 26,52 24', 4, '#fffcf0');
+    sky(b, rect(-100, -100, 200, 116), SKIES.golden);
+    cumulus(b, 40, -30, 70, 26, CLOUDS.golden);
+    swell(b, rect(-100, 10, 200, 90), SEAS.day, { size: 30 });
+    steamer(b, view({ at: [0, 32], scale: 1.08, yaw: 30, pitch: 8, stretch: 1.25 }), { smoke: true, dressed: true });
   },
   apple(b: Brush) {
-    b.paint(rect(-80, -80, 160, 160), '#98d8d0', { edge: 0 });
-    for (const at of b.scatter(rect(-70, -70, 140, 140), 27))
-      leaf(b, ...at, b.random(TAU), 32, b.pick(['#287848', '#58a848']));
-    const fruit = shape('0 -17!,14 -23,27 -6,20 19,6 26,0 24,-8 26,-22 16,-27 -8,-14 -23');
-    b.solid(fruit, '#f8c038');
-    b.carve(fruit, { flow: (x, y) => PI / 2 + (x * y) / 700, colour: '#d02830', width: (x) => 0.4 + x / 50 });
-    b.cut('0 -14,1 -24,7 -33', 3, '#583020');
+    b.paint(SCRAP, '#98d8d0', { edge: 0 });
+    for (const at of b.scatter(SCRAP, 26))
+      leaf(b, ...at, b.random(TAU), 40, b.pick(['#185840', '#287848', '#58a848']), { width: 0.4 });
+    kirnApple(b, 0, 2, 34, 0.2);
+  },
+  regatta(b: Brush) {
+    sky(b, rect(-100, -100, 200, 110), SKIES.day);
+    swell(b, rect(-100, 0, 200, 100), SEAS.day, { size: 40 });
+    boat(b, -42, 46, 84, { colour: '#d83828', sail: '#e07030' });
+    flyingBird(b, 'gull', 54, -40, 44);
   },
 };
 
-/** A piece of painted tea-chest board, with its plies showing at the edge. */
-function offcut(b: Brush, outline: string, scrap: keyof typeof SCRAPS) {
-  lift(b, move(outline, 1, 3), 6);
-  b.flat(move(outline, 2, 4), '#e4bc78');
-  b.fill(move(outline, 1, 2), '#8c5c34');
-  b.clip(outline, () => SCRAPS[scrap](b));
-  b.key(outline);
+function offcut(b: Brush, at: Point, angle: number, sides: readonly number[], scrap: keyof typeof SCRAPS) {
+  jigsawPiece(b, ...at, 186, { angle, sides, picture: () => b.at(0, 0, 0.54, 0, () => SCRAPS[scrap](b)) });
 }
 
-/** Fergus's clamp: a table that turns on a brass collar, under a pad on a hip lever. */
+/** A level disc seen slantwise, with its top at `y`. Returns that face. */
+function disc(b: Brush, y: number, radius: number, thickness: number, tones: Ramp) {
+  const edge = [...arc(0, y + thickness, radius, radius * 0.42, 0, PI), ...arc(0, y, radius, radius * 0.42, PI, 0)];
+  b.paint(edge, (x) => tones(0.82 - abs(x / radius + 0.35) * 0.5), { flow: PI / 2 });
+  b.flat(oval(0, y, radius, radius * 0.42), tones(0.7));
+  return oval(0, y, radius, radius * 0.42);
+}
+
+/** Fergus's clamp: a bench screw below, a table that turns on a collar, and a sprung pad under a hip lever. */
 function oneHandedClamp(b: Brush) {
-  const bed = shape('-40 -66!,150 -56!,176 -36,176 36,150 56!,-40 66!');
-  lift(b, bed, 10);
-  wood(b, bed, FERGUS_BLUE, { knots: 0 });
-  for (const side of [-1, 1]) screw(b, 152, side * 38, 8);
-  lift(b, oval(0, 0, 128), 16);
-  b.paint(oval(0, 0, 128), (x, y) => METALS.brass(0.62 + 0.3 * cos(2 * atan2(y, x) - 2.6)), {
-    flow: rings(0, 0),
-    edge: 1.5,
+  const body = shape(
+    '118 -140!,136 -152,156 -140!,162 0,160 104,132 128!,10 128!,4 116,10 102!,112 102,124 88,112 54!,-70 54!,-80 40,-70 22!,104 22,122 0',
+  );
+  const lever = ribbon('144 -128,70 -126,0 -120,-110 -108,-190 -84', (t) => 24 - t * 7);
+  const cushion = shape('-186 -120,-176 -88,-170 -50,-192 -38,-212 -52,-220 -84,-224 -116,-206 -130');
+  for (const part of [body, lever, cushion, oval(0, 0, 108, 56)]) lift(b, part, 16);
+  b.flat(move(body, 6, 7), b.lit(FERGUS_BLUE, -0.55));
+  b.solid(body, FERGUS_BLUE, { depth: 8, edge: 1.5 });
+  b.line('140 -104,143 0,142 96,126 115,64 115', 2, '#fff4d0');
+  for (const y of [-70, 38]) screw(b, 141, y, 6);
+
+  metalRod(b, segment(36, 76, 36, 152), 15, STEEL);
+  times(12, (i) => b.line(segment(27, 84 + i * 5.4, 45, 80 + i * 5.4), 1.8, STEEL(0)));
+  b.solid('14 68!,58 68!,52 78,36 82,20 78', METALS.brass);
+  b.solid(rect(17, 99, 38, 32), FERGUS_BLUE, { depth: 9, edge: 1.3 });
+  b.solid('36 140!,14 136,-8 130,-16 148,-4 162,18 156,36 156!,54 156,76 162,88 148,80 130,58 136', METALS.brass);
+  b.solid(rect(26, 137, 20, 22), METALS.brass);
+
+  disc(b, 2, 88, 10, METALS.brass);
+  times(15, (_, t) => b.solid(oval(82 * cos(t * PI), 35 * sin(t * PI) - 3, 6), STEEL, { edge: 0.5 }));
+  wood(b, disc(b, -30, 108, 11, BOXWOOD), '#c87038', { angle: 0.2 });
+  b.skewed([0, -34], [0.86, 0.05], [-0.2, 0.42], () => {
+    const board = shape('-84 -76!,84 -76!,84 70!,44 70!,48 44,30 30,14 44,18 70!,-84 70!');
+    b.shadow(move(board, 10, 20), 0.5);
+    b.flat(move(board, 3, 12), '#f0d090');
+    b.clip(board, () => SCRAPS.regatta(b));
+    b.key(board, 1.8);
   });
-  times(72, (i) => b.line([polar(0, 0, (i * TAU) / 72, 127), polar(0, 0, (i * TAU) / 72, i % 6 ? 121 : 114)], 1));
-  b.flat(oval(0, 0, 111), '#402838');
-  times(44, (i) => b.solid(oval(...polar(0, 0, (i * TAU) / 44, 104), 6), STEEL, { edge: 0.4 }));
-  wood(b, oval(0, 0, 97), '#b86838', { angle: 1 });
-  b.at(-4, -6, 1.12, 0.5, () => {
-    offcut(
-      b,
-      '-56 -58!,52 -58!,52 -16!,42 -20,32 -10,42 0,52 -4!,52 58!,6 58!,10 46,0 38,-10 46,-6 58!,-56 58!',
-      'apple',
-    );
-    b.line('-56 -24,-44 -26,-38 -40,-26 -42,-24 -30', 1.6);
-  });
-  const lever = ribbon('150 0,60 26,-20 40,-130 36,-240 20', (t) => 32 - t * 8);
-  lift(b, lever, 20);
-  b.solid(oval(0, 36, 30), BAIZE);
-  wood(b, lever, FERGUS_BLUE, { knots: 0, worn: 0.3, edge: 1.4 });
-  b.cut('146 -10,58 16,-20 30,-130 27,-230 13', 3.4, '#e0f8ff');
-  b.solid(oval(0, 37, 12), METALS.brass);
-  screw(b, 0, 37, 7);
-  for (const cheek of [-28, 18]) b.solid(rect(124, cheek, 44, 12), STEEL, { depth: 4 });
-  metalRod(b, segment(146, -34, 146, 36), 7);
-  const cushion = shape('-222 -22,-218 20,-228 62,-254 72,-268 56,-258 18,-260 -22,-244 -36');
-  lift(b, cushion, 16);
+  b.shadow(oval(8, -32, 30, 12), 0.5);
+  disc(b, -44, 25, 6, WAX);
+  disc(b, -50, 25, 6, METALS.brass);
+  metalRod(b, segment(0, -50, 0, -120), 9, STEEL);
+  times(7, (i) => metalRod(b, move(curve('-12 0,0 2,12 -5'), 0, -56 - i * 7.4), 3.6, METALS.copper));
+
+  b.solid(lever, FERGUS_BLUE, { flow: -0.1, edge: 1.4 });
+  screw(b, 0, -120, 7);
+  b.solid(oval(138, -128, 15), STEEL);
+  screw(b, 138, -128, 8);
   b.solid(cushion, ramp('#301018 #782c1c #b85c2c #f0a868'));
   const seam = grow(cushion, 0.82);
   times(34, (_, t) => b.flick(...along(seam, t), heading(seam, t), 4.5, 1.5, TWINE(1)));
-  for (const at of points('-241 -10,-239 18,-245 48')) screw(b, ...at, 3.4);
+  for (const at of points('-203 -108,-198 -84,-192 -60')) screw(b, ...at, 3.4);
 }
 
 function stamp(b: Brush, x: number, y: number, colour: Colour) {
@@ -385,6 +379,7 @@ export default scene(
           shape('-48 6!,-32 6!,-26 50,-27 80,-40 90,-53 80,-54 50'),
         ])
           for (const wobble of [11, 17]) b.key(rough(line, 1.6, wobble), 1.1, '#484460', 0.8);
+        write(b, 'Magnet?', -38, -36, 25, { font: 'hand', colour: WAX(0.35), fit: 100 });
         b.cut(arc(52, 70, 34, 34, 0.4, 6.2), 3.4, '#b87838', 0.7);
         b.at(-14, 96, 1, -0.75, () => {
           lift(b, rect(8, -6, 122, 12), 6);
@@ -449,8 +444,7 @@ export default scene(
       }),
     fittings: (b) =>
       inCase(b, () => {
-        blades(b, 4, 107, 0.06, '#e89830');
-        blades(b, 160, 105, -0.07, '#c83040');
+        blades(b);
         const beeswax = poly(times(6, (i) => polar(-34, 205, (i * TAU) / 6, 30)));
         lift(b, beeswax, 6);
         b.solid(beeswax, '#f0a820', { depth: 7 });
@@ -528,37 +522,18 @@ export default scene(
       );
     },
     offcuts(b) {
-      b.at(80, 782, 1.2, -0.22, () =>
-        offcut(
-          b,
-          '-58 -52!,54 -52!,54 -14!,66 -18,76 -6,66 6,54 2!,54 54!,12 54!,16 64,4 70,-8 64,-4 54!,-58 54!',
-          'tower',
-        ),
-      );
-      b.at(262, 818, 1.1, 0.16, () =>
-        offcut(
-          b,
-          '-52 -46!,58 -46!,58 14!,48 10,40 20,48 30,58 26!,58 50!,-52 50!,-52 10!,-64 14,-72 2,-64 -10,-52 -6!',
-          'puffin',
-        ),
-      );
-      b.at(150, 914, 1.2, -0.06, () =>
-        offcut(
-          b,
-          '-60 -44!,14 -44!,10 -54,22 -62,34 -54,30 -44!,62 -44!,62 42!,-60 42!,-60 4!,-50 8,-44 -2,-50 -12,-60 -8!',
-          'steamer',
-        ),
-      );
-      jigsawPiece(b, 284, 922, 64, { angle: 0.5, colour: '#f0b040' });
-      jigsawPiece(b, 30, 610, 52, { angle: -0.4, colour: '#38a0a4' });
+      offcut(b, [76, 776], -0.2, [0, 1, -1, 0], 'lantern');
+      offcut(b, [256, 776], 0.12, [0, 1, -1, 0], 'eider');
+      offcut(b, [152, 898], -0.05, [1, 1, 0, 1], 'steamer');
+      offcut(b, [338, 894], 0.3, [0, 1, -1, 1], 'apple');
     },
-    clamp: (b) => b.at(584, 790, 1, -0.34, () => oneHandedClamp(b)),
+    clamp: (b) => b.at(592, 812, 0.9, -0.08, () => oneHandedClamp(b)),
     shavings(b) {
-      b.at(366, 734, 1, -0.06, () => scissors(b));
-      shaving(b, 186, 722, 0.1);
-      shaving(b, 8, 664, 0.7);
-      b.at(36, 916, 1, -0.3, () => stamp(b, 0, 0, '#d04030'));
-      shaving(b, 690, 934, -0.4);
+      b.at(492, 900, [-0.9, 0.9], 0.55, () => scissors(b));
+      jigsawPiece(b, 30, 610, 52, { angle: -0.4, colour: '#38a0a4' });
+      shaving(b, 8, 654, 0.7);
+      b.at(30, 916, 1, -0.3, () => stamp(b, 0, 0, '#d04030'));
+      shaving(b, 408, 826, -0.2);
       shaving(b, 24, 430, 1.3);
     },
     snowdrops(b) {
@@ -575,7 +550,8 @@ export default scene(
     },
     windowLight(b) {
       const sunlit = near(280, 420, 420, 460);
-      b.relight((x, y) => 0.62 + 0.52 * sunlit(x, y), { colour: '#ffe0a0' });
+      const shaft = (x: number, y: number) => step(250, 215, abs(x - 0.5 * y - 60));
+      b.relight((x, y) => 0.6 + 0.26 * sunlit(x, y) + 0.36 * shaft(x, y), { colour: '#ffd890' });
     },
   },
 );
