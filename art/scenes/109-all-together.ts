@@ -1,13 +1,16 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
-import { skinOf, type Person } from '../figure/person';
+import { figure, type FigureOptions } from '../figure/figure';
+import { skinOf, type Expression, type Person } from '../figure/person';
+import { POSES } from '../figure/poses';
+import { skeletonOf, type Pose } from '../figure/skeleton';
+import { place, type Knot } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour } from '../medium/colour';
-import { near, rays, rings } from '../medium/fields';
-import { abs, lerp, min, PI, sin, sqrt, times } from '../medium/maths';
+import { near, rings } from '../medium/fields';
+import { abs, lerp, min, PI, sqrt, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -43,10 +46,16 @@ import { METALS, ROCKS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { star } from '../places/indoors/lantern-room';
-import { barnacle, bottomF, frontPipe, type PipeLie } from '../props/bottom-f';
+import { frontPipe, type PipeLie } from '../props/bottom-f';
+import { drapery } from '../props/drapery';
+import { lump, sculpture } from '../props/sculpture';
 
 const NIGHT_BLUE = ramp('#101450 #1c348c #2c5cc0 #58a0dc');
 const HIDE = ramp('#400c28 #901c2c #d43c2c #f88850');
+const MAGENTA = ramp('#2c0830 #701858 #c02882 #ec5ca4 #ffb0c8');
+const SKIN = ramp('#783848 #c87860 #f0b488 #ffe4c0');
+const CHALK = ramp('#384050 #8c9490 #e0dcc4 #fffcec');
+const BREECHES = ramp('#102c28 #28603c #58984c #b8d880');
 const [ELM, HONEY, MAHOGANY, DEAL] = ['#a86430', '#e0a040', '#702820', '#f0c478'];
 const [GILDING, PEACOCK, RED, IVORY] = ['#f8c848', '#0c80a4', '#d03428', '#fff4d8'];
 
@@ -171,44 +180,141 @@ function chandelier(b: Brush, x: number, y: number) {
   }
 }
 
-/** One of the congregation, facing right and holding their nose so as not to hum. */
-function notHumming(b: Brush, person: Person, at: Point, size: number, facing: number) {
-  figure(b, person, {
-    at,
-    size,
-    facing,
-    pose: 'think',
-    otherHanded: false,
-    above: -4,
-    head: { nod: -4, tilt: 0 },
-    expression: 'asleep',
-    shadow: false,
-    leftHand: [at[0], at[1] - size * 0.3],
-    rightHand: { to: [at[0] + size * 0.105, at[1] - size * person.build.height * 0.885], grip: 'pinch' },
+/** Draws in the organ's own frame, which stands back from the pews on its platform. */
+const onPlatform = (passage: (b: Brush) => unknown) => (b: Brush) => b.at(62, -4, 0.85, 0, () => passage(b));
+
+/** An acorn barnacle: a squat, ribbed volcano with a beak in its crater. */
+function barnacle(b: Brush, x: number, y: number, radius: number) {
+  b.at(x, y, radius / 10, (x - 263) / 50 + b.jitter(0.2), () => {
+    const cone = shape('-6.5 -7!,6.5 -7!,11 5!,0 8.5,-11 5!');
+    b.shadow(move(cone, 0, 2.5), 0.6);
+    b.flat(cone, CHALK(0.72), 0.7);
+    b.fill(poly('2.5 -7,6.5 -7,11 5,4 8'), CHALK(0.4));
+    for (const rib of [-4, 0, 4]) b.line(segment(rib, -4, rib * 1.6, 7), 0.7, CHALK(0.1));
+    b.flat(oval(0, -7, 7, 4.4), CHALK(1), 0.6);
+    b.fill(oval(0, -7, 5.2, 3), b.ink);
+    b.fill(poly('-2 -5,0 -8.4,2 -5'), CHALK(0.4));
   });
 }
 
+const UPRIGHT_POSE: Pose = { ...POSES.stand, hips: [0, 51, 0], lean: 0, curl: 0, sway: 0, twist: 0, head: {} };
+
+/** Somebody's head and hat alone, on a neck that ends at 0, 0. */
+function headOf(b: Brush, person: Person, options: Pick<FigureOptions, 'size' | 'facing' | 'head' | 'expression'>) {
+  const neck = options.size * person.build.height * 0.835;
+  b.clip(poly('-90 -130,90 -130,90 -6,14 -6,8 2,-24 4,-90 4'), () =>
+    figure(b, person, {
+      ...options,
+      at: [0, neck],
+      pose: 'stand',
+      adjust: UPRIGHT_POSE,
+      above: 0,
+      shadow: false,
+      carry: false,
+    }),
+  );
+}
+
+/** Bare limbs, each a chain of knots, melted into one body and lit from the candles on the left. */
+function flesh(b: Brush, limbs: readonly (readonly Knot[])[], melt: number) {
+  sculpture(
+    b,
+    limbs.flatMap((knots) => knots.slice(1).map((knot, i) => lump(knots[i] ?? knot, knot, melt))),
+    {
+      colour: ({ normal: [across, down, out], open }, lift) =>
+        SKIN(0.12 - across * 0.22 - down * 0.2 + out * 0.3 + open * 0.24 + lift * 0.02),
+      grain: () => [0, 4, 0],
+      edge: SKIN(0),
+    },
+  );
+}
+
+interface Singer {
+  readonly person: Person;
+  /** Where the middle of the head comes. */
+  readonly head: Point;
+  readonly facing: number;
+  readonly expression: Expression;
+}
+
+/** One of the congregation, singing with their nose held so as not to hum. */
+function notHumming(b: Brush, { person, head: [x, y], facing, expression }: Singer, size: number) {
+  const adjust = {
+    hips: UPRIGHT_POSE.hips,
+    lean: 0,
+    curl: 0,
+    sway: 0,
+    twist: 0,
+    head: { nod: b.random(-20, -6), tilt: b.jitter(8) },
+  };
+  const { head } = skeletonOf({ ...UPRIGHT_POSE, ...adjust }, person.build);
+  const unit = (size * person.build.height) / 100;
+  const way = Math.sign(facing);
+  const pinch = {
+    at: place(head, [-way * 0.8, -3.3, 7.9]),
+    grip: 'pinch',
+    palm: 'back',
+    elbow: [0.6, -1, 0.6],
+  } as const;
+  figure(b, person, {
+    at: [x, y + head.origin[1] * unit],
+    size,
+    facing,
+    expression,
+    adjust,
+    above: 0,
+    shadow: false,
+    carry: false,
+    pose: 'stand',
+    [way > 0 ? 'rightHand' : 'leftHand']: pinch,
+  });
+}
+
+const FAR_PEW: readonly Singer[] = [
+  { person: CAST.erland, head: [26, 756], facing: 80, expression: 'surprised' },
+  { person: CAST.lowrie, head: [112, 762], facing: 70, expression: 'talk' },
+  { person: CAST.fergus, head: [744, 790], facing: -76, expression: 'surprised' },
+  { person: islander('first alto', 'woman'), head: [526, 784], facing: -72, expression: 'talk' },
+  { person: islander('third of seven', 'boy'), head: [300, 850], facing: 112, expression: 'talk' },
+  { person: islander('treble', 'girl'), head: [402, 846], facing: -84, expression: 'talk' },
+];
+const NEAR_PEW: readonly Singer[] = [
+  { person: CAST.ida, head: [156, 818], facing: 62, expression: 'surprised' },
+  { person: CAST.jess, head: [58, 828], facing: 56, expression: 'laugh' },
+  { person: VARIANTS.mossieInSpectacles, head: [236, 868], facing: 70, expression: 'surprised' },
+  { person: islander('youngest of seven', 'boy'), head: [364, 882], facing: -56, expression: 'worried' },
+  { person: CAST.nilo, head: [584, 822], facing: -64, expression: 'surprised' },
+  { person: CAST.rendall, head: [476, 838], facing: -58, expression: 'talk' },
+  { person: CAST.grannyYule, head: [724, 864], facing: -54, expression: 'laugh' },
+  { person: islander('second alto', 'girl'), head: [644, 872], facing: -66, expression: 'surprised' },
+];
+
 export default scene(
-  { colour: '#ffe8b0', shade: '#34205c', ink: '#1c1030', from: [300, 640] },
+  { colour: '#ffe8b0', shade: '#34205c', ink: '#1c1030', from: [320, 540] },
   {
     ceiling(b) {
       b.paint(SHEET, (x, y) => NIGHT_BLUE(0.35 + y / 600 + 0.18 * noise(x, y, 90)), {
-        flow: rings(MIDDLE, 420),
+        flow: rings(328, 360),
         edge: 0,
       });
       for (const at of b.scatter(rect(-8, -8, 790, 420), 38, 34, 0.2))
         b.flat(move(star(b.random(6, 13), 8), ...at), b.lit(GILDING, b.jitter(0.3)), 0.4);
     },
     wall(b) {
-      b.paint(poly('600 330,776 300,776 900,600 900'), (_, y) => mix('#c88078', '#f8c890', (y - 300) / 300), {
-        flow: PI / 2,
-      });
-      b.paint(poly('600 306,776 274,776 304,600 336'), '#b83830');
-      times(6, (i) => flower(b, 622 + i * 29, 317 - i * 5.3, 11, [GILDING, PEACOCK], { petals: 4 }));
-      planks(b, plane('776 640,776 900,700 900,700 640'), 4, '#2c8088');
-      flagstones(b, plane('-8 880,776 880,900 970,-130 970'), 9, 2, ramp('#683040 #b87468 #dca878 #f8d8a0'));
+      const cornice = curve('-8 250,328 300,776 236');
+      const plaster = [...cornice, ...points('776 760,-8 760')];
+      b.paint(plaster, (_, y) => mix('#a05878', '#e8a878', (y - 260) / 300), { flow: PI / 2 });
+      for (const at of b.scatter(plaster, 30, 30, 0.05)) flower(b, ...at, 7, [GILDING, RED], { petals: 4, edge: 0 });
+      b.paint(ribbon(cornice, 28), '#b83830');
+      times(29, (_, t) => flower(b, ...along(cornice, t), 10, [GILDING, PEACOCK], { petals: 4 }));
+      planks(b, plane('776 560,776 760,-8 760,-8 560'), 36, '#2c8088');
+      wood(b, rect(-8, 554, 784, 10), HONEY);
+      flagstones(b, plane('-8 744,776 744,900 822,-130 822'), 10, 2, ramp('#683040 #b87468 #dca878 #f8d8a0'));
+      planks(b, plane('776 826,776 960,-8 960,-8 826'), 24, '#183c60');
+      b.shine(rect(-8, 826, 784, 80), near(330, 850, 260, 80), '#58d0c0');
+      wood(b, rect(-8, 818, 784, 10), ELM);
     },
-    innerRanks(b) {
+    innerRanks: onPlatform((b) => {
       const side = poly([upright(630, 236), upright(752, 330), upright(752, 600), upright(630, 600)]);
       b.paint(side, '#183848', { flow: PI / 2 });
       times(6, (i) => {
@@ -228,8 +334,8 @@ export default scene(
         });
       wood(b, ribbon([upright(630, 238), upright(758, 334)], 16), ELM, { angle: 0.6 });
       wood(b, board(748, 760, 330, 890), ELM, { angle: PI / 2 });
-    },
-    casework(b) {
+    }),
+    casework: onPlatform((b) => {
       b.paint(poly([...GABLE, upright(638, IMPOST), upright(-14, IMPOST)]), '#38142c', { flow: PI / 2 });
       times(30, (i, t) => {
         const [x, y] = upright(6 + t * 612, 78 + abs(t - 0.5) * 384);
@@ -253,8 +359,8 @@ export default scene(
         times(12, (_, t) => flower(b, ...between(eave, GABLE[1], 0.03 + t * 0.88), 11, [GILDING, RED], { petals: 5 }));
       }
       flower(b, ...GABLE[1], 29, [GILDING, RED, PEACOCK, GILDING], { petals: 10 });
-    },
-    pipes(b) {
+    }),
+    pipes: onPlatform((b) => {
       const lieOf = (i: number): PipeLie => {
         const out = i - 7;
         const x = MIDDLE + out * (50 - abs(out) * 1.2);
@@ -273,18 +379,34 @@ export default scene(
         (i) => i !== BOTTOM_F && b.haze('#301850', 0.14 + abs(i - BOTTOM_F) * 0.022, () => frontPipe(b, lieOf(i))),
       );
       b.glow(263, 470, 130, '#ffb040', 0.55);
-      const place = bottomF(b, { ...lieOf(BOTTOM_F), radii: [26, 21] }, 1.45);
-      for (const [angle, level] of [
-        [0.7, 56],
-        [-0.2, 60],
-        [1, 66],
-        [-0.8, 70],
-      ] as const)
-        barnacle(b, ...place(angle, level).at, b.random(5, 7.5));
-      shell(b, 'starfish', ...place(0.2, 102).at, 17, '#fc9838');
-      b.detail('barnacles', rect(200, 392, 128, 160));
-    },
-    lowerCase(b) {
+      frontPipe(b, { ...lieOf(BOTTOM_F), radii: [27, 21] });
+    }),
+    barnacles: onPlatform((b) => {
+      for (const crust of [
+        '238 366,250 380,256 404,276 412,291 402,292 440,290 466,266 458,238 470,235 420',
+        '238 488,262 492,289 488,282 520,272 544,256 540,246 516',
+      ]) {
+        b.paint(rough(shape(crust), 3, 8), (x, y) => CHALK(0.2 + 0.2 * noise(x, y, 5)), { edge: 0 });
+        for (const at of b.scatter(crust, 7)) barnacle(b, ...at, b.random(3, 4.2));
+        for (const at of b.scatter(crust, 17, 16)) barnacle(b, ...at, b.random(7, 11));
+      }
+      for (const at of points('246 352,254 364,243 338,284 388,276 398,286 372')) barnacle(b, ...at, b.random(4, 5.6));
+      times(7, (i) =>
+        b.flick(
+          280 + i * 2,
+          466,
+          1.4 + b.jitter(0.2),
+          b.random(24, 54),
+          4,
+          i % 2 ? '#186848' : '#48a048',
+          b.jitter(0.4),
+        ),
+      );
+      for (const at of points('282 468,242 472')) shell(b, 'mussel', ...at, 10);
+      shell(b, 'starfish', 268, 322, 19, '#fc9838');
+      b.detail('barnacles', rect(190, 330, 148, 232));
+    }),
+    lowerCase: onPlatform((b) => {
       wood(b, board(-20, 500, IMPOST, 890), ELM, { angle: PI / 2 });
       for (const left of [0, 76])
         for (const [top, bottom, ground] of [
@@ -292,8 +414,8 @@ export default scene(
           [708, 870, PEACOCK],
         ] as const)
           paintedPanel(b, board(left, left + 70, top, bottom), ground);
-    },
-    action(b) {
+    }),
+    action: onPlatform((b) => {
       const opening = rough(poly('486 580,752 580,790 892,470 892,494 800,474 730,498 660'), 2.5, 40);
       const lamplit = near(590, 720, 130);
       b.paint(opening, (x, y) => mix('#101c40', '#1c7878', lamplit(x, y)), { flow: PI / 2 });
@@ -331,15 +453,15 @@ export default scene(
       b.key(opening, 7);
       b.key(opening, 4.5, '#fce0a0');
       wood(b, rect(460, 884, 320, 15), ELM);
-    },
-    impost(b) {
+    }),
+    impost: onPlatform((b) => {
       b.shadow(rect(-8, IMPOST, 770, 42), 0.45);
       wood(b, rect(-8, IMPOST, 648, 28), HONEY);
       wood(b, poly('640 560,764 574,764 596,640 588'), ELM);
       times(40, (i) => b.flat(rect(i * 16, IMPOST + 16, 9, 11), i % 2 ? PEACOCK : RED, 0.5));
       metalRod(b, segment(-8, IMPOST + 3, 640, IMPOST + 3), 6);
-    },
-    console(b) {
+    }),
+    console: onPlatform((b) => {
       wood(b, rect(160, 594, 304, 172), MAHOGANY, { angle: PI / 2 });
       b.key(rect(164, 598, 296, 164), 2, GILDING);
       for (const x of [182, 204, 420, 442])
@@ -349,10 +471,11 @@ export default scene(
           b.solid(oval(x, y, 7.5), IVORY);
           b.dot(x, y, 2.4, i % 2 ? RED : PEACOCK);
         });
-      b.at(MIDDLE + 26, 636, 1, 0, () => hymnBook(b));
+      b.at(MIDDLE + 34, 640, 1, 0, () => hymnBook(b));
       keyboard(b, 706, 122);
       keyboard(b, 732, 136);
-      b.paint(rect(176, 766, 272, 124), '#301428', { flow: PI / 2 });
+      planks(b, plane('448 766,448 890,176 890,176 766'), 11, '#186870');
+      b.shade(rect(176, 766, 272, 110), (_, y) => (860 - y) / 110);
       b.fill(poly('176 872,448 872,500 940,124 940'), '#301428');
       const pedals = plane('180 872,444 872,494 936,130 936');
       times(15, (i) => b.paint(patch(pedals, i / 15, 0, 0.05, 1, 2), i === 2 ? '#ffe890' : HONEY, { flow: PI / 2 }));
@@ -360,97 +483,201 @@ export default scene(
         14,
         (i) => i % 7 !== 2 && i % 7 !== 6 && b.flat(patch(pedals, (i + 0.65) / 15, -0.14, 0.03, 0.44, 2), '#483050'),
       );
-    },
-    sand(b) {
+    }),
+    sand: onPlatform((b) => {
       times(260, () => {
         const fallen = b.random();
         b.dot(258 - 34 * sqrt(fallen) + b.jitter(2 + fallen * 6), 488 + fallen * 70, b.random(0.5, 1.1), '#fff4d0');
       });
       b.solid('202 561!,224 548,248 561!', '#f8e4b0', { edge: 0.4 });
-    },
-    organist(b) {
-      figure(
-        b,
-        { ...CAST.umphray, legs: { ...CAST.umphray.legs, hem: 0.72, stockings: IVORY } },
-        {
-          at: [316, 826],
-          on: 'seat',
-          size: 390,
-          pose: 'sit',
-          facing: -166,
-          above: 4,
-          shadow: false,
-          adjust: { lean: 8, sway: -9, twist: 6 },
-          head: { nod: -18, tilt: -10, turn: 22 },
-          expression: 'asleep',
-          leftHand: { to: [196, 722], grip: 'open', palm: 'down' },
-          rightHand: { to: [420, 664], grip: 'grip' },
-          leftFoot: [192, 906],
-          rightFoot: [396, 898],
-        },
-      );
-      const skirt = shape('276 800!,350 800!,384 818,400 850!,360 860,320 860,280 868,240 862,198 856!,226 822');
-      const pleats = rays(310, 740);
-      b.paint(skirt, (x, y) => b.lit('#b02478', 0.36 * sin(pleats(x, y) * 26) - 0.16), { flow: pleats });
-      times(30, (_, t) => b.flat(oval(...along('198 857,240 863,280 869,320 861,360 861,400 851', t), 4), IVORY, 0.4));
-      for (const leg of ['262 836,274 836,264 952,248 952', '356 836,368 836,382 952,366 952'])
+    }),
+    organistsLegs: onPlatform((b) => {
+      for (const [shin, ankle, way, tip] of [
+        ['236 826,218 858,206 886', [206, 884], 1, -0.5],
+        ['384 820,390 850,388 876', [388, 872], -1, -0.1],
+      ] as const) {
+        const stocking = ribbon(shin, (t) => 25 - t * 11);
+        b.solid(stocking, IVORY);
+        b.clip(stocking, () => times(8, (_, t) => b.line(move(curve('-16 -2,0 2,16 0'), ...along(shin, t)), 3, RED)));
+        b.at(ankle[0], ankle[1], [way, 1], tip, () => {
+          b.solid('-8 -8!,8 -8!,9 10,9 26!,2 26!,0 20!,-12 25,-32 25!,-26 17,-10 9', '#40243c', { edge: 1.2 });
+          times(4, (i) => b.dot(-2 - i * i * 0.5, i * 5 - 4, 1.3, GILDING));
+        });
+      }
+      const hem = '204 832!,232 850,270 856,320 864,366 850,410 834!';
+      times(34, (_, t) => b.flat(oval(...along(move(curve(hem), 0, 2), t), 4.4), IVORY, 0.4));
+      drapery(b, `${hem},404 800,384 778,340 768,286 768,244 782,220 802`, MAGENTA, {
+        folds: [
+          '270 780,240 806,226 844',
+          '280 790,262 820,258 854',
+          '350 780,380 804,392 838',
+          '330 800,350 826,352 852',
+          '300 810,298 836,302 860',
+        ],
+        tone: -0.12,
+      });
+      for (const leg of ['264 816,276 816,268 946,254 946', '352 816,364 816,376 946,362 946'])
         wood(b, poly(leg), ELM, { angle: PI / 2, knots: 0 });
-      wood(b, rect(248, 830, 134, 14), ELM);
-      b.solid('248 831!,254 819,316 821,376 819,382 831!', '#187860');
-      const peplum = shape('280 776!,312 781,346 776!,360 802,362 821!,336 826,312 822,288 826,264 821!,268 800');
-      b.solid(peplum, (x, y) => b.lit('#c02882', 0.22 * sin(pleats(x, y) * 22)), { flow: pleats });
-      b.solid(ribbon('278 774,312 780,348 774', 8), '#701858');
+      wood(b, rect(250, 812, 128, 13), ELM);
+      b.solid('250 813!,255 800,316 802,373 800,378 813!', '#187860');
+    }),
+    organist: onPlatform((b) => {
+      flesh(
+        b,
+        [
+          [
+            [222, 730, 0, 5],
+            [208, 722, 0, 7.5],
+          ],
+          ...points('186 722,189 712,197 707,206 705,220 710').map(([x, y]): Knot[] => [
+            [207, 721, 0, 3],
+            [x, y, 0, 2],
+          ]),
+        ],
+        1,
+      );
+      flesh(
+        b,
+        [
+          [
+            [414, 670, 0, 5],
+            [418, 655, 0, 7.5],
+          ],
+          ...points('408 646,414 640,420 639,426 642').map(([x, y]): Knot[] => [
+            [418, 654, 0, 3.4],
+            [x, y, 0, 2.4],
+          ]),
+        ],
+        1,
+      );
+      for (const [forearm, upperArm, cuff] of [
+        [
+          '250 734,256 748,244 756,218 738!,225 724!',
+          '284 672,288 700,266 728,256 750,240 750,238 732,244 696,260 672',
+          '217 738,225 723',
+        ],
+        [
+          '390 710,406 668!,422 671!,414 712,402 726',
+          '342 670,366 664,386 684,408 708,404 725,386 722,346 704',
+          '405 667,423 671',
+        ],
+      ] as const) {
+        drapery(b, forearm, MAGENTA, { tone: -0.06 });
+        b.flat(ribbon(points(cuff), 6), IVORY);
+        drapery(b, upperArm, MAGENTA, { folds: ['268 676,254 700,248 732', '352 672,374 690,394 714'], breadth: 5 });
+      }
+      b.at(314, 668, 1, 0.1, () =>
+        headOf(b, CAST.umphray, { size: 400, facing: -172, head: { turn: 34, nod: 4 }, expression: 'asleep' }),
+      );
+      drapery(b, '288 750!,338 750!,358 774,368 804!,340 808,314 805,288 809,260 804!,268 774', MAGENTA, {
+        folds: ['296 756,284 780,280 806', '314 758,313 780,314 804', '330 756,342 780,346 806'],
+        breadth: 6,
+      });
+      drapery(b, '302 664!,276 675,274 706,284 734,289 756!,337 756!,343 732,352 702,348 671,326 663!', MAGENTA, {
+        folds: ['284 684,298 720,302 754', '342 682,328 720,324 754'],
+        breadth: 4,
+      });
+      b.solid(ribbon('301 663,314 666,327 662', 7), IVORY);
+      b.solid(ribbon('287 752,313 757,339 752', 8), '#701858');
       for (const side of [-1, 1])
-        b.at(312, 780, [side, 1], 0, () => b.solid('0 0!,14 -10,23 -6,21 7,6 3!,14 26!,5 23', '#701858'));
-    },
-    blower(b) {
+        b.at(313, 757, [side, 1], 0, () => b.solid('0 0!,14 -10,23 -6,21 7,6 3!,14 26!,5 23', '#701858'));
+    }),
+    blower: onPlatform((b) => {
       const boy = islander('eldest of seven', 'boy');
       const skin = skinOf(boy);
-      const jersey = shape('534 918,566 910,592 916,618 934,610 942,590 932!,592 950,540 954,536 936!,516 946,506 938');
-      b.shadow(move(jersey, 4, 4), 0.5);
-      b.solid(jersey, '#3c64b0', { flow: PI / 2 });
-      b.flat(oval(564, 914, 11, 5), IVORY);
-      b.fill(oval(564, 913.5, 7, 2.6), b.ink);
-      for (const y of [927, 938])
-        b.line(
-          times(13, (i) => [540 + i * 4, y + (i % 2) * 5 - i * 0.2]),
-          1.8,
-          IVORY,
+      b.at(278, -44, 0.8, 0, () => {
+        const jersey = shape(
+          '534 918,566 910,592 916,618 934,610 942,590 932!,592 950,540 954,536 936!,516 946,506 938',
         );
-      for (const rib of ['542 951,590 947', '509 937,516 944', '615 934,609 940']) b.line(rib, 3.4, IVORY);
-      figure(
+        b.shadow(move(jersey, 4, 4), 0.5);
+        b.solid(jersey, '#3c64b0', { flow: PI / 2 });
+        b.flat(oval(564, 914, 11, 5), IVORY);
+        b.fill(oval(564, 913.5, 7, 2.6), b.ink);
+        for (const y of [927, 938])
+          b.line(
+            times(13, (i) => [540 + i * 4, y + (i % 2) * 5 - i * 0.2]),
+            1.8,
+            IVORY,
+          );
+        for (const rib of ['542 951,590 947', '509 937,516 944', '615 934,609 940']) b.line(rib, 3.4, IVORY);
+      });
+      b.solid(oval(729, 684, 3.4), METALS.brass);
+      b.shadow(oval(724, 942, 62, 8), 0.5);
+      flesh(
         b,
-        {
-          ...boy,
-          build: { ...boy.build, height: 0.8, girth: 1.2 },
-          hat: undefined,
-          top: { cloth: skin },
-          boots: { kind: 'bare' },
-        },
-        {
-          at: [716, 944],
-          size: 330,
-          pose: 'haul',
-          facing: -82,
-          above: 2,
-          adjust: { lean: 26 },
-          head: { nod: -22 },
-          expression: 'squint',
-          leftHand: [630, 806],
-          rightHand: [654, 798],
-          between() {
-            metalRod(b, segment(590, 820, 596, 866), 4, METALS.tin);
-            wood(b, ribbon(segment(516, 844, 676, 790), 12), '#58b0c8', { angle: -0.3, knots: 0, edge: 1.3 });
-            b.solid(oval(523, 842, 7), METALS.brass);
-          },
-        },
+        [
+          [
+            [696, 784, 0, 8],
+            [664, 800, 0, 6],
+            [636, 803, 0, 4.4],
+            [629, 804, 0, 6.5],
+          ],
+        ],
+        2,
       );
-    },
-    candlelight(b) {
+      metalRod(b, segment(590, 820, 596, 866), 4, METALS.tin);
+      wood(b, ribbon(segment(516, 844, 676, 790), 12), '#58b0c8', { angle: -0.3, knots: 0, edge: 1.3 });
+      b.solid(oval(523, 842, 7), METALS.brass);
+      flesh(
+        b,
+        [
+          [
+            [742, 890, 0, 9],
+            [753, 906, 0, 8.5],
+            [768, 930, 0, 5],
+            [752, 941, 0, 3.6],
+          ],
+          [
+            [694, 884, 0, 9],
+            [699, 906, 0, 8.5],
+            [702, 937, 0, 5.4],
+            [682, 941, 0, 3.6],
+          ],
+        ],
+        2,
+      );
+      b.at(693, 776, 1, -0.2, () =>
+        headOf(
+          b,
+          { ...boy, build: { ...boy.build, height: 0.8 }, hat: undefined, top: { cloth: skin } },
+          { size: 330, facing: -70, head: { nod: -10 }, expression: 'surprised' },
+        ),
+      );
+      flesh(
+        b,
+        [
+          [
+            [724, 836, 0, 17],
+            [714, 812, 0, 18],
+            [704, 792, 0, 19],
+            [696, 776, 0, 9.5],
+          ],
+          [
+            [704, 788, 20, 10],
+            [694, 806, 24, 8],
+            [684, 820, 26, 6],
+            [672, 812, 26, 6.4],
+            [657, 800, 26, 4.4],
+            [652, 797, 26, 7],
+          ],
+        ],
+        3,
+      );
+      times(3, (i) => b.cut(move(curve('706 812,714 811,721 805'), i * 2.4, i * 6), 1.1, SKIN(0.25)));
+      b.cut('712 790,706 806,690 824', 1.3, SKIN(0.1));
+      drapery(b, '716 846,744 832,750 862,754 892!,732 899!,720 872', BREECHES, { tone: -0.14 });
+      drapery(b, '704 838!,740 824!,747 846,732 866,708 880,707 894!,684 892!,684 872', BREECHES, {
+        folds: ['728 840,708 860,690 874'],
+      });
+      b.flat(ribbon('724 832,722 806,712 780,700 773', 4.6), RED);
+      b.flat(oval(724, 833, 2.6), GILDING);
+      for (const [x, y] of points('722 738,730 756,738 744')) b.flat(move('0 0!,8 -5,10 -1,7 2', x, y), '#c8f0f8', 0.5);
+    }),
+    candlelight: onPlatform((b) => {
       const [keys, front, works] = [near(300, 620, 330, 300), near(270, 280, 100, 320), near(660, 780, 160)];
       const aloft = near(664, 120, 170, 260);
       b.relight(
-        (x, y) => min(1.3, 0.38 + 0.72 * keys(x, y) + 0.6 * front(x, y) + 0.45 * works(x, y) + 0.7 * aloft(x, y)),
+        (x, y) => min(1.3, 0.42 + 0.72 * keys(x, y) + 0.6 * front(x, y) + 0.45 * works(x, y) + 0.7 * aloft(x, y)),
         { dark: '#5040a0' },
       );
       for (const [x, y] of CANDLES) {
@@ -467,17 +694,35 @@ export default scene(
         halo(b, foot, y - 62, 60, '#ffb040');
         candle(b, foot, y + 16, 88);
       }
-    },
-    hangings(b) {
-      chandelier(b, 664, 128);
-      for (const x of [40, 140]) b.line(segment(x, 116, 96, -8), 1.1, GILDING);
-      b.at(88, 134, 1, -0.12, () => boat(b, 0, 0, 128, { sail: '#d87038', beached: true, tilt: 0.05, turn: 0.3 }));
+    }),
+    hangings: onPlatform((b) => {
+      chandelier(b, 700, 132);
+      for (const [x, y] of points('-36 470,796 470')) {
+        b.solid(oval(x, y - 44, 22, 48), METALS.copper);
+        halo(b, x, y - 70, 56, '#ffb040');
+        candle(b, x, y, 80);
+      }
+      for (const x of [-14, 96]) b.line(segment(x, 130, 46, -8), 1.1, GILDING);
+      b.at(38, 150, 1.1, -0.12, () => boat(b, 0, 0, 128, { sail: '#d87038', beached: true, tilt: 0.05, turn: 0.3 }));
+    }),
+    farPew(b) {
+      b.haze('#301850', 0.12, () => FAR_PEW.forEach((singer) => notHumming(b, singer, 330)));
+      wood(b, rect(-8, 900, 784, 60), ELM);
+      wood(b, rect(-8, 892, 784, 10), HONEY);
     },
     congregation(b) {
-      notHumming(b, CAST.ida, [34, 1186], 420, 84);
-      notHumming(b, VARIANTS.mossieInSpectacles, [104, 1134], 420, 76);
-      wood(b, poly('-8 936,140 944,140 970,-8 970'), HONEY);
-      b.solid(oval(140, 946, 13), HONEY);
+      for (const singer of NEAR_PEW) notHumming(b, singer, 370);
+    },
+    nearPew(b) {
+      b.shade(rect(-8, 880, 784, 50), (_, y) => (y - 885) / 90);
+      wood(b, rect(-8, 924, 784, 44), ELM);
+      times(8, (i) => {
+        const x = 48 + i * 96;
+        b.paint(rect(x - 42, 938, 84, 30), i % 2 ? PEACOCK : RED);
+        for (const angle of [0, PI]) leaf(b, x, 951, angle, 36, GILDING, { edge: 0.4, width: 0.2 });
+        flower(b, x, 951, 10, [IVORY, GILDING], { petals: 4 + (i % 3) });
+      });
+      b.solid(rect(-20, 920, 808, 13), HONEY, { flow: 0 });
     },
   },
 );
