@@ -30,6 +30,7 @@ import { halo, oilLamp } from '../motifs/lamps';
 import { scribble, write } from '../motifs/lettering';
 import { stonework } from '../motifs/masonry';
 import { tartan } from '../motifs/patterns';
+import { fish } from '../motifs/shore-life';
 import { glint } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
 import { CLOUDS, METALS } from '../motifs/tones';
@@ -39,9 +40,9 @@ import { pocketWatch } from '../places/indoors/clocks';
 import { INDIGO_CLOTH } from '../places/indoors/kitchen';
 import { luggageLabel } from '../places/indoors/records';
 import { featherOutline } from '../props/feather-outline';
-import { brassNut, pressureGauge, SCARLET } from '../props/unwatched-lamp';
+import { brassNut, SCARLET } from '../props/unwatched-lamp';
 
-const FLAME: Point = [122, 392];
+const FLAME: Point = [96, 424];
 const SILK = ramp('#180c38 #3c1c78 #7040b0 #b078d8 #fcd0e0');
 const ICE = ramp('#20589c #48a0d0 #98dcec #dcf8f8 #ffffff');
 const CANE = ramp('#401820 #98481c #e09838 #ffe0a0');
@@ -157,7 +158,7 @@ function umbrella(b: Brush) {
   b.solid('18 -52!,34 -34,32 -4!,18 -22,4 -28!', (tone: number) => SILK(tone + 0.3));
   for (const [x, y] of b.scatter(poly('-130 -96,130 -100,0 20'), 26))
     b.cut(segment(x, y, x + 1, y + 9), 3, '#f0f0ff', 0.8);
-  metalRod(b, segment(0, 44, 0, 250), 9, CANE);
+  metalRod(b, segment(0, 44, 0, 350), 10, CANE);
   for (const tip of nearTips) {
     metalRod(b, rib(tip), 3, METALS.tin);
     metalRod(b, [along(rib(tip), 0.56), [0, 128]], 2.4, METALS.tin);
@@ -181,9 +182,46 @@ function umbrella(b: Brush) {
     METALS.tin,
   );
   metalRod(b, segment(0, 120, 0, 148), 15);
-  b.solid(ribbon('0 226,0 280,-6 306,-28 314,-44 298,-44 276', 17), CANE);
-  metalRod(b, segment(0, 220, 0, 234), 19, METALS.tin);
-  b.detail('umbrella', poly('-208 -166,-160 -246,150 -250,198 -186,-20 320'));
+  b.solid(ribbon('0 326,0 390,-6 424,-32 436,-54 418,-55 386', 19), CANE);
+  metalRod(b, segment(0, 318, 0, 334), 21, METALS.tin);
+}
+
+/** The block that the valve was packed in, which has kept its shape. */
+function iceBlock(b: Brush) {
+  b.shadow(oval(330, 712, 130, 32), 0.55);
+  plate(b, 300, 698, 118, { tilt: 0.34, accent: CHART_BLUE, border: 'band', middle: 'plain' });
+  b.fill(b.blob(304, 698, 100, 28, 0.08), ICE(0.5), 0.8);
+  for (const [corners, tone] of [
+    ['222 566,290 536,392 552,334 588', 0.7],
+    ['222 566,334 588,332 716,220 688', 0.4],
+    ['334 588,392 552,394 676,332 716', 0.14],
+  ] as const) {
+    const face = rough(poly(corners), 2.2, 22);
+    b.paint(face, (x, y) => ICE(tone + 0.3 * noise(x + y * 0.5, y, 22, 80)), { flow: 2, vary: 0.06, edge: 0 });
+    b.clip(face, () => {
+      for (const { corners: facet } of b.cells(face, 40, 54, 0.4)) {
+        b.fill(facet, ICE(tone + b.jitter(0.3)), 0.4);
+        b.cut(facet.slice(0, 2), 1.6, '#ffffff', 0.8);
+      }
+      for (const bubble of b.scatter(face, 19)) b.key(oval(...bubble, b.random(0.8, 2.6)), 0.7, '#ffffff');
+    });
+    b.key(face, 3.4, ICE(0.1));
+    b.key(face, 2.2, ICE(0.95));
+  }
+  const hollow = shape(
+    '242 684!,242 670!,248 670!,248 626,258 606,271 602!,269 592,277 588,284 595,281 604!,296 614,306 640,306 684!,312 686!,312 701!',
+  );
+  b.solid(hollow, (tone: number) => ICE(tone * 0.6 - 0.08), { from: 0.5, edge: 0, vary: 0.05 });
+  b.key(hollow, 2.4, ICE(1));
+  b.at(334, 562, 1, 0.24, () => {
+    b.fill(oval(0, 0, 20, 7), ICE(0.2));
+    wood(b, '-13 0!,-13 -92,0 -104,13 -92,13 0!', CREAM, { angle: PI / 2, knots: 0 });
+    times(10, (i) => b.line(segment(-8, -10 - i * 8, 8, -10 - i * 8), 1));
+    b.flat(rect(-2.5, -90, 5, 88), ICE(0.8));
+    b.fill(rect(-2.5, -32, 5, 31), RED_INK);
+  });
+  glint(b, 224, 568, 18, '#ffffff');
+  glint(b, 333, 592, 13, '#ffffff');
 }
 
 function currantBun(b: Brush, x: number, y: number) {
@@ -257,17 +295,17 @@ export default scene(
       luggageLabel(b, 692, 22, 66, ['Tap', 'twice.'], { angle: 0.6 });
     },
     tideCharts(b) {
-      pinned(b, [112, 384], [176, 196], 0.03, '#1c2460', () => {
+      pinned(b, [102, 400], [176, 196], 0.03, '#1c2460', () => {
         for (const radius of [28, 54, 78]) b.key(oval(0, 0, radius), 1, '#88b8e8');
         times(12, (i) => b.line([[0, 0], polar(0, 0, (i / 12) * TAU, 78)], 0.6, '#88b8e8'));
         for (const star of b.scatter(rect(-80, -90, 160, 180), 22)) glint(b, ...star, b.random(3, 7), GOLD);
       });
       pinned(b, [140, 238], [236, 116], -0.03, '#184898', () => tideCurve(b, '#a8d8f0', '#38a0d0', CREAM));
-      pinned(b, [560, 506], [170, 104], 0.05, CREAM, () => tideCurve(b, CHART_BLUE, '#68c0b8', RED_INK));
+      pinned(b, [508, 238], [176, 108], -0.04, CREAM, () => tideCurve(b, CHART_BLUE, '#68c0b8', RED_INK));
     },
     windRoses(b) {
       pinned(b, [268, 366], [120, 124], 0.06, CREAM, () => windRose(b, [RED_INK, GOLD, CHART_BLUE, '#38a078']));
-      pinned(b, [376, 358], [100, 112], -0.07, '#a8d8d8', () => windRose(b, [CHART_BLUE, CREAM]));
+      pinned(b, [392, 354], [104, 112], -0.07, '#a8d8d8', () => windRose(b, [CHART_BLUE, CREAM]));
     },
     cloudSketches(b) {
       pinned(b, [334, 232], [122, 100], 0.05, CREAM, () => {
@@ -275,25 +313,25 @@ export default scene(
         cumulus(b, 0, 18, 100, 54, CLOUDS.day);
         scribble(b, -48, 41, 90, 7, b.ink);
       });
-      pinned(b, [378, 486], [112, 108], -0.08, CREAM, () => {
+      pinned(b, [406, 474], [112, 108], -0.08, CREAM, () => {
         const dusk = ramp('#584898 #e86858 #ffd060');
         b.paint(rect(-60, -54, 120, 86), (_, y) => dusk((y + 54) / 86));
         times(4, (i) => streak(b, b.jitter(24), i * 17 - 34, 76, 7, '#78387c', '#ffe0a0'));
         scribble(b, -44, 44, 80, 7, b.ink);
       });
-      pinned(b, [240, 492], [96, 96], 0.06, CREAM, () => {
+      pinned(b, [500, 356], [92, 96], 0.06, CREAM, () => {
         b.paint(rect(-50, -48, 100, 76), '#88b0b0');
         times(14, (i) => b.flick(i * 5 - 30, -6, 1.9, 32, 1.4, '#28346c'));
         cumulus(b, 0, -2, 84, 38, CLOUDS.storm);
       });
     },
     feathers(b) {
-      feather(b, [716, 556], -2, 100, '#fffaf0', '#202038', 1);
-      feather(b, [712, 556], -1.36, 104, '#a8b8d0', '#fffaf0', 2);
-      feather(b, [714, 558], -1.7, 128, '#f0c888', '#683820', 6);
-      b.solid(oval(714, 548, 5), METALS.brass);
-      feather(b, [34, 566], -1.75, 96, '#e08840', '#402028', 5);
-      b.solid(oval(33, 558, 4), METALS.brass);
+      feather(b, [724, 356], -2.1, 100, '#fffaf0', '#202038', 1);
+      feather(b, [720, 356], -1.36, 104, '#a8b8d0', '#fffaf0', 2);
+      feather(b, [722, 358], -1.74, 122, '#f0c888', '#683820', 6);
+      b.solid(oval(722, 348, 5), METALS.brass);
+      feather(b, [24, 566], -1.65, 90, '#e08840', '#402028', 5);
+      b.solid(oval(23, 558, 4), METALS.brass);
     },
     table(b) {
       b.shade(rect(-8, 520, 784, 56), (_, y) => 0.5 * step(530, 576, y));
@@ -303,8 +341,6 @@ export default scene(
         ),
       );
       b.shade(rect(-8, TABLE_EDGE, 784, 400), (x, y) => 0.2 + 0.6 * step(700, 570, y) * step(100, 500, x));
-      for (const cast of ['340 720,394 640,560 690,520 750', '620 770,720 700,790 710,790 790'])
-        b.shadow(poly(cast), 0.55);
     },
     teaCloth(b) {
       b.shadow(poly('196 762,566 748,610 946,170 972'), 0.5);
@@ -320,60 +356,28 @@ export default scene(
         { folds: 3, depth: 0.3 },
       );
     },
-    umbrella(b) {
-      b.shadow('470 230,640 200,776 300,776 440,640 470,560 560,540 440', 0.4);
-      b.shadow(oval(500, 708, 66, 17), 0.5);
-      b.at(546, 420, 0.91, 0.25, () => umbrella(b));
-    },
-    rainJar(b) {
-      b.at(470, 702, 1, 0, () => {
-        glass(b, '44 0,46 8,46 60,45 96,40 106,43 116', { tint: '#c8e8d0', density: 0.22, tilt: 0.3 });
-        metalRod(b, arc(0, -112, 43, 13, PI, TAU), 6, METALS.copper);
-        metalRod(b, segment(38.2, -134, 30.3, -103), 8.2, CANE);
-        times(9, (i) => b.line(arc(0, -8 - i * 10, 46, 14, 0.7, i % 2 ? 1 : 1.25), 1.3, CREAM));
-        metalRod(b, arc(0, -112, 43, 13, 0, PI), 6, METALS.copper);
-        metalRod(b, arc(0, 0, 45, 14, 0, PI), 6, METALS.copper);
-      });
-    },
-    ice(b) {
-      b.shadow(oval(330, 712, 130, 32), 0.55);
-      plate(b, 300, 698, 118, { tilt: 0.34, accent: CHART_BLUE, border: 'band', middle: 'plain' });
-      b.fill(b.blob(304, 698, 100, 28, 0.08), ICE(0.5), 0.8);
-      for (const [corners, tone] of [
-        ['222 566,290 536,392 552,334 588', 0.7],
-        ['222 566,334 588,332 716,220 688', 0.4],
-        ['334 588,392 552,394 676,332 716', 0.14],
-      ] as const) {
-        const face = rough(poly(corners), 2.2, 22);
-        b.paint(face, (x, y) => ICE(tone + 0.3 * noise(x + y * 0.5, y, 22, 80)), { flow: 2, vary: 0.06, edge: 0 });
-        b.clip(face, () => {
-          for (const { corners: facet } of b.cells(face, 40, 54, 0.4)) {
-            b.fill(facet, ICE(tone + b.jitter(0.3)), 0.4);
-            b.cut(facet.slice(0, 2), 1.6, '#ffffff', 0.8);
-          }
-          for (const bubble of b.scatter(face, 19)) b.key(oval(...bubble, b.random(0.8, 2.6)), 0.7, '#ffffff');
-        });
-        b.key(face, 3.4, ICE(0.1));
-        b.key(face, 2.2, ICE(0.95));
-      }
-      b.haze(ICE(0.45), 0.3, () => {
-        metalRod(b, segment(300, 590, 300, 650), 14);
-        metalRod(b, segment(240, 644, 322, 662), 17);
-        for (const [x, y] of points('242 644,320 662')) metalRod(b, segment(x, y - 15, x, y + 15), 7);
-        metalRod(b, segment(266, 646, 266, 614), 5);
-        metalRod(b, arc(266, 612, 19, 7, 0, TAU), 5, SCARLET);
-        brassNut(b, 296, 656, 13);
-      });
-      for (const gleam of ['236 660,262 590', '276 690,316 604']) b.cut(points(gleam), 6, '#ffffff', 0.5);
-      b.at(306, 564, 1, 0.1, () => turnedMetal(b, '30 0,30 8!,18 10,12 24!,17 26,17 32'));
-      pressureGauge(b, 311, 514, 22);
-      glint(b, 224, 568, 18, '#ffffff');
-      glint(b, 333, 592, 13, '#ffffff');
-    },
     kettle(b) {
-      kettle(b, 672, 744, 196);
-      steam(b, 550, 622, 70);
+      b.shadow(oval(300, 614, 80, 16), 0.5);
+      kettle(b, 280, 612, 166);
+      steam(b, 177, 506, 64);
     },
+    umbrella(b) {
+      b.shadow('500 560,570 400,640 320,720 390,790 480,790 580', 0.45);
+      b.shadow('420 640,560 590,776 574,776 640,600 664', 0.6);
+      b.shadow(ribbon('116 742,260 712,450 640', 13), 0.6);
+      b.at(496, 556, 0.98, 1.13, () => umbrella(b));
+      b.detail('umbrella', rect(80, 294, 686, 448));
+      b.line('196 690,204 712,222 722', 2, SILK(0.8));
+      times(14, (_, t) => b.flick(222, 722, t * 0.7 - 0.2, 32, 3, SILK(b.random(0.55, 0.95))));
+      b.solid(oval(223, 722, 6), SILK(0.75));
+    },
+    herring(b) {
+      b.shadow(oval(458, 708, 80, 24), 0.5);
+      plate(b, 448, 700, 76, { tilt: 0.36, accent: RED_INK, border: 'band', middle: 'plain' });
+      fish(b, 452, 690, 116, -0.1);
+      fish(b, 444, 706, 124, 0.04);
+    },
+    ice: (b) => b.at(414, 226, 0.8, 0, () => iceBlock(b)),
     valve(b) {
       b.shadow(oval(262, 862, 52, 14), 0.3);
       b.at(244, 856, 1, 0, () => {
@@ -381,18 +385,23 @@ export default scene(
         b.at(0, -9, 1, 0, () => glass(b, '37 0,37 30,37 56,28 78,8 88', { tint: '#68c8c0', density: 0.35, tilt: 0.4 }));
         b.solid(oval(0, -101, 9), METALS.brass);
       });
-      ['330 782,516 760', '326 812,520 796', '344 832,530 838', '322 864,500 818'].forEach((ends, i) => {
-        const [from, to] = [nth(points(ends), 0), nth(points(ends), 1)];
-        const blacked = i === 1;
-        b.shadow(ribbon(move(segment(...from, ...to), 3, 7), 11), 0.4);
-        metalRod(b, [between(from, to, -0.05), between(from, to, 1.05)], 4, METALS.tin);
-        metalRod(b, [from, to], blacked ? 17 : 10, blacked ? LAMPBLACK : METALS.brass);
-      });
-      b.shadow(oval(404, 922, 62, 20), 0.45);
-      b.at(390, 916, 1, 0, () => {
+      b.shadow(ribbon(segment(464, 836, 560, 778), 11), 0.4);
+      metalRod(b, segment(456, 832, 562, 768), 4, METALS.tin);
+      metalRod(b, segment(462, 828, 556, 772), 10);
+      b.shadow('340 890,400 866,500 880,470 916,390 922', 0.4);
+      b.at(384, 894, 1, 0, () => {
         turnedMetal(b, '52 0,52 10!,44 12,44 26!,50 28,50 36', METALS.brass, { tilt: 0.42 });
-        for (const [x, y] of points('0 -36,-30 -32,22 -24,14 -48'))
-          b.flat(oval(x, y, x ? 7 : 11, x ? 3.4 : 5), METALS.brass(0.05));
+        b.flat(oval(22, -24, 7, 3.4), METALS.brass(0.05));
+        for (const [x, y, width, tones] of [
+          [26, -44, 10, METALS.brass],
+          [-2, -36, 20, LAMPBLACK],
+          [-31, -32, 10, METALS.brass],
+        ] as const) {
+          b.flat(oval(x, y, width * 0.75, width * 0.32), METALS.brass(0.2));
+          metalRod(b, segment(x, y - 90, x, y - 112), 4, METALS.tin);
+          metalRod(b, segment(x, y, x, y - 102), width, tones);
+        }
+        glint(b, 23, -25, 11, '#ffffff');
       });
       metalRod(
         b,
@@ -404,24 +413,24 @@ export default scene(
       times(4, (i) => b.solid(oval(516, 894 - i * 7, 36, 17), '#a85028'));
       metalPlate(b, oval(516, 871, 18, 8));
       for (const [x, y] of points('312 880,466 922,216 940')) brassNut(b, x, y, 11);
-      for (const [x, y] of points('276 938,310 932,560 912,462 872,196 868')) screw(b, x, y);
+      for (const [x, y] of points('276 938,310 932,560 912,486 780,196 868')) screw(b, x, y);
     },
     testSheet(b) {
-      b.at(88, 838, [1, 0.86], -0.2, () => {
+      b.at(92, 838, [1, 0.84], -0.14, () => {
         const sheet = rough(rect(-76, -104, 152, 208), 0.8, 20);
         b.shadow(move(sheet, 4, 7), 0.5);
         b.paint(sheet, (x, y) => b.lit('#d0e8e0', 0.15 - (x + y) / 500), { vary: 0.05 });
-        b.line(segment(30, -102, 30, 102), 1, RED_INK);
+        b.line(segment(22, -102, 22, 102), 1, RED_INK);
         ['Cold', 'Wet', 'Dirt', 'Vibration', 'Deceit'].forEach((trial, i) => {
           const y = i * 36 - 64;
           b.line(segment(-74, y + 6, 74, y + 6), 0.8, CHART_BLUE);
-          write(b, trial, -62, y, 24, { font: 'hand', fit: 86 });
-          scribble(b, 36, y - 4, 32, 10, RED_INK);
+          write(b, trial, -68, y, 24, { font: 'hand', fit: 84 });
+          write(b, 'Lit.', 29, y, 23, { font: 'italic', colour: '#b81820', fit: 42 });
         });
       });
     },
     screwdriver(b) {
-      b.at(30, 944, 1, -0.16, () => {
+      b.at(30, 946, 1, -0.1, () => {
         b.shadow(oval(70, 11, 84, 8), 0.5);
         metalRod(b, segment(60, 0, 142, 0), 6, METALS.tin);
         metalPlate(b, poly('132 -3,142 -6,156 -4,156 4,142 6,132 3'), METALS.tin);
@@ -435,10 +444,10 @@ export default scene(
       pocketWatch(b, 650, 908, 104, { angle: -0.5, tilt: 0.85, time: [12, 7] });
     },
     lamp(b) {
-      const work = near(380, 780, 330);
+      const work = near(440, 720, 380);
       b.lamplight(...FLAME, 520, { colour: '#ff9830', spare: (x, y) => 0.44 + 0.7 * work(x, y) });
       halo(b, ...FLAME, 130);
-      const flame = oilLamp(b, 122, 690, 400);
+      const flame = oilLamp(b, 96, 650, 320);
       b.glow(...flame, 80, '#fff0b0', 0.7);
     },
   },
