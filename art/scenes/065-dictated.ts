@@ -1,8 +1,6 @@
-import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Paint } from '../medium/colour';
+import { mix, ramp, type Colour, type Paint } from '../medium/colour';
 import { near, rays, rings, type Amount } from '../medium/fields';
 import { abs, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -29,8 +27,6 @@ import {
   type Surface,
 } from '../medium/shapes';
 import { galleryLadder } from '../props/gallery-ladder';
-import { distantMigrant, flyingMigrant } from '../props/migrant-flying';
-import { perchedMigrant } from '../props/migrant-perched';
 
 const SUN: Point = [170, 410];
 const SUNRISE = ramp('#fff8a0 #ffe040 #ff9820 #f04820 #d01834 #a01040 #681450');
@@ -38,6 +34,7 @@ const WATER = ramp('#204890 #3888b0 #e87898 #ff9838 #fff070');
 const VERDIGRIS = ramp('#103c4c #1c7474 #38b098 #98e4b8 #f8fcc0');
 const FLOOR = ramp('#181c48 #303c78 #586098 #c06878 #f8a868');
 const TAN = ramp('#582818 #a86028 #e0a050 #f8d898');
+const JACKET = ramp('#801438 #c82428 #ec4428 #ff8838');
 const LINEN = '#fff6e0';
 const SKIN = '#f8b898';
 const PANES = loft('392 150,470 186,620 200,790 180', '404 530,480 566,620 584,790 570');
@@ -190,45 +187,134 @@ function spiltRed(b: Brush) {
   });
 }
 
-/** Draws a thing inside a thick black line. */
-function inked(b: Brush, width: number, draw: () => unknown) {
-  b.recolour(
-    () => b.ink,
-    () => times(3, (i) => b.at(...polar(0, 0, PI / 2 + (i * TAU) / 3, width * 1.2), 1, 0, draw)),
-  );
-  draw();
+function boot(b: Brush) {
+  daub(b, '-12 -90!,15 -90!,12 -20!,-10 -20!', '#c8b8d0', PI / 2, 3.4);
+  times(4, (i) => b.flick(-11, -58 + i * 9, 0.1, 24, 3.4, '#585088'));
+  daub(b, '-14 -26!,15 -26!,15 0,19 24!,2 24!,0 17!,-20 23,-47 22!,-44 7,-17 -4', '#382c48', 0.3);
+  b.cut('-40 11,-28 6,-18 5', 4, '#f8a868');
+  times(3, (i) => b.flick(-14 - i, -19 + i * 7, 0.3, 15, 2.6, TAN(0.9)));
 }
 
-function ida(b: Brush) {
-  const rightHand: Point = [500, 510];
-  inked(b, 3.5, () =>
-    figure(
-      b,
-      { ...CAST.ida, hands: { right: LINEN } },
-      {
-        at: [606, 738],
-        size: 610,
-        pose: 'sit-on-ground',
-        facing: -42,
-        above: 12,
-        expression: 'sad',
-        head: { nod: 8, tilt: -8, turn: 8 },
-        shadow: false,
-        rightHand: { to: rightHand, grip: 'flat', nearer: 8 },
-      },
-    ),
+function idasSkirt(b: Brush) {
+  const sunlit = near(500, 620, 90);
+  const skirt = '610 622,562 600,522 598,494 634,456 684!,484 700,508 728,550 752,620 760,684 748,702 700,682 640!';
+  stroke(b, '456 690,482 706,504 734,546 757,590 762', 11, LINEN, 6);
+  daub(b, skirt, (x, y) => mix('#1c3078', '#4878c8', sunlit(x, y)), rays(540, 570), 5);
+  for (const band of [
+    '468 672,496 688,520 715,556 737,620 745,690 730',
+    '477 660,504 676,528 702,560 724,620 732,694 715',
+  ])
+    stroke(b, band, 4, '#80b0e8', 0);
+  for (const fold of ['532 616,520 654,500 692', '556 628,560 680,546 736', '574 636,612 690,664 706'])
+    b.cut(rough(curve(fold), 3, 40), 5);
+  b.cut('548 607,522 608,498 642', 6, '#f89878');
+}
+
+function idasJacket(b: Brush) {
+  daub(b, '600 534,566 556,540 526!,512 548!,544 588,570 596,606 578', JACKET(0.8), 0.6);
+  daub(
+    b,
+    '604 524!,642 520!,676 538,690 590,698 662!,652 678,604 656!,588 600,586 548',
+    (x, _y) => JACKET(1 - (x - 570) / 150),
+    1.4,
+    5,
   );
-  b.at(rightHand[0] + 5, rightHand[1] + 1, 0.86, -0.75, () => {
-    for (const finger of ['-13 -20,-16 -44', '-4 -20,-5 -52', '5 -20,6 -51', '13 -18,16 -43', '12 10,31 -10']) {
-      b.flat(oval(...along(finger, 1), 4.6), SKIN, 2);
-      b.line(finger, 11);
-      b.line(finger, 7.4, SKIN);
-    }
-    const wrapping = shape('-15 44!,-15 20,-22 0,-21 -30!,0 -35,21 -29!,22 2,16 20,16 44!');
-    b.solid(wrapping, LINEN, { gap: 4, depth: 8, edge: 3.2 });
-    b.clip(wrapping, () => times(7, (i) => b.flick(-30, -18 + i * 10, -0.2 + b.jitter(0.1), 60, 2.2, '#8870a0', 0.1)));
-    for (const end of ['-14 34!,-36 28,-34 40', '-14 34!,-30 54,-18 56']) b.flat(end, LINEN, 2.4);
+  daub(b, '602 516!,640 514!,636 536,612 566!,602 540', LINEN, 1.4, 3.4);
+  for (const button of points('601 574,624 578,603 596,624 600')) b.flat(b.blob(...button, 5.5), '#ffd040', 2.2);
+  daub(b, '582 608!,560 596,540 598,526 616,534 622,544 626,560 630,578 632!', SKIN, 0, 3.4);
+  for (const finger of ['548 606,535 621', '555 613,545 626']) b.line(finger, 2.2);
+  daub(b, '650 548,674 544,686 580,674 630,640 644,576 636!,582 604!,634 606!,640 578', JACKET(0.55), rings(620, 590));
+  stroke(b, '592 608,587 635', 4, '#ffd040', 0);
+}
+
+/** A face in a few strokes, with the cap slipping. */
+function idasHead(b: Brush) {
+  const hair = '#6c3820';
+  daub(b, b.blob(46, 12, 19), hair, rings(46, 12));
+  daub(b, '-34 -30,0 -44,36 -30,42 4,26 30,-10 20,-38 0', hair, 1.2);
+  const face = '-31 -24!,-6 -26!,8 -10,22 0!,30 -3,32 9,23 16!,12 36,-12 45,-28 30,-35 2';
+  b.paint(face, (x, _y) => mix('#ffe0a0', SKIN, step(-30, -6, x)), { flow: 1.3, gap: 7, vary: 0.1, edge: 3.6 });
+  b.fill(b.blob(7, 17, 9, 8, 0.2), '#f47868');
+  b.fill(b.blob(-27, 17, 4, 6, 0.2), '#f89070');
+  b.line('-30 -11,-22 -14,-16 -8,-21 15!,-12 17', 2.8);
+  b.line('-8 -15,0 -13,7 -8', 2.8);
+  for (const eyelid of ['-8 -1,0 4,9 1', '-31 -1,-26 3,-21 0']) b.line(eyelid, 3.2);
+  b.cut('-21 28,-12 28.5,-2 28', 5.4, '#c82838');
+  stroke(b, '24 -12,38 16,32 36,40 52', 3, hair, 0);
+  daub(b, '-34 -26!,-46 -54,-6 -68,44 -54,38 -20!,0 -30', '#203478', 0);
+  daub(b, '-34 -32!,8 -30!,-20 -19,-58 -15!', '#302858', 0, 3);
+  b.cut('-38 -53,-14 -61,14 -60', 5, '#80b0e8');
+  b.flat(b.blob(-18, -44, 8), '#ffd040', 2.2);
+}
+
+function bandage(b: Brush) {
+  daub(b, '12 16,22 -8,44 -22,53 -8,30 20', LINEN, -0.9, 3.6);
+  const wrapping = shape('-17 44!,-17 22,-27 -4,-26 -40,0 -58,24 -42,26 0,18 22,18 44!');
+  daub(b, wrapping, LINEN, -0.2, 4.4);
+  b.clip(wrapping, () => times(8, (i) => b.flick(-30, -38 + i * 11, i % 3 ? -0.25 : 0.3, 62, 2.8, '#8870a0', 0.1)));
+  for (const end of ['-16 32!,-42 20,-42 36', '-16 32!,-38 54,-22 58']) b.flat(end, LINEN, 3);
+}
+
+interface Daubing {
+  readonly head: Colour;
+  readonly breast: Colour;
+  readonly belly: Colour;
+  readonly wing: Colour;
+  readonly spots?: Colour;
+  readonly stripe?: Colour;
+}
+
+const FIELDFARE: Daubing = { head: '#98b8e0', breast: '#ffb838', belly: LINEN, wing: '#b05828', spots: '#482030' };
+const ROBIN: Daubing = { head: '#b87c40', breast: '#ff5820', belly: LINEN, wing: '#8c5430' };
+const REDWING: Daubing = {
+  head: '#a86834',
+  breast: LINEN,
+  belly: '#f04020',
+  wing: '#80482c',
+  spots: '#582818',
+  stripe: LINEN,
+};
+const GOLDCREST: Daubing = { head: '#a8c850', breast: '#f8f0a8', belly: LINEN, wing: '#589040', stripe: '#ffa010' };
+const STARLING: Daubing = { head: '#9858c0', breast: '#20a080', belly: '#187068', wing: '#583c98', spots: LINEN };
+const BRAMBLING: Daubing = { head: '#7878a0', breast: '#ff9828', belly: LINEN, wing: '#403858' };
+
+function daubedBody(b: Brush, body: string, { head, breast, belly, spots }: Daubing) {
+  b.paint(body, belly, { flow: 0.9, gap: 7, vary: 0.16, edge: 0 });
+  b.clip(body, () => {
+    b.paint(b.blob(6, -76, 46, 30, 0.1), head, { flow: 0.6, gap: 6, vary: 0.25, edge: 0 });
+    b.paint(b.blob(-26, -42, 24, 21, 0.15), breast, { flow: 1.3, gap: 6, vary: 0.2, edge: 0 });
+    if (spots)
+      for (const spot of points('-29 -46,-18 -50,-22 -36,-31 -32,-12 -38,-18 -23,-6 -20'))
+        b.flick(...spot, 1.3 + b.jitter(0.5), 8, 4.4, spots);
   });
+  b.key(rough(move(body, 1, -1), 2.4, 26), 4);
+}
+
+function daubedFace(b: Brush, { stripe }: Daubing, asleep = false) {
+  b.flat(move('-29 -75!,-48 -67!,-30 -62!', 0, b.jitter(2)), '#ffd020', 2.8);
+  if (stripe) b.cut('-26 -78,-14 -82,2 -73', 6.5, stripe);
+  if (asleep) return b.line('-23 -70,-17 -65,-10 -69', 3.2);
+  b.dot(-17, -69, 6.6, LINEN);
+  b.dot(-18 + b.jitter(1.4), -69 + b.jitter(1.4), 4.2);
+}
+
+/** Fluffed up and facing left, with its feet on 0, 0. */
+function sittingBird(b: Brush, bird: Daubing, asleep: boolean) {
+  b.at(26, -26, 1, b.random(-0.9, 0), () => daub(b, '-4 -9!,34 -8!,29 1!,34 10!,-4 8!', bird.wing, 0, 3.4));
+  for (const x of [-10, 7]) for (const toe of [-6, 0, 6]) b.line(`${x} -10,${x} 1!,${x + toe} 10`, 3.2);
+  daubedBody(b, '-32 -60,-28 -80,-10 -88,8 -78,18 -62,34 -44,34 -20,12 -5,-16 -7,-36 -28', bird);
+  daub(b, '-4 -48,12 -57,30 -44,42 -18!,16 -21,0 -32', bird.wing, 0.7, 3.2);
+  times(3, (i) => b.flick(4 + i * 6, -38 - i * 5, 0.65 + b.jitter(0.15), 22, 3.4, TAN(0.9)));
+  daubedFace(b, bird, asleep);
+}
+
+function risingBird(b: Brush, bird: Daubing) {
+  daub(b, '-18 -40!,-48 -30,-70 8!,-52 2!,-48 14!,-34 2!,-26 10!,-4 -16!', bird.wing, 2.2, 3.4);
+  daub(b, '22 -24!,62 -2!,50 3!,48 16!,16 -10!', bird.wing, 0.7, 3.4);
+  daubedBody(b, '-32 -60,-28 -80,-10 -87,6 -74,18 -50,32 -16,8 -10,-20 -22,-33 -42', bird);
+  daub(b, '0 -54!,18 -90,70 -116!,62 -96!,78 -92!,62 -76!,72 -68!,52 -58!,56 -46!,16 -32!', bird.belly, -0.7, 3.6);
+  times(3, (i) => b.flick(14 + i * 3, -60 + i * 8, -0.8 + i * 0.22, 50 - i * 9, 5, bird.wing));
+  daubedFace(b, bird);
 }
 
 function feather(b: Brush) {
@@ -424,23 +510,21 @@ export default scene(
       }
     },
     ida(b) {
-      b.shadow(b.blob(590, 760, 170, 40), 0.5);
-      ida(b);
-    },
-    coarseCloth(b) {
-      const fine = b.snapshot();
-      const garments = [
-        ['400 700,490 626,580 598,622 624,640 716,560 722,470 704', rays(590, 560), '#6890e0'],
-        ['630 520,664 520,682 580,672 610,604 598', 1.4, '#ffb040'],
-      ] as const;
-      for (const [garment, flow, gleam] of garments)
-        b.carve(garment, {
-          flow,
-          gap: 8,
-          length: 36,
-          width: 0.45,
-          colour: (x, y) => mix(fine(x, y), b.pick([gleam, gleam, '#701040']), 0.42),
-        });
+      b.paint(b.blob(424, 752, 104, 56, 0.1), FLOOR(0.86), {
+        flow: 0.2,
+        gap: 7,
+        length: 36,
+        drift: 12,
+        vary: 0.25,
+        edge: 0,
+      });
+      b.shadow(b.blob(610, 764, 120, 26), 0.5);
+      b.at(424, 730, 0.95, 0.95, () => boot(b));
+      b.at(478, 768, 1, 0.85, () => boot(b));
+      idasSkirt(b);
+      idasJacket(b);
+      b.at(618, 474, 1.1, -0.12, () => idasHead(b));
+      b.at(504, 506, 0.95, -0.62, () => bandage(b));
     },
     leavings(b) {
       b.at(576, 906, 1.3, -0.4, () => scissors(b));
@@ -452,25 +536,28 @@ export default scene(
         [500, 884],
       ];
       galleryLadder(b, foot, top, [-26, 76], 8, 19);
-      (['fieldfare', 'robin', 'redwing', 'goldcrest', 'starling', 'brambling'] as const).forEach((kind, i) => {
-        const [x, y] = between(foot, top, 0.13 + i * 0.158);
-        inked(b, 2.5, () =>
-          perchedMigrant(b, kind, [x, y - 6], (i % 2 ? 108 : 140) * (i > 3 ? 1 : -1), {
-            fluffed: true,
-            asleep: i === 2,
-            lean: -0.25,
-          }),
-        );
-      });
-      b.detail('ladder-birds', rect(2, 690, 510, 266));
+      const sitters = [
+        [FIELDFARE, 0.14, 1.08],
+        [ROBIN, 0.315, -0.82],
+        [REDWING, 0.48, 1],
+        [GOLDCREST, 0.635, 0.64],
+        [STARLING, 0.78, 0.94],
+        [BRAMBLING, 0.945, -0.78],
+      ] as const;
+      for (const [bird, place, size] of sitters) {
+        const [x, y] = between(foot, top, place);
+        b.at(x, y - 7, size, b.jitter(0.14), () => sittingBird(b, bird, bird === REDWING));
+      }
+      b.detail('ladder-birds', rect(2, 690, 520, 266));
     },
     takingOff(b) {
-      inked(b, 2.5, () => flyingMigrant(b, 'fieldfare', [70, 650], -124, { heading: 0.55, beat: [0.9, 1] }));
-      inked(b, 2.5, () => flyingMigrant(b, 'redwing', [258, 446], -84, { heading: 0.7, beat: [0.9, -0.9] }));
-      for (const [x, y] of points('60 330,30 280,96 290,250 320')) distantMigrant(b, [x, y], 32, -2.5, b.ink);
+      b.at(84, 664, 0.9, 0.1, () => risingBird(b, FIELDFARE));
+      b.at(268, 432, 0.66, 0.15, () => risingBird(b, REDWING));
+      for (const at of points('60 336,30 280,100 296,250 320'))
+        b.at(...at, 1, b.jitter(0.5), () => stroke(b, '-19 -2,-9 -9,0 4!,9 -11,20 -6', 4.6, b.ink, 0));
     },
     feathers(b) {
-      for (const [x, y] of points('320 50,20 214,250 720,520 826,590 90,690 50,470 60'))
+      for (const [x, y] of points('320 50,20 214,250 712,580 820,590 90,690 50,470 60'))
         b.at(x, y, b.random(0.9, 1.15), b.random(-0.8, 0.3), () => feather(b));
     },
     gull(b) {
