@@ -1,14 +1,17 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
+import { mix, ramp, type Colour, type Paint, type Ramp } from '../medium/colour';
 import { fromEdge, near, rays, rings, type Field } from '../medium/fields';
-import { abs, cos, lerp, PI, sin, step, TAU, times } from '../medium/maths';
-import { scene } from '../medium/scene';
+import { PRINT_SCALE, PRINT_WIDTH } from '../medium/format';
+import { abs, cos, floor, fract, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { printScene, scene, type Scene } from '../medium/scene';
 import {
   along,
   arc,
   asPath,
   between,
+  bounds,
+  centre,
   curve,
   heading,
   lengthOf,
@@ -23,6 +26,8 @@ import {
   ribbon,
   rotate,
   rough,
+  segment,
+  shape,
   SHEET,
   type Point,
   type ShapeLike,
@@ -34,9 +39,9 @@ import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { jigsawPiece } from '../places/indoors/jigsaw-pieces';
-import { galleryLadder } from '../props/gallery-ladder';
-import { perchedMigrant } from '../props/migrant-perched';
-import type { Migrant } from '../props/migrant-plumage';
+import firstNight from './062-what-the-shovel-was-for';
+import saucepanNight from './064-rough-music';
+import morningAfterTheNet from './065-dictated';
 
 const LARCH = ramp('#6c3020 #c07030 #f0b458 #fce098 #fff8d8');
 const STEEL = ramp('#20243c #4c5878 #98acc8 #f4f8f8');
@@ -98,7 +103,6 @@ function design(b: Brush) {
   const hub: Point = [0, 96];
   const ribAngle = (i: number) => -PI + 0.04 + (i * (PI - 0.08)) / 6;
   const onRib = (i: number, reach: number) => polar(...hub, ribAngle(i), reach);
-  b.line(rough(arc(8, 92, 176, 190, -2.9, -0.3, 90), 3, 12), 5, GRAPHITE, 0.1);
   for (const radius of [44, 62, 68]) pencil(b, arc(...hub, radius, radius, -PI, 0));
   hatch(b, arc(...hub, 44, 44, -PI, 0), -0.8, 4.5);
   times(7, (i) => {
@@ -109,24 +113,23 @@ function design(b: Brush) {
         2,
       );
     hatch(b, ribbon([onRib(i, 66), onRib(i, 238)], 8), ribAngle(i) + 0.9, 4);
-    for (const reach of [118, 220]) {
+    for (const reach of [92, 136, 180, 224]) {
       if (i < 6)
-        for (const thickness of [0, 5]) pencil(b, [onRib(i, reach + thickness), onRib(i + 1, reach + thickness)], 1.8);
+        for (const thickness of [0, 4]) pencil(b, [onRib(i, reach + thickness), onRib(i + 1, reach + thickness)], 1.4);
       for (const turn of [0.8, -0.8])
         pencil(
           b,
           [-10, 6].map((run) => polar(...onRib(i, reach + 2), ribAngle(i) + turn, run)),
-          2.6,
+          1.9,
         );
     }
   });
   pencil(b, '-76 97,76 97');
-  for (const dash of ['0 60,0 120', '0 132,0 136', '0 146,0 172,-10 186,-28 182,-34 166']) pencil(b, dash, 2);
-  arrow(b, onRib(3.5, 143), onRib(3.5, 120));
-  arrow(b, onRib(3.5, 188), onRib(3.5, 211));
-  b.at(...onRib(3.5, 166), 1, 0.1, () => {
-    b.line(rough(curve('11 -9,4 0,-6 0,-12 -8,-8 -18,3 -20,11 -12,11 3,5 15,-8 17'), 0.8, 5), 3.8, GRAPHITE);
-    b.detail('dimension', rect(-40, -52, 80, 104));
+  arrow(b, onRib(3.5, 102), onRib(3.5, 130));
+  arrow(b, onRib(3.5, 209), onRib(3.5, 180));
+  b.at(...onRib(3.5, 153), 0.8, 0.2, () => {
+    b.line(rough(curve('11 -9,4 0,-6 0,-12 -8,-8 -18,3 -20,11 -12,11 3,5 15,-8 17'), 0.8, 5), 4.8, GRAPHITE);
+    b.detail('dimension', rect(-50, -74, 100, 144));
   });
   b.at(-172, 146, 0.9, 0, () => {
     for (const line of ['-70 -9,66 -9', '-70 9,66 9', '-10 -36,-10 34', '10 -36,10 34', '14 12,34 26,52 22,70 32'])
@@ -145,7 +148,7 @@ function design(b: Brush) {
     );
     hatch(b, rect(-70, -9, 136, 18), 0.1, 4.5);
   });
-  b.at(110, 178, 1, 0, () => {
+  b.at(96, 184, 1, 0, () => {
     for (const line of [
       '-56 0,10 0',
       '-56 8,10 8',
@@ -153,12 +156,12 @@ function design(b: Brush) {
       '-44 0,-44 -58',
       '-56 -54,6 -54',
       '-56 -28,6 -28',
-      '0 -2,116 -38',
-      '0 6,116 -31',
+      '0 -2,128 -20',
+      '0 6,128 -13',
     ])
       pencil(b, line, 2);
     hatch(b, rect(-56, 0, 66, 9), -0.8, 3.5);
-    for (const [x, y] of points('52 -25,102 -41')) pencil(b, arc(x, y, 6, 6, 0, TAU), 2.4);
+    for (const [x, y] of points('26 -11,56 -15,86 -19,116 -23')) pencil(b, arc(x, y, 4.5, 4.5, 0, TAU), 2);
   });
 }
 
@@ -173,47 +176,40 @@ function thumbprint(b: Brush, x: number, y: number) {
   });
 }
 
-/** A ribbon of larch wound into a corkscrew along a path. */
-function shaving(b: Brush, course: string, radius: number) {
-  const axis = curve(course);
-  const turns = lengthOf(axis) / radius / 1.5;
-  const at = (turn: number, across: number): Point => {
-    const t = (turn / turns) ** 0.85;
-    const [reach, angle] = [radius * (1.1 - 0.5 * t), heading(axis, t)];
-    return polar(
-      ...polar(...along(axis, t), angle, reach * (0.6 * sin(turn * TAU) + across)),
-      angle + PI / 2,
-      reach * cos(turn * TAU),
-    );
-  };
-  const halves = times(turns * 2, (i) => {
-    const grain = (across: number) => times(14, (_, t) => at((i + t) / 2, across));
-    return {
-      grain,
-      band: [...grain(0), ...grain(1).reverse()],
-      crown: near(...at((i + 0.5) / 2, 0.5), radius * 0.8),
-      outer: i % 2 === 1,
-    };
-  });
-  for (const { band } of halves) b.shadow(move(band, radius * 0.5, radius * 0.5), 0.55);
-  for (const { grain, band, crown, outer } of halves.sort((p, q) => Number(p.outer) - Number(q.outer))) {
-    b.fill(band, (x, y) => LARCH(outer ? 0.45 + 0.5 * crown(x, y) : 0.55 - 0.32 * crown(x, y)));
-    for (const across of [0.25, 0.45, 0.75]) b.line(grain(across), 0.7, LARCH(0.25), 0.7);
-    b.key(band, 0.8, LARCH(0));
-  }
-}
-
-/** A shaving that has rolled up like a watch spring and stands on its edge. */
-function scroll(b: Brush, x: number, y: number, radius: number) {
-  const start = b.random(TAU);
-  const spiral = times(90, (_, t) => polar(x, y, start + t * 12, radius * (0.25 + 0.55 * t + 0.7 * t ** 12)));
-  b.shadow(move(ribbon(spiral, 7), 7, 8), 0.55);
-  times(16, (i) =>
-    b.line(move(spiral, (15 - i) * 0.3, (15 - i) * 0.8), 1.3, (u) =>
-      LARCH(i ? 0.56 + (x - u) / radius / 4 - (i % 4 ? 0 : 0.16) : 0),
+/** A broad shaving: a torn tail that runs in from the left and rolls up like a watch spring about x, y. */
+function shaving(b: Brush, x: number, y: number, size: number, angle: number, tail: number) {
+  const [wave, winding] = [b.random(3, 9), b.random(7.5, 11)];
+  const edge = [
+    ...times(30, (i): Point => [-tail * (1 - i / 30), 22 - wave * (1 - cos((1 - i / 30) * 5))]),
+    ...times(110, (_, t) => polar(0, 0, PI / 2 - t * winding, 22 - 13 * t)),
+  ];
+  const course = move(
+    rotate(
+      edge.map(([u, v]): Point => [u * size, v * abs(size)]),
+      angle,
+      [0, 0],
     ),
+    x,
+    y,
   );
-  b.line(spiral, 1, LARCH(0));
+  const fibres = floor(34 * abs(size));
+  b.shadow(move(ribbon(course, 15), 12, fibres * 0.6), 0.5);
+  b.shadow(oval(x, y + 4, 21 * abs(size)), 0.7);
+  times(fibres, (i, t) => {
+    const grain = i === 0 ? -0.6 : 0.08 * noise(x, i, 9, 2);
+    const fibre = move(
+      course.slice(floor(b.random(3) + 4 * abs(noise(i, y, 5)))),
+      (1 - t) * fibres * 0.2,
+      (1 - t) * fibres * 0.62,
+    );
+    b.line(fibre, 1.4, (u, _v) =>
+      LARCH(
+        0.24 + 0.36 * t + 0.16 * cos((u - x + 8) / 11 / abs(size)) + grain - 0.3 * step(0.2, 0.5, noise(u, i, 36, 1.6)),
+      ),
+    );
+  });
+  b.line(course.slice(4), 2.4, LARCH(0.05));
+  b.line(move(course.slice(4), 0, 0.5), 1.2, LARCH(1));
 }
 
 function copperNail(b: Brush, x: number, y: number, angle: number) {
@@ -225,38 +221,91 @@ function copperNail(b: Brush, x: number, y: number, angle: number) {
   });
 }
 
-/** A plane on its side, as a good workman leaves it. It is about 300 long, and its toe is to the right. */
-function benchPlane(b: Brush, x: number, y: number, scale: number, angle: number, cheekTones: Ramp) {
-  const part = (outline: string, height: number, draw: (outline: string) => unknown) =>
-    lay(b, 0, 0, angle, outline, height, () => draw(outline));
-  const rosewood = (outline: string) => b.solid(outline, ROSEWOOD, { vary: 0.28, length: 30, edge: 1.5 });
-  b.at(x, y, scale, 0, () => {
-    part(
-      '-136 14!,-126 -10,-124 -40,-108 -68,-128 -82!,-104 -94,-70 -90,-66 -78!,-80 -64,-90 -36,-84 -8,-56 14!',
-      14,
-      rosewood,
-    );
-    part('98 14!,106 -6,104 -18,90 -36,98 -58,116 -63,134 -58,142 -36,128 -18,126 -6,134 14!', 14, rosewood);
-    part('-58 -40!,-44 -46!,-30 -10!,-44 -4!', 10, (wheel) => b.solid(wheel, METALS.brass, { flow: -0.4, vary: 0.5 }));
-    part('40 10!,-52 -96!,-44 -103!,50 4!', 14, (iron) => metalPlate(b, iron, STEEL));
-    part('-12 -76!,-2 -86!,-9 -94!,-2 -101!,21 -77!,14 -70!,7 -77!,-3 -67!', 12, (screw) =>
-      b.solid(screw, METALS.brass),
-    );
-    part('50 0!,-20 -72!,-8 -78,22 -58,50 -30,64 -2!', 14, (cap) => b.solid(cap, METALS.brass));
-    part('-152 32!,-152 14!,-84 10,-52 -2,-24 -32,8 -38,32 -18,58 -10,88 8,152 14!,154 32!', 20, (cheek) => {
-      b.solid(cheek, (u, v) => cheekTones(0.6 + 0.22 * sin((u + v) / 22)), { depth: 7, flow: 0, edge: 1.6 });
-      b.cut('-70 16,-44 4,-20 -24,6 -30,28 -11,56 -3,80 13', 2, cheekTones(1));
-      metalPlate(b, rect(-152, 26, 306, 7), STEEL);
-      write(b, 'GUNN & SON', 4, 18, 14, { font: 'sign', align: 'centre', colour: cheekTones(0) });
-      rivet(b, -4, -14, 7);
-      for (const gleam of ['-114 -20,-112 -44,-98 -68', '98 -38,104 -52,118 -56']) b.cut(gleam, 4, '#ffd0a0', 0.8);
-    });
+/** Carries a tool's plan, drawn with its toe to the right, to the sheet at a height above the bench. */
+type Level = (plan: ShapeLike, height: number) => Point[];
+
+const standing =
+  (x: number, y: number, angle: number): Level =>
+  (plan, height) => [...move(rotate(plan, angle, [0, 0]), x, y - height * 0.5)];
+
+/** Builds a rounded part from level slices. `slice` gives the plan at each share of the way up. */
+function stack(b: Brush, level: Level, [from, to]: Point, tones: Ramp, slice: (t: number) => ShapeLike) {
+  const slices = times((to - from) / 2, (_, t) => level(slice(t), lerp(from, to, t)));
+  for (const outline of slices) b.key(outline, 2.6);
+  slices.forEach((outline, i) => {
+    const { x, width } = bounds(outline);
+    const grain = b.jitter(0.05) + (0.2 * i) / slices.length;
+    b.fill(outline, (u, _v) => tones(0.3 + 0.24 * cos(((u - x) / width - 0.28) * 4.4) + grain));
   });
+  return nth(slices, slices.length - 1);
+}
+
+/** A flat part that slopes up towards the heel, between two places given as distance along and height. */
+function sloping(level: Level, [footX, footHeight]: Point, [topX, topHeight]: Point, half: number): Point[] {
+  const across = (t: number, y: number) => level([[lerp(footX, topX, t), y]], lerp(footHeight, topHeight, t));
+  return points('0 -1,0.86 -1,0.96 -0.75,1 -0.4,1 0.4,0.96 0.75,0.86 1,0 1').flatMap(([t, y]) => across(t, y * half));
+}
+
+function jackPlane(b: Brush, level: Level) {
+  const sole = shape('-226 -26,-200 -40!,200 -40!,222 -24,222 24,200 40!,-200 40!,-226 26');
+  const cheek = (side: number) => {
+    const rim = curve('-200 10,-110 16,-60 40,-10 66,36 56,70 36,120 18,200 10').flatMap(([x, height]) =>
+      level([[x, side]], height),
+    );
+    b.paint(
+      [...rim, ...level(segment(200, side, -200, side), 0)],
+      (x, y) => STEEL((side > 0 ? 0.66 : 0.3) + 0.18 * sin((x + y) / 24)),
+      { edge: 1.5 },
+    );
+    b.line(rim, 3, STEEL(1));
+  };
+  for (const reach of [8, 16, 24]) b.shadow(move(level(sole, 0), reach, reach * 0.8), 0.35);
+  b.paint(
+    stack(b, level, [0, 10], STEEL, () => sole),
+    '#1c5c54',
+    { vary: 0.25 },
+  );
+  b.key(level(sole, 10), 2.4, STEEL(0.85));
+  cheek(-40);
+  b.fill(level(rect(56, -32, 18, 64), 10), b.ink);
+  stack(b, level, [10, 22], ROSEWOOD, () => oval(-150, 0, 62, 17));
+  const horn = stack(b, level, [22, 150], ROSEWOOD, (t) =>
+    oval(-172 + 52 * t - 18 * step(0.75, 1, t), 0, 23 + 12 * abs(2 * t - 1) ** 3, 14),
+  );
+  b.solid(horn, ROSEWOOD(0.8), { flow: 0 });
+  metalPlate(b, sloping(level, [58, 10], [-66, 122], 31), STEEL);
+  b.flat(sloping(level, [-24, 85], [-54, 112], 6), STEEL(0.05));
+  b.flat(sloping(level, [54, 14], [-28, 92], 27), METALS.brass(0.15));
+  b.solid(sloping(level, [56, 22], [-26, 102], 26), METALS.brass, { depth: 10 });
+  rivet(b, ...centre(level(oval(14, 0, 1), 68)), 11);
+  cheek(40);
+  stack(b, level, [10, 46], ROSEWOOD, (t) => oval(160, 0, 23 - 9 * sin(t * 2.4)));
+  b.solid(level(oval(160, 0, 29), 66), ROSEWOOD, { edge: 1.5 });
+  b.cut(level(arc(160, 0, 21, 21, 3, 4.4), 66), 4, '#ffd0a0', 0.8);
+  rivet(b, ...centre(level(oval(160, 0, 1), 84)), 7);
+}
+
+function smoothingPlane(b: Brush, level: Level) {
+  const stock = shape('-124 -22,-104 -34,0 -45,118 -32!,118 32!,0 45,-104 34,-124 22');
+  for (const reach of [8, 16]) b.shadow(move(level(stock, 0), reach, reach * 0.8), 0.4);
+  wood(
+    b,
+    stack(b, level, [0, 60], ROSEWOOD, () => stock),
+    '#dc9448',
+    { angle: -0.3, knots: 0 },
+  );
+  b.flat(level(rect(-34, -30, 92, 60), 60), ROSEWOOD(0.1));
+  b.flat(level('58 -30!,58 30!,30 30!,30 -16!', 60), ROSEWOOD(0.7));
+  b.shadow(level(rect(-84, -20, 54, 56), 60), 0.5);
+  metalPlate(b, sloping(level, [-10, 60], [-92, 126], 27), STEEL);
+  b.flat(sloping(level, [14, 56], [-50, 104], 25), ROSEWOOD(0.3));
+  wood(b, sloping(level, [16, 60], [-46, 118], 25), '#c06c34', { knots: 0 });
+  b.solid(level(oval(90, 0, 10), 62), ROSEWOOD);
 }
 
 function mugOfTea(b: Brush, x: number, y: number) {
-  lay(b, x, y, 0.7, rect(40, -9, 38, 18), 20, () => b.solid('40 -9!,74 -9,80 0,74 9,40 9!', '#fff4e0'));
-  lay(b, x, y, 0, oval(0, 0, 50), 30, () => {
+  lay(b, x, y, 1.2, rect(40, -9, 38, 18), 20, () => b.solid('40 -9!,74 -9,80 0,74 9,40 9!', '#fff4e0'));
+  lay(b, x, y, 0, oval(0, 0, 50), 16, () => {
     b.solid(oval(0, 0, 50), '#e03828', { depth: 12 });
     times(14, (i) => b.dot(...polar(0, 0, (i * TAU) / 14, 45.5), 2.6, '#fff4e0'));
     b.solid(oval(0, 0, 41), '#fff4e0', { from: 0.7, depth: 14 });
@@ -336,29 +385,28 @@ function seedList(b: Brush) {
     });
 }
 
-function ladderPiece(
-  b: Brush,
-  x: number,
-  y: number,
-  angle: number,
-  sides: readonly number[],
-  [above, below]: readonly [Colour, Colour],
-  birds: readonly Migrant[],
-) {
+/** The part of another picture that is `span` wide about `middle`, as paint for the face of a jigsaw piece. */
+function cutFrom(picture: Scene, middle: Point, span: number): Paint {
+  const { pixels } = printScene(picture);
+  const pixel = (x: number, y: number): Colour => {
+    const at = (floor(y) * PRINT_WIDTH + floor(x)) * 3;
+    return [pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0];
+  };
+  return (u, v) => {
+    const [x, y] = [(middle[0] + (u * span) / 100) * PRINT_SCALE, (middle[1] + (v * span) / 100) * PRINT_SCALE];
+    const row = (level: number) => mix(pixel(x, level), pixel(x + 1, level), fract(x));
+    return mix(row(y), row(y + 1), fract(y));
+  };
+}
+
+function ladderPiece(b: Brush, [x, y]: Point, angle: number, sides: readonly number[], face: Paint) {
   b.shade(oval(x + 10, y + 16, 160), near(x + 10, y + 16, 72));
-  jigsawPiece(b, x, y, 172, {
+  const outline = jigsawPiece(b, x, y, 204, {
     angle,
     sides,
-    picture() {
-      b.paint(rect(-52, -52, 104, 104), (u, v) => mix(above, below, step(-36, 20, v + u * 0.3)), {
-        flow: -0.4,
-        vary: 0.2,
-        edge: 0,
-      });
-      galleryLadder(b, [-54, 10], [56, 10], [-3, 14], 8, 4.4);
-      birds.forEach((kind, i) => perchedMigrant(b, kind, [18 - i * 27, 11], 45, { fluffed: true }));
-    },
+    picture: () => b.wash(rect(-52, -52, 104, 104), face, 0.5),
   });
+  b.key(outline, 1.8, LARCH(0.9));
 }
 
 function stockingCap(b: Brush) {
@@ -453,17 +501,18 @@ export default scene(
       });
     },
     carpentersPencil(b) {
-      lay(b, 310, 584, -0.42, '-66 -9!,50 -9!,80 0!,50 9!,-66 9!', 7, () => {
+      lay(b, 340, 584, -0.5, '-66 -9!,50 -9!,80 0!,50 9!,-66 9!', 7, () => {
         b.flat('48 -9!,80 -1.5!,80 1.5!,48 9!', LARCH(0.65));
         b.flat('70 -4!,82 -1.5!,82 1.5!,70 4!', GRAPHITE);
         b.solid('-66 -9!,52 -9!,47 -4,52 0!,47 4,52 9!,-66 9!', '#d83028', { flow: 0 });
         b.cut('-62 -4,44 -4', 2, '#ffc0a0');
       });
     },
+    tea: (b) => mugOfTea(b, 36, 700),
     threePieces(b) {
-      ladderPiece(b, 204, 718, -0.2, [1, 1, 1, -1], ['#f8b838', '#242c90'], ['fieldfare', 'redwing']);
-      ladderPiece(b, 386, 726, 0.08, [1, 1, -1, 1], ['#c8d858', '#7868b8'], ['robin', 'starling']);
-      ladderPiece(b, 552, 706, -0.16, [1, 1, 1, 0], ['#fcd050', '#d82850'], ['redwing', 'blackbird']);
+      ladderPiece(b, [192, 714], -0.14, [1, -1, 1, 1], cutFrom(firstNight, [252, 478], 180));
+      ladderPiece(b, [370, 708], 0.05, [1, 1, -1, 1], cutFrom(saucepanNight, [152, 850], 216));
+      ladderPiece(b, [556, 702], -0.14, [1, 1, 1, -1], cutFrom(morningAfterTheNet, [180, 812], 270));
     },
     rule(b) {
       ruleLeg(b, 40, 610, -1.3, 1);
@@ -483,38 +532,36 @@ export default scene(
       rivet(b, 716, 433, 10);
     },
     planes(b) {
-      benchPlane(b, 166, 904, 1.02, 0.12, STEEL);
-      benchPlane(b, 660, 900, 0.68, -0.3, METALS.brass);
+      b.at(218, 900, 0.94, 0, () => jackPlane(b, standing(0, 0, 0.06)));
+      smoothingPlane(b, standing(642, 900, -0.26));
     },
-    tea: (b) => mugOfTea(b, 50, 716),
     nails(b) {
-      lay(b, 712, 730, 0, oval(0, 0, 66), 18, () => {
+      lay(b, 730, 730, 0, oval(0, 0, 66), 18, () => {
         b.solid(oval(0, 0, 66), STEEL, { depth: 10 });
         b.flat(oval(0, 0, 58), '#40202c');
         b.clip(oval(0, 0, 58), () => times(80, () => copperNail(b, b.jitter(52), b.jitter(52), b.random(TAU))));
       });
-      for (const [x, y] of points(
-        '620 790,590 812,644 812,738 826,730 944,540 800,680 630,530 40,310 30,560 220,744 630,716 646',
-      ))
+      for (const [x, y] of points('640 780,690 946,740 934,280 800,680 630,530 40,310 30,560 220,744 630,716 646'))
         copperNail(b, x, y, b.random(TAU));
     },
     shavings(b) {
-      for (const [x, y] of points('400 934,524 934,346 40,590 214,20 800')) scroll(b, x, y, b.random(20, 30));
-      for (const [course, radius] of [
-        ['340 850,420 860,470 910,480 970', 22],
-        ['430 800,500 850,560 850', 15],
-        ['380 14,450 20,540 70,550 120', 15],
-        ['290 250,350 236,420 256', 13],
-        ['770 320,748 380,764 450', 14],
-        ['250 810,300 800,350 826', 13],
+      for (const [x, y, size, angle, tail] of [
+        [516, 40, 1.15, 0.25, 110],
+        [330, 30, -0.8, -0.2, 60],
+        [584, 208, 0.8, -0.1, 70],
+        [312, 232, -0.62, 0.1, 110],
+        [728, 580, 0.7, -0.5, 50],
+        [312, 846, 0.9, -0.9, 44],
+        [474, 914, -1, 0.2, 40],
+        [478, 822, 0.9, 0.1, 120],
       ] as const)
-        shaving(b, course, radius);
+        shaving(b, x, y, size, angle, tail);
     },
     windowLight(b) {
-      const pool = near(340, 440, 520, 560);
-      const bar: Field = (x, y) => step(20, 12, abs(y - x * 0.8 - 130)) + step(20, 12, abs(y - x * 0.8 + 170));
+      const shaft: Field = (x, y) => step(470, 330, abs(y - x * 0.8 - 190));
       const pieces = near(370, 720, 300, 100);
-      b.relight((x, y) => 0.58 + 0.7 * pool(x, y) + 0.2 * pieces(x, y) - 0.56 * bar(x, y));
+      const pool = near(340, 500, 460, 520);
+      b.relight((x, y) => 0.56 + 0.3 * shaft(x, y) + 0.36 * pool(x, y) + 0.16 * pieces(x, y));
     },
   },
 );
