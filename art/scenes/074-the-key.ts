@@ -12,6 +12,7 @@ import {
   heading,
   move,
   oval,
+  points,
   polar,
   rect,
   ribbon,
@@ -21,26 +22,29 @@ import {
   type Shape,
   type ShapeLike,
 } from '../medium/shapes';
-import { streak } from '../motifs/clouds';
 import { drystoneWall } from '../motifs/masonry';
-import { boulder } from '../motifs/rock';
+import { boulder, strata } from '../motifs/rock';
 import { glitter, ripples } from '../motifs/sea';
-import { sun } from '../motifs/sky';
 import { ROCKS } from '../motifs/tones';
+import { tuft } from '../motifs/turf';
 import { snowCap } from '../motifs/weather';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
+import { cloudBank } from '../props/cloud-bank';
 import { featherOutline } from '../props/feather-outline';
 
-const DAWN = ramp('#28387c #3c64a8 #8c80bc #ec8ca0 #fcb078 #ffe498');
+const DAWN = ramp('#1c2868 #24489c #3c7cc0 #a0b0dc #f4b0a8 #ffb060 #ffe898');
+const SNOW_CLOUD = ramp('#383880 #6458a4 #b080b0 #f8a890 #ffe0a0');
+const BLANKET = ramp('#481438 #a01830 #dc3430 #fc8050');
+const SHADED_ROCK = ramp('#201c48 #443868 #7c5878 #c88c78');
 const SNOW = ramp('#3c4c9c #6c88d0 #a8b0e4 #f4c0cc #ffe4d8 #fffaec');
 const PLUMAGE = ramp('#4c54a0 #94a0dc #e4c8dc #ffecd8 #fffef4');
-const LOCH = ramp('#14285c #1c548c #4c84b0 #d890a8 #fcc888');
+const LOCH = ramp('#14386c #1c6498 #58a0c0 #e8b0a8 #fcd888');
 const REED = ramp('#5c2c34 #a85c28 #e8a030 #fcd868 #fff4b8');
 const OTTER = ramp('#24142c #4c2830 #84482c #c88448 #fcd090');
-const SUN: Point = [96, 372];
+const SUN: Point = [664, 384];
 const HORIZON = 398;
-const NEAR_SHORE = curve('-8 690,90 668,200 672,300 712,370 770,460 790,560 750,660 680,776 640');
+const NEAR_SHORE = curve('-8 660,120 690,250 724,350 738,420 772,490 784,570 744,660 680,776 640');
 
 /** A wing as its leading edge, from shoulder to the root of the last quill, and the line of its feathers' tips. */
 type Wing = readonly [leading: string, trailing: string];
@@ -100,7 +104,7 @@ function swan(b: Brush, [far, nearer]: readonly [Wing, Wing], legs: readonly str
   const body = shape(
     '-246 -58!,-232 -72,-212 -73,-188 -58,-150 -38,-104 -28,-60 -30,0 -34,64 -20,112 4,156 16!,116 34,64 48,0 52,-52 38,-92 10,-150 -10,-194 -34,-220 -42,-244 -42!',
   );
-  const form = b.solid(body, (tone) => PLUMAGE(0.2 + tone * 0.92), { from: -2.2, vary: 0.04, edge: 0 });
+  const form = b.solid(body, (tone) => PLUMAGE(0.2 + tone * 0.92), { vary: 0.04, edge: 0 });
   b.clip(body, () => {
     for (const [x, y] of b.scatter(rect(-80, -30, 220, 84), 15, 8))
       b.flick(x, y, 0.5, 17, 1.4, PLUMAGE(0.42 + form.tone(x, y) * 0.36), -0.4);
@@ -113,17 +117,6 @@ function swan(b: Brush, [far, nearer]: readonly [Wing, Wing], legs: readonly str
   b.dot(-226, -61, 3);
   b.dot(-227, -62, 0.9, '#fff');
   wing(b, nearer, 0.56);
-}
-
-/** A band of small clouds, each lit from beneath. `glow` is the sky's tone behind them. */
-function dappledCloud(b: Brush, band: string, breadth: number, glow: Field) {
-  const fromMiddle = fromPath(band);
-  for (const [x, y] of b.scatter(ribbon(band, breadth * 2.4), 40, 13)) {
-    const size = b.random(0.7, 1.2) * (1.25 - fromMiddle(x, y) / breadth / 1.4);
-    const fleece = b.blob(x, y, 25 * size, 6.5 * size, 0.3, 14);
-    b.fill(move(fleece, -2, 3 * size), mix(DAWN(glow(x, y) + 0.45), '#ffe8c0', 0.3));
-    b.paint(fleece, mix(DAWN(glow(x, y)), b.pick(['#9c549c', '#c0609c', '#e07ca0']), 0.8), { edge: 0, vary: 0.1 });
-  }
 }
 
 /** Wind-carved snow: pink where it faces the sun and blue in the lee of each drift. */
@@ -174,13 +167,14 @@ function reed(b: Brush, [x, y]: Point, height: number, lean: number, tones: Ramp
 
 function reedBed(b: Brush, foot: string, count: number, height: number) {
   const feet = times(count, (_, t): Point => polar(...along(foot, t), b.random(7), b.random(height * 0.1)));
-  for (const at of feet) b.flick(...at, 0.5, height * 0.7, 1 + height / 90, SNOW(0.16), 0.05, 0.4);
+  for (const at of feet) b.flick(...at, 2.5, height * 0.7, 1 + height / 90, SNOW(0.16), 0.05, 0.4);
   for (const at of feet) reed(b, at, height * b.random(0.6, 1.1), b.random(-0.08, 0.24));
 }
 
 function hollow(b: Brush, outline: Shape) {
   b.fill(move(outline, 1.4, 1.6), SNOW(1));
-  b.fill(outline, SNOW(0.1));
+  b.fill(outline, SNOW(0));
+  b.clip(outline, () => b.fill(move(outline, 2, 3), SNOW(0.15)));
 }
 
 function standingBunting(b: Brush) {
@@ -238,8 +232,70 @@ function splash(b: Brush, [x, y]: Point, size: number) {
   });
 }
 
+/** Tobogganing to the left on its chest, with its chin up and its forepaws tucked back. */
+function otter(b: Brush) {
+  const pelt = (outline: ShapeLike, lift = 0, edge = 0.7) =>
+    b.coat(outline, (x, y, tone) => OTTER(0.46 + lift + tone * 0.4 + 0.08 * noise(x, y, 14, 3)), {
+      flow: 0,
+      length: 8,
+      edge,
+    });
+  const body = shape(
+    '-112 -20,-102 -29,-88 -37,-70 -35,-52 -22,-28 -17,4 -27,36 -35,64 -27,88 -20,112 -22,134 -32,154 -50!,146 -26,126 -8,96 2,64 10,26 16,-20 20,-54 14,-78 -2,-102 -10',
+  );
+  b.shadow(oval(-4, 20, 84, 8), 0.5);
+  pelt(body);
+  b.clip(body, () =>
+    b.coat(
+      '-116 -17,-98 -19,-82 -19,-64 -8,-44 8,-40 24,-80 14',
+      (_x, _y, tone) => mix('#d0a890', '#fff0d8', 0.7 + tone * 0.4),
+      { edge: 0, length: 6 },
+    ),
+  );
+  b.cut('-26 -11,6 -21,36 -28,62 -21', 4, OTTER(1), 0.75);
+  pelt('-40 0,-24 -2,-8 8,12 10,14 19,-12 20,-34 14', -0.12, 0.4);
+  pelt('34 -10,54 -14,70 0,90 4,106 0,108 14,88 17,56 14,38 6', -0.08, 0.4);
+  for (const toe of [-0.3, 0.05, 0.4]) b.flick(94, 9, toe, 14, 1.2);
+  b.flat(oval(-70, -33, 4.6, 5), OTTER(0.45), 0.8);
+  b.dot(-70, -32, 2, OTTER(0.1));
+  b.fill('-114 -23,-108 -27,-104 -23,-110 -17', b.ink);
+  b.line('-109 -15,-100 -13,-92 -16', 1);
+  b.dot(-91, -27, 2.9);
+  b.dot(-90.4, -28, 1, '#fff');
+  times(4, (i) => b.flick(-103, -18, 0.5 + i * 0.45, 19, 0.8, '#fff8e8', 0.3));
+}
+
+/** Hangs from the shoulders of a man who sits on 0, 0 with his back half turned to us. */
+function blanket(b: Brush) {
+  const wool = shape(
+    '-30 -146,-10 -134,14 -129,38 -124,57 -122!,69 -100,62 -66,72 -32,88 -2!,58 4,40 16,10 16,-20 22,-76 16!,-64 -26,-64 -78,-52 -120',
+  );
+  b.coat(wool, (_x, _y, tone) => BLANKET(0.56 + tone * 0.36), { flow: 1.8, length: 9, edge: 0.8 });
+  b.clip(wool, () => {
+    const hem = curve('46 -130,57 -100,50 -66,60 -32,70 2');
+    b.line(hem, 5, '#301c38');
+    b.line(move(hem, -9, 0), 2, '#301c38');
+    for (const fold of [
+      '-38 -138,-18 -120,20 -121',
+      '-50 -108,-16 -88,38 -108',
+      '-58 -66,-14 -50,40 -92',
+      '-62 8,-4 -16,42 -76',
+      '14 16,30 -14,44 -54',
+    ]) {
+      b.cut(fold, 9, BLANKET(0.12), 0.6);
+      b.cut(move(curve(fold), 3, 6), 4, BLANKET(0.95), 0.55);
+    }
+    for (const [x, y] of b.scatter(wool, 4))
+      if (b.chance(step(-84, -140, y) + 0.02)) b.dot(x, y, b.random(0.6, 1.8), SNOW(b.random(0.7, 1)));
+  });
+  b.solid('-104 30,-80 6,-50 2,-20 14,20 10,56 2,96 -4,60 20,-10 34', (tone) => SNOW(0.14 + tone * 0.55), {
+    edge: 0,
+    vary: 0.06,
+  });
+}
+
 export default scene(
-  { colour: '#ffe0b0', shade: '#4450a4', ink: '#201c40', from: -2.7 },
+  { colour: '#ffe0b0', shade: '#4450a4', ink: '#201c40', from: -0.6 },
   {
     sky(b) {
       const glow: Field = (x, y) =>
@@ -251,40 +307,44 @@ export default scene(
         vary: 0.08,
         edge: 0,
       });
-      sun(b, ...SUN, 27, { reach: 7 });
-      for (const [band, breadth] of [
-        ['-20 250,120 226,260 268,400 350', 26],
-        ['-20 30,200 30,380 110,560 170,790 220', 34],
-        ['480 10,620 40,790 110', 28],
-        ['680 10,730 24,790 30', 12],
-        ['-20 150,20 152,60 166', 12],
+      b.glow(...SUN, 120, '#fff0b0', 0.8);
+      b.dot(...SUN, 24, '#fffce8');
+    },
+    lastOfTheSnowClouds(b) {
+      for (const [course, depth] of [
+        ['-120 10,60 40,280 10', 54],
+        ['170 70,290 92,400 84', 22],
+        ['-120 150,30 170,220 150', 40],
+        ['-60 262,100 250,300 280', 30],
+        ['420 60,620 20,860 30', 40],
+        ['440 150,640 130,860 96', 26],
+        ['540 290,680 262,860 250', 24],
+        ['430 352,530 340,640 338', 10],
       ] as const)
-        dappledCloud(b, band, breadth, glow);
-      for (const [x, y, width, depth] of [
-        [230, 334, 130, 9],
-        [10, 322, 90, 7],
-        [720, 268, 160, 9],
-      ] as const)
-        streak(b, x, y, width, depth, '#d8709c', '#ffe0a8');
+        cloudBank(b, course, depth, SNOW_CLOUD);
     },
     glimpseOfSea(b) {
-      const sea = rect(-8, HORIZON, 400, 50);
-      b.paint(sea, '#4c74b0', { edge: 0 });
-      glitter(b, sea, SUN[0], { width: 60 });
+      const sea = rect(400, HORIZON - 8, 376, 60);
+      b.paint(sea, '#245c9c', { edge: 0 });
+      glitter(b, sea, SUN[0] - 20, { width: 40 });
     },
     hillside(b) {
-      const hill = shape('170 440!,300 396,430 366,560 318,660 290,730 300,780 316!,780 480!,170 480!');
-      const gully: Field = (x, y) => noise(x + (y - 300) * 1.5, y, 54, 110) + 0.3 * noise(x, y, 18);
-      b.paint(hill, (x, y) => SNOW(0.66 - 0.4 * step(0, 0.14, gully(x, y)) - (y - 340) / 900), {
-        flow: -0.5,
-        vary: 0.07,
-        edge: 0.5,
-      });
-      for (const [x, y] of b.scatter(hill, 17, 11))
-        if (abs(gully(x, y)) < 0.07) b.fill(b.blob(x, y + 4, 6, 2, 0.4), '#584878');
-      drifts(b, '-8 436!,90 430,200 424,380 432,560 424,776 410!,776 520!,-8 520!', 34, () => -0.14);
-      drystoneWall(b, '776 440,700 448,620 462', [10, 12]);
-      house(b, view({ at: [726, 436], scale: 2.2, yaw: -25, pitch: 8 }), { of: 'shepherd', snow: true, smoke: true });
+      const gully: Field = (x, y) => noise(x - (y - 300) * 1.5, y, 54, 110) + 0.3 * noise(x, y, 18);
+      for (const hill of [
+        '560 440!,450 396,330 366,200 318,100 290,40 298,-12 316!,-12 480!,560 480!',
+        '620 440!,668 400,720 364,780 346!,780 480!,620 480!',
+      ]) {
+        b.paint(
+          hill,
+          (x, y) => SNOW(0.72 - 0.44 * step(0, 0.14, gully(x, y)) - (y - 340) / 900 - 0.2 * step(560, 640, x)),
+          { flow: 0.5, vary: 0.07, edge: 0.5 },
+        );
+        for (const [x, y] of b.scatter(hill, 17, 11))
+          if (abs(gully(x, y)) < 0.07) b.fill(b.blob(x, y + 4, 6, 2, 0.4), '#584878');
+      }
+      drifts(b, '-8 410!,200 424,380 432,520 434,600 424,660 430,720 420,776 428!,776 520!,-8 520!', 34, () => -0.14);
+      drystoneWall(b, '-8 440,70 448,150 462', [10, 12]);
+      house(b, view({ at: [56, 434], scale: 2.2, yaw: 25, pitch: 8 }), { of: 'shepherd', snow: true, smoke: true });
     },
     loch(b) {
       const water = rough('-8 478!,140 468,340 474,560 480,776 474!,776 820!,-8 820!', 4, 50);
@@ -298,13 +358,13 @@ export default scene(
         width: (x, y) => 0.55 * noise(x, y, 70, 12),
       });
       glitter(b, water, SUN[0], { width: 60 });
-      for (const foot of ['300 474,380 476,450 478', '520 482,650 482,776 480', '-8 480,20 478,44 476'])
+      for (const foot of ['330 474,400 476,480 478', '720 480,750 480,776 478', '-8 480,100 472,220 472'])
         reedBed(b, foot, 60, 30);
     },
     ice(b) {
       for (const [x, y, width] of [
-        [70, 524, 44],
-        [104, 532, 24],
+        [716, 530, 44],
+        [682, 538, 24],
       ] as const) {
         ripples(b, x, y, width, { tilt: 0.2 });
         boulder(b, x, y, width, width * 0.45, { tones: ROCKS.slate, crust: 0 });
@@ -330,39 +390,39 @@ export default scene(
     farSwans(b) {
       const trailing = ['80 36,110 44,136 46'];
       b.haze('#c8a0c8', 0.2, () => {
-        b.at(100, 112, 0.26, 0.1, () => swan(b, DOWNSTROKE, trailing));
-        b.at(230, 132, 0.2, 0.1, () => swan(b, UPSTROKE, trailing));
+        b.at(690, 84, -0.26, -0.1, () => swan(b, DOWNSTROKE, trailing));
+        b.at(560, 112, -0.2, -0.1, () => swan(b, UPSTROKE, trailing));
       });
-      b.at(300, 520, 0.46, 0.12, () => swan(b, DOWNSTROKE, trailing));
+      b.at(524, 512, -0.46, -0.12, () => swan(b, DOWNSTROKE, trailing));
     },
     runningSwan(b) {
       for (const [x, y, size] of [
-        [750, 596, 18],
-        [700, 606, 26],
-        [640, 616, 34],
-        [566, 622, 22],
+        [20, 566, 16],
+        [80, 574, 22],
+        [146, 582, 28],
+        [212, 584, 20],
       ] as const)
         splash(b, [x, y], size);
-      b.carve(oval(560, 650, 100, 30), {
+      b.carve(oval(220, 612, 100, 30), {
         gap: 4.4,
         length: 36,
         colour: PLUMAGE(0.7),
-        width: near(560, 644, 60, 18),
+        width: near(220, 606, 60, 18),
         alpha: 0.7,
       });
-      b.at(570, 548, 0.58, 0.14, () => swan(b, REACHING, ['40 40,36 72,14 98', '70 36,96 64,122 76']));
+      b.at(210, 520, -0.54, -0.14, () => swan(b, REACHING, ['40 40,36 72,14 98', '70 36,96 64,122 76']));
     },
     cygnet(b) {
       const dusky = (tone: number) => mix(PLUMAGE(tone + 0.2), '#a8909c', 0.3);
-      ripples(b, 456, 672, 84, { tilt: 0.2, colour: '#f8c8c8' });
-      b.carve(oval(452, 700, 70, 34), {
+      ripples(b, 420, 682, 84, { tilt: 0.2, colour: '#f8c8c8' });
+      b.carve(oval(420, 708, 70, 34), {
         gap: 4.4,
         length: 30,
         colour: dusky(0.4),
-        width: near(450, 682, 44, 26),
+        width: near(420, 692, 44, 26),
         alpha: 0.7,
       });
-      b.at(456, 670, 0.92, 0, () => {
+      b.at(420, 680, -0.8, 0, () => {
         b.solid(
           '-58 -76!,-48 -87,-35 -83,-29 -62,-27 -34,-8 -30,24 -32,46 -22,64 -28!,54 -4,30 5,-26 5,-44 -6,-45 -30,-42 -58,-46 -68,-58 -68!',
           dusky,
@@ -379,30 +439,34 @@ export default scene(
           });
       });
     },
-    greatSwan: (b) => b.at(430, 312, 1.06, 0.2, () => swan(b, UPSTROKE, ['60 38,86 50,110 50', '74 34,104 38,128 32'])),
+    greatSwan: (b) =>
+      b.at(350, 304, -1.04, -0.2, () => swan(b, UPSTROKE, ['60 38,86 50,110 50', '74 34,104 38,128 32'])),
     bank(b) {
       const bank: Shape = [...NEAR_SHORE, [776, 968], [-8, 968]];
-      const lee = near(800, 980, 260, 170);
+      const lee = near(40, 900, 240, 130);
       b.fill(move(bank, 0, -3), SNOW(1));
-      drifts(b, bank, 58, (x, y) => 0.02 - 0.26 * lee(x, y) - 0.26 * step(790, 960, y));
+      drifts(b, bank, 58, (x, y) => 0.02 - 0.26 * lee(x, y) - 0.16 * step(790, 960, y));
       reedBed(b, '690 676,740 660,780 650', 26, 110);
-      reedBed(b, '290 716,330 742,366 776', 22, 76);
+      reedBed(b, '372 750,396 764,420 778', 12, 58);
     },
     tracks(b) {
-      const trail = curve('400 990,340 900,250 840,214 780,190 726');
-      times(11, (i, t) => {
-        const place = 1 - (1 - t * 0.96) ** 1.4;
+      const trail = curve('470 976,400 920,320 884,250 846');
+      times(8, (i, t) => {
         const side = i % 2 ? 1 : -1;
-        const size = lerp(1.15, 0.45, place);
-        b.at(...along(trail, place), [side * size, size], heading(trail, place) + PI / 2, () => {
-          hollow(b, shape('14 18,10 12,13 2,8 -8,14 -13,23 -9,22 4,20 15'));
-          times(5, (toe) => hollow(b, oval(10 + toe * 4, -18 + toe * toe * 0.36, 2.8 - toe * 0.34)));
-          if (i < 5) return;
-          hollow(b, oval(44, 0, 6));
-          times(5, (finger) => b.flick(44, 0, -2.7 + finger * 0.45, 17, 3.4, SNOW(0.1)));
-        });
+        const size = lerp(1.05, 0.8, t);
+        b.at(...along(trail, t), [size, size * 0.66], 0, () =>
+          b.at(0, 0, [side, 1], heading(trail, t) + PI / 2 + 0.2 + b.jitter(0.2), () => {
+            b.cut('14 14,16 34,12 58', 8, SNOW(0.24), 0.6);
+            hollow(b, rough('14 20,8 13,10 2,6 -12,10 -22,22 -17,24 -2,21 15', 1.4, 5));
+            times(3, (toe) => b.flick(12 + toe * 4, -22 + toe * 2, PI / 2, 6, 1.2, SNOW(0.8)));
+            times(6, () => b.dot(15 + b.jitter(14), -26 + b.jitter(6), b.random(0.8, 2), SNOW(1)));
+            if (i < 3) return;
+            hollow(b, b.blob(44, 0, 6.5, 7, 0.2));
+            times(5, (finger) => b.flick(44, 0, -2.4 + finger * 0.34, 19, 3, SNOW(0.08)));
+          }),
+        );
       });
-      for (const hops of ['130 950,200 900,270 930', '300 790,360 830,440 850,470 900', '520 950,600 920,700 940'])
+      for (const hops of ['130 950,200 900,270 930', '350 810,400 836,460 850,500 890', '520 950,600 920,700 940'])
         times(11, (i, t) => {
           const [x, y] = along(hops, t);
           for (const toe of [-0.6, 0, 0.6, PI]) b.flick(x, y + (i % 2) * 6, heading(hops, t) + toe, 7, 1.6, SNOW(0.08));
@@ -413,105 +477,99 @@ export default scene(
         times(5, (toe) => b.dot(...polar(x, y + (i % 2) * 10, -1.6 + toe * 0.6 - t, 6.4), 1.3, SNOW(0.08)));
       });
     },
+    shelteringBank(b) {
+      const face = shape('-12 640!,60 644,128 676,150 730,160 810,110 836,40 846,-12 860!');
+      b.shadow('-12 840,120 800,270 800,200 860,60 920,-12 930', 0.4);
+      strata(b, face, SHADED_ROCK, { bed: 20, dip: 0.2 });
+      for (const ledge of ['-8 760,20 756,50 764', '70 778,96 776,124 786'])
+        snowCap(b, ledge, 8, (tone) => SNOW(tone * 0.55));
+      const brow = curve('-12 668,50 672,110 694,152 726');
+      times(110, (_, t) =>
+        b.flick(...along(brow, t), 1.5 + b.jitter(0.4), b.random(18, 46), 1.8, REED(b.random(0.2, 0.8)), 0.3),
+      );
+      times(13, (_, t) =>
+        b.flat(move(`-4 -6!,4 -6!,0 ${b.random(18, 50).toFixed()}!`, ...along(brow, t * 0.85)), '#d8ecf8', 0.5),
+      );
+      b.solid(
+        rough('-30 610,20 606,56 622,96 626,124 656,152 676,164 728,140 724,108 700,76 696,46 678,-30 680', 4, 26),
+        (tone) => SNOW(0.16 + tone * 0.9),
+        { vary: 0.06, edge: 0.4 },
+      );
+      for (const at of points('14 626,62 630')) tuft(b, ...at, 40, { tones: REED });
+      b.solid('-30 820,20 812,70 822,130 806,170 830,90 856,-30 876', (tone) => SNOW(0.1 + tone * 0.5), {
+        edge: 0,
+        vary: 0.06,
+      });
+    },
     theMan(b) {
-      b.paint('110 718,200 704,262 736,296 768,262 764,190 738', SNOW(0.26), { flow: 0.5, edge: 0 });
-      const blanket = ({ head: [x, y] }: { head: Point }) =>
-        b.at(x, y, 1, 0, () => {
-          b.solid(
-            '-8 12,8 6,22 14,30 36,32 58,46 72!,20 72,0 78,-24 72,-46 74!,-44 52,-36 34,-20 30',
-            ramp('#481438 #a01830 #dc3430 #fc8050'),
-          );
-          for (const fold of ['14 14,4 40,-20 68', '20 22,18 46,4 72', '-6 26,-20 42,-38 64', '26 36,27 56,36 70'])
-            b.cut(fold, 3, '#701834');
-          b.line('-45 67,-24 65,0 71,20 65,38 65', 2.6, '#301c38');
-          snowCap(b, '-20 77,10 78,50 74', 6, SNOW);
-          snowCap(b, '8 6,18 11,26 22', 4, SNOW);
-        });
+      b.shadow(oval(250, 806, 90, 16), 0.35);
       const { hat } = figure(
         b,
-        { ...CAST.nilo, top: { cloth: '#d02c30' }, boots: { kind: 'bare' } },
+        { ...CAST.nilo, top: { cloth: '#c8d4e8' }, boots: { kind: 'bare' } },
         {
-          at: [170, 716],
-          size: 170,
+          at: [196, 812],
+          size: 370,
           pose: 'sit-on-ground',
-          facing: -80,
+          facing: 112,
+          above: 16,
           carry: false,
+          shadow: false,
           expression: 'sad',
-          leftHand: [154, 644],
-          rightHand: [146, 643],
-          between: blanket,
+          adjust: {
+            lean: -10,
+            curl: 16,
+            head: { nod: -10 },
+            rightHand: { at: [-2, 50, 10], grip: 'grip', palm: 'in', elbow: [0.4, -1, 0.2] },
+            leftHand: { at: [-1, 51.2, 15], grip: 'grip', palm: 'in', elbow: [0.4, -1, 0.2] },
+            rightFoot: { at: [-6, 0, 33] },
+          },
         },
       );
-      snowCap(b, move(curve('-7 2,0 0,8 3'), ...hat), 3.4, SNOW);
+      b.at(196, 812, 1, 0, () => blanket(b));
+      times(46, () =>
+        b.dot(...polar(hat[0], hat[1] + 24, b.random(-2.8, -0.9), b.random(14, 29)), b.random(0.6, 1.7), SNOW(0.95)),
+      );
     },
     otter(b) {
-      const chute = curve('776 690,700 730,620 782,540 802,470 786');
+      const chute = curve('780 668,710 704,640 756,560 790,490 782');
       b.fill(
-        ribbon(chute, (t) => 66 * abs(sin(lerp(0.6, PI, t))) ** 0.5),
+        ribbon(chute, (t) => 56 * abs(sin(lerp(0.6, PI, t))) ** 0.5),
         SNOW(1),
       );
       b.paint(
-        ribbon(chute, (t) => 52 * abs(sin(lerp(0.6, PI, t))) ** 0.5),
+        ribbon(chute, (t) => 44 * abs(sin(lerp(0.6, PI, t))) ** 0.5),
         (x) => SNOW(0.2 + (x - 470) / 1400),
         { flow: contours(fromPath(chute)), length: 60, vary: 0.25, edge: 0 },
       );
-      splash(b, [474, 784], 26);
-      b.at(606, 768, 1, -0.36, () => {
-        const pelt = (outline: ShapeLike, edge = 0.7) =>
-          b.coat(outline, (x, y, tone) => OTTER(0.44 + tone * 0.4 + 0.1 * noise(x, y, 14, 3)), {
-            flow: 0,
-            length: 11,
-            edge,
-          });
-        b.shadow(oval(10, 20, 100, 10), 0.5);
-        pelt('-76 -26,-44 -18,-4 -24,36 -32,70 -18,108 -10,152 -26!,122 6,76 16,30 22,-30 22,-70 10');
-        b.cut('-44 -14,0 -20,44 -19', 4, OTTER(1), 0.7);
-        pelt('36 4,60 4,84 20,100 22,98 34,76 32,48 22', 0);
-        b.coat('-92 -4,-60 -6,-44 10,-52 20,-76 14', (_x, _y, tone) => mix('#b89488', '#fcecd0', 0.6 + tone * 0.5), {
-          edge: 0,
-          length: 7,
-        });
-        pelt('-30 2,-24 18,-50 30,-76 32,-78 22,-54 16', 0);
-        b.at(-82, -18, [1.08, 0.94], 0.3, () => {
-          for (const x of [-22, 24]) b.flat(oval(x, -10, 5), OTTER(0.35));
-          pelt('0 -21,20 -15,27 2,16 18,-4 21,-22 15,-27 0,-19 -15', 0.25);
-          b.solid('-4 0,12 3,20 10,10 20,-4 23,-18 18,-24 8,-16 3', '#f8e4c8', { edge: 0, vary: 0.05 });
-          b.fill('-12 1,-5 -1,3 1,-1 7,-5 9,-9 7', b.ink);
-          b.line('-16 12,-10 15,-5 10!,1 15,9 11', 1.1);
-          for (const side of [-1, 1]) {
-            b.dot(side * 12 - 3, -6, 3.2);
-            b.dot(side * 12 - 4, -7, 1.1, '#fff');
-            times(4, (i) => b.flick(side * 10 - 5, 9, PI / 2 - side * (1.75 - i * 0.2), 26, 0.9, '#fff8e8'));
-          }
-        });
-        times(60, () => b.dot(b.random(-90, 90), 30 + b.jitter(9), b.random(0.8, 2.8), SNOW(1)));
+      b.at(626, 754, 0.86, -0.36, () => {
+        otter(b);
+        times(70, () => b.dot(...polar(-50, 22, b.random(1.6, 3.5), b.random(44)), b.random(0.8, 3), SNOW(1)));
+        snowCap(b, '-72 12,-44 21,0 24', 6, SNOW);
       });
-      b.detail('otter-slide', rect(476, 676, 276, 156));
+      b.detail('otter-slide', rect(516, 654, 236, 164));
     },
     foreground(b) {
       boulder(b, 700, 950, 130, 64, { tones: ROCKS.sandstone, crust: 0.9 });
       snowCap(b, '646 912,676 892,720 890,756 910', 16, SNOW);
       snowCap(b, '620 958,700 962,780 956', 16, (tone) => SNOW(tone * 0.4));
-      reedBed(b, '-50 880,-30 940,-4 975', 12, 330);
-      reedBed(b, '0 960,60 975,130 985', 14, 190);
+      reedBed(b, '-20 960,40 975,110 985', 16, 150);
     },
     buntings(b) {
       for (const [x, y, size, dip] of [
         [700, 864, -1, 0],
-        [486, 920, -1.02, -0.5],
-        [250, 926, 0.9, 0],
+        [520, 924, -0.85, -0.5],
+        [240, 926, 0.85, 0],
       ] as const) {
         b.shadow(oval(x + 14, y + 26, 26, 4), 0.35);
         b.at(x, y, size, dip, () => standingBunting(b));
       }
       for (const [x, y, size, climb, sweep] of [
-        [590, 900, 0.95, 0.5, 0],
-        [424, 838, 0.8, 0.3, 0.35],
-        [276, 640, 0.62, 0.5, -0.1],
-        [316, 786, 0.66, 0.7, 0.2],
-        [120, 584, 0.5, 0.3, 0.4],
+        [596, 884, 0.75, 0.5, 0],
+        [470, 828, 0.66, 0.3, 0.35],
+        [340, 604, 0.55, 0.5, -0.1],
+        [640, 586, 0.5, 0.3, 0.4],
       ] as const)
-        b.at(x, y, [-size, size * 0.85], climb, () => flyingBunting(b, sweep));
+        b.at(x, y, [size, size * 0.85], -climb, () => flyingBunting(b, sweep));
     },
   },
 );
