@@ -29,21 +29,25 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
-import { flyingBird } from '../motifs/birds';
-import { patterned } from '../motifs/cloth';
+import { cloth, patterned } from '../motifs/cloth';
 import { jug, plate } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { scribble, write } from '../motifs/lettering';
-import { cobbles, flagstones, stonework } from '../motifs/masonry';
+import { cobbles, drystoneWall, flagstones, stonework } from '../motifs/masonry';
 import { tartan } from '../motifs/patterns';
 import { rope } from '../motifs/rope';
-import { calm } from '../motifs/sea';
-import { sky, sun } from '../motifs/sky';
+import { sky } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod } from '../motifs/turned';
-import { wood } from '../motifs/wood';
+import { planks, wood } from '../motifs/wood';
+import { block } from '../places/indoors/joinery';
+import { assemble } from '../places/indoors/parts';
+import { rod } from '../places/indoors/turnery';
+import { view, type Face } from '../places/view';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolStrand } from '../props/wool-ball';
+import { calico } from '../props/wreck-prints';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 
@@ -56,16 +60,28 @@ const BLUE = '#2a62b8';
 const RUST = ramp('#38142c #74242c #b4502a #e07c34 #fcb860');
 const SEPIA = ramp('#301c1c #80502c #d0a468 #fcf0cc');
 
-const LID = plane('268 62,780 92,738 440,222 398');
-const MOUTH = plane('222 398,738 440,672 728,70 648');
-const FRONT = plane('70 648,672 728,656 938,92 838');
-const END = plane('672 728,738 440,728 650,656 938');
+const ROOM = view({ target: [0, 0, 1.55], at: [440, 622], scale: 160, pitch: 33, distance: 13 });
+const WALL = ROOM.face([0, 5.4, 0]);
+const KIST = ROOM.moved([0.2, 0, 0], -17);
+const FRONT = KIST.face([0, -0.9, 0]);
+const END = KIST.face([1.5, 0, 0], [0, 1, 0]);
+const LID = KIST.face([0, 0.9, 1.58], [1, 0, 0], [0, 0.26, 1]);
+const STOOL = ROOM.moved([-1.98, -1.42, 0], 6);
 
-/** Draws on a face of the kist as though it were flat and `width` by `height`, with 0, 0 at u, v. */
-function onFace(b: Brush, face: Surface, [u, v]: Point, [width, height]: Point, draw: () => void) {
-  const [x, y] = face(u, v);
-  const away = ([toX, toY]: Point): Point => [toX - x, toY - y];
-  b.skewed([x, y], away(face(u + 1 / width, v)), away(face(u, v + 1 / height)), draw);
+/** Draws flat on a face, about u, v, at 160 units to the foot. */
+function onFace(b: Brush, face: Face, [u, v]: Point, draw: () => void) {
+  face.on(b, u, v, () => b.at(0, 0, 1 / 160, 0, draw));
+}
+
+function wornPaint(b: Brush, area: Point[], colour: Colour) {
+  b.paint(area, colour, { flow: 0.16, vary: 0.18 });
+  b.carve(area, {
+    flow: 0.16,
+    gap: 5,
+    length: 24,
+    colour: b.lit(colour, 0.5),
+    width: (x, y) => 0.8 * (noise(x, y, 70, 14) - 0.35),
+  });
 }
 
 function tulip(b: Brush, at: Point, size: number, lean: number, colour: Colour) {
@@ -170,39 +186,37 @@ function likeness(b: Brush) {
   for (const bead of arc(0, 0, 102, 122, 0, TAU, 56)) b.solid(oval(...bead, 4.6), '#f4c050', { edge: 0.5 });
   b.paint(plateArea, (x, y) => SEPIA(0.7 - hypot(x, y + 20) / 330), { flow: rings(0, 0) });
   b.clip(plateArea, () => {
-    const sunniva = sister({ colour: '#a87038', style: 'plait' }, 0.97);
-    b.recolour(
-      (colour) => mix(colour, SEPIA(lightness(colour)), 0.45),
-      () => {
-        figure(b, sister({ colour: '#4c2c20', style: 'bun' }, 1), {
-          at: [-38, 308],
-          size: 390,
-          pose: 'hands-clasped',
-          facing: 18,
-          expression: 'calm',
-          shadow: false,
-        });
-        figure(b, sunniva, {
-          at: [40, 302],
+    const faded = (draw: () => void) => b.recolour((colour) => mix(colour, SEPIA(lightness(colour)), 0.45), draw);
+    const sunniva = (x: number, sway: number) =>
+      faded(() =>
+        figure(b, sister({ colour: '#7c4828', style: 'bun' }, 0.97), {
+          at: [x, 302],
           size: 390,
           pose: 'hands-clasped',
           facing: -6,
-          head: { turn: -26, tilt: -9, nod: -6 },
+          head: { turn: -20, tilt: sway, nod: -6 },
           expression: 'laugh',
           shadow: false,
-        });
-      },
-    );
+        }),
+      );
+    const backcloth = b.snapshot();
+    for (const [x, tilt] of points('50 8,39 0')) {
+      sunniva(x, tilt);
+      b.wash(plateArea, (u, v) => fade(backcloth(u, v), 0.36 + 0.25 * noise(u, v, 60, 1.5)), 0.5);
+    }
+    sunniva(27, -8);
     const exposed = b.snapshot();
-    b.wash(oval(56, -34, 46, 52), (x, y) => fade(exposed(x - 11, y + 1), 0.45 * step(52, 66, x)), 0.5);
-    b.carve(oval(56, -46, 34, 38), {
-      flow: 0.1,
-      gap: 2.4,
-      length: 22,
-      width: 0.5,
-      alpha: 0.6,
-      colour: (x, y) => exposed(x - 14 * step(30, 64, x), y),
-    });
+    b.wash(plateArea, (x, y) => fade(exposed(x - 5 - 4 * noise(x, y, 60, 1.5), y), 0.14 + 0.3 * step(34, 60, x)), 0.5);
+    faded(() =>
+      figure(b, sister({ colour: '#4c2c20', style: 'bun' }, 1), {
+        at: [-46, 308],
+        size: 390,
+        pose: 'hands-clasped',
+        facing: 18,
+        expression: 'calm',
+        shadow: false,
+      }),
+    );
   });
   b.key(plateArea, 2.4);
   b.detail('two-girls', oval(0, 0, 110, 130));
@@ -234,285 +248,403 @@ function bow(b: Brush, at: Point, size: number) {
   b.solid(oval(...at, 7 * size), silk);
 }
 
+function lace(b: Brush) {
+  const fan = (radius: number) => arc(0, 0, radius * 0.78, radius, 0, PI, 40);
+  b.paint(fan(116), '#1c2c6c', { edge: 0 });
+  times(41, (_, t) => b.line([along(fan(22), t), along(fan(112), t)], 1, IVORY));
+  for (const radius of [14, 22, 28, 36, 44, 76, 82, 90, 98, 106]) b.line(fan(radius), radius % 4 ? 3 : 1.2, IVORY);
+  for (const [radius, count, size] of [
+    [60, 6, 13],
+    [116, 13, 11],
+  ] as const)
+    times(count, (i) => {
+      const at = along(fan(radius), (i + 0.5) / count);
+      b.dot(...at, size, '#1c2c6c');
+      for (const picot of arc(...at, size, size, 0, TAU, 11)) b.key(oval(...picot, 2.4), 1.2, IVORY);
+      times(6, (petal) =>
+        b.cut([at, polar(...at, (petal * TAU) / 6, 5), polar(...at, (petal * TAU) / 6, size - 1)], 4, IVORY),
+      );
+    });
+}
+
+/** Folded, with its middle at 590, 580. */
+function jersey(b: Brush) {
+  const pressed = loft(curve('512 478,550 466,670 476,710 496'), curve('474 654,508 668,616 684,656 678'));
+  const folded: Surface = (u, v) => {
+    const [x, y] = pressed(u, v);
+    return [x + (u - 0.5) * 6 * sin(v * PI), y - 6 * sin(u * PI) * sin(v * PI)];
+  };
+  b.shadow(move(patch(folded), 8, 26), 0.6);
+  for (const drop of [20, 8])
+    b.solid(
+      ribbon(move(curve('478 650,514 668,616 682,658 674'), 0, drop), (t) => 22 * abs(sin(t * PI)) ** 0.25),
+      RUST(0.5),
+      { flow: 1.7, gap: 3, vary: 0.3 },
+    );
+  stockingStitch(b, folded, [41, 62], (column, row) =>
+    b.lit(
+      jerseyYarn(column, row),
+      0.15 - 0.6 * step(32, 42, column) - 0.4 * step(4, -1, column) - 0.5 * step(55, 63, row),
+    ),
+  );
+  b.key(patch(folded), 1.2);
+  for (const sleeve of [
+    loft(curve('494 566,530 588,570 604,622 612'), curve('480 626,520 638,566 642,614 644')),
+    loft(curve('684 586,646 612,590 626,530 628'), curve('664 650,630 666,580 666,528 660')),
+  ]) {
+    const lengthwise: Surface = (u, v) => sleeve(v, u);
+    b.shadow(move(patch(sleeve), 2, 7), 0.65);
+    stockingStitch(b, lengthwise, [13, 40], (column, row) =>
+      b.lit(row > 31 ? RUST(column % 2 ? 0.85 : 0.4) : jerseyYarn(column, row + 30), 0.25 - 0.6 * step(8, 13, column)),
+    );
+    b.key(patch(sleeve), 1.2);
+  }
+  const collar =
+    (from: number): Surface =>
+    (u, v) => [608 + lerp(32, 44, v) * cos(from + u * PI), 470 + 14 * sin(from + u * PI) + 18 * v];
+  b.fill(oval(608, 474, 33, 16), RUST(0.1));
+  b.clip(oval(608, 470, 33, 15), () =>
+    stockingStitch(b, collar(PI), [24, 5], (column) => RUST(column % 3 ? 0.42 : 0.2)),
+  );
+  b.shadow(move(patch(collar(0)), 2, 6), 0.5);
+  stockingStitch(b, collar(0), [24, 6], (column) => RUST(column % 3 ? 0.76 : 0.4));
+  rope(b, arc(608, 470, 32, 14, 0, TAU), 5, RUST(0.7));
+}
+
+function bolt(b: Brush) {
+  b.shadow(rect(-62, -14, 142, 46), 0.6);
+  b.paint(rect(-68, -22, 136, 44), (x, y) => mix('#303448', RUST(0.4), step(0.1, 0.7, noise(x, y, 14))), {
+    vary: 0.3,
+  });
+  for (const hole of points('-58 -14,58 -14,-58 14,58 14')) b.flat(oval(...hole, 4), RUST(0.6));
+  metalRod(b, segment(-54, 0, 100, 0), 14, ramp('#24243c #7880a0 #e4e4e8'));
+  for (const x of [-42, 32]) b.solid(rect(x, -17, 16, 34), METALS.iron);
+  metalRod(b, segment(0, 0, 0, 28), 8, METALS.tin);
+  b.solid(oval(0, 32, 10), METALS.tin);
+}
+
+function heartAndTulips(b: Brush) {
+  for (const side of [-1, 1]) b.at(side * 34, 0, 0.9, (side * PI) / 2, () => paintedStem(b, '#4cc060'));
+  const heart = shape('0 -26!,22 -48,48 -26,34 16,0 52!,-34 16,-48 -26,-22 -48');
+  times(34, (_, t) => b.dot(...along(grow(heart, 1.17), t), 2.6, IVORY));
+  b.paint(heart, RED);
+  metalPlate(b, oval(0, 2, 16, 21), METALS.brass);
+  b.dot(0, -3, 5);
+  b.fill(poly('0 -4,5 13,-5 13'), b.ink);
+}
+
+/** The lane on the Brae, with the well where Sunniva met her sailor. */
+function lane(b: Brush) {
+  sky(b, rect(-8, -8, 300, 90), ramp('#48a0c0 #a8dcd0 #fce098'));
+  b.paint(
+    '-8 34!,70 26,170 50,300 60!,300 200!,-8 200!',
+    (x, y) => mix('#6c9c40', '#e8b840', step(-0.5, 0.6, noise(x, y, 60, 14))),
+    { edge: 0.4 },
+  );
+  drystoneWall(b, '-8 106,120 100,300 108', 24);
+  cobbles(b, plane('-8 102,300 102,340 200,-40 200'), 15, 8, ramp('#784868 #d08860 #fcc878'));
+  b.at(204, 116, 1.15, 0, () => {
+    b.shadow(oval(30, 30, 46, 9), 0.5);
+    b.line('-25 4,-24 -40,0 -58,24 -40,25 4', 3.4, '#382448');
+    b.line(segment(0, -58, 0, -30), 1.4);
+    b.solid(poly('-9 -30,9 -30,6 -14,-6 -14'), METALS.copper);
+    b.flat(oval(0, 0, 30, 8), '#e8b090');
+    b.flat(oval(0, 0, 23, 5), '#382448');
+    stonework(b, (u, v) => [-30 * cos(u * PI), 32 * v + 8 * sin(u * PI)], 5, 3, ramp('#584070 #a87080 #f0b080'));
+  });
+}
+
 export default scene(
   { colour: '#ffdc98', shade: '#38286c', ink: '#1c1430', from: -2.8 },
   {
     room(b) {
-      stonework(b, plane('-8 -8,776 -8,776 400,-8 380'), 11, 11, ramp('#84587c #c8907c #ecbc8c #fce0b0'));
-      flagstones(b, plane('-100 376,860 396,1200 980,-400 980'), 9, 8, ramp('#442c50 #8c5058 #c88460 #f4c080'));
-      b.shade(rect(-8, -8, 784, 440), (x, y) => 0.25 + 0.4 * step(220, 380, y) * step(440, 385, y) + x / 2200);
+      stonework(b, WALL.surface(-4.4, 0, 8, 5.6), 13, 14, ramp('#a06c80 #d8a080 #f4c890 #fce8b8'));
+      flagstones(b, ROOM.floor().surface(-4.6, -2.6, 8.4, 8), 7, 8, ramp('#542c50 #9c5050 #d08458 #f4c080'));
+      const foot = WALL.point(0, 0)[1];
+      b.shade(rect(-8, 300, 784, 260), (_x, y) => 0.55 * step(110, 0, abs(y - foot)));
     },
     window(b) {
-      const opening = rect(20, 20, 190, 206);
-      b.paint(rect(2, 4, 226, 238), '#fcd48c');
-      b.clip(opening, () => {
-        sky(b, rect(20, 20, 190, 140), ramp('#58a8b0 #f8d078 #f88c38'), { sun: [62, 124] });
-        sun(b, 62, 124, 17);
-        flyingBird(b, 'gull', 160, 52, 44, { pose: 'glide' });
-        calm(b, rect(20, 150, 190, 50), ramp('#384888 #c8707c #fcc060'));
-        cobbles(b, plane('10 188,220 182,260 232,-20 232'), 14, 5, ramp('#583060 #b86858 #f8b060'));
-        b.line('140 180,141 136,165 118,189 136,190 180', 3.4, '#382448');
-        b.line(segment(165, 118, 165, 146), 1.4);
-        b.solid(poly('156 146,174 146,171 162,159 162'), METALS.copper);
-        b.flat(oval(165, 176, 30, 6), '#382448');
-        stonework(
+      const opening = WALL.rect(-3.2, 2.42, 1.9, 2.2);
+      b.paint(WALL.rect(-3.35, 2.35, 2.2, 2.2), '#fce0a0');
+      b.clip(opening, () => lane(b));
+      wood(b, WALL.rect(-2.32, 2.42, 0.05, 2.2), IVORY);
+      b.key(opening, 6, INDIGO);
+      b.shadow(WALL.rect(-3.4, 1.95, 2.4, 0.3), 0.5);
+      assemble(ROOM, [
+        block(
           b,
-          (u, v) => [165 - 30 * cos(u * PI), 176 + 32 * v + 6 * sin(u * PI)],
-          5,
-          3,
-          ramp('#382448 #784868 #c87868'),
-        );
-      });
-      for (const bar of [rect(111, 20, 7, 206), rect(20, 86, 190, 6)]) wood(b, bar, INDIGO);
-      b.key(opening, 7, INDIGO);
-      b.shadow(rect(-8, 244, 244, 22), 0.6);
-      wood(b, rect(-8, 232, 248, 14), '#f0b060');
+          ROOM,
+          [
+            [-3.45, -1.05],
+            [5.2, 5.4],
+            [2.25, 2.35],
+          ],
+          '#e8a050',
+        ),
+      ]);
+      for (const curtain of [loft('-20 -10,54 -10', '-14 206,20 210'), loft('256 -10,318 -10', '288 206,322 202')])
+        cloth(b, curtain, calico('sprigsOnGreen', 46), { folds: 3 });
     },
     plateRack(b) {
-      wood(b, rect(262, -8, 520, 110), '#7c3c2c');
-      for (const [x, radius, accent, middle] of [
-        [322, 38, BLUE, 'ship'],
-        [396, 31, RED, 'flower'],
-        [472, 40, GREEN, 'flower'],
-        [552, 34, BLUE, 'flower'],
-        [630, 38, RED, 'ship'],
+      wood(b, WALL.rect(-0.8, 2.5, 1.66, 2.2), '#8c3428');
+      for (const [level, plates] of [
+        [
+          3.5,
+          [
+            [-0.5, BLUE],
+            [0.03, RED],
+            [0.56, GREEN],
+          ],
+        ],
+        [
+          2.66,
+          [
+            [-0.5, GREEN],
+            [0.03, BLUE],
+          ],
+        ],
       ] as const) {
-        b.shadow(oval(x + 9, 62 - radius, radius), 0.6);
-        plate(b, x, 60 - radius, radius, { accent, middle, border: middle === 'ship' ? 'lattice' : 'sprigs' });
+        assemble(ROOM, [
+          block(
+            b,
+            ROOM,
+            [
+              [-0.84, 0.9],
+              [5.2, 5.4],
+              [level - 0.06, level],
+            ],
+            '#d8904c',
+          ),
+        ]);
+        for (const [u, accent] of plates) {
+          const [x, y] = WALL.point(u, level, 0.1);
+          b.shadow(oval(x + 8, y - 30, 32), 0.6);
+          plate(b, x, y - 31, 32, {
+            accent,
+            middle: accent === BLUE ? 'ship' : 'flower',
+            border: accent === BLUE ? 'lattice' : 'sprigs',
+          });
+        }
       }
-      jug(b, 716, 60, 58, { accent: BLUE, pattern: 'bands' });
-      wood(b, rect(262, 58, 520, 10), '#b06838');
-      wood(b, rect(262, -8, 12, 80), '#d8904c', { angle: PI / 2 });
-      b.shadow(rect(274, -8, 510, 110), 0.18);
+      jug(b, ...WALL.point(0.56, 2.66, 0.14), 56, { accent: BLUE, pattern: 'bands' });
+    },
+    hanks(b) {
+      [RED, '#f0b830', GREEN, BLUE, '#e87090'].forEach((dye, i) =>
+        b.at(...WALL.point(-0.66 + i * 0.34, 2.3), b.random(0.9, 1.1), b.jitter(0.06), () => {
+          b.shadow(oval(10, 46, 13, 42), 0.45);
+          b.key(oval(0, 8, 6, 10), 5, dye);
+          times(5, (twist) =>
+            b.at(0, 76 - twist * 13, 1, 0.7, () =>
+              b.solid(oval(0, 0, 8, 16), dye, { flow: PI / 2, gap: 2, vary: 0.35, edge: 0.6 }),
+            ),
+          );
+          b.solid(oval(0, 2, 4), '#8c5430');
+        }),
+      );
+    },
+    shutDoor(b) {
+      wood(b, WALL.rect(1.04, 0, 2.8, 6), '#b86838', { angle: PI / 2 });
+      const boards = WALL.surface(1.2, 0.03, 2.4, 6);
+      planks(b, (u, v) => boards(v, u), 6, '#4878b8', { worn: 0.2 });
+      for (const level of [0.7, 2.55]) {
+        b.shadow(WALL.rect(1.26, level - 0.08, 2.3, 0.4), 0.5);
+        wood(b, WALL.rect(1.24, level, 2.3, 0.4), '#5888c4');
+      }
+      onFace(b, WALL, [1.6, 2.75], () => {
+        metalPlate(b, poly('0 -30,24 0,0 30,-24 0'), METALS.iron);
+        metalRod(b, arc(0, 22, 22, 24, 0, TAU), 8, METALS.brass);
+        b.solid(oval(0, 0, 8), METALS.brass);
+      });
+      onFace(b, WALL, [1.66, 3.6], () => {
+        b.fill(rect(-56, -24, 112, 48), '#88b0dc', 0.6);
+        for (const hole of points('-46 -14,46 -14,-46 14,46 14')) b.flat(oval(...hole, 4.4), INDIGO, 0.6);
+      });
+    },
+    apronOnItsNail(b) {
+      const apron = loft('716 56,732 56', '664 232,716 250,776 236');
+      b.shadow(move(patch(apron), 12, 6), 0.5);
+      b.key(oval(724, 42, 7, 18), 3, IVORY);
+      cloth(b, apron, calico('rosesOnRed', 52), { folds: 4 });
+      b.solid(oval(724, 26, 5), METALS.brass);
     },
     ragRug(b) {
-      times(17, (ring) => {
-        const course = arc(300, 880, 470 - ring * 19, 250 - ring * 13, 0, TAU, 160);
-        const colour = nth(['#207858', '#b8342c', '#b8342c', '#e8c898', '#8c2440', '#d8602c'], ring);
+      const middle = ROOM.point(-0.2, 0);
+      times(20, (ring) => {
+        const course = ROOM.floor().map(arc(-0.2, 0, 3.4 - ring * 0.13, 2.8 - ring * 0.13, 0, TAU, 160));
+        const colour = nth(['#207858', '#b8342c', '#d8602c', '#e8c898', '#3868a8', '#8c2440', '#e8a030'], ring);
         b.fill(course, b.lit(colour, -0.55));
-        times(lengthOf(course) / 10, (_, t) =>
+        times(lengthOf(course) / 8, (_, t) =>
           b.flick(
-            ...between(along(course, t), [300, 880], 0.01),
-            heading(course, t) + 0.7,
-            21,
-            8,
-            b.lit(b.chance(0.14) ? IVORY : colour, b.jitter(0.3)),
+            ...between(along(course, t), middle, 0.01),
+            heading(course, t) - 0.6,
+            18,
+            7,
+            b.lit(b.chance(0.1) ? IVORY : colour, b.jitter(0.3)),
           ),
         );
       });
     },
     granny(b) {
-      b.shadow(shape('60 490,150 456,260 470,260 560,130 560'), 0.5);
-      const { leftHand } = figure(b, CAST.grannyYule, {
-        at: [146, 474],
-        size: 450,
+      const [x, y] = ROOM.point(-2.7, 3.5);
+      b.shadow(oval(x + 50, y - 4, 120, 36), 0.45);
+      const { leftHand } = figure(b, GRANNY_AT_EIGHTY_FOUR, {
+        at: [x, y],
+        size: ROOM.scaleAt([-2.7, 3.5, 0]) * 4.9,
         pose: 'knit',
         seat: 'chair',
-        facing: -52,
-        above: 14,
-        head: { nod: -6 },
+        facing: 54,
+        above: 20,
+        head: { nod: -12 },
         expression: 'sad',
         holdsInBoth: BELONGINGS.knitting,
         adjust: {
-          leftHand: { at: [5, 50, 19], grip: 'pinch', elbow: [0.7, -1, -0.3] },
-          rightHand: { at: [-5, 50, 19], grip: 'pinch', elbow: [0.7, -1, -0.3] },
-          leftFoot: { at: [5, 9, 25], heel: 25 },
-          rightFoot: { at: [-5, 10, 22], heel: 30 },
+          leftHand: { at: [4, 46, 13], grip: 'pinch', elbow: [0.2, -1, -0.3] },
+          rightHand: { at: [-4, 46, 13], grip: 'pinch', elbow: [0.2, -1, -0.3] },
+          leftFoot: { at: [5, 7, 23], heel: 25 },
+          rightFoot: { at: [-5, 8, 20], heel: 30 },
         },
       });
-      woolStrand(b, curve(`${leftHand[0] - 8} ${leftHand[1] + 20},44 400,26 500,70 528,84 552,44 572`), 1.8, BLUE);
-      b.shadow(oval(58, 590, 36, 12), 0.55);
-      woolBall(b, 40, 572, 24, BLUE);
+      woolStrand(b, curve(`${leftHand[0] - 12} ${leftHand[1] + 20},150 450,110 580,70 610,100 640,56 660`), 1.8, BLUE);
+      b.shadow(oval(70, 672, 32, 11), 0.55);
+      woolBall(b, 52, 658, 22, BLUE);
     },
     lid(b) {
-      b.shadow(poly('84 846,650 968,776 968,776 300,700 500'), 0.75);
-      wood(b, move(patch(LID), -11, -9), '#e8903c');
-      b.paint(patch(LID), INDIGO, { flow: 0.07, vary: 0.2 });
-      b.paint(patch(LID, 0.045, 0.07, 0.91, 0.86), '#12585c', { flow: 0.07, vary: 0.16 });
-      b.key(patch(LID, 0.045, 0.07, 0.91, 0.86), 4, ORANGE);
-      for (const spot of patch(LID, 0.022, 0.034, 0.956, 0.932, 22)) b.dot(...spot, 3, IVORY);
-      for (const u of [0.165, 0.835]) onFace(b, LID, [u, 0.86], [470, 270], () => paintedStem(b, '#74c454'));
-      for (const v of [0.34, 0.67]) b.line([LID(0, v), LID(1, v)], 1.4, b.ink, 0.55);
-      b.carve(patch(LID), {
-        flow: 0.07,
-        gap: 5,
-        length: 22,
-        colour: '#d8a060',
-        width: (x, y) => 0.9 * (noise(x, y, 60, 16) - 0.42),
-      });
+      b.shadow(KIST.floor().map(poly('-1.6 -1.05,1.6 -1.1,4 0.4,4 3.4,0 2.4')), 0.5);
+      wood(b, LID.rect(-1.55, 0, 3.1, 1.86, -0.14), '#b85428');
+      wood(b, LID.rect(-1.55, 0, 3.1, 1.84), '#e8903c', { angle: 0.16 });
+      wornPaint(b, LID.rect(-1.49, 0.05, 2.98, 1.73), INDIGO);
+      const panel = LID.rect(-1.36, 0.18, 2.72, 1.47);
+      wornPaint(b, panel, '#126860');
+      b.key(panel, 4, ORANGE);
+      for (const spot of patch(LID.surface(-1.425, 0.115, 2.85, 1.6), 0, 0, 1, 1, 22)) b.dot(...spot, 2.8, IVORY);
+      for (const u of [-1.02, 1.02])
+        onFace(b, LID, [u, 0.9], () => b.at(0, 102, 1, 0, () => paintedStem(b, '#74c454')));
     },
-    box(b) {
-      wood(b, patch(MOUTH), '#e8a050');
-      const hollow = patch(MOUTH, 0.025, 0.04, 0.95, 0.915);
-      wood(b, hollow, '#a85428', { angle: 0.08 });
-      b.clip(hollow, () => {
-        const blanket = move(hollow, 22, 58);
+    portrait(b) {
+      onFace(b, LID, [0, 0.9], () =>
+        b.at(0, 0, 0.95, 0, () => {
+          likeness(b);
+          bow(b, [0, -134], 0.95);
+        }),
+      );
+    },
+    hollow(b) {
+      const rim = KIST.floor(1.55);
+      const mouth = rim.rect(-1.42, -0.82, 2.84, 1.64);
+      wood(b, rim.rect(-1.5, -0.9, 3, 1.8), '#f0b060', { angle: 0.16 });
+      wood(b, mouth, '#582830');
+      b.clip(mouth, () => {
+        const back = KIST.face([0, 0.82, 0]);
+        planks(b, back.surface(-1.42, 0.75, 2.84, 0.8), 3, '#b86030');
+        const blanket = KIST.floor(1.1).rect(-1.42, -0.82, 2.84, 1.64);
         patterned(
           b,
           blanket,
           tartan([
-            ['#14604c', 20],
-            ['#202c5c', 14],
-            ['#60b060', 3],
+            ['#c03030', 20],
+            ['#782040', 12],
+            ['#f0b040', 3],
           ]),
-          0.12,
+          0.16,
         );
-        b.key(blanket, 9, b.ink, 0.5);
-        b.shadow(poly('232 408,254 466,110 700,80 650'), 0.7);
-      });
-      for (const u of [0.06, 0.92]) {
-        metalPlate(
-          b,
-          [LID(u, 0.86), LID(u + 0.015, 0.8), LID(u + 0.03, 0.86), LID(u + 0.03, 1.12), LID(u, 1.12)],
-          METALS.brass,
-        );
-        for (const v of [0.88, 0.95, 1.08]) b.dot(...LID(u + 0.015, v), 2.2);
-      }
-      b.paint(patch(END), b.lit(INDIGO, -0.4), { flow: -1.3 });
-      b.key(patch(END, 0.12, 0.15, 0.76, 0.66), 3, '#b85428');
-      metalRod(b, curve('692 700,694 738,708 690,708 640'), 5, METALS.brass);
-      b.paint(patch(FRONT), (x) => b.lit('#2848a0', 0.15 - x / 1800), { flow: 0.15, vary: 0.2 });
-      b.carve(patch(FRONT), {
-        flow: 0.15,
-        gap: 5,
-        length: 24,
-        colour: '#84a8dc',
-        width: (x, y) => 0.8 * (noise(x, y, 70, 14) - 0.3),
-      });
-      wood(b, patch(FRONT, -0.012, 0.9, 1.024, 0.12), '#c8502c', { angle: 0.17, worn: 0.3 });
-      times(30, (i) =>
-        b.fill([FRONT(i / 30, 0.01), FRONT((i + 1) / 30, 0.01), FRONT((i + 0.5) / 30, 0.1)], i % 2 ? ORANGE : IVORY),
-      );
-    },
-    paintedFront(b) {
-      onFace(b, FRONT, [0.47, 0.52], [590, 200], () => {
-        for (const side of [-1, 1]) b.at(side * 34, 0, 1.12, (side * PI) / 2, () => paintedStem(b, '#4cc060'));
-        const heart = shape('0 -26!,22 -48,48 -26,34 16,0 52!,-34 16,-48 -26,-22 -48');
-        times(34, (_, t) => b.dot(...along(grow(heart, 1.17), t), 2.6, IVORY));
-        b.paint(heart, RED);
-        metalPlate(b, oval(0, 2, 16, 21), METALS.brass);
-        b.dot(0, -3, 5);
-        b.fill(poly('0 -4,5 13,-5 13'), b.ink);
+        b.key(blanket, 12, b.ink, 0.4);
       });
     },
-    portrait(b) {
-      b.at(502, 268, 1.04, 0.07, () => {
-        likeness(b);
-        bow(b, [0, -138], 1.1);
-      });
-    },
-    lace(b) {
-      onFace(b, FRONT, [0.84, -0.06], [590, 200], () => {
-        const fan = (radius: number) => arc(0, 0, radius * 0.78, radius, 0, PI, 40);
-        b.paint(fan(116), '#1c2c6c', { edge: 0 });
-        times(41, (_, t) => b.line([along(fan(22), t), along(fan(112), t)], 1, IVORY));
-        for (const radius of [14, 22, 28, 36, 44, 76, 82, 90, 98, 106])
-          b.line(fan(radius), radius % 4 ? 3 : 1.2, IVORY);
-        for (const [radius, count, size] of [
-          [60, 6, 13],
-          [116, 13, 11],
-        ] as const)
-          times(count, (i) => {
-            const at = along(fan(radius), (i + 0.5) / count);
-            b.dot(...at, size, '#1c2c6c');
-            for (const picot of arc(...at, size, size, 0, TAU, 11)) b.key(oval(...picot, 2.4), 1.2, IVORY);
-            times(6, (petal) =>
-              b.cut([at, polar(...at, (petal * TAU) / 6, 5), polar(...at, (petal * TAU) / 6, size - 1)], 4, IVORY),
+    letters(b) {
+      const aboveTheRim = [FRONT.point(-2.2, 1.61), FRONT.point(1.42, 1.61), LID.point(1.42, 1), LID.point(-2.2, 1)];
+      b.clip(aboveTheRim, () => {
+        b.at(...FRONT.point(-0.62, 1.46), 0.86, 0.14, () => {
+          for (const [count, reach, first] of [
+            [8, 212, 1],
+            [6, 152, 6],
+            [3, 96, 3],
+          ] as const)
+            times(count, (i, t) =>
+              b.at(0, 0, 1, lerp(-2.05, -0.72, t) + b.jitter(0.03), () =>
+                b.at(reach + b.jitter(7), -48, 0.98, 0, () => foreignLetter(b, first + i, 1)),
+              ),
             );
-          });
+        });
+        b.at(...FRONT.point(0.62, 2.2), 0.84, 0.12, () => {
+          times(6, (i) => b.at(b.jitter(5), 14 - i * 4, 1, b.jitter(0.04), () => foreignLetter(b, 9 + i)));
+          b.paint(ribbon(curve('-148 -6,-149 40,-148 98,-146 118'), 11), BLUE, { flow: 1.6 });
+        });
+        b.at(...KIST.point(0.94, 0.2, 1.14), 0.74, -0.62, () => bolt(b));
       });
     },
-    jersey(b) {
-      const pressed = loft(curve('512 478,550 466,670 476,710 496'), curve('474 654,508 668,616 684,656 678'));
-      const folded: Surface = (u, v) => {
-        const [x, y] = pressed(u, v);
-        return [x + (u - 0.5) * 6 * sin(v * PI), y - 6 * sin(u * PI) * sin(v * PI)];
-      };
-      b.shadow(move(patch(folded), 8, 26), 0.6);
-      for (const drop of [20, 8])
-        b.solid(
-          ribbon(move(curve('478 650,514 668,616 682,658 674'), 0, drop), (t) => 22 * abs(sin(t * PI)) ** 0.25),
-          RUST(0.5),
-          { flow: 1.7, gap: 3, vary: 0.3 },
-        );
-      stockingStitch(b, folded, [41, 62], (column, row) =>
-        b.lit(
-          jerseyYarn(column, row),
-          0.15 - 0.6 * step(32, 42, column) - 0.4 * step(4, -1, column) - 0.5 * step(55, 63, row),
+    paintedSides(b) {
+      b.paint(END.rect(-0.9, 0, 1.8, 1.55), b.lit(INDIGO, -0.3), { flow: -1.1 });
+      b.key(END.rect(-0.7, 0.34, 1.4, 1.02), 3, '#b85428');
+      metalRod(
+        b,
+        curve('-0.3 1.05,-0.24 0.8,0.24 0.8,0.3 1.05').map(([u, v]) => END.point(u, v, 0.04)),
+        5,
+        METALS.brass,
+      );
+      wornPaint(b, FRONT.rect(-1.5, 0, 3, 1.55), '#2848a0');
+      wood(b, END.rect(-0.94, 0, 1.88, 0.18, 0.04), '#8c3428', { angle: -1.1 });
+      wood(b, FRONT.rect(-1.54, 0, 3.08, 0.2, 0.04), '#d8582c', { angle: 0.17, worn: 0.3 });
+      times(24, (i) =>
+        b.fill(FRONT.map(move(poly('0 0,0.125 0,0.0625 -0.15'), i / 8 - 1.5, 1.54)), i % 2 ? ORANGE : IVORY),
+      );
+      onFace(b, FRONT, [0, 0.76], () => heartAndTulips(b));
+    },
+    lace: (b) => onFace(b, FRONT, [0.96, 1.61], () => b.at(0, 0, 0.8, 0, () => lace(b))),
+    stool(b) {
+      b.shadow(STOOL.floor().rect(-0.7, -0.9, 1.5, 1.5), 0.5);
+      const legs = points('-0.5 0.55,0.5 0.55,-0.5 -0.6,0.5 -0.6').map(([x, y]) =>
+        rod(
+          b,
+          STOOL,
+          [
+            [x * 1.2, y * 1.2, 0],
+            [x, y, 0.78],
+          ],
+          0.13,
+          '#c87838',
         ),
       );
-      b.key(patch(folded), 1.2);
-      for (const sleeve of [
-        loft(curve('494 566,530 588,570 604,622 612'), curve('480 626,520 638,566 642,614 644')),
-        loft(curve('684 586,646 612,590 626,530 628'), curve('664 650,630 666,580 666,528 660')),
-      ]) {
-        const lengthwise: Surface = (u, v) => sleeve(v, u);
-        b.shadow(move(patch(sleeve), 2, 7), 0.65);
-        stockingStitch(b, lengthwise, [13, 40], (column, row) =>
-          b.lit(
-            row > 31 ? RUST(column % 2 ? 0.85 : 0.4) : jerseyYarn(column, row + 30),
-            0.25 - 0.6 * step(8, 13, column),
-          ),
-        );
-        b.key(patch(sleeve), 1.2);
-      }
-      const collar =
-        (from: number): Surface =>
-        (u, v) => [608 + lerp(32, 44, v) * cos(from + u * PI), 470 + 14 * sin(from + u * PI) + 18 * v];
-      b.fill(oval(608, 474, 33, 16), RUST(0.1));
-      b.clip(oval(608, 470, 33, 15), () =>
-        stockingStitch(b, collar(PI), [24, 5], (column) => RUST(column % 3 ? 0.42 : 0.2)),
-      );
-      b.shadow(move(patch(collar(0)), 2, 6), 0.5);
-      stockingStitch(b, collar(0), [24, 6], (column) => RUST(column % 3 ? 0.76 : 0.4));
-      rope(b, arc(608, 470, 32, 14, 0, TAU), 5, RUST(0.7));
+      assemble(STOOL, [
+        ...legs,
+        block(
+          b,
+          STOOL,
+          [
+            [-0.68, 0.68],
+            [-0.78, 0.78],
+            [0.78, 0.9],
+          ],
+          '#289068',
+        ),
+      ]);
     },
-    fanOfLetters(b) {
-      b.clip(poly('0 380,600 380,600 700,0 626'), () => {
-        for (const [count, reach, first] of [
-          [8, 222, 1],
-          [5, 152, 6],
-        ] as const)
-          times(count, (i, t) =>
-            b.at(302, 640, [1, 0.94], 0, () =>
-              b.at(0, 0, 1, lerp(-2.56, -0.92, t) + b.jitter(0.03), () =>
-                b.at(reach + b.jitter(9), -48, 0.98, 0, () => foreignLetter(b, first + i, 1)),
-              ),
-            ),
-          );
-      });
-      times(6, (i) => b.at(384 + b.jitter(5), 576 - i * 4, 1, 0.13 + b.jitter(0.04), () => foreignLetter(b, 9 + i)));
-      b.paint(ribbon(curve('240 538,233 584,226 640,228 662'), 11), RED, { flow: 1.7 });
-      bow(b, [235, 568], 0.62);
-    },
-    bolt(b) {
-      b.at(444, 620, 0.84, -1.2, () => {
-        b.shadow(rect(-62, -14, 142, 46), 0.6);
-        b.paint(rect(-68, -22, 136, 44), (x, y) => mix('#303448', RUST(0.4), step(0.1, 0.7, noise(x, y, 14))), {
-          vary: 0.3,
-        });
-        for (const hole of points('-58 -14,58 -14,-58 14,58 14')) b.flat(oval(...hole, 4), RUST(0.6));
-        metalRod(b, segment(-54, 0, 100, 0), 14, ramp('#24243c #7880a0 #e4e4e8'));
-        for (const x of [-42, 32]) b.solid(rect(x, -17, 16, 34), METALS.iron);
-        metalRod(b, segment(0, 0, 0, 28), 8, METALS.tin);
-        b.solid(oval(0, 32, 10), METALS.tin);
-      });
-    },
-    fallenLetters(b) {
-      b.at(350, 900, 1.25, 0.3, () => foreignLetter(b, 1));
-      b.at(184, 832, 1.4, -0.2, () => foreignLetter(b, 0));
-    },
+    jersey: (b) =>
+      onFace(b, STOOL.floor(1), [0, 0], () =>
+        b.at(0, 0, [0.88, 0.98], 0, () =>
+          b.skewed([0, 0], [1, -0.1], [0.22, 1], () => b.at(-590, -580, 1, 0, () => jersey(b))),
+        ),
+      ),
     lowSun(b) {
-      const shaft = fromPath('40 130,300 520,420 900');
-      const panes = ['290 110,440 140,420 400,250 380', '456 142,660 190,640 424,436 402'].map((pane) =>
-        fromEdge(poly(pane)),
-      );
-      const onLid = (x: number, y: number) => step(12, -12, min(...panes.map((pane) => pane(x, y))));
-      const onPortrait = near(500, 250, 130);
+      const shaft = fromPath('-20 330,300 520,480 700');
+      const panes = [
+        '330 250,480 280,460 560,300 520',
+        '498 284,690 330,670 600,478 562',
+        '560 40,660 70,650 250,552 226',
+      ].map((pane) => fromEdge(poly(pane)));
+      const sunlit = (x: number, y: number) => step(12, -12, min(...panes.map((pane) => pane(x, y))));
+      const onPortrait = near(...LID.point(0, 0.9), 130);
+      const outside = near(160, 80, 170, 130);
+      const onJersey = near(110, 800, 170);
       b.relight(
         (x, y) =>
           0.6 +
-          max(0.68 * step(320, 60, shaft(x, y)), 0.85 * onLid(x, y) - 0.3 * onPortrait(x, y), 0.7 * onPortrait(x, y)),
+          max(
+            0.62 * step(300, 60, shaft(x, y)),
+            0.6 * outside(x, y),
+            0.8 * sunlit(x, y) - 0.3 * onPortrait(x, y),
+            0.6 * onPortrait(x, y),
+            0.55 * onJersey(x, y),
+          ),
       );
     },
   },
