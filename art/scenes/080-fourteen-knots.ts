@@ -4,7 +4,7 @@ import { figure } from '../figure/figure';
 import { noise } from '../medium/chance';
 import { ramp, type Colour } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
-import { atan2, cos, hypot, lerp, max, nth, PI, sin, TAU, times } from '../medium/maths';
+import { atan2, cos, hypot, lerp, max, nth, PI, round, sin, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -31,24 +31,29 @@ import {
   type Shape,
 } from '../medium/shapes';
 import { patterned } from '../motifs/cloth';
-import { plate } from '../motifs/crockery';
+import { plate, teacup, teapot } from '../motifs/crockery';
 import { flower } from '../motifs/foliage';
 import { halo, lantern } from '../motifs/lamps';
 import { scribble } from '../motifs/lettering';
 import { gingham } from '../motifs/patterns';
 import { net, netHeap, rope } from '../motifs/rope';
 import { METALS } from '../motifs/tones';
-import { wood } from '../motifs/wood';
+import { planks, wood } from '../motifs/wood';
 import { calico, calicoCloth, calicoPiece, type PrintName } from '../props/wreck-prints';
 import type { Person } from '../figure/person';
+import type { LegPose } from '../figure/skeleton';
 import type { Brush } from '../medium/brush';
 
-const MIDDLE: Point = [384, 500];
+const MIDDLE: Point = [384, 600];
+/** Degrees that Ida looks down from her beam, and how much that flattens a circle on the floor. */
+const ABOVE = 38;
+const TILT = 0.72;
+const WALL_FOOT = 168;
 const HONEY = ramp('#6c3020 #b86c2c #e8a848 #fcdc88');
+const DUSK = ramp('#384898 #a868a8 #fca868');
 const LINEN = '#fdf1dc';
-const DANCER_SIZE = 250;
-const SKIRT_RADIUS = 104;
-const LANTERNS = points('268 84,524 86,34 80');
+const SKIRT_RADIUS = 96;
+const LANTERNS = points('268 84,524 86,24 70');
 
 const WOMEN: readonly (readonly [who: Person, print: PrintName, bodice: Colour, flounce: Colour])[] = [
   [CAST.jess, 'rosesOnRed', '#188868', '#28307c'],
@@ -58,22 +63,47 @@ const WOMEN: readonly (readonly [who: Person, print: PrintName, bodice: Colour, 
   [islander(8, 'woman'), 'paisleyOnRed', LINEN, '#2850b0'],
   [islander(2, 'woman'), 'roses', '#2850b0', '#ec4c7c'],
 ];
-const MEN = [CAST.lowrie, CAST.tibbet, CAST.erland, CAST.fergus, islander(4, 'man'), islander(9, 'man')];
+const MEN = [CAST.lowrie, CAST.tibbet, islander('smith', 'man'), CAST.fergus, islander(9, 'man'), CAST.erland];
 
 /** A spot on the ring, counted in women clockwise from the top. */
 function onRing(place: number, reach = 1): Point {
-  const angle = (place / WOMEN.length) * TAU - PI / 2 + 0.06;
-  return [MIDDLE[0] + 268 * reach * cos(angle), MIDDLE[1] + 276 * reach * sin(angle)];
+  const angle = (place / WOMEN.length) * TAU - PI / 2 + 0.1;
+  return [MIDDLE[0] + 292 * reach * cos(angle), MIDDLE[1] + 256 * reach * sin(angle)];
 }
 
-/** Seen from the rafters, everyone leans away from the middle of the floor. */
-function leaningOut(b: Brush, at: Point, draw: () => unknown) {
-  b.at(...at, 1, atan2(at[1] - MIDDLE[1], at[0] - MIDDLE[0]) + PI / 2, draw);
+const sizeAt = (y: number) => 208 + y * 0.075;
+
+/** The way that a dancer faces: inwards, and a little the way the ring is going. */
+const inwards = ([x, y]: Point) => (atan2(MIDDLE[0] - x, MIDDLE[1] - y) * 180) / PI + 12;
+
+function joinedHands(place: number): Point {
+  // The men have the longer arms, so hands meet nearer to the woman.
+  const [x, y] = onRing(lerp(round(place), place, 0.9), 0.98);
+  return [x, y - sizeAt(y) * 0.58];
 }
 
+/** What every dancer in the ring has in common: a place, and a neighbour by each hand. */
+function inTheRing(place: number, reach = 1) {
+  const at = onRing(place, reach);
+  const facing = inwards(at);
+  return {
+    at,
+    facing,
+    size: sizeAt(at[1]),
+    above: ABOVE,
+    expression: 'laugh',
+    shadow: false,
+    carry: false,
+    head: { nod: -4, turn: -24 * sin((facing * PI) / 180) },
+    leftHand: joinedHands(place + 0.25),
+    rightHand: joinedHands(place - 0.25),
+  } as const;
+}
+
+/** Flung out like a bell from a waist at 0, 0. */
 function whirlingSkirt(b: Brush, print: PrintName, flounce: Colour) {
   const [pleats, start] = [b.pick([9, 10, 11]), b.random(TAU)];
-  const whirl = (angle: number, out: number): Point =>
+  const spread = (angle: number, out: number): Point =>
     polar(
       0,
       0,
@@ -82,8 +112,11 @@ function whirlingSkirt(b: Brush, print: PrintName, flounce: Colour) {
         out *
         (1 + 0.06 * out * sin(angle * pleats) + 0.06 * sin(angle * 2 + start) + 0.03 * sin(angle * 3 - start)),
     );
+  const whirl = (angle: number, out: number): Point => {
+    const [x, y] = spread(angle, out);
+    return [x, y * TILT + 34 * out ** 0.7 - 4 * out * out * sin(angle * pleats)];
+  };
   const hem = (out: number) => times(240, (_, t) => whirl(t * TAU, out));
-  b.shadow(move(hem(1.12), 4, -14), 0.55);
   times(64, (_, t) => {
     b.flat(oval(...whirl(t * TAU, 1.04), 7.5), LINEN, 0.6);
     b.dot(...whirl(t * TAU, 1.065), 1.5, '#a86858');
@@ -106,23 +139,107 @@ function whirlingSkirt(b: Brush, print: PrintName, flounce: Colour) {
   });
 }
 
-function fiddler(b: Brush, who: Person, facing: number) {
-  const { mouth, leftHand, rightHand } = figure(b, who, {
-    at: [0, 0],
-    size: 240,
+function woman(b: Brush, place: number) {
+  const [who, print, bodice, flounce] = nth(WOMEN, place);
+  const stance = inTheRing(place);
+  const [x, y] = stance.at;
+  const scale = stance.size / 255;
+  b.shadow(oval(x + (x - MIDDLE[0]) * 0.06, y - 26, 100 * scale, 68 * scale), 0.5);
+  const skirt = (waist: Point) =>
+    b.seeded(print, () => b.at(...waist, scale, place % 2 ? 0.12 : -0.1, () => whirlingSkirt(b, print, flounce)));
+  figure(
+    b,
+    {
+      build: who.build,
+      face: who.face,
+      hair: who.hair,
+      hat: who.hat,
+      top: { cloth: bodice, buttons: LINEN },
+      legs: { kind: 'trousers', cloth: LINEN },
+    },
+    {
+      ...stance,
+      pose: 'stand',
+      adjust: {
+        hips: [0, 51, 0],
+        leftHand: { at: [36, 74, 4] },
+        rightHand: { at: [-36, 74, 4] },
+        leftFoot: { at: [3, 12, 0] },
+        rightFoot: { at: [-3, 12, 0] },
+      },
+      inFront: 'arms',
+      behind({ project }) {
+        const waist = project(0, 57, 0);
+        b.at(...waist, scale * (y > MIDDLE[1] ? -1 : 1), 0, () => dancingFeet(b));
+        skirt(waist);
+      },
+      between({ project }) {
+        const waist = project(0, 57, 0);
+        b.clip(move('-16 2!,0 9,16 2!,60 10!,60 130!,-60 130!,-60 10!', ...waist), () => skirt(waist));
+        b.at(...waist, scale, 0, () => sash(b, flounce));
+      },
+    },
+  );
+}
+
+function dancingFeet(b: Brush) {
+  for (const [x, y, kick] of [
+    [-12, 112, 0.15],
+    [26, 110, -0.6],
+  ] as const)
+    b.at(x, y, 1, kick, () => {
+      b.solid(rect(-5, -24, 10, 28), '#e8d0c8');
+      b.solid('-6 0!,6 0!,7 9,19 15,17 21,2 19,-6 17!', '#40283c');
+    });
+}
+
+function man(b: Brush, index: number) {
+  const inProfile = index % 3 === 1;
+  const stance = inTheRing(index + 0.5, inProfile ? 0.88 : 1.02);
+  const [x, y] = stance.at;
+  const kick = index % 2 ? 1 : -1;
+  const planted: LegPose = { at: [-3 * kick, 0, 0] };
+  const toTheSide: LegPose =
+    y > MIDDLE[1] ? { at: [19 * kick, 5, -8], heel: 25, splay: 50 } : { at: [17 * kick, 12, 16], heel: -10, splay: 30 };
+  const raised: LegPose = inProfile ? { at: [4 * kick, 14, 30], heel: -10 } : toTheSide;
+  b.shadow(oval(x + (x - MIDDLE[0]) * 0.04, y, 36, 17), 0.5);
+  figure(b, nth(MEN, index), {
+    ...stance,
+    pose: 'dance',
+    otherHanded: kick > 0,
+    adjust: {
+      hips: [0, 51, 0],
+      twist: 0,
+      head: {},
+      leftHand: { at: [36, 72, 4] },
+      rightHand: { at: [-36, 72, 4] },
+      leftFoot: kick > 0 ? raised : planted,
+      rightFoot: kick > 0 ? planted : raised,
+    },
+  });
+}
+
+function fiddler(b: Brush, who: Person, at: Point, facing: number) {
+  figure(b, who, {
+    at,
+    size: sizeAt(at[1]),
     pose: 'sit',
     seat: 'stool',
     facing,
-    above: 42,
-    expression: 'laugh',
-    head: { tilt: 16, nod: -14 },
+    above: 30,
+    expression: 'smile',
+    head: { tilt: 20, turn: 22, nod: 10 },
     adjust: {
-      leftHand: { at: [30, 58, 20], grip: 'grip', palm: 'up' },
-      rightHand: { at: [-4, 48, 26], grip: 'pinch' },
+      leftHand: { at: [25, 58, 21], grip: 'grip', palm: 'up', elbow: [0.2, -1, 0] },
+      rightHand: { at: [-6, 47, 22], grip: 'pinch' },
     },
+    inFront: 'hands',
+    between: ({ mouth, leftHand, rightHand }) => fiddle(b, [mouth[0] - 3, mouth[1] + 7], leftHand, rightHand),
   });
-  const chin: Point = [mouth[0] + 4, mouth[1] + 9];
-  b.at(...chin, distance(chin, leftHand) / 56, atan2(leftHand[1] - chin[1], leftHand[0] - chin[0]), () => {
+}
+
+function fiddle(b: Brush, chin: Point, leftHand: Point, rightHand: Point) {
+  b.at(...chin, distance(chin, leftHand) / 54, atan2(leftHand[1] - chin[1], leftHand[0] - chin[0]), () => {
     b.solid(
       '0 0,4 -11,14 -12,19 -7!,25 -7!,30 -10,38 -7,40 0,38 7,30 10,25 7!,19 7!,14 12,4 11',
       ramp('#601818 #c85018 #fca040'),
@@ -132,21 +249,17 @@ function fiddler(b: Brush, who: Person, facing: number) {
     for (const y of [-5, 5]) b.cut(segment(13, y, 24, y), 1.4);
     b.solid(oval(63, 0, 4), '#a84018');
   });
-  b.line(segment(...rightHand, ...between(rightHand, between(chin, leftHand, 0.36), 1.9)), 1.8, LINEN);
+  b.line(segment(...rightHand, ...between(rightHand, between(chin, leftHand, 0.36), 1.6)), 1.6, LINEN);
 }
 
-function apron(b: Brush, sash: Colour) {
-  const linen = shape('-13 12!,13 12!,19 34,14 56!,-8 60,-32 50!,-19 32');
-  b.shadow(move(linen, 2, 3), 0.4);
-  times(8, (_, t) => b.flat(oval(...along(curve('14 56,-8 60,-32 50'), t), 4), LINEN, 0.5));
-  b.paint(linen, LINEN, { flow: rays(0, -10), vary: 0.08, edge: 0.6 });
-  for (const x of [-8, 0, 8]) b.cut(`${x} 18,${x * 1.3 - 1} 36,${x * 1.7 - 8} 54`, 2, '#c8a8a8');
-  b.solid(
-    ribbon(curve('15 8,36 16,52 4,72 10'), (t) => 4 + 5 * t),
-    sash,
-    { edge: 0.6 },
-  );
-  b.solid(ribbon(curve('-17 8,0 16,17 8'), 7), sash, { edge: 0.6 });
+function sash(b: Brush, colour: Colour) {
+  for (const end of ['-14 4,-32 12,-46 2,-64 8', '-14 5,-26 22,-42 20,-54 30'])
+    b.solid(
+      ribbon(end, (t) => 4 + 5 * t),
+      colour,
+      { edge: 0.6 },
+    );
+  b.solid(ribbon('-17 1,0 9,17 1', 8), colour, { edge: 0.6 });
 }
 
 function bunting(b: Brush, line: Shape, count: number, hang: number) {
@@ -155,7 +268,6 @@ function bunting(b: Brush, line: Shape, count: number, hang: number) {
     const t = (i + 0.5) / count;
     b.at(...along(line, t), 1, heading(line, t) + hang + b.jitter(0.1), () => {
       const pennant = poly('-19 0,19 0,0 40');
-      b.shadow(move(pennant, 8, 14), 0.3);
       patterned(
         b,
         pennant,
@@ -177,23 +289,23 @@ export default scene(
   { colour: '#ffe0a0', shade: '#502858', ink: '#24122c', from: MIDDLE },
   {
     plankFloor(b) {
-      b.at(...MIDDLE, 1, -0.3, () =>
-        times(28, (i) => {
+      b.at(...MIDDLE, [0.8, 1], -1.2, () =>
+        times(36, (i) => {
           const joint = b.jitter(380);
           for (const [from, to] of [
             [-640, joint],
             [joint, 640],
           ] as const) {
-            wood(b, rect(i * 40 - 560, from, 40, to - from), HONEY(b.random(0.42, 0.56) + (i % 2) * 0.22), {
+            wood(b, rect(i * 40 - 680, from, 40, to - from), HONEY(b.random(0.42, 0.56) + (i % 2) * 0.22), {
               angle: PI / 2,
               knots: 1,
             });
             for (const [x, y] of points(`10 ${from + 8},30 ${from + 8},10 ${to - 8},30 ${to - 8}`))
-              b.dot(i * 40 - 560 + x, y, 1.7);
+              b.dot(i * 40 - 680 + x, y, 1.7);
           }
         }),
       );
-      b.relight((x, y) => max(0.14, 1.62 - distance([x, y], MIDDLE) / 290));
+      b.relight((x, y) => max(0.14, 1.66 - distance([x, y + 30], MIDDLE) / 265));
       b.carve(oval(...MIDDLE, 420), {
         flow: rings(...MIDDLE),
         gap: 9,
@@ -203,148 +315,97 @@ export default scene(
         width: (x, y) => 0.34 * noise(distance([x, y], MIDDLE), x, 14, 200),
       });
     },
-    teaTable(b) {
-      b.at(56, 912, 1, 0.72, () => {
-        const top = rect(-170, -78, 340, 190);
-        b.shadow(grow(top, 1.07), 0.5);
-        patterned(b, top, gingham('#4878c8', 11));
-        b.key(top, 1.4);
-        for (const x of [-62, 62]) {
-          b.shadow(oval(x, -24, 40), 0.5);
-          plate(b, x, -30, 39, { accent: '#cc2430' });
-        }
-        for (const scone of [...arc(-62, -30, 19, 19, 0, TAU * 0.8, 5), [-62, -30] as const]) {
-          b.solid(oval(...scone, 11), '#e8a850');
-          times(4, () => b.dot(scone[0] + b.jitter(6), scone[1] + b.jitter(6), 1.2));
-        }
-        b.solid(oval(62, -30, 30), '#e8a850');
-        b.flat(oval(62, -30, 24), '#b01838');
-        b.clip(oval(62, -30, 25), () =>
-          net(b, plane('34 -58,90 -58,90 -2,34 -2'), 4, 4, { colour: '#f8d080', width: 3 }),
+    gableWall(b) {
+      planks(b, plane(`-20 -8,0 ${WALL_FOOT},768 ${WALL_FOOT},788 -8`), 20, '#1c6068', { worn: 0.3 });
+      wood(b, rect(-8, WALL_FOOT - 8, 784, 12), '#804020');
+      b.shade(rect(-8, WALL_FOOT, 784, 50), (_x, y) => 0.6 - (y - WALL_FOOT) / 80);
+      for (const [drape, colour] of [
+        [loft('-10 20,120 24,290 20', '-10 100,130 146,290 60'), '#e0a858'],
+        [loft('500 20,640 24,780 20', '500 60,620 140,780 110'), '#e86030'],
+      ] as const) {
+        b.shadow(patch(drape), 0.3);
+        net(b, drape, 26, 9, { colour, width: 1.4 });
+        rope(
+          b,
+          times(24, (_, u) => drape(u, 1)),
+          4,
         );
-        b.key(oval(-30, 22, 13, 5), 5, '#702c1c');
-        b.solid('18 14,50 20!,50 25!,18 31', '#8c3820');
-        for (const radius of [27, 14, 4]) b.solid(oval(0, 22, radius), ramp('#38141c #8c3820 #e88c48'));
-        for (const cup of points('0 -52,-124 -52,124 -54')) {
-          plate(b, ...cup, 17, { accent: '#cc2430' });
-          b.flat(oval(...cup, 11), LINEN);
-          b.dot(...cup, 8.5, '#a85824');
-        }
+        times(7, (_, u) => b.solid(oval(...drape(u, 1), 8, 6), '#e88040'));
+      }
+    },
+    hangingFloats(b) {
+      for (const [x, y, colour] of [
+        [596, 52, '#3890d8'],
+        [630, 76, '#30b078'],
+        [84, 58, '#f09028'],
+      ] as const) {
+        rope(b, segment(x, 20, x, y), 2.4);
+        b.at(x, y, 0.7, 0, () => glassFloat(b, [0, 0], colour));
+      }
+    },
+    steamerWaiting(b) {
+      const opening = poly('318 30,474 30,470 146,322 146');
+      b.clip(opening, () => {
+        b.paint(opening, (_x, y) => DUSK((y - 40) / 80), { edge: 0 });
+        b.paint(rect(316, 118, 160, 30), '#2c4c94', { vary: 0.35, edge: 0 });
+        b.cut('398 90,412 80,446 78', 7, '#584880');
+        for (const x of [366, 428]) b.line(segment(x, 122, x, 88), 1.4);
+        b.flat(rect(392, 92, 9, 22), '#d83424', 0.6);
+        b.fill(rect(392, 91, 9, 5), b.ink);
+        b.flat(rect(376, 110, 42, 12), LINEN, 0.6);
+        b.flat('346 117!,396 122,444 119!,438 133!,354 133!', '#201c34');
+        times(6, (i) => b.dot(366 + i * 12, 127, 1.7, '#ffd060'));
       });
+      for (const x of [356, 436]) b.line(segment(x, 30, x, 146), 4, LINEN);
+      b.key(opening, 7, LINEN);
+      wood(b, rect(310, 146, 172, 9), '#e09848');
     },
     heapedNet(b) {
-      netHeap(b, shape('724 20,790 10,790 260,748 236,732 170,740 100'), '#38a890');
-      glassFloat(b, [756, 90], '#f09028');
-      glassFloat(b, [752, 196], '#3890d8');
+      netHeap(b, shape('730 160,790 140,790 330,748 316,722 270,736 210'), '#38a890');
+      glassFloat(b, [756, 210], '#f09028');
+      glassFloat(b, [748, 292], '#3890d8');
     },
     fiddlers(b) {
-      b.at(186, 196, 0.94, -0.3, () => fiddler(b, islander(14, 'man'), -10));
-      b.at(96, 246, 0.94, -0.42, () =>
-        fiddler(
-          b,
-          { ...islander(21, 'man'), top: { cloth: LINEN, braces: '#cc2430', rolledSleeves: true }, hat: undefined },
-          20,
-        ),
+      b.shine(oval(110, 210, 260), near(110, 210, 120), '#ffd890');
+      fiddler(b, islander(14, 'man'), [150, 216], 4);
+      fiddler(
+        b,
+        { ...islander(21, 'man'), top: { cloth: LINEN, braces: '#cc2430', rolledSleeves: true }, hat: undefined },
+        [56, 278],
+        16,
       );
     },
     crake(b) {
-      b.at(684, 232, 1, 0.16, () => {
+      b.at(706, 250, 1, 0, () => {
         b.shine(oval(-20, -80, 170, 260), near(-20, -80, 70, 120), '#ffe8b0');
-        b.shadow(shape('10 -2,-30 2,-64 6,-72 16,-50 18,-24 12,10 8'), 0.5);
+        b.shadow(oval(-62, 6, 17, 6), 0.6);
         const { rightFoot, bounds } = figure(b, CAST.crake, {
           at: [0, 0],
-          size: 215,
+          size: sizeAt(262),
           pose: 'arms-folded',
-          facing: -48,
-          above: 34,
+          facing: -72,
+          above: 30,
           expression: 'stern',
-          head: { turn: 70, nod: -22 },
-          adjust: { rightFoot: { at: [-4, 19, 33], heel: -35 }, leftFoot: { at: [3, 0, 0] } },
+          head: { turn: 36, nod: -22 },
+          adjust: { rightFoot: { at: [-4, 11, 26], heel: -35 }, leftFoot: { at: [3, 0, 0] } },
         });
         for (const radius of [24, 31]) b.cut(arc(...rightFoot, radius, radius, 2.9, 4.2), 2, LINEN);
-        b.detail('crake-foot', rect(bounds.x - 20, bounds.y, bounds.width + 20, bounds.height + 12));
+        b.detail('crake-foot', rect(bounds.x - 20, bounds.y, bounds.width + 20, bounds.height + 18));
       });
     },
-    skirts(b) {
-      WOMEN.forEach(([, print, , flounce], i) => leaningOut(b, onRing(i), () => whirlingSkirt(b, print, flounce)));
-    },
-    men(b) {
-      MEN.forEach((who, i) =>
-        leaningOut(b, onRing(i + 0.5, 0.8), () => {
-          const kick = i % 2 ? 1 : -1;
-          const [planted, raised] = [
-            { at: [-2 * kick, 0, 0] },
-            { at: [4 * kick, 14, i % 3 ? 22 : -14], heel: 20, splay: 14 },
-          ] as const;
-          b.shadow(oval(0, -10, 42, 32), 0.4);
-          figure(b, who, {
-            at: [0, 0],
-            size: DANCER_SIZE * 0.94,
-            pose: 'dance',
-            otherHanded: kick > 0,
-            facing: 10,
-            above: 60,
-            expression: 'laugh',
-            head: { nod: -14, turn: 10 * kick },
-            leftHand: b.toLocal(...onRing(i + 0.75, 1.08)),
-            rightHand: b.toLocal(...onRing(i + 0.25, 1.08)),
-            adjust: {
-              hips: [0, 48, 0],
-              leftHand: { at: [36, 72, 4] },
-              rightHand: { at: [-36, 72, 4] },
-              leftFoot: kick > 0 ? raised : planted,
-              rightFoot: kick > 0 ? planted : raised,
-            },
-          });
-        }),
-      );
-    },
-    women(b) {
-      WOMEN.forEach(([who, , bodice], i) =>
-        leaningOut(b, onRing(i), () =>
-          // Her skirt is already painted, so her legs trail back out of sight beneath her body.
-          figure(
-            b,
-            {
-              build: who.build,
-              face: who.face,
-              hair: who.hair,
-              hat: who.hat,
-              top: { cloth: bodice, buttons: LINEN },
-              legs: { kind: 'trousers', cloth: bodice },
-            },
-            {
-              at: [0, 72],
-              size: DANCER_SIZE,
-              pose: 'stand',
-              facing: 0,
-              above: 56,
-              expression: 'laugh',
-              shadow: false,
-              head: { nod: -30, turn: b.jitter(25) },
-              leftHand: b.toLocal(...onRing(i + 0.25, 1.08)),
-              rightHand: b.toLocal(...onRing(i - 0.25, 1.08)),
-              adjust: {
-                leftHand: { at: [36, 74, 4] },
-                rightHand: { at: [-36, 74, 4] },
-                leftFoot: { at: [1, 8, -26] },
-                rightFoot: { at: [-3, 8, -26] },
-              },
-            },
-          ),
-        ),
-      );
-    },
-    aprons(b) {
-      WOMEN.forEach(([, , , flounce], i) => leaningOut(b, onRing(i), () => apron(b, flounce)));
+    farSideOfTheRing(b) {
+      woman(b, 0);
+      for (const index of [5, 0]) man(b, index);
+      for (const place of [5, 1]) woman(b, place);
+      for (const index of [4, 1]) man(b, index);
     },
     niloAndGranny(b) {
       for (const [radius, from] of points('112 0.4,124 0.7,112 2.6,124 2.9,118 4.9'))
-        b.cut(arc(...MIDDLE, radius, radius, from, from + 1.1), 4, '#fff4d0', 0.8);
-      b.shadow(oval(388, 574, 62, 30), 0.45);
+        b.cut(arc(...MIDDLE, radius, radius * TILT, from, from + 1.1), 4, '#fff4d0', 0.8);
+      b.shadow(oval(376, 614, 62, 26), 0.45);
       figure(b, CAST.nilo, {
-        at: [372, 580],
-        size: 310,
+        at: [372, 612],
+        size: 280,
         pose: 'carry',
         facing: 8,
         above: 42,
@@ -368,7 +429,7 @@ export default scene(
             {
               at: project(13, 52, 15),
               on: 'seat',
-              size: 290,
+              size: 264,
               pose: 'sit',
               facing: -48,
               above: 30,
@@ -376,7 +437,7 @@ export default scene(
               head: { nod: -12, turn: 20 },
               adjust: {
                 lean: -22,
-                leftHand: { at: [26, 72, -10], grip: 'open' },
+                leftHand: { at: [6, 42, 10] },
                 rightHand: { at: [-18, 56, 2] },
                 leftFoot: { at: [5, 12, 40], heel: -10 },
                 rightFoot: { at: [-5, 18, 42], heel: -10 },
@@ -385,8 +446,38 @@ export default scene(
           ),
       });
     },
+    nearSideOfTheRing(b) {
+      for (const place of [4, 2]) woman(b, place);
+      woman(b, 3);
+      for (const index of [3, 2]) man(b, index);
+    },
+    teaTable(b) {
+      b.at(50, 926, [0.9, 0.9 * TILT], 0, () =>
+        b.at(0, 0, 1, 0.72, () => {
+          const top = rect(-170, -78, 340, 190);
+          b.shadow(grow(top, 1.07), 0.5);
+          patterned(b, top, gingham('#4878c8', 11));
+          b.key(top, 1.4);
+          for (const x of [-62, 62]) {
+            b.shadow(oval(x, -24, 40), 0.5);
+            plate(b, x, -30, 39, { accent: '#cc2430' });
+          }
+          for (const scone of [...arc(-62, -30, 19, 19, 0, TAU * 0.8, 5), [-62, -30] as const]) {
+            b.solid(oval(...scone, 11), '#e8a850');
+            times(4, () => b.dot(scone[0] + b.jitter(6), scone[1] + b.jitter(6), 1.2));
+          }
+          b.solid(oval(62, -30, 30), '#e8a850');
+          b.flat(oval(62, -30, 24), '#b01838');
+          b.clip(oval(62, -30, 25), () =>
+            net(b, plane('34 -58,90 -58,90 -2,34 -2'), 4, 4, { colour: '#f8d080', width: 3 }),
+          );
+        }),
+      );
+      teacup(b, 78, 912, 20, { accent: '#cc2430' });
+      teapot(b, 36, 954, 48, { colour: '#8c3820' });
+    },
     childWithTheCord(b) {
-      b.at(140, 850, 0.84, 0.2, () => {
+      b.at(150, 896, 0.94, 0, () => {
         const { hand } = figure(
           b,
           {
@@ -408,13 +499,9 @@ export default scene(
         rope(b, move(curve('0 0,-18 -6,-36 10,-58 -2,-80 10,-104 -8'), ...hand), 3, '#f4dca0');
       });
     },
-    bunting(b) {
-      bunting(b, curve('-14 380,14 560,-14 780'), 9, PI);
-      bunting(b, curve('220 966,380 944,540 970'), 8, PI);
-      bunting(b, curve('784 400,762 560,784 740'), 8, 0);
-    },
+    bunting: (b) => bunting(b, curve('110 975,330 928,640 884'), 13, 0),
     idasBeam(b) {
-      const drape = loft(curve('470 975,620 842,780 724'), curve('560 1000,700 900,820 790'));
+      const drape = loft(curve('490 975,626 852,780 740'), curve('560 1000,700 900,820 790'));
       b.shadow(move(patch(drape), -12, -14), 0.4);
       b.fill(patch(drape), '#104850', 0.75);
       net(b, drape, 30, 7, { colour: '#50c0a4', width: 1.5 });
