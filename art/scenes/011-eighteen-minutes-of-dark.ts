@@ -90,7 +90,7 @@ const MASTER: Person = {
   hair: { colour: '#d0ccd0', style: 'short' },
   hat: { kind: 'peaked', cloth: '#48485c' },
   top: { cloth: '#faf3e2' },
-  coat: { cut: 'jacket', cloth: '#646880', buttons: GOLD },
+  coat: { cut: 'jacket', cloth: '#3c4460', buttons: GOLD },
   legs: { kind: 'trousers', cloth: '#48485c' },
 };
 
@@ -563,15 +563,16 @@ export default scene(
     },
     crew(b) {
       const inboard = (u: number) => plus(onSide(u, 0), [0, 1.2, -1.7]);
-      const { hand } = aboard(b, MASTER, inboard(0.56), { pose: 'hold-up', facing: 50 });
+      const { hand } = aboard(b, MASTER, inboard(0.58), { pose: 'hold-up', facing: 50 });
       b.flat(oval(hand[0], hand[1] + 4, 2.6), GOLD, 0.5);
-      aboard(b, seaman(2, '#1c7c64'), inboard(0.2), { pose: 'haul', facing: 60 });
+      aboard(b, seaman(2, '#e05828'), inboard(0.45), { pose: 'haul', facing: 60 });
       const hauler = aboard(b, seaman(4, '#1c8c78'), inboard(0.8), { pose: 'haul', facing: -70 });
       b.line([hauler.leftHand, hauler.rightHand, seen([-42, -3, 13.4])], 1.2, TARRED);
       aboard(b, seaman(6, '#d83828'), inboard(0.962), {
         pose: 'point',
         facing: 65,
         adjust: { lean: 18 },
+        leftHand: { at: [16, 60, 40] },
         expression: 'surprised',
       });
     },
@@ -599,6 +600,16 @@ export default scene(
       b.paint(strake(0.83, 1), (x, y) => BARKED(0.16 + x / 1200 + 0.15 * noise(x, y, 40)), { flow });
       b.paint(strake(0, 0.22), (x, y) => FLAX(0.2 + x / 900 + 0.07 * noise(x, y, 50)), { flow, vary: 0.08 });
       for (const v of [0.075, 0.15]) b.line(strakeLine(v), 0.6, FLAX(0.1), 0.6);
+      const [shoulder, underQuarter] = [near(372, 650, 62, 46), fromPath(WATERLINE)];
+      b.shine(strake(0.22, 0.83), (x, y) => 0.75 * shoulder(x, y), '#78c0f0');
+      b.shade(strake(0.22, 1), (x, y) => 0.5 * step(52, 4, underQuarter(x, y)), { flow });
+      b.shade(strake(0, 1), (x, y) => 0.6 * step(420, 500, x + (y - 640) * 0.5), { flow: 2 });
+      b.line(strakeLine(0.53), 6, HULL(0), 0.55);
+      b.flat(
+        ribbon(strakeLine(0.49), (t) => 2 + t * 4),
+        SPAR(0.6),
+      );
+      b.cut(strakeLine(0.482), 1.6, SPAR(1));
       b.line(strakeLine(0.23), 3, GOLD);
       b.line(strakeLine(0.83), 2.4, '#ecd0c4');
       times(10, (_, t) => {
@@ -639,19 +650,21 @@ export default scene(
       aboard(b, seaman(5, '#14705c'), towards(onSide(0.71, 0), foremast(32), 0.42), { pose: 'climb', facing: 125 });
     },
     boyWithPotato(b) {
-      const { hand } = aboard(b, seaman(7, '#d83828', 'boy'), plus(bowsprit(0.3), [0, -0.2, 0.3]), {
+      aboard(b, seaman(7, '#d83828', 'boy'), plus(bowsprit(0.66), [0, -0.2, 0.2]), {
         on: 'seat',
-        pose: 'sit-forward',
-        facing: 50,
-        head: { nod: 26 },
-        leftHand: { to: seen(plus(bowsprit(0.47), [0, 0, 0.6])), grip: 'open' },
-        rightHand: seen(plus(bowsprit(0.26), [0, -0.2, 0.4])),
+        pose: 'sit',
+        facing: 22,
+        expression: 'smile',
+        head: { turn: 22, nod: 4 },
+        leftHand: { at: [28, 72, 6], grip: 'grip', palm: 'up', elbow: [1, -1, 0] },
+        rightHand: { at: [-17, 24, 2], grip: 'grip' },
+        inFront: 'hands',
+        between: ({ leftHand }) =>
+          b.at(leftHand[0] + 1, leftHand[1] - 4, 1, -0.3, () => {
+            b.solid('-7 0,-4 -4.6,3 -5,7.4 -1,5 4,-3 4.4', '#d09c58');
+            for (const eye of points('-3 -1.6,1.4 -2.8,4 0')) b.dot(...eye, 0.6, SPAR(0.3));
+          }),
       });
-      const flight = curve([hand, [hand[0] + 26, hand[1] + 14], [hand[0] + 44, hand[1] + 52]]);
-      times(6, (_, t) =>
-        b.flick(...along(flight, 0.15 + t * 0.65), heading(flight, 0.15 + t * 0.65), 5, 1.2, SPAR(0.4)),
-      );
-      b.solid(b.blob(...along(flight, 1), 5, 3.8), '#a06838');
     },
     cook(b) {
       const [x, y] = side(0.912, 0);
@@ -690,8 +703,8 @@ export default scene(
       surf(b, arc(hawse[0] - 16, 784, 34, 9, 0, PI), 4);
     },
     blowingMist(b) {
-      mistRag(b, '-300 650,-40 640,130 666,380 726', 84);
-      mistRag(b, '-200 560,20 520,150 490,290 470', 40, 0.8);
+      mistRag(b, '-300 650,-90 650,20 672,150 716', 50, 0.8);
+      mistRag(b, '-200 520,20 486,150 462,290 446', 32, 0.7);
       mistRag(b, '-160 400,20 340,150 312,300 280', 28, 0.7);
       mistRag(b, '330 130,480 60,620 20,800 -20', 26, 0.7);
       mistRag(b, '-120 80,60 30,220 14,420 -20', 30, 0.75);
