@@ -7,7 +7,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
 import { near, rays, rings, type Field } from '../medium/fields';
-import { abs, atan2, clamp, cos, hypot, lerp, max, min, nth, PI, round, sin, step, times } from '../medium/maths';
+import { abs, atan2, clamp, cos, hypot, lerp, max, nth, PI, round, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   arc,
@@ -40,6 +40,7 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
 import { block, onFace, slab, WOODS } from '../places/indoors/joinery';
 import { view, type Face, type Spot } from '../places/view';
+import { farPlait } from '../props/far-plait';
 
 const SPECTRUM = ramp('#f42438 #ff8420 #ffe830 #40d850 #20b8f0 #4058f4 #a840e8');
 const PINE = ramp('#301828 #703828 #b87038 #e4ac5c #fce0a0');
@@ -53,6 +54,7 @@ const ROOM = view({ eye: [0, 0, 6.2], target: [0, FRONT, 6.2], at: [600, 362], s
 const SIDE_WALL = ROOM.wall([LEFT, 0], [LEFT, FRONT]);
 const FRONT_WALL = ROOM.face([0, FRONT, 0]);
 const MAP = SIDE_WALL.surface(9.4, 3.3, 7.2, 6.5);
+const OCEAN: Surface = (u, v) => MAP(0.03 + u * 0.94, 0.04 + v * 0.92);
 
 const CRACK: Point = [712, 214];
 const PRISM: Point = [548, 378];
@@ -88,6 +90,18 @@ const LANDS = [
   ['81 53,86 51,92 55,85 56', '#88b858'],
 ] as const;
 
+/** Carries degrees east and north on to the wall map. */
+const plotted = (outline: Shape) => outline.map(([east, north]) => OCEAN((east + 26) / 100, (76 - north) / 122));
+const OLD_WORLD = [
+  '-6 35,2 36,10 37,11 33,19 30,22 33,32 31,35 24,39 16,43 11,51 12!,47 4,40 -3,40 -14,35 -20,35 -25,28 -33,19 -35,15 -27,12 -18,13 -10,9 -1,9 4,4 6,-8 4,-13 9,-17 15,-16 23,-10 30',
+  '-9 37,-9 43,-2 44,-4 48,2 51,8 54,9 57,12 54,21 55,24 59,30 60,22 61,24 66,18 62,17 57,13 56,11 59,6 58,6 63,15 68,26 71,40 67,48 68,62 70,80 72!,80 10!,75 12,72 21,66 25,57 26,49 30,52 24,57 24,59 21,52 16,44 13,40 21,35 29,36 36,28 37,27 41,23 40,22 37,19 42,13 45,17 40,16 38,14 41,9 44,3 43,0 39,-4 37',
+  '-6 50,1 51,1 53,-2 56,-3 59,-6 58,-3 54,-5 52',
+  '-11 52,-7 52,-7 55,-10 55',
+  '-22 64,-16 63,-13 66,-21 67',
+  '44 -17,49 -12,50 -16,47 -25,44 -24',
+].map((coast) => plotted(rough(shape(coast), 0.4, 2)));
+const COUNTRY_TINTS = ['#f07890', '#f4c848', '#78b450', '#f09050', '#b088d0', '#f8e4a8'];
+
 /** From 0 at the fan's red edge to 1 at its violet one. */
 const acrossFan: Field = (x, y) => (PI + atan2(PRISM[1] - y, PRISM[0] - x) - RED_EDGE) / (VIOLET_EDGE - RED_EDGE);
 const inFan: Field = (x, y) => step(0.58, 0.44, abs(acrossFan(x, y) - 0.5));
@@ -115,7 +129,7 @@ function pupil(seed: string, kind: 'boy' | 'girl', height: number, hair: Person[
 function chart(b: Brush, surface: Surface) {
   for (const [coast, colour] of LANDS)
     b.paint(
-      rough(poly(coast), 0.5, 2).map(([u, v]) => surface(u / 100, v / 100)),
+      rough(shape(coast), 0.5, 2).map(([u, v]) => surface(u / 100, v / 100)),
       colour,
       { edge: 0.9, length: 7 },
     );
@@ -298,9 +312,24 @@ export default scene(
     wallMap(b) {
       b.shadow(move(patch(MAP), -6, 8), 0.5);
       b.paint(patch(MAP), '#f4e4c0');
-      const sea: Surface = (u, v) => MAP(0.03 + u * 0.94, 0.04 + v * 0.92);
-      b.paint(patch(sea), (x, y) => mix('#88ccd4', '#dcf0e0', 0.5 + 0.5 * noise(x, y, 60)));
-      chart(b, (u, v) => sea(u, min(1, v * 1.12)));
+      b.paint(patch(OCEAN), (x, y) => mix('#68b8d8', '#c0e8e4', 0.5 + 0.5 * noise(x, y, 60)));
+      b.clip(patch(OCEAN), () => {
+        times(9, (_, t) => {
+          b.line([OCEAN(t, 0), OCEAN(t, 1)], 0.6, '#1c3c6c', 0.4);
+          b.line([OCEAN(0, t), OCEAN(1, t)], 0.6, '#1c3c6c', 0.4);
+        });
+        for (const land of OLD_WORLD) {
+          b.key(land, 7, CHALK, 0.6);
+          b.clip(land, () =>
+            b.cells(rect(-40, -50, 130, 135), 11, 11).forEach(({ corners }, i) => {
+              const country = plotted(rough(poly(corners), 0.5, 4));
+              b.key(country, 4, nth(COUNTRY_TINTS, i));
+              b.flat(country, nth(COUNTRY_TINTS, i), 0.4);
+            }),
+          );
+          b.key(land, 1.5);
+        }
+      });
       for (const v of [0, 1]) metalRod(b, [MAP(-0.02, v), MAP(1.03, v)], 7, PINE);
     },
     blackboard(b) {
@@ -357,25 +386,24 @@ export default scene(
           ({ head } = figure(b, CAST.mossie, {
             at,
             size: 350,
-            facing: -92,
+            facing: -56,
             above: 8,
             expression: 'squint',
             carry: false,
             shadow: false,
-            adjust: { lean: 16 },
-            head: { nod: -22 },
+            adjust: { lean: 13 },
+            head: { nod: -10, turn: -24 },
+            behind: (anchors) => farPlait(b, anchors, 1),
             pose: 'hands-behind',
           }));
         },
         0.8,
       );
-      for (const angle of [-2.1, -2.7, 3, 2.3])
-        b.flick(...polar(head[0] - 22, head[1] + 2, angle, 9), angle, 30, 1.8, SLATE, 0.2, 0.6);
       b.detail('too-close', rect(head[0] - 70, head[1] - 46, 126, 120));
     },
     frontDesk(b) {
       desk(b, [-5.3, -1.1], 12.2);
-      for (const [x, y] of points('-2.85 12.85,-1.65 12.5'))
+      for (const [x, y] of points('-2.95 12.85,-1.6 12.5'))
         b.shadow(ROOM.floor(DESK_TOP).map(oval(x, y, 0.5, 0.26)), 0.45);
       ['#b02c40', '#2c6c58', '#c08030'].forEach((binding, i) =>
         block(
@@ -390,12 +418,18 @@ export default scene(
           { front: (face) => b.flat(face.rect(0.06, 0.06, 0.84, 0.2), CHALK) },
         ).draw(),
       );
-      person(b, pupil('seventh', 'boy', 0.56, { colour: '#e0b060', style: 'short' }), [-5.1, 11.3, 0], {
-        pose: 'point',
-        facing: 64,
-        expression: 'surprised',
-        head: { nod: -22 },
-        leftHand: { at: [12, 108, 20] },
+    },
+    smallestBoy(b) {
+      const boy: Person = {
+        ...pupil('seventh', 'boy', 0.47, { colour: '#e0b060', style: 'short' }),
+        top: { cloth: '#f4e8d0', braces: '#c83030' },
+        legs: { kind: 'trousers', cloth: '#3c8858', hem: 0.55 },
+      };
+      person(b, boy, [-0.5, 11, 0], {
+        pose: 'hands-on-hips',
+        facing: -38,
+        expression: 'smile',
+        head: { nod: -10, turn: -10 },
       });
     },
     bookcase(b) {
@@ -433,26 +467,27 @@ export default scene(
       );
       for (const span of points('-4.5 -0.9,0.3 4')) bench(b, span, 7.4, 1, 1.45);
       const seated = { on: 'seat', pose: 'sit-at-table', above: 26, size: 430 } as const;
-      person(b, pupil('smith', 'boy', 0.62, { colour: '#54321f', style: 'short' }), [-3.4, 8.2, 1.5], {
+      person(b, pupil('smith', 'boy', 0.62, { colour: '#54321f', style: 'short' }), [-3.7, 8.2, 1.5], {
         ...seated,
-        facing: 150,
-        head: { nod: -20, turn: -24 },
+        facing: 122,
+        expression: 'smile',
+        head: { nod: -2, turn: -54 },
       });
       person(b, pupil('cooper', 'girl', 0.66, { colour: '#a84824', style: 'plait' }), [-2.3, 8.2, 1.5], {
         ...seated,
-        facing: -160,
-        head: { nod: -20, turn: 40 },
+        facing: 180,
+        head: { nod: 4 },
       });
       person(b, pupil('pilot', 'boy', 0.6, { colour: '#352c34', style: 'curls' }), [1.75, 8.2, 1.5], {
         ...seated,
-        facing: -140,
-        head: { nod: -14, turn: 30 },
+        facing: -172,
+        head: { nod: 4, turn: -6 },
       });
-      person(b, pupil('weaver', 'girl', 0.62, { colour: '#c49a58', style: 'bob' }), [0.9, 8.2, 1.5], {
+      person(b, pupil('weaver', 'girl', 0.62, { colour: '#c49a58', style: 'bob' }), [0.98, 8.2, 1.5], {
         ...seated,
-        facing: -135,
-        expression: 'surprised',
-        head: { nod: -16, turn: 34 },
+        facing: -120,
+        expression: 'smile',
+        head: { nod: -4, turn: 52 },
       });
     },
     backRails(b) {
@@ -467,7 +502,7 @@ export default scene(
         near(700, 150, 130, 150),
         near(370, 690, 190, 80),
         near(700, 690, 120, 80),
-        near(270, 590, 70),
+        near(566, 680, 70, 110),
       ];
       const besideFan: Field = (x, y) => step(0.8, 0.45, abs(acrossFan(x, y) - 0.5)) * step(290, 260, x);
       b.relight(
@@ -518,6 +553,14 @@ export default scene(
           colour: (x, y) => SPECTRUM(acrossFan(x, y)),
         });
       });
+      b.clip(FAN, () =>
+        b.clip(patch(OCEAN, 0, 0, 1, 0.62), () => {
+          for (const land of OLD_WORLD) {
+            b.shadow(land, 0.14);
+            b.key(land, 1.2, b.ink, 0.6);
+          }
+        }),
+      );
       for (const mote of b.scatter(FAN, 22)) b.dot(...mote, b.random(0.4, 1.2), '#fffce8', 0.85);
     },
     climbers(b) {
@@ -531,22 +574,28 @@ export default scene(
             adjust: { lean: 8 },
             head: { nod: -20 },
           });
-          person(b, TWIN, [-2.85, 12.9, DESK_TOP], {
+          person(b, TWIN, [-2.95, 12.9, DESK_TOP], {
             pose: 'reach-up',
-            facing: -40,
+            facing: -18,
+            head: { nod: 12 },
             expression: 'laugh',
             shadow: false,
             leftHand: { at: [18, 60, 4], grip: 'open' },
-            rightHand: { at: [-16, 116, 8], grip: 'open' },
+            rightHand: { at: [-19, 111, 4], grip: 'open', elbow: [1, -1, 0] },
           });
-          person(b, pupil('baker', 'girl', 0.64, { colour: '#e0b868', style: 'plait' }), [-1.65, 12.5, DESK_TOP], {
-            pose: 'reach-up',
-            facing: -76,
-            expression: 'smile',
-            shadow: false,
-            leftHand: { at: [15, 50, -6], grip: 'open' },
-            rightHand: { at: [-10, 116, 19], grip: 'open' },
-          });
+          person(
+            b,
+            { ...pupil('baker', 'girl', 0.64, { colour: '#e0b868', style: 'plait' }), top: { cloth: '#c04468' } },
+            [-1.6, 12.5, DESK_TOP],
+            {
+              pose: 'reach-up',
+              facing: 176,
+              shadow: false,
+              adjust: { sway: 0, twist: 0, head: { nod: -6 } },
+              leftHand: { at: [15, 112, 4], grip: 'open', elbow: [1, -1, 0] },
+              rightHand: { at: [-10, 57, 3], grip: 'grip', palm: 'back', elbow: [1, -0.2, -0.3] },
+            },
+          );
         },
         () => {
           dye(b, FAN, () => 0.4);
