@@ -9,24 +9,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, near, type Field } from '../medium/fields';
-import {
-  abs,
-  clamp,
-  cos,
-  exp,
-  floor,
-  hypot,
-  lerp,
-  max,
-  min,
-  nth,
-  PI,
-  sin,
-  sqrt,
-  step,
-  TAU,
-  times,
-} from '../medium/maths';
+import { abs, clamp, cos, exp, floor, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -67,6 +50,7 @@ import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 import { glossyRaven } from '../props/glossy-raven';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { heapedCloud } from '../props/heaped-cloud';
 import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolStrand } from '../props/wool-ball';
@@ -76,6 +60,7 @@ const MADDER = ramp('#380c28 #8c1428 #d8302c #f8785c #ffd0b0');
 const MOSS = ramp('#102428 #285430 #5c8c34 #a8c450 #ecf0a0');
 const CROTTLE = ramp('#381420 #84381c #cc7020 #f4ac44 #ffe8a8');
 const CUDBEAR = ramp('#240c38 #58206c #9c409c #d884c0 #fcd8e8');
+const VIOLET = ramp('#1c1048 #442890 #7c50cc #b890ec #ecdcfc');
 const CREAM = ramp('#585080 #a090a8 #dcccb8 #f8ecd0 #fffcec');
 const FLAGS = ramp('#302850 #685078 #a87880 #d8a890 #f8dcb0');
 const HORIZON = 400;
@@ -179,17 +164,17 @@ function jerseyBoard(b: Brush, x: number, y: number, yarns: readonly Colour[]) {
   const foot = sizeAt(y) / 550;
   b.shadow(oval(x + 14, y, foot * 110, foot * 16), 0.4);
   b.skewed([x, y], [foot * 0.82, foot * 0.06], [-foot * 0.06, foot], () => {
-    for (const leg of [-66, 50]) wood(b, rect(leg, -380, 16, 380), '#c89050', { angle: PI / 2 });
-    for (const bar of [rect(-216, -366, 432, 16), rect(-66, -80, 132, 14)]) wood(b, bar, '#c89050');
-    const jersey = poly(
-      '-30 -388,30 -388,36 -376,196 -368,196 -332,78 -302,74 -136,-74 -136,-78 -302,-196 -332,-196 -368,-36 -376',
+    for (const leg of [-86, 70]) wood(b, rect(leg, -360, 16, 360), '#c89050', { angle: PI / 2 });
+    wood(b, rect(-86, -80, 172, 14), '#c89050');
+    const jersey = shape(
+      '-34 -392!,34 -392!,42 -376!,112 -360,152 -300,170 -186!,128 -180!,100 -288!,98 -146!,-98 -146!,-100 -288!,-128 -180!,-170 -186!,-152 -300,-112 -360,-42 -376!',
     );
     patterned(b, jersey, knit(yarns, 5.6, STAR_BAND));
     for (const rib of [
-      rect(-74, -160, 148, 24),
-      rect(-196, -368, 20, 38),
-      rect(176, -368, 20, 38),
-      rect(-30, -390, 60, 16),
+      rect(-98, -168, 196, 24),
+      poly('-168 -206,-123 -200,-128 -178,-170 -184'),
+      poly('168 -206,123 -200,128 -178,170 -184'),
+      rect(-36, -394, 72, 20),
     ])
       b.paint(rib, nth(yarns, 1), { flow: PI / 2, vary: 0.4, edge: 0 });
     b.shade(jersey, (u) => 0.35 * step(0, 200, u));
@@ -212,24 +197,27 @@ function dyePot(b: Brush, x: number, y: number, scale: number, dye: Ramp, metal:
   b.at(x, y, scale, 0, () => {
     b.shade(oval(14, 6, 150, 40), 0.6);
     b.glow(0, -10, 190, '#ff7020', 0.75);
-    b.fill(oval(0, -8, 96, 26), '#401020');
+    const hearthstones = (from: number, to: number) =>
+      times(7, (_, t) => {
+        const bearing = lerp(from, to, t);
+        const [u, v] = [cos(bearing) * 122, sin(bearing) * 36 - 6];
+        b.solid(b.blob(u, v, b.random(22, 27), b.random(13, 17), 0.2), b.pick(['#8c8498', '#a89490', '#70708c']));
+      });
+    b.fill(oval(0, -4, 120, 34), '#401020');
+    hearthstones(PI + 0.3, TAU - 0.3);
     times(60, () =>
       b.fill(b.blob(b.jitter(84), b.random(-20, 8), 9, 5), b.pick(['#f85818', '#ffb030', '#a82018', '#581420'])),
     );
     for (const side of [-1, 1]) metalRod(b, segment(side * 72, -50, side * 88, 4), 12, METALS.iron);
     b.at(0, -38, 1, 0, () => turnedMetal(b, belly, metal, { tilt: 0.34, open: true }));
     const liquor = oval(0, -156, 104, 31);
-    b.paint(liquor, (u, v) => dye(0.36 + 0.13 * sin(hypot(u - 10, (v + 156) * 3.2) / 5) - u / 700), {
+    b.paint(liquor, (u, v) => dye(0.44 + 0.13 * sin(hypot(u - 10, (v + 156) * 3.2) / 5) - u / 700), {
       flow: contours(near(10, -156, 100, 31)),
       edge: 0,
     });
     times(22, () => b.cut(arc(b.jitter(84), -156 + b.jitter(17), b.random(3, 7), 4, PI, TAU), 1.8, dye(0.9)));
     metalRod(b, arc(0, -162, 115, 39, 0, TAU + 0.1, 70), 7, metal);
     for (const side of [-1, 1]) metalRod(b, arc(side * 116, -118, 9, 19, 0, TAU), 5, METALS.iron);
-    times(5, () => {
-      const bearing = b.random(0.8, 2.4);
-      b.flick(cos(bearing) * 112, sin(bearing) * 39 - 166, PI / 2, b.random(24, 60), 5, dye(0.3));
-    });
     b.clip(move(lathe(belly, 0.34).outline, 0, -38), () =>
       b.shade(rect(-120, -110, 240, 110), (u, v) => step(-100, -40, v + (u * u) / 400), { colour: '#401830' }),
     );
@@ -248,6 +236,14 @@ function dyePot(b: Brush, x: number, y: number, scale: number, dye: Ramp, metal:
           () => b.fill('0 2,-10 -10,-5 -28,1 -42,-3 -62!,9 -42,7 -26,11 -10', colour, 0.92),
         ),
       );
+    times(5, (i, t) =>
+      b.at(lerp(-72, 72, t), 10 * sin(t * PI) - 4, 1, i % 2 ? 0.35 : -0.3, () => {
+        const peat = rough(rect(-21, -10, 42, 20), 1.4, 8);
+        b.paint(peat, '#48281c', { vary: 0.3 });
+        b.cut('-20 -9,0 -11,20 -9', 3.4, '#ff8828');
+      }),
+    );
+    hearthstones(0.15, PI - 0.15);
   });
 }
 
@@ -351,8 +347,8 @@ export default scene(
     },
     neighboursAtTheWall(b) {
       for (const [x, who] of [
-        [30, islander('listener', 'man')],
-        [70, islander('gossip', 'woman')],
+        [22, islander('listener', 'man')],
+        [112, islander('gossip', 'woman')],
       ] as const)
         figure(b, who, { at: [x, 578], size: sizeAt(566), pose: 'lean-on-rail', facing: 30, shadow: false });
       drystoneWall(b, '-8 590,150 580,330 566', [78, 66], ROCKS.sandstone);
@@ -462,7 +458,7 @@ export default scene(
       vapour(b, 240, 556, 110, 14);
     },
     jerseys(b) {
-      jerseyBoard(b, 56, 676, [CREAM(0.8), INDIGO(0.38), MADDER(0.45)]);
+      jerseyBoard(b, 64, 660, [CREAM(0.8), INDIGO(0.38), MADDER(0.45)]);
       jerseyBoard(b, 742, 800, [CREAM(0.8), MOSS(0.35), CROTTLE(0.5)]);
     },
     stockingsOnTheWall(b) {
@@ -498,8 +494,11 @@ export default scene(
         ...sitting(5.2),
         facing: -35,
         expression: 'surprised',
-        head: { nod: -34, turn: 25 },
-        adjust: { rightHand: { at: [-17, 84, 10], grip: 'point', elbow: [1, -1, 0] } },
+        head: { nod: -26, turn: 40 },
+        adjust: {
+          rightHand: { at: [-17, 52, 12], grip: 'open', palm: 'up', elbow: [0.4, -1, 0] },
+          leftHand: { at: [17, 46, 20], grip: 'open', palm: 'up', elbow: [0.4, -1, 0] },
+        },
       });
       for (const [u, who, wool, turn] of [
         [8.4, wife('the baker’s wife', MADDER, MOSS), INDIGO, -14],
@@ -555,7 +554,7 @@ export default scene(
       b.shade(oval(626, 936, 150, 30), 0.7);
       figure(
         b,
-        { ...CAST.grannyYule, shawl: undefined },
+        { ...GRANNY_AT_EIGHTY_FOUR, build: CAST.grannyYule.build, shawl: undefined },
         {
           at: [650, 934],
           size: 560,
@@ -636,20 +635,17 @@ export default scene(
       dyePot(b, 344, 792, 0.52, INDIGO, METALS.iron);
       vapour(b, 336, 712, 130, 24);
     },
-    madderPot(b) {
+    drainingHanks(b) {
+      wood(b, poly('112 622,120 622,122 790,112 790'), '#a87848', { angle: PI / 2 });
+      wood(b, ribbon('-12 636,130 632', 8), '#d8a860');
+      times(5, (_, t) => skein(b, [lerp(10, 98, t), 632 - t * 3], 76, VIOLET, lerp(0.8, 0.48, t)));
+    },
+    violetPot(b) {
       const firelight = near(150, 930, 210, 100);
       b.shine(rect(-8, 720, 520, 250), (x, y) => 0.8 * firelight(x, y), '#ff9038');
-      dyePot(b, 140, 944, 1.05, MADDER, METALS.copper);
-      wood(b, ribbon('-12 676,170 786', 11), '#d8a860', { angle: 0.55 });
-      for (const [fall, depth] of [
-        ['98 730,92 756,100 782,150 794,206 780', 0.68],
-        ['62 706,56 746,66 780,104 800,150 802', 0.56],
-      ] as const)
-        strands(b, curve(fall), (t) => 30 * sqrt(min(1, 0.04 + t * 12)) - 24 * step(0.5, 1, t), MADDER, depth);
-      const submerged = near(180, 790, 52, 18);
-      b.wash(oval(140, 778, 108, 32), (x, y) => fade(MADDER(0.34), 1.3 * submerged(x, y)));
-      ripples(b, 174, 784, 52, { tilt: 0.3, colour: MADDER(0.8) });
-      vapour(b, 232, 784, 120, 24);
+      dyePot(b, 140, 918, 1, VIOLET, METALS.copper);
+      ripples(b, 150, 762, 60, { tilt: 0.3, colour: VIOLET(0.85) });
+      vapour(b, 226, 760, 120, 24);
     },
   },
 );
