@@ -7,7 +7,7 @@ import type { Person } from '../figure/person';
 import { plus, through, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { rays, type Field } from '../medium/fields';
 import { abs, atan2, cos, floor, fract, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
@@ -25,10 +25,12 @@ import {
   ribbon,
   shape,
   type Point,
+  type Shape,
 } from '../medium/shapes';
 import { jug, plate, teacup, teapot } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
 import { pebble } from '../motifs/rock';
+import { rope } from '../motifs/rope';
 import { dulse } from '../motifs/seaweed';
 import { fish, shell } from '../motifs/shore-life';
 import { fields } from '../motifs/turf';
@@ -91,6 +93,7 @@ const BLUE = berthed(
 );
 const POLE_TIP: Spot = [6.2, 48.6, 6.6];
 const POLE_HEEL = QUAY(4.6, 0, 5.8);
+const BARREL = HARBOUR.point(...QUAY(0.5, 0.1, DECK));
 const LANDING = stance([10.4, 44.6, 0]);
 
 const BAKER: Person = {
@@ -229,6 +232,37 @@ function anemone(b: Brush, x: number, y: number, radius: number, colour: Colour)
   );
 }
 
+/** A stalk of kelp caught in a handle at 0, 0, and an end of rope that is lost among its straps. */
+function snag(b: Brush, tones: Ramp) {
+  rope(b, '0 0,16 -14,20 -36,10 -62', 3.4, '#f0dca0');
+  b.flat(oval(0, 0, 4, 3.4), '#f0dca0');
+  b.solid(
+    ribbon('16 92,12 50,-4 14,-8 -4,-4 -22', (t) => 7 - t * 2.5),
+    tones(0.25),
+  );
+  times(5, (_, t) => b.flick(16, 88, lerp(0.4, 2.7, t), 14, 4, tones(0.1)));
+  for (const strap of [
+    '-4 -18,-20 -50,-20 -86,-36 -124',
+    '-4 -18,0 -60,-6 -104,2 -150',
+    '-4 -18,8 -56,24 -88,24 -132',
+  ]) {
+    const blade = ribbon(strap, (t) => (2 + 17 * sin(PI * t) ** 0.7) * (1 + 0.16 * sin(t * 40)));
+    b.paint(blade, (x, y) => tones(0.5 - y / 400 + 0.25 * noise(x, y, 14, 7)), { flow: -PI / 2, edge: 0.6 });
+    b.cut(strap, 2, tones(0.2), 0.7);
+  }
+}
+
+/** One of Mossie's plaits, with the sun on it to part it from the dark wall. */
+function plait(b: Brush, course: Shape) {
+  times(7, (i, t) =>
+    b.at(...along(course, t), lerp(1, 0.7, t), heading(course, t) + (i % 2 ? 0.5 : -0.5), () => {
+      b.flat(oval(0, 0, 3.8, 3), CAST.mossie.hair.colour);
+      b.flick(-3, -1, 0, 6, 1.4, '#b8b0c8');
+    }),
+  );
+  b.at(...along(course, 0.9), 1, heading(course, 0.9), () => b.flat(poly('-3 -6,3 -6,-3 6,3 6'), '#f04838', 0.5));
+}
+
 /** Draws a thing aslant, with the sand drifted up against it. */
 function sunken(b: Brush, [x, y]: Point, slant: number, draw: () => unknown) {
   b.shadow(oval(x + 14, y, 54, 11), 0.5);
@@ -361,28 +395,25 @@ export default scene(
     },
     harbour: (b) => b.clip(rect(-8, -8, 784, CUT + 20), () => above.paint(b)),
     backRow(b) {
-      times(40, (i, t) =>
-        onlooker(
-          b,
-          islander(370 + i, i % 2 ? 'man' : 'woman'),
-          lerp(-56, 7, t ** 0.85) + b.jitter(0.4),
-          b.random(1, 3),
-          { pose: nth(['look-out', 'point', 'hands-behind', 'wave', 'think'] as const, i) },
-        ),
-      );
+      const poses = ['hands-on-hips', 'arms-folded', 'hands-behind', 'talk', 'hands-clasped'] as const;
+      times(40, (i, t) => {
+        const [x, back] = [lerp(-56, 7, t ** 0.85) + b.jitter(0.4), b.random(1, 3)];
+        const isBehindCup = abs(HARBOUR.point(...QUAY(x, back, DECK))[0] - BARREL[0]) < 32;
+        if (!isBehindCup) onlooker(b, islander(370 + i, i % 2 ? 'man' : 'woman'), x, back, { pose: nth(poses, i) });
+      });
     },
     frontRow(b) {
       for (const [person, x, pose] of [
         [CAST.crake, -13, 'hands-behind'],
         [CAST.grannyYule, -10, 'hands-clasped'],
-        [CAST.lowrie, -7.4, 'point'],
-        [CAST.umphray, -4.4, 'look-out'],
+        [CAST.lowrie, -7.4, 'stand'],
+        [CAST.umphray, -4.4, 'hands-clasped'],
         [CAST.rendall, -1.8, 'arms-folded'],
         [CAST.jess, 5, 'hands-on-hips'],
       ] as const)
         onlooker(b, person, x, 0.3, { pose });
       onlooker(b, CAST.ida, 2.8, 0.3, { pose: 'read', holdsInBoth: BELONGINGS.letter, expression: 'worried' });
-      const [x, y] = HARBOUR.point(...QUAY(0.5, 0.1, DECK));
+      const [x, y] = BARREL;
       cask(b, x, y, 46, { tilt: 0.04 });
       regattaCup(b, x, y - 46, 46, { tilt: 0.04 });
     },
@@ -531,26 +562,17 @@ export default scene(
       });
     },
     buckets(b) {
-      for (const [owner, at] of [
-        ['erland', [106, 862]],
-        ['fergus', [282, 872]],
-      ] as const)
-        below.inset(b, [0, 23.4, 0], oval(at[0], at[1], 150), () =>
-          b.haze(DEEP(0.4), 0.14, () => {
-            const [x, y] = gunnBucket(b, view({ at, scale: 42, yaw: 18 }), owner, { axis: [1, -0.2, 0.8] });
-            b.wash(
-              ribbon(
-                [
-                  [x, y],
-                  [x + 20, y - 70],
-                ],
-                2.6,
-              ),
-              (_, v) => fade('#fce8b0', step(y - 70, y - 26, v)),
-            );
-          }),
-        );
-      b.detail('buckets', rect(70, 744, 300, 160));
+      for (const [owner, at, tones] of [
+        ['erland', [112, 868], KELP],
+        ['fergus', [278, 874], OLIVE],
+      ] as const) {
+        b.shadow(oval(at[0] + 22, at[1] + 18, 44, 8), 0.6);
+        b.haze(DEEP(0.4), 0.12, () => {
+          const eye = gunnBucket(b, view({ at, scale: 42, yaw: 18 }), owner, { axis: [1, -0.2, 0.8] });
+          b.at(...eye, 1, 0, () => snag(b, tones));
+        });
+      }
+      b.detail('buckets', rect(80, 736, 320, 170));
     },
     shoal(b) {
       for (const [course, length, distance] of [
@@ -595,38 +617,34 @@ export default scene(
     },
     mossie(b) {
       b.at(...HARBOUR.point(...LANDING(0, 0.8, 1.1)), 1, 0, () => {
-        b.at(122, -12, 1, -PI / 2, () =>
-          figure(b, VARIANTS.mossieInSpectacles, {
-            at: [0, 0],
-            size: 205,
-            facing: -84,
-            above: 0,
-            shadow: false,
-            carry: false,
-            adjust: { lean: 2, curl: 10 },
-            leftHand: [-20, -100],
-            rightHand: [-20, -104],
-            leftFoot: [30, -26],
-          }),
+        const pine = '#e8b868';
+        wood(b, poly('-42 2,-2 2,-4 42,-40 42'), pine, { angle: PI / 2, knots: 0 });
+        b.flat(poly('-42 2,-36 -7,2 -7,-2 2'), b.lit(pine, -0.8));
+        for (const level of [2, 22]) b.flat(rect(-43, level, 42, 4), b.lit(pine, -0.3));
+        b.fill(rect(-41, 32, 38, 10), DEEP(0.6), 0.5);
+        b.flat(poly('-40 42,-4 42,-8 48,-36 48'), '#d8fcf4');
+        b.shadow(oval(56, 1, 58, 4), 0.6);
+        b.at(106, -8, 1, 0.1 - PI / 2, () =>
+          figure(
+            b,
+            { ...VARIANTS.mossieInSpectacles, hair: { ...CAST.mossie.hair, style: 'short' } },
+            {
+              at: [0, 0],
+              size: 205,
+              facing: -72,
+              above: 0,
+              shadow: false,
+              carry: false,
+              expression: 'talk',
+              adjust: { lean: 0, curl: -18, sway: 0, twist: 0, head: { nod: -14, turn: 26 } },
+              leftHand: { to: [-21, -110], grip: 'grip', elbow: [0.4, -1, 0] },
+              rightHand: { to: [-18, -116], grip: 'grip', elbow: [0.4, -1, 0] },
+              leftFoot: [30, -26],
+              behind: ({ head }) => plait(b, move(curve('6 -3,19 0,28 11'), ...head)),
+              between: ({ head }) => plait(b, move(curve('5 3,14 12,16 26'), ...head)),
+            },
+          ),
         );
-        wood(b, poly('-32 -22,8 -20,4 30,-44 30'), LARCH, { angle: 1.8, knots: 0 });
-        wood(b, poly('8 -20,14 10,4 68,4 30'), b.lit(LARCH, -0.4), { angle: 1.8, knots: 0 });
-        b.flat(rect(-44, 30, 48, 42), LARCH);
-        const glass = rect(-40, 38, 40, 30);
-        b.flat(glass, '#48384c');
-        b.clip(glass, () => {
-          b.paint(oval(-20, 51, 15, 17), '#f4c8a4');
-          b.paint('-38 56!,-38 36!,-2 36!,-2 56!,-8 45,-20 41!,-32 45', '#282030');
-          b.cut('-20 53,-22 58,-19 59', 1.1, '#b07058');
-          for (const x of [-27, -13]) {
-            b.dot(x, 59, 3.4, '#f09890', 0.6);
-            b.flat(oval(x, 51.5, 3.2, 2), WHITE, 0.5);
-            b.key(oval(x, 51, 5.6), 1.4, '#a86818');
-            b.dot(x - 1.2, 51.8, 1.7);
-          }
-          b.fill(oval(-20, 63, 2.6, 2), '#a04048');
-          b.fill(poly('-12 38,-3 38,-30 68,-39 68'), WHITE, 0.25);
-        });
       });
     },
     sunbeams(b) {
