@@ -1,19 +1,20 @@
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
-import { checks } from '../figure/cloths';
-import { figure } from '../figure/figure';
+import { checks, spots } from '../figure/cloths';
+import { figure, type FigureOptions } from '../figure/figure';
 import { type Person } from '../figure/person';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, ramp, type Colour } from '../medium/colour';
 import { contours, fromPath, near, rays, type Field } from '../medium/fields';
-import { abs, lerp, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import { abs, lerp, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
   arc,
   between,
   curve,
+  heading,
   loft,
   move,
   oval,
@@ -33,7 +34,7 @@ import {
   type Surface,
 } from '../medium/shapes';
 import { boat } from '../motifs/boats';
-import { cloth } from '../motifs/cloth';
+import { patterned } from '../motifs/cloth';
 import { stormClouds, streak } from '../motifs/clouds';
 import { basket } from '../motifs/gear';
 import { writeAlong } from '../motifs/lettering';
@@ -44,11 +45,13 @@ import { rope } from '../motifs/rope';
 import { glitter, ripples, swell } from '../motifs/sea';
 import { sun } from '../motifs/sky';
 import { smoke, steam } from '../motifs/smoke';
-import { foam, surf } from '../motifs/surf';
+import { surf } from '../motifs/surf';
 import { GRASSES, METALS, ROCKS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { rain } from '../motifs/weather';
 import { wood } from '../motifs/wood';
+import { drapery } from '../props/drapery';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { certifiedLowrie } from '../props/keepers-jersey';
 import { spreadWing } from '../props/spread-wing';
 import { stockingStitch } from '../props/stocking-stitch';
@@ -73,8 +76,8 @@ const WATERLINE = curve('130 452,196 512,284 568,384 602,470 608,546 592,584 560
 const PIER_EDGE = curve('-8 905,200 884,420 852,600 826,776 808');
 
 const GRANNY_WITHOUT_SHAWL: Person = {
-  ...CAST.grannyYule,
-  build: { ...CAST.grannyYule.build, girth: 1.1, stoop: 22 },
+  ...GRANNY_AT_EIGHTY_FOUR,
+  build: { ...GRANNY_AT_EIGHTY_FOUR.build, girth: 1.42 },
   shawl: undefined,
   top: { cloth: '#5c5868', neck: 'collar', collar: '#f2eee8' },
   carries: undefined,
@@ -138,45 +141,39 @@ function lifeboat(b: Brush, x: number, y: number, scale: number): void {
 }
 
 /** The shawl on the wind: v runs from the edge between Nilo's hands to the edge that flies. */
-function flyingShawl(b: Brush, left: Point, right: Point): void {
-  const held = curve([left, [(left[0] + right[0]) / 2 + 4, left[1] - 14], right]);
-  const flying = curve('432 44,496 62,560 52,626 76,684 84,742 128');
+function flyingShawl(b: Brush, upper: Point, lower: Point): void {
   const surface: Surface = (u, v) => {
-    const [x, y] = between(along(held, u), along(flying, u), v);
-    return [x + sin(v * PI) * (16 - u * 20) + 6 * sin(v * 9) * v, y + sin(v * PI) * (u * 10 + 6 * sin(u * 15))];
+    const [x, y] = between(between(upper, lower, u), along('680 208,712 236,732 274', u), v);
+    return [
+      x + 14 * sin(u * PI) * (1 - v) + 5 * v * sin(u * 8),
+      y - 9 * sqrt(abs(v)) * sin(v * 10 - u * 1.6) - 22 * (1 - u) * sin(v * PI),
+    ];
   };
   const outline = patch(surface, 0, 0, 1, 1, 60);
-  times(70, (_, t) => {
+  times(40, (_, t) => {
     const tassels = [
-      [surface(t, 1), t * 1.1 - 1.5],
-      [surface(0, t), t - 3.2],
-      [surface(1, t), 0.7 - t * 0.7],
+      [surface(t, 1), -0.2],
+      [surface(0, t), -0.7],
+      [surface(1, t), 0.5],
     ] as const;
     for (const [root, angle] of tassels)
-      b.flick(...root, angle + b.jitter(0.2), b.random(11, 19), 2, b.lit(CREAM, b.jitter(0.25)), 0.4);
+      b.flick(...root, angle + b.jitter(0.2), b.random(8, 14), 1.7, b.lit(CREAM, b.jitter(0.25)), 0.4);
   });
   b.paint(outline, CREAM, { flow: rays(500, 300), vary: 0.08, edge: 0 });
-  stockingStitch(b, surface, [63, 42], (column, row) => {
-    const inset = min(column, 62 - column, row + 4, 38 - row);
-    const isEyelet = inset > 9 && abs((column % 6) - 3) + abs((row % 6) - 3) === 3;
-    return inset === 8 ? '#4c7cd0' : isEyelet ? '#d8bc90' : '#fff8e0';
-  });
-  b.fill(outline, CREAM, 0.3);
-  const diamond = (u: number, v: number, tall: number, colour: Colour) =>
-    b.paint(poly([surface(u - 0.054, v), surface(u, v + tall), surface(u + 0.054, v), surface(u, v - tall)]), colour, {
-      edge: 0,
-      length: 5,
-      flow: 1.6,
-      vary: 0.2,
-    });
-  times(9, (i) => diamond((i + 0.5) / 9, 0.87, 0.115, i === 4 ? '#e0261f' : YULE_BLUE));
-  for (const u of [0.06, 0.94]) times(4, (i) => diamond(u, 0.13 + i * 0.175, 0.085, YULE_BLUE));
-  for (const u of [0.2, 0.42, 0.63, 0.83])
-    for (const width of [20, 11, 4])
+  stockingStitch(b, surface, [26, 36], () => '#fff8e0');
+  b.fill(outline, CREAM, 0.5);
+  b.key(patch(surface, 0.25, 0.2, 0.5, 0.6, 30), 1.4, '#4c7cd0');
+  const diamond = (u: number, v: number, colour: Colour) =>
+    b.fill(poly([surface(u - 0.1, v), surface(u, v + 0.07), surface(u + 0.1, v), surface(u, v - 0.07)]), colour);
+  for (const u of [0.12, 0.88]) times(7, (_, t) => diamond(u, lerp(0.09, 0.91, t), YULE_BLUE));
+  for (const u of [0.31, 0.5, 0.69])
+    for (const v of [0.09, 0.91]) diamond(u, v, u === 0.5 && v > 0.5 ? '#e0261f' : YULE_BLUE);
+  for (const v of [0.28, 0.72])
+    for (const width of [22, 13, 5])
       b.shadow(
         ribbon(
-          times(20, (_, v) => surface(lerp(u < 0.5 ? 0.03 : 0.97, u, v ** 0.6), v)),
-          (t) => width * sin(t * 2.7),
+          times(20, (_, u) => surface(u, v + u * 0.16)),
+          (t) => width * sin(t * PI),
         ),
         0.12,
       );
@@ -197,59 +194,56 @@ function kittiwake(b: Brush, x: number, y: number, scale: number, bank: number, 
   });
 }
 
-/** A square of the wreck's calico, held by one corner. */
+/** A square of the wreck's calico, pinched by one corner and blown to the right. */
 function handkerchief(b: Brush, [x, y]: Point, angle: number, print: Pattern): void {
-  b.at(x, y, 1, angle, () => {
-    const [phase, length] = [b.random(TAU), b.random(84, 102)];
-    const fluttering: Surface = (u, v) => {
-      const [out, across] = [(u + v) / 2, u - v];
-      return [
-        out * length + across * 12,
-        across * (16 + 34 * out) + 13 * sqrt(abs(out)) * sin(out * 7.5 + phase + across),
-      ];
-    };
-    const outline = patch(fluttering, 0, 0, 1, 1, 30);
-    b.paint(outline, print.ground, { flow: rays(0, 0), edge: 0 });
+  b.at(x, y, b.random(0.85, 1), angle, () => {
+    const outline = rough(
+      '-4 4!,0 -12,14 -27,32 -28,48 -33,62 -36!,69 -26,72 -12,84 0!,70 8,58 10,48 22!,38 10,24 2,10 -4',
+      3,
+      22,
+    );
+    b.flat('0 -2!,-9 9,-7 18!,2 11', print.ground);
+    patterned(b, outline, print, -0.4);
     b.clip(outline, () => {
-      print.print(
-        b,
-        (flat, colour, alpha) =>
-          b.fill(
-            flat.map(([u, v]) => fluttering(u / 64, v / 64)),
-            colour,
-            alpha,
-          ),
-        64,
-        64,
-      );
-      b.key(outline, 4, CREAM);
-      for (const [u, v] of points('1 0.35,0.9 1,0.25 1'))
+      b.key(outline, 3.4, CREAM);
+      for (const fold of ['0 -4,16 -19,38 -20,62 -30', '0 -2,20 -12,42 -6,70 0', '4 -2,26 -4,48 18']) {
         b.shadow(
-          ribbon(
-            times(16, (_, t) => fluttering(u * t, v * t)),
-            (t) => 2 + 7 * sin(t * 2.8),
-          ),
-          0.3,
+          ribbon(fold, (t) => 2 + 7 * sin(t * 2.8)),
+          0.36,
         );
+        b.cut(move(curve(fold), 0, -4), 2.4, CREAM, 0.45);
+      }
     });
     b.key(outline, 0.8);
   });
 }
 
-function waver(b: Brush, person: Person, at: Point, hand: Point, angle: number, print: Pattern): void {
-  const side = hand[0] > at[0] ? 'rightHand' : 'leftHand';
+/** Someone on the pier, seen from behind. */
+const seeingHimOff = (b: Brush, person: Person, at: Point, options: Partial<FigureOptions>) =>
   figure(b, person, {
     at,
     size: (at[1] - HORIZON) * 0.5,
-    facing: 176 - (480 - at[0]) / 11,
+    facing: 150,
     above: 14,
     head: { nod: -10 },
     wind: 0.5,
     carry: false,
     pose: 'stand',
-    [side]: hand,
-    behind: (anchors) => handkerchief(b, anchors[side], angle, print),
+    ...options,
   });
+
+function blackPlait(b: Brush, [x, y]: Point): void {
+  const course = move(curve('-10 20,-13 46,-9 76,0 104'), x, y);
+  times(13, (i, t) =>
+    b.at(...along(course, t), lerp(1, 0.6, t), heading(course, t) + (i % 2 ? 0.5 : -0.5), () =>
+      b.solid(oval(0, 0, 9, 6), i === 11 ? '#c8382e' : CAST.jess.hair.colour),
+    ),
+  );
+}
+
+function shrouds(b: Brush, top: Point, from: Point, to: Point): void {
+  times(3, (_, t) => b.line([top, between(from, to, t)], 1));
+  times(22, (_, t) => b.line([between(top, from, 0.14 + t * 0.8), between(top, to, 0.14 + t * 0.8)], 0.6));
 }
 
 function bollard(b: Brush, x: number, y: number): void {
@@ -279,16 +273,16 @@ export default scene(
     },
     clouds(b) {
       const tones = ramp('#141c40 #283c68 #4c6890 #b09c98 #ffd890');
-      stormClouds(b, rect(470, -8, 330, 262), tones, { size: 44, slant: 0.16 });
+      stormClouds(b, rect(470, -8, 330, 300), tones, { size: 44, slant: 0.16 });
       stormClouds(b, rect(-20, -8, 470, 116), (tone) => tones(tone + 0.16), { size: 40, slant: 0.1 });
       streak(b, 90, 150, 200, 8, '#d89070');
       streak(b, 70, 212, 190, 9, '#e0a070');
       streak(b, 60, 282, 220, 7, '#e8a878');
     },
     loaf(b) {
-      const islet = shape('664 356!,676 330,712 308,756 306,790 322,800 356!');
+      const islet = shape('684 356!,694 338,724 324,760 322,790 332,800 356!');
       crag(b, islet, ROCKS.sandstone, { block: [9, 18] });
-      b.solid('672 336!,684 320,712 305,756 302,790 320!,750 330,706 328', GRASSES.spring, { edge: 0 });
+      b.solid('691 342!,700 331,724 321,760 319,790 331!,756 339,720 338', GRASSES.spring, { edge: 0 });
     },
     sea(b) {
       const sunlit = near(40, 420, 210, 260);
@@ -300,15 +294,18 @@ export default scene(
     },
     wake(b) {
       const wake = loft('390 596,320 660,270 750,120 900', '560 580,620 640,690 720,800 860');
-      foam(b, SEA, '128 456,150 530,190 620,130 740', { reach: 46 });
-      foam(b, SEA, '586 556,660 566,776 620', { reach: 42 });
-      for (const v of [0, 1])
-        foam(
-          b,
-          SEA,
-          times(20, (_, u) => wake(u, v)),
-          { reach: 60 },
+      for (const [wave, way] of [
+        [loft('132 456,146 520,130 610,40 740', '150 462,220 540,250 620,220 760'), -1],
+        [loft('570 570,650 610,776 720', '590 552,690 566,790 610'), 1],
+      ] as const) {
+        b.paint(patch(wave), (x, y) => JADE(0.52 + 0.16 * noise(x, y, 50, 14)), { edge: 0, loose: true });
+        times(way < 0 ? 16 : 8, (row, t) =>
+          times(3, (i) => {
+            const [x, y] = wave(t ** 1.2, (i + (row % 2) * 0.5) / 2.5);
+            eddy(b, x + b.jitter(6), y + b.jitter(4), way * (y - 400) * b.random(0.09, 0.12));
+          }),
         );
+      }
       b.paint(patch(wake), (x, y) => JADE(0.7 - (y - 580) / 520 + 0.2 * noise(x, y, 50, 14)), { edge: 0, loose: true });
       times(11, (row, t) =>
         times(6 + (row % 2), (_, v) => {
@@ -323,13 +320,14 @@ export default scene(
       );
     },
     foremast(b) {
-      metalRod(b, '168 380,174 130', 5, METALS.brass);
+      metalRod(b, '168 380,174 130', 4, METALS.brass);
+      b.line('174 134,310 92,462 26', 0.8);
       for (const x of [114, 146, 156, 220]) b.line(segment(174, 150, x, 366), 0.9);
-      b.paint('175 132!,200 128,232 138!,218 143!,230 154!,200 149,175 154!', RED(0.6));
+      b.paint('175 132!,200 128,232 138!,200 146,175 152!', YULE_BLUE);
     },
     funnel(b) {
-      smoke(b, '296 124,322 78,400 58,520 20', 130, ramp('#241c40 #54446c #a07c88 #f0c098'));
-      b.at(290, 310, 1, 0.03, () => {
+      smoke(b, '296 86,322 50,400 34,540 6', 110, ramp('#241c40 #54446c #a07c88 #f0c098'));
+      b.at(290, 270, 0.98, 0.03, () => {
         turnedMetal(b, '36 0,36 146', RED, { tilt: 0.06 });
         b.at(0, -144, 1, 0, () => turnedMetal(b, '36.5 0,36.5 42!,39 43,39 47', HULL, { tilt: 0.06 }));
         for (const y of [-60, -102, -144])
@@ -337,33 +335,50 @@ export default scene(
         metalRod(b, '-42 0,-42 -150', 4.4);
         metalRod(b, '-42 -146,-42 -166', 9);
       });
-      steam(b, 252, 142, 60, { lean: 0.2 });
+      steam(b, 252, 104, 60, { lean: 0.2 });
     },
     deckhouse(b) {
       const deck = [...DECK_EDGE, ...points('600 396,480 384,200 356')];
       b.paint(deck, '#d89c54', { flow: rays(-60, HORIZON), vary: 0.3, length: 60 });
       b.clip(deck, () => b.shade(poly('316 426,484 400,660 410,660 450,420 452'), 0.4, { flow: 0.2 }));
-      railing(b, '484 384,600 396,660 422', 52, 92, 6);
-      const side = plane('186 322,316 300,316 426,186 388');
+      railing(b, '484 384,600 396,660 422', 40, 66, 8);
+      const side = plane('176 306,316 252,316 426,176 384');
       b.paint(patch(side), (x) => WHITE(1.05 - (x - 186) / 500), { flow: 1.57, vary: 0.06 });
-      b.paint(rect(316, 300, 168, 126), (x, y) => WHITE(0.3 + 0.36 * step(300, 380, y - (x - 316) * 0.25)), {
+      b.paint(rect(316, 252, 180, 174), (x, y) => WHITE(0.3 + 0.36 * step(252, 350, y - (x - 316) * 0.25)), {
         flow: 1.57,
         vary: 0.08,
       });
-      times(5, (_, t) => porthole(b, side(0.12 + t * 0.78, 0.32), 6 + t * 4, 0.55));
-      wood(b, rect(376, 318, 44, 108), TEAK, { angle: 1.57, knots: 0 });
-      for (const x of [345, 398, 452]) porthole(b, [x, 338], 12);
-      railing(b, '184 320,316 298!,490 298', 20, 38, 12);
-      b.paint(poly('180 318,316 294,492 294,492 304,316 304,180 325'), TEAK);
-      b.solid('348 294!,348 250,354 230,374 226,380 250,368 258,367 294!', WHITE);
-      b.solid(oval(376, 241, 12, 16), RED, { from: 0.4 });
-      lifeboat(b, 232, 282, 1.05);
+      times(7, (_, t) => porthole(b, side(0.1 + t * 0.83, 0.3), 4 + t * 5, 0.55));
+      b.line([side(0, 0.52), side(1, 0.52)], 2.4, TEAK);
+      b.line(segment(316, 342, 496, 342), 2.4, TEAK);
+      times(17, (i) => b.line(segment(326 + i * 10, 344, 326 + i * 10, 424), 0.7, WHITE(0.2)));
+      times(15, (_, t) => b.line([side(t, 0.53), side(t, 1)], 0.7, WHITE(0.3)));
+      for (const x of [448, 466, 484]) {
+        b.line(arc(x, 352, 6, 9, PI, TAU), 1);
+        b.solid(move(poly('-7 0,7 0,5 16,-5 16'), x, 352), RED);
+      }
+      wood(b, rect(382, 274, 50, 152), TEAK, { angle: 1.57, knots: 0 });
+      for (const x of [348, 407, 466]) porthole(b, [x, 302], 12);
+      metalRod(b, '458 250,462 14', 7, METALS.brass);
+      metalRod(b, '460 150,548 84', 4, METALS.brass);
+      b.line(segment(462, 30, 548, 84), 0.9);
+      b.paint('465 16!,496 12,540 24!,520 31!,538 44!,498 39,465 44!', RED(0.6));
+      writeAlong(b, 'MAIL', '468 36,496 33,520 38', 15, { font: 'sign', colour: CREAM });
+      shrouds(b, [461, 56], [392, 248], [422, 248]);
+      shrouds(b, [462, 56], [480, 248], [500, 248]);
+      b.solid('348 246!,348 206,354 186,374 182,380 206,368 214,367 246!', WHITE);
+      b.solid(oval(376, 197, 12, 16), RED, { from: 0.4 });
+      railing(b, '174 304,316 250!,502 250', 18, 40, 14);
+      b.paint(poly('170 302,316 246,504 246,504 256,316 256,170 308'), TEAK);
+      b.at(232, 244, 1, -0.22, () => lifeboat(b, 0, 0, 0.95));
     },
     luggage(b) {
       for (const [x, y, width, height, colour] of [
-        [592, 442, 74, 36, '#8c4c2c'],
-        [322, 438, 64, 34, '#2c6c9c'],
-        [324, 404, 46, 26, '#a83838'],
+        [612, 436, 54, 28, '#8c4c2c'],
+        [322, 438, 58, 30, '#2c6c9c'],
+        [324, 408, 42, 22, '#a83838'],
+        [474, 450, 52, 28, '#38845c'],
+        [476, 422, 36, 20, '#d89848'],
       ] as const) {
         b.shadow(oval(x + 8, y, width * 0.66, 6), 0.5);
         b.flat(
@@ -375,27 +390,30 @@ export default scene(
           b.lit(colour, 0.4),
         );
         wood(b, rect(x - width / 2, y - height, width, height), colour, { knots: 0 });
-        for (const side of [-0.26, 0.26]) rope(b, segment(x + width * side, y, x + width * side, y - height), 2.6);
+        for (const side of [-0.26, 0.26]) rope(b, segment(x + width * side, y, x + width * side, y - height), 2.2);
       }
     },
+    purser: (b) =>
+      figure(b, CAST.tibbet, { at: [250, 422], size: 128, facing: -20, above: 4, pose: 'wave', carry: false }),
     nilo(b) {
-      figure(b, CAST.nilo, {
-        at: [516, 452],
-        size: 208,
-        facing: -18,
-        above: 0,
+      const { eyes } = figure(b, CAST.nilo, {
+        at: [548, 452],
+        size: 168,
+        facing: -14,
+        above: 2,
         pose: 'stand',
-        expression: 'smile',
-        head: { turn: -12, tilt: 5 },
-        adjust: { sway: 6 },
-        leftFoot: [536, 452],
-        rightFoot: [498, 452],
+        expression: 'sad',
+        head: { turn: -2, tilt: 4, nod: 0 },
+        adjust: { sway: 4 },
+        leftFoot: [564, 451],
+        rightFoot: [534, 453],
         carry: false,
         wind: 0.6,
-        rightHand: [466, 234],
-        leftHand: [576, 244],
-        behind: ({ leftHand, rightHand }) => flyingShawl(b, rightHand, leftHand),
+        rightHand: [518, 266],
+        leftHand: [602, 292],
+        behind: ({ leftHand, rightHand }) => flyingShawl(b, polar(...rightHand, PI, 5), leftHand),
       });
+      for (const side of [-4, 5]) b.flick(eyes[0] + side, eyes[1] + 1.5, PI / 2, 5, 1.3, '#d8f4ff');
     },
     hull(b) {
       const [topside, counter] = [loft(DECK_EDGE, KNUCKLE), loft(KNUCKLE, WATERLINE)];
@@ -444,14 +462,14 @@ export default scene(
       surf(b, '420 610,500 620,570 590', 11, { under: JADE(0.7), over: JADE(1) });
     },
     taffrail(b) {
-      railing(b, DECK_EDGE, 22, 92, 15);
+      railing(b, DECK_EDGE, 18, 68, 21);
       times(8, (i) =>
-        b.solid(ribbon(arc(404, 410, 25, 25, (i * PI) / 4, ((i + 1) * PI) / 4), 14), i % 2 ? CREAM : RED(0.6)),
+        b.solid(ribbon(arc(404, 424, 18, 18, (i * PI) / 4, ((i + 1) * PI) / 4), 10), i % 2 ? CREAM : RED(0.6)),
       );
     },
     socks(b) {
       times(7, (i, t) =>
-        b.at(lerp(562, 644, t), lerp(366, 340, t * t), 0.9, -0.3 + b.jitter(0.15), () => {
+        b.at(lerp(582, 650, t), lerp(387, 362, t * t), 0.72, -0.3 + b.jitter(0.15), () => {
           const sock = shape('-5 0!,5 0!,5 21,15 27,13 34,-4 29');
           b.solid(sock, nth(['#d83838', '#3868c8', '#58a848', '#e878a0', '#8850b8'], i));
           b.clip(sock, () => [3, 11, 18].map((y) => b.line(segment(-6, y, 6, y), 2.6, CREAM)));
@@ -461,9 +479,9 @@ export default scene(
     kittiwakes(b) {
       for (const [x, y, scale, bank, lift] of [
         [120, 72, 0.8, 0.1, 0.45],
-        [706, 268, -0.46, 0.1, 0.7],
+        [668, 104, -0.82, 0.12, 0.6],
         [722, 500, -0.44, -0.15, 0.3],
-        [392, 172, 0.3, -0.2, 0.8],
+        [556, 164, 0.34, -0.2, 0.8],
         [70, 490, 0.7, -0.6, 1.7],
         [110, 256, 0.28, 0.1, 0.3],
       ] as const)
@@ -480,47 +498,44 @@ export default scene(
       for (const [x, y] of points('664 938,716 942')) ripples(b, x, y, 20);
     },
     lowrie(b) {
-      certifiedLowrie(b, {
-        at: [726, 900],
-        size: 285,
-        pose: 'carry',
-        facing: -48,
+      const { leftHand, rightHand } = certifiedLowrie(b, {
+        at: [694, 888],
+        size: 280,
+        pose: 'stand',
+        facing: -52,
         above: 14,
-        head: { nod: 18 },
-        expression: 'calm',
+        adjust: { lean: 12 },
+        head: { nod: 16 },
+        expression: 'worried',
         carry: false,
-        rightHand: [660, 700],
-        leftHand: [716, 716],
+        rightHand: { to: [612, 706], grip: 'grip', elbow: [0.3, -1, 0] },
+        leftHand: { to: [664, 722], grip: 'grip', elbow: [0.3, -1, -0.3] },
       });
-      b.solid('660 700!,650 730,652 786!,668 788!,674 730', '#27386a');
-      cloth(b, loft('660 698,688 716,716 714', '666 800,694 812,724 808'), '#34487c', { folds: 2.5 });
-      b.solid('716 714!,732 740,738 798!,721 802!,712 744', '#27386a');
-      b.solid('668 702!,688 712,708 712!,706 726!,686 727,668 716!', '#5068a0');
+      const serge = ramp('#281828 #583828 #8c6038 #c89858');
+      b.at(...between(leftHand, rightHand, 0.5), 1, 0, () => {
+        drapery(b, '-27 -5!,-36 20,-32 48,-24 70!,-11 66!,-16 30', serge, { tone: -0.15 });
+        drapery(b, '-27 -5!,-10 10,8 15,27 10!,34 50,50 94!,26 102,6 96,-12 96!,-20 50', serge, {
+          folds: ['-22 4,-8 44,2 94', '22 16,18 56,28 98', '-14 20,2 34,20 26'],
+          breadth: 5,
+        });
+        drapery(b, '27 10!,42 28,52 54,68 74!,56 84!,38 62,26 36', serge, { tone: 0.1 });
+        b.solid('-20 1!,0 12,20 12!,19 24!,0 25,-19 14!', serge(0.8));
+        for (const at of points('-14 38,-11 56,-7 74')) b.flat(oval(...at, 2.4), GOLD, 0.5);
+      });
     },
     granny(b) {
-      bollard(b, 622, 908);
+      bollard(b, 592, 912);
       const { leftHand, rightHand, head } = figure(b, GRANNY_WITHOUT_SHAWL, {
-        at: [618, 848],
+        at: [588, 852],
         on: 'seat',
-        size: 330,
+        size: 320,
         pose: 'knit',
-        facing: -42,
+        facing: -46,
         above: 14,
         expression: 'asleep',
-        head: { nod: -16 },
+        head: { nod: -22 },
         wind: 0.2,
       });
-      times(9, (_, t) =>
-        b.flick(
-          head[0] - 10,
-          head[1] - 13,
-          t < 0.4 ? 2.1 + t : t * 0.9 - 0.1,
-          t < 0.4 ? 9 : 17,
-          2.6,
-          WHITE(b.random(0.5, 1)),
-          0.3,
-        ),
-      );
       const [x, y] = between(leftHand, rightHand, 0.5);
       b.at(x - 10, y - 2, 1, 0.12, () => {
         b.flat(rect(-27, 0, 38, 15), CREAM, 1.6);
@@ -532,28 +547,57 @@ export default scene(
         curve([
           [x - 30, y + 12],
           [x - 44, y + 50],
-          [520, 880],
+          [486, 884],
         ]),
         1.8,
         CREAM,
       );
-      b.shadow(oval(520, 906, 44, 9), 0.5);
-      basket(b, 506, 906, 70, { handle: false, colour: '#a86830' });
-      woolBall(b, 490, 868, 12, YULE_BLUE);
-      woolBall(b, 518, 866, 18, CREAM);
+      b.shadow(oval(486, 912, 44, 9), 0.5);
+      basket(b, 474, 912, 64, { handle: false, colour: '#a86830' });
+      woolBall(b, 459, 877, 10, YULE_BLUE);
+      woolBall(b, 484, 874, 17, CREAM);
       b.detail('new-knitting', rect(head[0] - 135, head[1] - 36, 200, 220));
     },
     wavers(b) {
-      waver(b, CAST.fergus, [150, 985], [166, 680], -1.4, floral('#27408c', [CREAM, '#f08878'], 22));
-      waver(b, CAST.erland, [26, 1075], [62, 650], -0.9, floral(CREAM, ['#d82c34'], 26));
-      waver(b, CAST.ida, [318, 1010], [372, 676], -0.35, floral('#c82c34', [CREAM, '#f8b8b0'], 22));
-      figure(
+      seeingHimOff(b, CAST.fergus, [150, 975], {
+        facing: 164,
+        adjust: { sway: -8 },
+        leftHand: [92, 690],
+        rightHand: { to: [204, 692], grip: 'open', palm: 'forward' },
+        behind: ({ leftHand }) => handkerchief(b, leftHand, -0.5, floral('#27408c', [CREAM, '#f08878'], 20)),
+      });
+      seeingHimOff(b, CAST.erland, [30, 1050], { facing: 116, pose: 'think', head: { nod: 14 }, expression: 'asleep' });
+      seeingHimOff(b, CAST.ida, [318, 1010], {
+        facing: 146,
+        rightHand: [378, 680],
+        behind: ({ rightHand }) => handkerchief(b, rightHand, -0.1, floral('#c82c34', [CREAM, '#f8b8b0'], 20)),
+      });
+      seeingHimOff(
         b,
         { ...CAST.umphray, shawl: { cloth: checks('#b02478', '#601858', 4, '#f8b8d0'), capeTo: 64 } },
-        { at: [96, 1160], size: 400, pose: 'hands-clasped', facing: 150, above: 14, wind: 0.5 },
+        [84, 1170],
+        { pose: 'hands-clasped' },
       );
-      waver(b, CAST.jess, [226, 1135], [246, 728], -1.5, floral('#f0a0b0', ['#b02050', CREAM], 22));
-      waver(b, VARIANTS.mossieInSpectacles, [392, 1065], [428, 812], -0.7, floral('#2c5cb8', [CREAM], 20));
+      const jess = seeingHimOff(
+        b,
+        {
+          ...CAST.jess,
+          hair: { ...CAST.jess.hair, style: 'short' },
+          hat: { kind: 'headscarf', cloth: spots('#f07c1c', CREAM, 2.4) },
+        },
+        [226, 1125],
+        {
+          facing: 158,
+          pose: 'hands-on-hips',
+          head: { turn: -30, tilt: -8 },
+        },
+      );
+      blackPlait(b, jess.head);
+      seeingHimOff(b, VARIANTS.mossieInSpectacles, [388, 1070], {
+        facing: 160,
+        rightHand: [432, 826],
+        behind: ({ rightHand }) => handkerchief(b, rightHand, -0.6, floral('#f0a0b0', ['#b02050', CREAM], 20)),
+      });
     },
     sunAndRain(b) {
       const warmth = near(...SUN, 420, 520);
