@@ -9,12 +9,10 @@ import { abs, clamp, cos, fract, lerp, nth, PI, round, sin, step, TAU, times } f
 import { scene } from '../medium/scene';
 import {
   along,
-  arc,
   between,
   bounds,
   curve,
   distance,
-  grow,
   lengthOf,
   loft,
   move,
@@ -34,7 +32,7 @@ import {
 import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { mackerel, streak } from '../motifs/clouds';
-import { drystoneWall } from '../motifs/masonry';
+import { write } from '../motifs/lettering';
 import { boulder, pebble } from '../motifs/rock';
 import { glitter, ripples, swell } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
@@ -42,8 +40,10 @@ import { sky, sun } from '../motifs/sky';
 import { foam, surf } from '../motifs/surf';
 import { tuft, turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
+import { wood } from '../motifs/wood';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
+import { FLEECES, hillSheep } from '../props/hill-sheep';
 
 const HORIZON = 222;
 const SUN: Point = [716, 150];
@@ -58,8 +58,8 @@ const WOOL = ramp('#605898 #b8a4c0 #f8e4cc #fffcec');
 const PELT = ramp('#1c2448 #4c5880 #98a0b0 #f8e4c4');
 const HAZE = '#d8a0b8';
 
-const BROW = curve('-8 560,90 574,190 622,300 668,390 716,440 790,540 860,660 892,776 900');
-const PATH = curve('300 980,210 860,120 770,96 690,60 620,10 572');
+const BROW = curve('-8 560,90 574,190 610,310 652,420 690,490 750,550 840,660 888,776 900');
+const PATH = curve('300 990,170 890,86 800,84 730,120 670,96 616,-8 566');
 
 interface Stack {
   /** The two sides, each from the top down. */
@@ -70,8 +70,8 @@ interface Stack {
 
 const AUNTS: readonly Stack[] = [
   {
-    left: '676 292,660 330!,646 336!,626 400!,614 408!,590 480',
-    right: '730 312,716 350!,720 362!,694 420!,684 452!,694 484',
+    left: '610 272,600 304!,590 310!,578 356!,566 364!,552 416',
+    right: '650 280,644 310!,647 320!,632 362!,630 392!,642 418',
     ribs: 3,
   },
   { left: '386 372,380 430!,370 440!,362 548', right: '424 364,430 460,432 550', ribs: 2 },
@@ -81,11 +81,11 @@ const AUNTS: readonly Stack[] = [
     ribs: 4,
   },
   {
-    left: '548 470,544 520!,530 528!,534 600!,520 610!,514 664',
-    right: '650 446,660 496!,676 504!,674 570!,692 582!,700 664',
+    left: '568 494,564 530!,550 538!,554 600!,540 610!,534 664',
+    right: '668 478,678 512!,692 520!,690 574!,708 586!,716 664',
     ribs: 5,
   },
-  { left: '690 600,680 630!,678 682', right: '718 606,730 640!,736 680', ribs: 2 },
+  { left: '710 606,700 636!,698 686', right: '738 612,750 644!,756 684', ribs: 2 },
 ];
 
 /** Bedded sandstone weathered into ribs, each with a face to the sun and a face away. u runs across and v down. */
@@ -129,10 +129,41 @@ function ribbedRock(
   return face;
 }
 
-function gullOnLedge(b: Brush, [x, y]: Point): void {
-  b.fill(move(poly('-11 0,12 -1,5 9,-6 7'), x, y), ROSE(0.14));
-  b.cut(segment(x - 12, y, x + 13, y - 1), 4.4, TURF(b.random(0.55, 0.85)));
-  standingGull(b, x, y, b.random(13, 17) * b.pick([1, -1]));
+/** A bed of rock that stands proud of the face, with a gull or two on it. */
+function birdLedge(b: Brush, [x, y]: Point): void {
+  const half = b.random(9, 16);
+  b.fill(
+    move(
+      poly([
+        [-half, 1],
+        [half, -1],
+        [half * 0.7, 6],
+        [-half * 0.8, 9],
+      ]),
+      x,
+      y,
+    ),
+    ROSE(0.16),
+  );
+  b.fill(
+    rough(
+      move(
+        poly([
+          [-half, 0],
+          [0, -5],
+          [half + 1, -1],
+          [2, 4],
+        ]),
+        x,
+        y,
+      ),
+      1.2,
+      5,
+    ),
+    ROSE(0.56),
+  );
+  standingGull(b, x - half / 3, y, b.random(11, 14) * b.pick([1, -1]));
+  if (half > 13) standingGull(b, x + half * 0.6, y - 2, -10);
 }
 
 function seaCave(b: Brush, [x, y]: Point, drop: number): void {
@@ -163,7 +194,9 @@ function seaStack(b: Brush, { left, right, ribs }: Stack): void {
   b.coat(cap, (_x, _y, tone) => TURF(0.62 + tone * 0.4), { flow: -1.4, length: 5, edge: 0 });
   if (ribs > 4) seaCave(b, mass(0.46, 1.03), 180);
   standingGull(b, x + 6, y - 5, 13);
-  times(ribs > 2 ? ribs : 0, (_, t) => gullOnLedge(b, face(b.random(0.15, 0.6), lerp(0.16, 0.62, t))));
+  times(ribs > 2 ? ribs : 0, (i, t) =>
+    birdLedge(b, face(nth([0.4, 0.7, 0.25, 0.62, 0.2], i), lerp(0.18, 0.62, t) + b.jitter(0.05))),
+  );
   for (const u of [0.04, 0.9, 0.35])
     boulder(b, ...polar(...mass(u, 1), PI / 2, 8), b.random(22, 36), b.random(14, 24), {
       tones: (tone) => ROSE(tone * 0.7),
@@ -194,63 +227,38 @@ function promontory(b: Brush, skyline: string, lip: string, foot: string, ribs: 
   });
 }
 
-function swimmingSeal(b: Brush, x: number, y: number, scale: number, course: number): void {
-  b.at(x, y, scale, course, () => {
-    const body = shape(
-      '48 -8,20 -16,-10 -15,-36 -3,-50 3!,-66 -2,-68 4,-57 7!,-68 11,-65 17,-49 13!,-30 20,0 26,34 20,52 4',
-    );
-    b.shadow(move(body, -8, 24), 0.25);
-    b.haze(EMERALD(0.45), 0.22, () => {
-      b.solid(body, PELT, { edge: 0.5 });
-      b.solid('22 8!,12 26,-2 31!,6 10!', PELT(0.25), { edge: 0.5 });
-      for (const spot of b.scatter(grow(body, 0.8), 7)) b.dot(...spot, b.random(0.7, 2), PELT(0.1));
-    });
-    b.at(38, 0, 1, -course * Math.sign(scale), () => {
-      ripples(b, 0, 1, 34, { tilt: 0.34 });
-      b.solid(
-        '-16 0!,-14 -16,-6 -28,7 -29,16 -23,24 -19,23 -11,15 -7,14 1!,0 5',
-        (tone) => mix(PELT(tone), EMERALD(0.45), 0.1),
-        { edge: 0.4 },
-      );
-      for (const spot of points('-8 -8,-3 -2,-9 -16,4 -5,-3 -23')) b.dot(...spot, 1.2, PELT(0.2));
-      b.dot(7, -20, 2.9);
-      b.dot(8, -21, 0.9, '#fff');
-      b.dot(22.5, -17.5, 2.1);
-      b.line('22 -12,17 -11,13 -13', 0.8);
-      times(3, (i) => b.flick(18, -14, 1.9 + i * 0.4, 11, 0.7, '#fff8e0'));
-    });
+/** A head above the water, and the rest a shadow under it. */
+function swimmingSeal(b: Brush, x: number, y: number, scale: number): void {
+  b.at(x, y, scale, 0, () => {
+    b.fill('14 0,-20 -2,-60 8,-88 20!,-108 14!,-100 26!,-106 38!,-84 29!,-44 34,0 24', EMERALD(0.05), 0.7);
+    ripples(b, 0, 1, 50, { tilt: 0.34 });
+    b.solid('-16 0!,-14 -16,-6 -28,7 -29,16 -23,25 -19,24 -11,15 -7,14 1!,0 5', PELT, { edge: 0.6 });
+    b.dot(7, -20, 3);
+    b.dot(23, -17.5, 2.4);
   });
 }
 
-function bouncingLamb(b: Brush): void {
-  const fleece = (outline: string) => {
-    const form = b.solid(rough(outline, 1.4, 5), (tone) => WOOL(0.2 + tone * 0.85));
-    for (const [x, y] of b.scatter(outline, 6))
-      b.cut(arc(x, y, 2.8, 2.8, b.jitter(1), 3.4, 8), 1.1, WOOL(0.36 + form.tone(x, y) * 0.35));
-  };
-  ['-20 4,-34 24,-48 40', '22 4,42 14,36 32', '-28 0,-46 16,-62 28', '14 6,30 24,20 40'].forEach((leg, i) => {
-    b.solid(
-      ribbon(leg, (t) => lerp(17, 7, step(0, 0.7, t))),
-      WOOL(i < 2 ? 0.4 : 0.75),
+function baskingSeal(b: Brush, x: number, y: number, scale: number): void {
+  b.at(x, y, scale, 0, () => {
+    const body = shape(
+      '-46 -12!,-62 -30!,-52 -28,-46 -36!,-38 -22,-10 -26,18 -28,28 -42,42 -48,56 -48,55 -40,46 -32,42 -12,22 1,-16 1',
     );
-    b.flat(oval(...along(leg, 1), 4.6, 4), '#382838');
+    b.shadow(oval(-6, 1, 46, 7), 0.5);
+    b.solid(body, (tone) => PELT(0.15 + tone * 0.9), { edge: 0.8 });
+    for (const spot of b.scatter(oval(0, -14, 30, 9), 9)) b.dot(...spot, b.random(1, 2.4), PELT(0.15));
+    b.flick(22, -12, 2.3, 20, 8, PELT(0.2));
+    b.dot(42, -41, 2.6);
   });
-  fleece('-34 -14,-46 -24,-58 -22,-58 -14,-46 -14,-36 -4');
-  fleece('-40 -4,-30 -20,-4 -22,16 -24,26 -40,44 -32,40 -8,26 12,0 14,-28 12');
-  b.at(40, -42, 1, 0.2, () => {
-    for (const side of [-1, 1])
-      b.at(0, 0, side, 0, () => {
-        b.solid('10 -8!,22 -16,35 -13!,24 -3', WOOL(0.8));
-        b.cut('14 -7,23 -10,32 -12', 5, '#f098a0');
-      });
-    b.solid('0 -18,13 -13,16 0,10 15,2 20,-7 15,-15 0,-12 -13', (tone) => WOOL(0.45 + tone * 0.65));
-    for (const x of [-7, 9]) {
-      b.dot(x, -1, 2.7);
-      b.dot(x + 0.8, -2, 0.9, '#fff');
-    }
-    b.fill('-2 9!,6 9!,2 13.5!', '#d06878');
-    b.line('-3 15,0 16,2 13.5!,4 16,7 15', 0.8);
+}
+
+function fingerpost(b: Brush, x: number, y: number): void {
+  b.shade(oval(x - 22, y + 3, 30, 5), 0.5, { flow: 0 });
+  wood(b, rect(x - 3.5, y - 104, 7, 104), '#b88858', { angle: PI / 2, knots: 0 });
+  b.at(x, y - 84, 1, -0.3, () => {
+    b.paint(poly('-12 -10,52 -9,64 0,52 9,-12 10'), '#fff0d4', { vary: 0.05 });
+    write(b, 'LIGHT', 22, 5, 14, { font: 'sign', align: 'centre', colour: b.ink, fit: 54 });
   });
+  tuft(b, x, y + 3, 16, { tones: TURF });
 }
 
 function primroseFlower(b: Brush, x: number, y: number, radius: number): void {
@@ -285,9 +293,9 @@ function primroseClump(b: Brush, x: number, y: number, scale: number): void {
         times(6, (_, t) => [-0.8, 0.8].map((side) => b.flick(30 + t * 52, 0, side, 19, 1.6, TURF(0.15))));
         b.cut(segment(0, 0, 98, 0), 3.4, '#c8e090');
       });
-    for (const head of b.scatter(oval(0, -34, 66, 46), 31, 27, 0.25)) {
+    for (const head of b.scatter(b.blob(b.jitter(16), -34, b.random(58, 92), b.random(40, 58), 0.4), 28, 25, 0.35)) {
       b.line([[0, 0], [head[0] * 0.4, head[1] * 0.7], head], 1.8, '#d8b890');
-      primroseFlower(b, ...head, b.random(17, 22));
+      primroseFlower(b, ...head, b.random(17, 24));
     }
   });
 }
@@ -322,7 +330,7 @@ export default scene(
       sky(b, rect(-8, -8, 784, 236), SKY, { sun: SUN, wind: 0.1 });
       mackerel(b, rect(-60, -40, 720, 170), ramp('#6868b0 #c890b8 #f8b898 #ffe8b0'), { size: 13, slant: 0.25 });
       sun(b, ...SUN, 20, { reach: 7 });
-      for (const [x, y] of points('700 200,690 178,600 132,730 84,330 170')) streak(b, x, y, 170, 7, '#e88c80');
+      for (const [x, y] of points('700 200,690 178,600 132,730 84,190 160')) streak(b, x, y, 170, 7, '#e88c80');
     },
     sea(b) {
       const sunward = near(SUN[0], HORIZON, 210, 230);
@@ -349,12 +357,19 @@ export default scene(
     },
     lighthouse(b) {
       b.haze(HAZE, 0.4, () => {
-        ribbedRock(b, loft('186 214,260 208,350 210', '170 240,260 244,362 240'), 11, 4, (u) => 0.4 + u * 0.4);
-        b.solid('182 216!,204 202,280 198,334 201,352 213!,256 214', TURF, { edge: 0 });
-        b.line('110 240,150 243,190 239', 3, ROSE(0.6));
+        ribbedRock(
+          b,
+          loft('176 234,230 218,300 208,384 206', '170 241,230 243,300 245,398 241'),
+          16,
+          4,
+          (u) => 0.3 + u * 0.5,
+        );
+        b.solid('160 240!,200 220,260 204,320 197,368 199,386 208!,300 212,232 222', TURF, { edge: 0 });
+        b.line('110 246,140 244,172 239', 4, ROSE(0.7));
+        b.cut('168 238,220 217,290 204', 2.4, '#fce0b0');
       });
-      surf(b, '170 243,260 247,370 242', 2);
-      station(b, view({ at: [268, 204], scale: 1.12, yaw: -160, pitch: 3 }), { lantern: 'lit', beam: 0, shadows: 0 });
+      surf(b, '176 244,290 248,406 243', 2);
+      station(b, view({ at: [322, 203], scale: 0.98, yaw: -160, pitch: 3 }), { lantern: 'lit', beam: 0, shadows: 0 });
     },
     farCoast(b) {
       b.haze(HAZE, 0.3, () =>
@@ -388,17 +403,19 @@ export default scene(
         8,
         0,
       );
-      for (const [x, y] of points('140 486,112 530,24 480')) gullOnLedge(b, [x, y]);
-      b.cut('-8 430,50 420,90 402,50 376,0 350', 6, '#f0c890');
-      b.cut('60 340,150 326,130 308,40 286', 3.4, '#f0c890');
-      drystoneWall(b, '-8 396,30 380,70 358', [11, 7]);
+      for (const [x, y] of points('140 486,112 530,24 480')) birdLedge(b, [x, y]);
+      b.paint(
+        ribbon('-8 440,50 424,84 402,56 372,26 348,50 324,72 308,36 286,24 266,70 252,122 245', (t) => lerp(8, 2, t)),
+        '#f0c890',
+        { edge: 0 },
+      );
       for (const [x, y, length] of [
         [130, 420, 24],
         [170, 426, -19],
         [22, 412, 22],
         [200, 328, 14],
         [228, 330, -12],
-        [70, 312, 13],
+        [116, 318, 13],
       ] as const)
         sheep(b, x, y, length, { pose: 'grazing' });
     },
@@ -415,12 +432,22 @@ export default scene(
       }
     },
     seals(b) {
-      swimmingSeal(b, 724, 748, -0.62, 0.85);
-      swimmingSeal(b, 548, 746, 0.85, 0.12);
-      swimmingSeal(b, 684, 822, -1.05, -0.1);
+      foam(b, rect(600, 760, 176, 90), '640 812,700 822,770 812', { reach: 22 });
+      for (const [x, y, width, height] of [
+        [744, 806, 84, 30],
+        [688, 818, 96, 28],
+        [640, 816, 30, 12],
+      ] as const)
+        boulder(b, x, y, width, height, { tones: (tone) => ROSE(tone * 0.6), crust: 0 });
+      surf(b, '632 814,700 826,776 816', 3);
+      baskingSeal(b, 738, 786, -0.42);
+      baskingSeal(b, 684, 797, 0.48);
+      swimmingSeal(b, 566, 738, 0.46);
+      swimmingSeal(b, 640, 724, -0.4);
+      swimmingSeal(b, 596, 800, -0.5);
     },
     seabirds(b) {
-      const stream = curve('790 560,700 400,590 372,540 300,440 280,370 290,330 256');
+      const stream = curve('800 540,730 440,680 330,640 246,540 250,440 290,340 280');
       times(46, (_, t) =>
         b.at(
           ...polar(...along(stream, t), b.random(TAU), b.random(8, 46 - t * 26)),
@@ -437,11 +464,11 @@ export default scene(
           },
         ),
       );
-      boat(b, 716, 232, 26, { sail: '#a84030' });
+      boat(b, 738, 268, 28, { sail: '#a84030' });
       for (const [x, y, span] of [
         [316, 470, 84],
         [66, 510, 62],
-        [436, 644, 66],
+        [450, 628, 60],
         [566, 62, 92],
         [92, 78, 70],
       ] as const)
@@ -451,12 +478,12 @@ export default scene(
       const fromBrow = fromPath(BROW);
       turf(b, rough([...BROW, [776, 968], [-8, 968]], 4, 26), TURF, {
         blade: [6, 22],
-        tone: (x, y) => 0.3 - fromBrow(x, y) / 330,
+        tone: (x, y) => 0.28 - fromBrow(x, y) / 400,
         flowers: ['#fff8e0', '#a8b4fc'],
         wind: -0.3,
       });
       const track = rough(
-        ribbon(PATH, (t) => lerp(96, 22, t)),
+        ribbon(PATH, (t) => lerp(104, 20, t)),
         5,
         16,
       );
@@ -471,8 +498,9 @@ export default scene(
         wildFlower(b, 'thrift', ...polar(...along(BROW, t), 2, 14), 22 + t * 22, { stems: 9 });
     },
     ida(b) {
-      b.shade('310 746,220 730,160 746,190 764,290 760', 0.5, { flow: -0.2 });
+      b.shade('310 746,220 730,166 740,190 750,290 756', 0.5, { flow: -0.2 });
       boulder(b, 240, 744, 84, 54, { tones: (tone) => WOOL(tone * 0.6 - 0.1), crust: 0.3 });
+      times(8, (i) => tuft(b, 200 + i * 10, 752, 13, { tones: TURF }));
       figure(b, CAST.ida, {
         at: [244, 702],
         on: 'seat',
@@ -486,24 +514,56 @@ export default scene(
       });
     },
     lamb(b) {
-      b.shade(oval(350, 774, 40, 9), 0.6, { flow: 0 });
-      b.at(372, 728, -0.68, 0.2, () => bouncingLamb(b));
+      b.shade(oval(366, 770, 34, 7), 0.6, { flow: 0 });
+      b.at(382, 750, 1, 0.2, () =>
+        hillSheep(b, {
+          at: [0, 0],
+          size: 190,
+          kind: 'lamb',
+          pose: 'stretch',
+          facing: -66,
+          above: 14,
+          look: 14,
+          nod: -4,
+          fleece: FLEECES.cream,
+          face: '#f8e8d8',
+        }),
+      );
     },
     cat(b) {
-      b.shade(oval(112, 784, 46, 11), 0.6, { flow: 0 });
-      const cat = sundries(b, { at: [128, 780], size: 340, pose: 'walk', facing: -116, above: 18, look: 62 }).bounds;
-      b.detail('cat-returning', rect(cat.x - 12, cat.y - 12, cat.width + 24, cat.height + 24));
+      fingerpost(b, 34, 722);
+      b.shade(oval(78, 778, 34, 11), 0.6, { flow: 0 });
+      sundries(b, { at: [88, 772], size: 270, pose: 'walk', facing: 132, above: 24, look: -88 });
+      b.detail('cat-returning', rect(8, 604, 160, 200));
     },
     flowers(b) {
-      primroseClump(b, 20, 690, 0.42);
-      primroseClump(b, 150, 640, 0.26);
-      primroseClump(b, 300, 836, 0.55);
-      for (const [x, y] of points('410 846,446 866,380 868,30 836,70 826,214 800,560 910,600 930'))
-        squill(b, x, y, (y - 620) / 5);
-      primroseClump(b, 690, 962, 0.9);
-      primroseClump(b, 460, 960, 1.05);
-      primroseClump(b, 86, 944, 1.3);
-      for (const [x, y] of points('330 960,290 984,580 990,230 990,764 930')) squill(b, x, y, b.random(56, 72));
+      const fromTrack = fromPath(PATH);
+      for (const [x, y, scale] of [
+        [176, 660, 0.2],
+        [18, 790, 0.3],
+        [190, 806, 0.3],
+        [452, 806, 0.3],
+        [304, 836, 0.36],
+        [352, 850, 0.3],
+        [30, 884, 0.48],
+        [500, 890, 0.44],
+        [700, 930, 0.46],
+        [430, 930, 0.5],
+        [112, 936, 0.56],
+        [640, 962, 0.56],
+        [36, 974, 0.62],
+        [490, 976, 0.6],
+        [170, 990, 0.54],
+        [752, 980, 0.54],
+      ] as const) {
+        times(3, () => {
+          const root: Point = [x + b.jitter(130) * scale, y + b.jitter(10) - 22];
+          if (fromTrack(...root) > 62) squill(b, ...root, scale * b.random(70, 100));
+        });
+        primroseClump(b, x, y, scale);
+      }
+      for (const [x, y] of points('246 852,396 884,560 930,356 970')) wildFlower(b, 'thrift', x, y, (y - 660) / 5);
+      for (const [x, y] of points('322 916,400 990,566 990,590 970')) squill(b, x, y, b.random(42, 54));
     },
     eveningLight(b) {
       const warmth = near(560, 420, 620, 620);
