@@ -1,12 +1,9 @@
-import { CAST } from '../cast/people';
 import { sundries } from '../cast/sundries';
-import { VARIANTS } from '../cast/variants';
-import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, ramp } from '../medium/colour';
+import { fade, mix, ramp } from '../medium/colour';
 import { fromPath, near, rays, rings, type Field } from '../medium/fields';
-import { abs, atan2, exp, floor, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, exp, floor, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -14,21 +11,20 @@ import {
   curve,
   distance,
   grow,
-  loft,
   move,
   oval,
-  patch,
   points,
   polar,
   poly,
   rect,
   ribbon,
+  rough,
   segment,
   shape,
   type Point,
 } from '../medium/shapes';
 import { flock } from '../motifs/birds';
-import { cloth } from '../motifs/cloth';
+import { patterned } from '../motifs/cloth';
 import { flower, leaf } from '../motifs/foliage';
 import { tartan } from '../motifs/patterns';
 import { boulder, crag } from '../motifs/rock';
@@ -39,7 +35,7 @@ import { surf } from '../motifs/surf';
 import { tuft, turf } from '../motifs/turf';
 import { glass, metalRod } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
-import { rushChair, stool, wingChair } from '../places/indoors/chairs';
+import { rushChair, stool } from '../places/indoors/chairs';
 import { jigsaw, jigsawPiece } from '../places/indoors/jigsaw-pieces';
 import { luggageLabel } from '../places/indoors/records';
 import { cottage } from '../places/outdoors/station';
@@ -47,11 +43,12 @@ import { steamer } from '../places/outdoors/steamer';
 import { tower } from '../places/outdoors/tower';
 import { view, type Spot } from '../places/view';
 import { cloudBank } from '../props/cloud-bank';
+import { drapery } from '../props/drapery';
 import { eiderDuck } from '../props/eider-duck';
 import { LIVERIES, paintedOar } from '../props/perch-timber';
 
 const HORIZON = 414;
-const SUN: Point = [352, 394];
+const SUN: Point = [372, 408];
 const SKY = ramp('#141c58 #1c3c88 #1c74a4 #48b0b0 #b8d8a4 #fcd078 #fc9c48 #ffc850 #fff0a8');
 const HIGH_CLOUD = ramp('#302c7c #603c94 #b04890 #f06c78 #ffb078');
 const LOW_CLOUD = ramp('#6c3888 #c04478 #f46c50 #ffac48 #fff0a0');
@@ -63,10 +60,18 @@ const SOOT = ramp('#0a0c20 #181c3c #303c68 #c88868');
 const BREAST = ramp('#585c9c #a098c8 #f0d8d0 #fff0cc #fffcec');
 const ORANGE = ramp('#901c20 #e84818 #fc8420 #ffd068');
 const LAMPLIGHT = ramp('#58a0e8 #c8b8e0 #ffc898 #ffdc78 #fff4c0');
+const PLUSH = ramp('#0c2030 #184838 #347850 #70a858 #d8d878');
+const LINEN = ramp('#6860a4 #b0a0cc #f0dcd4 #fff4d8 #fffcec');
+const TAN = ramp('#48283c #8c5838 #c88c48 #f8c870');
+const VERMILION = ramp('#401030 #881c2c #c83028 #e8502c #fc9850');
+const NAVY = ramp('#0a0c28 #141e48 #243468 #40508c #a888a0');
+const SKIN = ramp('#a05858 #e09878 #f8c498 #ffe4b0');
+const BROWN = ramp('#24142c #54301f #84502c #e09850');
+const SLING_RED = '#d43430';
 const RIM_LIGHT = '#ffd878';
 
 const WATER = rect(-8, HORIZON, 784, 330);
-const BROW = curve('-8 690,90 684,220 700,360 706,480 690,600 656,776 636');
+const BROW = curve('-8 690,90 684,220 700,360 704,440 672,496 602,534 530,572 496,660 482,776 474');
 const LIGHTHOUSE = view({ at: [650, 500], scale: 5.8, yaw: -24, pitch: 2, distance: 220, stretch: 1.06 });
 const IDAS_HEIGHT = 430;
 const FOOT = IDAS_HEIGHT / 6.05;
@@ -204,6 +209,187 @@ function littleSunset(b: Brush) {
   b.dot(29, -41, 7, '#ffe060');
 }
 
+/** Orde's chair from behind its right shoulder: the outside of the back, one wing and one scrolled arm. */
+function wingChair(b: Brush) {
+  for (const [x, y] of points('56 776,132 800,256 784'))
+    b.solid(move('-9 -6!,10 -6!,11 8,5 24,9 34!,-6 34!,-3 22,-9 8', x, y), BROWN);
+  const back = shape('46 780!,44 680,34 570,40 524,70 504,104 510,122 534!,130 670,134 804!,88 796');
+  const flank = shape(
+    '120 530!,146 520,176 532,187 566,177 606,166 640,180 672,226 680,262 678,277 696,268 720,268 788!,200 800,134 804!,128 670',
+  );
+  for (const [panel, tone] of [
+    [back, -0.14],
+    [flank, 0.04],
+  ] as const) {
+    drapery(b, panel, PLUSH, { tone, folds: ['150 540,160 580,148 650', '150 716,210 720,266 712'], breadth: 12 });
+    b.clip(panel, () => {
+      for (const [x, y] of b.scatter(panel, 24, 24, 0.1))
+        flower(b, x, y, 6.5, [PLUSH(0.78 + tone), '#e8a860'], { petals: 4, edge: 0 });
+    });
+    b.key(panel, 2.2, '#c8b060');
+  }
+  drapery(b, '150 690,176 672,226 672,262 668,280 682,276 704,256 708,210 710,168 710', PLUSH, { tone: 0.16 });
+  b.line(
+    times(36, (_, t) => polar(263, 688, t * 10 - 2, 16 * (1 - t) + 1)),
+    1.8,
+    '#e8cc70',
+  );
+  const hem = curve('46 778,88 793,134 801!,200 797,268 785');
+  times(56, (_, t) => b.flick(...along(hem, t), PI / 2 + b.jitter(0.15), 13, 2.6, TAN(b.random(0.5, 1))));
+  times(26, (_, t) => b.flat(oval(...along(move(hem, 0, -6), t), 2.2), RIM_LIGHT, 0.4));
+  const lace = shape('38 528!,48 512,70 503,104 509,119 528!,112 566,80 590,48 564');
+  times(17, (_, t) => b.dot(...along('38 530,48 566,80 590,112 568,119 532', t), 5, LINEN(0.5)));
+  b.paint(lace, (_, y) => LINEN(0.9 - (y - 504) / 360), { edge: 0 });
+  times(10, (i) => b.flick(...polar(79, 544, (i * TAU) / 10, 5), (i * TAU) / 10, 17, 4.4, PLUSH(0.5)));
+  for (const reach of [0.78, 1])
+    times(26, (i) =>
+      b.dot(79 + 33 * reach * cos((i * TAU) / 26), 545 + 36 * reach * sin((i * TAU) / 26), 1.7, PLUSH(0.45)),
+    );
+}
+
+function spottedCloth(b: Brush, piece: string) {
+  b.solid(piece, SLING_RED);
+  b.clip(piece, () => b.scatter(piece, 8, 8, 0.15).map((spot) => b.dot(...spot, 1.7, LINEN(0.8))));
+}
+
+/** In profile, facing right. */
+function fathersHead(b: Brush) {
+  const whiteHair = (lock: string, flow: number) => {
+    b.coat(lock, (_x, _y, tone) => LINEN(0.68 + tone * 0.3), { flow, gap: 1.5, length: 8, edge: 0.5 });
+    b.carve(lock, { flow, gap: 3, length: 12, width: 0.22, colour: LINEN(0.2) });
+  };
+  b.paint(
+    '-20 -14!,19 -16!,22 -6,21.5 -2,26 4,28.5 9,25 12,21 13!,20 24,6 36,-16 34!,-17 16',
+    (x) => SKIN(0.52 + x / 70),
+    { vary: 0.04, edge: 0.7 },
+  );
+  b.glow(11, 7, 11, '#f06050', 0.3);
+  b.fill(oval(11, 7, 6, 4.5), '#f08068', 0.45);
+  whiteHair('-23 -13!,-2 -13!,-5 0,-10 13,-19 17,-25 6', 1.9);
+  whiteHair('-3 -10!,2 -10!,3 4,9 13,21 17!,26 24,28 42!,16 45,4 41!,-3 28,-5 12', 1.35);
+  b.fill('22 12.5!,26 15,26.5 20!,18 19,9 14!,16 12', LINEN(0.85));
+  times(4, (i) => b.flick(23 - i * 3, 14, 1.5 + i * 0.3, 4.5, 0.7, LINEN(0.25)));
+  b.cut('13 18,18 21.5,24.5 21.5', 1.9, '#a04848');
+  b.flat('-4 -3,-8 -6,-12 -2,-10 7,-5 10,-3 5', SKIN(0.45), 0.6);
+  b.cut('-6 -2,-9 0,-6 6', 1.2, SKIN(0));
+  b.cut('11 0.5,14.5 -2,18.5 0', 1.8);
+  for (const angle of [2.6, 3.2]) b.flick(10, 1, angle, 5, 0.7, SKIN(0));
+  b.cut('10 -5,16 -8,23 -6', 3.2, LINEN(1));
+  b.solid('-23 -12!,-22 -30,-10 -41,7 -41,19 -31,21 -14!', BROWN);
+  b.fill('-23 -12!,-23 -19!,0 -19,21 -21!,21 -14!', BROWN(0.08));
+  b.solid('-32 -11!,-20 -14,0 -15,20 -16,31 -14!,22 -10.5,0 -10,-22 -8', BROWN);
+}
+
+function father(b: Brush) {
+  for (const [x, y] of points('316 796,296 808'))
+    b.solid(move('-10 -24!,12 -24!,15 -10,34 -5,37 5!,-11 6!', x, y), BROWN);
+  const rug = shape('200 660,250 650,300 652,326 664,333 700,332 740,338 778!,306 790,266 786!,240 720');
+  times(20, (_, t) => b.flick(...along('268 785,306 789,338 777', t), 1.5, 9, 2, '#e8c890'));
+  patterned(
+    b,
+    rug,
+    tartan([
+      ['#3858a8', 10],
+      ['#f0d098', 2],
+      ['#a03464', 6],
+    ]),
+    0.12,
+  );
+  b.blend('overlay', () =>
+    drapery(b, rug, ramp('#181030 #807880 #ffe0b0'), { folds: ['312 668,304 720,310 786', '288 664,286 720,284 786'] }),
+  );
+  b.shade(rug, (x, y) => 0.5 * step(330, 260, x) * step(660, 720, y), { flow: PI / 2 });
+  b.key(rug);
+  drapery(b, '232 566,256 572,278 604,322 606!,324 626!,270 632,244 612', LINEN, {
+    tone: 0.08,
+    folds: ['262 596,272 612,268 630', '284 612,300 616,320 614'],
+    breadth: 4,
+  });
+  jigsawPiece(b, 364, 634, 25, { colour: '#1c489c', angle: 0.4, shadow: false, picture: () => glint(b, 0, 0, 26) });
+  b.solid('326 609!,340 605,353 608,363 618,364 625,359 624,351 617!,346 620!,355 629,353 633,340 627,326 623!', SKIN, {
+    edge: 0.7,
+    vary: 0.04,
+  });
+  b.flat(poly('319 605,328 606,329 626,320 627'), LINEN(0.85));
+  drapery(b, '160 680!,156 610,176 566,206 548,236 554,256 584,264 630,262 664!', TAN, {
+    folds: ['190 570,176 610,180 660'],
+  });
+  b.flat('203 552!,207 541!,236 549!,238 562!', LINEN(0.8));
+  drapery(b, '196 584,212 570,230 580,234 612,238 650,216 664,200 648,196 614', LINEN, {
+    folds: ['210 584,208 616,216 648', '226 598,222 620,228 640'],
+    breadth: 5,
+  });
+  b.solid('268 630!,282 628,293 636,292 646,280 649,268 648!', SKIN, { edge: 0.7, vary: 0.04 });
+  for (const y of [637, 642]) b.line(segment(284, y - 1, 292, y + 1), 0.6);
+  spottedCloth(
+    b,
+    '208 548!,222 551,244 574,262 608,274 628!,273 656!,240 668,210 668,199 654,203 638!,230 634,248 622!,238 586,222 562,206 556!',
+  );
+  for (const end of ['208 552!,196 538,184 538!,192 550', '208 552!,194 556,188 568!,202 564']) spottedCloth(b, end);
+  b.at(232, 520, 1.12, 0.1, () => fathersHead(b));
+}
+
+/** In profile, facing left. */
+function idasHead(b: Brush) {
+  const hair = (lock: string, flow: Field) =>
+    b.coat(lock, (_x, _y, tone) => BROWN(0.42 + tone * 0.3), { flow, gap: 1.4, length: 12, edge: 0.6 });
+  b.flat('-7 16!,14 8!,15 27!,-6 30!', SKIN(0.35), 0.6);
+  b.paint(
+    '14 -16,-4 -22,-17 -15,-19.5 -6,-19.5 -1,-24.5 7,-23.5 9.4,-20.5 10.5!,-21 14,-19.6 16,-19.4 19,-17.5 24,-10 25.5,2 19,14 8',
+    (x) => SKIN(0.58 - x / 70),
+    { vary: 0.03, edge: 0.7 },
+  );
+  b.fill(oval(-9, 9, 6, 4.6), '#f07868', 0.45);
+  b.cut('-21 15.2,-17 16,-13.4 13.4', 1.9, '#b83c40');
+  b.cut('-16.6 1,-13 -1.4,-9 1.2', 1.8);
+  b.cut('-18 -5,-13.5 -6.8,-8 -4.6', 1.3, BROWN(0.3));
+  hair('-17 -15!,-8 -10,-1 -3,3 3!,8 13,15 17,24 8,25 -10,10 -22', rays(30, 14));
+  b.flat('2 1,6 -1,9 3,7 10,3 11', SKIN(0.5), 0.6);
+  hair('17 10,24 0,36 3,39 15,30 23,20 20', rings(28, 12));
+  b.solid('-20 -20!,-25 -29,-8 -36,16 -33,31 -22,25 -13!', NAVY);
+  b.flat('-20 -21!,2 -20,25 -15!,24 -7!,2 -12,-20 -13!', NAVY(0.1));
+  b.flat('-19 -16!,-28 -13,-34 -8!,-20 -9,-6 -12!', NAVY(0.05));
+  b.dot(-19, -21, 2.8, RIM_LIGHT);
+}
+
+/** What hangs beyond the front of the seat, and so shows between the chair's legs. */
+function idasHemAndBoots(b: Brush) {
+  b.shadow(oval(486, 820, 56, 9), 0.6);
+  for (const [x, y] of points('494 811,468 819'))
+    b.solid(move('9 -26!,-8 -26!,-10 -12,-25 -7,-27 1!,10 3!', x, y), SOOT);
+  const skirt = shape('462 690,500 680,540 712!,540 750,544 786!,500 796,470 798,448 790!,454 740');
+  drapery(b, skirt, NAVY, { folds: ['468 706,466 750,462 794', '496 730,494 760,496 794', '520 730,520 760,524 790'] });
+  b.clip(skirt, () =>
+    [0, 7].map((rise) => b.line(move(curve('446 778,470 786,500 784,546 774'), 0, -rise), 2.6, '#6080c8')),
+  );
+}
+
+function idaSeated(b: Brush) {
+  drapery(b, '457 704,464 682,492 672,540 672,586 690,594 714,570 724,540 726,500 718,474 716', NAVY, {
+    folds: ['468 692,500 692,536 708', '480 708,506 708,534 720'],
+    breadth: 5,
+  });
+  drapery(
+    b,
+    '526 566!,552 564!,576 578,586 600,580 636,576 662,592 700!,560 710,528 704,510 690!,518 660,506 626,504 590',
+    VERMILION,
+    { folds: ['552 580,554 630,552 700', '570 610,566 650,576 700', '530 650,530 676,526 700'] },
+  );
+  b.solid('480 660!,468 659,456 664,449 673,452 676,462 671!,460 677,470 676,482 674!', SKIN, {
+    edge: 0.7,
+    vary: 0.04,
+  });
+  drapery(b, '503 590,514 576,529 584,530 612,526 650,516 668,480 677!,476 658!,501 646!,501 618', VERMILION, {
+    tone: 0.1,
+    folds: ['518 592,514 620,514 648', '502 648,512 654,520 662'],
+    breadth: 4,
+  });
+  for (const at of points('485 670,491 668.5')) b.dot(...at, 1.9, RIM_LIGHT);
+  b.flat('521 560!,534 560,546 555!,549 564!,523 570!', LINEN(0.8));
+  b.solid('518 567!,536 566,551 560!,557 570!,538 577,518 576!', VERMILION);
+  b.at(526, 533, 1.06, -0.12, () => idasHead(b));
+}
+
 export default scene(
   { colour: '#ffd088', shade: '#40348c', ink: '#1c1434', from: SUN },
   {
@@ -230,10 +416,11 @@ export default scene(
           0.3 * step(0, 0.5, sin(atan2(y - SUN[1], x - SUN[0]) * 19 + 1)) * step(460, 60, distance([x, y], SUN)),
         '#ffc8a0',
       );
-      b.clipOut(oval(92, 62, 25), () => stars(b, '-8 -8!,776 -8!,776 130!,400 96,-8 70!', { gap: 17 }));
+      stars(b, '150 -8!,776 -8!,776 70!,400 30!', { gap: 44 });
       moon(b, 92, 62, 24, { phase: 0.24, facing: 0.95 });
       glint(b, 176, 34, 13);
-      sun(b, ...SUN, 38, { reach: 6 });
+      glint(b, 278, 24, 8);
+      sun(b, ...SUN, 40, { reach: 6 });
     },
     clouds(b) {
       cloudBank(b, '170 72,300 66,450 52', 20, HIGH_CLOUD);
@@ -269,44 +456,62 @@ export default scene(
       glitter(b, WATER, SUN[0], { width: 30 });
     },
     theAunts(b) {
-      for (const [stack, sunny] of [
-        ['18 452!,24 396,33 352!,44 348!,51 400,58 452!', 52],
-        ['64 456!,66 420,76 398!,96 402!,104 426,108 456!', 104],
-        ['-16 460!,-8 426,4 408!,14 414!,14 460!', 16],
+      for (const [stack, sunward] of [
+        ['478 428!,482 392,487 362!,495 359!,500 394,505 428!', 478],
+        ['510 430!,511 408,517 394!,532 396!,537 412,540 430!', 510],
+        ['548 428!,553 404,560 382!,570 384!,567 406,568 428!', 550],
       ] as const)
-        b.haze('#c06898', 0.24, () =>
-          crag(b, stack, CLIFF, { block: [8, 18], tone: (x) => 0.12 + 0.4 * step(sunny - 20, sunny, x) }),
+        b.haze('#d87898', 0.3, () =>
+          crag(b, stack, CLIFF, { block: [6, 14], tone: (x) => 0.12 + 0.4 * step(sunward + 16, sunward, x) }),
         );
-      surf(b, '-8 460,30 453,70 457,112 456', 2);
+      surf(b, '472 429,520 431,574 429', 1.3);
     },
     steamer(b) {
-      const ship = view({ at: [252, 436], scale: 1.25, yaw: -48, pitch: 4, stretch: 1.15 });
-      for (const wake of ['204 441,170 450,124 466', '210 444,196 456,176 474']) surf(b, wake, 1.3);
-      smoke(
-        b,
-        move(curve('0 2,-12 -14,-44 -24,-110 -26'), ...ship.point(-5, 0, 34)),
-        22,
-        ramp('#48307c #8c4c90 #f09078'),
-      );
-      b.shadow(oval(252, 445, 52, 7), 0.5);
-      steamer(b, ship, { smoke: false, wind: -0.6, shadows: 0 });
+      const ship = view({ at: [122, 440], scale: 1.35, yaw: 212, pitch: 4, stretch: 1.15 });
+      for (const wake of ['186 444,230 447,290 448', '180 448,220 456,270 462']) surf(b, wake, 1.2);
+      smoke(b, move(curve('0 2,12 -14,44 -24,120 -28'), ...ship.point(-5, 0, 34)), 22, ramp('#48307c #8c4c90 #f09078'));
+      b.shadow(oval(122, 449, 66, 7), 0.5);
+      steamer(b, ship, { smoke: false, wind: 0.6, shadows: 0 });
     },
-    headland(b) {
-      b.withLight({ from: PI + 0.3 }, () =>
-        crag(b, '548 640!,556 580,552 540,566 504!,776 490!,776 660!', CLIFF, {
-          block: [20, 40],
-          tone: (x, y) => 0.42 - 0.16 * step(560, 760, x) - 0.1 * step(540, 640, y),
-        }),
-      );
-      surf(b, '530 636,590 634,680 628,776 620', 3.4);
-      turf(b, '560 510!,584 494,650 484,776 478!,776 540!,720 534,670 526,610 522', TURF, {
-        blade: [2, 4],
-        tone: (x) => 0.08 - 0.3 * step(580, 780, x),
-        flowers: ['#fc98b8'],
+    turf(b) {
+      const [below, sunlit] = [fromPath(BROW), near(SUN[0], 740, 200, 190)];
+      const ground: Point[] = [...BROW, [776, 968], [-8, 968]];
+      turf(b, ground, TURF, {
+        blade: [3, 32],
+        tone: (x, y) =>
+          0.3 * sunlit(x, y) + 0.24 * step(36, 0, below(x, y)) + 0.14 * noise(x, y + x * 0.2, 130, 24) - 0.2,
+        flowers: ['#a898fc', '#fff0d0'],
       });
-      b.cut('672 502,710 514,790 516', 6, '#e8a880');
-      for (const [x, y] of points('580 508,596 514,626 519,692 524,742 531'))
-        puffin(b, [x, y], b.pick([-0.055, 0.055]));
+      const walk = curve('677 506,698 532,706 580,672 650,606 730');
+      times(15, (i, t) => {
+        const [x, y] = along(walk, t ** 1.6);
+        const stone = poly(
+          times(6, (corner) => {
+            const [u, v] = polar(0, 0, corner * 1.05 + i + b.jitter(0.3), b.random(0.9, 1.2));
+            return [x + u * lerp(12, 34, t), y + v * lerp(1.8, 10, t)];
+          }),
+        );
+        b.shadow(move(stone, 1, 1 + 3 * t), 0.6);
+        b.paint(stone, (u, v) => mix('#9880a0', '#f4d0a0', 0.55 - (u - x) / 90 + 0.3 * noise(u, v, 14, 5)), {
+          edge: 0,
+          vary: 0.2,
+        });
+        tuft(b, x + b.jitter(30 * t), y + 11 * t, 3 + 11 * t, { tones: TURF });
+      });
+      times(30, (_, t) => {
+        const [x, y] = along(BROW, t * 0.76);
+        wildFlower(b, 'thrift', x + 8, y + 8 + b.random((y - 480) / 10), (y - 460) * b.random(0.13, 0.19));
+      });
+      for (const [x, y] of points('630 530,748 528,650 566,760 580,628 606,752 640,716 700'))
+        wildFlower(b, b.pick(['thrift', 'thrift', 'primrose'] as const), x, y, (y - 440) * 0.17);
+      for (const shadow of ['46 806!,300 816!,210 968!,-90 968!', '450 820!,610 820!,760 968!,520 968!'])
+        b.shade(shadow, (_, y) => 0.5 * step(1000, 810, y), { flow: PI / 2 });
+      b.shine(
+        ground,
+        (x, y) =>
+          0.55 * sunlit(x, y) * step(120, 30, abs(x - SUN[0]) - (y - 700) * 0.3) + 0.3 * step(90, 0, below(x, y)),
+        '#ff9838',
+      );
     },
     theLight(b) {
       const [x, y] = LIGHTHOUSE.point(0, 0, 59.2);
@@ -325,17 +530,21 @@ export default scene(
     },
     lighthouse(b) {
       const liveries = Object.values(LIVERIES);
+      const rib = (i: number, reach: number): Spot => {
+        const bearing = (i * TAU) / 16 + 0.1;
+        const away = LIGHTHOUSE.depth([...polar(0, 0, bearing, 1), 0]);
+        return [...polar(0, 0, bearing, reach), 51 - (reach - 9) * (0.2 + 0.36 * away)];
+      };
       const perches = (side: number) =>
-        times(14, (i) => {
-          const rib = (reach: number, z: number): Spot => [...polar(0, 0, (i * TAU) / 14 + 0.1, reach), z];
-          if (Math.sign(LIGHTHOUSE.depth(rib(9, 0))) === side)
-            paintedOar(
-              b,
-              LIGHTHOUSE.point(...rib(9, 51)),
-              LIGHTHOUSE.point(...rib(20, 49 - 1.2 * side * abs(LIGHTHOUSE.depth(rib(1, 0))))),
-              2.1,
-              nth(liveries, i),
-            );
+        times(16, (i) => {
+          const [x, y] = rib(i + 0.5, 9);
+          if (Math.sign(LIGHTHOUSE.depth([x, y, 0])) !== side) return;
+          const on = (spoke: number, reach: number) => LIGHTHOUSE.point(...rib(spoke, reach));
+          paintedOar(b, on(i, 9), on(i, 21), 1.7, nth(liveries, i));
+          for (const reach of [11.5, 13.5, 15.5, 17.5]) {
+            b.line([on(i, reach), on(i + 1, reach)], 2.4, BROWN(0.2));
+            b.line([on(i, reach), on(i + 1, reach)], 1.3, RIM_LIGHT);
+          }
         });
       b.withLight({ from: PI + 0.1, colour: '#ffb868' }, () => {
         cottage(b, LIGHTHOUSE.moved([22, 2, 0], 0, 0.85), { shadows: 0, night: true });
@@ -345,128 +554,54 @@ export default scene(
         b.glow(lantern.x, lantern.y, 80, '#ff9030', 0.3);
       });
     },
+    duckAtTheDoor(b) {
+      b.shadow(oval(668, 507, 18, 3), 0.5);
+      b.coat(rough(oval(666, 503, 16, 5), 1.5, 4), (_x, _y, tone) => BREAST(0.3 + tone * 0.3), { length: 4, edge: 0 });
+      b.at(665, 506, 0.055, 0, () => eiderDuck(b, { sitting: true }));
+    },
     homingPuffins(b) {
+      for (const [x, y] of points('606 556,744 560,640 592,744 640'))
+        puffin(b, [x, y], ((y - 460) / 900) * b.pick([-1, 1]));
+      puffin(b, [18, 730], 0.3, -0.1);
       landingPuffin(b, [476, 262], 0.42, 0.2);
       landingPuffin(b, [304, 236], 0.27, -0.25);
-      landingPuffin(b, [534, 388], 0.22, 0.55);
+      landingPuffin(b, [548, 330], 0.2, 0.55);
       flock(b, oval(200, 312, 70, 12), { gap: 22, span: 10, colour: '#58306c' });
     },
-    turf(b) {
-      const [below, sunlit] = [fromPath(BROW), near(SUN[0], 740, 200, 190)];
-      turf(b, [...BROW, [776, 968], [-8, 968]], TURF, {
-        blade: [11, 34],
-        tone: (x, y) => 0.3 * sunlit(x, y) + 0.24 * step(36, 0, below(x, y)) - 0.2,
-        flowers: ['#a898fc', '#fff0d0'],
-      });
-      times(17, (_, t) => wildFlower(b, 'thrift', ...along(move(BROW, 0, 14 + b.random(16)), t), b.random(30, 46)));
-      for (const shadow of ['76 800!,280 810!,210 968!,-60 968!', '420 812!,580 800!,740 968!,500 968!'])
-        b.shade(shadow, (_, y) => 0.5 * step(1000, 810, y), { flow: PI / 2 });
-      b.shine(
-        [...move(BROW, 0, -8), [776, 968], [-8, 968]],
-        (x, y) =>
-          0.55 * sunlit(x, y) * step(120, 30, abs(x - SUN[0]) - (y - 700) * 0.3) + 0.3 * step(90, 0, below(x, y)),
-        '#ff9838',
-      );
-      puffin(b, [34, 716], 0.36, -0.1);
-      puffin(b, [662, 692], -0.36);
-      puffin(b, [744, 664], -0.27, -0.4);
-    },
     father(b) {
-      backlit(b, 'father', [178, 812], () =>
-        wingChair(b, view({ at: [170, 812], scale: FOOT, yaw: -116, pitch: 13, stretch: 0.95 }), {
-          sitter: ({ x, y }) =>
-            figure(b, VARIANTS.abelOutdoors, {
-              at: [x + 12, y - 3],
-              on: 'seat',
-              size: IDAS_HEIGHT,
-              pose: 'sit-forward',
-              facing: 114,
-              above: 10,
-              adjust: { lean: 11, curl: 10 },
-              head: { nod: 8, turn: -8 },
-              expression: 'laugh',
-              leftHand: { to: [322, 640], grip: 'pinch', palm: 'down' },
-              shadow: false,
-              behind: ({ leftHand }) =>
-                jigsawPiece(b, leftHand[0] + 11, leftHand[1] + 7, 26, {
-                  colour: '#1c489c',
-                  angle: 0.4,
-                  shadow: false,
-                  picture: () => glint(b, 0, 0, 26),
-                }),
-            }),
-        }),
-      );
-    },
-    squareBeard(b) {
-      const beard = shape(
-        '258 529!,264 535,273 539,281 535!,286 548,288 564,287 578!,276 580,266 574!,262 556,257 542',
-      );
-      b.cut('282 534,288 550,290 566,288 580', 3.4, RIM_LIGHT);
-      b.coat(beard, (x, _y, tone) => BREAST(0.62 + tone * 0.24 + (x - 272) / 90), {
-        flow: 1.35,
-        gap: 1.6,
-        length: 11,
-        edge: 0.4,
+      b.shadow(oval(190, 816, 166, 17), 0.5);
+      backlit(b, 'father', [190, 812], () => {
+        father(b);
+        wingChair(b);
       });
-      b.carve(beard, { flow: 1.35, gap: 3, length: 18, width: 0.26, colour: BREAST(0.2) });
-    },
-    rugAndCat(b) {
-      const rug = loft('59 552,90 546,126 556', '56 676,92 700,126 690');
-      b.shadow(move(patch(rug), 2, 8), 0.4);
-      cloth(
-        b,
-        rug,
-        tartan([
-          ['#30488c', 10],
-          ['#e8c890', 2],
-          ['#84305c', 6],
-        ]),
-        { folds: 3, fringe: 9 },
-      );
-      luggageLabel(b, 196, 604, 46, [], { angle: 0.1 });
-      const stick = curve('212 838,226 760,240 684,246 668,258 666,263 678');
+      luggageLabel(b, 160, 560, 42, [], { angle: 0.1 });
+      const stick = curve('186 842,200 764,214 690,220 674,232 672,237 684');
       b.shadow(ribbon(move(stick, -5, 3), 6), 0.4);
       metalRod(b, stick, 6, ramp('#381c20 #8c4c28 #dc9848 #ffd878'));
-      backlit(b, 'cat', [110, 600], () =>
-        sundries(b, { at: [108, 552], size: IDAS_HEIGHT, pose: 'loaf', facing: 100, look: 40, above: 10 }),
-      );
     },
-    trayBetweenThem(b) {
-      stool(b, view({ at: [352, 826], scale: FOOT * 1.08, yaw: 12, pitch: 16 }), { colour: '#a86038' });
-      const tray = shape('296 674,354 671,412 674,424 700,428 728,354 734,278 728,283 700');
-      b.flat(move(tray, 0, 5), '#140c20');
-      b.paint(tray, '#281c34');
-      b.key(grow(tray, 0.96), 1.6, RIM_LIGHT);
-      for (const at of points('292 720,414 720,302 682,406 682'))
-        flower(b, ...at, 6.5, ['#f0587c', '#b82048', '#ffd0c0'], { tilt: 0.6 });
-      b.at(354, 701, [1, 0.46], 0, () => jigsaw(b, 0, 0, 86, () => littleSunset(b)));
-      for (const [x, y] of points('297 701,411 702'))
-        jigsawPiece(b, x, y, 17, { colour: AFTERGLOW(b.random(0.4, 0.8)), tilt: 0.6 });
-    },
+    trayBetweenThem: (b) =>
+      b.at(96, 124, 0.84, 0, () => {
+        stool(b, view({ at: [352, 826], scale: FOOT * 1.08, yaw: 12, pitch: 16 }), { colour: '#a86038' });
+        const tray = shape('296 674,354 671,412 674,424 700,428 728,354 734,278 728,283 700');
+        b.flat(move(tray, 0, 5), '#140c20');
+        b.paint(tray, '#281c34');
+        b.key(grow(tray, 0.96), 1.6, RIM_LIGHT);
+        for (const at of points('292 720,414 720,302 682,406 682'))
+          flower(b, ...at, 6.5, ['#f0587c', '#b82048', '#ffd0c0'], { tilt: 0.6 });
+        b.at(354, 701, [1, 0.46], 0, () => jigsaw(b, 0, 0, 86, () => littleSunset(b)));
+        for (const [x, y] of points('297 701,411 702'))
+          jigsawPiece(b, x, y, 17, { colour: AFTERGLOW(b.random(0.4, 0.8)), tilt: 0.6 });
+      }),
     ida(b) {
-      backlit(b, 'ida', [516, 826], () =>
-        rushChair(b, view({ at: [524, 826], scale: FOOT, yaw: 140, pitch: 13 }), {
-          sitter: ({ x, y }) =>
-            figure(b, CAST.ida, {
-              at: [x, y],
-              on: 'seat',
-              size: IDAS_HEIGHT,
-              pose: 'sit',
-              facing: -140,
-              above: 13,
-              head: { turn: 8, tilt: 12, nod: -2 },
-              expression: 'smile',
-              shadow: false,
-            }),
-        }),
-      );
-      b.detail('chair', rect(384, 474, 232, 380));
+      backlit(b, 'ida', [540, 830], () => {
+        b.at(-5, 0, 1, 0, () => idasHemAndBoots(b));
+        rushChair(b, view({ at: [546, 822], scale: FOOT, yaw: 144, pitch: 18 }), { sitter: () => idaSeated(b) });
+      });
+      b.detail('chair', rect(424, 478, 216, 384));
     },
-    duck(b) {
-      b.shadow(oval(412, 906, 70, 12), 0.55);
-      b.at(412, 926, 0.25, 0, () => eiderDuck(b, { sitting: true }));
-      times(9, (_, t) => tuft(b, 358 + t * 110, 918, 22, { tones: TURF }));
+    cat(b) {
+      b.shadow(oval(396, 928, 52, 10), 0.55);
+      sundries(b, { at: [392, 926], size: IDAS_HEIGHT * 1.05, pose: 'sit', facing: -50, look: -14, above: 12 });
     },
     turnipBlossom(b) {
       const hollow = near(690, 810, 110, 100);
@@ -497,11 +632,11 @@ export default scene(
         [600, 1010, 100],
         [770, 1000, 96],
         [-6, 1020, 84],
-        [620, 742, 50],
+        [676, 730, 44],
         [20, 790, 60],
       ] as const)
         wildFlower(b, 'thrift', x, y, height);
-      wildFlower(b, 'primrose', 384, 976, 60);
+      wildFlower(b, 'primrose', 384, 994, 52);
       wildFlower(b, 'primrose', 222, 984, 52);
     },
   },
