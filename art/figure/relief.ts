@@ -1,4 +1,5 @@
-import { clamp, floor, max, min, nth } from '../medium/maths';
+import { eachCellOfFacet } from '../medium/facet';
+import { clamp, nth } from '../medium/maths';
 import { bounds, type Box, type Point } from '../medium/shapes';
 import type { Mesh } from './model';
 import { cross, dot, minus, place, unit, type Frame, type Vec } from './space';
@@ -89,25 +90,17 @@ export class Relief {
     const [bx, by, bz] = b.at;
     const [cx, cy, cz] = c.at;
     const area = (bx - ax) * (cy - ay) - (cx - ax) * (by - ay);
-    if (area === 0) return;
     // Cloth has two sides, and the one that shows is the one that is lit.
     const side = area < 0 ? 1 : -1;
-    const [left, right, bottom] = [Math.ceil(min(ax, bx, cx)), floor(max(ax, bx, cx)), floor(max(ay, by, cy))];
-    for (let y = Math.ceil(min(ay, by, cy)); y <= bottom; y++) {
-      for (let x = left; x <= right; x++) {
-        const q = ((x - ax) * (cy - ay) - (cx - ax) * (y - ay)) / area;
-        const r = ((bx - ax) * (y - ay) - (x - ax) * (by - ay)) / area;
-        const p = 1 - q - r;
-        if (p < -1e-6 || q < -1e-6 || r < -1e-6) continue;
-        const cell = y * this.columns + x;
-        const depth = p * az + q * bz + r * cz;
-        if (depth <= (this.depth[cell] ?? FAR)) continue;
-        this.depth[cell] = depth;
-        this.owner[cell] = index;
-        this.tone[cell] = side * (p * a.tone + q * b.tone + r * c.tone);
-        this.across[cell] = p * a.weave[0] + q * b.weave[0] + r * c.weave[0];
-        this.along[cell] = p * a.weave[1] + q * b.weave[1] + r * c.weave[1];
-      }
-    }
+    eachCellOfFacet(a.at, b.at, c.at, this.columns, this.rows, (cell, q, r) => {
+      const p = 1 - q - r;
+      const depth = p * az + q * bz + r * cz;
+      if (depth <= (this.depth[cell] ?? FAR)) return;
+      this.depth[cell] = depth;
+      this.owner[cell] = index;
+      this.tone[cell] = side * (p * a.tone + q * b.tone + r * c.tone);
+      this.across[cell] = p * a.weave[0] + q * b.weave[0] + r * c.weave[0];
+      this.along[cell] = p * a.weave[1] + q * b.weave[1] + r * c.weave[1];
+    });
   }
 }

@@ -1,4 +1,5 @@
-import { floor, max, min } from '../medium/maths';
+import { eachCellOfFacet } from '../medium/facet';
+import { floor } from '../medium/maths';
 import type { Spot } from '../places/view';
 
 /** A grid of places, row by row: u runs along a row and w across the rows. */
@@ -59,24 +60,14 @@ export class Plate {
   }
 
   private triangle(p: Corner, q: Corner, r: Corner, index: number): void {
-    const area = (q[0] - p[0]) * (r[1] - p[1]) - (r[0] - p[0]) * (q[1] - p[1]);
-    if (!area) return;
-    const left = max(0, Math.ceil(min(p[0], q[0], r[0])));
-    const right = min(this.width - 1, max(p[0], q[0], r[0]));
-    const foot = min(this.height - 1, max(p[1], q[1], r[1]));
-    for (let y = max(0, Math.ceil(min(p[1], q[1], r[1]))); y <= foot; y++)
-      for (let x = left; x <= right; x++) {
-        const ofP = ((q[0] - x) * (r[1] - y) - (r[0] - x) * (q[1] - y)) / area;
-        const ofQ = ((r[0] - x) * (p[1] - y) - (p[0] - x) * (r[1] - y)) / area;
-        const ofR = 1 - ofP - ofQ;
-        if (ofP < -1e-6 || ofQ < -1e-6 || ofR < -1e-6) continue;
-        const nearness = ofP * p[2] + ofQ * q[2] + ofR * r[2];
-        const pixel = y * this.width + x;
-        if (nearness <= (this.nearness[pixel] ?? 0)) continue;
-        this.mesh[pixel] = index;
-        this.nearness[pixel] = nearness;
-        this.u[pixel] = (ofP * p[2] * p[3] + ofQ * q[2] * q[3] + ofR * r[2] * r[3]) / nearness;
-        this.w[pixel] = (ofP * p[2] * p[4] + ofQ * q[2] * q[4] + ofR * r[2] * r[4]) / nearness;
-      }
+    eachCellOfFacet(p, q, r, this.width, this.height, (pixel, ofQ, ofR) => {
+      const ofP = 1 - ofQ - ofR;
+      const nearness = ofP * p[2] + ofQ * q[2] + ofR * r[2];
+      if (nearness <= (this.nearness[pixel] ?? 0)) return;
+      this.mesh[pixel] = index;
+      this.nearness[pixel] = nearness;
+      this.u[pixel] = (ofP * p[2] * p[3] + ofQ * q[2] * q[3] + ofR * r[2] * r[3]) / nearness;
+      this.w[pixel] = (ofP * p[2] * p[4] + ofQ * q[2] * q[4] + ofR * r[2] * r[4]) / nearness;
+    });
   }
 }

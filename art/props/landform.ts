@@ -1,10 +1,11 @@
 import type { Brush } from '../medium/brush';
 import { fade, lightness, type Colour } from '../medium/colour';
+import { eachCellOfFacet } from '../medium/facet';
 import { along, asShape, bounds, polar, type Point, type ShapeLike } from '../medium/shapes';
 import type { Spot, View } from '../places/view';
 
 // Bound here because an imported name is looked up afresh at each of a million steps.
-const { abs, atan2, ceil, floor, hypot, imul, max, min, sqrt } = Math;
+const { abs, atan2, floor, hypot, imul, max, min, sqrt } = Math;
 
 /** A place in feet, and how far it stands proud of its surroundings, in about -1..1. */
 export type Station = readonly [x: number, y: number, z: number, proud: number];
@@ -88,30 +89,16 @@ class Sighting {
   }
 
   private cover(seen: Float32Array, corner: number, apex: number, across: number, up: number): void {
-    const x = seen[apex * 3] ?? 0;
-    const y = seen[apex * 3 + 1] ?? 0;
-    const z = seen[apex * 3 + 2] ?? 0;
-    const acrossX = (seen[across * 3] ?? 0) - x;
-    const acrossY = (seen[across * 3 + 1] ?? 0) - y;
-    const upX = (seen[up * 3] ?? 0) - x;
-    const upY = (seen[up * 3 + 1] ?? 0) - y;
-    const area = acrossX * upY - acrossY * upX;
-    if (!area) return;
-    const right = min(COLUMNS - 1, x + max(0, acrossX, upX));
-    const foot = min(ROWS - 1, y + max(0, acrossY, upY));
-    for (let row = max(0, ceil(y + min(0, acrossY, upY))); row <= foot; row++)
-      for (let column = max(0, ceil(x + min(0, acrossX, upX))); column <= right; column++) {
-        const u = ((column - x) * upY - (row - y) * upX) / area;
-        const v = ((row - y) * acrossX - (column - x) * acrossY) / area;
-        if (u < -1e-4 || v < -1e-4 || u + v > 1.0001) continue;
-        const depth = z + u * ((seen[across * 3 + 2] ?? 0) - z) + v * ((seen[up * 3 + 2] ?? 0) - z);
-        const cell = row * COLUMNS + column;
-        if (depth >= (this.depths[cell] ?? 0)) continue;
-        this.depths[cell] = depth;
-        this.corners[cell] = corner;
-        this.shares[cell * 2] = apex === corner ? u : 1 - u;
-        this.shares[cell * 2 + 1] = apex === corner ? v : 1 - v;
-      }
+    const at = (i: number): Spot => [seen[i * 3] ?? 0, seen[i * 3 + 1] ?? 0, seen[i * 3 + 2] ?? 0];
+    const [a, b, c] = [at(apex), at(across), at(up)];
+    eachCellOfFacet(a, b, c, COLUMNS, ROWS, (cell, u, v) => {
+      const depth = a[2] + u * (b[2] - a[2]) + v * (c[2] - a[2]);
+      if (depth >= (this.depths[cell] ?? 0)) return;
+      this.depths[cell] = depth;
+      this.corners[cell] = corner;
+      this.shares[cell * 2] = apex === corner ? u : 1 - u;
+      this.shares[cell * 2 + 1] = apex === corner ? v : 1 - v;
+    });
   }
 }
 

@@ -2,6 +2,7 @@ import { cross, dot, magnitude, minus, plus, scaled, squareTo, unit } from '../f
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, rgb, type Colour, type Ramp, type Rgb } from '../medium/colour';
+import { eachCellOfFacet } from '../medium/facet';
 import { clamp, nth, step, times } from '../medium/maths';
 import { bounds, lengthOf, rect, type Point, type Shape } from '../medium/shapes';
 import type { Face, Spot, View } from '../places/view';
@@ -72,20 +73,12 @@ function scan(
   c: Spot,
   won?: (cell: number, q: number, r: number) => void,
 ) {
-  const area = (b[0] - a[0]) * (c[1] - a[1]) - (c[0] - a[0]) * (b[1] - a[1]);
-  if (!area) return;
-  const [left, right] = [max(0, ceil(min(a[0], b[0], c[0]))), min(columns - 1, max(a[0], b[0], c[0]))];
-  const bottom = min(depths.length / columns - 1, max(a[1], b[1], c[1]));
-  for (let y = max(0, ceil(min(a[1], b[1], c[1]))); y <= bottom; y++)
-    for (let x = left; x <= right; x++) {
-      const q = ((x - a[0]) * (c[1] - a[1]) - (c[0] - a[0]) * (y - a[1])) / area;
-      const r = ((b[0] - a[0]) * (y - a[1]) - (x - a[0]) * (b[1] - a[1])) / area;
-      if (q < -1e-6 || r < -1e-6 || q + r > 1.000001) continue;
-      const depth = a[2] + q * (b[2] - a[2]) + r * (c[2] - a[2]);
-      if (depth >= (depths[y * columns + x] ?? 0)) continue;
-      depths[y * columns + x] = depth;
-      won?.(y * columns + x, q, r);
-    }
+  eachCellOfFacet(a, b, c, columns, depths.length / columns, (cell, q, r) => {
+    const depth = a[2] + q * (b[2] - a[2]) + r * (c[2] - a[2]);
+    if (depth >= (depths[cell] ?? 0)) return;
+    depths[cell] = depth;
+    won?.(cell, q, r);
+  });
 }
 
 /** How far the gouge mark at a place strays into light or shade, in -1..1. It is 0 between marks. */
