@@ -583,8 +583,8 @@ export default scene(
       b.at(96, 124, 0.84, 0, () => {
         stool(b, view({ at: [352, 826], scale: FOOT * 1.08, yaw: 12, pitch: 16 }), { colour: '#a86038' });
         const tray = shape('296 674,354 671,412 674,424 700,428 728,354 734,278 728,283 700');
-        b.flat(move(tray, 0, 5), '#140c20');
-        b.paint(tray, '#281c34');
+        b.flat(move(tray, 0, 5), '#6c3c24');
+        b.paint(tray, '#c88c50', { flow: 0 });
         b.key(grow(tray, 0.96), 1.6, RIM_LIGHT);
         for (const at of points('292 720,414 720,302 682,406 682'))
           flower(b, ...at, 6.5, ['#f0587c', '#b82048', '#ffd0c0'], { tilt: 0.6 });
