@@ -34,6 +34,8 @@ export interface Recipe {
   readonly scale: number;
 }
 
+export type Sketch = Pick<Recipe, 'piece' | 'scale'>;
+
 /** Beyond this a sprite only magnifies the picture's own pixels, and takes long to encode. */
 const MOST_PIXELS = 560;
 
@@ -102,7 +104,7 @@ export function bakePiece(picture: SkImage, cut: Cut, recipe: Recipe, pixelRatio
 }
 
 /** The piece with no bevel or shadow, at one pixel to a point. */
-export function sketchPiece(picture: SkImage, cut: Cut, { piece, scale }: Recipe): Sprite {
+export function sketchPiece(picture: SkImage, cut: Cut, { piece, scale }: Sketch): Sprite {
   return bake(pieceBounds(cut, piece), scale, (canvas, own) => {
     canvas.clipPath(own(Skia.Path.MakeFromSVGString(outlinePath(cut, [piece]))), ClipOp.Intersect, true);
     canvas.drawImageOptions(picture, 0, 0, FilterMode.Linear, MipmapMode.None);

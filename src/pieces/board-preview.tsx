@@ -7,7 +7,6 @@ import { useTheme } from '../ui/theme';
 import { Assembly } from './assembly';
 import { SOLVED_SEAM_OPACITY } from './layers';
 import { Rim, RIM } from './rim';
-import { useHeadStart } from './use-head-start';
 
 const WASH = 0.34;
 
@@ -26,7 +25,6 @@ export function BoardPreview({ chapterId, pieceCount, cutId, placed, solved, wid
   const { picture } = usePictures(chapterId);
   const { well } = useTheme();
   const cut = useMemo(() => makeCut(chapterId, pieceCount, cutId), [chapterId, pieceCount, cutId]);
-  useHeadStart(solved ? null : picture, { chapterId, pieceCount, cutId, placed });
 
   const scale = Math.max(1, width - 2 * RIM) / PICTURE.width;
   return (

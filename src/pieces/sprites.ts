@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import type { Recipe, Sprite } from './bake';
+import type { Recipe, Sketch, Sprite } from './bake';
 
 /** Baking yields after this long, so that it never holds up a frame by much. */
 const SLICE_MS = 8;
@@ -9,10 +9,12 @@ const MOST_UNSEEN = 12;
 const keyOf = ({ joined, scale }: Recipe): string => `${scale} ${joined.join()}`;
 
 /** One board's sprites. Only what is on screen is baked, and each piece keeps one for each place that it has lain. */
-export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (recipe: Recipe) => Sprite) {
+export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (wanted: Sketch) => Sprite) {
   const shelf = () => new Map<number, Sprite & { key: string }>();
   const baked = { tray: shelf(), table: shelf(), picture: shelf() };
+  const sketches = new Map<number, Sprite>();
   const orders = new Map<() => void, Recipe>();
+  const sketchOrders = new Set<Sketch>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const isBaked = (recipe: Recipe) => baked[recipe.lies].get(recipe.piece)?.key === keyOf(recipe);
@@ -23,13 +25,17 @@ export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (recipe:
 
   /** The piece's last sprite, which serves until the right one is ready. */
   const nearest = ({ piece, lies }: Recipe): Sprite | undefined =>
-    baked[lies].get(piece) ?? baked.table.get(piece) ?? baked.picture.get(piece) ?? baked.tray.get(piece);
+    baked[lies].get(piece) ??
+    baked.table.get(piece) ??
+    baked.picture.get(piece) ??
+    baked.tray.get(piece) ??
+    sketches.get(piece);
 
   function sketchUnseen(): void {
     const unseen = [...orders].filter(([, recipe]) => recipe.lies !== 'tray' && !nearest(recipe));
     if (unseen.length <= MOST_UNSEEN) return;
     for (const [deliver, recipe] of unseen) {
-      baked[recipe.lies].set(recipe.piece, { ...sketch(recipe), key: 'sketch' });
+      sketches.set(recipe.piece, sketch(recipe));
       deliver();
     }
   }
@@ -44,7 +50,12 @@ export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (recipe:
       deliver();
       if (performance.now() > until) break;
     }
-    timer = orders.size > 0 ? setTimeout(bakeSome) : undefined;
+    for (const wanted of sketchOrders) {
+      if (performance.now() > until) break;
+      sketchOrders.delete(wanted);
+      if (!sketches.has(wanted.piece)) sketches.set(wanted.piece, sketch(wanted));
+    }
+    timer = orders.size + sketchOrders.size > 0 ? setTimeout(bakeSome) : undefined;
   }
 
   return {
@@ -57,6 +68,12 @@ export function createSprites(bake: (recipe: Recipe) => Sprite, sketch: (recipe:
         timer ??= setTimeout(bakeSome);
       }
       return () => orders.delete(deliver);
+    },
+    /** For a piece that is not on screen yet. Returns a function that cancels the order. */
+    orderSketch(wanted: Sketch): () => void {
+      sketchOrders.add(wanted);
+      timer ??= setTimeout(bakeSome);
+      return () => sketchOrders.delete(wanted);
     },
   };
 }

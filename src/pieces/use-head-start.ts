@@ -1,8 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent } from 'react';
 import { Dimensions } from 'react-native';
+import { PICTURE } from '../jigsaw/grid';
 import { inTray } from '../jigsaw/tray';
-import type { BoardState } from '../progress/board';
+import type { SavedBoard } from '../progress/board';
 import { holdPicture } from './picture-pixels';
 import { puzzleOf } from './puzzle';
 import { trayCellOn, trayScale } from './tray-size';
@@ -15,14 +16,21 @@ const FIRST_PIECES = 14;
 /** While a board waits to be opened, does the slow parts of opening it: the decoding, the tones and the first pieces. */
 export function useHeadStart(
   picture: number | null,
-  board: Pick<BoardState, 'chapterId' | 'pieceCount' | 'cutId' | 'placed'>,
+  board: Pick<SavedBoard, 'chapterId' | 'pieceCount' | 'cutId' | 'placed' | 'table'>,
 ): void {
   const orderFirstPieces = useEffectEvent((image: SkImage) => {
     const { cut, order, sprites } = puzzleOf(image, board.chapterId, board.pieceCount, board.cutId);
-    const cell = trayCellOn(Dimensions.get('window'));
-    return inTray(order, { placed: board.placed, table: [] })
-      .slice(0, FIRST_PIECES)
-      .map((piece) => sprites.order({ piece, lies: 'tray', joined: [], scale: trayScale(cut, piece, cell) }, () => {}));
+    const window = Dimensions.get('window');
+    const cell = trayCellOn(window);
+    const scale = Math.min(window.width / PICTURE.width, window.height / PICTURE.height);
+    return [
+      ...inTray(order, board)
+        .slice(0, FIRST_PIECES)
+        .map((piece) =>
+          sprites.order({ piece, lies: 'tray', joined: [], scale: trayScale(cut, piece, cell) }, () => {}),
+        ),
+      ...board.table.flatMap(({ pieces }) => pieces.map((piece) => sprites.orderSketch({ piece, scale }))),
+    ];
   });
   useEffect(() => {
     if (picture === null) return;

@@ -24,5 +24,12 @@ export function BackBar({ testID, onBack, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: 20, paddingRight: 28, paddingVertical: 4 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: 20,
+    paddingRight: 28,
+    paddingTop: 4,
+    paddingBottom: 10,
+  },
 });

@@ -11,7 +11,7 @@ import { box } from '../../pieces/box';
 import { HINTS_PER_DAY } from '../../progress/history';
 import { usePictures } from '../../services/library';
 import { useToday } from '../../state/player-context';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Grain } from '../../ui/grain';
 import { Icon } from '../../ui/icon';
 import { PictureViewer } from '../../ui/picture-viewer';
@@ -24,6 +24,7 @@ import { useTableColours } from './table-colours';
 import { useLayout } from './use-layout';
 
 const INK = FIXED.onTable;
+const BACK = { testID: 'board-back', icon: 'back', label: 'Back', colour: INK, onPress: () => router.back() } as const;
 
 function Progress({ large }: { readonly large: boolean }) {
   const [placed, total] = useLayout((board) => [board.placed.length, board.pieceCount] as const);
@@ -117,14 +118,11 @@ export const Bar = memo(function Bar({ place: { act, chapter } }: { readonly pla
   return (
     <View style={[box(bar), surface, wide ? styles.column : styles.row, roomy && styles.roomy]}>
       <Grain />
-      <IconButton
-        testID="board-back"
-        icon="back"
-        label="Back"
-        colour={INK}
-        onPress={router.back}
-        style={wide && styles.back}
-      />
+      {roomy ? (
+        <Button kind="quiet" {...BACK} style={styles.wordedBack} />
+      ) : (
+        <IconButton {...BACK} style={wide && styles.back} />
+      )}
       <View style={wide ? styles.progressBeside : styles.progressAbove}>
         {roomy && (
           <BoardText
@@ -147,6 +145,7 @@ const styles = StyleSheet.create({
   column: { alignItems: 'flex-start', gap: 4, paddingRight: 4 },
   roomy: { alignItems: 'stretch', gap: 8, paddingRight: 16, borderBottomRightRadius: SIZE.drawerRadius },
   back: { alignSelf: 'flex-start', marginLeft: -10 },
+  wordedBack: { alignSelf: 'flex-start', marginLeft: -5 },
   progressAbove: { flex: 1, maxWidth: 110, marginRight: 'auto' },
   progressBeside: { alignSelf: 'stretch', marginBottom: 14 },
   track: { height: 3, marginTop: 3, borderRadius: 2, backgroundColor: `${INK}38` },

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../jigsaw/camera';
 import { describePiece } from '../../jigsaw/describe';
-import { around, contains, grown, plus, type Rect, scaled } from '../../jigsaw/geometry';
+import { around, contains, grown, plus, type Rect, scaled, times } from '../../jigsaw/geometry';
 import { cellSize, meanSide, slotAt, slotOf } from '../../jigsaw/grid';
 import type { Group } from '../../jigsaw/layout';
 import { seededRandom } from '../../jigsaw/random';
@@ -57,6 +57,9 @@ const LoosePiece = memo(function LoosePiece({ piece, group, scale, inView, lies 
   );
 });
 
+/** A little inside a piece's corners, in mean cell sides from its centre. */
+const CORNERS = [-0.35, 0.35].flatMap((x) => [-0.35, 0.35].map((y) => ({ x, y })));
+
 export function LoosePieces({ scale, window }: { readonly scale: number; readonly window: Rect }) {
   const { grid } = usePlay().puzzle.cut;
   const near = grown(window, meanSide(grid));
@@ -64,7 +67,8 @@ export function LoosePieces({ scale, window }: { readonly scale: number; readonl
   return useLayout((board) => board.table).flatMap((group) =>
     group.pieces.map((piece) => {
       const at = plus(slotOf(grid, piece), group);
-      const lies = placed.has(slotAt(grid, at)) ? 'picture' : 'table';
+      const overPlaced = CORNERS.some((corner) => placed.has(slotAt(grid, plus(at, times(corner, meanSide(grid))))));
+      const lies = overPlaced ? 'picture' : 'table';
       return <LoosePiece key={piece} {...{ piece, group, scale, lies }} inView={contains(near, at)} />;
     }),
   );

@@ -68,7 +68,7 @@ export function Postscript({ chapter, width, onHidden, next }: Props) {
         {chapter.letter.postscript.map(withoutInitials).map(([initials, line], i) => (
           <Prose key={i}>
             <Inline style={{ color: wax, fontFamily: FONTS.serifMedium }}>{initials}</Inline>
-            <Spans line={line} onDetail={light} />
+            <Spans line={line} lit={lit} onDetail={light} />
           </Prose>
         ))}
       </Touchable>

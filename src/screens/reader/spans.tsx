@@ -7,6 +7,8 @@ interface Props {
   readonly line: readonly Span[];
   /** In an italic line, emphasis is upright. */
   readonly italic?: boolean;
+  /** While one detail is lit, the others lose their marker. */
+  readonly lit?: Detail;
   readonly onDetail?: (detail: Detail) => void;
 }
 
@@ -15,7 +17,7 @@ function faceOf(slanted: boolean, strong: boolean): string {
   return slanted ? FONTS.serifItalic : FONTS.serif;
 }
 
-export function Spans({ line, italic = false, onDetail }: Props) {
+export function Spans({ line, italic = false, lit, onDetail }: Props) {
   const { marker, wax } = useTheme();
   return line.map(({ text, emphasis = false, strong = false, detail }, i) => (
     <Inline
@@ -23,7 +25,8 @@ export function Spans({ line, italic = false, onDetail }: Props) {
       onPress={detail && (() => onDetail?.(detail))}
       style={[
         { fontFamily: faceOf(emphasis !== italic, strong) },
-        detail && { backgroundColor: marker, textDecorationLine: 'underline', textDecorationColor: wax },
+        detail && { textDecorationLine: 'underline', textDecorationColor: wax },
+        detail && detail === (lit ?? detail) && { backgroundColor: marker },
       ]}
     >
       {text}

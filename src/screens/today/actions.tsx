@@ -4,7 +4,15 @@ import { Button } from '../../ui/button';
 import { playChapter, readChapter } from '../../ui/routes';
 import type { Today } from './notes';
 
-export function Actions({ today: { daily, readAheadChapterId } }: { readonly today: Today }) {
+/** In less room, "Read the letter" would drop below "Replay". */
+const ROOM_FOR_BOTH = 300;
+
+interface Props {
+  readonly today: Today;
+  readonly width: number;
+}
+
+export function Actions({ today: { daily, readAheadChapterId }, width }: Props) {
   const { chapterId, solved } = daily;
   const { opened } = useAccess()(chapterId);
   return (
@@ -17,7 +25,7 @@ export function Actions({ today: { daily, readAheadChapterId } }: { readonly tod
       />
       <Button
         testID="today-read"
-        label={solved ? 'Read the letter' : 'Read'}
+        label={solved && width >= ROOM_FOR_BOTH ? 'Read the letter' : 'Read'}
         icon={opened ? 'letterOpen' : 'lock'}
         kind={solved ? 'primary' : 'outline'}
         disabled={!opened}

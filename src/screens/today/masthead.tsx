@@ -4,7 +4,7 @@ import { headlineDate } from '../../ui/date-words';
 import { Text } from '../../ui/text';
 import { Postmark, POSTMARK_SIZE } from './postmark';
 
-const DATE_CHARACTER_WIDTH = 14;
+const CHARACTER_WIDTHS = { season: 6.6, date: 14 };
 
 interface Props {
   readonly season: Season;
@@ -14,14 +14,16 @@ interface Props {
 }
 
 export function Masthead({ season, date, streak, width }: Props) {
+  const room = width - POSTMARK_SIZE;
+  const fullName = `${season.name} · ${season.title}`;
   return (
     <View style={styles.masthead}>
       <View style={styles.words}>
         <Text variant="secondary" colour="soft" maxFontSizeMultiplier={1.4}>
-          {season.name} · {season.title}
+          {fullName.length * CHARACTER_WIDTHS.season <= room ? fullName : season.title}
         </Text>
         <Text variant="date" level={1}>
-          {headlineDate(date, (width - POSTMARK_SIZE) / DATE_CHARACTER_WIDTH)}
+          {headlineDate(date, room / CHARACTER_WIDTHS.date)}
         </Text>
       </View>
       <Postmark streak={streak} />

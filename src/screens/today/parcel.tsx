@@ -3,7 +3,9 @@ import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native'
 import type { Chapter } from '../../catalogue/schema';
 import { PICTURE } from '../../jigsaw/grid';
 import { BoardPreview } from '../../pieces/board-preview';
+import { useHeadStart } from '../../pieces/use-head-start';
 import { isFinished, type SavedBoard } from '../../progress/board';
+import { usePictures } from '../../services/library';
 import { useBoard, usePreferredBoard } from '../../state/player-context';
 import { Envelope } from '../../ui/envelope';
 import { playChapter } from '../../ui/routes';
@@ -32,7 +34,9 @@ const Contents = memo(function Contents({ chapter, solved, letterOpen, saved, ro
   // A board finished on an earlier day is not today's: Play begins a new one.
   const board = saved && (solved || !isFinished(saved)) ? saved : undefined;
   const { pieceCount, cutId } = board ?? preferred;
-  const placed = board?.placed ?? [];
+  const { placed = [], table = [] } = board ?? {};
+  const { picture } = usePictures(chapter.id);
+  useHeadStart(solved ? null : picture, { chapterId: chapter.id, pieceCount, cutId, placed, table });
   const [state, detail] = solved
     ? ['Solved', `Letter ${chapter.index} is open`]
     : placed.length > 0

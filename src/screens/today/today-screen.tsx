@@ -19,17 +19,18 @@ export function TodayScreen() {
   const window = useWindowDimensions();
   const sideBySide = window.width > window.height * 1.15;
   const width = sideBySide ? Math.min(SIDE_COLUMN, window.width * 0.52) : Math.min(SIZE.column, window.width);
+  const inner = width - 2 * SIZE.margin;
   const column = [styles.column, { width }];
 
   const masthead = (
     <View style={column}>
-      <Masthead season={place.season} date={today.date} streak={today.streak} width={width - 2 * SIZE.margin} />
+      <Masthead season={place.season} date={today.date} streak={today.streak} width={inner} />
     </View>
   );
   const parcel = <Parcel chapter={place.chapter} solved={today.daily.solved} letterOpen={opened} />;
   const foot = (
     <View style={[column, styles.foot]}>
-      <Actions today={today} />
+      <Actions today={today} width={inner} />
       <StoryLine today={today} place={place} />
     </View>
   );
