@@ -1,6 +1,9 @@
 import { CAST } from '../cast/people';
+import { quill } from '../cast/trimmings';
 import { inWinter } from '../cast/variants';
 import { figure } from '../figure/figure';
+import { skinOf, type Person } from '../figure/person';
+import { onTrunk, type Fitting } from '../figure/trunk';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
@@ -32,7 +35,6 @@ import { flyingBird } from '../motifs/birds';
 import { cask } from '../motifs/gear';
 import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
-import { fish } from '../motifs/shore-life';
 import { smoke, steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { glass, metalRod, turnedMetal } from '../motifs/turned';
@@ -73,7 +75,7 @@ const FURS = {
   sandy: { tones: CREAM, marking: 'stripes' },
   black: { tones: SOOT, eyes: '#f8c828' },
   dinnerJacket: { tones: SOOT, bib: true, eyes: '#c8dc48' },
-  calico: { tones: WHITE_FUR, marking: 'patches' },
+  calico: { tones: WHITE_FUR, marking: 'patches', bib: true, eyes: '#a8d048' },
   white: { tones: WHITE_FUR },
   kitten: { tones: SILVER, marking: 'stripes', bib: true, eyes: '#f0b030' },
 } as const satisfies Record<string, Fur>;
@@ -87,7 +89,7 @@ function furry(b: Brush, outline: ShapeLike, fur: Fur, bands: Field, flow: Amoun
       const level = 0.6 + tone * 0.48;
       if (fur.bib && bib(x, y) > 0.5) return WHITE_FUR(level - 0.04);
       const blotch = fur.marking === 'patches' ? noise(x + offset, y, 90) : 0;
-      if (abs(blotch) > 0.2) return (blotch > 0 ? GINGER : SOOT)(level);
+      if (abs(blotch) > 0.12) return blotch > 0 ? GINGER(level) : BROWN(level - 0.24);
       const stripe = fur.marking === 'stripes' ? step(0.1, 0.6, sin(bands(x, y) + 1.6 * noise(x + offset, y, 22))) : 0;
       return fur.tones(level - stripe * 0.36);
     },
@@ -107,7 +109,7 @@ function whiskers(b: Brush, x: number, y: number, angle: number) {
 }
 
 /** A face turned to us. A cat with no eye colour has them shut, to smell the better. */
-function face(b: Brush, fur: Fur) {
+function face(b: Brush, fur: Fur, inItsJaws?: () => unknown) {
   const [muzzle, blaze] = [near(5, 28, 32, 22), near(5, 6, 7, 20)];
   for (const side of [-1, 1]) b.at(0, 0, side, 0, () => ear(b, fur, true));
   furry(
@@ -118,7 +120,12 @@ function face(b: Brush, fur: Fur) {
     rays(5, 12),
     (x, y) => muzzle(x, y) + blaze(x, y),
   );
-  if (fur === FURS.sundries) b.flat('0 28,10 27,17 31,14 40,5 39', '#f0607c', 0.8);
+  if (inItsJaws) {
+    b.solid(oval(5, 47, 19, 13), WHITE_FUR);
+    b.fill(oval(5, 36, 19, 16), '#802038');
+    inItsJaws();
+    for (const x of [-8, 18]) b.flat(move(poly('-3.5 0,3.5 0,0 12'), x, 27), WHITE_FUR(1), 0.8);
+  }
   for (const side of [-1, 1])
     b.at(5, 0, side, 0, () => {
       b.fill(oval(9, 22, 12, 9), (fur.bib ? WHITE_FUR : fur.tones)(0.9));
@@ -225,12 +232,32 @@ function sittingCat(b: Brush, fur: Fur, head: 'turned' | 'sniffing') {
 const flankStripes: Field = (x, y) => lerp(x / 3.8, y / 3, step(-80, -50, y));
 const socks: Field = (_, y) => step(-34, -18, y);
 
+/** A herring gripped by its middle, and drooping at both ends. */
+function stolenFish(b: Brush) {
+  const scales = ramp('#143858 #2c7c98 #88c8d0 #f0f8e8');
+  b.solid('-62 56!,-96 62!,-80 72!,-78 94!', scales(0.35), { flow: rays(-60, 54) });
+  b.solid('-70 62!,-42 32,4 20,54 28,86 54,98 82!,72 72,42 54,4 47,-36 50,-65 67!', scales);
+  b.cut('-66 59,-40 34,4 24,52 32,76 49', 7, scales(0.18));
+  b.cut('74 46,64 52,62 64', 2);
+  b.flat('56 56!,38 64!,48 72!', scales(0.4), 0.8);
+  b.flat(oval(82, 64, 5), '#fcf0c8', 0.8);
+  b.dot(82, 64, 2.4);
+}
+
 /** Walking to the right, with its tail up. */
 function walkingCat(b: Brush, fur: Fur, carrying?: () => unknown) {
+  const whiteLegs: Field = fur.marking === 'patches' ? (x, y) => step(-88, -72, y + 9 * sin(x / 14)) : socks;
   tail(b, '-84 -108,-112 -140,-112 -190,-120 -226,-100 -246', fur);
-  b.haze(b.light.shade, 0.25, () => {
-    furry(b, '-78 -90,-36 -84,-26 -54,-40 -30,-26 -16,-14 -10,-20 -2,-42 -4,-62 -32', fur, flankStripes, PI / 2, socks);
-    furry(b, '32 -80,68 -80,52 -40,38 -18,46 -8,36 -2,18 -8,26 -42', fur, flankStripes, PI / 2, socks);
+  b.haze(b.light.shade, 0.15, () => {
+    furry(
+      b,
+      '-78 -90,-36 -84,-26 -54,-40 -30,-26 -16,-14 -10,-20 -2,-42 -4,-62 -32',
+      fur,
+      flankStripes,
+      PI / 2,
+      whiteLegs,
+    );
+    furry(b, '32 -80,68 -80,52 -40,38 -18,46 -8,36 -2,18 -8,26 -42', fur, flankStripes, PI / 2, whiteLegs);
   });
   furry(
     b,
@@ -238,12 +265,9 @@ function walkingCat(b: Brush, fur: Fur, carrying?: () => unknown) {
     fur,
     flankStripes,
     (_, y) => lerp(0.1, 1.5, step(-90, -50, y)),
-    (x, y) => socks(x, y) + step(84, 100, x),
+    (x, y) => whiteLegs(x, y) + step(84, 100, x),
   );
-  b.at(112, -142, 0.86, 0.08, () => {
-    carrying?.();
-    face(b, fur);
-  });
+  b.at(112, -142, 0.86, 0.08, () => face(b, fur, carrying));
 }
 
 /** Up on its hind legs, with its forepaws on something 190 high to its right. */
@@ -262,29 +286,35 @@ function reachingCat(b: Brush, fur: Fur) {
   b.at(40, -232, 0.88, -0.2, () => sniffingHead(b, fur));
 }
 
-/** Held under the arms at the origin, and hanging to its full length. */
-function danglingCat(b: Brush, fur: Fur) {
-  const bands: Field = (_, y) => y / 3.8;
-  const belly = near(4, 40, 24, 110);
-  tail(b, '0 140,-6 200,12 246,44 252', fur);
+/** Held round the ribs at the origin, side on and facing right, with all four legs stuck out in protest. */
+function carriedCat(b: Brush, fur: Fur) {
+  const hoops: Field = (x) => x / 3.2;
+  const paws: Field = (x) => step(78, 90, x);
+  tail(b, '-36 104,-70 136,-72 180,-40 206,-10 192', fur);
+  b.haze(b.light.shade, 0.15, () => {
+    furry(b, '20 -28,62 -34,98 -46,112 -38,104 -24,66 -8,24 2', fur, hoops, -0.3, paws);
+    furry(b, '20 70,70 66,96 44,110 48,106 66,80 94,30 106', fur, hoops, -0.4, paws);
+  });
   furry(
     b,
-    '-36 -30,-42 30,-50 90,-58 134,-46 168,-48 200,-58 218,-40 226,-26 206,-20 164!,2 160,24 162!,38 192,52 212,70 204,58 186,56 156,60 124,48 80,40 20,36 -30',
+    '-22 -44,-50 -4,-66 48,-62 100,-30 132,16 132,54 102,66 54,58 4,44 -40',
     fur,
-    bands,
+    (x, y) => (y - x * 0.4) / 4.2,
     PI / 2,
-    (x, y) => belly(x, y) + step(184, 198, y),
+    near(58, 30, 32, 90),
   );
-  for (const leg of ['-44 -22,-20 -24,4 4,22 30,14 44,-2 38,-24 12', '22 -26,46 -26,70 -4,90 16,84 32,66 26,44 6'])
-    furry(
-      b,
-      leg,
-      fur,
-      (x, y) => (x + y) / 4.4,
-      0.8,
-      (_, y) => step(10, 22, y),
-    );
-  b.at(2, -52, 1.04, 0.1, () => face(b, fur));
+  furry(
+    b,
+    '-44 92,-24 58,14 56,42 80,52 104!,82 100,102 86,114 94,106 114,70 130,20 136,-26 128',
+    fur,
+    (x, y) => hypot(x - 20, y - 120) / 3.4,
+    rings(10, 110),
+    paws,
+  );
+  furry(b, '0 -20,30 -18,66 -6,102 -10,114 0,104 13,62 20,14 12', fur, hoops, 0.1, paws);
+  for (const [x, y] of points('102 -2,101 5,102 95,100 103')) b.flick(x, y, -0.2, 10, 1.4);
+  b.solid(ribbon('-26 -32,10 -16,46 -26', 11), '#149c9c');
+  b.at(12, -62, 1.08, -0.1, () => face(b, fur));
 }
 
 const CAT_POSES = {
@@ -293,7 +323,7 @@ const CAT_POSES = {
   sniffing: (b: Brush, fur: Fur) => sittingCat(b, fur, 'sniffing'),
   turned: (b: Brush, fur: Fur) => sittingCat(b, fur, 'turned'),
   walking: walkingCat,
-  thieving: (b: Brush, fur: Fur) => walkingCat(b, fur, () => fish(b, 8, 48, 190, 0.12)),
+  thieving: (b: Brush, fur: Fur) => walkingCat(b, fur, () => stolenFish(b)),
   reaching: reachingCat,
 };
 
@@ -503,6 +533,29 @@ function clothesPeg(b: Brush) {
   b.dot(0, -17, 1.3);
 }
 
+/** A singer's bosom under a lace frill, and a second chin. */
+function statelyFront(fitting: Fitting) {
+  const { model, skeleton } = fitting;
+  const chest = { ...skeleton.trunk(73), origin: onTrunk(fitting, 0, 73, 0) };
+  model.ball({ cloth: '#c02882', piece: 'coat' }, chest, [0, -1.4, -3.6], [10.5, 9, 8]);
+  for (const [up, ahead] of points('7.8 -1.8,6 0.4,3.8 2.4,1.4 3.6'))
+    model.ball({ cloth: '#fbf5e6', piece: 'frill' }, chest, [0, up, ahead], [3.6, 1.8, 1.5]);
+  model.ball(
+    { cloth: skinOf(fitting.person), piece: 'chin', layer: 'head', texture: 'skin' },
+    skeleton.head,
+    [0, -5.6, 1],
+    [4, 2.7, 3.7],
+  );
+}
+
+const MISS_UMPHRAY: Person = {
+  ...CAST.umphray,
+  build: { ...CAST.umphray.build, girth: 1.4 },
+  face: { ...CAST.umphray.face, lined: true, nose: 1.4 },
+  hair: { ...CAST.umphray.hair, colour: '#988068' },
+  extras: [quill, statelyFront],
+};
+
 const BEACH = [...curve('-8 560,160 530,380 490,560 462,776 446'), ...points('776 968,-8 968')];
 const RACK_RAIL = curve('470 150,630 118,790 76');
 
@@ -610,13 +663,10 @@ export default scene(
         expression: 'stern',
         wind: -0.4,
         adjust: { lean: -6 },
-        leftHand: [122, 468],
-        rightHand: [108, 462],
+        leftHand: { to: [114, 476], grip: 'flat', palm: 'in' },
+        rightHand: [116, 462],
         inFront: 'near-arm',
-        between() {
-          b.at(108, 460, -0.44, 0.06, () => danglingCat(b, FURS.sundries));
-          b.solid(oval(90, 477, 6, 7), '#3f8a84');
-        },
+        between: () => b.at(100, 462, -0.5, 0.06, () => carriedCat(b, FURS.sundries)),
       });
     },
     cauldron: (b) => b.at(HEARTH[0], 530, 1.16, 0, () => cauldron(b)),
@@ -626,23 +676,23 @@ export default scene(
     },
     missUmphray(b) {
       const [top, tip]: [Point, Point] = [
-        [560, 450],
+        [556, 484],
         [424, 534],
       ];
       fireShadow(b, 604, 736, 130);
-      const { eyes, mouth } = figure(b, CAST.umphray, {
+      const { eyes, mouth } = figure(b, MISS_UMPHRAY, {
         at: [604, 736],
         size: sizeAt(736),
         pose: 'stand',
         carry: false,
         facing: -64,
         above: 2,
-        expression: 'stern',
+        expression: 'asleep',
         wind: -0.15,
         head: { nod: -16 },
         leftHand: between(top, tip, 0.08),
-        rightHand: between(top, tip, 0.36),
-        between: () => b.clip(rect(400, 400, 200, 134), () => pole(b, [top, between(top, tip, 1.1)], 8, '#d8a868')),
+        rightHand: between(top, tip, 0.3),
+        between: () => b.clip(rect(400, 400, 200, 136), () => pole(b, [top, between(top, tip, 1.1)], 8, '#d8a868')),
       });
       const [x, y] = between(eyes, mouth, 0.3);
       b.at(x - 8, y - 1, 0.8, -0.85, () => clothesPeg(b));
