@@ -9,7 +9,6 @@ import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  centre,
   curve,
   heading,
   move,
@@ -52,26 +51,54 @@ const MAHOGANY = ramp('#200c20 #501820 #983c28 #f8b070');
 const SILVERING = ramp('#141c50 #204888 #3888b0 #98d8dc #f8fff4');
 const BLAZE = ramp('#fffef0 #fff4b8 #ffd050 #f89028 #d84838 #803070');
 const IRON_FLOOR = ramp('#281440 #681c40 #b83030 #f07838 #ffd078');
+const PRISM_TINTS = ['#a0f0c8', '#2860a8', '#ffe8a0', '#208890', '#c8a8f0'];
 const PINE = '#e0a050';
 
 const FLAME: Point = [104, 320];
 const ROOM = view({ at: FLAME, target: [0, 0, 6.7], scale: 56, pitch: 13, distance: 22 });
-const STRIPS = 46;
-const SOAP_STRIP = 17.5;
+const STRIPS = 20;
+const SOAP_STRIP = 7;
 
 /** A place on the screen, which is bowed round the flame like the staves of a barrel: u from the far end, v down. */
 const onScreen = (u: number, v: number, behind = 0): Spot =>
   around(8.5 + 0.7 * sin(v * PI) + behind, lerp(1.5, 0.12, u), lerp(10.2 + 1.4 * u ** 3, 2.1, v));
 const screen: Surface = (u, v) => ROOM.point(...onScreen(u, v));
 
-const fromSecondFlame = fromEdge('452 440,392 404,380 330,412 250,446 190,456 130!,496 196,524 280,530 360,506 420');
+const SECOND_FLAME = shape('414 384,372 358,362 300,384 236,408 184,416 128!,444 190,464 252,468 314,454 362');
+const fromSecondFlame = fromEdge(SECOND_FLAME);
 
-/** What the screen shows if all its strips are true: a second flame, ringed by the prisms. */
-const image: ColourField = (x, y) => {
-  const out = fromSecondFlame(x, y);
-  const prisms = SILVERING(0.34 + 0.1 * sin((y - 0.0009 * (x - 250) ** 2) / 5) + 0.34 * noise(x + y * 0.7, y, 90, 400));
-  return mix(BLAZE(round((out + 66) / 10) / 11), prisms, step(14, 46, out));
-};
+/** What the screen would show if all its strips were true: the lamp, and Ida reaching to meet her own hand. */
+function reflection(b: Brush) {
+  b.wash(patch(screen), (x, y) => {
+    const silver = SILVERING(0.4 + 0.36 * step(90, 470, y) + 0.08 * round(2 * noise(x * 0.8 + y, 0, 80)));
+    return mix(silver, '#fff8e0', 0.75 * step(70, -10, fromSecondFlame(x, y)));
+  });
+  times(15, (i) => {
+    const prism = arc(414, 20 + i * 30, 230, 34, 0, PI, 60);
+    b.line(prism, 9, (x, y) => fade(nth(PRISM_TINTS, i), 0.5 * step(30, 110, fromSecondFlame(x, y))));
+  });
+  b.wash(SECOND_FLAME, (x, y) => BLAZE(round((fromSecondFlame(x, y) + 44) / 7) / 8), 0.5);
+  times(30, (i) => {
+    const [x, y] = along(SECOND_FLAME, i / 30);
+    const out = Math.atan2(y - 290, x - 415);
+    b.flick(...polar(x, y, out, 10), out, i % 2 ? 34 : 64, 3.4, BLAZE(0.32), 0);
+  });
+  b.at(414, 486, 1, 0, () =>
+    turnedMetal(b, '9 0,9 44,15 50,9 56,34 68,38 78,18 88,20 96!,26 104', GILT, { tilt: 0.1 }),
+  );
+  b.haze(SILVERING(0.7), 0.22, () =>
+    figure(b, VARIANTS.idaInApron, {
+      at: [480, 640],
+      size: 272,
+      carry: false,
+      shadow: false,
+      facing: 48,
+      head: { nod: -8 },
+      leftHand: { to: [524, 412], grip: 'flat', palm: 'forward' },
+      expression: 'smile',
+    }),
+  );
+}
 
 /** Looking-glass, with the light sliding across it. */
 const silvered =
@@ -81,25 +108,13 @@ const silvered =
     return mix(SILVERING(0.6 + round(gleam * 3) * 0.13), '#ffd878', 0.7 * step(0.2, 0.9, noise(x, y + phase, 130)));
   };
 
-function mirrorStrip(b: Brush, i: number) {
-  const joints = [0, b.random(0.16, 0.34), b.random(0.42, 0.58), b.random(0.66, 0.84), 1];
-  times(4, (tier) => {
-    const [top, foot] = [nth(joints, tier), nth(joints, tier + 1)];
-    const piece = patch(screen, i / STRIPS, top, 1 / STRIPS, foot - top, 10);
-    const [aside, slip, cast] = [b.jitter(9), b.jitter(20), b.pick(['#a8f4d8', '#ffb0c0', '#e8ecff', '#4870b0'])];
-    b.wash(piece, (x, y) => mix(image(x + aside, y + slip), cast, 0.12), 0.5);
-    b.clip(piece, () => {
-      const [x, y] = screen(i / STRIPS, b.random(top, foot));
-      for (const drop of [0, 12]) b.flick(x - 10, y + drop, -0.9, 54, 9 - drop / 2, '#ffffff', 0, 0.5);
-    });
-    b.key(piece, 0.8, '#282048', 0.8);
-    b.cut(
-      times(10, (_, t) => screen((i + 0.14) / STRIPS, lerp(top, foot, t))),
-      1.4,
-      '#f0fff4',
-      0.85,
-    );
-  });
+function mirrorStrip(b: Brush, i: number, image: ColourField) {
+  const piece = patch(screen, i / STRIPS, 0, 1 / STRIPS, 1, 24);
+  const edge = (share: number) => times(24, (_, v) => screen((i + share) / STRIPS, v));
+  const slip = b.jitter(i > 13 ? 1.5 : 7);
+  b.wash(piece, (x, y) => mix(image(x, y + slip), i % 2 ? '#ffffff' : SILVERING(0.4), 0.08), 0.5);
+  b.line(edge(0), 1.1, SILVERING(0.1), 0.7);
+  b.cut(edge(0.1), 1.6, '#ffffff', 0.7);
 }
 
 function cockle(b: Brush, radius: number, colour: Colour) {
@@ -192,7 +207,8 @@ export default scene(
         const out = hypot(east, north);
         const spoke = step(-0.2, 0.3, noise(Math.atan2(north, east) * 17, 0));
         return (
-          0.2 + step(9.4, 7.8, out) * (0.3 + exp(-(((x - 430) / 190) ** 2)) * (0.16 + 0.3 * spoke) * step(860, 620, y))
+          0.42 +
+          step(9.4, 7.8, out) * (0.14 + exp(-(((x - 430) / 190) ** 2)) * (0.16 + 0.3 * spoke) * step(860, 620, y))
         );
       };
       b.paint(plates, (x, y) => IRON_FLOOR(thrownBack(x, y)), { flow: rays(...ROOM.point(0, 0, 0)), vary: 0.08 });
@@ -229,21 +245,22 @@ export default scene(
         ).draw();
       });
     },
-    mirrors: (b) => times(STRIPS, (i) => mirrorStrip(b, i)),
-    soapStrip(b) {
-      const piece = patch(screen, (SOAP_STRIP - 1.3) / STRIPS, 0.5, 2.6 / STRIPS, 0.42, 12);
-      const [x, y] = centre(piece);
-      b.flat(piece, (u, v) => mix('#fffcf0', '#a0d0e0', 0.5 + 0.5 * sin((u + v) / 17)));
-      b.clip(piece, () => {
-        [...'SOAP'].forEach((letter, i) =>
-          write(b, letter, ...screen(SOAP_STRIP / STRIPS, 0.6 + i * 0.072), 28, {
-            font: 'sign',
-            colour: '#c81c30',
-            align: 'centre',
-          }),
-        );
-        for (const [dx, dy] of points('-10 62,0 72,4 56')) b.key(oval(x + dx, y + dy, 5), 1.2, '#3060b0');
+    mirrors(b) {
+      b.clip(patch(screen), () => reflection(b));
+      const image = b.snapshot();
+      times(STRIPS, (i) => mirrorStrip(b, i, image));
+      b.clip(patch(screen), () => {
+        for (const [y, width] of points('236 26,268 7,470 20,496 6'))
+          b.cut(segment(200, y, 640, y - 380), width, '#ffffff', 0.5);
       });
+    },
+    soapStrip(b) {
+      const middle = (v: number) => screen((SOAP_STRIP + 0.54) / STRIPS, v);
+      [...'SOAP'].forEach((letter, i) =>
+        write(b, letter, ...middle(0.6 + i * 0.072), 24, { font: 'sign', colour: '#c01428', align: 'centre' }),
+      );
+      for (const v of [0.5, 0.87]) flower(b, ...middle(v), 7, [GILT(0.6), '#c01428'], { petals: 4, edge: 0.5 });
+      const [x, y] = middle(0.69);
       b.detail('shaving-glass', rect(x - 48, y - 95, 96, 190));
     },
     ribs(b) {
@@ -256,7 +273,7 @@ export default scene(
           PINE,
         ).draw();
         times(STRIPS, (i) =>
-          b.solid(b.blob(...screen((i + 0.5) / STRIPS, v ? 0.98 : 0.02), 4.4, 3.4), '#f4e4c4', { edge: 0.5 }),
+          b.solid(b.blob(...screen(i / STRIPS, v ? 0.98 : 0.02), 4.4, 3.4), '#f4e4c4', { edge: 0.5 }),
         );
       }
       rod(
@@ -278,8 +295,11 @@ export default scene(
       );
       flame(b, FLAME[0], FLAME[1] + 22, 66);
     },
+    spareStrips(b) {
+      times(4, (i) => b.flat(ribbon(segment(108 + i * 11, 728 + i, 116 + i * 8, 664), 7), silvered(i * 40)));
+    },
     sparkles(b) {
-      b.glow(456, 340, 230, '#ff9830', 0.35);
+      b.glow(414, 300, 150, '#ff9830', 0.25);
       for (const [u, v] of points('0.36 0.14,0.56 0.08,0.86 0.2,0.7 0.36'))
         glint(b, ...screen(u, v), b.random(12, 22), '#fffdf0');
     },
@@ -294,13 +314,13 @@ export default scene(
         above: 12,
         adjust: { lean: 6 },
         head: { nod: -12, turn: 14 },
-        rightHand: { to: [510, 404], grip: 'flat', palm: 'forward' },
-        leftHand: { to: [506, 494], grip: 'pinch' },
+        rightHand: { to: [534, 414], grip: 'flat', palm: 'forward' },
+        leftHand: { to: [520, 512], grip: 'pinch' },
         expression: 'intent',
       });
     },
     mossieBehindTheCandle(b) {
-      const stand = ROOM.moved(ROOM.ground(470, 750), 20);
+      const stand = ROOM.moved(ROOM.ground(478, 756), 20);
       b.shadow(stand.floor().rect(-0.6, -0.7, 1.8, 1.2), 0.5);
       block(
         b,
@@ -316,18 +336,20 @@ export default scene(
           ends: (side) => [0.4, 0.8].map((z) => b.line(side.map(segment(0, z, 0.9, z)), 1.6)),
         },
       ).draw();
-      b.shadow(oval(326, 762, 70, 12), 0.55);
+      b.shadow(oval(356, 762, 62, 12), 0.55);
       figure(
         b,
-        { ...VARIANTS.mossieInSpectacles, boots: { kind: 'laced' } },
+        { ...VARIANTS.mossieInSpectacles, boots: { kind: 'laced' }, carries: undefined },
         {
-          at: [332, 758],
-          size: 350,
-          pose: 'kneel-on-one',
-          facing: 70,
+          at: [374, 764],
+          size: 390,
+          pose: 'kneel',
+          facing: 72,
           above: 10,
-          head: { nod: -20 },
-          rightHand: { to: [410, 606], grip: 'point' },
+          adjust: { hips: [0, 25, -4], lean: 4, curl: 0 },
+          head: { nod: -14, turn: -20 },
+          leftHand: { to: [464, 610], grip: 'point' },
+          rightHand: { to: [436, 686], grip: 'flat', palm: 'down' },
           expression: 'talk',
         },
       );
@@ -352,15 +374,38 @@ export default scene(
       });
     },
     offcuts(b) {
-      for (const [x, y] of points('716 900,744 936,690 884,540 786,568 770'))
+      for (const [x, y] of points('470 800,508 790,60 732,92 742'))
         lying(b, x, y, b.random(TAU), () => b.flat(poly('-22 -4,22 -8,-8 9'), silvered(x)));
+    },
+    emptiedFrames(b) {
+      lying(b, 742, 916, -0.4, () => {
+        b.shadow(rect(-54, -48, 122, 122), 0.3);
+        frame(b, rect(-48, -50, 96, 100), 20, [0, 12], ramp('#184858 #38a0a0 #b8f0d8'), 14, () =>
+          flower(b, 0, 0, 7, ['#fff4dc', '#f8b030'], { petals: 5 }),
+        );
+      });
+    },
+    workbox(b) {
+      b.at(590, 806, 1, 0.06, () => {
+        b.shadow(oval(10, 2, 58, 10), 0.5);
+        wood(b, poly('-36 -44,-30 -92,50 -92,44 -44'), '#e0a858', { knots: 0 });
+        b.paint(poly('-28 -50,-24 -85,42 -85,38 -50'), '#3868c0');
+        b.flat(poly('-20 -55,-17 -80,2 -80,-6 -68,0 -55'), silvered(3));
+        b.flat(poly('-44 -28,-36 -44,44 -44,40 -28'), MAHOGANY(0.2));
+        ['#e84860', '#58b890', '#fff0d8', '#9868c8'].forEach((thread, i) => {
+          b.solid(rect(-30 + i * 17, -46, 12, 20), thread, { flow: 0 });
+          b.flat(oval(-24 + i * 17, -46, 7.5, 3), PINE);
+        });
+        wood(b, rect(-44, -30, 84, 32), '#e0a858', { knots: 0 });
+        times(6, (i) => b.flat(move(poly('-6 0,0 -8,6 0,0 8'), -34 + i * 13, -14), i % 2 ? '#fff0d8' : MAHOGANY(0.4)));
+      });
     },
     cuttingTable(b) {
       const top = poly('-8 752,250 790,640 852,700 968,-8 968');
       const lamplit = near(260, 800, 330, 150);
       b.shadow(move(top, 14, -6), 0.4);
       wood(b, top, '#b87038', { angle: 0.15 });
-      b.paint(poly('-8 768,622 866,672 968,-8 968'), (x, y) => mix('#0c2c44', '#208868', lamplit(x, y)), {
+      b.paint(poly('-8 768,622 866,672 968,-8 968'), (x, y) => mix('#187870', '#58c088', lamplit(x, y)), {
         flow: 0.15,
       });
     },
@@ -418,12 +463,33 @@ export default scene(
         );
       });
     },
+    handGlass(b) {
+      lying(b, 448, 852, 0.3, () => {
+        b.shadow(oval(4, 10, 44, 38), 0.4);
+        b.solid(
+          ribbon('34 0,100 0', (t) => 9 + 9 * sin(t * t * 2.8)),
+          GILT,
+        );
+        b.wash(oval(0, 0, 36, 30), silvered(14), 0.5);
+        frame(b, oval(0, 0, 36, 30), 10, [0, 6], GILT, 14, () => b.dot(0, 0, 2.4, '#d83858'));
+      });
+    },
+    shavingStand(b) {
+      b.shadow(oval(296, 840, 32, 7), 0.5);
+      b.at(288, 838, 1, 0, () => {
+        turnedMetal(b, '22 0,18 5,5 10,7 18,4 26', GILT);
+        metalRod(b, arc(0, -54, 29, 29, 0, PI), 4, GILT);
+        b.wash(oval(0, -54, 22), silvered(21), 0.5);
+        metalRod(b, arc(0, -54, 23, 23, 0, TAU), 4.5, GILT);
+        glint(b, -8, -62, 11, '#fffdf0');
+      });
+    },
     putty(b) {
       duster(b, 530, 930, 104, { as: 'flat', angle: 0.4, tilt: 0.6 });
       bowl(b, 560, 912, 92, { pattern: 'bands', within: '#d8c098', tilt: 0.42 });
       metalPlate(b, poly('552 872,570 842,583 850,570 878'), METALS.tin);
       b.solid(ribbon('576 847,587 828,596 812', 11), '#c87838');
-      for (const [x, y] of points('300 856,436 886')) glint(b, x, y, 14, '#fffdf0');
+      for (const [x, y] of points('330 872,436 886')) glint(b, x, y, 14, '#fffdf0');
     },
   },
 );
