@@ -57,6 +57,7 @@ const LAMPLIT = near(200, 100, 440);
 const FLOORLIT = near(430, 680, 330, 300);
 const OPENING = rect(78, 372, 384, 408);
 
+const ELBOW_DOWN = [0.3, -1, 0] as const;
 const HEMP = '#f0c878';
 const SILVERING = ramp('#182868 #2858a8 #68a8d8 #d8f0f8');
 const FLAME_IN_GLASS = ramp('#c04830 #f89030 #ffd860 #fffbe0');
@@ -234,9 +235,13 @@ export default scene(
         b.key(strip, 0.8, SILVERING(0));
         b.cut([screen((i + 0.2) / 30, 0), screen((i + 0.2) / 30, 1)], 1.2, '#ffffff', 0.7);
       });
-      b.flat(rect(334, 206, 16, 66), '#f8f4ec', 0.7);
+      b.fill(patch(screen, 27 / 30, 0, 1 / 30, 1), SILVERING(0.95), 0.85);
       [...'SOAP'].forEach((letter, i) =>
-        write(b, letter, 342, 221 + i * 15, 14, { font: 'sign', align: 'centre', colour: '#d03030' }),
+        write(b, letter, screen(27.5 / 30, 0.8)[0], 221 + i * 15, 13, {
+          font: 'sign',
+          align: 'centre',
+          colour: '#d03030',
+        }),
       );
       for (const batten of ['-8 314,180 308,376 282', '372 0,372 286'])
         wood(b, ribbon(batten, 10), '#e0a048', { knots: 0 });
@@ -285,49 +290,45 @@ export default scene(
       rope(b, '641.7 670,644 720,640 796,652 822,686 832', 5, HEMP);
       const lowrie = inWinter({ ...CAST.lowrie, top: { ...CAST.lowrie.top, outgrown: false } }, '#d84838');
       figure(b, lowrie, {
-        at: [698, 800],
-        size: 350,
-        pose: 'haul',
-        facing: -72,
+        at: [700, 800],
+        size: 345,
+        pose: 'stand',
+        carry: false,
+        facing: -42,
         above: 2,
-        adjust: {
-          hips: [0, 42, -5],
-          lean: -24,
-          curl: 26,
-          twist: 0,
-          leftFoot: { at: [7, 0, 13], heel: -8 },
-          rightFoot: { at: [-6, 0, -8], heel: 10 },
-        },
-        leftHand: { to: onCord(548), grip: 'grip', palm: 'in' },
-        rightHand: { to: onCord(478), grip: 'grip', palm: 'in' },
-        expression: 'sad',
-        head: { nod: 6, turn: -8, tilt: 10 },
+        adjust: { hips: [0, 49, -4], lean: 6, curl: 10 },
+        leftHand: { to: onCord(548), grip: 'grip', palm: 'in', elbow: ELBOW_DOWN },
+        rightHand: { to: onCord(516), grip: 'grip', palm: 'in', elbow: ELBOW_DOWN },
+        expression: 'talk',
+        head: { nod: 2, turn: -4 },
         inFront: 'hands',
-        between: () => cord(450, 570),
+        between: () => cord(490, 570),
       });
       const blanket = { cloth: checks('#f4e0b8', '#884878', 4), fringe: '#e8d8b0' };
       figure(
         b,
         { ...inWinter(CAST.ida, '#58b8a8'), shawl: blanket },
         {
-          at: [580, 830],
-          size: 362,
-          pose: 'kneel',
-          facing: 72,
+          at: [566, 814],
+          size: 352,
+          pose: 'stand',
+          carry: false,
+          facing: 42,
           above: 2,
-          adjust: { hips: [0, 20, -10], lean: -2, curl: 26 },
-          leftHand: { to: onCord(580), grip: 'grip', palm: 'in' },
-          rightHand: { to: onCord(652), grip: 'grip', palm: 'in', elbow: [0.3, -1, 0] },
-          expression: 'asleep',
-          head: { nod: -4, turn: -16, tilt: 14 },
+          adjust: { hips: [0, 49.5, -3], lean: 4, curl: 8 },
+          leftHand: { to: onCord(574), grip: 'grip', palm: 'in', elbow: ELBOW_DOWN },
+          rightHand: { to: onCord(602), grip: 'grip', palm: 'in', elbow: ELBOW_DOWN },
+          expression: 'smile',
+          head: { nod: -12, turn: 8 },
           inFront: 'hands',
-          between: () => cord(630, 670),
+          between: () => cord(562, 670),
         },
       );
     },
     catUnhurt(b) {
-      coil(b, 716, 838, 46, { tilt: 0.3, colour: HEMP });
-      sundries(b, { at: [716, 826], size: 330, pose: 'sleep', facing: 70 });
+      coil(b, 690, 850, 76, { tilt: 0.24, colour: HEMP });
+      sundries(b, { at: [690, 836], size: 600, pose: 'sleep', facing: 70 });
+      for (const y of [832, 839]) rope(b, arc(694, y, 70, 12, 0.1, PI - 0.1), 8, HEMP);
     },
     caseAndDoor(b) {
       enamelled(b, rect(48, 345, 444, 470), PI / 2);
@@ -418,7 +419,7 @@ export default scene(
     },
     nightShade: (b) => b.relight((x, y) => 0.62 + 0.55 * max(LAMPLIT(x, y), FLOORLIT(x, y))),
     logAndGrease(b) {
-      logbook(b, 668, 908, 215, {
+      logbook(b, 668, 918, 200, {
         open: true,
         tilt: 0.55,
         angle: -0.12,
