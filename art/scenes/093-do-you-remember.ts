@@ -1,7 +1,10 @@
-import { CAST } from '../cast/people';
-import { VARIANTS } from '../cast/variants';
+import { knotsIn } from '../cast/belongings';
 import { figure } from '../figure/figure';
-import type { Person } from '../figure/person';
+import type { Finish } from '../figure/model';
+import { skinOf, type Person } from '../figure/person';
+import { outward, SIDES } from '../figure/skeleton';
+import { cross, minus, scaled, unit } from '../figure/space';
+import type { Fitting } from '../figure/trunk';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Ramp } from '../medium/colour';
@@ -37,7 +40,9 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { HANGING } from '../places/indoors/station-things';
 import { brickCourses } from '../props/brick-courses';
-import { ABEL_IN_HEALTH, wristBurn } from '../props/cradwell-folk';
+import { ABEL_IN_HEALTH } from '../props/cradwell-folk';
+import { DOT_AT_EIGHT } from '../props/dot-at-eight';
+import { healedBurn } from '../props/dot-likeness';
 import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
 const RED = ramp('#48101c #981c20 #dc4028 #ffa070');
@@ -49,18 +54,43 @@ const WINDOW = plane('-30 50,150 140,150 500,-30 570');
 const BENCH = poly('-8 606,452 594,540 968,-8 968');
 const LAMP: Point = [372, 318];
 
-/** Abel in the winter of the elephant. */
+/** A pattern-maker's broad hands, which cover the figure's own when those are held flat. */
+function broadHands({ model, person, skeleton }: Fitting): void {
+  for (const side of SIDES) {
+    const { wrist, grasp, palm } = skeleton.arms[side];
+    const up = unit(minus(grasp, wrist));
+    const frame = { origin: wrist, up, ahead: palm, left: scaled(cross(palm, up), outward(side)) };
+    const skin: Finish = { cloth: skinOf(person), piece: `${side}-skin`, layer: `${side}-hand`, texture: 'skin' };
+    model.tube(
+      skin,
+      knotsIn(frame, [0, -3, 0, 2], [0, 0, 0, 2.5], [0, 3.4, 0, 3.6], [0, 6.4, 0, 3.6], [0, 7.8, 0, 1.6]),
+      {
+        front: palm,
+        flat: 0.6,
+      },
+    );
+    for (const [x, tip] of points('2.5 12.6,0.8 13.4,-0.9 12.8,-2.6 11.2'))
+      model.tube(
+        skin,
+        knotsIn(
+          frame,
+          [x, 6, 0, 1.05],
+          [x * 1.15, 9.4, 0.2, 1],
+          [x * 1.35, tip, 0.6, 0.85],
+          [x * 1.35, tip + 0.6, 0.6, 0.2],
+        ),
+      );
+    model.tube(skin, knotsIn(frame, [1, 1, 0.2, 1.6], [3.5, 4.4, 0.4, 1.4], [5.8, 7.4, 0.6, 1], [6.1, 8, 0.6, 0.2]));
+  }
+}
+
+/** Abel in the winter of the elephant: bald already, but not yet white. */
 const YOUNG_ABEL: Person = {
   ...ABEL_IN_HEALTH,
-  face: { ...ABEL_IN_HEALTH.face, lined: false },
-  hair: { colour: '#54382c', style: 'short' },
-  top: { ...ABEL_IN_HEALTH.top, rolledSleeves: true },
-  extras: [],
-};
-const DOT_AT_EIGHT: Person = {
-  ...VARIANTS.dotUnladen,
-  build: { height: 0.68, frame: 'child', girth: 1.2 },
-  legs: { ...CAST.dot.legs, hem: 0.62, stockings: '#38304c' },
+  build: { ...ABEL_IN_HEALTH.build, stoop: 0 },
+  hair: { ...ABEL_IN_HEALTH.hair, colour: '#7c5c48' },
+  top: { ...ABEL_IN_HEALTH.top, rolledSleeves: true, neck: 'collar' },
+  extras: [broadHands],
 };
 
 /** The elephant faces right about 0, 0, and these four fields, which lock together, divide him. */
@@ -129,15 +159,21 @@ function wheelPattern(
   });
 }
 
-/** A gouge with its ferrule at 0, 0 and its blade downwards. */
-function gouge(b: Brush, width: number, length: number, tones: Ramp, under: (part: Shape) => void): void {
-  const handle = shape('-4 0!,-7 -12,-7 -36,0 -43,7 -36,7 -12,4 0!');
-  const blade = shape(`-2 0!,2 0!,${width} 16,${width} ${length}!,0 ${length + 3},${-width} ${length}!,${-width} 16`);
+/** A bevel-edged chisel with its ferrule at 0, 0 and its blade downwards. */
+function chisel(b: Brush, width: number, length: number, tones: Ramp, under: (part: Shape) => void): void {
+  const handle = shape('-4.5 0!,-7.5 -9,-5 -17,-7.5 -32,-6 -46!,6 -46!,7.5 -32,5 -17,7.5 -9,4.5 0!');
+  const blade = poly(`-1.8 0,1.8 0,1.8 13,${width} 19,${width} ${length},${-width} ${length},${-width} 19,-1.8 13`);
   [handle, blade].forEach(under);
-  b.solid(blade, METALS.tin);
-  b.cut(segment(0, 16, 0, length), width * 0.7, METALS.tin(0.2));
+  b.flat(blade, METALS.iron(0.45));
+  b.fill(rect(-width * 0.45, 20, width * 0.9, length - 28), METALS.tin(0.5));
+  b.flat(
+    poly(`${-width * 0.5} ${length - 9},${width * 0.5} ${length - 9},${width} ${length},${-width} ${length}`),
+    METALS.tin(0.9),
+    0.6,
+  );
   b.solid(handle, tones);
-  b.solid(rect(-4.5, -4, 9, 7), METALS.brass);
+  b.flat(rect(-6.5, -46, 13, 5), METALS.iron(0.4));
+  b.solid(rect(-5, -4, 10, 8), METALS.brass);
 }
 
 /** A corkscrew of pine, drawn a half turn at a time: the shaded insides first, then the outsides. */
@@ -205,15 +241,21 @@ function elephantMarkings(b: Brush): void {
   b.fill(oval(-86, -14, 3, 6), PINE(0));
 }
 
-/** Where the fretsaw belongs: a line painted round its frame and handle, with bare boards inside, and the nail. */
+/** Where the fretsaw belongs: its frame, toothed blade, wing nuts and handle in painted line, and the nail. */
 function emptyOutline(b: Brush): void {
-  const line =
-    shape(`-48 -48!,28 -48,48 -39,54 -22,47 -5,27 2,-33 2!,-31 14,-28 30,-30 46,-40 52,-50 46,-52 30,-48 12,-48 -10!,
-  24 -10,37 -13,42 -23,38 -32,26 -36,-48 -36!`);
-  b.shadow(line, 0.3);
-  b.key(line, 1.7, OUTLINE_PAINT);
-  b.line(segment(37, -26, 43, -20), 2, b.ink, 0.6);
-  b.solid(oval(37, -26, 3), METALS.brass);
+  const frame = ribbon('-44 -42!,0 -43,28 -42,44 -35,48 -22,42 -8,26 -3,0 -3,-44 -3!', 6);
+  const handle = shape(
+    '-43.5 0!,-36.5 0!,-36.5 10!,-34 12,-36 17,-33 30,-34 43,-40 48,-46 43,-47 30,-44 17,-46 12,-43.5 10!',
+  );
+  for (const part of [frame, handle]) {
+    b.shadow(part, 0.4);
+    b.key(part, 1.3, OUTLINE_PAINT);
+  }
+  b.line(segment(-39, -39, -39, -6), 1.5, OUTLINE_PAINT);
+  times(8, (i) => b.fill(move(poly('0 0,-4 3.8,0 3.8'), -39, -38 + i * 3.9), OUTLINE_PAINT));
+  for (const level of [-42, -3]) b.key(move('0 -1!,-4 -6,-8 -5,-5 0!,-8 5,-4 6,0 1!', -44, level), 1.1, OUTLINE_PAINT);
+  b.line(segment(41, -24, 37, -16), 2, b.ink, 0.6);
+  b.solid(oval(41, -24, 3), METALS.brass);
 }
 
 export default scene(
@@ -285,7 +327,7 @@ export default scene(
     tools(b) {
       const outlined = (part: Shape) => b.key(part, 7, OUTLINE_PAINT);
       times(4, (i) =>
-        b.at(350 + i * 24, 470, 0.95, 0, () => gouge(b, 6 - i * 0.5, 66 - i * 3, nth([RED, AMBER], i), outlined)),
+        b.at(346 + i * 25, 456, 0.95, 0, () => chisel(b, 10 - i * 2.2, 60 - i * 3, nth([RED, AMBER], i), outlined)),
       );
       const callipers = [-1, 1].map((side) =>
         ribbon(`624 528,${624 + side * 20} 554,${624 + side * 21} 584,${624 + side * 5} 606`, (t) => 8 - 5 * t),
@@ -309,14 +351,15 @@ export default scene(
     },
     abelAtTheBench(b) {
       figure(b, YOUNG_ABEL, {
-        at: [240, 892],
-        size: 530,
+        at: [240, 884],
+        size: 520,
         pose: 'work-at-bench',
-        facing: 42,
+        facing: 34,
         expression: 'smile',
-        head: { nod: 2, turn: -4 },
-        rightHand: { to: [250, 618], grip: 'flat', palm: 'down' },
-        leftHand: { to: [342, 612], grip: 'flat', palm: 'down' },
+        adjust: { lean: 9, curl: 2 },
+        head: { nod: 7, turn: 8 },
+        rightHand: { to: [244, 612], grip: 'flat', palm: 'down' },
+        leftHand: { to: [338, 604], grip: 'flat', palm: 'down' },
         inFront: 'arms',
         shadow: false,
         between() {
@@ -425,13 +468,16 @@ export default scene(
         wood(b, poly('-84 -12,-76 -34,86 -34,82 -12'), '#e8a850');
         b.cut(segment(-84, -11, 82, -11), 2.4, PINE(0.9));
         b.flat(poly('8 -16,12 -30,52 -30,48 -16'), AMBER(0));
-        b.solid('32 -18!,12 -18!,-18 -72,-12 -82,2 -78', METALS.tin);
-        b.solid('40 -18!,22 -18!,4 -56,10 -64,22 -62', RED);
+        b.flat(poly('30 -18,-8 -80,12 -88,46 -28'), METALS.iron(0.5));
+        b.fill(poly('-8 -80,12 -88,14 -84,-6 -76'), METALS.tin(0.95));
+        b.line(segment(6, -77, 14, -63), 4);
+        b.solid(oval(14, -63, 4), METALS.brass);
+        wood(b, poly('30 -17,10 -52,31 -59,48 -28'), PINE(0.5), { angle: 1, knots: 0 });
+        b.flat(poly('30 -17,10 -52,3 -48,22 -17'), PINE(0.15));
         const grip = shape('-56 -34,-54 -52,-44 -55,-38 -44,-42 -32');
         b.clipOut(grip, () => b.solid('-74 -20!,-68 -44,-78 -68!,-52 -68,-32 -60,-22 -20!', AMBER));
         b.key(grip);
-        b.solid(oval(68, -24, 8, 6), BLACK);
-        shaving(b, 50, -46, 20);
+        scroll(b, 66, -36, 12);
       });
     },
     dot(b) {
@@ -453,7 +499,7 @@ export default scene(
             steam(b, 664, 506, 50);
           }),
       });
-      wristBurn(b, [leftHand[0] + 14, leftHand[1] - 4], 10, 1.2);
+      healedBurn(b, leftHand[0] + 16, leftHand[1] - 3, 9);
       b.detail('dot', rect(638, 460, 130, 140));
     },
     lamplight(b) {
