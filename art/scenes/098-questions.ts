@@ -1,12 +1,15 @@
+import { islander } from '../cast/islanders';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp, type Colour } from '../medium/colour';
+import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near } from '../medium/fields';
-import { lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
+  curve,
   heading,
   lengthOf,
   loft,
@@ -20,14 +23,17 @@ import {
   rough,
   shape,
   SHEET,
+  type Point,
+  type Surface,
 } from '../medium/shapes';
 import { flower, leaf } from '../motifs/foliage';
 import { cobbles } from '../motifs/masonry';
 import { sky } from '../motifs/sky';
+import { tuft } from '../motifs/turf';
 import { view, type Face, type Spot } from '../places/view';
 import { cloudBank } from '../props/cloud-bank';
-import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, lacedBoot, LINEN } from '../props/dot-likeness';
-import { drapery } from '../props/drapery';
+import { DOT_AT_EIGHT } from '../props/dot-at-eight';
+import { harnessHorse } from '../props/harness-horse';
 import { heapedCloud } from '../props/heaped-cloud';
 import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
@@ -36,12 +42,34 @@ const BARK = ramp('#201428 #4c2c34 #885038 #f0a858');
 const PEAR = ramp('#685020 #b89420 #f4c838 #fff4a8');
 const BRICK = ramp('#482850 #8c3c4c #d86838 #fcac58');
 const SLATE = ramp('#302c60 #585494 #a888a8 #f0c0a0');
+const PLUMAGES = [ramp('#383860 #7078a8 #b8c0e0 #f0ecf8'), ramp('#887098 #d8c8d0 #fff4e0 #fffdf0')];
 const [CREAM, HAZE] = ['#fff4d8', '#f8c088'];
 const PAINTS = ['#188878', '#d83838', '#3060b8', CREAM, '#e878a0'];
 const SUN = [664, 232] as const;
-/** From the top of the tree, looking along the back lane, which runs between x = -12 and 0. */
+/** From the top of the tree, looking along the back lane. */
 const TOWN = view({ eye: [0, 0, 46], target: [0, 100, 46], at: [600, 300], scale: 6.4 });
 const [PLOT, PLOTS, NEAREST] = [15, 11, 40];
+
+const [LANE_WIDTH, WALL_HEIGHT] = [13, 2.6];
+const LANE_MIDDLE = curve('-6 38,-6 52,0 68,8 84,12 102,6 128,-7 160,-9 184,-5 206');
+
+/** The place on the ground `y` feet away, a share `across` of the way from the lane's left side to its right. */
+function inLane(across: number, y: number): Point {
+  const next = max(
+    1,
+    LANE_MIDDLE.findIndex(([, away]) => away >= y),
+  );
+  const [[x0, y0], [x1, y1]] = [nth(LANE_MIDDLE, next - 1), nth(LANE_MIDDLE, next)];
+  return [lerp(x0, x1, (y - y0) / (y1 - y0)) + (across - 0.5) * LANE_WIDTH, y];
+}
+const lane: Surface = (u, v) => TOWN.point(...inLane(u, NEAREST + (1 - v) * PLOT * PLOTS));
+
+const DOT_UP_A_TREE: Person = {
+  ...DOT_AT_EIGHT,
+  face: { ...DOT_AT_EIGHT.face, freckled: true },
+  hair: { colour: '#d06828', style: 'plaits' },
+  apron: undefined,
+};
 
 const inTheHaze = (b: Brush, away: number, draw: () => void) => b.haze(HAZE, 0.45 * step(70, 260, away), draw);
 
@@ -74,30 +102,92 @@ function terraceHouse(b: Brush, y: number): void {
     b.solid(TOWN.wall([-59, y + 1], [-53, y + 1], 30).rect(u, 0, 1.3, 2.4), BRICK(0.9), { edge: 0.4 });
 }
 
+function pigeonsHead(b: Brush, x: number, y: number): void {
+  b.flick(x - 5, y + 4, 0.6, 7, 3, '#40a088');
+  b.flick(x + 2, y, 0.3, 5, 1.8, '#e07850');
+  b.dot(x, y - 0.6, 0.9);
+}
+
+/** About 30 long, with its feet at 0, 0. */
+function perchedPigeon(b: Brush, tones: Ramp): void {
+  for (const x of [0, 3]) b.line(`${x} -5,${x} 0`, 1.1, '#d84848');
+  b.solid('-18 -5!,-6 -13,2 -17,4 -23,9 -24,11 -20,11 -12,6 -5,-4 -4,-17 -2!', tones, { edge: 0.6 });
+  b.flat('5 -13,-3 -13,-13 -5!,0 -6', tones(0.45), 0.4);
+  for (const x of [-5, -2]) b.flick(x, -11, 1.3, 5, 1.3, tones(0));
+  pigeonsHead(b, 8.4, -21);
+}
+
+/** `lift` is 1 with the wings at the top of their beat, and negative on the downstroke. */
+function flyingPigeon(b: Brush, tones: Ramp, lift: number): void {
+  const wing = (sweep: number, tone: number) =>
+    b.at(2, 0, [1, lift], 0, () =>
+      b.at(0, 0, 1, sweep, () => {
+        times(9, (_, t) =>
+          leaf(b, t * 3, -2 - t * 13, lerp(-3, -1.85, t), 12 + t * 9, tones(tone - t * 0.25), {
+            width: 0.26,
+            edge: 0.3,
+          }),
+        );
+        b.fill('5 0,7 -12,3 -21!,-3 -13,-6 -1', tones(tone + 0.12));
+      }),
+    );
+  wing(0.55, 0.45);
+  times(5, (_, t) => leaf(b, -9, 2, 2.7 + t * 0.55, 16, tones(0.4), { width: 0.24, edge: 0.3 }));
+  b.solid('-14 2!,-2 -3,9 -3,14 -6,18 -4,17 0,11 5,0 7', tones, { edge: 0.5 });
+  wing(-0.1, 0.7);
+  pigeonsHead(b, 15.5, -3);
+}
+
+/** A gabled loft of green weatherboard, with a landing shelf under its doors. */
 function pigeonLoft(b: Brush, x: number, y: number): void {
-  const [front, paint] = [TOWN.wall([x, y], [x + 9, y]), b.pick(PAINTS.slice(0, 3))];
-  const sideX = x < 0 ? x + 9 : x;
-  b.flat(TOWN.wall([sideX, y], [sideX, y + 4]).rect(0, 0, 4, 7), b.lit(paint, 0.3), 0.5);
-  times(9, (i) => b.flat(front.rect(i, 0, 1, 7), i % 2 ? CREAM : paint, 0.3));
-  times(4, (i) => b.fill(front.map(oval(1.5 + i * 2, 4.8, 0.65, 1)), b.ink));
-  b.paint(TOWN.floor(7).rect(x - 0.5, y - 0.5, 10, 5), SLATE(0.2), { edge: 0.5 });
-  times(4, (i) =>
-    front
-      .moved(0, 0, -b.random(3))
-      .on(b, 1 + i * 2.3, 7, () => b.fill('-1.1 -0.3!,0 -0.9,0.4 -1.5,1 -1.2!,0.6 -0.3,0 0', CREAM)),
+  const loft = TOWN.moved([x, y, 0], -24);
+  const [front, side] = [loft.wall([0, 0], [8, 0]), loft.wall([8, 0], [8, 5])];
+  const gable = front.map('0 0!,8 0!,8 7!,4 10.4!,0 7!');
+  b.shadow(loft.floor().map('0 0!,8 0!,8 -5!,4 -7!,0 -5!'), 0.45);
+  b.flat(side.rect(0, 0, 5, 7), '#88c8a0', 0.6);
+  b.paint(gable, '#309088', { flow: 0, edge: 0.6 });
+  b.clip(gable, () => times(11, (v) => b.line([front.point(0, v), front.point(8, v)], 0.7, LEAVES(0.1), 0.6)));
+  times(7, (v) => b.line([side.point(0, v), side.point(5, v)], 0.6, LEAVES(0.2), 0.6));
+  coursed(b, loft.face([-0.6, -0.3, 6.6], [0, 1, 0], [4, 0, 3.4]), 5.6, 6, BRICK(0.5));
+  coursed(b, loft.face([8.6, -0.3, 6.6], [0, 1, 0], [-4, 0, 3.4]), 5.6, 6, BRICK(0.85));
+  for (const eave of [-0.6, 8.6]) b.line([front.point(eave, 6.6, 0.3), front.point(4, 10.5, 0.3)], 2.4, CREAM);
+  for (const [u, v] of points('1.6 3.6,4 3.6,6.4 3.6,4 7')) {
+    const door = front.map(move('-0.7 0!,0.7 0!,0.7 1.1,0 1.8,-0.7 1.1', u, v));
+    b.fill(door, BARK(0.1));
+    b.key(door, 1, CREAM);
+  }
+  b.shadow(front.rect(0, 2, 8, 1.4), 0.5);
+  b.flat(loft.floor(3.5).rect(-0.8, -1.4, 9.6, 1.4), BARK(0.95), 0.6);
+  [front.point(0.6, 3.5, 1), front.point(7.2, 3.5, 1), front.point(4, 10.6), front.point(4, 0, 2)].forEach((perch, i) =>
+    b.at(...perch, i % 2 ? -0.8 : 0.8, 0, () => perchedPigeon(b, nth(PLUMAGES, i < 2 ? i : i + 1))),
   );
 }
 
-/** A yard 32 feet long from `x`, with its near wall and the wall on the lane. */
-function backYard(b: Brush, x: number, y: number, use: 'washing' | 'pigeons' | 'cabbages' | 'flowers'): void {
-  const ground = TOWN.floor(0);
-  const at = (spot: Spot, draw: () => void) => b.at(...TOWN.point(...spot), TOWN.scaleAt(spot) / 10, 0, draw);
-  b.paint(ground.rect(x, y, 34, PLOT), use === 'cabbages' ? '#905840' : LEAVES(b.random(0.55, 0.72)), {
-    edge: 0,
-    vary: 0.25,
+/** One plot's length of the wall on a side of the lane, with its gate. */
+function laneWall(b: Brush, side: 0 | 1, y: number): void {
+  times(5, (i) => {
+    const [from, to] = [inLane(side, y + 12 - i * 3), inLane(side, y + 15 - i * 3)];
+    const [face, length] = [TOWN.wall(from, to), Math.hypot(to[0] - from[0], 3)];
+    if (i === 2) {
+      const paint = b.pick(PAINTS);
+      times(4, (pale) => b.flat(face.rect((pale * length) / 4, 0.2, length / 5, 3), paint, 0.4));
+      return;
+    }
+    coursed(b, face, length, WALL_HEIGHT, BRICK(side ? 0.4 : 0.75));
+    b.line([face.point(0, WALL_HEIGHT), face.point(length, WALL_HEIGHT)], 240 / y, BRICK(0.9));
+    if (b.chance(0.5))
+      heapedCloud(b, [[...face.point(0, WALL_HEIGHT - 0.6), b.random(600, 1000) / y]], LEAVES, { tone: -0.1 });
   });
-  b.shadow(ground.rect(x, y + 9, 34, 6), 0.35);
-  if (use === 'pigeons') pigeonLoft(b, x + (x < 0 ? 19 : 4), y + 9);
+}
+
+/** A yard on the left (0) or right (1) of the lane, with its near wall. */
+function backYard(b: Brush, side: 0 | 1, y: number, use: 'washing' | 'pigeons' | 'cabbages' | 'flowers'): void {
+  const ground = TOWN.floor(0);
+  const [corner] = inLane(side, y);
+  const [farCorner] = inLane(side, y + PLOT);
+  const x = side ? max(corner, farCorner) : Math.min(corner, farCorner) - 34;
+  const at = (spot: Spot, draw: () => void) => b.at(...TOWN.point(...spot), TOWN.scaleAt(spot) / 10, 0, draw);
+  if (use === 'cabbages') b.paint(ground.rect(x + 1, y + 2, 32, 12), '#905840', { edge: 0, vary: 0.25 });
   if (use === 'cabbages' || use === 'flowers')
     for (const [u, v] of b.scatter(rect(x + 2, y + 3, 30, 10), 1.6, 1.6, 0.3).reverse())
       at([u, v, 1], () =>
@@ -133,19 +223,20 @@ function backYard(b: Brush, x: number, y: number, use: 'washing' | 'pigeons' | '
       ),
     );
   }
-  const lane = x < 0 ? x + 34 : x;
   if (use !== 'washing' || y > 110)
-    at([x + (use === 'pigeons' && x >= 0 ? 18 : b.random(8, 18)), y + 5, 0], () => {
+    at([x + b.random(10, 18), y + 5, 0], () => {
+      b.shadow(b.blob(-24, 18, 46, 16), 0.4);
       b.line('0 0,0 -60', 7, BARK(0.2));
       const tones = b.pick([LEAVES, LEAVES, ramp('#602838 #c05828 #f0a038 #ffe080')]);
       for (const [u, v] of b.shuffle(b.scatter(b.blob(0, -84, 46, 42), 6)))
         b.flick(u, v, b.random(TAU), 16, 9, tones(0.45 + (u - v - 84) / 150 + b.jitter(0.16)));
     });
-  coursed(b, TOWN.wall([x, y], [x + 34, y]), 34, 4, b.pick([BRICK(0.25), BRICK(0.42), BRICK(0.5), '#b8a8c8']));
-  coursed(b, TOWN.wall([lane, y], [lane, y + PLOT]), PLOT, 4, BRICK(0.75));
-  for (const coping of [TOWN.floor(4).rect(x, y, 34, 0.9), TOWN.floor(4).rect(lane - 0.5, y, 1, PLOT)])
-    b.flat(coping, BRICK(1), 0.4);
-  at([x + b.random(4, 30), y, 3.4], () => {
+  laneWall(b, side, y);
+  if (use === 'pigeons') pigeonLoft(b, corner - 9.5, y + 10);
+  const [start, length] = side ? [corner, 64] : [-46, corner + 46];
+  coursed(b, TOWN.wall([start, y], [start + length, y]), length, WALL_HEIGHT, BRICK(b.random(0.3, 0.55)));
+  b.flat(TOWN.floor(WALL_HEIGHT).rect(start, y, length, 0.7), BRICK(0.9), 0.4);
+  at([x + b.random(6, 20), y, 2], () => {
     for (const [u, v] of b.scatter(b.blob(0, 0, 38, 18), 5))
       b.flick(u, v, b.random(TAU), 12, 7, LEAVES(0.45 - v / 60 + b.jitter(0.2)));
   });
@@ -236,7 +327,38 @@ function blackbird(b: Brush): void {
   b.dot(30, -73, 1.9);
 }
 
-const atHerHead = (b: Brush, draw: () => void) => b.at(322, 168, 0.75, 0.04, draw);
+/** A load of hay going up the lane, `y` feet away. */
+function hayCart(b: Brush, y: number): void {
+  const cart = TOWN.moved([...inLane(0.45, y), 0], 56);
+  const wheel = (across: number) => {
+    const face = cart.wall([0, across], [1, across]);
+    times(10, (i) => b.line([face.point(0, 2), face.point(...polar(0, 2, (i * TAU) / 10, 2))], 1.3, '#e85038'));
+    b.key(face.map(oval(0, 2, 2)), 3.6, BARK(0.1));
+    b.key(face.map(oval(0, 2, 1.9)), 2, '#e85038');
+  };
+  b.shadow(cart.floor().map('-8 -1,-3 -2.6,10 -1,10 1,-2 3.4,-8 3'), 0.5);
+  wheel(2.3);
+  harnessHorse(b, {
+    at: cart.point(7.4, 0),
+    height: cart.scaleAt([7.4, 0, 0]) * 5,
+    facing: 125,
+    above: 26,
+    hide: BARK,
+    hair: PEAR,
+  });
+  b.line([cart.point(3, -1.6, 2.8), cart.point(8.4, -1, 3.4)], 1.6, BARK(0.9));
+  for (const [face, length] of [
+    [cart.wall([-3, 2], [-3, -2], 2.2), 4],
+    [cart.wall([-3, -2], [3, -2], 2.2), 6],
+  ] as const)
+    times(3, (i) => b.flat(face.rect(0, i * 0.6, length, 0.6), length > 4 ? '#4888c8' : '#305898', 0.4));
+  const [u, v] = cart.point(-0.4, 0, 5);
+  const load = b.blob(u, v, 28, 20, 0.1);
+  b.solid(load, PEAR, { edge: 0 });
+  for (const [x, down] of b.scatter(load, 3))
+    b.flick(x, down, PI / 2 - (x - u) / 24 + b.jitter(0.5), 8, 1, PEAR(0.55 + (v - down) / 60 + b.jitter(0.3)));
+  wheel(-2.3);
+}
 
 export default scene(
   { colour: '#ffdc90', shade: '#38286c', ink: '#20142c', from: -0.35 },
@@ -261,7 +383,7 @@ export default scene(
         '-8 366,260 376,480 366,640 378,776 388',
         '-8 460,776 460',
       ];
-      b.paint(rect(-8, 440, 784, 530), LEAVES(0.3), { edge: 0 });
+      b.paint(rect(-8, 440, 784, 530), (x, y) => LEAVES(0.62 + 0.2 * noise(x, y, 90, 16)), { edge: 0, vary: 0.25 });
       times(4, (row) => {
         const slope = loft(nth(crests, row), nth(crests, row + 1));
         b.haze(mix('#9878b0', HAZE, row / 3), 0.8 - row * 0.2, () => {
@@ -282,18 +404,34 @@ export default scene(
         lerp(34, 2, t ** 0.55),
       );
       b.key(road, 2.4, '#887050');
-      b.paint(road, '#fff0c0', { edge: 0 });
-      cobbles(b, TOWN.floor(0).surface(-12, NEAREST, 12, PLOT * PLOTS), 9, 120, ramp('#886080 #e0a888 #ffe8b0'));
-      b.wash(TOWN.floor(0).rect(-12, NEAREST, 12, PLOT * PLOTS), (_, y) => fade('#fff0c0', step(640, 440, y)));
+      b.paint(road, '#fce0a0', { edge: 0 });
+    },
+    lane(b) {
+      const whole = patch(lane, 0, 0, 1, 1, 90);
+      cobbles(b, lane, 12, 230, ramp('#a87060 #e8b078 #ffe8b0'));
+      b.wash(whole, (_, y) => fade('#fce0a0', 0.25 + 0.75 * step(640, 440, y)));
+      for (const u of [0.32, 0.66])
+        b.fill(
+          ribbon(
+            times(90, (_, v) => lane(u, v)),
+            (_, __, y) => (y - 400) / 80,
+          ),
+          BRICK(0.45),
+          0.3,
+        );
+      b.clip(whole, () => {
+        for (const y of [96, 118, 150])
+          for (const [u, v] of b.scatter(oval(...inLane(0.85, y), 7, y / 36), 0.9))
+            b.shadow(TOWN.floor().map(oval(u, v, b.random(0.5, 1.1), 0.4)), 0.28);
+      });
+      times(70, (i) => {
+        const y = b.random(44, 130);
+        tuft(b, ...TOWN.point(...inLane(i % 2 ? 0.04 : 0.95, y)), 800 / y, { tones: LEAVES });
+      });
     },
     roadside(b) {
       for (const [x, y] of points('560 340,610 352,712 368,690 398,660 410,570 420,616 440,730 436,760 444,530 440'))
         b.haze(HAZE, 0.2, () => heapedCloud(b, [[x, y - 4, (y - 296) / 11]], LEAVES, { tone: -0.25, spread: 1 }));
-      b.at(634, 398, 0.9, -0.2, () => {
-        b.solid('-16 -6!,-14 -18,-4 -22,5 -17,6 -6!', PEAR, { edge: 0.5 });
-        b.fill('8 -11,16 -11,20 -17!,24 -12!,20 -11,19 0!,17 -5,11 -5,8 0!', BARK(0.3));
-        b.flat(oval(-6, -3, 4), '#d83838');
-      });
     },
     glassworks(b) {
       for (const [x, y, size] of [
@@ -319,18 +457,33 @@ export default scene(
         const y = NEAREST + plot * PLOT;
         inTheHaze(b, y, () => {
           terraceHouse(b, y);
-          backYard(b, 34, y, 'cabbages');
-          backYard(b, 0, y, nth(['flowers', 'pigeons', 'cabbages', 'washing'] as const, plot));
-          backYard(b, -46, y, nth(['flowers', 'washing', 'pigeons', 'cabbages'] as const, plot));
+          backYard(b, 1, y, nth(['flowers', 'cabbages', 'washing'] as const, plot));
+          backYard(b, 0, y, plot === 2 ? 'pigeons' : nth(['flowers', 'washing', 'cabbages'] as const, plot));
         });
       });
-      for (const side of [-12, -2]) b.shadow(TOWN.floor(0).rect(side, NEAREST, side < -2 ? 1 : 2, PLOT * PLOTS), 0.3);
-      b.blend('multiply', () => b.wash(SHEET, (x, y) => fade('#6858a8', 0.45 * step(420, 1000, y - x * 0.25))));
+    },
+    hayCart: (b) => hayCart(b, 80),
+    boyWithAHoop(b) {
+      b.cast(756, [-0.5, 0.6], () => {
+        figure(b, islander('hoop', 'boy'), {
+          at: [562, 756],
+          size: 84,
+          pose: 'run',
+          facing: 100,
+          above: 28,
+          shadow: false,
+        });
+        b.key(oval(596, 742, 11, 14), 1.8, BARK(0.3));
+        b.line('574 726,587 735', 1.3, BARK(0.3));
+      });
+    },
+    eveningLight(b) {
+      b.blend('multiply', () => b.wash(SHEET, (x, y) => fade('#6858a8', 0.34 * step(420, 1000, y - x * 0.25))));
       const glare = near(SUN[0], 300, 330, 220);
       b.blend('screen', () => b.wash(SHEET, (x, y) => fade('#ff9030', 0.36 * glare(x, y))));
     },
     idaDrawing(b) {
-      b.shadow(oval(526, 868, 26, 9), 0.45);
+      b.shadow('506 862,552 858,532 880,498 890,490 880', 0.4);
       figure(b, IDA_AT_TWELVE, {
         at: [540, 860],
         size: 128,
@@ -345,17 +498,20 @@ export default scene(
           }),
       });
     },
+    windfalls(b) {
+      for (const [x, y] of points('470 938,492 916,552 946,560 906')) {
+        b.shadow(oval(x - 3, y + 5, 9, 4), 0.5);
+        b.at(x, y, 1, b.pick([-1.3, 1.1, 1.9]), () => pear(b, 0, -11, 17));
+      }
+      b.shadow(oval(518, 943, 16, 5), 0.5);
+      b.at(526, 940, 1.05, 0.2, () => perchedPigeon(b, nth(PLUMAGES, 0)));
+    },
     pigeons(b) {
-      for (const [x, y] of points('440 200,492 176,546 206,590 184,534 150,716 470'))
-        b.at(x, y, b.random(0.7, 1), b.jitter(0.4), () => {
-          const beat = b.random(-22, -8);
-          b.flat(`2 0!,10 ${beat * 0.7},4 ${beat}!,-4 -2!`, '#c8c0e0', 0.4);
-          b.flat(
-            `14 -2!,9 -5,3 -2!,-4 ${beat * 0.8},-18 ${beat}!,-7 0!,-18 2!,-16 7!,0 5,9 2`,
-            b.pick([CREAM, '#8880b8', '#a098c8']),
-            0.5,
-          );
-        });
+      points('450 196,500 160,548 212,596 176,556 128').forEach(([x, y], i) =>
+        b.at(x, y, b.random(0.85, 1.1), b.jitter(0.3) - 0.15, () =>
+          flyingPigeon(b, nth(PLUMAGES, i), nth([1, 0.8, -0.8, 1, 0.6], i)),
+        ),
+      );
     },
     treeTop(b) {
       fruitingBranch(b, '236 200,180 150,110 130,40 150', 40, 0.55, [0.4, 0.75]);
@@ -368,7 +524,7 @@ export default scene(
       fruitingBranch(b, '196 470,130 420,60 410,10 430', 46, 0.5, [0.5]);
       for (const [x, y] of b.scatter('-20 640,120 640,230 760,330 900,400 990,-20 990', 34))
         spur(b, x, y, 40, 0.2 + x / 1200);
-      bough(b, '208 430,246 366,310 346,400 340,460 316', 26, 9);
+      bough(b, '208 430,246 366,310 346,400 340,460 316', 34, 10);
       bough(b, '150 690,230 630,320 610,400 620', 30, 9);
       bough(b, '70 990,130 780,168 600,206 430,232 280,238 180,246 90', 92, 9);
       fruitingBranch(b, '440 326,474 298,510 292,540 302', 36, 0.72, [0.15, 0.55]);
@@ -378,55 +534,23 @@ export default scene(
         if (noise(x, y, 22) > 0.3) b.dot(x, y, b.random(1, 3), '#98b088', 0.8);
     },
     dotAtEight(b) {
-      bareLimb(b, '372 316!,396 312,406 330,412 360,424 388!,410 394!,392 366,378 344', [], -0.06);
-      b.at(420, 398, 0.56, -0.2, () => lacedBoot(b));
-      bareLimb(b, '346 326!,372 320,380 338,376 370,372 404!,357 404!,352 370');
-      b.cut('364 340,369 343,374 341', 3, '#d86860');
-      b.at(364, 410, 0.58, 0.3, () => lacedBoot(b));
-      bareLimb(b, '346 232!,362 226!,372 256,384 280,396 288,400 298,390 299,376 293,356 266', [
-        '386 288,391 293,393 299',
-        '381 290,385 294,387 298',
-      ]);
-      drapery(
-        b,
-        '288 270!,346 268!,368 290,396 300,406 320!,386 324,374 334,352 338,336 354!,304 346,278 336,274 304',
-        CORNFLOWER,
-        {
-          folds: ['384 330,352 304,326 274', '350 346,322 314,306 274', '310 346,292 316,294 276'],
-          breadth: 6,
-          flow: 0.8,
-        },
-      );
-      b.at(322, 166, [0.5, 0.62], 0.04, () => dotsNeck(b));
-      drapery(
-        b,
-        '304 204!,322 214!,334 204!,352 210,366 232!,348 242!,347 272!,288 274!,292 244!,274 240!,276 220,288 208',
-        CORNFLOWER,
-        { folds: ['298 218,295 234,292 252', '312 240,310 258,310 278', '344 218,346 232,347 248'], breadth: 5 },
-      );
-      drapery(b, ribbon('287 272,318 275,348 270', 8), LINEN, { tone: 0.1 });
-      for (const y of [226, 240, 254]) b.flat(oval(326, y, 1.8), CREAM, 0.4);
-      for (const collar of ['305 200!,323 212!,312 221,299 210!', '334 201!,323 212!,335 218,341 208!'])
-        drapery(b, collar, LINEN, { tone: 0.2 });
-      bareLimb(
-        b,
-        '275 236!,291 242!,280 264,268 270,246 258,232 258,223 252,222 243,230 238,240 241,248 246,266 252!',
-        ['223 246,229 246,235 248', '225 252,230 251,235 253'],
-      );
-      atHerHead(b, () =>
-        dotsHead(b, {
-          mood: 'gazing',
-          child: true,
-          fallen: [
-            '-38 -4,-56 18,-66 40,-88 52',
-            '-36 10,-46 34,-56 54,-74 68',
-            '-42 -16,-62 4,-76 22,-96 28',
-            '-28 22,-36 44,-46 66',
-            '-42 0,-54 26,-70 46',
-          ],
-        }),
-      );
-      b.detail('girl-at-top', rect(212, 116, 250, 336));
+      b.shadow(oval(308, 349, 44, 9), 0.6);
+      figure(b, DOT_UP_A_TREE, {
+        at: [304, 344],
+        on: 'seat',
+        size: 520,
+        pose: 'sit',
+        facing: 52,
+        above: 12,
+        shadow: false,
+        wind: -0.3,
+        expression: 'smile',
+        head: { turn: 6, nod: -2, tilt: -4 },
+        adjust: { lean: -5, leftFoot: { at: [5, 5, 30], heel: 15 }, rightFoot: { at: [-5, 0, 16], heel: 30 } },
+        rightHand: { to: [250, 346], grip: 'loose', palm: 'back' },
+        leftHand: { at: [5, 37, 18], grip: 'open', palm: 'down' },
+      });
+      b.detail('girl-at-top', rect(208, 136, 240, 340));
     },
     blackbird: (b) => b.at(486, 290, 0.68, -0.12, () => blackbird(b)),
     nearBranches(b) {
