@@ -5,6 +5,7 @@ import { banded, checks } from '../figure/cloths';
 import { figure } from '../figure/figure';
 import { dye } from '../figure/model';
 import type { Person } from '../figure/person';
+import { onFace as onHead } from '../figure/skull';
 import { DEGREE, dot, plus, towards, unit, type Knot } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
@@ -67,6 +68,7 @@ const [BACK, SIDE] = [
 const FIRE = ramp('#28142c #781c20 #d84018 #f88c20 #ffe080');
 const WHITE_HAIR = ramp('#54487c #a890a0 #f4dcbc #fffae4');
 const TAN_HAIR = ramp('#301828 #783820 #c87830 #f8c070');
+const GREY_PLAID = checks('#585068', '#343044', 7, '#7c7488');
 
 function inNewClothes(seed: string, blouse: PrintName, skirt: PrintName, own: Partial<Person>): Person {
   return {
@@ -88,7 +90,26 @@ const GRANNY: Person = {
     cloth: (across, along) => dye(CAST.grannyYule.shawl.cloth, (across + 20) * 1.15, along - 1),
   },
   top: { cloth: banded('#403c50', [64, 90, '#f8ecd0']), sleeves: banded('#484458', [24, 60, '#f8ecd0']) },
-  legs: { ...CAST.grannyYule.legs, cloth: checks('#585068', '#343044', 7, '#7c7488') },
+  // The back of the waistband comes through the shawl when she stoops, so it takes the shawl's colour.
+  legs: {
+    ...CAST.grannyYule.legs,
+    cloth: (across, along) => (along > 50 && abs(across) > 20 ? '#f8ecd0' : dye(GREY_PLAID, across, along)),
+  },
+};
+
+/** No white forelock shows under his cap, where it would run into his eyebrows. */
+const TIBBET: Person = {
+  ...CAST.tibbet,
+  face: { ...CAST.tibbet.face, skin: mix(CAST.tibbet.face.skin, '#fcb870', 0.4) },
+  hair: { ...CAST.tibbet.hair, style: 'bald' },
+  extras: [
+    (fitting) => {
+      for (const side of [-1, 1]) {
+        const eyebrow = points('1 2,2.3 1.98,3.7 1.05').map(([x, y]) => onHead(fitting, side * x, y));
+        fitting.model.line(eyebrow, 0.66, '#80707c', { on: 'face' });
+      }
+    },
+  ],
 };
 
 const KNITTING = {
@@ -127,14 +148,14 @@ const COMPANY = {
     expression: 'smile',
   },
   tibbet: {
-    who: { ...CAST.tibbet, face: { ...CAST.tibbet.face, skin: mix(CAST.tibbet.face.skin, '#fcb870', 0.4) } },
+    who: TIBBET,
     spot: [-1.3, 13.4, 0.62],
     pose: 'write',
     adjust: { lean: 0, curl: 4 },
     facing: 26,
     above: 12,
-    head: { turn: 12, nod: 4, tilt: -8 },
-    expression: 'sad',
+    head: { turn: 4, nod: 5, tilt: -8 },
+    expression: 'worried',
   },
   elderSister: {
     ...KNITTING,
@@ -162,8 +183,7 @@ const COMPANY = {
     spot: [1.85, 7.9, 0],
     facing: 78,
     above: 12,
-    expression: 'stern',
-    head: { nod: -22, turn: -20 },
+    head: { nod: -20, turn: -36, tilt: -6 },
   },
 } satisfies Record<string, Member>;
 
