@@ -67,6 +67,11 @@ const FRONT = KIST.face([0, -0.9, 0]);
 const END = KIST.face([1.5, 0, 0], [0, 1, 0]);
 const LID = KIST.face([0, 0.9, 1.58], [1, 0, 0], [0, 0.26, 1]);
 const STOOL = ROOM.moved([-1.98, -1.42, 0], 6);
+/** The height of the blanket that fills the kist. */
+const BEDDING = 1.4;
+
+/** Seen from above, her full girth would make her all lap. */
+const GRANNY: Person = { ...GRANNY_AT_EIGHTY_FOUR, build: { ...GRANNY_AT_EIGHTY_FOUR.build, girth: 1.16, stoop: 14 } };
 
 /** Draws flat on a face, about u, v, at 160 units to the foot. */
 function onFace(b: Brush, face: Face, [u, v]: Point, draw: () => void) {
@@ -150,7 +155,7 @@ const STAMPS: readonly (readonly [ground: Colour, device: (b: Brush) => void])[]
 /** An envelope 170 by 104, with its stamped corner at 0, 0. */
 function foreignLetter(b: Brush, index: number, stamps = 2) {
   const cover = rect(-170, 0, 170, 104);
-  b.shadow(grow(cover, 1.04), 0.4);
+  b.shadow(move(grow(cover, 1.05), 3, 0), 0.55);
   b.paint(cover, nth([IVORY, '#ecc484', '#b8d8ec', '#fcc8b8', '#fff8e8'], index), { vary: 0.05, edge: 0.8 });
   write(b, 'Yule', -104, 68, 19, { font: 'copperplate', colour: '#402c58', align: 'centre' });
   scribble(b, -140, 86, 76, 9, '#402c58');
@@ -166,6 +171,33 @@ function foreignLetter(b: Brush, index: number, stamps = 2) {
   );
   b.key(oval(-14 - 42 * stamps, 26, 14), 0.9, '#6c5478');
   times(3, (i) => b.line(move(curve('-146 20,-134 17,-122 22,-110 19'), 84 - 42 * stamps, i * 6), 0.9, '#6c5478'));
+}
+
+/** An overlapping row whose lower edges rest on the blanket at `depth`, leaning back at `slope` radians. */
+function proppedLetters(b: Brush, depth: number, slope: number, first: number) {
+  const row = KIST.face([0, depth, BEDDING], [1, 0, 0], [0, cos(slope), sin(slope)]);
+  b.shadow(KIST.floor(BEDDING).map(move(poly('-1.4 -0.07,0.3 -0.07,0.46 0.3,-1.4 0.3'), 0, depth)), 0.7);
+  times(4, (i, t) =>
+    onFace(b, row, [lerp(0.26, -0.5, t), 0.53 + b.jitter(0.02)], () =>
+      b.at(0, 0, 0.82, b.jitter(0.13), () => foreignLetter(b, first + i, i === 3 ? 2 : 1)),
+    ),
+  );
+}
+
+/** A pile lying flat, from its far right corner. */
+function tiedBundle(b: Brush, [x, y]: Point) {
+  const thickness = 0.24;
+  const top = KIST.floor(BEDDING + thickness);
+  b.shadow(KIST.floor(BEDDING).rect(x - 0.88, y - 0.62, 1, 0.66), 0.7);
+  times(9, (i, t) =>
+    onFace(b, KIST.floor(BEDDING + t * thickness), [x + b.jitter(0.02), y], () =>
+      b.at(0, 0, 0.8, b.jitter(0.03), () => foreignLetter(b, 6 + i)),
+    ),
+  );
+  const tape = x - 0.68;
+  const edge = top.point(tape, y - 0.53);
+  b.line([top.point(tape, y), edge], 7, BLUE);
+  b.line([edge, KIST.point(tape, y - 0.54, BEDDING)], 7, INDIGO);
 }
 
 function sister(hair: Person['hair'], height: number): Person {
@@ -312,7 +344,8 @@ function jersey(b: Brush) {
 }
 
 function bolt(b: Brush) {
-  b.shadow(rect(-62, -14, 142, 46), 0.6);
+  b.shadow(rect(-70, -20, 146, 48), 0.5);
+  b.shadow(rect(68, 2, 36, 12), 0.4);
   b.paint(rect(-68, -22, 136, 44), (x, y) => mix('#303448', RUST(0.4), step(0.1, 0.7, noise(x, y, 14))), {
     vary: 0.3,
   });
@@ -487,21 +520,22 @@ export default scene(
     granny(b) {
       const [x, y] = ROOM.point(-2.7, 3.5);
       b.shadow(oval(x + 50, y - 4, 120, 36), 0.45);
-      const { leftHand } = figure(b, GRANNY_AT_EIGHTY_FOUR, {
+      const { leftHand } = figure(b, GRANNY, {
         at: [x, y],
         size: ROOM.scaleAt([-2.7, 3.5, 0]) * 4.9,
         pose: 'knit',
         seat: 'chair',
         facing: 54,
         above: 20,
-        head: { nod: -12 },
-        expression: 'sad',
+        head: { nod: -18, turn: -20, tilt: -4 },
+        expression: 'intent',
         holdsInBoth: BELONGINGS.knitting,
         adjust: {
-          leftHand: { at: [4, 46, 13], grip: 'pinch', elbow: [0.2, -1, -0.3] },
-          rightHand: { at: [-4, 46, 13], grip: 'pinch', elbow: [0.2, -1, -0.3] },
-          leftFoot: { at: [5, 7, 23], heel: 25 },
-          rightFoot: { at: [-5, 8, 20], heel: 30 },
+          hips: [0, 33, 0],
+          leftHand: { at: [4, 47, 14], grip: 'pinch', elbow: [0.5, -1, -0.3] },
+          rightHand: { at: [-4, 47, 14], grip: 'pinch', elbow: [0.5, -1, -0.3] },
+          leftFoot: { at: [2.6, 5.5, 21], heel: 25, splay: -4 },
+          rightFoot: { at: [-2.6, 5.5, 18], heel: 30, splay: -4 },
         },
       });
       woolStrand(b, curve(`${leftHand[0] - 12} ${leftHand[1] + 20},150 450,110 580,70 610,100 640,56 660`), 1.8, BLUE);
@@ -536,7 +570,7 @@ export default scene(
       b.clip(mouth, () => {
         const back = KIST.face([0, 0.82, 0]);
         planks(b, back.surface(-1.42, 0.75, 2.84, 0.8), 3, '#b86030');
-        const blanket = KIST.floor(1.1).rect(-1.42, -0.82, 2.84, 1.64);
+        const blanket = KIST.floor(BEDDING).rect(-1.42, -0.82, 2.84, 1.64);
         patterned(
           b,
           blanket,
@@ -551,25 +585,20 @@ export default scene(
       });
     },
     letters(b) {
-      const aboveTheRim = [FRONT.point(-2.2, 1.61), FRONT.point(1.42, 1.61), LID.point(1.42, 1), LID.point(-2.2, 1)];
+      const aboveTheRim = [
+        FRONT.point(-2.2, 1.61),
+        FRONT.point(1.42, 1.61),
+        LID.point(1.42, 0),
+        LID.point(1.42, 1),
+        LID.point(-2.2, 1),
+      ];
       b.clip(aboveTheRim, () => {
-        b.at(...FRONT.point(-0.62, 1.46), 0.86, 0.14, () => {
-          for (const [count, reach, first] of [
-            [8, 212, 1],
-            [6, 152, 6],
-            [3, 96, 3],
-          ] as const)
-            times(count, (i, t) =>
-              b.at(0, 0, 1, lerp(-2.05, -0.72, t) + b.jitter(0.03), () =>
-                b.at(reach + b.jitter(7), -48, 0.98, 0, () => foreignLetter(b, first + i, 1)),
-              ),
-            );
-        });
-        b.at(...FRONT.point(0.62, 2.2), 0.84, 0.12, () => {
-          times(6, (i) => b.at(b.jitter(5), 14 - i * 4, 1, b.jitter(0.04), () => foreignLetter(b, 9 + i)));
-          b.paint(ribbon(curve('-148 -6,-149 40,-148 98,-146 118'), 11), BLUE, { flow: 1.6 });
-        });
-        b.at(...KIST.point(0.94, 0.2, 1.14), 0.74, -0.62, () => bolt(b));
+        proppedLetters(b, 0.36, 0.6, 4);
+        proppedLetters(b, -0.08, 0.42, 7);
+        proppedLetters(b, -0.56, 0.2, 3);
+        tiedBundle(b, [1.3, 0.68]);
+        for (const rise of [0, 0.015, 0.03])
+          onFace(b, KIST.floor(BEDDING + rise), [0.8, -0.24], () => b.at(0, 0, [0.88, 1.25], -0.1, () => bolt(b)));
       });
     },
     paintedSides(b) {
