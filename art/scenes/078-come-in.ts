@@ -3,6 +3,8 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { inWinter } from '../cast/variants';
 import { figure } from '../figure/figure';
+import { dye } from '../figure/model';
+import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
@@ -48,7 +50,7 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { snowCap } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
-import { tower } from '../places/outdoors/tower';
+import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
 import { drivenClouds } from '../props/driven-clouds';
 import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
@@ -63,6 +65,17 @@ const LIMEWASH = ramp('#282c70 #5458a8 #9088c0 #e0b0a0 #fcdca0');
 const DOORWAY = poly('392 262,612 238,618 596,388 596');
 const FRONT_WALL = poly('268 228,776 140,776 660,256 640');
 const SPILL = fromEdge(poly('380 560,600 560,590 720,600 990,150 990,320 720'));
+
+/** A short man. His band is knitted finer and carried over the sleeves, so that it reads as a band at this size. */
+const NILO: Person = {
+  ...CAST.nilo,
+  build: { ...CAST.nilo.build, height: 0.87, girth: 1.14 },
+  top: {
+    ...CAST.nilo.top,
+    cloth: (across, along) => dye(CAST.nilo.top.cloth, across * 1.3, along),
+    sleeves: (across, along) => dye(CAST.nilo.top.cloth, across * 1.3 + 52, along + 48),
+  },
+};
 
 /** How much of the door's light reaches a spot of the street, from 0 to 1. */
 const spilt = (x: number, y: number) =>
@@ -157,11 +170,12 @@ export default scene(
         flyingBird(b, 'gull', 112, 66, 32, { pose: 'up' });
       }),
     lighthouse(b) {
-      crag(b, poly('104 366,128 342,150 326,218 324,232 334,244 366'), ramp('#1c1c4c #383068 #744c80'), {
+      crag(b, poly('100 368,112 346,124 334,262 334,290 344,290 368'), ramp('#1c1c4c #483068 #94547c'), {
         block: [8, 20],
       });
-      surf(b, '100 366,170 369,248 366', 1.8, { under: '#7c68b0', over: '#e8d0e8' });
-      tower(b, view({ at: [186, 327], scale: 1.15, yaw: 60, pitch: 2 }), { night: true, lantern: 'lit', beam: 170 });
+      b.paint('116 340!,132 326,190 322,256 326,290 342!,230 339,170 341', '#3c5858', { edge: 0.4 });
+      surf(b, '96 368,180 371,290 368', 1.8, { under: '#7c68b0', over: '#e8d0e8' });
+      station(b, view({ at: [186, 327], scale: 1.1, yaw: 14, pitch: 4 }), { night: true, lantern: 'lit', beam: 170 });
     },
     lowerHouses(b) {
       b.paint(poly('100 440,290 430,290 640,100 640'), '#34386c');
@@ -378,33 +392,33 @@ export default scene(
       b.withLight({ from: -1.9 }, () =>
         figure(b, GRANNY_AT_EIGHTY_FOUR, {
           at: [496, 598],
-          size: 312,
+          size: 304,
           facing: 20,
           above: 2,
           pose: 'hands-clasped',
-          leftHand: { to: [550, 440], grip: 'grip', palm: 'back', elbow: [0.3, -1, 0] },
-          rightHand: { to: [492, 476], grip: 'grip', nearer: 6 },
+          leftHand: { to: [548, 446], grip: 'grip', palm: 'back', elbow: [0.3, -1, 0] },
+          rightHand: { to: [492, 480], grip: 'grip', nearer: 6 },
           holds: BELONGINGS.knitting,
-          head: { nod: -3, turn: 20 },
-          expression: 'worried',
+          head: { nod: -6, turn: 2 },
+          expression: 'calm',
           wind: -0.4,
         }),
       );
     },
     nilo(b) {
       b.paint(poly('358 596,440 596,436 608,348 608'), '#a85830', { vary: 0.4 });
-      figure(b, CAST.nilo, {
+      figure(b, NILO, {
         at: [396, 606],
-        size: 316,
-        facing: 36,
+        size: 308,
+        facing: 22,
         above: 2,
         pose: 'stand',
-        head: { nod: 14, turn: 36 },
+        head: { nod: 4, turn: 34 },
         adjust: {
           lean: 5,
           curl: 9,
-          rightHand: { at: [-2, 58, 13], grip: 'loose' },
-          leftHand: { at: [2, 57, 13], grip: 'loose' },
+          rightHand: { at: [-2.5, 53, 11], grip: 'loose' },
+          leftHand: { at: [2.5, 52, 11], grip: 'loose' },
           rightFoot: { at: [-5, 0, -11], heel: 38 },
           leftFoot: { at: [3, 0, 2] },
         },
@@ -445,7 +459,7 @@ export default scene(
     sleet(b) {
       const inLight = near(460, 540, 230, 340);
       for (const [x, y] of b.scatter(SHEET, 27, 40)) {
-        if (distance([x, y], [512, 400]) < 44 || distance([x, y], [414, 326]) < 40) continue;
+        if (distance([x, y], [514, 378]) < 50 || distance([x, y], [414, 352]) < 46) continue;
         const colour = mix('#b4bcf8', '#fff4c8', inLight(x, y));
         const tip = polar(x, y, 2.1, b.random(16, 44));
         b.cut(segment(x, y, ...tip), b.random(0.8, 1.7), colour, 0.65);
