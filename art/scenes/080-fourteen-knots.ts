@@ -1,10 +1,12 @@
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
-import { figure } from '../figure/figure';
+import { figure, type Anchors } from '../figure/figure';
+import { knot, type Cloth, type Skin } from '../figure/model';
+import { DEGREE, plus, UPRIGHT, type Vec } from '../figure/space';
 import { noise } from '../medium/chance';
 import { ramp, type Colour } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
-import { atan2, cos, hypot, lerp, max, nth, PI, round, sin, TAU, times } from '../medium/maths';
+import { atan2, cos, floor, lerp, max, nth, PI, round, sin, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -23,7 +25,6 @@ import {
   polar,
   poly,
   rect,
-  ribbon,
   rotate,
   segment,
   shape,
@@ -39,9 +40,13 @@ import { gingham } from '../motifs/patterns';
 import { net, netHeap, rope } from '../motifs/rope';
 import { METALS } from '../motifs/tones';
 import { planks, wood } from '../motifs/wood';
-import { calico, calicoCloth, calicoPiece, type PrintName } from '../props/wreck-prints';
+import { steamer } from '../places/outdoors/steamer';
+import { view } from '../places/view';
+import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
+import { calico, calicoCloth, type PrintName } from '../props/wreck-prints';
 import type { Person } from '../figure/person';
 import type { LegPose } from '../figure/skeleton';
+import type { Fitting } from '../figure/trunk';
 import type { Brush } from '../medium/brush';
 
 const MIDDLE: Point = [384, 600];
@@ -52,7 +57,7 @@ const WALL_FOOT = 168;
 const HONEY = ramp('#6c3020 #b86c2c #e8a848 #fcdc88');
 const DUSK = ramp('#384898 #a868a8 #fca868');
 const LINEN = '#fdf1dc';
-const SKIRT_RADIUS = 96;
+const PLEATS = 11;
 const LANTERNS = points('268 84,524 86,24 70');
 
 const WOMEN: readonly (readonly [who: Person, print: PrintName, bodice: Colour, flounce: Colour])[] = [
@@ -78,7 +83,10 @@ const inwards = ([x, y]: Point) => (atan2(MIDDLE[0] - x, MIDDLE[1] - y) * 180) /
 
 function joinedHands(place: number): Point {
   // The men have the longer arms, so hands meet nearer to the woman.
-  const [x, y] = onRing(lerp(round(place), place, 0.9), 0.98);
+  const meeting = lerp(round(place), place, 0.9);
+  // At the sides they meet off the line of the ring, or an arm would rise from behind its owner's head.
+  const offTheLine = onRing(meeting)[1] < MIDDLE[1] ? 0.88 : 1.07;
+  const [x, y] = onRing(meeting, floor(place + 6) % 3 === 1 ? offTheLine : 0.98);
   return [x, y - sizeAt(y) * 0.58];
 }
 
@@ -100,43 +108,32 @@ function inTheRing(place: number, reach = 1) {
   } as const;
 }
 
-/** Flung out like a bell from a waist at 0, 0. */
-function whirlingSkirt(b: Brush, print: PrintName, flounce: Colour) {
-  const [pleats, start] = [b.pick([9, 10, 11]), b.random(TAU)];
-  const spread = (angle: number, out: number): Point =>
-    polar(
-      0,
-      0,
-      angle + 0.6 * out,
-      SKIRT_RADIUS *
-        out *
-        (1 + 0.06 * out * sin(angle * pleats) + 0.06 * sin(angle * 2 + start) + 0.03 * sin(angle * 3 - start)),
-    );
-  const whirl = (angle: number, out: number): Point => {
-    const [x, y] = spread(angle, out);
-    return [x, y * TILT + 34 * out ** 0.7 - 4 * out * out * sin(angle * pleats)];
+/** A bell, swung out from the waist in spiral pleats. `swing` is the angle round her at which the hem flies highest. */
+function whirlingSkirt({ model, skeleton }: Fitting, print: PrintName, flounce: Colour, swing: number) {
+  const waist = skeleton.trunk(63).origin;
+  const bell: Skin = (around, t) => {
+    const pleat = sin(around * PI * PLEATS + sin(around * TAU + swing));
+    const angle = around * PI + 0.45 * t * t;
+    const radius = 6.4 + 34 * sin(t * 1.05) * (1 + 0.13 * t * pleat);
+    const drop = 33 * (0.6 * t + 0.4 * t * t) - t * t * (0.6 * pleat + 5 * cos(angle - swing));
+    return plus(waist, [radius * sin(angle), -drop, radius * cos(angle)]);
   };
-  const hem = (out: number) => times(240, (_, t) => whirl(t * TAU, out));
-  times(64, (_, t) => {
-    b.flat(oval(...whirl(t * TAU, 1.04), 7.5), LINEN, 0.6);
-    b.dot(...whirl(t * TAU, 1.065), 1.5, '#a86858');
-  });
-  b.paint(hem(1), flounce, { flow: rays(0, 0), vary: 0.3 });
-  b.clip(hem(0.88), () =>
-    calicoPiece(b, print, { x: -1.5, y: -1.5, width: 3, height: 3 }, (x, y) =>
-      whirl(atan2(y, x) - 0.25 * hypot(x, y), hypot(x, y) / 1.6),
-    ),
+  const tier = (cloth: Cloth, piece: string, from: number, to: number) =>
+    model.surface({ cloth, piece }, (around, t) => bell(around, lerp(from, to, t)), {
+      columns: 161,
+      weave: (around, t) => [around * 72, (1 - lerp(from, to, t)) * 46],
+    });
+  tier(calicoCloth(print, 24), 'skirt', 0, 0.87);
+  tier(flounce, 'flounce', 0.87, 1);
+  times(96, (i) =>
+    model.ball({ cloth: LINEN, piece: 'lace', texture: 'skin' }, UPRIGHT, bell(i / 48 - 1, 1.02), [2, 1.7, 2]),
   );
-  b.key(hem(0.88), 2.2, LINEN);
-  times(pleats, (i) => {
-    const fold = (phase: number) => times(16, (_, t) => whirl(((i + phase) / pleats) * TAU, lerp(0.12, 1.02, t)));
-    for (const width of [17, 7])
-      b.shadow(
-        ribbon(fold(0.75), (t) => width * t + 1),
-        0.28,
-      );
-    b.cut(fold(0.25), 7, '#fff0c8', 0.26);
-  });
+  const sash = { cloth: flounce, piece: 'sash' };
+  model.tube(
+    sash,
+    times(13, (_, t) => knot(bell(2 * t - 1, 0.01), 1.6)),
+    { front: [0, 1, 0] },
+  );
 }
 
 function woman(b: Brush, place: number) {
@@ -144,58 +141,71 @@ function woman(b: Brush, place: number) {
   const stance = inTheRing(place);
   const [x, y] = stance.at;
   const scale = stance.size / 255;
-  b.shadow(oval(x + (x - MIDDLE[0]) * 0.06, y - 26, 100 * scale, 68 * scale), 0.5);
-  const skirt = (waist: Point) =>
-    b.seeded(print, () => b.at(...waist, scale, place % 2 ? 0.12 : -0.1, () => whirlingSkirt(b, print, flounce)));
+  const toViewer = -stance.facing * DEGREE;
+  const underTheHem = (aside: number, reach: number): Vec => [
+    reach * sin(toViewer + aside),
+    0,
+    reach * cos(toViewer + aside),
+  ];
+  b.shadow(oval(x + (x - MIDDLE[0]) * 0.04, y - 8, 84 * scale, 48 * scale), 0.5);
+  b.withLight({ from: x < MIDDLE[0] ? -1.2 : -1.95 }, () =>
+    figure(
+      b,
+      {
+        build: who.build,
+        face: who.face,
+        hair: who.hair,
+        hat: who.hat,
+        top: { cloth: bodice, buttons: LINEN },
+        legs: { kind: 'trousers', cloth: LINEN },
+        extras: [(fitting) => whirlingSkirt(fitting, print, flounce, toViewer + (place % 2 ? 1 : -1))],
+      },
+      {
+        ...stance,
+        pose: 'stand',
+        adjust: {
+          hips: [0, 50, 0],
+          leftHand: { at: [36, 74, 4] },
+          rightHand: { at: [-36, 74, 4] },
+          leftFoot: { at: underTheHem(cos(toViewer) > 0 ? 0.6 : -0.6, 10), heel: 15 },
+          rightFoot: { at: underTheHem(cos(toViewer) > 0 ? -0.7 : 0.7, 7) },
+        },
+      },
+    ),
+  );
+}
+
+/** Perched on Nilo's forearm, with her boots kicking. */
+function granny(b: Brush, seat: Point) {
   figure(
     b,
     {
-      build: who.build,
-      face: who.face,
-      hair: who.hair,
-      hat: who.hat,
-      top: { cloth: bodice, buttons: LINEN },
-      legs: { kind: 'trousers', cloth: LINEN },
+      ...GRANNY_AT_EIGHTY_FOUR,
+      legs: { ...CAST.grannyYule.legs, cloth: calicoCloth('sprigsOnGreen', 26), hem: 0.85 },
     },
     {
-      ...stance,
-      pose: 'stand',
+      at: seat,
+      on: 'seat',
+      size: 290,
+      pose: 'sit',
+      facing: -52,
+      above: 16,
+      expression: 'laugh',
+      head: { nod: 10, turn: 28, tilt: 4 },
       adjust: {
-        hips: [0, 51, 0],
-        leftHand: { at: [36, 74, 4] },
-        rightHand: { at: [-36, 74, 4] },
-        leftFoot: { at: [3, 12, 0] },
-        rightFoot: { at: [-3, 12, 0] },
-      },
-      inFront: 'arms',
-      behind({ project }) {
-        const waist = project(0, 57, 0);
-        b.at(...waist, scale * (y > MIDDLE[1] ? -1 : 1), 0, () => dancingFeet(b));
-        skirt(waist);
-      },
-      between({ project }) {
-        const waist = project(0, 57, 0);
-        b.clip(move('-16 2!,0 9,16 2!,60 10!,60 130!,-60 130!,-60 10!', ...waist), () => skirt(waist));
-        b.at(...waist, scale, 0, () => sash(b, flounce));
+        lean: -20,
+        leftHand: { at: [4, 41, 8] },
+        rightHand: { at: [-3, 42, 7] },
+        leftFoot: { at: [4, 6, 32], heel: -10, splay: 0 },
+        rightFoot: { at: [-3, 10, 37], heel: -10, splay: 0 },
       },
     },
   );
 }
 
-function dancingFeet(b: Brush) {
-  for (const [x, y, kick] of [
-    [-12, 112, 0.15],
-    [26, 110, -0.6],
-  ] as const)
-    b.at(x, y, 1, kick, () => {
-      b.solid(rect(-5, -24, 10, 28), '#e8d0c8');
-      b.solid('-6 0!,6 0!,7 9,19 15,17 21,2 19,-6 17!', '#40283c');
-    });
-}
-
 function man(b: Brush, index: number) {
   const inProfile = index % 3 === 1;
-  const stance = inTheRing(index + 0.5, inProfile ? 0.88 : 1.02);
+  const stance = inTheRing(index + 0.5, inProfile ? 1.07 : 1.02);
   const [x, y] = stance.at;
   const kick = index % 2 ? 1 : -1;
   const planted: LegPose = { at: [-3 * kick, 0, 0] };
@@ -250,16 +260,6 @@ function fiddle(b: Brush, chin: Point, leftHand: Point, rightHand: Point) {
     b.solid(oval(63, 0, 4), '#a84018');
   });
   b.line(segment(...rightHand, ...between(rightHand, between(chin, leftHand, 0.36), 1.6)), 1.6, LINEN);
-}
-
-function sash(b: Brush, colour: Colour) {
-  for (const end of ['-14 4,-32 12,-46 2,-64 8', '-14 5,-26 22,-42 20,-54 30'])
-    b.solid(
-      ribbon(end, (t) => 4 + 5 * t),
-      colour,
-      { edge: 0.6 },
-    );
-  b.solid(ribbon('-17 1,0 9,17 1', 8), colour, { edge: 0.6 });
 }
 
 function bunting(b: Brush, line: Shape, count: number, hang: number) {
@@ -348,15 +348,9 @@ export default scene(
       b.clip(opening, () => {
         b.paint(opening, (_x, y) => DUSK((y - 40) / 80), { edge: 0 });
         b.paint(rect(316, 118, 160, 30), '#2c4c94', { vary: 0.35, edge: 0 });
-        b.cut('398 90,412 80,446 78', 7, '#584880');
-        for (const x of [366, 428]) b.line(segment(x, 122, x, 88), 1.4);
-        b.flat(rect(392, 92, 9, 22), '#d83424', 0.6);
-        b.fill(rect(392, 91, 9, 5), b.ink);
-        b.flat(rect(376, 110, 42, 12), LINEN, 0.6);
-        b.flat('346 117!,396 122,444 119!,438 133!,354 133!', '#201c34');
-        times(6, (i) => b.dot(366 + i * 12, 127, 1.7, '#ffd060'));
+        b.fill(oval(396, 137, 56, 4), '#1c2860');
+        steamer(b, view({ at: [396, 134], scale: 0.94, yaw: 14, pitch: 5 }), { smoke: true, wind: -0.4 });
       });
-      for (const x of [356, 436]) b.line(segment(x, 30, x, 146), 4, LINEN);
       b.key(opening, 7, LINEN);
       wood(b, rect(310, 146, 172, 9), '#e09848');
     },
@@ -401,49 +395,31 @@ export default scene(
     },
     niloAndGranny(b) {
       for (const [radius, from] of points('112 0.4,124 0.7,112 2.6,124 2.9,118 4.9'))
-        b.cut(arc(...MIDDLE, radius, radius * TILT, from, from + 1.1), 4, '#fff4d0', 0.8);
-      b.shadow(oval(376, 614, 62, 26), 0.45);
-      figure(b, CAST.nilo, {
-        at: [372, 612],
-        size: 280,
-        pose: 'carry',
-        facing: 8,
-        above: 42,
-        expression: 'laugh',
-        head: { nod: -24, turn: 22 },
-        inFront: 'hands',
-        adjust: {
-          sway: -6,
-          leftHand: { at: [19, 58, 19], grip: 'loose', palm: 'back' },
-          rightHand: { at: [-13, 57, 21], grip: 'loose', palm: 'back', elbow: [1, -0.4, 0] },
-          leftFoot: { at: [5, 0, 4] },
-          rightFoot: { at: [-20, 10, 10], splay: 40 },
-        },
-        between: ({ project }) =>
-          figure(
-            b,
-            {
-              ...CAST.grannyYule,
-              legs: { ...CAST.grannyYule.legs, cloth: calicoCloth('sprigsOnGreen', 34), hem: 0.85 },
-            },
-            {
-              at: project(13, 52, 15),
-              on: 'seat',
-              size: 264,
-              pose: 'sit',
-              facing: -48,
-              above: 30,
-              expression: 'laugh',
-              head: { nod: -12, turn: 20 },
-              adjust: {
-                lean: -22,
-                leftHand: { at: [6, 42, 10] },
-                rightHand: { at: [-18, 56, 2] },
-                leftFoot: { at: [5, 12, 40], heel: -10 },
-                rightFoot: { at: [-5, 18, 42], heel: -10 },
-              },
-            },
-          ),
+        b.cut(arc(MIDDLE[0] - 12, MIDDLE[1] + 8, radius, radius * TILT, from, from + 1.1), 4, '#fff4d0', 0.8);
+      b.shadow(oval(372, 644, 62, 26), 0.45);
+      const perch = ({ project }: Anchors) => project(15, 66, 8);
+      b.withLight({ from: -2 }, () => {
+        const nilo = figure(b, CAST.nilo, {
+          at: [366, 646],
+          size: 280,
+          pose: 'carry',
+          facing: 4,
+          above: 24,
+          expression: 'laugh',
+          head: { nod: -14, turn: 26, tilt: -8 },
+          inFront: 'arms',
+          adjust: {
+            sway: -8,
+            leftHand: { at: [6, 61, 13], grip: 'flat', palm: 'up', elbow: [1, -0.5, 0.4] },
+            rightHand: { at: [-4, 61, 15], grip: 'flat', palm: 'back', elbow: [1, -0.6, 0] },
+            leftFoot: { at: [6, 0, 4] },
+            rightFoot: { at: [-20, 8, 8], splay: 40 },
+          },
+          between: (anchors) => granny(b, perch(anchors)),
+        });
+        // His forearm passes in front of her skirt, but his shoulder is behind her.
+        const [x, y] = perch(nilo);
+        b.clip(rect(x - 26, y - 160, 120, 153), () => granny(b, [x, y]));
       });
     },
     nearSideOfTheRing(b) {
@@ -550,7 +526,7 @@ export default scene(
       wood(b, rect(-8, 14, 784, 12), '#e09848');
       wood(b, rect(-8, -8, 784, 24), '#703420', { knots: 4 });
       for (const x of [14, 260, 532]) times(3, (i) => rope(b, segment(x + i * 5 - 5, -8, x + i * 5 - 4, 28), 5));
-      bunting(b, curve('270 22,396 46,522 22'), 6, 0);
+      bunting(b, curve('270 18,396 28,522 18'), 6, 0);
     },
   },
 );
