@@ -2,6 +2,7 @@ import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { figure } from '../figure/figure';
 import { dot, minus, place, scaled, towards, unit, type Knot, type Vec } from '../figure/space';
+import { onTrunk, type Fitting } from '../figure/trunk';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Ramp } from '../medium/colour';
 import { fromPath, near, rings, type Field } from '../medium/fields';
@@ -425,49 +426,89 @@ function herring(b: Brush) {
 function haltedCart(b: Brush) {
   const size = footAt(458) * 5;
   b.shade(oval(170, 448, 150, 30), near(170, 448, 80, 12), { flow: 0 });
-  b.cast(458, SHADOW_FALL, () =>
-    presently(b, {
+  b.cast(458, SHADOW_FALL, () => {
+    const { project } = presently(b, {
       at: [216, 458],
       size,
       pose: 'stand',
       facing: 26,
       above: 8,
-      inCart({ seat }) {
-        crate(b, seat[0] - 52, seat[1] + 10, 40, 40, { colour: '#d8a058' });
-        sack(b, [seat[0] - 52, seat[1] - 44], 38, '#f0dcb0');
-        const aboveTheBoards = rect(0, 0, 400, seat[1] + 19);
-        b.clip(aboveTheBoards, () =>
-          figure(b, CAST.jess, {
-            at: seat,
-            on: 'seat',
-            size: size * 0.92,
-            pose: 'sit-forward',
-            facing: 26,
-            expression: 'smile',
-          }),
-        );
+      inCart({ seat: [x, y] }) {
+        crate(b, x - 46, y + 36, 36, 46, { colour: '#d8a058' });
+        sack(b, [x - 44, y - 25], 36, '#f0dcb0');
+        sack(b, [x + 26, y + 8], 44, '#e0b878');
       },
-    }),
-  );
+    });
+    figure(b, CAST.jess, {
+      at: project(-10, 54, -50),
+      on: 'seat',
+      size: size * 0.92,
+      pose: 'sit-forward',
+      facing: 4,
+      head: { turn: 16 },
+      expression: 'smile',
+    });
+  });
+}
+
+/** The clock key, hung flat at her left hip. */
+function keyAtHerHip(fitting: Fitting) {
+  const hook = { ...fitting.skeleton.trunk(62), origin: onTrunk(fitting, 0.3, 62, 1) };
+  const brass = (course: readonly Point[], width: number) =>
+    fitting.model.line(
+      course.map(([x, y]) => place(hook, [x - y * 0.22, y, 6])),
+      width,
+      '#f0bc48',
+      { even: true },
+    );
+  brass(points('0 0,0 -3'), 0.3);
+  brass(arc(0, -4.6, 1.6, 1.6, 0, 2 * PI, 12), 0.65);
+  for (const part of ['0 -6.3,0 -13', '0 -12.7,-2.2 -12.7', '0 -11.2,-1.8 -11.2']) brass(points(part), 0.7);
 }
 
 function ruling(b: Brush) {
+  const rendall = { ...CAST.rendall, build: { ...CAST.rendall.build, girth: 0.86 }, extras: [keyAtHerHip] };
   b.cast(
     536,
     SHADOW_FALL,
     () =>
-      figure(b, CAST.rendall, {
-        at: [364, 540],
+      figure(b, rendall, {
+        at: [360, 540],
         size: footAt(540) * 5.2,
-        pose: 'hands-on-hips',
-        facing: -36,
-        adjust: { lean: 3, curl: 8 },
-        head: { nod: 12, turn: -10 },
-        expression: 'stern',
-        wind: 0.35,
+        pose: 'hands-behind',
+        facing: -14,
+        adjust: {
+          lean: 3,
+          curl: 8,
+          rightHand: { at: [-20, 50, 9], grip: 'point', palm: 'back', elbow: [0.1, -1, -0.6] },
+        },
+        head: { nod: 18, turn: -2 },
+        expression: 'intent',
+        wind: 0.2,
       }),
     0.6,
   );
+}
+
+/** One of the white, black-topped posts on the Wade's south side, from its foot. */
+function post(b: Brush, [x, y]: Point) {
+  const foot = footAt(y);
+  const [half, top] = [max(2, foot * 0.15), y - foot * 3.1];
+  const timber = (from: number, to: number) => rough(rect(x - half, from, half * 2, to - from), half * 0.05, 20);
+  const toneAt = (across: number) => 0.3 + 0.65 * step(x - half, x + half, across);
+  ripples(b, x, y, half * 4, { tilt: 0.22, colour: '#e8f8f4' });
+  b.paint(
+    timber(top, y),
+    (u, v) =>
+      mix(
+        FLANNEL(toneAt(u) + 0.04 + 0.2 * noise(u, v, 4, 50)),
+        '#687820',
+        0.8 * step(y - foot * 0.7, y, v + 12 * noise(u, v, 5, 30)),
+      ),
+    { flow: PI / 2, vary: 0.1 },
+  );
+  b.paint(timber(top, top + foot * 0.5), (u) => DAPPLE(toneAt(u) * 0.3 - 0.08), { flow: PI / 2 });
+  b.flat(oval(x, top, half, half * 0.3), DAPPLE(0.4));
 }
 
 function turnstone(b: Brush, x: number, y: number, scale: number, stoop: number) {
@@ -576,6 +617,7 @@ export default scene(
       }
     },
     paving,
+    posts: (b) => points('312 328,299 338,283 356,430 500').forEach((foot) => post(b, foot)),
     weedAlongTheVerges,
     mother(b) {
       weedBank(b, '500 556,560 530,700 526,780 540,770 566,640 578,540 574', 40, 1.3);
