@@ -1,5 +1,8 @@
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
+import { sundries } from '../cast/sundries';
+import { banded, checks } from '../figure/cloths';
+import { dye } from '../figure/model';
 import { plus, towards } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
@@ -7,7 +10,7 @@ import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { near } from '../medium/fields';
 import { abs, cos, exp, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
-import { arc, oval, plane, points, rect, segment, shape, type Point } from '../medium/shapes';
+import { arc, curve, oval, plane, points, rect, segment, shape, type Point } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';
@@ -58,7 +61,7 @@ function windowLight([x, y, z]: Spot): number {
     step(sill - 0.1, sill + 0.1, up) *
     step(head + 0.1, head - 0.1, up);
   const bars = step(0.02, 0.05, abs(fract(north / 2.3) - 0.5));
-  return max(pane(12.4, 5, 0.9, 10), pane(19.8, 5.8, 11.2, 20.2), pane(25, 3.6, 2.6, 9)) * lerp(0.3, 1, bars);
+  return max(pane(12.4, 5, 0.9, 10), pane(18.9, 6.7, 11.2, 20.2), pane(25, 3.6, 2.6, 9)) * lerp(0.3, 1, bars);
 }
 
 const heart = near(380, 560, 520, 520);
@@ -73,17 +76,27 @@ const set = new Diorama(STORE, {
   air: (colour, { x, y }) => mix(colour, '#20184c', 0.4 * step(0.7, 0.1, heart(x, y))),
 });
 
+const LEATHER = '#582818';
+const GLOVE: Point = [212, 590];
 const MAJOR: Player = {
-  person: GLOVED_MAJOR,
+  person: {
+    ...GLOVED_MAJOR,
+    shawl: { cloth: banded(CAST.knapp.shawl.cloth, [0, 1.6, LEATHER]), capeTo: 66 },
+    coat: { cloth: checks('#b02428', '#701828', 4, '#f8c860'), cut: 'waistcoat', buttons: '#ffd860' },
+    scarf: { cloth: '#1c6848' },
+    legs: { kind: 'trousers', cloth: '#e4cc9c', stockings: '#386848' },
+    boots: { kind: 'sea', colour: LEATHER },
+  },
   spot: STORE.ground(322, 812),
   pose: 'stand',
-  carry: false,
+  carry: 'left',
   facing: -40,
-  adjust: { lean: -4, leftFoot: { at: [8, 0, 0], splay: 24 }, rightFoot: { at: [-8, 0, 2], splay: 24 } },
+  adjust: { lean: 7, leftFoot: { at: [9, 0, -7], splay: 34 }, rightFoot: { at: [-8, 0, 11], splay: 20 } },
   above: 6,
-  head: { nod: -4, turn: -14 },
+  head: { nod: -8, turn: -14 },
   expression: 'stern',
-  rightHand: { to: [212, 580], grip: 'grip', elbow: [0.3, -1, 0] },
+  rightHand: { to: GLOVE, grip: 'grip', elbow: [0.3, -1, 0] },
+  leftHand: { at: [18, 52, 6], grip: 'grip', elbow: [1, 0, -0.5] },
 };
 const LOWRIE: Player = {
   person: CAST.lowrie,
@@ -92,10 +105,10 @@ const LOWRIE: Player = {
   facing: 62,
   above: 8,
   size: 350,
-  head: { nod: -8 },
+  head: { nod: 12 },
   expression: 'worried',
   adjust: {
-    lean: -4,
+    lean: -9,
     leftHand: { at: [11.5, 43, 0], grip: 'flat' },
     rightHand: { at: [-11.5, 43, 0], grip: 'flat' },
     leftFoot: { at: [3, 0, 0], splay: 25 },
@@ -184,7 +197,8 @@ function rackedCask(spot: Spot, head: Transfer, bung: Colour) {
 
 const frontPlace = (file: number): Spot => [9.4, 8 + file * 2.25, 1.55];
 const rearPlace = (file: number): Spot => [10.7, 8.2 + file * 2.25, 5];
-const NEW_BUNGS = [2, 3];
+/** The very back of the store: the rear rank, at the end furthest from the door. */
+const NEW_BUNGS = [0, 1];
 
 /** Timber that runs north, along the ranks. */
 function rail(x: number, z: number, [width, height]: Point, colour: Colour) {
@@ -215,16 +229,51 @@ function dusterLine(b: Brush, from: Spot, to: Spot, count: number) {
   });
 }
 
-/** A fist from the back, with the forefinger up and black to the second joint. */
+/** A close-fitting kid glove with the forefinger up, and dust on its tip. */
 function glove(b: Brush) {
-  const finger = shape('-11 -4,-12 -22,-11 -37,-7 -40,-3 -37,-2 -22,-1 -4');
-  b.solid('-7 10!,9 8!,15 22!,4 27,-8 25!', KID, { vary: 0.03 });
-  b.solid(finger, KID, { vary: 0.03 });
-  b.wash(finger, (x, y) => fade('#14101c', step(-20, -25, y + 2 * noise(x, y, 3))), 0.5);
-  b.solid('-12 -10,0 -13,13 -8,13 4,8 13,-6 14,-13 4', KID, { vary: 0.03 });
-  times(3, (i) => b.solid(oval(1 + i * 5.4, -8 + i * 1.6, 3.2, 7.5), KID, { edge: 0.7, vary: 0.03 }));
-  b.solid('-14 4,-13 -4,-4 -5,3 -2,2 3,-5 3,-7 9', KID, { edge: 0.7, vary: 0.03 });
-  b.solid(oval(3, 18, 2), METALS.brass, { edge: 0.5 });
+  const hand = shape(
+    '-3 21!,-6 13,-12 6,-14 -3,-12 -10,-7 -12,-3 -14,1 -13!,0 -25,0 -36,3 -40,6 -36,7.5 -24,9 -11,12 -2,11 9,11 17!',
+  );
+  b.solid(hand, (tone: number) => KID(0.2 + tone * 0.8), { vary: 0.03, edge: 0.7 });
+  b.wash(hand, (x, y) => fade('#302428', 0.95 * step(-22, -35, y + x * 0.9 + 4 * noise(x, y, 2))), 0.5);
+  for (const seam of [
+    '1 -13,-1 -7,0 -2',
+    '-5 -12,-6 -6,-4 0',
+    '-10 -9,-10 -3,-8 3',
+    '9 -4,3 -4,-2 -1,0 2,5 3,5 9',
+    '-3 16,10 13',
+  ])
+    b.line(curve(seam), 0.8, KID(0));
+  b.dot(5, 17, 1.3, METALS.brass(0.5));
+}
+
+/** A rag of cobweb trailing from 0, 0, with its owner. */
+function cobweb(b: Brush) {
+  for (const thread of ['0 0,-7 5,-10 18', '0 1,-2 10,-10 18', '-6 4,-2 9,-8 10', '-10 18,-10 38'])
+    b.line(thread, 0.6, KID(0.7));
+  for (const side of [-1, 1])
+    times(4, (i) => b.flick(-10, 40, PI / 2 + side * (0.6 + i * 0.6), 8, 1, TAR, -side * 0.6));
+  b.dot(-10, 39, 3, TAR);
+  b.dot(-10, 43, 1.8, TAR);
+}
+
+/** The wicks, laid out on a blanket to be counted. */
+function kitInspection(at: Stance) {
+  const plaid = checks('#d03428', '#20485c', 0.8, '#fff0c8');
+  set.surface(
+    (u, w) => at(u * 2.7 - 1.35, w * 4.4 - 2.2, 0.05 + 0.02 * sin(u * 9 + w * 14)),
+    [12, 16],
+    ({ u, w }) => dye(plaid, u * 2.7, w * 4.4),
+  );
+  for (const [x, y] of points('-0.8 1.5,0 1.5,0.8 1.5,-0.8 0.5,0 0.5')) wickRoll(stance(at(x, y, 0.07), x * 90, 0.58));
+  funnel(stance(at(0.85, 0.4, 0.07), 0, 0.85), METALS.brass);
+  times(6, (i) =>
+    set.surface(
+      (u, w) => at(i * 0.38 - 1.08 + w * 0.24, -1.9 + u * (1.7 - i * 0.16), 0.11),
+      [2, 1],
+      ({ w }) => (abs(w - 0.5) < 0.12 ? COBALT : '#fff4d8'),
+    ),
+  );
 }
 
 function mouse(b: Brush) {
@@ -352,6 +401,7 @@ export default scene(
         measure(stance(STORE.ground(x, y), -20, height));
       for (const { spot } of [MAJOR, LOWRIE, JESS]) bodyShadow(set, spot);
     },
+    wicks: () => kitInspection(stance(STORE.ground(192, 730), -8)),
     bench() {
       const bench = stance(STORE.ground(30, 950, 2.4), -40);
       times(3, (i) => set.box(bench, [-2, i * 0.55 - 0.9, -0.2], [1.7, i * 0.55 - 0.37, 0], grained(TEAL, i)));
@@ -407,14 +457,19 @@ export default scene(
     lowrie: (b) => enter(b, set, LOWRIE, { rim: '#ffe8a0' }),
     major(b) {
       enter(b, set, MAJOR, { rim: '#ffe8a0' });
-      b.at(208, 578, 0.84, -0.95, () => glove(b));
-      b.detail('white-glove', rect(158, 530, 90, 90));
+      b.at(GLOVE[0], GLOVE[1] - 5, 1, -0.8, () => glove(b));
+      b.at(GLOVE[0] - 26, GLOVE[1] - 33, 1, 0, () => cobweb(b));
+      b.detail('white-glove', rect(158, 532, 90, 90));
+    },
+    seniorOfficer(b) {
+      b.shadow(oval(176, 852, 40, 7), 0.45);
+      sundries(b, { at: [160, 852], size: 400, pose: 'sit', facing: 55, above: 14 });
     },
     lastInRank: (b) => b.at(246, 880, 0.6, 0, () => mouse(b)),
     newBungs(b) {
       b.detail(
         'new-bungs',
-        NEW_BUNGS.map(rearPlace).flatMap((spot) => oval(...STORE.point(...spot), STORE.scaleAt(spot) * 1.15)),
+        NEW_BUNGS.map(rearPlace).flatMap((spot) => oval(...STORE.point(...spot), STORE.scaleAt(spot) * 1.05)),
       );
     },
   },
