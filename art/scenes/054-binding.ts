@@ -46,7 +46,7 @@ const HORIZON = 220;
 const FIELD = shape('-8 372!,200 366,480 384,776 408!,776 968!,-8 968!');
 /** The ground under the standing oats. Each mower has cut a step out of its edge. */
 const UNCUT = poly(
-  '-30 384,200 380,490 398,482 436,452 450,444 494,402 510,384 562,318 600,280 696,190 740,136 868,60 900,-30 930',
+  '-30 384,200 380,490 396,596 402,584 420,520 432,506 462,430 486,408 526,300 590,268 648,170 740,112 868,60 900,-30 930',
 );
 const SHADOW_FALL: Point = [0.46, 0.17];
 
@@ -116,17 +116,17 @@ function harvester(b: Brush, person: Person, at: Point, options: Omit<FigureOpti
   );
 }
 
-/** A scythe at the start of its stroke, in hundredths of Ida's height about the mower's feet. */
+/** A scythe in mid stroke, in hundredths of Ida's height about the mower's feet. */
 function scythe(b: Brush) {
   b.solid(
-    ribbon('-31 -66,-24 -50,-12 -32,-2 -10,5 10', (t) => lerp(2, 2.8, t)),
+    ribbon('-31 -64,-25 -50,-18 -34,-15 -12,-15 9', (t) => lerp(2, 2.8, t)),
     '#b87440',
     { edge: 0.4 },
   );
-  for (const nib of ['-26 -54,-32 -52', '-14 -35,-20 -35']) b.line(nib, 2, '#6c3820');
-  b.flat('6 8!,-14 9,-36 7,-58 0!,-40 11,-16 15,6 13!', '#6884b8', 0.45);
-  b.cut('4 9,-14 10.2,-36 8.2,-56 1.4', 2.4, '#f8fcff');
-  b.line('3 5,6 12', 3.2, '#38344c');
+  for (const nib of ['-26 -54,-32 -52', '-18 -36,-24 -35']) b.line(nib, 2, '#6c3820');
+  b.flat('-14 6!,-28 5,-42 0,-54 -9!,-45 3,-30 10,-14 11!', '#6884b8', 0.45);
+  b.cut('-16 7,-28 6.2,-42 1.2,-53 -7.6', 2.2, '#f8fcff');
+  b.line('-15 4,-15 10', 3.2, '#38344c');
 }
 
 /** One plant of the standing crop. */
@@ -155,11 +155,11 @@ function mower(b: Brush, person: Person, x: number, y: number) {
     facing: -66,
     adjust: { lean: person === CAST.crake ? 12 : 26, twist: 10 },
     rightHand: { to: place(-28, -53), grip: 'grip', elbow: [0.4, -1, -0.1] },
-    leftHand: { to: place(-15, -37), grip: 'grip', nearer: 8 },
+    leftHand: { to: place(-19, -37), grip: 'grip', nearer: 8 },
     between: () => b.at(x, y, unit, 0, () => scythe(b)),
   });
-  times(12, (_, t) =>
-    oatPlant(b, ...place(lerp(-66, -42, t), lerp(8, 5, t) + b.jitter(3)), b.jitter(0.12) + t * t * 0.3, 0.66),
+  times(30, (_, t) =>
+    oatPlant(b, ...place(lerp(-62, -38, t), lerp(5, 9, t) + b.jitter(2)), b.jitter(0.12) - t * t * 0.25, 0.46),
   );
 }
 
@@ -328,7 +328,12 @@ export default scene(
         );
     },
     cutSwathes(b) {
-      for (const line of ['290 790,350 760,420 742', '392 650,450 630,520 626', '560 752,590 746,624 750'])
+      for (const line of [
+        '290 810,350 780,420 762',
+        '300 716,350 700,400 696',
+        '420 590,440 570,470 562',
+        '560 752,590 746,624 750',
+      ])
         times(260, (_, t) => {
           const [x, y] = along(line, b.random());
           const [length, angle] = [sizeAt(y) * b.random(0.14, 0.22), 0.4 + b.jitter(0.2)];
@@ -375,22 +380,32 @@ export default scene(
       });
     },
     cart(b) {
-      b.shadow(oval(690, 424, 56, 5), 0.45);
+      b.shadow(oval(712, 418, 50, 5), 0.45);
       presently(b, {
-        at: [706, 422],
-        size: sizeAt(410),
+        at: [724, 416],
+        size: sizeAt(384),
         pose: 'graze',
         facing: 80,
         inCart: ({ seat }) => times(6, (i) => sheaf(b, seat[0] - 16 + i * 5, seat[1] + 2, 0.36, i * 0.26 - 0.65)),
       });
     },
     farStooks(b) {
-      for (const [x, y] of points('574 408,764 476,690 516,776 566')) stook(b, x, y);
+      for (const [x, y] of points('764 486,724 530,786 576')) stook(b, x, y);
+    },
+    mowers(b) {
+      for (const [man, x, y] of [
+        [islander('smith', 'man'), 622, 416],
+        [CAST.fergus, 550, 458],
+        [CAST.lowrie, 462, 520],
+        [CAST.erland, 344, 640],
+        [CAST.crake, 226, 868],
+      ] as const)
+        mower(b, man, x, y);
     },
     binders(b) {
       for (const [name, x, y, pose, facing] of [
-        ['binder', 616, 452, 'bend', -80],
-        ['gleaner', 560, 512, 'kneel', -60],
+        ['binder', 676, 466, 'bend', -80],
+        ['gleaner', 542, 600, 'bend', -70],
       ] as const) {
         const size = sizeAt(y);
         harvester(b, islander(name, 'woman'), [x, y], {
@@ -400,32 +415,22 @@ export default scene(
         });
       }
     },
-    mowers(b) {
-      for (const [man, x, y] of [
-        [islander('smith', 'man'), 516, 432],
-        [CAST.fergus, 488, 490],
-        [CAST.lowrie, 438, 556],
-        [CAST.erland, 358, 688],
-        [CAST.crake, 236, 858],
-      ] as const)
-        mower(b, man, x, y);
-    },
     gossips(b) {
-      harvester(b, islander('cooper', 'woman'), [590, 640], {
+      harvester(b, islander('cooper', 'woman'), [606, 668], {
         pose: 'carry',
         facing: -40,
         expression: 'surprised',
-        between: ({ hand }) => sheaf(b, hand[0] + 24, hand[1] + 30, 0.9, -0.75, -0.04),
+        between: ({ hand }) => sheaf(b, hand[0] + 2, hand[1] + 30, 0.8, 0.6, -0.04),
       });
-      harvester(b, CAST.jess, [640, 646], {
+      harvester(b, CAST.jess, [670, 672], {
         pose: 'talk',
         facing: -75,
-        adjust: { lean: 16 },
+        adjust: { lean: 9 },
         expression: 'talk',
-        rightHand: { to: [606, 480], grip: 'flat' },
+        rightHand: { to: [640, 520], grip: 'flat' },
       });
     },
-    nearStook: (b) => stook(b, 716, 744),
+    nearStook: (b) => stook(b, 742, 762),
     idasStook(b) {
       b.shadow(rough(oval(656, 868, 126, 34), 6, 12), 0.55);
       for (const [x, y, lean, tone] of [
