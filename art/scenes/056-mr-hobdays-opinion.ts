@@ -56,6 +56,8 @@ const LOCHAN = shape(
   '600 392,680 384,800 388,800 680,620 706,470 684,380 636,440 600,500 566,420 536,440 500,540 480,590 452,520 436,570 418,650 408',
 );
 const SAUCER: Point = [186, 742];
+const LENS: Point = [592, 572];
+const LENS_RADIUS = 128;
 const SAUCER_TILT = 0.54;
 /** Where Ida marks the Kirn, and the three places from which she took a bearing. The last is north by west. */
 const KIRN: Point = [8500, 11800];
@@ -105,7 +107,7 @@ function redBee(b: Brush) {
   const dusted = (tones: Ramp, tone: number, x: number, y: number) => mix(tones(tone), ROUGE(tone), powder(x, y));
   b.at(10, -10, 1, -0.1, () => CLINGING_LEGS.forEach((leg) => beeLeg(b, leg)));
   beeWing(b, 0.72, 0.9);
-  const abdomen = shape('2 -4,-14 -24,-46 -28,-80 -14,-102 12,-108 38!,-82 46,-48 42,-14 28');
+  const abdomen = shape('2 -4,-14 -24,-46 -28,-78 -18,-100 6,-102 34,-80 48,-46 46,-14 30');
   const form = b.form(abdomen);
   const plate: Field = (x, y) => (190 - hypot(x + 170, y - 70)) / 19;
   const gloss = near(-52, -12, 40, 9);
@@ -143,15 +145,21 @@ function redBee(b: Brush) {
   });
   CLINGING_LEGS.forEach((leg) => beeLeg(b, leg));
   b.solid(oval(-3, 60, 7, 10), '#f8d068', { edge: 0.5 });
-  b.line('82 32,94 40,112 40', 2.4, '#642018');
+  b.line('80 27,92 37,108 40', 2.4, '#642018');
   b.line(curve('80 0,88 -16!,104 -18,116 -10'), 1.8, CHITIN(0.1));
-  b.coat('54 -2,64 -16,80 -12,89 8,85 36!,66 28', (_x, _y, tone) => FUR(0.42 + tone * 0.45), {
-    flow: rays(72, 10),
+  const head = oval(71, 10, 19, 21);
+  b.coat(head, (x, y, tone) => dusted(FUR, 0.62 + tone * 0.35, x, y + 16), {
+    flow: rays(78, 12),
     length: 6,
-    gap: 1.5,
+    gap: 1.4,
+    edge: 0,
   });
-  b.solid('66 -7,75 -8,81 6,78 21,70 18,65 5', CHITIN, { vary: 0.04, edge: 0.6 });
-  b.cut('72 -4,76 2,77 9', 2.6, GLEAM, 0.9);
+  times(110, (_, t) => {
+    const [x, y] = along(head, t);
+    b.flick(x, y, rays(71, 10)(x, y) + b.jitter(0.3), b.random(3, 7), 0.9, dusted(FUR, b.random(0.6, 1), x, y + 16));
+  });
+  b.solid(oval(77, 7, 6, 8), CHITIN(0.1), { vary: 0.04, edge: 0 });
+  b.dot(76, 3.5, 2, GLEAM);
   b.line(curve('86 6,98 -6!,112 -2,122 10'), 2, CHITIN(0.1));
   beeWing(b, 0.12, 0.66);
   beeWing(b, 0.36, 0.96);
@@ -249,7 +257,40 @@ function bellHeather(b: Brush, line: string, size: number, tones: Ramp) {
   });
 }
 
+/** Ida's reading glass, stuck upright by its handle in the heather. `magnified` draws what it shows. */
+function readingGlass(b: Brush, magnified: () => void) {
+  const lens = oval(...LENS, LENS_RADIUS);
+  b.clip(lens, () => {
+    const water = ramp('#e4f8e8 #90dce4 #48a4d8');
+    b.paint(lens, (x, y) => water(hypot(x - LENS[0] + 40, y - LENS[1] + 10) / 150), {
+      flow: rings(...LENS),
+      vary: 0.06,
+      edge: 0,
+    });
+    magnified();
+  });
+  b.at(...LENS, LENS_RADIUS / 100, -0.16, () => {
+    b.cut(arc(0, 0, 88, 88, 3.7, 4.7), 6, GLEAM, 0.85);
+    b.cut(arc(0, 0, 90, 90, 0.9, 1.7), 3, GLEAM, 0.7);
+    b.solid('-8 122!,8 122!,10 140,15 190,13 250,0 262,-13 250,-15 190,-10 140', AMBER, { flow: PI / 2 });
+    metalRod(b, segment(0, 102, 0, 124), 14);
+    for (const level of [110, 126]) b.solid(oval(0, level, 13, 4.5), METALS.brass);
+    metalRod(b, arc(0, 0, 101, 101, PI / 2, PI / 2 + TAU + 0.02, 90), 9);
+  });
+}
+
 const charted = ([east, north]: Point): Point => [(east - 5600) * 0.024, (7200 - north) * 0.0205];
+
+/** A hill as old maps show it: in profile, and hatched on its eastern side. */
+function chartedHill(b: Brush, foot: Point, scale: number) {
+  b.at(...foot, scale, 0, () => {
+    const skyline = '-48 0,-28 -20,-18 -40,-4 -58,10 -42,18 -36,30 -16,48 0';
+    b.paint(poly(skyline), '#88ac50', { flow: -0.9, edge: 0 });
+    b.fill(poly('-4 -58,10 -42,18 -36,30 -16,48 0,8 0,-2 -20,2 -36'), '#487044');
+    times(6, (_, t) => b.flick(lerp(6, 36, t), lerp(-44, -9, t), 2.1, 14, 1.6, SEPIA));
+    b.line(points(skyline), 2.2, SEPIA);
+  });
+}
 
 function chart(b: Brush) {
   const sheet = rough(rect(-190, -210, 400, 410), 2, 30);
@@ -257,7 +298,7 @@ function chart(b: Brush) {
   const offshore = fromEdge(land);
   const [ward, kirn] = [charted(LANDMARKS.ward), charted(KIRN)];
   const upland = near(...ward, 80, 74);
-  const relief = ramp('#c4d874 #f4d878 #e4a878 #b484b8');
+  const relief = ramp('#b4d470 #dce080 #f4e090');
   b.shadow(move(sheet, 8, 14), 0.7);
   b.paint(sheet, '#fcecc0', { vary: 0.05 });
   const sea = rect(-174, -194, 368, 378);
@@ -269,10 +310,9 @@ function chart(b: Brush) {
   );
   for (const coast of [land, grow(COASTS.head.map(charted), 1.6)])
     b.paint(coast, (x, y) => relief(upland(x, y) * 1.1), { vary: 0.06, edge: 1.5 });
-  for (const radius of [10, 26, 42])
-    times(radius * 0.9 + 6, (_, t) =>
-      b.flick(...polar(...ward, t * TAU, radius + b.jitter(2)), t * TAU, 12, 1.5, SEPIA, 0, 0.75),
-    );
+  chartedHill(b, [ward[0] + 20, ward[1] - 14], 0.6);
+  chartedHill(b, [ward[0] - 14, ward[1] + 2], 1);
+  chartedHill(b, [ward[0] + 30, ward[1] + 40], 0.5);
   b.flat(b.blob(...charted(LANDMARKS.millLoch), 20, 11), '#48a8d0');
   for (const [x, y] of Object.values(HOUSES).map(charted))
     b.flat(rect(x + b.jitter(22), y - b.random(8, 24), 6, 6), '#d84830');
@@ -326,7 +366,7 @@ function compass(b: Brush) {
       for (const [count, start, reach, colour] of [
         [8, PI / 8, 50, '#e8a020'],
         [4, PI / 4, 70, '#d03030'],
-        [4, 0, 64, COBALT],
+        [4, 0, 60, COBALT],
       ] as const)
         times(count, (i) =>
           b.at(0, 0, reach / 60, start + (i / count) * TAU, () => {
@@ -335,7 +375,7 @@ function compass(b: Brush) {
           }),
         );
       [...'NESW'].forEach((point, i) =>
-        b.at(0, 0, 1, (i * PI) / 2, () => write(b, point, 0, -66, 23, { font: 'sign', align: 'centre' })),
+        write(b, point, ...polar(0, 8, ((i - 1) * PI) / 2, 74), 23, { font: 'sign', align: 'centre' }),
       );
     });
     b.at(0, 0, 1, -0.3, () => {
@@ -560,16 +600,33 @@ export default scene(
     },
     compass: (b) => b.at(112, 908, 0.68, 0, () => compass(b)),
     bellHeather(b) {
-      bellHeather(b, '800 800,772 560,744 350', 38, nth(HEATHERS, 0));
-      bellHeather(b, '740 990,716 740,684 470', 46, nth(HEATHERS, 1));
-      bellHeather(b, '660 1060,630 920,590 790', 44, nth(HEATHERS, 0));
-      bellHeather(b, '800 1080,776 940,750 820', 48, nth(HEATHERS, 2));
+      [
+        '790 720,776 570,756 430',
+        '750 700,738 570,716 456',
+        '780 800,770 690,752 590',
+        '740 820,738 730,722 640',
+        '690 830,684 740,664 650',
+        '570 810,556 750,536 690',
+      ].forEach((stem, i) => bellHeather(b, stem, 19, nth(HEATHERS, i % 2)));
     },
     informant(b) {
-      b.at(592, 574, 0.98, -0.62, () => redBee(b));
-      for (const [x, y] of b.scatter(oval(520, 640, 50, 40), 9))
-        if (b.chance(0.3)) b.dot(x, y, b.random(0.6, 1.5), '#ff4828');
-      b.detail('red-bee', rect(468, 466, 230, 220));
+      readingGlass(b, () => {
+        bellHeather(b, '700 800,696 640,672 470', 46, nth(HEATHERS, 1));
+        b.at(584, 568, 0.9, -0.5, () => redBee(b));
+        for (const [x, y] of b.scatter(oval(550, 650, 50, 34), 9))
+          if (b.chance(0.3)) b.dot(x, y, b.random(0.6, 1.5), '#ff4828');
+      });
+      b.detail('red-bee', oval(...LENS, LENS_RADIUS));
+    },
+    nearHeather(b) {
+      [
+        '770 940,764 850,744 770',
+        '700 960,706 870,700 790',
+        '600 990,590 900,574 820',
+        '640 1010,644 930,640 850',
+        '750 1030,742 950,728 880',
+        '680 1040,680 970,672 910',
+      ].forEach((stem, i) => bellHeather(b, stem, 22 + i, nth(HEATHERS, i)));
     },
     afternoonSun(b) {
       const slant = near(60, 380, 520, 300);
