@@ -14,7 +14,6 @@ import {
   arc,
   between,
   curve,
-  grow,
   heading,
   lengthOf,
   move,
@@ -59,7 +58,7 @@ function onWall(angle: number, drop: number): Point {
 
 /** The stair winds clockwise from the rim, `t` of the way down. */
 const onStair = (t: number, below = 0) => onWall(lerp(-3.75, 0.8, t), lerp(0.33, 0.94, t ** 1.25) + below);
-const sizeOnStair = (t: number) => lerp(46, 134, t ** 1.25);
+const sizeOnStair = (t: number) => lerp(66, 176, t ** 1.25);
 
 /** An islander in one strong colour, which tells at a distance where a pattern would not. */
 function searcher(
@@ -111,11 +110,12 @@ const ON_THE_STAIR = [
   [searcher(44, 'boy'), 0.41, true],
   [CAST.rendall, 0.535, true],
   [VARIANTS.mossieInSpectacles, 0.745, true],
-  [CAST.lowrie, 0.85, true],
+  [searcher(45, 'man'), 0.82, true],
+  [searcher(46, 'woman'), 0.895, true],
   [CAST.jess, 0.955, true],
 ] as const;
 const pools = [
-  ...ON_THE_STAIR.filter(([, , lit]) => lit).map(([, t]) => near(...onStair(t, -0.15), 4 + sizeOnStair(t) * 0.46)),
+  ...ON_THE_STAIR.filter(([, , lit]) => lit).map(([, t]) => near(...onStair(t, -0.15), 6 + sizeOnStair(t) * 0.38)),
   near(...onStair(0.655, -0.15), 44),
 ];
 const behindHat = near(250, 690, 130, 125);
@@ -127,23 +127,23 @@ const wallLight: Field = (x, y) =>
 function pillar(b: Brush, first: number, last: number) {
   const standing = b.jitter(0.07);
   for (let top = 0; top < 2.2;) {
-    const [from, to] = [first - b.random(0.05), last + b.random(0.03)];
-    const foot = top + b.random(0.1, 0.3);
+    const [from, to] = [first - b.random(0.03), last + b.random(0.015)];
+    const foot = top + b.random(0.2, 0.55);
     const [arris, jut] = [lerp(from, to, b.random(0.3, 0.7)), b.random(0.02, 0.07)];
     const [left, corner, right] = [onWall(from, foot), onWall(arris, foot - jut), onWall(to, foot)];
     const own = 0.27 + standing + b.jitter(0.07);
     const facet = (corners: readonly Point[], turn: number) => {
       const tone: Field = (x, y) => lerp(own + turn, 0.96 + turn * 0.4, wallLight(x, y));
       b.paint(rough(poly(corners), 1.5, 10), (x, y) => NIGHT_ROCK(tone(x, y)), {
-        flow: rings(...ZENITH),
-        length: 9,
+        flow: outwards,
+        length: 26,
         vary: 0.09,
         edge: 0,
       });
       b.carve(poly(corners), {
-        flow: rings(...ZENITH),
+        flow: outwards,
         gap: 4 + top * 3,
-        length: 22,
+        length: 50,
         width: 0.18,
         alpha: 0.6,
         colour: (x, y) => NIGHT_ROCK(tone(x, y) + b.jitter(0.2)),
@@ -185,13 +185,6 @@ function farLantern(b: Brush, [x, y]: Point, size: number) {
     b.dot(0, 12.5, 3.6, '#fffef0');
     for (const cap of ['-5 6,0 1,5 6', '-5 18,5 18,6 21,-6 21']) b.fill(poly(cap), '#60301c');
   });
-}
-
-function poolOfLight(b: Brush, at: Point, across: number, down: number) {
-  const pool = near(...at, across, down);
-  b.wash(oval(...at, across * 2, down * 2), (x, y) =>
-    fade(NIGHT_ROCK(0.78 + 0.24 * pool(x, y)), step(0.1, 0.7, pool(x, y)) * 0.92),
-  );
 }
 
 /** An apple from underneath, with its eye towards us. */
@@ -250,35 +243,22 @@ function bough(b: Brush, line: string, girth: number, size: number) {
   }
 }
 
-/** Crake's hat from below, about the middle of its brim: we look up into the lining, and the crown tapers away. */
+/** Crake's hat from the side, about the middle of its curled brim. */
 function tallHat(b: Brush) {
-  const crown = shape(
-    '-56 0!,-48 -62,-50 -96!,-45 -110,-48 -142!,-24 -164,22 -165,47 -142!,44 -108,48 -88!,48 -56,56 0!',
-  );
+  const brim = shape('-92 -14,-74 -20,-44 -16,0 -18,44 -16,74 -20,92 -14,80 8,44 23,0 28,-44 23,-80 8');
+  b.flat(move(brim, 0, 5), FELT(0.05), 1.4);
+  b.paint(brim, (x, y) => FELT(0.36 + x / 420 + y / 160), { flow: (x) => -x / 160, vary: 0.08, edge: 1.2 });
+  b.cut('-90 -10,-78 9,-44 23,0 28,44 23,80 8,92 -14', 3.4, FELT(0.92));
+  const crown = shape('-49 -2!,-47 -50,-51 -78!,-48 -90,-58 -132!,0 -144,58 -132!,51 -96,52 -70!,47 -46,49 -2!,0 12');
   const sheen: Field = (x, y) =>
-    0.22 + 0.6 * step(16, 0, abs(x - 34 - y * 0.05 - 3 * sin(y / 12))) + 0.1 * noise(x, y, 26, 12);
-  b.paint(crown, (x, y) => FELT(sheen(x, y)), { flow: (x) => x / 60, vary: 0.08, edge: 1.6 });
+    0.2 + 0.56 * step(16, 0, abs(x - 28 + y * 0.05 - 2 * sin(y / 12))) + 0.1 * noise(x, y, 26, 12);
+  b.paint(crown, (x, y) => FELT(sheen(x, y)), { flow: PI / 2, vary: 0.08, edge: 1.6 });
   b.clip(crown, () =>
-    b.paint(ribbon(arc(0, -36, 60, -46, 0, PI), 16), (x) => mix('#383450', '#b08c70', step(-20, 50, x)), {
-      vary: 0.08,
-    }),
+    b.paint(ribbon('-54 -15,0 0,54 -15', 22), (x) => mix('#484468', '#b8987c', step(-30, 44, x)), { vary: 0.08 }),
   );
-  for (const dent of ['-48 -88,-30 -106,-4 -108', '46 -92,32 -110,12 -116', '-40 -138,-20 -151,4 -152'])
-    b.cut(dent, 2.4, FELT(0.74));
-  const brim = shape('-86 4,-68 -44,0 -72,66 -46,88 0,68 50,0 76,-66 52');
-  b.paint(brim, (x, y) => FELT(0.42 + (x + y) / 330), { flow: rings(0, 2), vary: 0.1, edge: 1.6 });
-  b.key(grow(brim, 0.93), 1.2, FELT(0.75));
-  b.cut('-66 51,0 75,68 49,87 0,66 -45,0 -71', 4.4, FELT(1));
-  const opening = oval(0, 3, 55, 48);
-  b.paint(opening, (x, y) => GOLD(0.3 - (x + y) / 300), { flow: rings(0, 3), edge: 1.6 });
-  b.clip(opening, () => {
-    const pleat = rays(0, -28);
-    b.paint(oval(0, -6, 49, 44), (x, y) => CRIMSON(0.42 + (y - x) / 150 + 0.16 * sin(pleat(x, y) * 22)), {
-      flow: pleat,
-    });
-    b.flat(oval(0, -34, 31, 24), CRIMSON(0.04));
-  });
-  for (const at of arc(0, -1, 51, 46, 0.2, 2.9, 20)) b.dot(...at, 0.9, GOLD(0.95));
+  b.paint(oval(0, -133, 58, 12), (x) => FELT(0.48 + x / 300), { vary: 0.08, edge: 1.2 });
+  b.cut(arc(0, -133, 57, 12, 0, 2.8), 2.4, FELT(0.92));
+  for (const dent of ['-50 -78,-32 -72,-10 -75', '51 -70,36 -62,16 -62']) b.cut(dent, 2.2, FELT(0.66));
 }
 
 /** A storm lantern from below, about its flame: the round foot is nearest, and the globe and cap lie beyond it. */
@@ -366,7 +346,7 @@ export default scene(
         );
     },
     walls(b) {
-      const bearings = times(36, (i) => ((i + 0.36 * sin(i * 2.2)) / 36) * TAU);
+      const bearings = times(46, (i) => ((i + 0.36 * sin(i * 2.2)) / 46) * TAU);
       b.clipOut(
         times(120, (_, t) => onWall(t * TAU, 0.02)),
         () => b.fill(SHEET, NIGHT_ROCK(0.1)),
@@ -410,38 +390,39 @@ export default scene(
     },
     procession(b) {
       upright(b, onStair(0), () => b.flat(rough(shape('-8 4!,-9 -16,-1 -32,8 -15,8 4!'), 2, 9), NIGHT_ROCK(0)));
+      const aboveTheSteps = [ZENITH, ...times(80, (_, t) => onStair(t * 1.05, 0.02))];
       for (const [person, t, lit] of ON_THE_STAIR)
-        upright(b, onStair(t), () =>
-          b.withLight({ from: onStair(t + 0.1, -0.3), colour: '#ffa850' }, () => {
-            const size = sizeOnStair(t);
-            const height = size * person.build.height;
-            poolOfLight(b, [-size * 0.08, -height * 0.55], size * 0.32, height * 0.46);
-            const { rightHand } = figure(b, person, {
-              at: [0, 0],
-              size,
-              pose: 'walk',
-              facing: -42 + b.jitter(16),
-              above: -28,
-              head: { nod: 26, turn: 20 },
-              adjust: { lean: 12 },
-              expression: 'worried',
-              leftHand: [size * 0.04, -height * 0.42],
-              rightHand: [-size * 0.26, -height * 0.68],
-              carry: false,
-              shadow: false,
-            });
-            if (lit) farLantern(b, rightHand, 5 + size * 0.14);
-          }),
+        b.clip(aboveTheSteps, () =>
+          upright(b, onStair(t), () =>
+            b.withLight({ from: onStair(t + 0.1, -0.3), colour: '#ffa850' }, () => {
+              const size = sizeOnStair(t);
+              const height = size * person.build.height;
+              const { rightHand } = figure(b, person, {
+                at: [0, height * 0.36],
+                size,
+                pose: 'stand',
+                facing: -20 + b.jitter(16),
+                above: -24,
+                head: { nod: 14, turn: 10, tilt: b.jitter(14) },
+                adjust: { lean: 20 },
+                expression: 'worried',
+                leftHand: { to: [size * 0.16, -size * 0.15], grip: 'grip' },
+                rightHand: { to: [-height * 0.34, -height * 0.52], grip: 'grip' },
+                carry: false,
+                shadow: false,
+              });
+              if (lit) farLantern(b, rightHand, 5 + size * 0.13);
+            }),
+          ),
         );
       upright(b, onStair(0.65), () => {
-        poolOfLight(b, [0, -50], 52, 32);
         for (const [seed, x] of [
           [50, -32],
           [53, 36],
         ] as const)
           figure(b, searcher(seed, 'man'), {
             at: [x, -x * 0.12 - 2],
-            size: sizeOnStair(0.65) * 0.85,
+            size: sizeOnStair(0.65) * 0.7,
             pose: 'walk',
             leftHand: [x * 0.9, -47 - x * 0.12],
             rightHand: [x * 0.9 - 8, -46 - x * 0.12],
@@ -459,23 +440,26 @@ export default scene(
       });
     },
     stair(b) {
-      const count = 72;
-      b.shade([...times(60, (_, t) => onStair(t, 0.03)), ...times(60, (_, t) => onStair(1 - t, 0.14))], 0.6);
+      const count = 56;
+      b.shade([...times(60, (_, t) => onStair(t, 0.1)), ...times(60, (_, t) => onStair(1 - t, 0.3))], 0.75);
       times(count, (i) => {
         const [from, to] = [i / count, (i + 1.05) / count];
-        const tread = [onStair(from, 0.012), onStair(to, -0.02)];
+        const nosing = [onStair(from, 0.014), onStair(to, -0.02)];
         const lit = wallLight(...onStair(from, -0.12));
-        b.paint(poly([...tread, onStair(to, 0.036), onStair(from, 0.068)]), STEPS(0.3 + 0.45 * lit + b.jitter(0.08)), {
-          edge: 0.8,
-        });
-        b.line(tread, 1.2 + from * 1.4, STEPS(0.65 + 0.35 * lit));
-        if (i % 4 === 0) b.line([onStair(from, 0.02), onStair(from, -0.1)], 0.8 + from);
+        const underside = poly([...nosing, onStair(to, 0.14), onStair(from, 0.174)]);
+        b.paint(underside, STEPS(0.3 + 0.2 * lit + (i % 2) * 0.1), { flow: outwards, edge: 0.9 });
+        b.fill(
+          poly([onStair(from, 0.014), onStair(from + 0.005, 0.01), onStair(from + 0.005, 0.165), onStair(from, 0.174)]),
+          STEPS(0.08),
+        );
+        b.flat(poly([...nosing, onStair(to, 0.022), onStair(from, 0.056)]), STEPS(0.66 + 0.3 * lit), 0.7);
+        b.flat(ribbon([onStair(from, 0.02), onStair(from, -0.1)], 1.6 + from * 2), GOLD(0.12), 0.5);
       });
       rope(
         b,
-        times(count * 2 + 1, (i, t) => onStair(t, -0.098 + 0.025 * abs(sin((i * PI) / 8)))),
-        1.3,
-        '#e8b070',
+        times(count * 2 + 1, (_, t) => onStair(t, -0.1)),
+        3,
+        '#f8d48c',
       );
     },
     ropes(b) {
@@ -521,13 +505,12 @@ export default scene(
     },
     stairFoot: (b) => bough(b, '740 720,700 650,672 590', 16, 40),
     hat(b) {
-      b.at(232, 738, 1.08, 0.36, () => {
+      bough(b, '20 930,90 872,160 850,240 846,300 820', 44, 34);
+      appleLimb(b, '150 854,196 826,216 786,232 730', [22, 13]);
+      b.at(226, 752, 1.08, 0.24, () => {
         tallHat(b);
-        b.detail('crake-hat', poly('-92 0,-50 -168,50 -168,94 0,60 70,-60 70'));
+        b.detail('crake-hat', poly('-96 -10,-60 -148,60 -148,96 -10,60 50,-60 50'));
       });
-      appleLimb(b, '20 930,90 872,160 856,204 810,226 762,240 714', [48, 11]);
-      const hollow = near(242, 710, 20, 18);
-      b.wash(oval(238, 724, 34), (x, y) => fade(CRIMSON(0.04), 1.4 * hollow(x, y)));
     },
     lowBoughs(b) {
       bough(b, '0 990,110 940,220 950,330 940', 30, 60);
@@ -556,6 +539,7 @@ export default scene(
       upright(b, LAMP, () => lanternOverhead(b));
       rope(b, '461 709,450 684,456 656,467 682,461 709', 4.4, '#f8d48c');
       b.glow(LAMP[0], LAMP[1] - 16, 120, '#ffb838', 0.75);
+      moth(b, [228, 690], 0.7);
       moth(b, [420, 918], 0.8);
       moth(b, [572, 858], 0.7);
       moth(b, [452, 604], 0.55);
