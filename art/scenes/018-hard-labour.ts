@@ -3,15 +3,16 @@ import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { figure } from '../figure/figure';
-import type { Person } from '../figure/person';
+import { skinOf, type Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { fade, mix, ramp } from '../medium/colour';
+import { fade, mix, ramp, type Ramp } from '../medium/colour';
 import { fromPath, near, rays, type Field } from '../medium/fields';
 import { atan2, clamp, cos, lerp, max, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
+  arc,
   between,
   curve,
   distance,
@@ -20,6 +21,7 @@ import {
   move,
   oval,
   patch,
+  plane,
   points,
   polar,
   poly,
@@ -32,7 +34,9 @@ import {
   type Shape,
   type Surface,
 } from '../medium/shapes';
-import { kettle } from '../motifs/crockery';
+import { cloth } from '../motifs/cloth';
+import { jug, kettle, mug, plate } from '../motifs/crockery';
+import { gingham } from '../motifs/patterns';
 import { boulder, crag } from '../motifs/rock';
 import { calm, glitter } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
@@ -55,6 +59,7 @@ const LING = ramp('#2c1c40 #5c3058 #94503c #d09040 #f4d070');
 const LOCH = ramp('#142468 #2058a8 #48a0d8 #b0e0e8 #fff8d8');
 const CLOUD = ramp('#405890 #7488b8 #b4b8c8 #fce8b8 #fffcec');
 const CURLEW = ramp('#2c1824 #684028 #b88450 #ecd0a0 #fff8e4');
+const DUCKLING = ramp('#301c18 #684420 #c8a040 #fce890');
 const PEARWOOD = '#f8d488';
 
 const HORIZON = 226;
@@ -63,6 +68,7 @@ const SUN: Point = [560, -70];
 const HILL = view({ eye: [0, 0, 8], target: [0, 10, 8], at: [384, HORIZON], scale: 80 }).moved([-0.9, 9, 0], -27);
 const BANK_DEPTH = 3.2;
 const SHADOW_FALL: Point = [-0.6, 0.14];
+const THROWING_HAND: Point = [716, 640];
 const SHORE = rough(
   '-40 326,60 316,130 330,190 318,270 312,370 318,420 334,350 346,300 364,200 372,110 404,-40 420',
   3,
@@ -201,6 +207,47 @@ function cutter(b: Brush, person: Person, at: Point, size: number, facing: numbe
   });
 }
 
+/** The missing peat, lying in Jess's palm with her fingers closed up its side. */
+function peatInHand(b: Brush) {
+  const skin = skinOf(CAST.jess);
+  peat(b, view({ at: [-26, -3], scale: 54, yaw: 12, pitch: 26 }), { wobble: 0, dryness: 0 });
+  b.solid('-5 10!,-9 3,-9 -6,-6 -8,-2 -10,3 -9,8 -6,8 3,5 10!', skin, { vary: 0.03, edge: 0.6 });
+  for (const x of [-4.6, -0.4, 3.8]) b.line(segment(x, -8, x, -1), 0.6, PEAT(0.55));
+}
+
+/** Bannocks, eggs and tea on a cloth, about its middle. */
+function dinner(b: Brush) {
+  const spread = plane('-46 -40,82 -34,40 46,-80 34');
+  b.shadow(move(patch(spread), -4, 4), 0.5);
+  cloth(b, spread, gingham('#2c68d0', 9, '#fffcf0'), { folds: 3, depth: 0.3 });
+  for (const [x, y] of points('-32 -10,30 -12,-22 20,22 24')) b.shadow(oval(x - 5, y, 19, 5), 0.4);
+  jug(b, -28, -12, 38, { colour: '#d84028', accent: '#fff4d8', pattern: 'spots' });
+  b.solid(oval(34, -16, 24, 13), PEARWOOD);
+  b.flat(oval(34, -19, 21, 9), PEAT(0.5));
+  for (const [x, y] of points('28 -25,41 -24,22 -19,34 -18,46 -18'))
+    b.solid(oval(x, y, 6.6, 5.2), CLOUD(0.9), { edge: 0.5, vary: 0.03 });
+  plate(b, -24, 16, 30, { tilt: 0.5, accent: '#d84028' });
+  for (const [x, y] of points('-33 14,-15 16,-24 7')) {
+    b.solid(oval(x, y, 13, 7.5), '#e8a850', { edge: 0.6 });
+    for (const slant of [-3, 3]) b.cut(segment(x - 8, y - 1 - slant, x + 8, y - 1 + slant), 1.2, PEAT(0.55));
+  }
+  mug(b, 26, 26, 19, { colour: '#fff4d8', accent: '#209078', pattern: 'bands' });
+}
+
+/** A duck afloat and facing left, about 60 long. */
+function duck(b: Brush, at: Point, scale: number, tones: Ramp) {
+  b.at(...at, scale, 0, () => {
+    b.cut(arc(2, 2, 38, 10, -0.5, 3.6), 2.4, LOCH(0.85));
+    b.coat('-24 -2,-20 -15,2 -19,20 -15,33 -20!,26 -2,2 6', (_x, _y, tone) => tones(0.62 + tone * 0.3), { length: 6 });
+    times(7, (i) => b.flick(-8 + i * 3, -13 + (i % 3) * 4, -0.1, 13, 2.4, tones(0.3)));
+    b.flat('-28 -29!,-41 -23,-28 -22!', '#f08820', 0.6);
+    b.solid('-23 -12,-29 -22,-28 -33,-17 -35,-11 -26,-13 -13', (tone: number) => tones(0.4 + tone * 0.5), {
+      edge: 0.6,
+    });
+    b.dot(-23, -28, 1.7);
+  });
+}
+
 /** Bog cotton with the sun behind it, blown to the left. */
 function cotton(b: Brush, x: number, y: number, height: number) {
   const head = polar(x, y, -1.7 + b.jitter(0.25), height);
@@ -306,8 +353,13 @@ export default scene(
     lowland(b) {
       b.haze('#d8e0b0', 0.2, () => {
         fields(b, loft('-10 266,90 274,220 264,340 274,520 262', '-10 322,120 320,260 320,520 326'), 11, 4);
-        chapel(b, view({ at: [236, 280], scale: 0.6, yaw: 130, pitch: 8 }), { graveyard: false });
       });
+    },
+    chapel(b) {
+      b.shadow(oval(240, 288, 44, 5), 0.5);
+      b.withLight({ from: -0.8, shade: '#e09060' }, () =>
+        chapel(b, view({ at: [226, 286], scale: 0.95, yaw: 130, pitch: 8 }), { graveyard: false }),
+      );
     },
     moor(b) {
       const hill = shape('-10 316!,200 310,380 296,500 256,620 206,710 184,780 180!,780 970!,-10 970!');
@@ -445,6 +497,31 @@ export default scene(
       };
       cutFace(b, face, 40);
     },
+    ducks(b) {
+      for (const at of points('574 790,552 822,556 858')) duck(b, at, 0.42, DUCKLING);
+      duck(b, [530, 918], 0.86, CURLEW);
+    },
+    bankFlowers(b) {
+      for (const [kind, x, y, height] of [
+        ['primrose', 690, 548, 26],
+        ['redCampion', 626, 600, 36],
+        ['primrose', 516, 756, 38],
+        ['redCampion', 470, 822, 66],
+        ['primrose', 376, 940, 60],
+      ] as const) {
+        times(height * 2, () =>
+          b.flick(
+            x + b.jitter(height * 0.3),
+            y + b.jitter(3),
+            PI / 2 + b.jitter(0.7),
+            b.random(0.1, 0.4) * height,
+            2,
+            SWARD(b.random(0.3, 0.85)),
+          ),
+        );
+        wildFlower(b, kind, x, y, height);
+      }
+    },
     bogBirch(b) {
       for (const [limb, width] of [
         ['428 926,450 900,462 872,486 850', 8],
@@ -506,40 +583,34 @@ export default scene(
           shadow: false,
           adjust: { lean: 14 },
           head: { nod: -8, turn: -12 },
-          leftHand: { at: [12, 40, 40], grip: 'point', palm: 'down' },
-          rightHand: { at: [-8, 43, 20], grip: 'pinch' },
+          leftHand: { at: [9, 47, 27], grip: 'point', palm: 'down', elbow: [0.2, -1, -0.2] },
+          rightHand: { at: [-8, 39, 18], grip: 'pinch' },
           holds: BELONGINGS.notebook,
         }),
       );
     },
     jess(b) {
       b.cast(930, SHADOW_FALL, () =>
-        figure(b, CAST.jess, {
-          at: [660, 930],
-          size: 340,
-          pose: 'walk',
-          facing: -58,
-          above: 18,
-          expression: 'laugh',
-          carry: false,
-          wind: -0.3,
-          adjust: {
-            lean: -8,
-            twist: 20,
-            sway: 4,
-            leftFoot: { at: [7, 0, -10], splay: 30 },
-            rightFoot: { at: [-5, 0, 14] },
+        figure(
+          b,
+          { ...CAST.jess, top: { ...CAST.jess.top, rolledSleeves: false } },
+          {
+            at: [648, 930],
+            size: 330,
+            pose: 'stand',
+            facing: -122,
+            above: 12,
+            expression: 'smile',
+            carry: false,
+            wind: -0.3,
+            adjust: { lean: -5, leftFoot: { at: [5, 0, 13] }, rightFoot: { at: [-7, 0, -10], splay: 30 } },
+            head: { nod: -10, turn: 34 },
+            leftHand: { to: [556, 664], grip: 'point', palm: 'down', elbow: [0.3, -1, 0] },
+            rightHand: { to: THROWING_HAND, grip: 'grip', elbow: [0.6, -1, -0.6] },
           },
-          head: { nod: -8, turn: 6 },
-          rightHand: { at: [-10, 57, 4], grip: 'grip', palm: 'back', elbow: [1, -0.2, 0] },
-          leftHand: { at: [20, 97, -10], grip: 'grip', palm: 'forward', elbow: [1, -0.7, 0] },
-          inFront: 'hands',
-          between: ({ leftHand }) =>
-            b.at(...leftHand, 1, 0.35, () =>
-              peat(b, view({ at: [-30, 4], scale: 58, yaw: 24, pitch: 30 }), { wobble: 0, dryness: 0 }),
-            ),
-        }),
+        ),
       );
+      b.at(...THROWING_HAND, 1, 0.2, () => peatInHand(b));
     },
     sunlight(b) {
       const [sunlit, bearing] = [near(440, 540, 330, 200), rays(...SUN)];
@@ -552,6 +623,17 @@ export default scene(
           fade('#ffd890', 0.42 * step(-0.1, 0.6, noise(bearing(x, y) * 7, 5)) * step(500, 60, distance(SUN, [x, y]))),
         ),
       );
+    },
+    dinner: (b) => b.at(158, 772, 0.88, 0, () => dinner(b)),
+    mayFlowers(b) {
+      for (const [kind, roots] of [
+        ['squill', '396 552,420 560,376 572,404 584'],
+        ['thrift', '206 566,186 590,214 600'],
+        ['buttercup', '340 636,366 626,322 660'],
+        ['squill', '84 590,108 606,90 630'],
+        ['thrift', '130 872,160 866'],
+      ] as const)
+        for (const [x, y] of points(roots)) wildFlower(b, kind, x, y, (y - 300) / 10);
     },
     bogCotton(b) {
       for (const [x, y] of b.scatter('-10 590,100 600,70 670,120 760,110 850,-10 880', 15, 11))
