@@ -20,6 +20,7 @@ import {
   oval,
   points,
   polar,
+  poly,
   rect,
   ribbon,
   rough,
@@ -28,7 +29,7 @@ import {
   type Shape,
 } from '../medium/shapes';
 import { openBook } from '../motifs/books';
-import { boulder } from '../motifs/rock';
+import { boulder, crag } from '../motifs/rock';
 import { sheep } from '../motifs/sheep';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
@@ -36,6 +37,7 @@ import { pocketWatch } from '../places/indoors/clocks';
 import { aunts } from '../places/outdoors/cliffs';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
+import { drapery } from '../props/drapery';
 import { drivenClouds } from '../props/driven-clouds';
 import { fractured, landform, plateau, type Ground } from '../props/landform';
 import { wheelingSeabird } from '../props/wheeling-seabird';
@@ -50,6 +52,7 @@ const RIME = ramp('#28307c #5060b4 #90a4e0 #d0d8f0 #fff0e0 #fffae4');
 const WINTER_GRASS = ramp('#14284c #1c5060 #488474 #a0b078 #f0d088');
 const DEAD_STEM = ramp('#301430 #70302c #b86030 #f0a858');
 const SPECTRUM = ramp('#8848d0 #3c78e8 #28c890 #f8ec48 #fc9428 #f03850');
+const SERGE = ramp('#101438 #1c2858 #2c4480 #5070b0');
 const GINGER = ramp('#481424 #8c2c18 #cc5814 #f48c24 #fcbc58 #fff0b8');
 const WHITE_FUR = ramp('#6868a8 #b0b0d4 #f0e8e0 #fffdf0');
 
@@ -67,17 +70,18 @@ const FATHOM = 6;
 const VIEW = view({ eye: [0, 0, EYE_HEIGHT], target: [0, 100, EYE_HEIGHT], at: [384, HORIZON], scale: LENS / 100 });
 const SUN = view({ target: [10, 190, 30], yaw: 52, pitch: 17, scale: 2.6 });
 const TO_SUN = unit([0.75, -0.59, 0.29]);
-const KETTLE: Point = [278, 506];
-const [KETTLE_EAST, KETTLE_NORTH] = VIEW.ground(...KETTLE, 35);
+const KETTLE: Point = [272, 752];
+const KETTLE_RADII: Point = [138, 33];
+const [SHELF_EAST, SHELF_NORTH] = VIEW.ground(278, 506, 35);
 const COAST = curve('-40 380,-66 270,-72 205,-58 166,-34 152,-12 158,6 176,24 168,36 140,56 122,90 112');
-const BRINK = curve('-20 800,90 786,220 772,380 752,540 722,680 694,790 684');
+const BRINK = curve('-20 796,70 762,150 718,290 704,430 712,540 714,680 694,790 684');
 const NEAR_TURF = [...BRINK, ...points('790 970,-20 970')];
 /** The shadow of a point 1 above the ground. */
 const SHADOW_FALL: Point = [-1.3, -0.26];
 
-/** 1 on the bare shelf round the Kettle, and 0 on the turf behind. */
+/** 1 on the bare shelf at the end of the point, and 0 on the turf behind. */
 const bareness: Field = (x, y) =>
-  step(62, 52, hypot(x - KETTLE_EAST + 14, (y - KETTLE_NORTH) * 0.8) + 8 * noise(x, y, 18));
+  step(62, 52, hypot(x - SHELF_EAST + 14, (y - SHELF_NORTH) * 0.8) + 8 * noise(x, y, 18));
 
 const landHeight: Field = (x, y) =>
   33 +
@@ -118,6 +122,34 @@ function icicle(b: Brush, x: number, y: number, length: number, tone: number) {
   );
   b.shadow(move(spike, -girth * 0.8, 2), 0.4);
   b.wash(spike, (u, v) => ICE(tone + ((u - x) / girth) * 0.7 + 0.12 * noise(u, v, 4, 12)), 0.5);
+}
+
+/** A crust of ice along a lip of rock, with the icicles that grow down out of it. */
+function iceFringe(b: Brush, lip: Shape, longest: Field, tone: Field) {
+  for (const [x, y] of b.shuffle([...lip])) {
+    const wet = step(-0.35, 0.5, noise(x, 0, 26));
+    if (wet > 0.1) icicle(b, x, y - 1, 4 + wet * longest(x, y) * b.random() ** 2, tone(x, y));
+  }
+  for (const [lift, gleam] of [
+    [1.6, -0.12],
+    [-1, 0.18],
+  ] as const)
+    for (const [x, y] of lip)
+      b.fill(b.blob(x, y + lift, 4.4, b.random(1.8, 3), 0.3), ICE(tone(x, y) + gleam + b.jitter(0.05)));
+}
+
+/** A block of sandstone standing on x, y, with frost on its tilted top. */
+function brokenSlab(b: Brush, x: number, y: number, width: number, height: number) {
+  const corner = (across: number, up: number): Point => [
+    x + (across + b.jitter(0.07)) * width,
+    y - (up + b.jitter(0.12)) * height,
+  ];
+  const [left, ridge, right, foot] = [corner(-0.46, 0.66), corner(0, 0.55), corner(0.46, 0.6), corner(0.04, -0.08)];
+  const facet = (corners: Shape, colour: Colour) =>
+    b.paint(rough(poly(corners), 1.4, 9), colour, { flow: -0.15, vary: 0.3, edge: 0.6 });
+  facet([left, ridge, foot, corner(-0.56, 0.1)], SANDSTONE(0.36));
+  facet([ridge, right, corner(0.56, 0.1), foot], SANDSTONE(0.66));
+  facet([left, corner(-0.2, 1.05), corner(0.3, 0.95), right, ridge], mix(SANDSTONE(0.85), RIME(0.7), 0.55));
 }
 
 /** One tongue of the plume with its tip at x, y: a feather of spray, bright at the head and blue at the root. */
@@ -405,13 +437,17 @@ export default scene(
         [900, 420],
       );
       const groundAt = landform(b, rect(40, 320, 736, 460), VIEW, head, { colour: frostedRock, sun: SUN });
-      const drenched = near(KETTLE[0] + 10, 550, 230, 90);
-      for (const [x, y] of b.scatter(rect(90, 440, 680, 240), 2.4, 3).reverse()) {
-        const [here, below] = [groundAt(x, y), groundAt(x, y + 3)];
-        if (!here || !below || here.normal[2] < 0.66 || below.normal[2] > 0.4 || here.at[2] < 12) continue;
-        const wet = (0.35 + drenched(x, y)) * step(-0.3, 0.7, noise(x, y, 34, 70));
-        if (wet > 0.3) icicle(b, x, y, wet * b.random(10, 64), 0.5 + 0.26 * below.sun);
-      }
+      const isLevel = (x: number, y: number) => (groundAt(x, y)?.normal[2] ?? 1) > 0.55;
+      const lip = times(300, (i) => 112 + i * 2.2).flatMap((x): Point[] => {
+        const y = times(100, (i) => 440 + i).find((level) => [1, 4, 8, 13].every((drop) => !isLevel(x, level + drop)));
+        return y ? [[x, y]] : [];
+      });
+      iceFringe(
+        b,
+        lip,
+        (x) => 52 + 30 * step(520, 300, x),
+        (x) => 0.5 + 0.24 * step(460, 340, x),
+      );
     },
     station(b) {
       station(b, view({ at: [640, 378], scale: 2.8, yaw: -14, pitch: 4 }), {
@@ -429,11 +465,6 @@ export default scene(
         sheep(b, x, y, length, { pose });
       }
     },
-    shaft(b) {
-      const mouth = rough(oval(...KETTLE, 54, 11), 2, 12);
-      b.paint(rough(grow(mouth, 1.25), 2, 9), (x, y) => ICE(0.66 + 0.3 * noise(x, y, 14, 3)), { edge: 0 });
-      b.paint(mouth, (x, y) => SANDSTONE(0.1 + (KETTLE[1] - y) / 50 + 0.1 * noise(x, 0, 6)), { flow: PI / 2 });
-    },
     veil(b) {
       const drift = near(170, 270, 120, 190);
       const curtain: Field = (x, y) => drift(x, y) * (0.75 + 0.3 * noise(x + y * 0.16, y, 14, 190));
@@ -443,32 +474,97 @@ export default scene(
         if (b.chance(curtain(x, y) * 0.6))
           b.flick(x, y, 1.74, b.random(2, 6), b.random(0.6, 1.2), SPRAY(b.random(0.5, 0.9)));
     },
+    surf(b) {
+      flungSpray(b, '84 660,78 622,98 596,116 630,140 640,150 690', [124, 720], (tone) => SPRAY(tone * 0.8), 8);
+    },
+    fulmars(b) {
+      for (const [x, y, span, facing, bank, beat] of [
+        [520, 84, 200, -62, -38, 0.25],
+        [66, 84, 120, 60, 44, 0.3],
+        [716, 190, 76, -110, -40, 0.2],
+        [574, 208, 58, 70, 40, 0.3],
+        [476, 26, 44, -80, -40, 0.3],
+        [590, 104, 44, 70, 36, 0.3],
+        [28, 214, 52, 70, -36, 0.3],
+        [140, 32, 50, 80, 40, 0.3],
+        [44, 478, 104, 120, -30, 0.2],
+        [672, 566, 110, -70, 34, 0.25],
+      ] as const)
+        wheelingSeabird(b, [x, y], span, { kind: 'fulmar', facing, bank, beat, above: (y - HORIZON) / 12 });
+    },
+    nearTurf(b) {
+      const sunlit = near(400, 800, 420, 105);
+      const light: Field = (x, y) => 0.2 + 0.56 * sunlit(x, y) + 0.2 * noise(x, y - x * 0.2, 190, 24);
+      b.paint(
+        NEAR_TURF,
+        (x, y) => mix(RIME(light(x, y)), WINTER_GRASS(light(x, y)), step(-0.3, 0.6, noise(x, y, 70, 16)) * 0.8),
+        { flow: 0.15, edge: 0 },
+      );
+      for (const [x, y, width, height] of [
+        [738, 716, 120, 74],
+        [668, 720, 56, 32],
+      ] as const)
+        boulder(b, x, y, width, height, { tones: SANDSTONE, crust: 0.8 });
+      for (const [x, y, height] of b.recede(NEAR_TURF, [7, 20], [0.36, 0.3]))
+        if (x < 640 || y > 722)
+          rimedBlade(b, x, y + 3, height * b.random(0.5, 1.2), b.jitter(0.5) + 0.4 * noise(x, y, 40), light(x, y));
+      times(22, (_, t) => tussock(b, ...along(move(BRINK, b.jitter(12), 12), t * 0.82), b.random(14, 32), 0.62));
+    },
+    lowSun(b) {
+      const [pool, slope] = [near(450, 812, 330, 74), near(620, 410, 200, 44)];
+      b.blend('multiply', () => b.wash(NEAR_TURF, (x, y) => fade('#ffc8a8', pool(x, y) * 0.6)));
+      b.shine(NEAR_TURF, (x, y) => pool(x, y) * 0.66, '#ffd0c0');
+      b.shine(rect(380, 378, 396, 110), (x, y) => slope(x, y) * 0.4, '#ffc890');
+      b.shade(NEAR_TURF, (x, y) => 0.5 * step(860, 990, y + 110 * step(200, 0, x)), { flow: -1.3 });
+    },
+    shaft(b) {
+      const [wide, deep] = KETTLE_RADII;
+      const mouth = rough(oval(...KETTLE, wide, deep), 4, 22);
+      const glaze = rough(oval(...KETTLE, wide + 24, deep + 11), 9, 30);
+      b.paint(glaze, (x, y) => ICE(0.6 + 0.3 * noise(x, y, 22, 4)), { edge: 0 });
+      for (const [x, y, width, height] of [
+        [146, 738, 60, 34],
+        [196, 724, 44, 20],
+        [372, 726, 70, 30],
+        [420, 748, 44, 30],
+      ] as const)
+        brokenSlab(b, x, y, width, height);
+      crag(b, mouth, (tone) => SANDSTONE(tone * 0.62), { block: [20, 44] });
+      b.wash(mouth, (_, y) => fade(SANDSTONE(0), 0.9 * step(-deep * 0.6, deep, y - KETTLE[1])));
+      const farLip = times(120, (_, t) => along(arc(...KETTLE, wide, deep, PI + 0.15, TAU - 0.15), t));
+      iceFringe(
+        b,
+        farLip,
+        (_, y) => 18 + KETTLE[1] - y,
+        () => 0.72,
+      );
+    },
     plume(b) {
       const [east, foot] = KETTLE;
-      b.clip([...points('776 -8,-8 -8,-8 500'), ...arc(east, foot, 54, 8, PI, 0), [776, 500]], () => {
+      b.clip([...points('776 -8,-8 -8,-8 752'), ...arc(east, foot, ...KETTLE_RADII, PI, 0), [776, 752]], () => {
         flungSpray(
           b,
-          '258 520,244 400,200 270,196 150,250 70,296 34,350 90,392 170,366 290,318 400,298 520',
+          '250 790,244 600,226 420,196 270,196 150,250 70,296 34,350 90,392 170,372 290,334 420,306 600,294 790',
           [east, foot + 80],
           (tone) => SPRAY(tone * 0.62),
           15,
         );
         for (const [x, y] of points(
-          '292 14,244 52,342 60,196 112,388 126,290 104,240 150,338 160,170 206,404 214,288 204,218 250,356 256,284 296,214 336,346 344',
+          '292 14,244 52,342 60,196 112,388 126,290 104,240 150,338 160,170 206,404 214,288 204,218 250,356 256,284 296,204 326,356 334,276 372,222 410,338 420,280 460,238 500,320 510',
         ))
-          tongue(b, x, y, 38 - y / 17 + b.jitter(3), 0.26 + (x - east) / 640);
-        times(320, () => {
-          const across = b.jitter(1);
+          tongue(b, x, y, 38 - y / 24 + b.jitter(3), 0.26 + (x - east) / 640);
+        times(520, () => {
+          const [across, rise] = [b.jitter(1), b.random(-90, 170)];
           b.flick(
-            east + across * 22,
-            foot + b.random(-60, 70),
-            -PI / 2 + across * 0.2,
+            east + across * (25 + rise / 12),
+            foot - rise,
+            -PI / 2 + across * 0.13,
             b.random(60, 150),
             b.random(1, 4),
             SPRAY(0.56 + across * 0.25 + b.jitter(0.3)),
           );
         });
-        for (const [x, y] of points('226 432,334 424,232 478,326 474,280 484'))
+        for (const [x, y] of points('226 566,328 556,232 640,320 620,290 590,226 716,320 710,250 748,298 752'))
           tongue(b, x, y, 10, 0.3 + (x - east) / 500);
       });
     },
@@ -518,58 +614,28 @@ export default scene(
         1,
       );
     },
-    surf(b) {
-      flungSpray(b, '84 660,78 622,98 596,116 630,140 640,150 690', [124, 720], (tone) => SPRAY(tone * 0.8), 8);
-    },
-    fulmars(b) {
-      for (const [x, y, span, facing, bank, beat] of [
-        [520, 84, 200, -62, -38, 0.25],
-        [66, 84, 120, 60, 44, 0.3],
-        [716, 190, 76, -110, -40, 0.2],
-        [574, 208, 58, 70, 40, 0.3],
-        [476, 26, 44, -80, -40, 0.3],
-        [140, 32, 50, 80, 40, 0.3],
-        [44, 478, 104, 120, -30, 0.2],
-        [672, 566, 110, -70, 34, 0.25],
-      ] as const)
-        wheelingSeabird(b, [x, y], span, { kind: 'fulmar', facing, bank, beat, above: (y - HORIZON) / 12 });
-    },
-    nearTurf(b) {
-      const sunlit = near(400, 800, 420, 105);
-      const light: Field = (x, y) => 0.2 + 0.56 * sunlit(x, y) + 0.2 * noise(x, y - x * 0.2, 190, 24);
-      b.paint(
-        NEAR_TURF,
-        (x, y) => mix(RIME(light(x, y)), WINTER_GRASS(light(x, y)), step(-0.3, 0.6, noise(x, y, 70, 16)) * 0.8),
-        { flow: 0.15, edge: 0 },
-      );
+    nearLip(b) {
       for (const [x, y, width, height] of [
-        [738, 716, 120, 74],
-        [668, 720, 56, 32],
+        [136, 778, 74, 42],
+        [402, 780, 56, 28],
+        [196, 790, 62, 24],
+        [344, 793, 76, 24],
+        [268, 796, 84, 22],
       ] as const)
-        boulder(b, x, y, width, height, { tones: SANDSTONE, crust: 0.8 });
-      for (const [x, y, height] of b.recede(NEAR_TURF, [7, 20], [0.36, 0.3]))
-        if (x < 640 || y > 722)
-          rimedBlade(b, x, y + 3, height * b.random(0.5, 1.2), b.jitter(0.5) + 0.4 * noise(x, y, 40), light(x, y));
-      times(22, (_, t) => tussock(b, ...along(move(BRINK, b.jitter(12), 12), t * 0.82), b.random(14, 32), 0.62));
-    },
-    lowSun(b) {
-      const [pool, slope] = [near(450, 812, 330, 74), near(620, 410, 200, 44)];
-      b.blend('multiply', () => b.wash(NEAR_TURF, (x, y) => fade('#ffc8a8', pool(x, y) * 0.6)));
-      b.shine(NEAR_TURF, (x, y) => pool(x, y) * 0.66, '#ffd0c0');
-      b.shine(rect(380, 378, 396, 110), (x, y) => slope(x, y) * 0.4, '#ffc890');
-      b.shade(NEAR_TURF, (x, y) => 0.5 * step(860, 990, y + 110 * step(200, 0, x)), { flow: -1.3 });
+        brokenSlab(b, x, y, width, height);
+      for (const [x, y] of points('100 780,166 796,304 800,384 796,438 776')) tussock(b, x, y, b.random(14, 22), 0.62);
     },
     puddles(b) {
-      frozenPuddle(b, 280, 922, 104);
+      frozenPuddle(b, 280, 928, 100);
       for (const [x, y] of points('186 930,236 952,330 954,384 932')) tussock(b, x, y, b.random(18, 28), 0.4);
     },
     pilot(b) {
       b.cast(
-        822,
+        830,
         SHADOW_FALL,
         () =>
           figure(b, PILOT, {
-            at: [530, 822],
+            at: [540, 830],
             size: 292,
             pose: 'hands-behind',
             facing: -62,
@@ -584,59 +650,56 @@ export default scene(
     },
     ida(b) {
       b.shade(
-        ribbon('150 816,280 832,470 852', (t) => 44 * sin(PI * t) ** 0.4),
+        ribbon('190 850,310 866,470 878', (t) => 36 * sin(PI * t) ** 0.4),
         0.85,
         { flow: 0.1 },
       );
       figure(
         b,
-        { ...CAST.ida, hat: undefined, scarf: { cloth: '#3f8a84' }, legs: { ...CAST.ida.legs, hem: 0.82 } },
+        { ...CAST.ida, scarf: { cloth: '#3f8a84' }, legs: { ...CAST.ida.legs, hem: 0.5, stockings: '#3f8a84' } },
         {
-          at: [306, 852],
+          at: [326, 868],
           size: 306,
           pose: 'lie',
-          facing: 72,
-          above: 24,
+          facing: 76,
+          above: 18,
           shadow: false,
-          expression: 'intent',
+          expression: 'smile',
           adjust: {
-            hips: [0, 10, 0],
-            lean: 90,
-            curl: -4,
-            twist: -24,
-            head: { turn: -66, nod: -8 },
-            rightHand: { at: [-19, 2, 38], grip: 'flat', palm: 'down', elbow: [1, 0, -1] },
-            leftHand: { at: [6, 3, 60], grip: 'flat', palm: 'down', elbow: [1, 0.2, 0] },
-            leftFoot: { at: [4, 20, -34], heel: 110 },
-            rightFoot: { at: [-4, 0, -46], heel: 100 },
+            hips: [0, 7, 0],
+            lean: 84,
+            curl: -14,
+            twist: -10,
+            head: { turn: -56, nod: -8, tilt: 0 },
+            rightHand: { at: [-13, 4, 44], grip: 'pinch', palm: 'down', elbow: [0.5, -0.6, 1] },
+            leftHand: { at: [4, 3, 52], grip: 'flat', palm: 'down', elbow: [0.3, -0.6, 1] },
+            leftFoot: { at: [3, 22, -22], heel: 150 },
+            rightFoot: { at: [-3, 18, -35], heel: 140 },
+          },
+          inFront: 'hands',
+          behind({ rightHand: [x, y] }) {
+            b.shadow(oval(x + 16, y + 16, 46, 11), 0.4);
+            b.at(x + 24, y + 13, [1, 0.55], -0.08, () =>
+              openBook(b, 72, 48, { colour: '#2c8048', left: { lines: 5 }, right: { lines: 3 } }),
+            );
+          },
+          between({ rightHand }) {
+            b.flat(move(ribbon('-1 -24,8 7', 4), ...rightHand), '#f8b828', 0.7);
+            b.flat(move('6 7!,10 6!,10 14!', ...rightHand), b.ink, 0.5);
           },
         },
       );
-      times(90, (_, t) =>
-        rimedBlade(
-          b,
-          160 + t * 220,
-          861 + 2 * t + b.jitter(3),
-          b.random(6, 15 - t * 6),
-          b.jitter(0.5),
-          b.random(0.35, 0.7),
-        ),
-      );
-    },
-    belongings(b) {
-      b.shadow(oval(450, 892, 40, 9), 0.4);
-      b.at(458, 890, [1, 0.5], -0.08, () =>
-        openBook(b, 62, 42, { colour: '#2c8048', left: { lines: 5 }, right: { lines: 3 } }),
-      );
-      pocketWatch(b, 508, 890, 17, { time: [9, 10], tilt: 0.6, metal: METALS.brass });
-      b.at(512, 862, 1.05, -0.08, () => {
-        b.shadow(oval(-12, 2, 30, 5), 0.5);
-        b.solid('4 -3!,20 -2,27 4!,10 5', '#181830');
-        b.solid('-15 -10!,15 -10!,15 0!,0 3,-15 0!', '#1c2450');
-        b.solid(oval(0, -12, 20, 7), '#2c3c78');
-        b.solid(oval(8, -4, 2.8), METALS.brass);
+      const hem = '256 836!,244 846,238 858,232 868,236 880!';
+      b.flat(ribbon(move(curve(hem), -2, 0), 7), '#faf3e2', 0.6);
+      drapery(b, `${hem},256 886,284 883,312 874!,309 852,314 831!,296 826,272 834`, SERGE, {
+        folds: ['306 842,280 846,250 850', '306 854,276 862,240 868', '306 866,280 876,244 886'],
+        breadth: 5,
+        flow: -0.2,
       });
+      for (const inset of [8, 13])
+        b.line(move(curve('256 837,245 847,238 859,233 869,237 882'), inset, 0), 1.8, SERGE(1));
     },
+    watch: (b) => pocketWatch(b, 542, 884, 17, { time: [9, 10], tilt: 0.6, metal: METALS.brass }),
     sundries(b) {
       b.shade(b.blob(620, 908, 76, 9, 0.1), 0.7, { flow: 0.2 });
       b.at(656, 912, 0.38, 0, () => bristlingSundries(b));
