@@ -43,7 +43,6 @@ import { foam } from '../motifs/surf';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
-import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf, type Hull } from '../props/clinker-boat';
@@ -61,7 +60,7 @@ const COD = ramp('#40301c #8c6828 #d0a848 #e4e4cc #fffcf0');
 const SUN: Point = [300, 232];
 const HORIZON = 276;
 /** The rope, from the pilot's stem to the last hand on it. */
-const ropeLevel = (x: number) => 596 + (x - 296) * 0.44;
+const ropeLevel = (x: number) => 596 + (x - 296) * 0.4;
 
 const hill = (x: number, middle: number, breadth: number) => near(middle, 0, breadth)(x, 0);
 const CRESTS = {
@@ -159,12 +158,20 @@ function cod(b: Brush, x: number, y: number, length: number, angle: number) {
   });
 }
 
-/** A woman with her skirt kilted up out of the wet. */
-const kilted = (woman: Person, stockings: Colour, cloth = woman.legs.cloth): Person => ({
-  ...woman,
+const FISHWIFE: Person = {
+  ...islander(12, 'woman'),
   apron: undefined,
-  legs: { kind: 'skirt', cloth, hem: 0.6, stockings },
-});
+  shawl: undefined,
+  top: { cloth: '#78b0e0' },
+  legs: { kind: 'skirt', cloth: banded('#d03038', [3, 5, '#f0d8a8']) },
+};
+
+/** Mrs Rendall, with her cape thrown back clear of her arms. */
+const HAULING_RENDALL: Person = {
+  ...CAST.rendall,
+  top: { ...CAST.rendall.top, sleeves: '#706488' },
+  shawl: { ...CAST.rendall.shawl, capeTo: 74 },
+};
 
 /** Nilo, with his rust jersey darkened by the sea. */
 const SOAKED_NILO: Person = {
@@ -280,6 +287,23 @@ function runningBoat(b: Brush, [x, y]: Point, foot: number, [pitch, yaw]: Point,
   });
 }
 
+/** A pail about 0, 0, with the water flying out of its mouth. */
+function bailer(b: Brush) {
+  times(30, () =>
+    b.flick(
+      b.jitter(6),
+      -8,
+      -PI / 2 + b.jitter(0.3),
+      b.random(16, 46),
+      2.4,
+      mix('#48c8c0', FROTH(1), b.random()),
+      -0.8,
+    ),
+  );
+  b.solid(poly('-9 -9,9 -9,6.5 9,-6.5 9'), METALS.brass);
+  b.flat(oval(0, -9, 9, 3), '#a0e8dc');
+}
+
 /** A long roll of cloud, made of curds that the sun catches from below. */
 function cloudRoll(b: Brush, course: string, thickness: number) {
   const spine = curve(course);
@@ -313,11 +337,10 @@ export default scene(
     head(b) {
       calm(b, rect(-8, HORIZON, 784, 50), CLOUD);
       glitter(b, rect(180, HORIZON, 240, 50), SUN[0], { width: 40 });
-      const station = view({ at: [574, 218], scale: 1.5, yaw: 20, pitch: 0 });
-      b.haze('#783868', 0.35, () => {
-        tower(b, station.moved([0, 0, -16]), { lantern: 'curtained' });
-        cottage(b, station.moved([25.5, 0, 6]), { smoke: false });
-      });
+      // The brow of the Head hides the tower's foot and the cottage.
+      b.haze('#783868', 0.35, () =>
+        tower(b, view({ at: [596, 222], scale: 1.5, yaw: 20, pitch: 0 }), { lantern: 'curtained' }),
+      );
       b.haze('#582868', 0.42, () => {
         crag(b, '392 296!,404 256,420 232!,520 222,600 212,700 230,776 262!,776 300!', PIER, { block: [13, 34] });
         b.paint(
@@ -371,44 +394,62 @@ export default scene(
     pilotsBoat(b) {
       b.at(146, 606, 1, 0.36, () =>
         codBoat(b, 16.5, 22, ['#f8ecd0', '#e03828'], (boat) => {
-          const crew = { size: 128, shadow: false };
+          const crew = { size: 132, shadow: false, carry: false } as const;
           figure(b, inOilskins(islander('pilot', 'man'), 'tan'), {
             ...crew,
-            at: aboardAt(boat, -6, 0, 0.8),
-            pose: 'hold-up',
-            facing: 50,
-            adjust: { lean: -14 },
-            expression: 'sad',
-            between: ({ hand }) => b.flat(move(poly('-3 26,2 26,4 -30,2 -24,0 -38,-2 -26,-4 -32'), ...hand), '#f0c070'),
+            at: aboardAt(boat, -6.6, 0, 1.4),
+            pose: 'haul',
+            facing: 40,
+            adjust: { hips: [0, 45, 0], lean: -14, curl: 4, twist: 0, sway: -10 },
+            head: { turn: -30 },
+            leftHand: { at: [20, 96, 6], grip: 'grip', palm: 'in', elbow: [1, -0.6, 0] },
+            rightHand: aboardAt(boat, -9.6, 0, 5.6),
+            expression: 'surprised',
+            between: ({ leftHand }) =>
+              b.flat(move(poly('-3 20,2 20,4 -30,2 -24,0 -38,-2 -26,-4 -32'), ...leftHand), '#f0c070'),
           });
           figure(
             b,
             { ...islander(31, 'man'), coat: undefined, top: { cloth: gansey('#2c54b0', '#6890e0'), neck: 'roll' } },
             {
               ...crew,
-              at: aboardAt(boat, -1.6, 0, 2.6),
-              on: 'seat',
-              pose: 'sit-forward',
-              facing: -30,
-              head: { turn: -40 },
-              expression: 'surprised',
+              at: aboardAt(boat, -2.4, 0, 0.6),
+              pose: 'dig',
+              facing: -34,
+              head: { nod: -14 },
+              leftHand: aboardAt(boat, -3.2, -2, 4.2),
+              rightHand: aboardAt(boat, -4.2, -2, 4.9),
+              expression: 'worried',
+              between: ({ leftHand: [x, y] }) => b.at(x - 8, y - 4, 1, -1.25, () => bailer(b)),
             },
           );
-          for (const [place, oilskin, lean] of [
-            [2.8, 'black', -46],
-            [6.4, 'tan', -34],
+          for (const [place, jersey, lean] of [
+            [3.2, '#f0e3c2', -58],
+            [6.8, '#e88428', -54],
           ] as const)
-            figure(b, inOilskins(islander(place * 5, 'man'), oilskin), {
-              ...crew,
-              at: aboardAt(boat, place, 0, 0.8),
-              pose: 'haul',
-              facing: 70,
-              adjust: { lean },
-              expression: 'squint',
-              leftHand: aboardAt(boat, place + 1.2, 0, 4.6),
-              rightHand: aboardAt(boat, place + 0.4, 0, 4.6),
-              between: () => rope(b, [aboardAt(boat, place - 2.4, 0, 4.4), aboardAt(boat, 9.8, 0, 4.7)], 3.4),
-            });
+            figure(
+              b,
+              { ...islander(place * 5 - 1, 'man'), top: { cloth: ribbed(jersey), neck: 'roll' } },
+              {
+                ...crew,
+                at: aboardAt(boat, place, 0, 1.2),
+                pose: 'haul',
+                facing: 66,
+                adjust: {
+                  hips: [0, 39, -7],
+                  lean,
+                  curl: 4,
+                  leftFoot: { at: [6, 0, 24] },
+                  rightFoot: { at: [-6, 0, 18] },
+                },
+                head: { nod: 26 },
+                expression: 'cross',
+                leftHand: aboardAt(boat, place - 0.1, 0, 5.7 - place * 0.1),
+                rightHand: aboardAt(boat, place - 0.8, 0, 5.8 - place * 0.1),
+                between: ({ rightHand }) =>
+                  rope(b, [rightHand, place < 5 ? aboardAt(boat, 6, 0, 5.1) : aboardAt(boat, 9.8, 0, 4.7)], 3.4),
+              },
+            );
         }),
       );
       wash(b, curve('170 638,220 662,262 670,288 652'), 19, 0.7);
@@ -548,6 +589,11 @@ export default scene(
         );
       });
     },
+    spareCoil(b) {
+      b.shadow(oval(722, 952, 46, 12), 0.5);
+      times(4, (i) => rope(b, arc(718 + b.jitter(3), 948 - i * 4, 36 - i, 11, 0, 6.4), 5));
+      rope(b, '684 946,660 950,640 938,622 942', 5);
+    },
     women(b) {
       const onRope = (x: number): Point => [x, ropeLevel(x)];
       rope(b, [onRope(296), onRope(790)], 5);
@@ -566,48 +612,30 @@ export default scene(
           }),
         );
       };
-      hauler(kilted(inWinter(CAST.ida), '#e8dcc0'), [472, 490], {
-        at: [500, 792],
-        facing: -84,
-        adjust: { hips: [0, 38, -9], lean: -34 },
-        expression: 'squint',
+      hauler(inWinter(CAST.ida), [490, 472], {
+        at: [498, 794],
+        facing: -68,
+        adjust: { hips: [0, 44, -7], lean: -30 },
+        expression: 'cross',
       });
-      hauler(kilted(islander(12, 'woman'), '#283058', '#d03038'), [540, 558], {
-        at: [558, 822],
+      hauler(FISHWIFE, [562, 544], {
+        at: [568, 826],
         facing: -62,
-        adjust: {
-          hips: [0, 33, -12],
-          lean: -40,
-          leftFoot: { at: [6, 0, 22], heel: -24 },
-          rightFoot: { at: [-7, 0, 8] },
-        },
-        head: { nod: 14 },
+        adjust: { hips: [0, 43, -8], lean: -32 },
+        head: { nod: 6 },
+        expression: 'worried',
+      });
+      hauler({ ...CAST.jess, top: { ...CAST.jess.top, rolledSleeves: false } }, [634, 614], {
+        at: [640, 864],
+        facing: -66,
+        adjust: { hips: [0, 44, -7], lean: -26 },
         expression: 'cross',
       });
-      hauler(kilted(CAST.rendall, '#c8b8d8'), [742, 726], {
-        at: [690, 890],
-        pose: 'push',
-        facing: 96,
-        adjust: { lean: 36 },
+      hauler(HAULING_RENDALL, [702, 684], {
+        at: [712, 908],
+        facing: -60,
+        adjust: { hips: [0, 45, -6], lean: -20 },
         expression: 'stern',
-      });
-      hauler(kilted(CAST.jess, '#c83030'), [612, 630], {
-        at: [626, 872],
-        facing: -76,
-        otherHanded: true,
-        adjust: { lean: -26, curl: 24 },
-        head: { nod: 8 },
-        expression: 'cross',
-      });
-      hauler(kilted(islander(5, 'woman'), '#f0d8a8', '#20a0a8'), [700, 716], {
-        at: [704, 958],
-        pose: 'sit-on-ground',
-        facing: -70,
-        adjust: { lean: -30, rightFoot: { at: [-6, 6, 43], heel: -50 } },
-        leftHand: { to: [738, 958], grip: 'flat', palm: 'down' },
-        rightHand: { to: [690, 842], grip: 'open' },
-        between: undefined,
-        expression: 'surprised',
       });
     },
     afterglow(b) {
