@@ -53,9 +53,20 @@ const HORIZON = 500;
 /** The causeway comes nearer as it runs to the right. */
 const SLOPE = 0.04;
 const roadAt = (x: number) => 612 + x * SLOPE;
-const sizeAt = (x: number) => (roadAt(x) - HORIZON) * 2.12;
-const PIPE: PipeLie = { toe: [578, 393], head: [56, 404], radii: [24, 20], bow: -0.3, gleam: 0.35 };
-const undersideAt = (x: number) => lerp(424, 417, (x - 66) / 500);
+const sizeAt = (x: number) => 236 + x * 0.04;
+const PIPE_RADIUS = 23;
+/** It travels open end first. */
+const PIPE: PipeLie = {
+  toe: [26, 415],
+  head: [626, 380],
+  radii: [PIPE_RADIUS, PIPE_RADIUS + 1],
+  bow: 0.55,
+  gleam: -0.35,
+};
+const undersideAt = (x: number) =>
+  lerp(PIPE.toe[1], PIPE.head[1], (x - PIPE.toe[0]) / (PIPE.head[0] - PIPE.toe[0])) + PIPE_RADIUS;
+/** The top of a laden shoulder, as a share of the bearer's height. */
+const SHOULDER_LEVEL = 0.775;
 
 /** Moments of a laden walk. Nobody is in step. */
 const STRIDES = {
@@ -66,23 +77,25 @@ const STRIDES = {
   pushing: { leftFoot: { at: [4, 0, 8] }, rightFoot: { at: [-4, 0, -22], heel: 44 } },
 } as const satisfies Record<string, Partial<Pose>>;
 
+/** How far ahead the free hand has swung. */
+const SWINGS: Record<keyof typeof STRIDES, number> = { long: 6, short: -7, passing: -3, lifting: 0, pushing: 9 };
+
 interface Bearer extends Pick<FigureOptions, 'head' | 'expression'> {
   readonly person: Person;
   readonly x: number;
   readonly stride: keyof typeof STRIDES;
 }
 
-const SMITH: Person = { ...islander('smith', 'man'), build: { frame: 'man', height: 1.13, girth: 1.25 } };
-/** The tall ones go on the far side with bent knees, and look over the pipe. */
-const FAR_BEARERS: readonly Bearer[] = [
-  { person: SMITH, x: 76, stride: 'pushing', head: { nod: -6, turn: -14 }, expression: 'squint' },
-  { person: CAST.lowrie, x: 208, stride: 'lifting', head: { nod: -22, turn: -10 }, expression: 'smile' },
-  { person: CAST.erland, x: 338, stride: 'long', head: { nod: -10 }, expression: 'calm' },
-];
-const NEAR_BEARERS: readonly Bearer[] = [
-  { person: islander('cooper', 'man'), x: 134, stride: 'short', head: { nod: 6 }, expression: 'intent' },
-  { person: CAST.ida, x: 264, stride: 'long', head: { nod: -4 }, expression: 'smile' },
-  { person: CAST.nilo, x: 402, stride: 'passing', head: { nod: 4, turn: 10 }, expression: 'smile' },
+const SMITH: Person = { ...islander('smith', 'man'), build: { frame: 'man', height: 1.08, girth: 1.25 } };
+const COOPER: Person = { ...islander('cooper', 'man'), build: { frame: 'man', height: 1.03 } };
+/** In order of height, so that the pipe bears on every shoulder. */
+const BEARERS: readonly Bearer[] = [
+  { person: CAST.lowrie, x: 536, stride: 'short', head: { nod: -8 }, expression: 'smile' },
+  { person: CAST.erland, x: 456, stride: 'lifting', head: { nod: -2 }, expression: 'calm' },
+  { person: SMITH, x: 378, stride: 'pushing', head: { nod: 4 }, expression: 'squint' },
+  { person: COOPER, x: 306, stride: 'short', head: { nod: 2, turn: -12 }, expression: 'worried' },
+  { person: CAST.ida, x: 236, stride: 'long', head: { nod: -6 }, expression: 'smile' },
+  { person: CAST.nilo, x: 164, stride: 'passing', head: { turn: -20 }, expression: 'smile' },
 ];
 
 /** A raven's wing from a shoulder at 0, 0 to fingers near 150, 0, with its leading edge uppermost. */
@@ -173,83 +186,79 @@ function crab(b: Brush) {
   for (const groove of ['-8 -7,-4 1,-6 8', '8 -7,4 1,6 8', '-4 1,0 2,4 1']) b.cut(groove, 1.2, CRAB(0.15));
 }
 
-/** Fingers hooked over the top of the pipe from behind. */
-function fingersOver(b: Brush, x: number) {
-  const top = undersideAt(x) - lerp(41, 49, (x - 66) / 500);
-  times(4, (i) => b.flat(oval(x + i * 3.3, top + 3.5, 1.9, 5.6 - abs(i - 1.4) * 0.8), '#eeb48c', 0.6));
-}
-
-function bearer(b: Brush, { person, x, stride, ...manner }: Bearer, side: 'near' | 'far') {
-  const size = sizeAt(x);
-  const isNear = side === 'near';
+/** The pipe lies on a folded sack on the left shoulder, and the left hand steadies it. */
+function bearer(b: Brush, { person, x, stride, ...manner }: Bearer) {
+  const ground = roadAt(x) + 2;
+  const size = (ground - undersideAt(x + 20)) / SHOULDER_LEVEL / person.build.height;
+  const grasp = x + size * person.build.height * 0.18;
   figure(b, person, {
-    at: [x, roadAt(x) + (isNear ? 3 : -7)],
+    at: [x, ground],
     size,
     pose: 'walk',
-    facing: 66,
+    facing: 62,
     above: 2,
     carry: false,
-    wind: 0.4,
+    wind: 0.2,
     shadow: false,
-    adjust: {
-      ...STRIDES[stride],
-      hips: [0, isNear ? 49 : 48, 0],
-      lean: isNear ? 10 : 6,
-      twist: isNear ? -22 : 0,
-      head: { turn: isNear ? 18 : 0 },
+    adjust: { ...STRIDES[stride], hips: [0, 48.5, 0], lean: 5, twist: -30, sway: 0, head: { turn: 20, tilt: -8 } },
+    leftHand: { to: [grasp, undersideAt(grasp) - 5], grip: 'loose', palm: 'back', elbow: [0.3, -1, 0], nearer: 4 },
+    rightHand: { at: [-14, 45, SWINGS[stride]] },
+    behind({ leftShoulder: [shoulder], head }) {
+      b.shadow(oval(head[0] - 7, undersideAt(head[0]) - 16, 18, 16), 0.5);
+      b.paint(move('-14 -3!,0 -1,12 -3!,15 13!,2 10,-14 9!', shoulder, undersideAt(shoulder)), PEAT(0.9), {
+        vary: 0.3,
+      });
     },
-    ...(isNear
-      ? { leftHand: { to: [x + size * 0.2, undersideAt(x) - 9], grip: 'flat', palm: 'back', nearer: 10 } }
-      : {
-          rightHand: { to: [x + size * 0.12, undersideAt(x) - 8], grip: 'grip' },
-          leftHand: [x + size * 0.15, undersideAt(x) - 20],
-        }),
     ...manner,
   });
 }
 
 function procession(b: Brush) {
   b.seeded('procession', () => {
-    for (const far of FAR_BEARERS)
-      b.onto(
-        () => bearer(b, far, 'far'),
-        () => b.shade(rect(far.x - 80, 400, 160, 240), (_, y) => 0.2 + 0.5 * step(450, 415, y)),
-      );
-    const place = bottomF(b, PIPE, 0.9);
-    for (const { x } of FAR_BEARERS) fingersOver(b, x + 36);
-    for (const nearer of NEAR_BEARERS) {
-      b.shadow(oval(nearer.x + 4, undersideAt(nearer.x) - 11, 20, 11), 0.4);
-      bearer(b, nearer, 'near');
-    }
+    const place = bottomF(b, PIPE, 1.1);
+    const [rimX, rimY] = [PIPE.head[0], undersideAt(PIPE.head[0]) - 6];
+    times(7, (i) =>
+      b.flick(
+        rimX - 4 + i * 1.5,
+        rimY,
+        1.5 + b.jitter(0.15),
+        b.random(22, 48),
+        4,
+        CRAB(b.random(0.4, 0.8)),
+        b.jitter(0.4),
+      ),
+    );
+    times(6, (i) => b.flick(rimX + b.jitter(3), rimY + 56 + i * 13, -PI / 2, 7, 2.4, CHANNEL(1)));
+    for (const walker of BEARERS) bearer(b, walker);
     const [mouthX, mouthY] = place(0, 31).at;
-    b.at(mouthX + 3, mouthY + 26, 0.72, 2.75, () => crab(b));
+    b.at(mouthX + 3, mouthY + 24, 0.72, 2.95, () => crab(b));
     figure(
       b,
       { ...inWinter(VARIANTS.mossieInSpectacles, '#28907c'), boots: { kind: 'sea' } },
       {
-        at: [560, roadAt(556) + 4],
-        size: sizeAt(556),
+        at: [56, roadAt(56) + 4],
+        size: sizeAt(56),
         pose: 'hold-up',
-        facing: -28,
+        facing: 60,
         above: 2,
-        head: { nod: -14, turn: -8 },
-        adjust: { lean: -6 },
-        rightHand: [506, 474],
+        head: { nod: -16 },
+        adjust: { ...STRIDES.short, lean: -2 },
+        leftHand: [108, 490],
         holds: BELONGINGS.pail,
         expression: 'smile',
         carry: false,
-        wind: 0.5,
+        wind: 0.3,
         shadow: false,
       },
     );
     figure(b, CAST.umphray, {
-      at: [676, roadAt(676) - 6],
-      size: sizeAt(500),
+      at: [692, roadAt(692) - 2],
+      size: sizeAt(692),
       pose: 'walk',
       facing: 74,
       above: 2,
       head: { nod: -10, turn: 4 },
-      leftHand: { to: [738, 408], grip: 'point' },
+      leftHand: { to: [746, 424], grip: 'point' },
       expression: 'smile',
       wind: 0.2,
       shadow: false,
@@ -466,14 +475,14 @@ export default scene(
           b.flick(x + 2, y + 1.2, SLOPE, width - 3, isKerb ? 2.6 : 1.3, SETTS(tone + 0.32));
         }
       });
-      for (const x of [...[...FAR_BEARERS, ...NEAR_BEARERS].map((walker) => walker.x), 566, 676])
+      for (const x of [...BEARERS.map((walker) => walker.x), 56, 692])
         b.shadow(oval(x - 24, roadAt(x) - 2, 58, 7), 0.4);
       for (const x of [14, 34, 160, 178, 322, 346, 530, 556, 750])
         wrack(b, x, roadAt(x) + 17, b.random(26, 40), b.pick([0.5, 2.6]), WRACK);
     },
     procession(b) {
       gilded(b, rect(0, 300, 768, 370), { rim: '#fff0b0' }, () => procession(b));
-      b.detail('crab-in-pipe', rect(454, 356, 104, 104));
+      b.detail('crab-in-pipe', rect(50, 380, 104, 104));
     },
     posts(b) {
       for (const x of [8, 604]) post(b, x, roadAt(x) + 34);
@@ -514,7 +523,7 @@ export default scene(
       flyingBird(b, 'gull', 716, 150, 40, { pose: 'soar', rotation: -0.3 });
     },
     hail(b) {
-      const faces = near(300, 385, 330, 50);
+      const faces = near(330, 410, 330, 50);
       for (const [x, y] of b.scatter(rect(0, 130, 768, 750), 23)) {
         if (!b.chance(step(640, 100, x - y * 0.2) * step(100, 300, y)) || faces(x, y) > 0.3) continue;
         const radius = 0.9 + 1.7 * b.random() ** 2;
