@@ -5,12 +5,12 @@ import { figure, type FigureOptions } from '../figure/figure';
 import { skinOf, type Expression, type Person } from '../figure/person';
 import { POSES } from '../figure/poses';
 import { skeletonOf, type Pose } from '../figure/skeleton';
-import { place, type Knot } from '../figure/space';
+import { DEGREE, place, type Knot } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour } from '../medium/colour';
 import { near, rings } from '../medium/fields';
-import { abs, lerp, min, PI, sqrt, times } from '../medium/maths';
+import { abs, cos, lerp, min, PI, sin, sqrt, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -233,60 +233,85 @@ interface Singer {
   readonly person: Person;
   /** Where the middle of the head comes. */
   readonly head: Point;
+  /** The way the body faces: more or less towards the organ. */
   readonly facing: number;
+  /** The way the face looks, in the same degrees. */
+  readonly glance: number;
   readonly expression: Expression;
 }
 
+/** A finger and thumb closed on a nose at 0, 0 that points right, with the little finger cocked. In figure units. */
+function pinchingFingers(b: Brush, skin: Colour) {
+  const digits = [
+    ribbon('6.6 3.4,8 0.6,8.2 -1.8', 1.25),
+    ribbon('6 2.4,6.4 -0.8,5 -2.8', 1.35),
+    ribbon('5 2,4.8 -1.2,2.8 -2.8', 1.4),
+    ribbon('4.6 2,3.2 -1,1.2 -1.6,-0.6 -0.7', 1.5),
+    ribbon('4.4 5.4,1.6 3.4,-0.5 0.9', (t) => 2.3 - t * 0.8),
+    ...points('8.2 -1.8,5 -2.8,2.8 -2.8,-0.6 -0.7,-0.5 0.9').map((tip) => oval(...tip, 0.7)),
+    shape('3.6 1,6 1,7.6 3.4,6.8 6.6,5 8,3 6'),
+  ];
+  b.fill(oval(0.3, 0.1, 1.4, 1.2), mix(skin, RED, 0.55));
+  for (const digit of digits) b.key(digit, 0.55, SKIN(0));
+  for (const digit of digits) b.wash(digit, (_, y) => b.lit(skin, 0.15 - y / 22), 0.5);
+  for (const parting of ['2.4 -2.1,4 -1,4.7 0.8', '4.2 -2.5,5.6 -1,5.7 1']) b.line(parting, 0.28, SKIN(0.1));
+}
+
 /** One of the congregation, singing with their nose held so as not to hum. */
-function notHumming(b: Brush, { person, head: [x, y], facing, expression }: Singer, size: number) {
-  const adjust = {
-    hips: UPRIGHT_POSE.hips,
-    lean: 0,
-    curl: 0,
-    sway: 0,
-    twist: 0,
-    head: { nod: b.random(-20, -6), tilt: b.jitter(8) },
-  };
-  const { head } = skeletonOf({ ...UPRIGHT_POSE, ...adjust }, person.build);
-  const unit = (size * person.build.height) / 100;
+function notHumming(b: Brush, { person, head: [x, y], facing, glance, expression }: Singer, size: number) {
   const way = Math.sign(facing);
-  const pinch = {
-    at: place(head, [-way * 0.8, -3.3, 7.9]),
-    grip: 'pinch',
-    palm: 'back',
-    elbow: [0.6, -1, 0.6],
-  } as const;
-  figure(b, person, {
-    at: [x, y + head.origin[1] * unit],
-    size,
-    facing,
-    expression,
-    adjust,
-    above: 0,
-    shadow: false,
-    carry: false,
-    pose: 'stand',
-    [way > 0 ? 'rightHand' : 'leftHand']: pinch,
-  });
+  const adjust = { ...UPRIGHT_POSE, head: { turn: glance - facing, nod: -6 } };
+  const build = { ...person.build, stoop: 0 };
+  const { head } = skeletonOf(adjust, build);
+  const unit = (size * build.height) / 100;
+  const ground = y + head.origin[1] * unit;
+  const [left, up, ahead] = place(head, [0, -1.7, 6.2]);
+  const nose: Point = [x + (left * cos(facing * DEGREE) + ahead * sin(facing * DEGREE)) * unit, ground - up * unit];
+  figure(
+    b,
+    { ...person, build },
+    {
+      at: [x, ground],
+      size,
+      facing,
+      expression,
+      adjust,
+      above: 0,
+      shadow: false,
+      carry: false,
+      pose: 'stand',
+      [way > 0 ? 'rightHand' : 'leftHand']: {
+        at: place(head, [0, -6, 9]),
+        to: [nose[0] + way * unit * 4.4, nose[1] + unit * 5],
+        grip: 'grip',
+        palm: 'forward',
+        elbow: [0.8, -1, 0.2],
+      },
+    },
+  );
+  b.at(...nose, [way * unit * 0.85, unit * 0.85], 0, () => pinchingFingers(b, skinOf(person)));
 }
 
 const FAR_PEW: readonly Singer[] = [
-  { person: CAST.erland, head: [26, 756], facing: 80, expression: 'surprised' },
-  { person: CAST.lowrie, head: [112, 762], facing: 70, expression: 'talk' },
-  { person: CAST.fergus, head: [744, 790], facing: -76, expression: 'surprised' },
-  { person: islander('first alto', 'woman'), head: [526, 784], facing: -72, expression: 'talk' },
-  { person: islander('third of seven', 'boy'), head: [300, 850], facing: 112, expression: 'talk' },
-  { person: islander('treble', 'girl'), head: [402, 846], facing: -84, expression: 'talk' },
+  { person: CAST.erland, head: [30, 742], facing: 140, glance: 92, expression: 'surprised' },
+  { person: CAST.lowrie, head: [122, 730], facing: 136, glance: 84, expression: 'surprised' },
+  { person: CAST.fergus, head: [748, 776], facing: -140, glance: -88, expression: 'surprised' },
 ];
+/** The children stand on the seat. */
 const NEAR_PEW: readonly Singer[] = [
-  { person: CAST.ida, head: [156, 818], facing: 62, expression: 'surprised' },
-  { person: CAST.jess, head: [58, 828], facing: 56, expression: 'laugh' },
-  { person: VARIANTS.mossieInSpectacles, head: [236, 868], facing: 70, expression: 'surprised' },
-  { person: islander('youngest of seven', 'boy'), head: [364, 882], facing: -56, expression: 'worried' },
-  { person: CAST.nilo, head: [584, 822], facing: -64, expression: 'surprised' },
-  { person: CAST.rendall, head: [476, 838], facing: -58, expression: 'talk' },
-  { person: CAST.grannyYule, head: [724, 864], facing: -54, expression: 'laugh' },
-  { person: islander('second alto', 'girl'), head: [644, 872], facing: -66, expression: 'surprised' },
+  { person: CAST.jess, head: [48, 826], facing: 138, glance: 76, expression: 'laugh' },
+  { person: CAST.ida, head: [160, 818], facing: 136, glance: 80, expression: 'surprised' },
+  { person: VARIANTS.mossieInSpectacles, head: [264, 840], facing: 140, glance: 84, expression: 'surprised' },
+  {
+    person: { ...islander('youngest of seven', 'boy'), top: { cloth: '#e87828', neck: 'roll' } },
+    head: [380, 842],
+    facing: -138,
+    glance: -82,
+    expression: 'worried',
+  },
+  { person: CAST.rendall, head: [484, 820], facing: -156, glance: -104, expression: 'stern' },
+  { person: CAST.nilo, head: [592, 826], facing: -140, glance: -84, expression: 'surprised' },
+  { person: CAST.grannyYule, head: [700, 846], facing: -158, glance: -102, expression: 'stern' },
 ];
 
 export default scene(
@@ -493,8 +518,8 @@ export default scene(
     }),
     organistsLegs: onPlatform((b) => {
       for (const [shin, ankle, way, tip] of [
-        ['236 826,218 858,206 886', [206, 884], 1, -0.5],
-        ['384 820,390 850,388 876', [388, 872], -1, -0.1],
+        ['246 846,226 872,210 892', [208, 892], 1, -0.1],
+        ['332 850,333 876,334 900', [334, 902], -1, -0.1],
       ] as const) {
         const stocking = ribbon(shin, (t) => 25 - t * 11);
         b.solid(stocking, IVORY);
@@ -504,19 +529,20 @@ export default scene(
           times(4, (i) => b.dot(-2 - i * i * 0.5, i * 5 - 4, 1.3, GILDING));
         });
       }
-      const hem = '204 832!,232 850,270 856,320 864,366 850,410 834!';
+      const hem = '206 868!,232 888,270 897,310 898,346 895,378 890!';
       times(34, (_, t) => b.flat(oval(...along(move(curve(hem), 0, 2), t), 4.4), IVORY, 0.4));
-      drapery(b, `${hem},404 800,384 778,340 768,286 768,244 782,220 802`, MAGENTA, {
+      drapery(b, `${hem},372 840,366 796,340 778,286 778,260 796,236 832`, MAGENTA, {
         folds: [
-          '270 780,240 806,226 844',
-          '280 790,262 820,258 854',
-          '350 780,380 804,392 838',
-          '330 800,350 826,352 852',
-          '300 810,298 836,302 860',
+          '268 812,244 846,222 878',
+          '282 822,264 858,250 892',
+          '300 824,294 860,288 896',
+          '320 824,322 860,318 896',
+          '340 824,348 860,350 892',
         ],
-        tone: -0.12,
+        tone: 0.04,
+        flow: (x) => PI / 2 + (320 - x) / 170,
       });
-      for (const leg of ['264 816,276 816,268 946,254 946', '352 816,364 816,376 946,362 946'])
+      for (const leg of ['254 816,264 816,258 946,246 946', '364 816,374 816,384 946,372 946'])
         wood(b, poly(leg), ELM, { angle: PI / 2, knots: 0 });
       wood(b, rect(250, 812, 128, 13), ELM);
       b.solid('250 813!,255 800,316 802,373 800,378 813!', '#187860');
