@@ -3,6 +3,7 @@ import { paintAnimal, type AnimalOptions } from '../cast/animal';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
+import { banded, checks, stripes } from '../figure/cloths';
 import { figure, type FigureOptions } from '../figure/figure';
 import { knot, Model, type Skin } from '../figure/model';
 import type { Person } from '../figure/person';
@@ -41,6 +42,7 @@ const SILKS = {
   green: ramp('#081c28 #0c4444 #1c7864 #68b890 #e0f4c8'),
 };
 const SUNDAY = '#2c2c4c';
+const LINEN = '#fcf4e0';
 const OX_HAIR = ['#d06820', '#e88830', '#b4501c', '#f0a040'];
 
 const [HORIZON, EYE_HEIGHT, LENS] = [310, 10, 800];
@@ -61,7 +63,7 @@ const acrossField: Field = (east, north) => east - SHARE_EAST - sweep(north) + s
 const ploughed: Field = (east, north) => {
   const across = acrossField(east, north);
   const edge = north > SHARE_NORTH ? 0 : 1;
-  return max(step(edge - 0.1, edge + 0.1, across) * step(10.1, 9.9, across), step(-8.9, -9.1, across));
+  return max(step(edge - 0.1, edge + 0.1, across) * step(10.1, 9.9, across), step(-13.9, -14.1, across));
 };
 
 const PUDDLE_LEVEL = -0.2;
@@ -101,38 +103,54 @@ const THE_WARD: Tract = {
   },
 };
 
-function inSundayBlack(person: Person, changes: Partial<Person> = {}): Person {
+/** No two Sunday blacks have faded alike. */
+const FADED = { plum: '#642848', bottle: '#1c4840', rusty: '#5c3828', grey: '#686878', slate: '#34506c' };
+
+function inSundayBlack(person: Person, cloth: Colour, changes: Partial<Person> = {}): Person {
   const isMan = person.build.frame === 'man';
   return {
     ...person,
     apron: undefined,
     shawl: undefined,
     carries: undefined,
-    top: { cloth: isMan ? '#fcf4e0' : SUNDAY, neck: 'collar', collar: '#fcf4e0' },
-    legs: { kind: person.legs.kind, cloth: SUNDAY },
-    coat: { cloth: SUNDAY, cut: 'jacket', oiled: true },
+    top: { cloth: isMan ? LINEN : cloth, neck: 'collar', collar: LINEN, buttons: LINEN },
+    legs: {
+      kind: person.legs.kind,
+      cloth: isMan ? stripes(SUNDAY, mix(cloth, LINEN, 0.25), 2.4) : banded(cloth, [4, 6, mix(cloth, LINEN, 0.5)]),
+    },
+    coat: isMan ? { cloth, cut: 'jacket', oiled: true, buttons: '#f0c050' } : undefined,
     ...changes,
   };
 }
 
-const SMITH = inSundayBlack(islander('smith', 'man'), {
+const SMITH = inSundayBlack(islander('smith', 'man'), FADED.rusty, {
   face: { whiskers: 'walrus', nose: 1.4, skin: '#d89870' },
   hair: { colour: '#201820', style: 'short' },
   hat: { kind: 'bowler', cloth: SUNDAY },
 });
-const BAKER = inSundayBlack(islander('baker', 'man'), {
+const BAKER = inSundayBlack(islander('baker', 'man'), FADED.grey, {
+  scarf: { cloth: '#d03828' },
   build: { height: 0.94, frame: 'man', girth: 1.3, belly: 0.3 },
   face: { whiskers: 'moustache' },
   hat: { kind: 'brimmed', cloth: '#585068' },
 });
-const MOTHER_OF_SEVEN = inSundayBlack(islander('mother of seven', 'woman'), {
+const MOTHER_OF_SEVEN = inSundayBlack(islander('mother of seven', 'woman'), FADED.slate, {
   face: {},
   hair: { colour: '#6c3c24', style: 'bun' },
   hat: { kind: 'boater', cloth: '#d8c088', trim: SUNDAY },
-  shawl: { cloth: '#8890b8' },
+  shawl: { cloth: checks(LINEN, '#5878c0', 4), capeTo: 72 },
 });
-const PILOT = inSundayBlack(islander('pilot', 'man'));
-const COOPER = inSundayBlack(islander('cooper', 'man'));
+const PILOT = inSundayBlack(islander('pilot', 'man'), SUNDAY, { scarf: { cloth: LINEN, long: true } });
+const COOPER = inSundayBlack(islander('cooper', 'man'), FADED.slate);
+const ERLAND = inSundayBlack(CAST.erland, FADED.bottle, { carries: CAST.erland.carries });
+const JESS = inSundayBlack(CAST.jess, FADED.plum, { apron: { cloth: stripes(LINEN, '#b088a0', 3) } });
+const RENDALL: Person = {
+  ...CAST.rendall,
+  legs: {
+    ...CAST.rendall.legs,
+    cloth: banded(CAST.rendall.legs.cloth, [4, 7, SILKS.violet(0.5)], [10, 12, SILKS.violet(0.5)]),
+  },
+};
 
 function standing(b: Brush, person: Person, [x, y]: Point, options: Partial<FigureOptions>) {
   const size = statureAt(y);
@@ -160,33 +178,33 @@ function ox(b: Brush, options: AnimalOptions<'walk'>) {
     model.tube(
       hide,
       [
-        [0, 62, -52, 3],
-        [0, 58, -41, 18],
-        [0, 53, -18, 21],
-        [0, 53, 4, 22],
-        [0, 57, 24, 22],
+        [0, 66, -52, 3],
+        [0, 62, -41, 16],
+        [0, 59, -20, 16],
+        [0, 56, 4, 19],
+        [0, 61, 24, 21],
         [0, 58, 42, 15],
         [0, 62, 56, 10],
       ],
       upwards,
     ),
-    420,
-    17,
+    300,
+    8,
   );
   for (const side of [-1, 1]) {
-    const [x, swing] = [side * 11, side * -9];
+    const [x, swing] = [side * 11, side * -13];
     const legs: Knot[][] = [
       [
         [x, 52, 25, 10],
         [x, 32, 25 + swing * 0.3, 7.4],
-        [x, 19, 27 + swing * 0.7, 5.2],
-        [x, 5, 26 + swing, 4.8],
+        [x, 19, 27 + swing * 0.7, 4.4],
+        [x, 5, 26 + swing, 3.6],
       ],
       [
         [x, 56, -36, 12],
         [x, 36, -33 - swing * 0.3, 9],
-        [x, 21, -41 - swing * 0.7, 5.2],
-        [x, 5, -39 - swing, 4.8],
+        [x, 22, -44 - swing * 0.7, 4.4],
+        [x, 5, -41 - swing, 3.6],
       ],
     ];
     for (const leg of legs) {
@@ -195,6 +213,13 @@ function ox(b: Brush, options: AnimalOptions<'walk'>) {
         model.ball(made('hoof', '#382c38'), UPRIGHT, [x + toe, 2.4, nth(leg, -1)[2] + 1.5], [2.8, 3.4, 5.4]);
     }
   }
+  model.tube(made('tail', '#b4501c', 'hair'), [
+    [0, 72, -50, 2.4],
+    [0, 66, -60, 1.7],
+    [0, 50, -65, 1.5],
+    [0, 40, -69, 4],
+    [0, 28, -72, 0.4],
+  ]);
   const head = turned(shifted(UPRIGHT, [0, 68, 60], 1.12), 22, 56);
   model.tube(
     made('face', '#c86020', 'fur'),
@@ -297,7 +322,8 @@ function oystercatcher(b: Brush, nod: number) {
 
 /** A dripping umbrella, whose shaft runs from the hand to the middle of its rim. */
 function umbrella(b: Brush, hand: Point, [x, y]: Point, radius: number, silk: Ramp) {
-  b.line([hand, [x, y]], radius / 22, '#f0d8a8');
+  b.flat(ribbon([hand, [x, y]], radius / 17), '#f0c070', 0.9);
+  b.at(...hand, radius / 50, 0, () => b.flat(ribbon('0 -6,0 10,-2 17,-8 17,-10 11', 3.8), '#f0c070', 0.9));
   b.at(x, y, radius / 42, atan2(x - hand[0], hand[1] - y) * 0.6, () => {
     b.line(segment(0, -22, 0, -32), 1.6);
     const rib = (i: number) =>
@@ -402,7 +428,7 @@ export default scene(
       }
     },
     ploughTeam(b) {
-      for (const underfoot of ['64 590,170 576,280 546', '164 644,240 630,330 600'])
+      for (const underfoot of ['84 536,180 526,280 510', '136 650,216 636,306 612'])
         b.shade(
           rough(
             ribbon(underfoot, (t) => 30 * sin(PI * t) ** 0.5),
@@ -412,7 +438,6 @@ export default scene(
           0.55,
           { flow: -1.3 },
         );
-      const size = 176;
       const stilts = plough(b, { ...TEAM, at: SHARE, size: 150 });
       const shepherd: Person = {
         ...islander('shepherd', 'man'),
@@ -438,9 +463,9 @@ export default scene(
         b.fill(move(clod, 1, 1.4), EARTH(0.15));
         b.fill(clod, EARTH(b.random(0.4, 0.75)));
       });
-      const beast = ox(b, { ...TEAM, at: [134, 578], size });
+      const beast = ox(b, { facing: -72, above: 12, at: [156, 518], size: 162 });
       rope(b, [beast.project(22, 54, 38), stilts.project(-36, 22, 44)], 2.2, '#584040');
-      const pony = presently(b, { ...TEAM, at: [208, 630], size, pose: 'walk' });
+      const pony = presently(b, { ...TEAM, facing: -62, at: [192, 644], size: 168, pose: 'walk' });
       rope(b, [pony.project(11, 54, 28), stilts.project(16, 22, 44)], 2.6, '#584040');
       b.line([pony.mouth, pony.project(12, 58, -10), stilts.project(11, 50, -58)], 1, '#f0dcb0');
     },
@@ -451,45 +476,44 @@ export default scene(
         [520, 300, 90, -70, -30, 0.5, 'gull'],
         [640, 90, 110, -76, -36, 0.6, 'oystercatcher'],
         [716, 186, 86, -70, -20, 0.1, 'oystercatcher'],
-        [84, 340, 130, 64, 26, 0.8, 'gull'],
+        [84, 316, 130, 64, 26, 0.8, 'gull'],
         [440, 76, 130, -40, 16, 0.6, 'gull'],
         [390, 230, 170, 60, 4, 1, 'gull'],
         [150, 130, 300, 66, 44, 0.45, 'gull'],
-        [214, 760, 150, 70, 14, 0.95, 'gull'],
+        [166, 756, 150, 70, 14, 0.95, 'gull'],
       ] as const)
         wheelingSeabird(b, [x, y], span, { kind, facing, bank, beat, dive: 10, above: (y - HORIZON) / 20 });
     },
     deputation(b) {
-      standing(b, PILOT, [584, 620], { pose: 'hands-behind', facing: -50, expression: 'sad' });
-      standing(b, MOTHER_OF_SEVEN, [524, 664], {
-        pose: 'hands-clasped',
-        facing: -35,
-        rightHand: [502, 540],
-        behind: ({ rightHand }) => umbrella(b, rightHand, [514, 462], 46, SILKS.green),
-      });
-      standing(b, SMITH, [676, 690], {
-        pose: 'think',
-        facing: -55,
-        head: { nod: -12 },
-        behind: ({ chest }) => umbrella(b, chest, [678, 456], 52, SILKS.black),
-      });
-      standing(b, BAKER, [622, 736], { pose: 'hands-clasped', facing: -48, expression: 'worried' });
-      standing(b, inSundayBlack(CAST.erland, { carries: CAST.erland.carries }), [730, 806], {
+      const sheltering = (hand: Point, rim: Point, radius: number, silk: Ramp): Partial<FigureOptions> => ({
         pose: 'stand',
-        facing: -48,
-        carry: 'right',
+        leftHand: { to: hand, grip: 'grip', palm: 'in', elbow: [0.4, -1, 0] },
+        inFront: 'near-arm',
+        between: ({ leftHand }) => umbrella(b, leftHand, rim, radius, silk),
       });
-      standing(b, inSundayBlack(CAST.jess), [566, 800], { pose: 'hands-on-hips', facing: -42, head: { tilt: 8 } });
-      standing(b, CAST.rendall, [474, 900], {
-        pose: 'hands-clasped',
+      standing(b, PILOT, [590, 596], { pose: 'hands-behind', facing: -40, expression: 'worried' });
+      standing(b, MOTHER_OF_SEVEN, [526, 650], {
+        ...sheltering([498, 532], [508, 462], 46, SILKS.green),
+        facing: -56,
+        expression: 'worried',
+      });
+      standing(b, SMITH, [686, 622], {
+        ...sheltering([652, 494], [666, 426], 52, SILKS.black),
+        facing: -60,
+        expression: 'stern',
+      });
+      standing(b, BAKER, [636, 752], { pose: 'hands-clasped', facing: -34, head: { tilt: 8 }, expression: 'worried' });
+      standing(b, ERLAND, [738, 812], { pose: 'stand', facing: -48, carry: 'right', expression: 'cross' });
+      standing(b, JESS, [548, 806], { pose: 'arms-folded', facing: -42, expression: 'cross' });
+      standing(b, RENDALL, [444, 932], {
+        ...sheltering([394, 706], [410, 598], 60, SILKS.violet),
+        size: 322,
         facing: -62,
-        rightHand: [424, 692],
-        behind: ({ rightHand }) => umbrella(b, rightHand, [450, 576], 62, SILKS.violet),
       });
     },
     ida(b) {
       b.withLight({ from: -1.2 }, () =>
-        standing(b, CAST.ida, [338, 944], { pose: 'talk', facing: 62, expression: 'calm', size: 326 }),
+        standing(b, CAST.ida, [284, 950], { pose: 'talk', facing: 62, expression: 'talk', size: 326 }),
       );
     },
     cooper(b) {
@@ -507,9 +531,9 @@ export default scene(
       b.detail('seed-sack', rect(520, 798, 140, 160));
     },
     waders(b) {
-      b.at(62, 668, 0.46, 0, () => oystercatcher(b, 0.9));
+      b.at(52, 672, 0.46, 0, () => oystercatcher(b, 0.9));
       wheelingSeabird(b, [116, 868], 230, { kind: 'oystercatcher', facing: 74, bank: 50, beat: 0.45, above: 6 });
-      for (const [x, y] of points('424 962,478 952')) wildFlower(b, 'primrose', x, y, 26);
+      for (const [x, y] of points('372 966,496 962')) wildFlower(b, 'primrose', x, y, 26);
     },
     shower: (b) => rain(b, rect(-8, -8, 784, 976), { slant: 0.22, gap: 19, alpha: 0.45 }),
   },
