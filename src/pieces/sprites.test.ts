@@ -4,10 +4,8 @@ function crowdedTable() {
   jest.useFakeTimers();
   let now = 0;
   jest.spyOn(performance, 'now').mockImplementation(() => (now += 5));
-  const sprites = createSprites(
-    () => ({ uri: 'baked' }),
-    () => ({ uri: 'sketch' }),
-  );
+  const sprites = createSprites();
+  sprites.start({ bake: () => ({ uri: 'baked' }), sketch: () => ({ uri: 'sketch' }) });
   const recipes = Array.from({ length: 200 }, (_, piece) => ({ piece, lies: 'table', joined: [], scale: 1 }));
   const shown = () => new Set(recipes.map((recipe) => sprites.nearest(recipe)?.uri));
   return { sprites, recipes, shown };

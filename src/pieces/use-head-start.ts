@@ -1,10 +1,10 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent } from 'react';
 import { Dimensions } from 'react-native';
+import type { Pictures } from '../catalogue/schema';
 import { PICTURE } from '../jigsaw/grid';
 import { inTray } from '../jigsaw/tray';
 import type { SavedBoard } from '../progress/board';
-import { holdPicture } from './picture-pixels';
+import { holdPixels, type Pixels } from './picture-pixels';
 import { puzzleOf } from './puzzle';
 import { trayCellOn, trayScale } from './tray-size';
 
@@ -15,11 +15,11 @@ const FIRST_PIECES = 14;
 
 /** While a board waits to be opened, does the slow parts of opening it: the decoding, the tones and the first pieces. */
 export function useHeadStart(
-  picture: number | null,
+  files: Pictures[string] | null,
   board: Pick<SavedBoard, 'chapterId' | 'pieceCount' | 'cutId' | 'placed' | 'table'>,
 ): void {
-  const orderFirstPieces = useEffectEvent((image: SkImage) => {
-    const { cut, order, sprites } = puzzleOf(image, board.chapterId, board.pieceCount, board.cutId);
+  const orderFirstPieces = useEffectEvent((pixels: Pixels) => {
+    const { cut, order, sprites } = puzzleOf(pixels, board.chapterId, board.pieceCount, board.cutId);
     const window = Dimensions.get('window');
     const cell = trayCellOn(window);
     const scale = Math.min(window.width / PICTURE.width, window.height / PICTURE.height);
@@ -33,13 +33,13 @@ export function useHeadStart(
     ];
   });
   useEffect(() => {
-    if (picture === null) return;
+    if (!files) return;
     const undo: (() => void)[] = [];
-    const hold = () => undo.push(holdPicture(picture, (image) => image && undo.push(...orderFirstPieces(image))));
+    const hold = () => undo.push(holdPixels(files, (pixels) => pixels && undo.push(...orderFirstPieces(pixels))));
     const timer = setTimeout(hold, QUIET_MS);
     return () => {
       clearTimeout(timer);
       for (const step of undo) step();
     };
-  }, [picture]);
+  }, [files]);
 }

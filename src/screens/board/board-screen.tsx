@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useActorRef, useSelector } from '@xstate/react';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +7,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Place } from '../../catalogue/lookup';
 import type { Size } from '../../jigsaw/geometry';
-import { holdPicture } from '../../pieces/picture-pixels';
+import { holdPixels, type Pixels } from '../../pieces/picture-pixels';
 import { usePictures } from '../../services/library';
 import { useServices } from '../../services/services';
 import { boardMachine } from '../../state/board-machine';
@@ -50,15 +49,17 @@ export function BoardScreen({ place }: { readonly place: Place }) {
   const unreadable = useSelector(actor, (state) => state.matches('unreadable'));
   const resets = useSelector(actor, (state) => state.context.resets);
 
-  const { picture } = usePictures(chapterId);
-  const [image, setImage] = useState<SkImage | null>(null);
+  const files = usePictures(chapterId);
+  const [pixels, setPixels] = useState<Pixels | null>(null);
   useEffect(() => {
     if (unreadable) return;
-    return holdPicture(picture, (decoded) => {
-      setImage(decoded);
-      actor.send({ type: decoded ? 'ready' : 'failed' });
+    return holdPixels(files, async (found) => {
+      setPixels(found);
+      const picture = await found?.picture;
+      if (!picture) setPixels(null);
+      actor.send({ type: picture ? 'ready' : 'failed' });
     });
-  }, [actor, picture, unreadable]);
+  }, [actor, files, unreadable]);
 
   const board = useStore(
     player.store,
@@ -81,11 +82,11 @@ export function BoardScreen({ place }: { readonly place: Place }) {
       <StatusBar style="light" />
       <Grain />
       {unreadable && <Unreadable onRetry={() => actor.send({ type: 'retry' })} />}
-      {image && board && (
+      {pixels && board && (
         <>
           <Sitting
             key={`${resets} ${board.pieceCount} ${board.cutId}`}
-            {...{ actor, place, image, width, height }}
+            {...{ actor, place, pixels, width, height }}
             pieceCount={board.pieceCount}
             cutId={board.cutId}
           />

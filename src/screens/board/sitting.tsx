@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useSelector } from '@xstate/react';
 import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../catalogue/lookup';
 import { isNearHome, viewportOf } from '../../jigsaw/camera';
 import { ORIGIN, type Size } from '../../jigsaw/geometry';
+import type { Pixels } from '../../pieces/picture-pixels';
 import { puzzleOf } from '../../pieces/puzzle';
 import { RIM } from '../../pieces/rim';
 import type { BoardShape } from '../../progress/history';
@@ -31,14 +31,14 @@ const FRAME_MARGIN = RIM + 5;
 interface Props extends BoardShape, Size {
   readonly actor: BoardActor;
   readonly place: Place;
-  readonly image: SkImage;
+  readonly pixels: Pixels;
 }
 
 /** One cut of one picture, laid out to be played. */
-export const Sitting = memo(function Sitting({ actor, place, image, pieceCount, cutId, width, height }: Props) {
+export const Sitting = memo(function Sitting({ actor, place, pixels, pieceCount, cutId, width, height }: Props) {
   const { chapter } = place;
   const insets = useSafeAreaInsets();
-  const puzzle = useMemo(() => puzzleOf(image, chapter.id, pieceCount, cutId), [image, chapter, pieceCount, cutId]);
+  const puzzle = useMemo(() => puzzleOf(pixels, chapter.id, pieceCount, cutId), [pixels, chapter, pieceCount, cutId]);
   const arrangement = useMemo(() => arrange({ width, height }, insets), [width, height, insets]);
   const viewport = useMemo(() => viewportOf(arrangement.view, FRAME_MARGIN, puzzle.cut.grid), [arrangement, puzzle]);
   const { camera, resting } = useCamera(viewport);

@@ -35,8 +35,8 @@ const Contents = memo(function Contents({ chapter, solved, letterOpen, saved, ro
   const board = saved && (solved || !isFinished(saved)) ? saved : undefined;
   const { pieceCount, cutId } = board ?? preferred;
   const { placed = [], table = [] } = board ?? {};
-  const { picture } = usePictures(chapter.id);
-  useHeadStart(solved ? null : picture, { chapterId: chapter.id, pieceCount, cutId, placed, table });
+  const files = usePictures(chapter.id);
+  useHeadStart(solved ? null : files, { chapterId: chapter.id, pieceCount, cutId, placed, table });
   const [state, detail] = solved
     ? ['Solved', `Letter ${chapter.index} is open`]
     : placed.length > 0
