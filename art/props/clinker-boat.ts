@@ -4,11 +4,11 @@ import { noise } from '../medium/chance';
 import { mix, type Colour } from '../medium/colour';
 import { abs, clamp, cos, lerp, max, PI, sin, times } from '../medium/maths';
 import { distance, heading, shape, type Shape } from '../medium/shapes';
+import { Skin, type Side } from '../modelling/curved-skin';
 import { writeAlong } from '../motifs/lettering';
 import { wood } from '../motifs/wood';
 import { bent, rod } from '../places/indoors/turnery';
 import type { Spot, View } from '../places/view';
-import { Skin, type Side } from './curved-skin';
 
 export const LARCH = '#e8ac58';
 const OAK = '#b06c34';

@@ -4,10 +4,10 @@ import { noise } from '../medium/chance';
 import { mix } from '../medium/colour';
 import { cos, lerp, PI, sin, step, TAU, times } from '../medium/maths';
 import { heading, move, oval, type Point } from '../medium/shapes';
+import { Skin, type Mould } from '../modelling/curved-skin';
 import { METALS } from '../motifs/tones';
 import { rod } from '../places/indoors/turnery';
 import type { Spot, View } from '../places/view';
-import { Skin, type Mould } from './curved-skin';
 import { GUNN_PAINT, type Brother } from './gunn-boats';
 
 interface BucketOptions {

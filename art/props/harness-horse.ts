@@ -4,8 +4,8 @@ import { noise } from '../medium/chance';
 import { mix, ramp, type Ramp } from '../medium/colour';
 import { abs, cos, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { along, curve, oval, ribbon, type Point } from '../medium/shapes';
+import { lump, lumpsIn, posed, sculpture, seenAt, within, type Lump, type Touch } from '../modelling/sculpture';
 import { METALS } from '../motifs/tones';
-import { lump, lumpsIn, posed, sculpture, seenAt, within, type Lump, type Touch } from './sculpture';
 
 interface HorseOptions {
   readonly at: Point;

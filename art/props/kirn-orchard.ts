@@ -1,8 +1,8 @@
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
-import { near } from '../medium/fields';
 import { fade, ramp, type Ramp } from '../medium/colour';
-import { abs, clamp, cos, lerp, PI, sin, sqrt, TAU, times } from '../medium/maths';
+import { near } from '../medium/fields';
+import { abs, clamp, cos, lerp, PI, sin, sqrt, times } from '../medium/maths';
 import {
   along,
   arc,
@@ -15,7 +15,6 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
-import { leaf } from '../motifs/foliage';
 import { kirnApple } from './kirn-apple';
 
 export const KIRN_ROCK = ramp('#201438 #4c1c48 #8c2c40 #c8503c #ec8848 #ffc878');
@@ -50,23 +49,6 @@ export function appleLimb(b: Brush, course: ShapeLike, [root, tip]: Point): void
     const crust = b.pick(['#9cbc94', '#6c9c80', '#d8a038']);
     times(7, () => b.dot(x + b.jitter(girth(t) * 0.16), y + b.jitter(girth(t) * 0.2), b.random(0.7, 1.9), crust));
   });
-}
-
-/** A rounded mass of apple leaves, each about `length` long, brighter than `tone` on the side towards the light. */
-export function leafClump(b: Brush, [x, y]: Point, radius: number, length: number, tone: number): void {
-  const from = b.lightAngle(x, y);
-  const leaves = times(6 + 9 * (radius / length) ** 2, () => {
-    const [bearing, out] = [b.random(TAU), sqrt(b.random())];
-    return { bearing, out, level: tone + 0.24 * out * cos(bearing - from) + b.jitter(0.11) };
-  });
-  for (const { bearing, out, level } of leaves.sort((one, other) => one.level - other.level)) {
-    const reach = out * (radius - length * 0.5);
-    const stalk: Point = [x + cos(bearing) * reach, y + sin(bearing) * reach * 0.7];
-    leaf(b, ...stalk, bearing + b.jitter(0.8), length * b.random(0.8, 1.15), APPLE_LEAVES(level), {
-      width: 0.54,
-      edge: length > 14 ? 0.6 : 0,
-    });
-  }
 }
 
 function frond(b: Brush, root: Point, angle: number, length: number, tones: Ramp, tone: number) {

@@ -3,7 +3,7 @@ import { mix, type Colour } from '../medium/colour';
 import { fromEdge, near, type Field } from '../medium/fields';
 import { atan2, lerp, PI, step, times } from '../medium/maths';
 import { arc, between, curve, distance, move, shape, type Point, type Shape } from '../medium/shapes';
-import { featherOutline } from './feather-outline';
+import { featherOutline } from '../motifs/feather-outline';
 import { plumageOf, type Migrant, type Plumage } from './migrant-plumage';
 
 /** The model is a thrush 200 long, facing right with its feet at 0, 0. */

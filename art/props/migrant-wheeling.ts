@@ -1,12 +1,12 @@
 import { aim, cross, dot, magnitude, minus, place, turned, unit, type Frame, type Vec } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { abs, cos, hypot, lerp, max, min, PI, sin, step, times } from '../medium/maths';
 import { along, between, curve, distance, oval, ribbon, shape, type Point, type Shape } from '../medium/shapes';
+import { lump, lumpsIn, sculpture, seenAt, within } from '../modelling/sculpture';
 import { convexHull } from '../places/outdoors/outlines';
 import { plumageOf, type Migrant, type Plumage } from './migrant-plumage';
-import { lump, lumpsIn, sculpture, seenAt, within } from './sculpture';
-import type { Brush } from '../medium/brush';
 
 // A bird is modelled in a frame of its own, 100 from bill to tail, so that it can be seen from any side.
 // A wing is laid out flat, as distances out from the shoulder and forwards.

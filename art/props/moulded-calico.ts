@@ -4,8 +4,8 @@ import { noise } from '../medium/chance';
 import { rgb, type Rgb } from '../medium/colour';
 import { cos, floor, fract, hypot, max, min, nth, sin, times } from '../medium/maths';
 import { bounds, inside } from '../medium/shapes';
+import { spotSeenAt, type Dye, type Form } from '../modelling/moulded-forms';
 import type { Spot, View } from '../places/view';
-import { spotSeenAt, type Dye, type Form } from './moulded-forms';
 import { calico, type PrintName } from './wreck-prints';
 
 /** A sheet point that cloth passes, the sheet units to a foot there, its width in feet and its twist in radians. */

@@ -4,8 +4,8 @@ import { mix, type Colour } from '../medium/colour';
 import { fromEdge, near, type Field } from '../medium/fields';
 import { abs, hypot, lerp, nth, PI, step, times } from '../medium/maths';
 import { along, arc, move, oval, rough, shape, type Point } from '../medium/shapes';
+import { featherOutline } from '../motifs/feather-outline';
 import { convexHull } from '../places/outdoors/outlines';
-import { featherOutline } from './feather-outline';
 
 interface Plumage {
   readonly back: Colour;

@@ -2,10 +2,10 @@ import type { Brush } from '../medium/brush';
 import { mix } from '../medium/colour';
 import { abs, cos, hypot, lerp, sin, step, TAU, times } from '../medium/maths';
 import { points, rect, segment } from '../medium/shapes';
+import { Diorama, type Stance, type Touch } from '../modelling/diorama';
+import { transfer, under } from '../modelling/dressing';
 import { flower } from '../motifs/foliage';
 import { metalRod } from '../motifs/turned';
-import { Diorama, type Stance, type Touch } from './diorama';
-import { transfer, under } from './diorama-dressing';
 import {
   BODY,
   door,

@@ -3,7 +3,7 @@ import type { Brush } from '../medium/brush';
 import { mix, type Colour } from '../medium/colour';
 import { cos, max, min, sin, step, times } from '../medium/maths';
 import { along, between, curve, oval, polar, ribbon, shape, type Point, type Shape } from '../medium/shapes';
-import { posed, seenAt } from './sculpture';
+import { posed, seenAt } from '../modelling/sculpture';
 
 const WHITE = '#fffaec';
 const PLUMAGES = {

@@ -30,8 +30,10 @@ import {
   type Shape,
 } from '../medium/shapes';
 import { boat } from '../motifs/boats';
+import { cloudBank } from '../motifs/cloud-bank';
 import { mackerel } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { scribble } from '../motifs/lettering';
 import { drystoneWall, flagstones } from '../motifs/masonry';
 import { crag, lichen } from '../motifs/rock';
@@ -47,8 +49,6 @@ import { wood } from '../motifs/wood';
 import { chapel, gravestone } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { heapedCloud } from '../props/heaped-cloud';
 import { flyingStarling, starling } from '../props/starlings';
 
 const MAY_SKY = ramp('#2050b0 #2878c8 #3c9cd0 #90d4d8 #f8f0cc');

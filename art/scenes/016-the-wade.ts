@@ -31,6 +31,8 @@ import {
   type Shape,
   type ShapeLike,
 } from '../medium/shapes';
+import { cloudBank } from '../motifs/cloud-bank';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { write } from '../motifs/lettering';
 import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -43,8 +45,6 @@ import { rain } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { station } from '../places/outdoors/station';
 import { view, type Face } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { heapedCloud } from '../props/heaped-cloud';
 
 const JADE = ramp('#0c1434 #0c3050 #0c5c68 #169480 #68d098 #e4f8b0');
 const FROTH = ramp('#3c6494 #84b4c4 #d4ecdc #fffce8');

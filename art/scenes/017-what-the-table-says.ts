@@ -46,6 +46,7 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { landform, plateau } from '../modelling/landform';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { flower, leaf } from '../motifs/foliage';
@@ -61,7 +62,6 @@ import { tuft, turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { landform, plateau } from '../props/landform';
 
 const SAND = ramp('#6c4c8c #b87890 #e4a478 #f8cc84 #fff0c0');
 const TIDE = ramp('#e4ecb8 #98e0bc #40c4b8 #1498a8 #146898 #283c84');

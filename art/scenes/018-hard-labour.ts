@@ -35,7 +35,9 @@ import {
   type Surface,
 } from '../medium/shapes';
 import { cloth } from '../motifs/cloth';
+import { cloudBank } from '../motifs/cloud-bank';
 import { jug, kettle, mug, plate } from '../motifs/crockery';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { gingham } from '../motifs/patterns';
 import { boulder, crag } from '../motifs/rock';
 import { calm, glitter } from '../motifs/sea';
@@ -50,8 +52,6 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { wood } from '../motifs/wood';
 import { chapel } from '../places/outdoors/chapel';
 import { view, type Spot, type View } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { heapedCloud } from '../props/heaped-cloud';
 
 const PEAT = ramp('#140c24 #2c1624 #54281c #8c4c24 #cc8840 #f8d088');
 const SWARD = ramp('#102834 #1c4c38 #4c7834 #a8a838 #f8dc70');

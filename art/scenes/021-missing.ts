@@ -1,3 +1,4 @@
+import { farPlait } from '../cast/far-plait';
 import { CAST } from '../cast/people';
 import { sundries } from '../cast/sundries';
 import { figure } from '../figure/figure';
@@ -34,8 +35,10 @@ import {
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { cloth } from '../motifs/cloth';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
 import { cask } from '../motifs/gear';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { writeAlong } from '../motifs/lettering';
 import { flagstones, stonework } from '../motifs/masonry';
 import { stripes } from '../motifs/patterns';
@@ -52,10 +55,7 @@ import { aunts } from '../places/outdoors/cliffs';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
-import { drapery } from '../props/drapery';
-import { farPlait } from '../props/far-plait';
 import { glossyRaven } from '../props/glossy-raven';
-import { heapedCloud } from '../props/heaped-cloud';
 import { rhubarbLeaf } from '../props/rhubarb';
 
 const LIMEWASH = ramp('#5c5c9c #9c9ccc #dcd0d8 #fcf0d8 #fffcec');

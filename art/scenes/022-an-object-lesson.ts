@@ -1,3 +1,4 @@
+import { farPlait } from '../cast/far-plait';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { hoops } from '../figure/cloths';
@@ -40,7 +41,6 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
 import { block, onFace, slab, WOODS } from '../places/indoors/joinery';
 import { view, type Face, type Spot } from '../places/view';
-import { farPlait } from '../props/far-plait';
 
 const SPECTRUM = ramp('#f42438 #ff8420 #ffe830 #40d850 #20b8f0 #4058f4 #a840e8');
 const PINE = ramp('#301828 #703828 #b87038 #e4ac5c #fce0a0');

@@ -1,3 +1,4 @@
+import { farPlait } from '../cast/far-plait';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { figure, type FigureOptions } from '../figure/figure';
@@ -26,7 +27,9 @@ import {
   type Surface,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
+import { drapery } from '../motifs/drapery';
 import { leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { drystoneWall } from '../motifs/masonry';
 import { boulder, crag } from '../motifs/rock';
 import { ripples, shallows } from '../motifs/sea';
@@ -34,9 +37,6 @@ import { sky } from '../motifs/sky';
 import { surf } from '../motifs/surf';
 import { ROCKS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
-import { drapery } from '../props/drapery';
-import { farPlait } from '../props/far-plait';
-import { heapedCloud } from '../props/heaped-cloud';
 import { FLEECES, hillSheep, woolLock } from '../props/hill-sheep';
 
 const MACHAIR = ramp('#0c2838 #185848 #48943c #a4c848 #f4ec90');

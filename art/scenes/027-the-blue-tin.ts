@@ -1,3 +1,4 @@
+import { farPlait } from '../cast/far-plait';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
@@ -29,6 +30,7 @@ import {
   type ShapeLike,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { write, writeAlong } from '../motifs/lettering';
 import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -40,8 +42,6 @@ import { METALS } from '../motifs/tones';
 import { bottle, glass, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
-import { farPlait } from '../props/far-plait';
-import { heapedCloud } from '../props/heaped-cloud';
 
 const EMERALD = ramp('#04302c #08704c #20b468 #90ec98 #f4ffd8');
 const COBALT = ramp('#101458 #1838b0 #3078ec #88c8ff #f0fcff');

@@ -1,4 +1,5 @@
 import { BELONGINGS } from '../cast/belongings';
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { banded, checks } from '../figure/cloths';
@@ -37,12 +38,14 @@ import {
 } from '../medium/shapes';
 import { patterned } from '../motifs/cloth';
 import { basket } from '../motifs/gear';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { drystoneWall, stonework } from '../motifs/masonry';
 import { gingham, knit } from '../motifs/patterns';
 import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { calm, glitter, ripples } from '../motifs/sea';
 import { sky } from '../motifs/sky';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { METALS, ROCKS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
 import { lathe, metalRod, turnedMetal } from '../motifs/turned';
@@ -50,9 +53,6 @@ import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
 import { glossyRaven } from '../props/glossy-raven';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
-import { heapedCloud } from '../props/heaped-cloud';
-import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolStrand } from '../props/wool-ball';
 
 const INDIGO = ramp('#0c1038 #182c7c #2c5cb8 #68a4e0 #c8e8f8');

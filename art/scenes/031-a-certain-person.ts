@@ -8,6 +8,8 @@ import { near, type Field } from '../medium/fields';
 import { abs, cos, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import { arc, loft, oval, poly, rect, ribbon, segment, SHEET, type Point } from '../medium/shapes';
+import { berthed, grained, planking } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
 import { cumulus } from '../motifs/clouds';
 import { rope } from '../motifs/rope';
 import { sky } from '../motifs/sky';
@@ -16,8 +18,6 @@ import { fields } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
 import { view, type Spot } from '../places/view';
 import { LARCH } from '../props/clinker-boat';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { berthed, grained, planking } from '../props/diorama-boat';
 import { GUNN_PAINT } from '../props/gunn-boats';
 import { woodenSpoon } from '../props/wooden-spoon';
 

@@ -37,9 +37,9 @@ import { view } from '../places/view';
 import { clinkerBoat, hullOf, LARCH } from '../props/clinker-boat';
 import { AFTER_YOU, BY_ALL_MEANS, GUNN_PAINT } from '../props/gunn-boats';
 import { gunnBucket } from '../props/gunn-bucket';
-import { TAN } from '../props/lug-sail';
 import { write } from '../motifs/lettering';
 
+const TAN = '#c8602c';
 const PLAN = view({ scale: 35, pitch: 90, distance: 60 });
 const WATER = ramp('#fcf0c0 #b8ecc8 #54d4c4 #1cacb8 #1478a8 #1c4890');
 const KELP = ramp('#38281c #845018 #d08820 #fcc048');

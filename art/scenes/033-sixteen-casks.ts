@@ -24,6 +24,9 @@ import {
   shape,
   type Point,
 } from '../medium/shapes';
+import { berthed, grained, planking } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { bodyShadow, coursed, enter, gilded, transfer, type Player, type Transfer } from '../modelling/dressing';
 import { standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { leaf } from '../motifs/foliage';
@@ -39,9 +42,6 @@ import { house } from '../places/outdoors/households';
 import { lampPost } from '../places/outdoors/pier';
 import { steamer } from '../places/outdoors/steamer';
 import { view, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { berthed, grained, planking } from '../props/diorama-boat';
-import { bodyShadow, coursed, enter, gilded, transfer, type Player, type Transfer } from '../props/diorama-dressing';
 import { wheelingSeabird } from '../props/wheeling-seabird';
 
 const SKY = ramp('#2868cc #3c94e4 #64bcec #a8e0e4 #fcf0c0 #ffd890');

@@ -26,8 +26,12 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { grained } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { coursed, gilded, transfer } from '../modelling/dressing';
 import { boat } from '../motifs/boats';
 import { cloth } from '../motifs/cloth';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { lantern } from '../motifs/lamps';
 import { gingham, stripes } from '../motifs/patterns';
@@ -40,10 +44,6 @@ import { rain } from '../motifs/weather';
 import { planks } from '../motifs/wood';
 import { view, type Spot } from '../places/view';
 import { hullOf, LARCH } from '../props/clinker-boat';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { grained } from '../props/diorama-boat';
-import { coursed, gilded, transfer } from '../props/diorama-dressing';
-import { drivenClouds } from '../props/driven-clouds';
 import { GUNN_PAINT, type Brother } from '../props/gunn-boats';
 import { NEAR_ENOUGH } from '../props/near-enough';
 

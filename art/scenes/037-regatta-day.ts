@@ -27,7 +27,11 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { berthed, boatName, fittedBoat, grained, lugRig, seated } from '../modelling/boat';
+import { Diorama, stance, type Touch } from '../modelling/diorama';
+import { seaway } from '../modelling/sea';
 import { jug, plate, teacup, teapot } from '../motifs/crockery';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { cask } from '../motifs/gear';
 import { pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -37,10 +41,6 @@ import { fields } from '../motifs/turf';
 import { wood } from '../motifs/wood';
 import { view, type Spot } from '../places/view';
 import { LARCH } from '../props/clinker-boat';
-import { Diorama, stance, type Touch } from '../props/diorama';
-import { berthed, boatName, fittedBoat, grained, lugRig, seated } from '../props/diorama-boat';
-import { seaway } from '../props/diorama-sea';
-import { drivenClouds } from '../props/driven-clouds';
 import { AFTER_YOU, BY_ALL_MEANS } from '../props/gunn-boats';
 import { gunnBucket } from '../props/gunn-bucket';
 import { regattaCup } from '../props/regatta-cup';

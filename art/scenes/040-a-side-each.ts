@@ -10,8 +10,8 @@ import { scene } from '../medium/scene';
 import {
   along,
   arc,
-  curve,
   between,
+  curve,
   distance,
   heading,
   lengthOf,
@@ -27,6 +27,7 @@ import {
   shape,
   type Point,
 } from '../medium/shapes';
+import { Diorama, type Touch } from '../modelling/diorama';
 import { flyingBird } from '../motifs/birds';
 import { oar } from '../motifs/boats';
 import { streak } from '../motifs/clouds';
@@ -36,7 +37,6 @@ import { glint, sky, sun } from '../motifs/sky';
 import { headland } from '../places/outdoors/island';
 import { view, type Spot } from '../places/view';
 import { clinkerBoat, hullOf, LARCH } from '../props/clinker-boat';
-import { Diorama, type Touch } from '../props/diorama';
 import { GUNN_PAINT } from '../props/gunn-boats';
 import { NEAR_ENOUGH } from '../props/near-enough';
 import { regattaCup } from '../props/regatta-cup';

@@ -1,3 +1,4 @@
+import { GLOVED_MAJOR } from '../cast/gloved-major';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
@@ -10,7 +11,11 @@ import { near } from '../medium/fields';
 import { abs, cos, floor, fract, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import { arc, oval, points, polar, poly, rect } from '../medium/shapes';
+import { berthed, grained, planking } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { bodyShadow, coursed, enter, hoopedCask, transfer, type Player } from '../modelling/dressing';
 import { flyingBird, standingGull } from '../motifs/birds';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { scribble, write } from '../motifs/lettering';
 import { calm } from '../motifs/sea';
 import { sky } from '../motifs/sky';
@@ -18,11 +23,6 @@ import { smoke } from '../motifs/smoke';
 import { dispatchCase } from '../places/indoors/station-things';
 import { village } from '../places/outdoors/island';
 import { view, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { berthed, grained, planking } from '../props/diorama-boat';
-import { bodyShadow, coursed, enter, hoopedCask, transfer, type Player } from '../props/diorama-dressing';
-import { GLOVED_MAJOR } from '../props/gloved-major';
-import { heapedCloud } from '../props/heaped-cloud';
 
 const [CREAM, STRAP, TEAK, NAVY, RED, BRASS] = ['#fff2d8', '#7c3c20', '#c06c30', '#1c2850', '#e84428', '#f8c850'];
 const PIER_STONE = ramp('#5c3050 #b06058 #e09870 #f4c490 #fce8b8');

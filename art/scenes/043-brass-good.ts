@@ -1,3 +1,4 @@
+import { GLOVED_MAJOR } from '../cast/gloved-major';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { sundries } from '../cast/sundries';
@@ -11,6 +12,18 @@ import { near } from '../medium/fields';
 import { abs, cos, exp, floor, fract, hypot, lerp, max, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import { arc, curve, oval, plane, points, rect, segment, shape, type Point } from '../medium/shapes';
+import { grained } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import {
+  bodyShadow,
+  coursed,
+  enter,
+  hoopedCask,
+  sunInTheAir,
+  transfer,
+  type Player,
+  type Transfer,
+} from '../modelling/dressing';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';
@@ -24,19 +37,6 @@ import { turf } from '../motifs/turf';
 import { wood } from '../motifs/wood';
 import { crest } from '../places/indoors/station-things';
 import { view, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { grained } from '../props/diorama-boat';
-import {
-  bodyShadow,
-  coursed,
-  enter,
-  hoopedCask,
-  sunInTheAir,
-  transfer,
-  type Player,
-  type Transfer,
-} from '../props/diorama-dressing';
-import { GLOVED_MAJOR } from '../props/gloved-major';
 
 const COPPER = ramp('#300c24 #7c2420 #c85024 #f48c44 #fcc888 #fff8e0');
 const KID = ramp('#8c88c0 #dcd8e4 #fffcf0 #fffff8');

@@ -28,6 +28,9 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { berthed, fittedBoat, grained } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { enter, gilded, under } from '../modelling/dressing';
 import { flame, halo } from '../motifs/lamps';
 import { scribble } from '../motifs/lettering';
 import { rope } from '../motifs/rope';
@@ -38,9 +41,6 @@ import { glass, metalRod } from '../motifs/turned';
 import { pocketWatch } from '../places/indoors/clocks';
 import { organPipe } from '../places/indoors/organ';
 import { view, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { berthed, fittedBoat, grained } from '../props/diorama-boat';
-import { enter, gilded, under } from '../props/diorama-dressing';
 import { NEAR_ENOUGH } from '../props/near-enough';
 
 const CORALLINE = ramp('#2c1040 #78205c #c44078 #f47c98 #ffc8c0');

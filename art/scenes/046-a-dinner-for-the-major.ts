@@ -27,6 +27,10 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { grained } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { bodyShadow, coursed, enter, transfer, under, type Player, type Transfer } from '../modelling/dressing';
+import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../modelling/sculpture';
 import { cloth } from '../motifs/cloth';
 import { bowl, jug, kettle, plate, pot, teapot } from '../motifs/crockery';
 import { leaf } from '../motifs/foliage';
@@ -42,10 +46,6 @@ import { steam } from '../motifs/smoke';
 import { turf } from '../motifs/turf';
 import { stationClock } from '../places/indoors/clocks';
 import { view, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { grained } from '../props/diorama-boat';
-import { bodyShadow, coursed, enter, transfer, under, type Player, type Transfer } from '../props/diorama-dressing';
-import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../props/sculpture';
 import { flueRosette, tulipStove } from '../props/tulip-stove';
 
 const CRACKLING = ramp('#40101c #8c2c18 #cc641c #f4a838 #ffe8a0');

@@ -30,9 +30,12 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { gilded } from '../modelling/dressing';
+import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../modelling/sculpture';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cloth } from '../motifs/cloth';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { leaf } from '../motifs/foliage';
 import { scribble, write } from '../motifs/lettering';
 import { paper } from '../motifs/papers';
@@ -45,10 +48,7 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { headland } from '../places/outdoors/island';
 import { steamer } from '../places/outdoors/steamer';
 import { view } from '../places/view';
-import { gilded } from '../props/diorama-dressing';
-import { drivenClouds } from '../props/driven-clouds';
 import { HEATHERS, heatherSprig } from '../props/heather-sprig';
-import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../props/sculpture';
 import { theLoaf } from '../props/the-loaf';
 
 const PEAT = ramp('#1c0c1c #48241c #84502c #d89450');

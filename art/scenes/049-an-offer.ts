@@ -33,6 +33,7 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { landform } from '../modelling/landform';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { kettle, teapot } from '../motifs/crockery';
@@ -59,7 +60,6 @@ import { peatStack } from '../places/outdoors/yards';
 import { view } from '../places/view';
 import { eiderDuck } from '../props/eider-duck';
 import { GUNN_PAINT } from '../props/gunn-boats';
-import { landform } from '../props/landform';
 import { perchedMigrant } from '../props/migrant-perched';
 import { rhubarbLeaf } from '../props/rhubarb';
 import { roostingBird } from '../props/roosting-birds';

@@ -25,6 +25,8 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { under } from '../modelling/dressing';
+import { lump, sculpture } from '../modelling/sculpture';
 import { oar } from '../motifs/boats';
 import { stonework } from '../motifs/masonry';
 import { crag } from '../motifs/rock';
@@ -38,10 +40,8 @@ import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf, type Hull } from '../props/clinker-boat';
-import { under } from '../props/diorama-dressing';
 import { havenInLittle } from '../props/haven-in-little';
 import { NEAR_ENOUGH } from '../props/near-enough';
-import { lump, sculpture } from '../props/sculpture';
 
 const NIGHT = ramp('#0c0c3c #141c70 #2038a8 #3868c8 #70b0d8');
 const GALAXY = ramp('#1c2488 #3c3cb0 #7860c8 #a8a0e8 #d8ecfc');

@@ -25,7 +25,9 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
+import { lump, sculpture } from '../modelling/sculpture';
 import { mist, streak } from '../motifs/clouds';
+import { featherOutline } from '../motifs/feather-outline';
 import { leaf } from '../motifs/foliage';
 import { writeAlong } from '../motifs/lettering';
 import { drystoneWall } from '../motifs/masonry';
@@ -34,9 +36,7 @@ import { ROCKS } from '../motifs/tones';
 import { fields, tuft, turf } from '../motifs/turf';
 import { chapel, gravestone } from '../places/outdoors/chapel';
 import { view } from '../places/view';
-import { featherOutline } from '../props/feather-outline';
 import { kirnApple } from '../props/kirn-apple';
-import { lump, sculpture } from '../props/sculpture';
 
 const SUN: Point = [668, 268];
 const MORNING = ramp('#ffc838 #ffd460 #fcd49c #ccb8e0 #8c98e0 #5c74cc #3c54ac');

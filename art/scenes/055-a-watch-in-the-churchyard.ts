@@ -27,6 +27,7 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { featherOutline } from '../motifs/feather-outline';
 import { leaf } from '../motifs/foliage';
 import { halo, lantern } from '../motifs/lamps';
 import { drystoneWall, flagstones, stonework } from '../motifs/masonry';
@@ -40,7 +41,6 @@ import { wildFlower } from '../motifs/wild-flowers';
 import { gravestone } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { featherOutline } from '../props/feather-outline';
 import { ripeApple } from '../props/kirn-orchard';
 
 const DAWN = ramp('#fffcd0 #ffd850 #fcac60 #e8b8a0 #78c0b8 #2c90a8 #1c5c8c');

@@ -24,8 +24,10 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
+import { lump, sculpture, type Touch } from '../modelling/sculpture';
 import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
+import { cloudBank } from '../motifs/cloud-bank';
 import { plate } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
@@ -40,10 +42,8 @@ import { lathe, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { INDIGO_CLOTH } from '../places/indoors/kitchen';
 import { luggageLabel } from '../places/indoors/records';
-import { cloudBank } from '../props/cloud-bank';
 import { havenInLittle } from '../props/haven-in-little';
 import { ripeApple } from '../props/kirn-orchard';
-import { lump, sculpture, type Touch } from '../props/sculpture';
 
 const RUBY = ramp('#48082c #a00c30 #e82038 #ff6c50 #ffd098');
 const ROSE = ramp('#400830 #980c44 #e82458 #ff6c78 #ffd0b0');

@@ -1,12 +1,14 @@
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
 import { aim, dot, place, turned, unit } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp } from '../medium/colour';
 import { near, rays, type Field } from '../medium/fields';
 import { abs, atan2, cos, exp, hypot, lerp, max, nth, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import { between, oval, polar, rect, rough, segment, SHEET, type Point } from '../medium/shapes';
+import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../modelling/sculpture';
 import { swell } from '../motifs/sea';
 import { glint } from '../motifs/sky';
 import { around } from '../places/outdoors/solids';
@@ -15,8 +17,6 @@ import { galleryLadder } from '../props/gallery-ladder';
 import { FLAME, GALLERY, lanternHead, shaft, type Lighting } from '../props/lantern-head';
 import { perchedMigrant } from '../props/migrant-perched';
 import { farThenNear, featheredTail, featheredWing, wheelingMigrant, wheelingSpark } from '../props/migrant-wheeling';
-import { lump, lumpsIn, posed, sculpture, seenAt, within } from '../props/sculpture';
-import type { Brush } from '../medium/brush';
 
 const NIGHT = ramp('#0a0e38 #121c6c #2034a0 #4848b4 #985c98 #e47c48 #ffb848 #fff0b0');
 const SPARKS = ramp('#283890 #5068c8 #9080b8 #d07838 #f09830 #ffd058 #fffadc');

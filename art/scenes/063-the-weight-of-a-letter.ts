@@ -22,6 +22,7 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { featherOutline } from '../motifs/feather-outline';
 import { flower, leaf } from '../motifs/foliage';
 import { scribble, write, writeAlong } from '../motifs/lettering';
 import { envelope } from '../motifs/papers';
@@ -29,7 +30,6 @@ import { boulder } from '../motifs/rock';
 import { METALS, ROCKS } from '../motifs/tones';
 import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
-import { featherOutline } from '../props/feather-outline';
 import { distantMigrant } from '../props/migrant-flying';
 import { fringedFeather, perchedMigrant } from '../props/migrant-perched';
 

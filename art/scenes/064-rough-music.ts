@@ -4,7 +4,11 @@ import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { figure, type FigureOptions } from '../figure/figure';
 import { knot, type Cloth } from '../figure/model';
+import type { Person } from '../figure/person';
+import type { PoseName } from '../figure/poses';
 import { minus, place, plus, turned, unit, UPRIGHT, type Vec } from '../figure/space';
+import type { Fitting } from '../figure/trunk';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp } from '../medium/colour';
 import { fromPath, near, rings, type Field } from '../medium/fields';
@@ -26,6 +30,7 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { posed } from '../modelling/sculpture';
 import { mug } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
 import { lantern } from '../motifs/lamps';
@@ -46,11 +51,6 @@ import { galleryLadder } from '../props/gallery-ladder';
 import { perchedMigrant } from '../props/migrant-perched';
 import { wheelingMigrant, wheelingSpark } from '../props/migrant-wheeling';
 import { regattaCup } from '../props/regatta-cup';
-import { posed } from '../props/sculpture';
-import type { Person } from '../figure/person';
-import type { PoseName } from '../figure/poses';
-import type { Fitting } from '../figure/trunk';
-import type { Brush } from '../medium/brush';
 
 const GRASS = ramp('#0c3040 #186050 #4c9448 #c0c058');
 const FLAGS = ramp('#402848 #886070 #c89878 #f0d0a0');

@@ -5,7 +5,10 @@ import { VARIANTS } from '../cast/variants';
 import { checks } from '../figure/cloths';
 import { figure, type FigureOptions } from '../figure/figure';
 import { knot } from '../figure/model';
+import type { Person } from '../figure/person';
 import { dot, plus, towards, unit } from '../figure/space';
+import type { Fitting } from '../figure/trunk';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp, type Ramp } from '../medium/colour';
 import { near, rays, type Field } from '../medium/fields';
@@ -29,6 +32,7 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { lump, lumpsIn, posed, sculpture, type Lump } from '../modelling/sculpture';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { streak } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
@@ -41,11 +45,7 @@ import { tuft, turf } from '../motifs/turf';
 import { beam } from '../motifs/weather';
 import { headland } from '../places/outdoors/island';
 import { view } from '../places/view';
-import { lump, lumpsIn, posed, sculpture, type Lump } from '../props/sculpture';
 import { OLDEST_MAN } from './008-minutes-of-a-meeting';
-import type { Person } from '../figure/person';
-import type { Fitting } from '../figure/trunk';
-import type { Brush } from '../medium/brush';
 
 const EARTH = ramp('#181028 #34203c #5c3430 #945830 #e0a050');
 const STRAW = ramp('#301828 #74401c #c08028 #f0bc48 #fff0a8');

@@ -23,11 +23,11 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { featherOutline } from '../motifs/feather-outline';
 import { swell } from '../motifs/sea';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { rain } from '../motifs/weather';
-import { featherOutline } from '../props/feather-outline';
 import { distantMigrant, flyingMigrant } from '../props/migrant-flying';
 import { fringedFeather, markPlumage, migrantFace, perchedMigrant } from '../props/migrant-perched';
 import { plumageOf, type Migrant, type Plumage } from '../props/migrant-plumage';

@@ -21,7 +21,9 @@ import {
   shape,
   type Point,
 } from '../medium/shapes';
+import { lump, sculpture, type Touch } from '../modelling/sculpture';
 import { flyingBird } from '../motifs/birds';
+import { cloudBank } from '../motifs/cloud-bank';
 import { cobbles, stonework } from '../motifs/masonry';
 import { boulder, pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -34,8 +36,6 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { chapel } from '../places/outdoors/chapel';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { lump, sculpture, type Touch } from '../props/sculpture';
 
 const DUSK = ramp('#241860 #143478 #085884 #108490 #60a888 #f09858');
 const STRAW = ramp('#281c48 #5c3848 #a86430 #e8a438 #fcd868 #fff8c0');

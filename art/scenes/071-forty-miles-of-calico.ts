@@ -28,25 +28,25 @@ import {
   type Shape,
   type Surface,
 } from '../medium/shapes';
+import { bulkOf, paintMember, type Member } from '../modelling/moulded-company';
+import { piped, spotSeenAt, type Form } from '../modelling/moulded-forms';
+import { MouldingLight } from '../modelling/moulded-light';
+import { lump, lumpsIn, posed, sculpture, seenAt, within, type Touch } from '../modelling/sculpture';
 import { flyingBird } from '../motifs/birds';
 import { oar } from '../motifs/boats';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { boulder, crag, pebble } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { ripples, swell } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
+import { spreadWing } from '../motifs/spread-wing';
 import { foam, spray, surf } from '../motifs/surf';
 import { turf } from '../motifs/turf';
 import { planks, wood } from '../motifs/wood';
 import { aunts } from '../places/outdoors/cliffs';
 import { view } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
 import { looseLength, printed, type Station } from '../props/moulded-calico';
-import { bulkOf, paintMember, type Member } from '../props/moulded-company';
-import { piped, spotSeenAt, type Form } from '../props/moulded-forms';
-import { MouldingLight } from '../props/moulded-light';
-import { lump, lumpsIn, posed, sculpture, seenAt, within, type Touch } from '../props/sculpture';
-import { spreadWing } from '../props/spread-wing';
 import type { PrintName } from '../props/wreck-prints';
 
 const JADE = ramp('#0c2850 #0a546c #0e8880 #38bc98 #a8ecc0 #fffcec');

@@ -27,6 +27,8 @@ import {
   type ShapeLike,
   type Surface,
 } from '../medium/shapes';
+import { meshOf } from '../modelling/moulded-forms';
+import { MouldingLight } from '../modelling/moulded-light';
 import { jug } from '../motifs/crockery';
 import { flower, leaf } from '../motifs/foliage';
 import { candle, halo } from '../motifs/lamps';
@@ -35,6 +37,7 @@ import { rope } from '../motifs/rope';
 import { shell } from '../motifs/shore-life';
 import { moon, stars } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
@@ -46,9 +49,6 @@ import { deepWindow } from '../places/indoors/room';
 import { stove } from '../places/indoors/stove';
 import { BLUE_TILES, OCHRE_STENCIL } from '../places/indoors/surfaces';
 import { view } from '../places/view';
-import { meshOf } from '../props/moulded-forms';
-import { MouldingLight } from '../props/moulded-light';
-import { stockingStitch } from '../props/stocking-stitch';
 
 const RUST = ramp('#38142c #74242c #b4502a #e07c34 #fcb860');
 const IRON = ramp('#0c0c20 #1c1c34 #3c3044 #8c5840 #f0a060');

@@ -1,4 +1,5 @@
 import { BELONGINGS } from '../cast/belongings';
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { banded, checks } from '../figure/cloths';
@@ -29,6 +30,10 @@ import {
   type ShapeLike,
   type Surface,
 } from '../medium/shapes';
+import { bulkOf, paintMember, type Member } from '../modelling/moulded-company';
+import { carried, lathed, meshOf, piped, placing, spotSeenAt, stuffed, type Form } from '../modelling/moulded-forms';
+import { MouldingLight } from '../modelling/moulded-light';
+import { lump, lumpsIn, posed, sculpture, seenAt, within, type Touch } from '../modelling/sculpture';
 import { patterned } from '../motifs/cloth';
 import { jug, plate, teacup } from '../motifs/crockery';
 import { basket } from '../motifs/gear';
@@ -45,12 +50,7 @@ import { deepWindow } from '../places/indoors/room';
 import { boards, stone } from '../places/indoors/surfaces';
 import { steamer } from '../places/outdoors/steamer';
 import { view, type Face, type Spot } from '../places/view';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { printed } from '../props/moulded-calico';
-import { bulkOf, paintMember, type Member } from '../props/moulded-company';
-import { carried, lathed, meshOf, piped, placing, spotSeenAt, stuffed, type Form } from '../props/moulded-forms';
-import { MouldingLight } from '../props/moulded-light';
-import { lump, lumpsIn, posed, sculpture, seenAt, within, type Touch } from '../props/sculpture';
 import { woolBall } from '../props/wool-ball';
 import { calico, calicoCloth, type PrintName } from '../props/wreck-prints';
 

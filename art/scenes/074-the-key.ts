@@ -22,6 +22,8 @@ import {
   type Shape,
   type ShapeLike,
 } from '../medium/shapes';
+import { cloudBank } from '../motifs/cloud-bank';
+import { featherOutline } from '../motifs/feather-outline';
 import { drystoneWall } from '../motifs/masonry';
 import { boulder, strata } from '../motifs/rock';
 import { glitter, ripples } from '../motifs/sea';
@@ -30,8 +32,6 @@ import { tuft } from '../motifs/turf';
 import { snowCap } from '../motifs/weather';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { featherOutline } from '../props/feather-outline';
 
 const DAWN = ramp('#1c2868 #24489c #3c7cc0 #a0b0dc #f4b0a8 #ffb060 #ffe898');
 const SNOW_CLOUD = ramp('#383880 #6458a4 #b080b0 #f8a890 #ffe0a0');

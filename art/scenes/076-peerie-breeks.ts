@@ -1,3 +1,4 @@
+import type { Brush } from '../medium/brush';
 import { ramp, type Colour } from '../medium/colour';
 import { fromPath } from '../medium/fields';
 import { exp, floor, lerp, max, min, nth, PI, sin, step, times } from '../medium/maths';
@@ -29,14 +30,13 @@ import { tartan } from '../motifs/patterns';
 import { swell } from '../motifs/sea';
 import { sheep } from '../motifs/sheep';
 import { sky } from '../motifs/sky';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { METALS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
-import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolHank, woolStrand } from '../props/wool-ball';
 import { calico } from '../props/wreck-prints';
-import type { Brush } from '../medium/brush';
 
 const INDIGO = '#22347c';
 const BLUE = '#2a62b8';

@@ -1,6 +1,9 @@
 import { BELONGINGS } from '../cast/belongings';
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { CAST } from '../cast/people';
 import { figure } from '../figure/figure';
+import type { Person } from '../figure/person';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp, type Colour } from '../medium/colour';
 import { fromEdge, fromPath, near, rays, rings } from '../medium/fields';
@@ -37,6 +40,7 @@ import { cobbles, drystoneWall, flagstones, stonework } from '../motifs/masonry'
 import { tartan } from '../motifs/patterns';
 import { rope } from '../motifs/rope';
 import { sky } from '../motifs/sky';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { METALS } from '../motifs/tones';
 import { metalPlate, metalRod } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
@@ -44,12 +48,8 @@ import { block } from '../places/indoors/joinery';
 import { assemble } from '../places/indoors/parts';
 import { rod } from '../places/indoors/turnery';
 import { view, type Face } from '../places/view';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
-import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolStrand } from '../props/wool-ball';
 import { calico } from '../props/wreck-prints';
-import type { Person } from '../figure/person';
-import type { Brush } from '../medium/brush';
 
 const INDIGO = '#263c88';
 const GREEN = '#24a050';

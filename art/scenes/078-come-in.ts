@@ -1,4 +1,5 @@
 import { BELONGINGS } from '../cast/belongings';
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { inWinter } from '../cast/variants';
@@ -36,6 +37,7 @@ import {
 import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
 import { plate } from '../motifs/crockery';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { creel } from '../motifs/gear';
 import { candle, halo, lantern } from '../motifs/lamps';
 import { stonework } from '../motifs/masonry';
@@ -52,8 +54,6 @@ import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { woolBall, woolHank, woolStrand } from '../props/wool-ball';
 import { calico, type PrintName } from '../props/wreck-prints';
 

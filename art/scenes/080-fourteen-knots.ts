@@ -1,8 +1,13 @@
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { figure, type Anchors } from '../figure/figure';
 import { knot, type Cloth, type Skin } from '../figure/model';
+import type { Person } from '../figure/person';
+import type { LegPose } from '../figure/skeleton';
 import { DEGREE, plus, UPRIGHT, type Vec } from '../figure/space';
+import type { Fitting } from '../figure/trunk';
+import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { ramp, type Colour } from '../medium/colour';
 import { near, rays, rings } from '../medium/fields';
@@ -42,12 +47,7 @@ import { METALS } from '../motifs/tones';
 import { planks, wood } from '../motifs/wood';
 import { steamer } from '../places/outdoors/steamer';
 import { view } from '../places/view';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
 import { calico, calicoCloth, type PrintName } from '../props/wreck-prints';
-import type { Person } from '../figure/person';
-import type { LegPose } from '../figure/skeleton';
-import type { Fitting } from '../figure/trunk';
-import type { Brush } from '../medium/brush';
 
 const MIDDLE: Point = [384, 600];
 /** Degrees that Ida looks down from her beam, and how much that flattens a circle on the floor. */

@@ -46,13 +46,13 @@ import { METALS } from '../motifs/tones';
 import { tuft, turf } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { beam } from '../motifs/weather';
+import { flungSpray } from '../motifs/winter-sea';
 import { planks, wood } from '../motifs/wood';
 import { oilCask } from '../places/indoors/oil-cask';
 import { duster } from '../places/indoors/station-things';
 import { cottage, oilStore } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
-import { flungSpray } from '../props/winter-sea';
 
 const BOTTLE = ramp('#081c38 #06404c #067058 #20a468 #88d868 #f0f8a0');
 const FOAM = ramp('#0c3c54 #2c8490 #84ccc0 #d4f0d8 #fffbe4');

@@ -41,9 +41,9 @@ import { sheep } from '../motifs/sheep';
 import { glint } from '../motifs/sky';
 import { breaker, foam } from '../motifs/surf';
 import { lathe, metalPlate, metalRod, turnedMetal } from '../motifs/turned';
+import { flungSpray } from '../motifs/winter-sea';
 import { wood } from '../motifs/wood';
 import { luggageLabel } from '../places/indoors/records';
-import { flungSpray } from '../props/winter-sea';
 
 const SUNSET = ramp('#200c38 #501048 #98143c #dc2830 #f87030 #fcc050 #fff4b8');
 const AMBER = ramp('#480c10 #a03404 #ec7c04 #fcc420 #fff8a0');

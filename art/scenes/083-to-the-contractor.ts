@@ -31,6 +31,7 @@ import {
 } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { oar } from '../motifs/boats';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { creel } from '../motifs/gear';
 import { halo, lantern } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
@@ -44,6 +45,7 @@ import { smoke } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
 import { beam } from '../motifs/weather';
+import { banded, chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
 import { block, onFace } from '../places/indoors/joinery';
 import { luggageLabel } from '../places/indoors/records';
 import { rod } from '../places/indoors/turnery';
@@ -52,8 +54,6 @@ import { house, type Household } from '../places/outdoors/households';
 import { tower } from '../places/outdoors/tower';
 import { view, type View } from '../places/view';
 import { clinkerBoat } from '../props/clinker-boat';
-import { drivenClouds } from '../props/driven-clouds';
-import { banded, chop, flungSpray, lace, modelledSea } from '../props/winter-sea';
 
 const DUSK = ramp('#142468 #2450a8 #3890c0 #90d8d0 #fcf0b8');
 const SCUD = ramp('#101440 #202868 #444c98 #9c90c8');

@@ -32,6 +32,7 @@ import {
   type ShapeLike,
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { cask } from '../motifs/gear';
 import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
@@ -39,11 +40,10 @@ import { smoke, steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { glass, metalRod, turnedMetal } from '../motifs/turned';
 import { snowCap } from '../motifs/weather';
+import { banded, chop, lace, modelledSea } from '../motifs/winter-sea';
 import { wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
-import { banded, chop, lace, modelledSea } from '../props/winter-sea';
 
 const FROST = ramp('#0c3060 #146c88 #40a8a0 #b8dca0 #ffd878');
 const SEA = ramp('#0c2450 #105070 #208890 #78c8b0');

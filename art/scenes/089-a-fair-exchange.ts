@@ -29,6 +29,7 @@ import {
 import { flyingBird } from '../motifs/birds';
 import { oar } from '../motifs/boats';
 import { streak } from '../motifs/clouds';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { flower } from '../motifs/foliage';
 import { rope } from '../motifs/rope';
 import { glint, sun } from '../motifs/sky';
@@ -36,12 +37,11 @@ import { METALS } from '../motifs/tones';
 import { tuft } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { snowfall } from '../motifs/weather';
+import { banded, chop, flungSpray, lace, modelledSea, type Water } from '../motifs/winter-sea';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf } from '../props/clinker-boat';
-import { drivenClouds } from '../props/driven-clouds';
 import { AFTER_YOU } from '../props/gunn-boats';
 import { trawler } from '../props/trawler';
-import { banded, chop, flungSpray, lace, modelledSea, type Water } from '../props/winter-sea';
 
 const JADE = ramp('#101c48 #0c4060 #0c7078 #20a488 #78d8a0 #f0f8b0');
 const FROTH = ramp('#40609c #8898cc #d0c4e0 #ffe4d0 #fffcf0');

@@ -1,3 +1,5 @@
+import { ABEL_IN_HEALTH, IDA_AT_HOME, workman } from '../cast/cradwell-folk';
+import { healedBurn } from '../cast/dot-likeness';
 import { VARIANTS } from '../cast/variants';
 import { stripes } from '../figure/cloths';
 import { figure } from '../figure/figure';
@@ -24,6 +26,7 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { streak } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { basket } from '../motifs/gear';
@@ -35,9 +38,6 @@ import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { block, knob, onFace, panel, slab } from '../places/indoors/joinery';
 import { view, type Face } from '../places/view';
-import { brickCourses } from '../props/brick-courses';
-import { ABEL_IN_HEALTH, IDA_AT_HOME, workman } from '../props/cradwell-folk';
-import { healedBurn } from '../props/dot-likeness';
 import { harnessHorse } from '../props/harness-horse';
 
 const [PLUM, ORANGE, BUFF, WHITE, GREEN, GOLD, RED] = [

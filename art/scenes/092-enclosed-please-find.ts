@@ -1,3 +1,4 @@
+import { healedBurn } from '../cast/dot-likeness';
 import { CAST } from '../cast/people';
 import { sling } from '../cast/trimmings';
 import { VARIANTS } from '../cast/variants';
@@ -44,7 +45,6 @@ import { stationClock } from '../places/indoors/clocks';
 import { roundTable } from '../places/indoors/furniture';
 import { WOODS } from '../places/indoors/joinery';
 import { view, type Spot } from '../places/view';
-import { healedBurn } from '../props/dot-likeness';
 
 const [LINEN, CHINA_BLUE, GOLD] = ['#fff4e0', '#27509c', '#f4c850'];
 const ROOM = view({ eye: [3.2, -11, 7.2], target: [3.2, 0, 7.2], at: [500, 130], scale: 80 });

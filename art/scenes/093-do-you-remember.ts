@@ -1,4 +1,8 @@
 import { knotsIn } from '../cast/belongings';
+import { ABEL_IN_HEALTH } from '../cast/cradwell-folk';
+import { DOT_AT_EIGHT } from '../cast/dot-at-eight';
+import { healedBurn } from '../cast/dot-likeness';
+import { IDA_AT_TWELVE } from '../cast/ida-at-twelve';
 import { figure } from '../figure/figure';
 import type { Finish } from '../figure/model';
 import { skinOf, type Person } from '../figure/person';
@@ -30,20 +34,16 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { mug, teapot } from '../motifs/crockery';
 import { crate } from '../motifs/gear';
 import { halo } from '../motifs/lamps';
-import { rain } from '../motifs/weather';
 import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
+import { rain } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { HANGING } from '../places/indoors/station-things';
-import { brickCourses } from '../props/brick-courses';
-import { ABEL_IN_HEALTH } from '../props/cradwell-folk';
-import { DOT_AT_EIGHT } from '../props/dot-at-eight';
-import { healedBurn } from '../props/dot-likeness';
-import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
 const RED = ramp('#48101c #981c20 #dc4028 #ffa070');
 const AMBER = ramp('#582818 #b06820 #eca430 #ffe898');

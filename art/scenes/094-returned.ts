@@ -1,3 +1,5 @@
+import { IDA_AT_HOME, workman } from '../cast/cradwell-folk';
+import { healedBurn } from '../cast/dot-likeness';
 import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Brush } from '../medium/brush';
@@ -27,6 +29,7 @@ import {
   type ShapeLike,
   type Surface,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { patterned } from '../motifs/cloth';
 import { cumulus } from '../motifs/clouds';
 import { write } from '../motifs/lettering';
@@ -36,9 +39,6 @@ import { steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { lathe, metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
-import { brickCourses } from '../props/brick-courses';
-import { IDA_AT_HOME, workman } from '../props/cradwell-folk';
-import { healedBurn } from '../props/dot-likeness';
 
 const BRICK = ramp('#1c1c50 #442868 #88345c #cc5038 #f8903c #ffd070');
 const FIRE = ramp('#a01c20 #f05818 #ffa828 #ffe880 #fffce8');

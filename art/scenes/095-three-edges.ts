@@ -1,4 +1,5 @@
 import { BELONGINGS } from '../cast/belongings';
+import { IDA_AT_HOME, workman } from '../cast/cradwell-folk';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { stripes } from '../figure/cloths';
@@ -29,6 +30,7 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { cumulus } from '../motifs/clouds';
 import { flower, leaf } from '../motifs/foliage';
 import { rope } from '../motifs/rope';
@@ -42,8 +44,6 @@ import { planks } from '../motifs/wood';
 import { onFace } from '../places/indoors/joinery';
 import { glassCone } from '../places/outdoors/cradwell';
 import { view, type Face, type View } from '../places/view';
-import { brickCourses } from '../props/brick-courses';
-import { IDA_AT_HOME, workman } from '../props/cradwell-folk';
 import { harnessHorse } from '../props/harness-horse';
 
 const [SCARLET, GREEN, GOLD, CREAM, BLUE, PINK, TAR] = [

@@ -1,3 +1,4 @@
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../cast/dot-likeness';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp } from '../medium/colour';
@@ -24,8 +25,10 @@ import {
   SHEET,
   type Point,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { cloth } from '../motifs/cloth';
 import { jug, teacup, teapot } from '../motifs/crockery';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
 import { basket } from '../motifs/gear';
 import { flagstones } from '../motifs/masonry';
@@ -35,9 +38,6 @@ import { METALS } from '../motifs/tones';
 import { bottle, metalRod, turnedMetal } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { japannedTray } from '../places/indoors/cradwell';
-import { brickCourses } from '../props/brick-courses';
-import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../props/dot-likeness';
-import { drapery } from '../props/drapery';
 
 const LEAVES = ramp('#0c3838 #1c6040 #58a040 #d0e468');
 const ENAMEL = ramp('#08242c #105040 #288858 #a0d890');

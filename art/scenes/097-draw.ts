@@ -1,3 +1,4 @@
+import { ABEL_IN_HEALTH, IDA_AT_HOME } from '../cast/cradwell-folk';
 import { inWinter, VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
@@ -26,6 +27,8 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
+import { cloudBank } from '../motifs/cloud-bank';
 import { write } from '../motifs/lettering';
 import { sky } from '../motifs/sky';
 import { smoke } from '../motifs/smoke';
@@ -33,9 +36,6 @@ import { METALS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { snowCap } from '../motifs/weather';
 import { view, type Face } from '../places/view';
-import { brickCourses } from '../props/brick-courses';
-import { cloudBank } from '../props/cloud-bank';
-import { ABEL_IN_HEALTH, IDA_AT_HOME } from '../props/cradwell-folk';
 
 const SCARLET = ramp('#380c38 #881430 #d82020 #f85428 #ffc078');
 const DRIFT = ramp('#1c2470 #34489c #5c7cc8 #9cb4e8 #dce4fc');

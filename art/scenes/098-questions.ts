@@ -1,3 +1,5 @@
+import { DOT_AT_EIGHT } from '../cast/dot-at-eight';
+import { IDA_AT_TWELVE } from '../cast/ida-at-twelve';
 import { islander } from '../cast/islanders';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
@@ -26,16 +28,14 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { cloudBank } from '../motifs/cloud-bank';
 import { flower, leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { cobbles } from '../motifs/masonry';
 import { sky } from '../motifs/sky';
 import { tuft } from '../motifs/turf';
 import { view, type Face, type Spot } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { DOT_AT_EIGHT } from '../props/dot-at-eight';
 import { harnessHorse } from '../props/harness-horse';
-import { heapedCloud } from '../props/heaped-cloud';
-import { IDA_AT_TWELVE } from '../props/ida-at-twelve';
 
 const LEAVES = ramp('#0c2c34 #18583c #4c9038 #b8cc48 #f8ec88');
 const BARK = ramp('#201428 #4c2c34 #885038 #f0a858');

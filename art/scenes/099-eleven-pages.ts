@@ -1,3 +1,4 @@
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../cast/dot-likeness';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
@@ -23,15 +24,14 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { write, writeAlong } from '../motifs/lettering';
 import { pebble } from '../motifs/rock';
 import { sky } from '../motifs/sky';
 import { tuft, turf } from '../motifs/turf';
 import { wildFlower } from '../motifs/wild-flowers';
-import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../props/dot-likeness';
-import { drapery } from '../props/drapery';
-import { heapedCloud } from '../props/heaped-cloud';
 import { CROPS, type Crop } from '../props/seed-crops';
 import { seedRoundBicycle } from '../props/seed-round-bicycle';
 

@@ -1,3 +1,4 @@
+import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../cast/dot-likeness';
 import { type Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, ramp, type Colour } from '../medium/colour';
@@ -24,16 +25,15 @@ import {
   shape,
   SHEET,
 } from '../medium/shapes';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { sky } from '../motifs/sky';
 import { tuft, turf } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { japannedTray } from '../places/indoors/cradwell';
-import { bareLimb, CORNFLOWER, dotsHead, dotsNeck, healedBurn, lacedBoot, LINEN } from '../props/dot-likeness';
-import { drapery } from '../props/drapery';
 import { dahlia, ORANGE_DAHLIA, sweetPea } from '../props/garden-flowers';
-import { heapedCloud } from '../props/heaped-cloud';
 import { seedRoundBicycle } from '../props/seed-round-bicycle';
 
 const LEAVES = ramp('#0c3438 #1c6040 #4c9840 #b8d858');

@@ -28,20 +28,20 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { fractured, landform, plateau, type Ground } from '../modelling/landform';
 import { openBook } from '../motifs/books';
+import { drapery } from '../motifs/drapery';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { boulder, crag } from '../motifs/rock';
 import { sheep } from '../motifs/sheep';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
+import { banded, chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
 import { pocketWatch } from '../places/indoors/clocks';
 import { aunts } from '../places/outdoors/cliffs';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { drapery } from '../props/drapery';
-import { drivenClouds } from '../props/driven-clouds';
-import { fractured, landform, plateau, type Ground } from '../props/landform';
 import { wheelingSeabird } from '../props/wheeling-seabird';
-import { banded, chop, flungSpray, lace, modelledSea } from '../props/winter-sea';
 
 const SKY = ramp('#14247c #1c48a8 #2478cc #58b8e0 #c8e8dc #ffd4a0');
 const SEA = ramp('#101c5c #14448c #1478a8 #28b4b8 #a0ecd8');

@@ -34,6 +34,8 @@ import { flyingBird } from '../motifs/birds';
 import { cloth, patterned } from '../motifs/cloth';
 import { streak } from '../motifs/clouds';
 import { plate, pot, teacup, teapot } from '../motifs/crockery';
+import { drapery } from '../motifs/drapery';
+import { featherOutline } from '../motifs/feather-outline';
 import { flower, leaf } from '../motifs/foliage';
 import { flame } from '../motifs/lamps';
 import { scribble, write, writeAlong } from '../motifs/lettering';
@@ -47,8 +49,6 @@ import { bottle, glass, metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { drapery } from '../props/drapery';
-import { featherOutline } from '../props/feather-outline';
 
 const MAGENTA = ramp('#2c0830 #701858 #c02882 #ec5ca4 #ffb0c8');
 const PINK = ramp('#88204c #dc5878 #f898a4 #ffe0d0');

@@ -33,6 +33,7 @@ import {
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
 import { cumulus } from '../motifs/clouds';
+import { featherOutline } from '../motifs/feather-outline';
 import { leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
 import { crag, pebble } from '../motifs/rock';
@@ -49,7 +50,6 @@ import { metalPlate, metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { featherOutline } from '../props/feather-outline';
 
 const EARTH = ramp('#24121c #68341f #a86434 #e0a860');
 const ROSE = ramp('#601c40 #b84058 #ec7c80 #fcc4b0');

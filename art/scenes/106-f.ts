@@ -28,7 +28,9 @@ import {
   type Shape,
   type Surface,
 } from '../medium/shapes';
+import { fractured, landform, type Ground, type Tract } from '../modelling/landform';
 import { oar } from '../motifs/boats';
+import { featherOutline } from '../motifs/feather-outline';
 import { halo, lantern } from '../motifs/lamps';
 import { write } from '../motifs/lettering';
 import { crag } from '../motifs/rock';
@@ -38,12 +40,10 @@ import { fish, shell } from '../motifs/shore-life';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
+import { banded, lace } from '../motifs/winter-sea';
 import { view, type Spot } from '../places/view';
 import { barnacle, bottomF, type PipeLie } from '../props/bottom-f';
 import { clinkerBoat, hullOf } from '../props/clinker-boat';
-import { featherOutline } from '../props/feather-outline';
-import { fractured, landform, type Ground, type Tract } from '../props/landform';
-import { banded, lace } from '../props/winter-sea';
 
 const CORALLINE = ramp('#180c38 #401858 #84245c #cc4870 #f88c88 #ffd4a8');
 const WATER = ramp('#0c2050 #08546c #08947c #30d0a0 #a8f8c8 #fcffe0');

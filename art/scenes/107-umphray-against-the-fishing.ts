@@ -25,7 +25,11 @@ import {
   shape,
   type Point,
 } from '../medium/shapes';
+import { gilded } from '../modelling/dressing';
 import { flyingBird } from '../motifs/birds';
+import { cloudBank } from '../motifs/cloud-bank';
+import { featherOutline } from '../motifs/feather-outline';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { boulder, crag } from '../motifs/rock';
 import { ripples } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
@@ -33,10 +37,6 @@ import { shell } from '../motifs/shore-life';
 import { sky } from '../motifs/sky';
 import { ROCKS } from '../motifs/tones';
 import { bottomF, type PipeLie } from '../props/bottom-f';
-import { cloudBank } from '../props/cloud-bank';
-import { gilded } from '../props/diorama-dressing';
-import { featherOutline } from '../props/feather-outline';
-import { heapedCloud } from '../props/heaped-cloud';
 
 const HAIL_CLOUD = ramp('#161c50 #303c7c #6470a8 #b4acc4 #f8d8a0 #fffae0');
 const CLEAR_SKY = ramp('#105c9c #249cbc #80d4cc #fce498 #fcc060');

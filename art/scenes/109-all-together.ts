@@ -36,7 +36,9 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { lump, sculpture } from '../modelling/sculpture';
 import { boat } from '../motifs/boats';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
 import { candle, flame, halo } from '../motifs/lamps';
 import { flagstones } from '../motifs/masonry';
@@ -47,8 +49,6 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { planks, wood } from '../motifs/wood';
 import { star } from '../places/indoors/lantern-room';
 import { frontPipe, type PipeLie } from '../props/bottom-f';
-import { drapery } from '../props/drapery';
-import { lump, sculpture } from '../props/sculpture';
 
 const NIGHT_BLUE = ramp('#101450 #1c348c #2c5cc0 #58a0dc');
 const HIDE = ramp('#400c28 #901c2c #d43c2c #f88850');

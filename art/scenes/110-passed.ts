@@ -30,8 +30,10 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { fractured, landform, plateau, type Ground, type Tract } from '../modelling/landform';
 import { standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { scribble, write } from '../motifs/lettering';
 import { drystoneWall } from '../motifs/masonry';
 import { calm, glitter } from '../motifs/sea';
@@ -45,8 +47,6 @@ import { metalRod } from '../motifs/turned';
 import { crest } from '../places/indoors/station-things';
 import { station } from '../places/outdoors/station';
 import { view } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
-import { fractured, landform, plateau, type Ground, type Tract } from '../props/landform';
 import { flyingStarling, starling } from '../props/starlings';
 import { wheelingSeabird } from '../props/wheeling-seabird';
 

@@ -1,4 +1,5 @@
 import { bailiff } from '../cast/bailiff';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { figure, type Anchors } from '../figure/figure';
 import { plus, towards } from '../figure/space';
@@ -21,8 +22,13 @@ import {
   type Point,
   type ShapeLike,
 } from '../medium/shapes';
+import { grained } from '../modelling/boat';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { bodyShadow, coursed, gilded, hoopedCask, transfer } from '../modelling/dressing';
 import { flyingBird } from '../motifs/birds';
+import { cloudBank } from '../motifs/cloud-bank';
 import { leaf } from '../motifs/foliage';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { write } from '../motifs/lettering';
 import { swell } from '../motifs/sea';
 import { glint, sky } from '../motifs/sky';
@@ -32,13 +38,7 @@ import { metalPlate, metalRod } from '../motifs/turned';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view, type Spot } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { grained } from '../props/diorama-boat';
-import { bodyShadow, coursed, gilded, hoopedCask, transfer } from '../props/diorama-dressing';
 import { havenInLittle } from '../props/haven-in-little';
-import { heapedCloud } from '../props/heaped-cloud';
-import { certifiedLowrie } from '../props/keepers-jersey';
 import { brassNut, gasBottle, pressureGauge, smallLens, unwatchedLamp } from '../props/unwatched-lamp';
 
 const SKY = ramp('#103c9c #1c68c4 #48a4dc #a4dce4 #fcf0c8');

@@ -1,5 +1,5 @@
-import { knotsIn, made } from '../cast/belongings';
 import { paintAnimal, type AnimalOptions } from '../cast/animal';
+import { knotsIn, made } from '../cast/belongings';
 import { islander } from '../cast/islanders';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
@@ -15,6 +15,9 @@ import { near, type Field } from '../medium/fields';
 import { abs, atan2, clamp, cos, fract, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import { along, curve, loft, move, oval, points, rect, ribbon, rough, segment, type Point } from '../medium/shapes';
+import { fractured, landform, type Ground, type Tract } from '../modelling/landform';
+import { drivenClouds } from '../motifs/driven-clouds';
+import { featherOutline } from '../motifs/feather-outline';
 import { write } from '../motifs/lettering';
 import { drystoneWall } from '../motifs/masonry';
 import { rope } from '../motifs/rope';
@@ -24,9 +27,6 @@ import { rain } from '../motifs/weather';
 import { wildFlower } from '../motifs/wild-flowers';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
-import { featherOutline } from '../props/feather-outline';
-import { fractured, landform, type Ground, type Tract } from '../props/landform';
 import { wheelingSeabird } from '../props/wheeling-seabird';
 
 const EARTH = ramp('#180c28 #381c2c #683026 #a45c30 #e0a058 #fcdc98');

@@ -25,6 +25,7 @@ import {
 import { cloth } from '../motifs/cloth';
 import { cumulus, streak } from '../motifs/clouds';
 import { kettle, plate } from '../motifs/crockery';
+import { featherOutline } from '../motifs/feather-outline';
 import { flower, leaf } from '../motifs/foliage';
 import { halo, oilLamp } from '../motifs/lamps';
 import { scribble, write } from '../motifs/lettering';
@@ -39,7 +40,6 @@ import { wood } from '../motifs/wood';
 import { pocketWatch } from '../places/indoors/clocks';
 import { INDIGO_CLOTH } from '../places/indoors/kitchen';
 import { luggageLabel } from '../places/indoors/records';
-import { featherOutline } from '../props/feather-outline';
 import { brassNut, SCARLET } from '../props/unwatched-lamp';
 
 const FLAME: Point = [96, 424];

@@ -30,14 +30,17 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { gilded } from '../modelling/dressing';
 import { kettle } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { halo, lantern } from '../motifs/lamps';
 import { flagstones, stonework } from '../motifs/masonry';
 import { rope } from '../motifs/rope';
 import { calm, glitter } from '../motifs/sea';
 import { glint, moon } from '../motifs/sky';
 import { steam } from '../motifs/smoke';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { METALS } from '../motifs/tones';
 import { turf } from '../motifs/turf';
 import { metalRod } from '../motifs/turned';
@@ -47,9 +50,6 @@ import { wood } from '../motifs/wood';
 import { cottage } from '../places/outdoors/station';
 import { tower } from '../places/outdoors/tower';
 import { view } from '../places/view';
-import { gilded } from '../props/diorama-dressing';
-import { heapedCloud } from '../props/heaped-cloud';
-import { stockingStitch } from '../props/stocking-stitch';
 import { unwatchedLamp } from '../props/unwatched-lamp';
 
 const NIGHT = ramp('#0c1048 #14208c #2040b8 #2874c8 #58b8c8');

@@ -1,5 +1,6 @@
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { sundries } from '../cast/sundries';
@@ -29,8 +30,11 @@ import {
   type Point,
   type Surface,
 } from '../medium/shapes';
+import { landform, plateau } from '../modelling/landform';
 import { boat } from '../motifs/boats';
+import { drivenClouds } from '../motifs/driven-clouds';
 import { crate } from '../motifs/gear';
+import { heapedCloud } from '../motifs/heaped-cloud';
 import { stonework } from '../motifs/masonry';
 import { glint } from '../motifs/sky';
 import { surf } from '../motifs/surf';
@@ -40,11 +44,7 @@ import { metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { steamer } from '../places/outdoors/steamer';
 import { view, type Spot } from '../places/view';
-import { drivenClouds } from '../props/driven-clouds';
 import { havenInLittle } from '../props/haven-in-little';
-import { heapedCloud } from '../props/heaped-cloud';
-import { certifiedLowrie } from '../props/keepers-jersey';
-import { landform, plateau } from '../props/landform';
 import { wheelingSeabird } from '../props/wheeling-seabird';
 
 const SKY = ramp('#1848a8 #2478d0 #48b0e4 #a0e0e8 #f0f4d8');

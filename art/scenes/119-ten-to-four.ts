@@ -25,6 +25,8 @@ import {
   type Point,
   type Shape,
 } from '../medium/shapes';
+import { Diorama, stance, type Stance, type Touch } from '../modelling/diorama';
+import { bodyShadow, coursed } from '../modelling/dressing';
 import { boat } from '../motifs/boats';
 import { write } from '../motifs/lettering';
 import { calm, glitter } from '../motifs/sea';
@@ -37,8 +39,6 @@ import { gearWheel } from '../places/indoors/station-things';
 import { house } from '../places/outdoors/households';
 import { lancet } from '../places/outdoors/openings';
 import { view, type Face, type Spot } from '../places/view';
-import { Diorama, stance, type Stance, type Touch } from '../props/diorama';
-import { bodyShadow, coursed } from '../props/diorama-dressing';
 import { longcaseClock, mantelClock } from '../props/house-clocks';
 import { flyingStarling, starling } from '../props/starlings';
 import { OLDEST_MAN } from './008-minutes-of-a-meeting';

@@ -1,3 +1,5 @@
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { checks, spots } from '../figure/cloths';
@@ -36,6 +38,7 @@ import {
 import { boat } from '../motifs/boats';
 import { patterned } from '../motifs/cloth';
 import { stormClouds, streak } from '../motifs/clouds';
+import { drapery } from '../motifs/drapery';
 import { basket } from '../motifs/gear';
 import { writeAlong } from '../motifs/lettering';
 import { flagstones } from '../motifs/masonry';
@@ -45,16 +48,13 @@ import { rope } from '../motifs/rope';
 import { glitter, ripples, swell } from '../motifs/sea';
 import { sun } from '../motifs/sky';
 import { smoke, steam } from '../motifs/smoke';
+import { spreadWing } from '../motifs/spread-wing';
+import { stockingStitch } from '../motifs/stocking-stitch';
 import { surf } from '../motifs/surf';
 import { GRASSES, METALS, ROCKS } from '../motifs/tones';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { rain } from '../motifs/weather';
 import { wood } from '../motifs/wood';
-import { drapery } from '../props/drapery';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
-import { certifiedLowrie } from '../props/keepers-jersey';
-import { spreadWing } from '../props/spread-wing';
-import { stockingStitch } from '../props/stocking-stitch';
 import { woolBall, woolStrand } from '../props/wool-ball';
 
 const HORIZON = 352;

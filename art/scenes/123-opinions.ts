@@ -1,5 +1,6 @@
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { VARIANTS } from '../cast/variants';
 import { checks, gansey, hoops, spots, stripes } from '../figure/cloths';
@@ -42,7 +43,6 @@ import { rain } from '../motifs/weather';
 import { planks, wood } from '../motifs/wood';
 import { abelsPiece, PIECES } from '../props/abels-jigsaw';
 import { mantelClock } from '../props/house-clocks';
-import { certifiedLowrie } from '../props/keepers-jersey';
 import { woolBall, woolStrand } from '../props/wool-ball';
 
 const LAMP: Point = [388, 122];

@@ -26,9 +26,11 @@ import {
   type Shape,
   type Surface,
 } from '../medium/shapes';
+import { brickCourses } from '../motifs/brick-courses';
 import { cloth, patterned } from '../motifs/cloth';
 import { streak } from '../motifs/clouds';
 import { jug, pot } from '../motifs/crockery';
+import { featherOutline } from '../motifs/feather-outline';
 import { flower, leaf } from '../motifs/foliage';
 import { write } from '../motifs/lettering';
 import { floral } from '../motifs/patterns';
@@ -41,8 +43,6 @@ import { metalRod } from '../motifs/turned';
 import { wood } from '../motifs/wood';
 import { narrowboat } from '../places/outdoors/cradwell';
 import { view } from '../places/view';
-import { brickCourses } from '../props/brick-courses';
-import { featherOutline } from '../props/feather-outline';
 
 const HORIZON = 452;
 const SUN: Point = [338, 408];

@@ -1,3 +1,4 @@
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, ramp } from '../medium/colour';
@@ -45,7 +46,6 @@ import { planks, wood } from '../motifs/wood';
 import { luggageLabel } from '../places/indoors/records';
 import { abelsPiece, PIECES } from '../props/abels-jigsaw';
 import { eiderDuck, eidersFoot } from '../props/eider-duck';
-import { certifiedLowrie } from '../props/keepers-jersey';
 import { rhubarbLeaf } from '../props/rhubarb';
 
 const LIMEWASH = ramp('#6068ac #a4a8d4 #e8dcd8 #fff4d8 #fffdf0');

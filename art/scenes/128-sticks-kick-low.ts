@@ -1,5 +1,6 @@
 import { BELONGINGS } from '../cast/belongings';
 import { islander } from '../cast/islanders';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { sundries } from '../cast/sundries';
 import { VARIANTS } from '../cast/variants';
@@ -67,7 +68,6 @@ import { BLUE_TILES, boards, covered, limewash, OCHRE_STENCIL, SLATE_FLAGS, ston
 import { view } from '../places/view';
 import { clinkerBoat } from '../props/clinker-boat';
 import { eiderDuck } from '../props/eider-duck';
-import { certifiedLowrie } from '../props/keepers-jersey';
 import { NEAR_ENOUGH } from '../props/near-enough';
 import { spar } from '../props/perch-timber';
 import { rhubarbLeaf } from '../props/rhubarb';

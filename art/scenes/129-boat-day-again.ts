@@ -1,6 +1,8 @@
 import { type AnimalAnchors } from '../cast/animal';
 import { made } from '../cast/belongings';
+import { GRANNY_AT_EIGHTY_FOUR } from '../cast/granny-at-eighty-four';
 import { islander } from '../cast/islanders';
+import { certifiedLowrie } from '../cast/keepers-jersey';
 import { CAST } from '../cast/people';
 import { presently } from '../cast/presently';
 import { pencil } from '../cast/trimmings';
@@ -43,6 +45,7 @@ import {
 } from '../medium/shapes';
 import { flyingBird, standingGull } from '../motifs/birds';
 import { boat } from '../motifs/boats';
+import { cloudBank } from '../motifs/cloud-bank';
 import { cumulus, streak } from '../motifs/clouds';
 import { leaf } from '../motifs/foliage';
 import { cask } from '../motifs/gear';
@@ -66,9 +69,6 @@ import { house } from '../places/outdoors/households';
 import { steamer } from '../places/outdoors/steamer';
 import { view, type Spot } from '../places/view';
 import { blownWashing } from '../props/blown-washing';
-import { cloudBank } from '../props/cloud-bank';
-import { GRANNY_AT_EIGHTY_FOUR } from '../props/granny-at-eighty-four';
-import { certifiedLowrie } from '../props/keepers-jersey';
 
 const HORIZON = 232;
 const SKY = ramp('#1c6ca4 #34a4b8 #90d4bc #fce4a0 #fcb478 #f49488');

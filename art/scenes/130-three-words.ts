@@ -25,6 +25,8 @@ import {
 } from '../medium/shapes';
 import { flock } from '../motifs/birds';
 import { patterned } from '../motifs/cloth';
+import { cloudBank } from '../motifs/cloud-bank';
+import { drapery } from '../motifs/drapery';
 import { flower, leaf } from '../motifs/foliage';
 import { tartan } from '../motifs/patterns';
 import { boulder, crag } from '../motifs/rock';
@@ -42,8 +44,6 @@ import { cottage } from '../places/outdoors/station';
 import { steamer } from '../places/outdoors/steamer';
 import { tower } from '../places/outdoors/tower';
 import { view, type Spot } from '../places/view';
-import { cloudBank } from '../props/cloud-bank';
-import { drapery } from '../props/drapery';
 import { eiderDuck } from '../props/eider-duck';
 import { LIVERIES, paintedOar } from '../props/perch-timber';
 

@@ -1,6 +1,6 @@
-import { CAST } from '../cast/people';
-import { VARIANTS } from '../cast/variants';
 import type { Person } from '../figure/person';
+import { CAST } from './people';
+import { VARIANTS } from './variants';
 
 /** Dot as a girl, already in cornflower blue and an apron. */
 export const DOT_AT_EIGHT: Person = {

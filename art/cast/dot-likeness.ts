@@ -168,8 +168,6 @@ interface Head {
   readonly mood: Mood;
   /** The courses of the locks that have escaped from her knot. */
   readonly fallen?: readonly string[];
-  /** As a child she has a shorter face, a thinner neck and no knot. */
-  readonly child?: boolean;
 }
 
 /** Dot's neck, in the coordinates of her head. It goes under her collar. */
@@ -180,26 +178,22 @@ export function dotsNeck(b: Brush): void {
 }
 
 /** Dot's head for the pictures that she is the subject of: 100 high about 0, 0, and turned a little to the right. */
-export function dotsHead(b: Brush, { mood, fallen = [], child = false }: Head): void {
-  b.seeded('dot', () =>
-    b.at(0, 0, [1, child ? 0.92 : 1], 0, () => {
-      for (const lock of fallen) looseLock(b, lock, 8);
-      b.fill('0 -52,30 -42,41 -16,36 8,-20 36,-40 22,-46 -12,-32 -42', COPPER(0.2));
-      if (!child) {
-        tress(b, '-38 -2,-58 2,-66 22,-54 41,-30 38', '-34 10,-42 14,-45 21,-41 27,-28 26', 0.42, 0.3);
-        tress(b, '-56 8,-54 24,-42 35,-26 36', '-42 2,-42 14,-36 22,-26 24', 0.48, 0.45);
-      }
-      face(b, mood);
-      b.clip(FACE, () => b.line('36 -12,26 -29,12 -35,-4 -28,-20 -17,-28 4', 6, fade(SKIN(0.15), 0.3)));
-      b.fill('-29 3,-35 0,-39 6,-36 16,-30 20,-28 14', SKIN(0.42));
-      b.cut('-31 6,-35 4,-35.5 10,-32 15', 1.3, SKIN(0.12));
-      tress(b, '8 -55,28 -51,42 -35,45 -16,36 4', '11 -36,21 -34,29 -26,34 -14,35 2', 0.58, 0.4);
-      tress(b, '10 -55,-14 -57,-38 -44,-51 -18,-44 14', '11 -44,-8 -44,-26 -32,-37 -12,-38 10', 0.46, 0.25);
-      tress(b, '12 -47,-8 -48,-29 -35,-42 -14,-45 10', '12 -36,-3 -31,-18 -23,-27 -5,-39 7', 0.54, 0.33);
-      if (mood === 'exasperated') looseLock(b, '-24 -16,-27 4,-23 20,-28 36,-24 48', 3.2);
-      for (const lock of MOODS[mood].forelock) looseLock(b, lock, 6);
-    }),
-  );
+export function dotsHead(b: Brush, { mood, fallen = [] }: Head): void {
+  b.seeded('dot', () => {
+    for (const lock of fallen) looseLock(b, lock, 8);
+    b.fill('0 -52,30 -42,41 -16,36 8,-20 36,-40 22,-46 -12,-32 -42', COPPER(0.2));
+    tress(b, '-38 -2,-58 2,-66 22,-54 41,-30 38', '-34 10,-42 14,-45 21,-41 27,-28 26', 0.42, 0.3);
+    tress(b, '-56 8,-54 24,-42 35,-26 36', '-42 2,-42 14,-36 22,-26 24', 0.48, 0.45);
+    face(b, mood);
+    b.clip(FACE, () => b.line('36 -12,26 -29,12 -35,-4 -28,-20 -17,-28 4', 6, fade(SKIN(0.15), 0.3)));
+    b.fill('-29 3,-35 0,-39 6,-36 16,-30 20,-28 14', SKIN(0.42));
+    b.cut('-31 6,-35 4,-35.5 10,-32 15', 1.3, SKIN(0.12));
+    tress(b, '8 -55,28 -51,42 -35,45 -16,36 4', '11 -36,21 -34,29 -26,34 -14,35 2', 0.58, 0.4);
+    tress(b, '10 -55,-14 -57,-38 -44,-51 -18,-44 14', '11 -44,-8 -44,-26 -32,-37 -12,-38 10', 0.46, 0.25);
+    tress(b, '12 -47,-8 -48,-29 -35,-42 -14,-45 10', '12 -36,-3 -31,-18 -23,-27 -5,-39 7', 0.54, 0.33);
+    if (mood === 'exasperated') looseLock(b, '-24 -16,-27 4,-23 20,-28 36,-24 48', 3.2);
+    for (const lock of MOODS[mood].forelock) looseLock(b, lock, 6);
+  });
 }
 
 /** A bare arm or leg in one outline with its hand or foot. `creases` part the fingers or toes. */

@@ -1,8 +1,8 @@
-import { made } from '../cast/belongings';
-import { CAST } from '../cast/people';
 import { hatFrame } from '../figure/hats';
 import type { Person } from '../figure/person';
 import type { Fitting } from '../figure/trunk';
+import { made } from './belongings';
+import { CAST } from './people';
 
 const KID = '#fffcf0';
 

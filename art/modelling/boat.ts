@@ -8,7 +8,7 @@ import { abs, atan2, floor, fract, hypot, lerp, max, min, PI, sin, step, times }
 import { move, oval } from '../medium/shapes';
 import { write } from '../motifs/lettering';
 import type { Spot } from '../places/view';
-import { hullOf, LARCH, type BoatDesign } from './clinker-boat';
+import { hullOf, LARCH, type BoatDesign } from '../props/clinker-boat';
 import type { Mould } from './curved-skin';
 import { stance, type Diorama, type Stance, type Touch } from './diorama';
 

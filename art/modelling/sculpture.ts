@@ -1,8 +1,8 @@
 import { dot, minus, place, shifted, turned, unit, type Frame, type Knot, type Vec } from '../figure/space';
+import type { Brush } from '../medium/brush';
 import { fade, type Colour } from '../medium/colour';
 import { atan2, clamp, hypot } from '../medium/maths';
 import { bounds, rect, type Point } from '../medium/shapes';
-import type { Brush } from '../medium/brush';
 
 // Bound here because an imported name is looked up afresh at each of a million steps.
 const { abs, floor, max, min, sqrt } = Math;

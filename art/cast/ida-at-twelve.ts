@@ -1,5 +1,5 @@
-import { CAST } from '../cast/people';
 import type { Person } from '../figure/person';
+import { CAST } from './people';
 
 /** Ida as a girl, already in vermilion, and wearing the cut-down workshop apron. */
 export const IDA_AT_TWELVE: Person = {

@@ -1,7 +1,7 @@
-import { CAST } from '../cast/people';
-import { pencil } from '../cast/trimmings';
 import type { Cloth } from '../figure/model';
 import type { Person } from '../figure/person';
+import { CAST } from './people';
+import { pencil } from './trimmings';
 
 /** Ida before she had a keeper's cap. */
 export const IDA_AT_HOME: Person = { ...CAST.ida, hat: undefined, carries: undefined };

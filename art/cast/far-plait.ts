@@ -1,7 +1,7 @@
-import { CAST } from '../cast/people';
 import type { Brush } from '../medium/brush';
 import { lerp, times } from '../medium/maths';
 import { along, curve, heading, oval, type Point } from '../medium/shapes';
+import { CAST } from './people';
 
 const COURSE = curve('20 -5,70 -22,110 -26,145 -48');
 

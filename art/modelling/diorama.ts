@@ -7,7 +7,7 @@ import { abs, atan2, clamp, cos, floor, lerp, max, min, nth, sin, step, TAU, tim
 import { along, curve, SHEET, type Point, type ShapeLike } from '../medium/shapes';
 import type { Spot, View } from '../places/view';
 import type { Mould } from './curved-skin';
-import { Plate, type Mesh } from './diorama-plate';
+import { Plate, type Mesh } from './plate';
 
 /** One place on a surface, as the viewer sees it. */
 export interface Touch {

@@ -1,4 +1,3 @@
-import { CAST } from '../cast/people';
 import { knot, type Finish, type Skin } from '../figure/model';
 import type { Person } from '../figure/person';
 import { CROWN, onFace, onSkull } from '../figure/skull';
@@ -6,6 +5,7 @@ import { place, plus } from '../figure/space';
 import type { Fitting } from '../figure/trunk';
 import { abs, cos, lerp, PI, sin, step, times } from '../medium/maths';
 import { points } from '../medium/shapes';
+import { CAST } from './people';
 
 const HAIR = '#fffcf6';
 const KERCHIEF: Finish = { cloth: '#322e44', piece: 'kerchief', layer: 'head' };

@@ -4,8 +4,8 @@ import { noise } from '../medium/chance';
 import { mix, type Colour, type Ramp } from '../medium/colour';
 import { abs, clamp, cos, exp, floor, fract, lerp, max, min, sin, step, times } from '../medium/maths';
 import type { Spot } from '../places/view';
+import type { Boat } from './boat';
 import type { Diorama, Touch } from './diorama';
-import type { Boat } from './diorama-boat';
 
 interface Sea {
   /** The level on the sheet at which the water stops. */
