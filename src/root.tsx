@@ -13,6 +13,9 @@ import { ShopProvider } from './state/shop/shop-context';
 import { FONT_FILES } from './ui/fonts';
 import { FrameContext, type Frame } from './ui/shell';
 
+/** Long enough for the first screen to have been drawn. */
+const QUIET_MS = 800;
+
 interface Props {
   readonly services: Services;
   readonly library: Library;
@@ -24,6 +27,11 @@ export function Root({ services, library, frame }: Props) {
   const [shop] = useState(() => createShop(services, player));
   useEffect(() => player.start(), [player]);
   useEffect(() => shop.start(), [shop]);
+  // The router would otherwise load the Board's code at the tap on Play.
+  useEffect(() => {
+    const timer = setTimeout(() => routes('./board/[chapterId].tsx'), QUIET_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!fontsLoaded && !fontError) return null;
