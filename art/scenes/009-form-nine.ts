@@ -303,7 +303,7 @@ export default scene(
         ).forEach(([question, answer], i) => {
           const y = i * 50 - 82;
           write(b, question, -126, y, 12.5, { font: 'print', colour: b.ink });
-          if (answer) write(b, answer, -112, y + 26, 25, { colour: '#203c94', spacing: i === 1 ? 0.07 : 0 });
+          if (answer) write(b, answer, -112, y + 26, 25, { colour: '#203c94', fit: i === 1 ? 62 : undefined });
           times(50, (_, t) => b.dot(lerp(-126, 126, t), y + 30, 0.7));
         });
         for (const tail of ['-104 160,-122 222,-108 216,-98 226,-88 160', '-100 160,-74 224,-66 212,-52 214,-84 156'])
@@ -359,6 +359,11 @@ export default scene(
       pawPrint(b, 468, 634, -1.9, 0.8);
       pawPrint(b, 498, 564, -1.2, 0.45);
       b.detail('paw-print', rect(388, 708, 178, 122));
+    },
+    printOverTheDate(b) {
+      b.fill(b.blob(331, 643, 33, 11, 0.1), '#a8b0cc');
+      times(9, (_, t) => b.flick(b.random(296, 312), 636 + t * 15, -0.06, b.random(66, 104), 3.4, '#203c94', 0, 0.22));
+      b.at(330, 644, [1.1, 0.82], -0.06, () => pawPrint(b, 0, 0, -1.57, 1));
     },
     lamp(b) {
       b.shadow(oval(490, 226, 86, 74), 0.55);
