@@ -68,6 +68,7 @@ const STICKS = ramp('#180c1c #48241c #84502c #c89048 #f8dc98');
 const WOOL = ramp('#281838 #5c3c50 #a07460 #dcb890 #fff4d8');
 const SILVER = ramp('#1c2040 #606c94 #b8c4d4 #f0f0e8 #fffef4');
 const TURF = ramp('#14383c #2c6848 #62a044 #b0cc50 #f4ec90');
+const HEMP = '#ecc880';
 const HAZE = '#a8c4e8';
 const EYE: Spot = [0, 0, 260];
 const VIEW = view({ eye: EYE, target: [0, 64.3, 183.4], at: [392, 480], scale: 6.2 });
@@ -471,45 +472,45 @@ export default scene(
       ] as const)
         kittiwake(b, x, y, span, angle);
     },
-    idaOnTheRope: (b) =>
-      b.at(236, 590, 1, -0.16, () =>
+    idaInTheSling: (b) =>
+      b.at(226, 626, 1, -0.14, () => {
+        const knotAt: Point = [58, -122];
+        const ropeAt = (y: number): Point => [knotAt[0], y];
         figure(
           b,
-          { ...CAST.ida, legs: { ...CAST.ida.legs, hem: 0.8, stockings: '#585068' } },
+          { ...CAST.ida, legs: { ...CAST.ida.legs, hem: 0.76, stockings: '#f4e4c8' } },
           {
             at: [0, 0],
-            size: 330,
-            pose: 'walk',
-            facing: 58,
-            above: 18,
-            wind: -0.8,
-            expression: 'worried',
+            on: 'seat',
+            size: 370,
+            pose: 'sit',
+            facing: 62,
+            above: 12,
+            wind: -0.4,
+            expression: 'smile',
             adjust: {
-              lean: -4,
-              twist: 0,
-              leftFoot: { at: [4, -5, 4], heel: 36 },
-              rightFoot: { at: [-4, -3, -11], heel: 60 },
+              lean: -12,
+              curl: 8,
+              twist: 10,
+              leftFoot: { at: [6, 33, 43], heel: -52 },
+              rightFoot: { at: [-6, 20, 34], heel: -20 },
             },
-            head: { nod: 4, turn: -10 },
+            head: { nod: 16, turn: -22 },
             shadow: false,
             carry: false,
-            leftHand: { to: [40, -282], grip: 'grip' },
-            rightHand: { to: [35, -238], grip: 'grip' },
-            between({ project }) {
-              const knotAt = project(0, 62, 8);
-              rope(
-                b,
-                times(12, (_, t) => project(-8 * sin(t * 2.3), 61, 0.5 + 6.6 * cos(t * 2.3))),
-                6,
-                '#ecc880',
-              );
-              rope(b, curve([knotAt, [35, -238], [40, -282], [42, -400], [46, -640]]), 6, '#ecc880');
-              rope(b, move(curve('0 0,2 30,-6 70,-30 104,-62 124,-100 170'), ...knotAt), 5, '#ecc880');
-              b.solid(oval(...knotAt, 6, 7), '#ecc880');
+            leftHand: { to: ropeAt(-176), grip: 'grip' },
+            rightHand: { to: [112, -100], grip: 'open', palm: 'down' },
+            behind: ({ project }) => rope(b, [knotAt, project(10, 28, 8)], 6, HEMP),
+            between() {
+              rope(b, curve('22 4,4 40,-44 62,-80 54,-116 70'), 5, HEMP);
+              for (const bight of ['58 -122,26 -62,-6 -12,-22 2,-32 -6', '58 -122,46 -60,32 -8,24 4,16 4'])
+                rope(b, curve(bight), 6.5, HEMP);
+              rope(b, segment(...knotAt, ...ropeAt(-660)), 6.5, HEMP);
+              times(3, (i) => rope(b, move(curve('-8 1,0 2,8 -1'), ...ropeAt(-120 - i * 6)), 6, HEMP));
             },
           },
-        ),
-      ),
+        );
+      }),
     ravensLedge(b) {
       for (const [outline, tone] of [
         ['290 980,306 880,338 800,400 730,500 680,620 640,790 600,790 980', 0.56],
