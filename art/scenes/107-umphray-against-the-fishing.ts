@@ -27,10 +27,12 @@ import {
 } from '../medium/shapes';
 import { gilded } from '../modelling/dressing';
 import { flyingBird } from '../motifs/birds';
+import { oar } from '../motifs/boats';
 import { cloudBank } from '../motifs/cloud-bank';
 import { featherOutline } from '../motifs/feather-outline';
 import { heapedCloud } from '../motifs/heaped-cloud';
 import { boulder, crag } from '../motifs/rock';
+import { rope } from '../motifs/rope';
 import { ripples } from '../motifs/sea';
 import { wrack } from '../motifs/seaweed';
 import { shell } from '../motifs/shore-life';
@@ -48,23 +50,27 @@ const WRACK = ramp('#38201c #805018 #c88c1c #f4c438 #fff0a0');
 const DOWN = ramp('#6870a8 #b8c0dc #f8f4e8 #fffef4');
 const PEAT = ramp('#1c1020 #44241c #7c4828 #c08850');
 const CRAB = ramp('#142820 #305828 #68903c #b8c060 #f8e8a8');
+const CORD = '#f8e4b0';
 
 const HORIZON = 500;
 /** The causeway comes nearer as it runs to the right. */
 const SLOPE = 0.04;
 const roadAt = (x: number) => 612 + x * SLOPE;
 const sizeAt = (x: number) => 236 + x * 0.04;
-const PIPE_RADIUS = 23;
+const PIPE_RADIUS = 27;
 /** It travels open end first. */
 const PIPE: PipeLie = {
-  toe: [26, 415],
-  head: [626, 380],
+  toe: [20, 358],
+  head: [660, 306],
   radii: [PIPE_RADIUS, PIPE_RADIUS + 1],
   bow: 0.55,
   gleam: -0.35,
 };
 const undersideAt = (x: number) =>
   lerp(PIPE.toe[1], PIPE.head[1], (x - PIPE.toe[0]) / (PIPE.head[0] - PIPE.toe[0])) + PIPE_RADIUS;
+/** The underside of the oars on which the pipe's trestles stand. */
+const oarsAt = (x: number) => 439.5 - x * 0.058;
+const TRESTLES = [208, 353, 508];
 /** The top of a laden shoulder, as a share of the bearer's height. */
 const SHOULDER_LEVEL = 0.775;
 
@@ -88,7 +94,7 @@ interface Bearer extends Pick<FigureOptions, 'head' | 'expression'> {
 
 const SMITH: Person = { ...islander('smith', 'man'), build: { frame: 'man', height: 1.08, girth: 1.25 } };
 const COOPER: Person = { ...islander('cooper', 'man'), build: { frame: 'man', height: 1.03 } };
-/** In order of height, so that the pipe bears on every shoulder. */
+/** In order of height, so that the oars bear on every shoulder. */
 const BEARERS: readonly Bearer[] = [
   { person: CAST.lowrie, x: 536, stride: 'short', head: { nod: -8 }, expression: 'smile' },
   { person: CAST.erland, x: 456, stride: 'lifting', head: { nod: -2 }, expression: 'calm' },
@@ -186,10 +192,10 @@ function crab(b: Brush) {
   for (const groove of ['-8 -7,-4 1,-6 8', '8 -7,4 1,6 8', '-4 1,0 2,4 1']) b.cut(groove, 1.2, CRAB(0.15));
 }
 
-/** The pipe lies on a folded sack on the left shoulder, and the left hand steadies it. */
+/** The oars lie on a folded sack on the left shoulder, and the left hand grips them. */
 function bearer(b: Brush, { person, x, stride, ...manner }: Bearer) {
   const ground = roadAt(x) + 2;
-  const size = (ground - undersideAt(x + 20)) / SHOULDER_LEVEL / person.build.height;
+  const size = (ground - oarsAt(x + 20)) / SHOULDER_LEVEL / person.build.height;
   const grasp = x + size * person.build.height * 0.18;
   figure(b, person, {
     at: [x, ground],
@@ -201,11 +207,10 @@ function bearer(b: Brush, { person, x, stride, ...manner }: Bearer) {
     wind: 0.2,
     shadow: false,
     adjust: { ...STRIDES[stride], hips: [0, 48.5, 0], lean: 5, twist: -30, sway: 0, head: { turn: 20, tilt: -8 } },
-    leftHand: { to: [grasp, undersideAt(grasp) - 5], grip: 'loose', palm: 'back', elbow: [0.3, -1, 0], nearer: 4 },
+    leftHand: { to: [grasp, oarsAt(grasp) - 6], grip: 'grip', palm: 'back', elbow: [0.3, -1, 0], nearer: 4 },
     rightHand: { at: [-14, 45, SWINGS[stride]] },
-    behind({ leftShoulder: [shoulder], head }) {
-      b.shadow(oval(head[0] - 7, undersideAt(head[0]) - 16, 18, 16), 0.5);
-      b.paint(move('-14 -3!,0 -1,12 -3!,15 13!,2 10,-14 9!', shoulder, undersideAt(shoulder)), PEAT(0.9), {
+    behind({ leftShoulder: [shoulder] }) {
+      b.paint(move('-14 -3!,0 -1,12 -3!,15 13!,2 10,-14 9!', shoulder, oarsAt(shoulder)), PEAT(0.9), {
         vary: 0.3,
       });
     },
@@ -213,9 +218,33 @@ function bearer(b: Brush, { person, x, stride, ...manner }: Bearer) {
   });
 }
 
+/** Two long oars, blades outwards, with trestles that hold the pipe clear of the bearers' heads. */
+function litter(b: Brush) {
+  const onOars = (x: number, lift: number): Point => [x, oarsAt(x) - lift];
+  const timber = (tone: number) => SAND(0.12 + tone * 0.7);
+  oar(b, onOars(596, 14), onOars(84, 14), 9, '#d89850');
+  for (const x of TRESTLES)
+    for (const side of [-1, 1])
+      b.solid(ribbon(segment(...onOars(x + side * 14, 2), x - side * 14, undersideAt(x) - 12), 8), timber);
+  oar(b, onOars(140, 5), onOars(644, 5), 9, '#f0bc68');
+  for (const x of TRESTLES)
+    for (const turn of [-15, -11, 11, 15])
+      rope(b, segment(...onOars(x + turn, 20), ...onOars(x + turn + 2, -1)), 3.4, CORD);
+}
+
+function lashings(b: Brush) {
+  for (const x of TRESTLES) {
+    const turn = move(curve('2 10,-3 0,-13 -16,-15 -34,-6 -55'), x, undersideAt(x));
+    b.shadow(ribbon(move(turn, -2, 0), 5), 0.4);
+    rope(b, turn, 3.6, CORD);
+  }
+}
+
 function procession(b: Brush) {
   b.seeded('procession', () => {
+    litter(b);
     const place = bottomF(b, PIPE, 1.1);
+    lashings(b);
     const [rimX, rimY] = [PIPE.head[0], undersideAt(PIPE.head[0]) - 6];
     times(7, (i) =>
       b.flick(
@@ -228,7 +257,6 @@ function procession(b: Brush) {
         b.jitter(0.4),
       ),
     );
-    times(6, (i) => b.flick(rimX + b.jitter(3), rimY + 56 + i * 13, -PI / 2, 7, 2.4, CHANNEL(1)));
     for (const walker of BEARERS) bearer(b, walker);
     const [mouthX, mouthY] = place(0, 31).at;
     b.at(mouthX + 3, mouthY + 24, 0.72, 2.95, () => crab(b));
@@ -397,7 +425,7 @@ export default scene(
       });
       const scud = ramp('#8888b8 #444c8c #1c2458');
       cloudBank(b, '-80 262,120 278,380 290', 34, scud);
-      cloudBank(b, '260 300,500 304,740 284', 26, ramp('#f8d8a8 #9490b8 #384080'));
+      cloudBank(b, '260 284,500 280,700 262', 26, scud);
     },
     land(b) {
       const ward = '560 502!,620 484,680 462,730 444,780 440!,780 502!';
@@ -438,7 +466,7 @@ export default scene(
           [-8, 968],
         ]),
         () =>
-          b.skewed([0, roadAt(0) * 1.82 + 20], [1, SLOPE * 1.82], [0, -0.82], () =>
+          b.skewed([0, roadAt(0) * 1.7 + 20], [1, SLOPE * 1.7], [0, -0.7], () =>
             b.haze('#5868a8', 0.16, () => procession(b)),
           ),
       );
@@ -481,8 +509,8 @@ export default scene(
         wrack(b, x, roadAt(x) + 17, b.random(26, 40), b.pick([0.5, 2.6]), WRACK);
     },
     procession(b) {
-      gilded(b, rect(0, 300, 768, 370), { rim: '#fff0b0' }, () => procession(b));
-      b.detail('crab-in-pipe', rect(50, 380, 104, 104));
+      gilded(b, rect(0, 260, 768, 410), { rim: '#fff0b0' }, () => procession(b));
+      b.detail('crab-in-pipe', rect(52, 312, 108, 108));
     },
     posts(b) {
       for (const x of [8, 604]) post(b, x, roadAt(x) + 34);
@@ -518,12 +546,12 @@ export default scene(
       b.at(500, 160, 0.72, PI + 0.45, () => raven(b));
     },
     gulls(b) {
-      flyingBird(b, 'gull', 62, 300, 46, { pose: 'glide', rotation: 0.3 });
-      flyingBird(b, 'gull', 168, 322, 30, { pose: 'up' });
+      flyingBird(b, 'gull', 62, 250, 46, { pose: 'glide', rotation: 0.3 });
+      flyingBird(b, 'gull', 160, 222, 30, { pose: 'up' });
       flyingBird(b, 'gull', 716, 150, 40, { pose: 'soar', rotation: -0.3 });
     },
     hail(b) {
-      const faces = near(330, 410, 330, 50);
+      const faces = near(330, 380, 330, 80);
       for (const [x, y] of b.scatter(rect(0, 130, 768, 750), 23)) {
         if (!b.chance(step(640, 100, x - y * 0.2) * step(100, 300, y)) || faces(x, y) > 0.3) continue;
         const radius = 0.9 + 1.7 * b.random() ** 2;
