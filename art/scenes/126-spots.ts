@@ -55,10 +55,13 @@ const CANVAS = ramp('#081c2c #0c3c40 #1c6450 #38906c #90c890');
 const LEATHER = ramp('#4c2020 #9c5428 #dc9848 #f8d088');
 const SEA = ramp('#14307c #1858b0 #2090c8 #58d0d0 #f0fcf0');
 const GRASS = ramp('#0c2c34 #1c5c40 #4c9838 #a8cc48 #f4f090');
+const CHESTNUT = ramp('#24122c #58242c #9c4824 #d88434 #f8c470 #fff0c8');
+const HORN = ramp('#303428 #687048 #a8a868 #dcd494 #fff4d4');
+const DOWN = ramp('#484058 #8c8088 #c8bcb8 #f8f0e4');
 
 const LID = plane('66 536,668 492,764 838,14 884');
 const FRONT = plane('14 884,764 838,736 1040,44 1090');
-const DUCK: Point = [462, 640];
+const DUCK: Point = [462, 654];
 
 /** Pieces that Ida has joined, each given with its column and row in the clump. */
 function clump(
@@ -134,6 +137,91 @@ function drake(b: Brush) {
   b.dot(-23, -204.6, 1.2, '#fffae0');
 }
 
+/** Short legs under feathered thighs and a dusky belly, in the duck's own units. */
+function ducksUnderside(b: Brush) {
+  const dusky = (_x: number, _y: number, tone: number) => CHESTNUT(0.3 + tone * 0.14);
+  for (const heel of points('-44 -22,44 -8'))
+    b.at(...heel, 1, 0, () => {
+      b.at(0, 0, [1.15, 1], 0, () => eidersFoot(b));
+      b.solid('-4 -60,24 -60,17 -26,15 0,2 9,-13 2,-7 -22', '#c8a440');
+      times(4, (i) => b.cut(arc(3 + i, -3 - i * 7, 9, 3, 0, PI), 1.2, '#84682c'));
+      b.coat('-26 -84,48 -84,38 -52,20 -32,-2 -33,-16 -52', dusky, { flow: 1.7, length: 11 });
+    });
+  b.coat('-146 -124,-96 -74,-16 -54,70 -62,140 -96,190 -146,0 -160', dusky, { flow: 0, length: 14 });
+}
+
+/** Her head sunk on her shoulders, with the porthole piece nipped in her bill. */
+function ducksHead(b: Brush) {
+  const head = shape(
+    '-240 -350!,-200 -392,-152 -414,-102 -400,-72 -358,-60 -312,-40 -280!,-100 -270,-150 -274,-178 -270!,-184 -294,-226 -308!',
+  );
+  const [cheek, brow, stripe] = [near(-160, -324, 56, 26), near(-156, -386, 50, 8), near(-140, -364, 76, 10)];
+  const level: Field = (x, y) => 0.58 + 0.24 * cheek(x, y) + 0.2 * brow(x, y) - 0.24 * stripe(x, y);
+  b.coat(head, (x, y, tone) => CHESTNUT(level(x, y) + 0.16 * tone), {
+    flow: (x, y) => 1.4 * step(-210, -60, x + (y + 350) * 0.8) - 0.2,
+    length: 10,
+    edge: 0,
+  });
+  for (const [x, y] of b.scatter(head, 6)) {
+    if (x > -184 && y > b.random(-306, -274)) {
+      b.cut(arc(x, y + 2, 5, 6, 0, PI), 2, CHESTNUT(0.22));
+      b.cut(arc(x, y + 5, 5, 6, 0, PI), 2.2, CHESTNUT(0.76));
+    } else b.flick(x, y, 1.4 * step(-210, -60, x) - 0.3, 7, 1.5, CHESTNUT(level(x, y) - 0.45));
+  }
+  b.solid('-206 -322!,-250 -316,-292 -300,-288 -290,-250 -294,-210 -303!', (tone) => HORN(tone - 0.15));
+  b.detail('duck-opinion', grow(abelsPiece(b, PIECES.portholes, -318, -256, 108, 0.1), 1.35));
+  const bill = shape(
+    '-208 -384!,-240 -358,-274 -337,-300 -329,-312 -316,-307 -303!,-280 -305,-240 -311,-198 -318!,-212 -338,-214 -358',
+  );
+  b.shadow(move(bill, 0, 4), 0.4);
+  b.solid(bill, HORN, { from: -1.8, vary: 0.06 });
+  b.solid('-297 -329,-310 -320,-308 -303!,-297 -308,-292 -319', '#ecdca4', { edge: 0.6 });
+  b.cut('-266 -331,-257 -338,-246 -341', 4.6);
+  b.cut('-240 -311,-202 -317,-186 -328', 2.4);
+  b.fill(oval(-160, -365, 14, 12), CHESTNUT(0.86));
+  b.flat(oval(-160, -366, 11, 10), '#5c2c18', 1.8);
+  b.dot(-161, -366, 7);
+  b.dot(-164, -370, 2.8, '#fffae0');
+}
+
+/** A ring of straw lined with down, about 0, 0. */
+function nest(b: Brush) {
+  b.shadow(oval(6, 14, 54, 16), 0.6);
+  b.solid(oval(0, 4, 46, 21), STRAW(0.15));
+  times(190, (_, t) => {
+    const [from, reach] = [b.random(2 * PI), b.random(0.8, 1.1)];
+    b.cut(
+      arc(b.jitter(3), 9 - t * 13, 45 * reach, 17 * reach, from, from + 0.8),
+      1.8,
+      STRAW(0.15 + t * 0.55 + b.jitter(0.22)),
+    );
+  });
+  b.fill(oval(0, -4, 30, 11), DOWN(0.1));
+  for (const [x, y] of arc(0, -4, 29, 10, 0, 2 * PI, 40))
+    times(5, () => b.flick(x, y, b.random(2 * PI), 7, 3, DOWN(b.random(0.35, 1)), 0.6));
+}
+
+/** A rhubarb stem run to flower, standing on 0, 0. */
+function rhubarbPlume(b: Brush) {
+  b.line('0 0,3 -70,0 -150', 5, '#c83850');
+  times(150, (_, t) =>
+    b.dot(
+      b.jitter(4 + t * 20),
+      -160 + t * 76 + b.jitter(4),
+      b.random(1.6, 3.4),
+      b.pick(['#fff4d0', '#f8d8a8', '#ec9088']),
+    ),
+  );
+}
+
+/** The curls that tell Abel's beard from his shirt, about the middle of the sling piece. */
+function beardTip(b: Brush) {
+  const beard = shape('-44 -76!,16 -84!,14 -58,2 -42,-12 -34!,-28 -42,-40 -54');
+  b.shadow(move(beard, 0, 5), 0.6);
+  b.flat(beard, '#a8b0c8');
+  for (const [x, y] of b.scatter(beard, 4)) b.flick(x, y - 3, 1.4 + b.jitter(0.5), 10, 2.6, '#fffef8', b.jitter(1));
+}
+
 function brassCorner(b: Brush, u: number, v: number) {
   const inward = (across: number, down: number) => LID(abs(u - across), abs(v - down));
   metalPlate(b, [
@@ -197,17 +285,9 @@ export default scene(
       b.shadow(oval(398, 116, 24, 40), 0.3);
       times(4, (i) => rope(b, arc(394, 100 + i * 3, 15 + i * 2, 30 + i * 3, -PI / 2, PI * 1.5), 4));
       b.dot(394, 70, 3.4);
-      stonework(
-        b,
-        loft(
-          '429 236,429 150,430 70,448 29,484 15,520 29,538 70,539 150,539 236',
-          '446 236,446 150,446 74,459 43,484 33,509 43,522 74,522 150,522 236',
-        ),
-        21,
-        1,
-        ROCKS.sandstone,
-      );
-      const door = shape('444 234!,444 74,458 42,484 31,510 42,524 74,524 234!');
+      for (const x of [428, 523]) stonework(b, (u, v) => [x + u * 17, 36 + v * 200], 1, 8, ROCKS.sandstone);
+      stonework(b, plane('422 18,546 18,546 38,422 38'), 1, 1, ROCKS.sandstone);
+      const door = rect(444, 38, 80, 196);
       b.clip(door, () => {
         planks(b, plane('440 20,440 240,528 240,528 20'), 5, '#28905c', { worn: 0.2 });
         b.shade(door, (_, y) => 0.6 * step(90, 60, y));
@@ -217,8 +297,8 @@ export default scene(
       b.key(oval(458, 132, 7), 2.6, METALS.brass(0.8));
       luggageLabel(b, 458, 138, 34);
       stonework(b, plane('424 232,544 232,550 254,418 254'), 2, 1, ROCKS.sandstone);
-      straw(b, oval(500, 246, 30, 8), 3, 20);
-      plate(b, 436, 270, 22, { tilt: 0.4, border: 'sprigs' });
+      b.at(486, 238, 1, 0, () => nest(b));
+      plate(b, 456, 288, 22, { tilt: 0.4, border: 'sprigs' });
     },
     kitchenWindow(b) {
       b.paint(rect(684, 44, 70, 84), '#28386c');
@@ -231,13 +311,19 @@ export default scene(
     lowrieOvercome(b) {
       b.cast(256, [0.3, 0.1], () =>
         certifiedLowrie(b, {
-          at: [584, 256],
-          size: 190,
-          pose: 'lean-on-wall',
-          facing: -24,
-          head: { nod: -18 },
-          rightHand: { to: [538, 92], grip: 'flat' },
-          leftHand: { to: [584, 134], grip: 'flat', nearer: 8 },
+          at: [600, 256],
+          size: 166,
+          pose: 'bend',
+          facing: -52,
+          adjust: {
+            hips: [0, 44, -10],
+            lean: 44,
+            leftFoot: { at: [7, 0, 1] },
+            rightFoot: { at: [-7, 0, 1] },
+            leftHand: { at: [3, 50, 5], grip: 'flat', elbow: [1, 0, -0.4] },
+            rightHand: { at: [-8, 32, 10], grip: 'flat', palm: 'down', elbow: [1, 0, 0] },
+          },
+          head: { nod: -46, turn: 18 },
           expression: 'laugh',
           carry: false,
           above: 14,
@@ -252,13 +338,22 @@ export default scene(
     rhubarbPatch(b) {
       turf(b, '-8 230!,150 222,330 250,400 340,380 560!,-8 720!', GRASS, { blade: [10, 30], tone: -0.36 });
       for (const [crown, necks, length, tone] of [
-        [[300, 380], '240 264,296 250,340 290,366 350', 92, 0.3],
-        [[96, 350], '30 250,84 226,146 236,190 280', 104, 0.56],
-        [[220, 560], '150 440,220 400,290 430', 130, 0.26],
-        [[50, 580], '-6 400,50 372,130 470,20 490', 130, 0.6],
+        [[300, 400], '240 290,296 280,340 310,366 360', 80, 0.3],
+        [[96, 370], '14 280,62 258,116 270,164 262,196 310,70 320', 80, 0.56],
+        [[220, 560], '150 440,220 400,290 430,196 500', 112, 0.3],
+        [[50, 580], '-6 400,56 392,130 480,14 490,70 520', 112, 0.6],
       ] as const)
-        for (const neck of points(necks))
-          rhubarbLeaf(b, crown, neck, length * b.random(0.9, 1.1), tone + b.jitter(0.08));
+        for (const neck of points(necks)) {
+          const [breadth, flush] = [b.random(0.6, 1.2), b.pick([0, 0, 0.16, 0.32])];
+          const root: Point = [(crown[0] - neck[0]) / breadth, crown[1] - neck[1]];
+          b.haze(b.pick(['#e8b030', '#c85038']), flush, () =>
+            b.at(...neck, [breadth, 1], 0, () =>
+              rhubarbLeaf(b, root, [0, 0], length * b.random(0.7, 1.2), tone + b.jitter(0.16)),
+            ),
+          );
+        }
+      b.at(44, 344, 1, -0.08, () => rhubarbPlume(b));
+      b.at(126, 300, 0.76, 0.16, () => rhubarbPlume(b));
       const behindHerBill = near(215, 300, 120, 100);
       b.shade(rect(-8, 170, 400, 380), (x, y) => 0.85 * step(0.15, 0.8, behindHerBill(x, y)) * step(170, 220, y), {
         colour: '#10506c',
@@ -343,22 +438,23 @@ export default scene(
       ]);
     },
     spottedPiece(b) {
-      b.at(412, 776, [1, 0.88], 0, () =>
-        b.detail('sling-piece', grow(abelsPiece(b, PIECES.sling, 0, 0, 122, -0.26), 1.12)),
-      );
-      luggageLabel(b, 496, 722, 92, ['With', 'care'], { angle: 0.5 });
+      b.at(412, 776, [1, 0.88], 0, () => {
+        const piece = abelsPiece(b, PIECES.sling, 0, 0, 122, -0.26);
+        b.clip(grow(piece, 0.97), () => beardTip(b));
+        b.detail('sling-piece', grow(piece, 1.12));
+      });
+      luggageLabel(b, 262, 874, 78, ['With', 'care'], { angle: 0.1 });
       luggageLabel(b, 226, 752, 122, ['Miss Pask', 'Cradwell'], { angle: -0.72 });
       straw(b, '200 850,330 836,520 830,330 862', 17, 46);
     },
     duck(b) {
       const beneath = near(500, 606, 200, 74);
       b.shade(patch(LID), (x, y) => 0.5 * step(0.25, 0.55, beneath(x, y)), { flow: -0.1 });
-      b.at(...DUCK, 1, 0, () =>
-        eiderDuck(b, {
-          inBill: ([x, y]) =>
-            b.detail('duck-opinion', grow(abelsPiece(b, PIECES.portholes, x - 36, y + 42, 108, 0.1), 1.35)),
-        }),
-      );
+      b.at(...DUCK, 1, 0, () => {
+        ducksUnderside(b);
+        b.clip(rect(-220, -292, 540, 300), () => eiderDuck(b, { sitting: true }));
+        ducksHead(b);
+      });
     },
     foreground(b) {
       straw(b, '640 968,690 920,780 880,780 968', 4.5, 54);
