@@ -7,9 +7,9 @@ import { VARIANTS } from '../cast/variants';
 import { figure } from '../figure/figure';
 import type { Person } from '../figure/person';
 import type { Brush } from '../medium/brush';
-import { mix, ramp } from '../medium/colour';
+import { fade, mix, ramp } from '../medium/colour';
 import { contours, near, rings } from '../medium/fields';
-import { atan2, cos, floor, max, nth, PI, round, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, cos, floor, max, nth, PI, round, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -37,12 +37,13 @@ import {
 } from '../medium/shapes';
 import { flyingBird } from '../motifs/birds';
 import { boat } from '../motifs/boats';
-import { jug, mug, teacup, teapot } from '../motifs/crockery';
+import { patterned } from '../motifs/cloth';
+import { jug, mug, plate, teacup, teapot } from '../motifs/crockery';
 import { cask } from '../motifs/gear';
 import { candle, oilLamp } from '../motifs/lamps';
 import { scribble, write } from '../motifs/lettering';
 import { flagstones, stonework } from '../motifs/masonry';
-import { stripes } from '../motifs/patterns';
+import { gingham, tartan } from '../motifs/patterns';
 import { crag } from '../motifs/rock';
 import { rope } from '../motifs/rope';
 import { calm, swell } from '../motifs/sea';
@@ -52,19 +53,19 @@ import { turf } from '../motifs/turf';
 import { bottle, metalRod, turnedMetal } from '../motifs/turned';
 import { wildFlower } from '../motifs/wild-flowers';
 import { planks, wood } from '../motifs/wood';
-import { rushChair, stool, wingChair } from '../places/indoors/chairs';
+import { stool, windsorChair, wingChair } from '../places/indoors/chairs';
 import { stationClock } from '../places/indoors/clocks';
 import { japannedTray } from '../places/indoors/cradwell';
-import { dresser } from '../places/indoors/dresser';
-import { bed, ragRug, shelf } from '../places/indoors/furniture';
+import { ragRug, shelf } from '../places/indoors/furniture';
 import { jigsaw } from '../places/indoors/jigsaw-pieces';
 import { block, knob, onFace, shadowOn } from '../places/indoors/joinery';
 import { kitchenTable } from '../places/indoors/kitchen';
 import { assemble, type Extent } from '../places/indoors/parts';
+import { notebookShelf } from '../places/indoors/records';
 import { deepWindow } from '../places/indoors/room';
-import { duster, fretsaw, gearWheel, HANGING } from '../places/indoors/station-things';
+import { duster, gearWheel } from '../places/indoors/station-things';
 import { stove } from '../places/indoors/stove';
-import { BLUE_TILES, boards, covered, limewash, OCHRE_STENCIL, SLATE_FLAGS, stone } from '../places/indoors/surfaces';
+import { BLUE_TILES, boards, limewash, OCHRE_STENCIL, SLATE_FLAGS, stone } from '../places/indoors/surfaces';
 import { view } from '../places/view';
 import { clinkerBoat } from '../props/clinker-boat';
 import { eiderDuck } from '../props/eider-duck';
@@ -80,6 +81,12 @@ const BEDROOM_WASH = '#fcc8a0';
 const LARCH_WOOD = '#f0ac50';
 const TEAL = '#1c8088';
 const DOOR_GREEN = '#2c9058';
+const BLANKET = tartan([
+  ['#2c68b8', 12],
+  ['#f8e8c0', 4],
+  ['#d84030', 8],
+  ['#f8e8c0', 4],
+]);
 
 const HOUSE = view({ at: [412, 440], scale: 29.5, yaw: 9, pitch: 47, distance: 70, stretch: 1.2 });
 /** The inner faces of the outer walls, in feet. The kitchen is south of 0, and the bedroom west of it. */
@@ -88,7 +95,7 @@ const EAVES = 7.4;
 /** Walls that would hide a room are cut down to these heights. */
 const [WAIST, KNEE] = [3.3, 1.6];
 const THICK = 0.8;
-const SHADOW_FALL: Point = [-0.5, 0.12];
+const SHADOW_FALL: Point = [-1.15, 0.2];
 
 type Bearing = Omit<Parameters<typeof figure>[2], 'at' | 'size'>;
 
@@ -114,7 +121,7 @@ function label(b: Brush, at: Point, lines: readonly string[] = [], scale = 1) {
     b.line('0 9,-1 4,0 -1', 0.9, '#d83020');
     if (lines.length === 0) times(3, (i) => scribble(b, -5, 15.5 + i * 4.6, 10, 4));
     lines.forEach((line, i) =>
-      write(b, line, 0, 17 + i * 6, 5, { font: 'hand', align: 'centre', fit: 12.4, colour: b.ink }),
+      write(b, line, 0, 17 + i * 6, 5, { font: 'hand', align: 'centre', fit: 11.2, colour: b.ink }),
     );
   });
 }
@@ -191,16 +198,9 @@ function towerFoot(b: Brush) {
       b.paint(rect(-11, -20, 22, 40), (_, v) => SEA(0.25 - v / 70));
       for (const pane of points('-11 -20,0 -20,-11 0,0 0')) b.key(rect(...pane, 11, 20), 1.8, WHITEWASH);
     });
-  stonework(
-    b,
-    loft('-16 722,-22 610,-8 572,18 560,42 570,52 600,60 694', '-6 720,-12 612,0 582,18 572,35 580,42 604,50 700'),
-    15,
-    1,
-    ROCKS.sandstone,
-  );
-  b.clip('-6 720!,-12 612,0 582,18 572,35 580,42 604,50 700!', () =>
-    planks(b, plane('-16 560,-6 730,54 730,40 560'), 4, DOOR_GREEN),
-  );
+  stonework(b, plane('38 572,49 566,60 694,50 700'), 1, 6, ROCKS.sandstone);
+  stonework(b, plane('-16 578,50 552,52 567,-16 593'), 1, 1, ROCKS.sandstone);
+  b.clip(poly('-6 720,-16 593,39 572,50 700'), () => planks(b, plane('-16 560,-6 730,54 730,40 560'), 4, DOOR_GREEN));
   b.key(oval(36, 644, 5), 2.2, METALS.brass(0.8));
 }
 
@@ -226,6 +226,82 @@ function scuttle(b: Brush) {
   metalRod(b, arc(0, -22, 15, 17, PI, TAU), 2);
 }
 
+/** The line painted round a fretsaw that is not there, hanging from a nail at 0, 0. */
+function emptyOutline(b: Brush) {
+  const frame = curve('-84 -20!,-42 -21,-14 -20,2 -13,6 0,0 13,-16 18,-42 18,-84 18!');
+  const parts = [
+    ribbon(frame, 8),
+    shape('-86 20!,-77 20!,-77 34,-73 52,-75 66,-82 70,-89 66,-90 52,-86 34'),
+    rect(-92, -26, 16, 12),
+    rect(-92, 12, 16, 12),
+  ];
+  const boarding = b.snapshot();
+  times(4, (i) => b.line(segment(-82, -12 + i * 6, -82, -9 + i * 6), 1.4, WHITEWASH));
+  for (const part of parts) b.key(part, 4, WHITEWASH);
+  for (const part of parts) b.wash(part, boarding, 0.5);
+}
+
+function silhouetteOfOrde(b: Brush) {
+  b.solid(oval(0, 0, 50, 62), METALS.brass);
+  b.flat(oval(0, 0, 38, 50), '#f4e4c0');
+  b.fill(
+    '-26 38!,-14 20,-12 10,-18 -4,-18 -18!,-22 -30,-4 -35,16 -32!,14 -22!,27 -17!,14 -15!,15 -10,22 -1!,16 2!,20 12,17 26!,8 23!,20 39!,0 45',
+    b.ink,
+  );
+}
+
+/** One panelled end of the wooden bed. */
+function bedEnd(b: Brush, y: number, height: number) {
+  const face = HOUSE.face([-7.5, y, height]);
+  wood(b, face.map('-2 -2.4!,-2 -0.4!,0 0.2,2 -0.4!,2 -2.4!'), '#b86834', { knots: 0 });
+  for (const x of [-1.7, -0.5, 0.7]) b.paint(face.rect(x, -1.9, 1, 1.3), '#e09c50');
+  for (const x of [-2, 2]) {
+    wood(b, face.rect(x - 0.16, -height, 0.32, height), '#8c4424', { angle: PI / 2, knots: 0 });
+    b.solid(oval(...HOUSE.point(x - 7.5, y, height + 0.1), 6), '#b86834');
+  }
+}
+
+/** The east window, tipped outwards like the flap of a box so that its view of the Wade shows. */
+function eastWindow(b: Brush) {
+  const flap = poly('712 506,774 420,774 610,697 652');
+  b.paint(flap, '#b04828');
+  for (const at of b.scatter(flap, 13)) b.dot(...at, 1.8, '#f0a840');
+  b.key(flap, 5, WHITEWASH);
+  const glass = poly('721 514,764 462,762 592,710 622');
+  b.clip(glass, () => {
+    b.wash(glass, (_, y) => mix('#ffd070', '#fffce0', step(470, 530, y)));
+    b.paint('706 540!,730 526,770 520!,770 542!', '#88a858', { edge: 0 });
+    for (const x of [730, 739, 748]) b.flat(move(poly('0 0,0 -5,3 -8,6 -5,6 0'), x, 537), WHITEWASH, 0.5);
+    b.paint(rect(700, 540, 70, 90), (_, y) => SEA(0.85 - (y - 540) / 190), { edge: 0 });
+    const wade = curve('742 540,735 556,743 578,728 618');
+    b.flat(
+      ribbon(wade, (t) => 3 + t * 15),
+      '#d86848',
+      0.5,
+    );
+    times(6, (_, t) =>
+      b.at(...along(move(wade, 4 + t * 8, 0), 0.08 + t * 0.7), 0.5 + t * 0.6, 0, () => {
+        b.fill(rect(-1.3, -10, 2.6, 10), '#ffffff');
+        b.dot(0, -10, 1.6);
+      }),
+    );
+  });
+  b.key(glass, 3.4, WHITEWASH);
+  for (const drape of [
+    '718 512!,738 488!,724 540,716 570,716 620!,705 626!',
+    '750 474!,770 452!,770 592!,760 596!,762 540',
+  ])
+    patterned(b, drape, gingham('#5890dc', 3));
+  metalRod(b, segment(715, 514, 770, 449), 3);
+  label(b, [736, 608]);
+}
+
+/** How squarely a place on the sheet lies in the sunbeam from the east window, 0..1. */
+function inSunbeam(x: number, y: number) {
+  const run = 730 - x;
+  return step(1.1, 0.7, abs(y - 535 - run * 0.05) / (46 + run * 0.07)) * step(250, 330, x);
+}
+
 export default scene(
   { colour: '#fff0c0', shade: '#3c3888', ink: '#20142c', from: -0.6 },
   {
@@ -248,8 +324,16 @@ export default scene(
       for (const strip of [floor.rect(-2, 0, 2, NORTH), floor.rect(8.6, SOUTH, 1.4, 20.5)]) b.shade(strip, 0.36);
     },
     sunOnTheFloors(b) {
-      for (const shaft of ['9 -2.6,9 -6.4,-9 -9.6,-9 -4', '9 7,9 2.4,0.4 1,0.4 6', '-2 9,-2 3,-6 2,-6 8'])
-        b.shine(HOUSE.floor().map(poly(shaft)), 0.5, '#ffc070');
+      const floor = HOUSE.floor();
+      b.shadow(floor.rect(WEST, SOUTH, 20, 20.5), 0.26);
+      for (const shaft of ['10 -2.6,10 -4.4,-8 -4.6,-8 -2.4', '10 -4.7,10 -6.8,-8 -8,-8 -5']) {
+        b.fill(floor.map(poly(shaft)), '#ffc888', 0.28);
+        b.shine(floor.map(poly(shaft)), 0.6, '#ffb070');
+      }
+      for (const shaft of ['9 7.6,9 3,0.4 2,0.4 7', '-2 9,-2 2,-6 1,-6 8'])
+        b.shine(floor.map(poly(shaft)), 0.9, '#ffc070');
+    },
+    rug(b) {
       ragRug(b, HOUSE.moved([-0.6, -4.9, 0]), 2.6);
       b.paint(HOUSE.floor().map(oval(-0.6, -4.9, 1.5)), '#28488c', {
         flow: rings(...HOUSE.point(-0.6, -4.9)),
@@ -257,17 +341,6 @@ export default scene(
         vary: 0.4,
         edge: 0,
       });
-      covered(
-        b,
-        HOUSE.floor(),
-        rect(-5.3, -9.8, 2.4, 1.9),
-        stripes([
-          ['#c8402c', 12],
-          ['#f0dcb0', 6],
-          [TEAL, 8],
-          ['#f0dcb0', 6],
-        ]),
-      );
     },
     backWalls(b) {
       wall(
@@ -323,17 +396,34 @@ export default scene(
       label(b, west.point(-2, -0.7, 4.7));
       handrail(b, [-5.2, NORTH - 0.1], [-0.5, NORTH - 0.1]);
       const { seat } = stool(b, HOUSE.moved([-2.5, 9.2, 0]), { colour: TEAL });
-      figure(b, CAST.jess, {
+      const jess = figure(b, CAST.jess, {
         at: [seat.x, seat.y],
         size: 144,
         above: 24,
         pose: 'reach-up',
-        facing: 140,
-        leftHand: north.point(0.9, -0.3, 6.5),
-        rightHand: north.point(1.8, -0.3, 6.3),
+        facing: 172,
+        leftHand: north.point(-0.1, -0.3, 6.4),
+        rightHand: north.point(1.5, -0.3, 6.4),
         shadow: false,
       });
-      bed(b, HOUSE.moved([-7.5, 7.1, 0]));
+      times(8, (i) =>
+        b.solid(oval(jess.head[0] + (i % 2) * 2 - 1, jess.head[1] + 9 + i * 4, 3.8 - i * 0.2, 3.4), '#241c30', {
+          edge: 0.4,
+        }),
+      );
+      bedEnd(b, 10.3, 4.5);
+      for (const side of [
+        HOUSE.wall([-5.5, 4], [-5.5, 10.2]).rect(0, 0.7, 6.2, 1.4),
+        HOUSE.floor(2.1).rect(-9.5, 4, 4, 6.2),
+      ])
+        patterned(b, side, BLANKET, 0.14);
+      b.shade(HOUSE.wall([-5.5, 4], [-5.5, 10.2]).rect(0, 0, 6.2, 2.1), 0.4);
+      b.solid(HOUSE.floor(2.1).rect(-9.5, 8, 4, 2.2), WHITEWASH, { depth: 5 });
+      b.solid(
+        HOUSE.floor(2.4).map('-9 8.7!,-7.5 8.5,-6 8.7!,-6.1 9.4,-6 10.1!,-7.5 10.2,-9 10.1!,-8.9 9.4'),
+        '#fffaec',
+      );
+      bedEnd(b, 3.9, 3.3);
       const post = HOUSE.point(-5.5, 3.9, 3.3);
       person(b, CAST.ida, [-3.7, 3.9], {
         pose: 'stand',
@@ -343,20 +433,20 @@ export default scene(
         rightHand: [post[0] + 3, post[1] - 4],
       });
       times(4, (i) => b.at(...post, 1, 1.1 - i * 0.45, () => label(b, [0, 0])));
-      label(b, [post[0] + 56, post[1] + 6], [], 0.8);
+      label(b, [post[0] + 54, post[1] - 6], ['Exag-', 'gerates.'], 1.7);
       label(b, HOUSE.point(-8.2, 9.4, 2.7));
       b.at(...HOUSE.point(-7, 6.8, 2.1), 1, 0, () => {
         b.shadow(oval(-4, 1, 15, 7), 0.6);
         turnedMetal(b, '11 0,8 4,7 13,3 18,2 20', METALS.brass, { tilt: 0.45 });
         b.solid('-2 -19!,2 -19!,3.4 -31,0 -35,-3.4 -31', '#74341c');
-        b.at(0, -22, 1, 0.9, () => label(b, [0, 0]));
+        b.at(0, -22, 1, 0.7, () => label(b, [0, 0], ['Ring it', 'anyway.'], 1.9));
       });
     },
     workshop(b) {
       const north = HOUSE.moved([5.2, NORTH, 0]);
       const [x, y] = north.point(0, 0, 5.5);
-      fretsaw(b, x, y, 72, { outline: true, angle: HANGING });
-      b.solid(oval(x + 19, y - 28, 3), METALS.brass);
+      b.at(x + 4, y - 32, 0.8, -1.2, () => emptyOutline(b));
+      b.solid(oval(x + 2, y - 26, 3), METALS.brass);
       b.detail('new-outline', rect(x - 62, y - 56, 116, 120));
       for (const [along, z, radius, tones] of [
         [-3.7, 5.9, 21, ramp('#601020 #d03024 #f89060')],
@@ -370,7 +460,6 @@ export default scene(
         }),
       );
       wood(b, north.face([0, 0, 0]).rect(1.9, 5.35, 2.8, 0.26), LARCH_WOOD, { knots: 0 });
-      handrail(b, [0.8, NORTH - 0.1], [EAST - 0.2, NORTH - 0.1], 3.25);
       shadowOn(b, north.floor(), -4, -2.4, 8, 2.2);
       assemble(north, [
         ...[-3.7, 3.2].map((leg) =>
@@ -429,9 +518,14 @@ export default scene(
         mug(b, ...north.point(along, -0.8, 2.7), 17, { colour: dye, pattern: 'plain', tilt: 0.5 });
       shavings(b, north.floor(2.7).rect(-1.8, -2.3, 1.8, 0.9), 16);
       shavings(b, north.floor().map(oval(0, -3.6, 2.4, 0.9)), 9);
-      label(b, north.point(0.4, -2.4, 2.6));
-      person(b, CAST.erland, [2.3, 5.2], { pose: 'arms-folded', facing: 75, above: 20 });
-      person(b, CAST.fergus, [4.7, 3], { pose: 'talk', facing: -80, above: 20, expression: 'talk' });
+      label(b, north.point(0.2, -2.4, 2.6), ['Larch.'], 1.6);
+      person(b, CAST.erland, [3, 6.2], { pose: 'arms-folded', facing: 40, above: 20 });
+      person(b, { ...CAST.fergus, build: { ...CAST.fergus.build, girth: 1.1 } }, [7.3, 5.4], {
+        pose: 'hands-on-hips',
+        facing: -28,
+        above: 20,
+        expression: 'talk',
+      });
     },
     innerWalls(b) {
       wall(b, [
@@ -439,11 +533,25 @@ export default scene(
         [0.6, NORTH],
         [0, WAIST],
       ]);
-      for (const run of [
-        [WEST, -5.2],
-        [5.2, EAST],
-      ] as const)
-        wall(b, [run, [0, 0.6], [0, WAIST]], { front: OCHRE_STENCIL });
+      handrail(b, [0.5, 1.6], [0.5, 8]);
+      wall(
+        b,
+        [
+          [WEST, -5.2],
+          [0, 0.6],
+          [0, WAIST],
+        ],
+        { front: OCHRE_STENCIL },
+      );
+      wall(
+        b,
+        [
+          [5.2, EAST],
+          [0, 0.6],
+          [0, 4.6],
+        ],
+        { front: OCHRE_STENCIL },
+      );
       wall(
         b,
         [
@@ -462,10 +570,15 @@ export default scene(
         ],
         { side: OCHRE_STENCIL },
       );
-      handrail(b, [WEST + 0.2, -0.1], [-5.4, -0.1]);
-      handrail(b, [WEST + 0.1, -6.8], [WEST + 0.1, -0.2]);
-      dresser(b, HOUSE.moved([7.9, 0, 0], 0, 0.8));
-      label(b, HOUSE.point(8.6, -1.4, 2.2));
+      const west = HOUSE.wall([WEST, -4], [WEST, 0]);
+      const stairDoor = west.map('0.5 0!,0.5 4.4,1 5.5,2 5.9,3 5.5,3.5 4.4,3.5 0!');
+      b.clip(stairDoor, () => boards(DOOR_GREEN, [0.75, 6])(b, west, { x: 0, y: 0, width: 4, height: 6 }));
+      b.key(stairDoor, 3.4, WHITEWASH);
+      b.solid(oval(...HOUSE.point(WEST, -1.2, 2.8), 3), METALS.brass);
+      notebookShelf(b, HOUSE.moved([-7.8, 0, -3.5], 0, 1.3), 24);
+      handrail(b, [5.4, -0.1], [EAST - 0.2, -0.1], 2.2);
+      b.at(...HOUSE.point(7.6, 0, 3.4), 0.38, 0.06, () => silhouetteOfOrde(b));
+      for (const x of [6, 9.2]) plate(b, ...HOUSE.point(x, 0, 3.4), 14, { tilt: 1, border: 'lattice', middle: 'ship' });
     },
     kitchen(b) {
       const { rail, fire } = stove(b, HOUSE, { flue: 4.6, lit: true });
@@ -480,16 +593,17 @@ export default scene(
       b.glow(fire.x, fire.y + 14, 70, '#ff8830', 0.6);
       duster(b, rail.x + 16, rail.y + 14, 28, { as: 'hung' });
       const cat = sundries(b, { ...placeOf([-0.6, -5.8]), size: 290, above: 14, pose: 'sit', facing: 20 });
-      label(b, [cat.head[0] + 3, cat.head[1] + 12], [], 0.75);
-      rushChair(b, HOUSE.moved([8.6, -6.4, 0], -80), { colour: TEAL });
+      label(b, [cat.head[0] + 8, cat.head[1] + 11], ['Has', 'been fed.'], 2);
+      windsorChair(b, HOUSE.moved([6.4, -4, 0], -10));
       const { top } = kitchenTable(b, HOUSE.moved([5.2, -6.6, 0]));
       japannedTray(b, top(-1.1, -0.3).x, top(-1.1, -0.3).y, 62, { tilt: 0.75 });
       teapot(b, top(0.7, -0.7).x, top(0.7, -0.7).y, 28);
       oilLamp(b, top(1.7, 0.6).x, top(1.7, 0.6).y, 58, { lit: false });
       teacup(b, top(-1.1, -0.4).x, top(-1.1, -0.4).y, 14);
-      for (const { x, y } of [top(-2, -1), top(1.4, -0.6)]) label(b, [x, y]);
+      label(b, [top(-1.4, 1.4).x, top(-1.4, 1.4).y - 4], ['Mine', 'now.'], 1.6);
+      label(b, [top(1.4, -0.6).x, top(1.4, -0.6).y]);
       certifiedLowrie(b, {
-        ...placeOf([-4.7, -3.4]),
+        ...placeOf([-4.1, -3.7]),
         above: 20,
         pose: 'carry-on-shoulder',
         facing: -50,
@@ -501,17 +615,43 @@ export default scene(
         },
       });
     },
+    dresserCutDown(b) {
+      block(
+        b,
+        HOUSE,
+        [
+          [-0.6, 4.4],
+          [SOUTH, SOUTH + 1.3],
+          [0, 2.3],
+        ],
+        TEAL,
+        { front: (face) => boards(TEAL, [0.5, 3])(b, face, { x: 0, y: 0, width: 5, height: 2.3 }) },
+      ).draw();
+      wood(b, HOUSE.floor(2.3).rect(-0.7, SOUTH, 5.2, 1.4), LARCH_WOOD);
+      const onTop = (x: number) => HOUSE.point(x, SOUTH + 0.65, 2.3);
+      for (const x of [0.1, 1.2, 3.7]) plate(b, ...onTop(x), 15, { tilt: 0.72, border: 'sprigs', middle: 'flower' });
+      jug(b, ...onTop(2.4), 26, { pattern: 'bands' });
+    },
     nearWalls(b) {
       wall(b, [
         [EAST, EAST + THICK],
         [SOUTH, NORTH],
         [0, KNEE],
       ]);
-      for (const run of [
-        [WEST - THICK, -5.6],
-        [-2.6, EAST + THICK],
+      eastWindow(b);
+      for (const [from, to, height] of [
+        [WEST - THICK, -8.6, KNEE],
+        [-8.6, -7.2, 3.8],
+        [-7.2, -5.6, 6],
+        [-2.6, -1.7, 6],
+        [-1.7, -0.8, 3.4],
+        [-0.8, EAST + THICK, KNEE],
       ] as const)
-        wall(b, [run, [SOUTH - THICK, SOUTH], [0, KNEE]]);
+        wall(b, [
+          [from, to],
+          [SOUTH - THICK, SOUTH],
+          [0, height],
+        ]);
       times(9, (i, t) =>
         wildFlower(
           b,
@@ -526,7 +666,7 @@ export default scene(
       const reveal: Point = [SOUTH - THICK, SOUTH - 0.4];
       for (const x of [-5.8, -2.8]) block(b, HOUSE, [[x, x + 0.4], reveal, [0, 5.5]], '#d88c68').draw();
       block(b, HOUSE, [[-6, -2.2], reveal, [5.5, 6]], '#d88c68').draw();
-      const hung = HOUSE.moved([-5.6, SOUTH - THICK, 0], -140);
+      const hung = HOUSE.moved([-5.5, SOUTH - THICK, 0], -16);
       b.shadow(hung.floor().rect(0, -1.6, 2.8, 1.6), 0.5);
       block(
         b,
@@ -538,14 +678,15 @@ export default scene(
         ],
         DOOR_GREEN,
         {
-          back(face) {
+          front(face) {
             boards(DOOR_GREEN, [0.56, 6])(b, face, { x: 0, y: 0, width: 2.8, height: 5.4 });
-            b.fill(face.map(b.blob(0.7, 0.6, 0.45, 0.35)), '#e8c890', 0.85);
-            knob(b, face, 0.4, 3.4);
+            b.fill(face.map(b.blob(2.1, 0.6, 0.45, 0.35)), '#e8c890', 0.85);
+            knob(b, face, 2.5, 2.8);
+            for (const level of [0.9, 4.8]) b.flat(face.rect(-0.2, level, 1.3, 0.2), METALS.iron(0.3));
           },
         },
       ).draw();
-      label(b, hung.point(1.6, 0, 4.7), ['Sticks.', 'Kick low.'], 2.5);
+      label(b, hung.point(1.4, 0, 4.6), ['Sticks.', 'Kick low.'], 2.5);
     },
     duck(b) {
       b.shadow(oval(40, 754, 48, 18), 0.5);
@@ -578,41 +719,26 @@ export default scene(
       cask(b, 730, 812, 74, { tilt: 0.55 });
     },
     wingChairComingBack(b) {
-      const chair = view({ at: [372, 830], scale: 33, yaw: 24, pitch: 30 });
-      b.cast(
-        846,
-        SHADOW_FALL,
-        () =>
-          figure(b, islander(8, 'man'), {
-            at: [292, 846],
-            size: 182,
-            above: 24,
-            pose: 'carry',
-            facing: 70,
-            expression: 'smile',
-            leftHand: chair.point(-1.2, 0.4, 1.6),
-            rightHand: chair.point(-1.2, -0.8, 1.6),
-          }),
-        0.5,
-      );
-      b.shadow(poly('290 866,330 852,392 862,384 882,340 886,318 878'), 0.4);
-      wingChair(b, chair);
+      const chair = view({ at: [378, 836], scale: 31, yaw: 12, pitch: 30 });
+      const hold = (side: number, away: number) => ({ to: chair.point(side * 1.1, away, 1.9), grip: 'grip' as const });
+      const laden = { size: 190, above: 24, pose: 'carry', expression: 'smile', carry: false } as const;
+      b.shadow('450 890,400 866,300 872,130 900,150 916,250 906,230 930,340 914', 0.45);
+      figure(b, islander(8, 'man'), {
+        ...laden,
+        at: [310, 876],
+        facing: 66,
+        leftHand: hold(-1, 0.3),
+        rightHand: hold(-1, -0.9),
+        between: () => wingChair(b, chair),
+      });
       label(b, chair.point(0, -1.1, 1.5), [], 1.2);
-      b.cast(
-        896,
-        SHADOW_FALL,
-        () =>
-          figure(b, islander(31, 'man'), {
-            at: [452, 896],
-            size: 190,
-            above: 24,
-            pose: 'carry',
-            facing: -105,
-            leftHand: chair.point(1.2, -0.7, 1.2),
-            rightHand: chair.point(1.2, 0.6, 1.2),
-          }),
-        0.5,
-      );
+      figure(b, islander(31, 'man'), {
+        ...laden,
+        at: [440, 888],
+        facing: -80,
+        leftHand: hold(1, -0.9),
+        rightHand: hold(1, 0.4),
+      });
     },
     moreNeighbours(b) {
       b.cast(
@@ -651,8 +777,21 @@ export default scene(
       label(b, [216, 902], [], 1.3);
     },
     morning(b) {
-      const pool = near(480, 400, 460, 520);
-      b.relight((x, y) => 0.86 + 0.3 * pool(x, y), { colour: '#ffd080' });
+      const sunward = near(800, 120, 520, 420);
+      const acrossTheYard = (x: number, y: number) =>
+        step(700, 760, y + (x - 400) * 0.06) * step(60, 480, x) * (0.75 + 0.25 * sin((y + x * 0.18) / 17));
+      const overTheWalls = (x: number, y: number) => step(330, 250, y) * step(-0.2, 0.3, sin((y + x * 0.42) / 34 - 1));
+      b.relight(
+        (x, y) =>
+          0.68 + 0.5 * sunward(x, y) + 0.62 * inSunbeam(x, y) + 0.9 * acrossTheYard(x, y) + 0.6 * overTheWalls(x, y),
+        { colour: '#ffc468', dark: '#4058c0' },
+      );
+      b.wash(rect(250, 440, 470, 220), (x, y) =>
+        fade('#ffe0a0', inSunbeam(x, y) * step(330, 720, x) * (0.16 + 0.08 * sin(((y - 535) * 90) / (1200 - x)))),
+      );
+      b.glow(780, 0, 240, '#ffb860', 0.6);
+      for (const [x, y] of b.scatter(rect(400, 470, 310, 140), 20))
+        if (b.chance(inSunbeam(x, y))) b.dot(x, y, b.random(0.5, 1.2), '#fff8d8');
     },
   },
 );
