@@ -110,9 +110,8 @@ export function eidersFoot(b: Brush): void {
   times(8, (i) => b.cut(arc(1 + i * 1.1, -6 - i * 7, 6, 2, 0, PI), 1, WEB(0.15)));
 }
 
-function face(b: Brush, inBill?: (tip: Point) => unknown): void {
+function face(b: Brush): void {
   b.solid('-292 -318!,-246 -336,-196 -344!,-212 -328,-252 -318,-284 -312', (tone) => HORN(tone - 0.1));
-  inBill?.([-284, -322]);
   b.solid(
     '-188 -416!,-218 -402,-252 -372,-284 -352,-303 -342,-306 -326!,-288 -329,-242 -335,-194 -345!,-222 -352,-244 -360!,-216 -384,-190 -405',
     HORN,
@@ -129,10 +128,7 @@ function face(b: Brush, inBill?: (tip: Point) => unknown): void {
 }
 
 /** Ida's eider, facing left and 440 high, standing on 0, 0. Sitting, her breast rests on the level -70. */
-export function eiderDuck(
-  b: Brush,
-  { sitting = false, inBill = undefined as ((tip: Point) => unknown) | undefined } = {},
-): void {
+export function eiderDuck(b: Brush, { sitting = false } = {}): void {
   if (!sitting) for (const heel of points('-44 -18,44 0')) b.at(...heel, 1, 0, () => eidersFoot(b));
   times(6, (i) => quill(b, [170, -176], [276 - Math.abs(i - 3) * 6, -172 - i * 11], 21, 0.2));
   const [brow, eyeStripe, crown] = [
@@ -179,5 +175,5 @@ export function eiderDuck(
   const [throat, nape] = [near(-160, -304, 60, 22), near(-66, -320, 30, 70)];
   b.shade(OUTLINE, (x, y) => 0.36 * (throat(x, y) + nape(x, y)), { flow: lie, colour: '#843834' });
   wing(b);
-  face(b, inBill);
+  face(b);
 }
