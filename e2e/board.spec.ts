@@ -193,14 +193,23 @@ test('each tip is shown once, and the table keeps its colour and ghost', async (
   await expect(app.id('whole-picture')).toBeVisible();
 });
 
-test('a picture that will not load can be tried again', async ({ app, board }) => {
-  await app.page.route('**/*.webp', (route) => route.abort());
-  await app.launch({ path: '/board/s1-001' });
-  await expect(app.page.getByText('The picture would not open')).toBeVisible();
-  await app.page.unrouteAll();
-  await app.press('Try again');
+test('a piece can be played before the picture has been decoded', async ({ app, board }) => {
+  await app.page.route('**/pictures/*.webp', () => {});
+  await board.seed({});
+  await app.page.goto('/board/s1-001?device=phone', { waitUntil: 'commit' });
   await board.place(1);
 });
+
+for (const folder of ['pictures', 'thumbnails'])
+  test(`a board whose file in ${folder} will not load can be tried again`, async ({ app, board }) => {
+    await app.page.route(`**/${folder}/*.webp`, (route) => route.abort());
+    await app.launch({ path: '/board/s1-001' });
+    await expect(app.page.getByText('The picture would not open')).toBeVisible();
+    await app.page.unrouteAll();
+    await app.press('Try again');
+    await expect(board.piece(await board.next()).locator('img')).toBeVisible();
+    await board.place(1);
+  });
 
 test.describe('with a mouse', () => {
   test.use({ hasTouch: false, isMobile: false, viewport: { width: 500, height: 900 } });

@@ -113,6 +113,8 @@ export const boardMachine = setup({
   context: ({ input }) => ({ ...input, ...EMPTY_HANDED, lifts: 0, resets: 0, hintResting: false }),
   invoke: { src: 'sitting', input: ({ context }) => context },
   on: {
+    // Play begins on the thumbnail, so the picture itself can fail later.
+    failed: { target: '.unreadable', actions: assign(EMPTY_HANDED) },
     hintRested: { actions: assign({ hintResting: false }) },
     landed: {
       actions: enqueueActions(({ context, event, enqueue }) => {
@@ -125,7 +127,7 @@ export const boardMachine = setup({
   },
   initial: 'loading',
   states: {
-    loading: { on: { ready: 'playing', failed: 'unreadable' } },
+    loading: { on: { ready: 'playing' } },
     unreadable: { on: { retry: 'loading' } },
     playing: {
       initial: 'idle',

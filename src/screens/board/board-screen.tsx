@@ -55,9 +55,10 @@ export function BoardScreen({ place }: { readonly place: Place }) {
     if (unreadable) return;
     return holdPixels(files, async (found) => {
       setPixels(found);
-      const picture = await found?.picture;
-      if (!picture) setPixels(null);
-      actor.send({ type: picture ? 'ready' : 'failed' });
+      if (found) actor.send({ type: 'ready' });
+      if (await found?.picture) return;
+      setPixels(null);
+      actor.send({ type: 'failed' });
     });
   }, [actor, files, unreadable]);
 
