@@ -43,7 +43,7 @@ test('acceptance 4: a cut gives the same outlines each time, and another differs
     await app.tap('archive-replay-3');
     await board.choose(48, cutId);
     await app.tap('filter-edges');
-    await app.tap('board-drawer');
+    await board.openDrawer();
     await board.drop(0);
     await board.expectPlaced(1);
     return outline(app).finally(app.relaunch);

@@ -78,6 +78,14 @@ export function boardIn(app: App) {
       await expect(page.getByRole('dialog')).toBeHidden();
     },
 
+    /** Returns once the drawer has finished rising. */
+    async openDrawer() {
+      const level = async () => (await restingBox(id('board-drawer'))).y;
+      const shut = await level();
+      await app.tap('board-drawer');
+      await expect.poll(level).toBeLessThan(shut / 2);
+    },
+
     /** On screen. */
     async slot(piece: number): Promise<Point> {
       const [frame, { total }] = await Promise.all([board.frame(), progress()]);
