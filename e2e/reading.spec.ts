@@ -12,7 +12,9 @@ test('locked rows in the Archive show a number and nothing else', async ({ app }
   await expect(app.id('archive-list').locator('img')).toHaveCount(1);
   const page = await app.id('archive-list').innerHTML();
   const secrets = [...chapters.slice(1), ...acts.slice(1)].map(({ title }) => title).concat(acts[0].question);
-  expect(secrets.filter((secret) => new RegExp(`\\b${secret}(?!\\w)`).test(page))).toEqual([]);
+  // One title is a single letter, which any markup holds: it must not stand as a word.
+  const words = page.split(/\W+/);
+  expect(secrets.filter((secret) => (secret.length === 1 ? words : page).includes(secret))).toEqual([]);
 });
 
 test('with ten seasons, the Archive opens at the player’s place', async ({ app }) => {
