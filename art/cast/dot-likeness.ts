@@ -31,12 +31,6 @@ const MOODS = {
     mouth: { top: '1 27.6,7 29.8,14 30.4,20 29.4,24 27', foot: '1 27.6,7 30.4,14 31.2,20 30,24 27' },
     forelock: ['10 -42,-2 -32,-14 -22,-20 -8,-27 2'],
   },
-  gazing: {
-    brows: ['-15 -11,-9 -14,-2 -15,5 -14', '18 -14,24 -15.5,30 -14.5,33 -12'],
-    eyes: { open: 5.6, gaze: 3 },
-    mouth: { top: '5 28.6,10 29.4,15 29.6,19 29.2,22 28', foot: '5 28.6,10 30.4,15 31,19 30.2,22 28' },
-    forelock: ['12 -42,2 -32,-8 -24,-20 -20', '14 -44,0 -56,-20 -58,-38 -52'],
-  },
 } as const;
 type Mood = keyof typeof MOODS;
 
@@ -95,7 +89,7 @@ function eye(b: Brush, outer: number, mood: Mood): void {
   b.cut([...lid, [outer * 9.4, -0.2], [outer * 10.8, -1.2]], 2.1, LASH);
   b.cut(move(lid, 0, -2.8), 0.8, SKIN(0.16));
   b.cut(under, 0.7, SKIN(0.12));
-  if (mood !== 'gazing') b.cut(move(under, 0, 3.2), 0.8, SKIN(0.25), 0.6);
+  b.cut(move(under, 0, 3.2), 0.8, SKIN(0.25), 0.6);
 }
 
 function mouth(b: Brush, mood: Mood): void {

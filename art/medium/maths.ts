@@ -14,6 +14,10 @@ export function step(from: number, to: number, value: number): number {
 /** The fractional part, in 0..1 for negative numbers too. */
 export const fract = (value: number): number => value - floor(value);
 
+/** A tone in `count` flat steps, as if mixed on a palette. Each eases into the next between `from` and `to`. */
+export const banded = (tone: number, count: number, from = 0.3, to = 0.7): number =>
+  (floor(tone * count) + step(from, to, fract(tone * count))) / count;
+
 /** Calls `make` with each index and with `t` running from 0 to 1 inclusive. */
 export function times<T>(count: number, make: (index: number, t: number) => T): T[] {
   const whole = floor(count);

@@ -1,6 +1,7 @@
 import type { Brush } from '../medium/brush';
 import { fade, lightness, type Colour } from '../medium/colour';
 import { eachCellOfFacet } from '../medium/facet';
+import { PRINT_HEIGHT, PRINT_SCALE, PRINT_WIDTH } from '../medium/format';
 import { along, asShape, bounds, polar, type Point, type ShapeLike } from '../medium/shapes';
 import type { Spot, View } from '../places/view';
 
@@ -35,7 +36,7 @@ interface Surfacing {
   readonly clearance?: number;
 }
 
-const [COLUMNS, ROWS, CELLS_PER_UNIT] = [1536, 1920, 2];
+const [COLUMNS, ROWS, CELLS_PER_UNIT] = [PRINT_WIDTH, PRINT_HEIGHT, PRINT_SCALE];
 /** Offsets in cells at which to look for nearer ground, each with its weight. */
 const NEIGHBOURS = [2, 0, 26, 0, 2, 26, 9, 7, 7, 9, -7, 7];
 

@@ -2,7 +2,7 @@ import { DEGREE, plus } from '../figure/space';
 import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, type Colour, type Ramp } from '../medium/colour';
-import { abs, clamp, cos, exp, floor, fract, lerp, max, min, sin, step, times } from '../medium/maths';
+import { abs, banded, clamp, cos, exp, lerp, max, min, sin, step, times } from '../medium/maths';
 import type { Spot } from '../places/view';
 import type { Boat } from './boat';
 import type { Diorama, Touch } from './diorama';
@@ -90,8 +90,8 @@ export function seaway(
       if (weight > 0)
         ripple += weight * noise(spot[0] + size * 40, spot[1] + spot[0] * 0.12 + spot[2] * 2, size ** 0.8 * 1.7, size);
     }
-    const level = (0.5 + normal[1] * 0.75 + ripple * 0.15 + 0.2 * step(30, 400, range) - 0.16 * (1 - sun)) * 8;
-    let own = colour((floor(level) + step(0.35, 0.65, fract(level))) / 8, touch);
+    const tone = 0.5 + normal[1] * 0.75 + ripple * 0.15 + 0.2 * step(30, 400, range) - 0.16 * (1 - sun);
+    let own = colour(banded(tone, 8, 0.35, 0.65), touch);
     const image = set.mirrored(
       x + ripple * (2 + (y - horizon) * 0.014) + normal[0] * 30,
       y + ripple * 3 + normal[1] * 24,

@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { mix, type Colour, type ColourField } from '../medium/colour';
 import type { Field } from '../medium/fields';
-import { abs, cos, floor, fract, sin, step } from '../medium/maths';
+import { abs, banded, cos, sin, step } from '../medium/maths';
 import { rect } from '../medium/shapes';
 
 interface Weather {
@@ -36,8 +36,8 @@ export function drivenClouds(b: Brush, { horizon, clear, cloud, cover, from, sla
     const veiled = mix(clear(x, y), cloud(0.7, x, y), 0.22 * step(-0.4, 0.05, thickness));
     if (thickness < 0) return veiled;
     const facing = thickness - density(x + cos(from) * 13, y + sin(from) * 13);
-    const level = (0.62 + facing * 1.05 - thickness * 0.5) * 7;
-    return mix(veiled, cloud((floor(level) + step(0.25, 0.75, fract(level))) / 7, x, y), step(0, 0.06, thickness));
+    const tone = banded(0.62 + facing * 1.05 - thickness * 0.5, 7, 0.25, 0.75);
+    return mix(veiled, cloud(tone, x, y), step(0, 0.06, thickness));
   };
   b.wash(area, colour, 1);
   const washed = b.snapshot();

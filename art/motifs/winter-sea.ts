@@ -2,7 +2,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, type Colour, type Ramp } from '../medium/colour';
 import { fromEdge, type Field } from '../medium/fields';
-import { atan2, clamp, fract, lerp, step } from '../medium/maths';
+import { atan2, banded, clamp, fract, lerp, step } from '../medium/maths';
 import { bounds, distance, rect, type Point, type Shape, type ShapeLike } from '../medium/shapes';
 
 // Bound here because an imported name is looked up afresh at each of a million steps.
@@ -29,10 +29,6 @@ interface Seaway {
 
 const CELLS_PER_UNIT = 2;
 const FARTHEST = 4000;
-
-/** A tone in `count` flat steps, as if mixed on a palette. */
-export const banded = (tone: number, count: number): number =>
-  (floor(tone * count) + step(0.3, 0.7, fract(tone * count))) / count;
 
 /** Sharp-crested wavelets about a foot high. */
 export const chop: Field = (across, away) =>

@@ -6,7 +6,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, lightness, mix, ramp, type Colour } from '../medium/colour';
 import { near, type Field } from '../medium/fields';
-import { abs, clamp, exp, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, banded, clamp, exp, hypot, lerp, max, min, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -45,7 +45,7 @@ import { smoke } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
 import { beam } from '../motifs/weather';
-import { banded, chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
+import { chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
 import { block, onFace } from '../places/indoors/joinery';
 import { luggageLabel } from '../places/indoors/records';
 import { rod } from '../places/indoors/turnery';

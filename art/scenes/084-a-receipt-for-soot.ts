@@ -8,7 +8,24 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { contours, fromPath, near, rays, rings, type Amount, type Field } from '../medium/fields';
-import { abs, atan2, cos, exp, hypot, lerp, max, min, nth, PI, sin, sqrt, step, TAU, times } from '../medium/maths';
+import {
+  abs,
+  atan2,
+  banded,
+  cos,
+  exp,
+  hypot,
+  lerp,
+  max,
+  min,
+  nth,
+  PI,
+  sin,
+  sqrt,
+  step,
+  TAU,
+  times,
+} from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -40,7 +57,7 @@ import { smoke, steam } from '../motifs/smoke';
 import { METALS } from '../motifs/tones';
 import { glass, metalRod, turnedMetal } from '../motifs/turned';
 import { snowCap } from '../motifs/weather';
-import { banded, chop, lace, modelledSea } from '../motifs/winter-sea';
+import { chop, lace, modelledSea } from '../motifs/winter-sea';
 import { wood } from '../motifs/wood';
 import { house } from '../places/outdoors/households';
 import { view } from '../places/view';

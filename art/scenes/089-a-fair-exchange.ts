@@ -7,7 +7,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { near, type Field } from '../medium/fields';
-import { abs, exp, lerp, max, nth, PI, sin, step, times } from '../medium/maths';
+import { abs, banded, exp, lerp, max, nth, PI, sin, step, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -37,7 +37,7 @@ import { METALS } from '../motifs/tones';
 import { tuft } from '../motifs/turf';
 import { metalRod, turnedMetal } from '../motifs/turned';
 import { snowfall } from '../motifs/weather';
-import { banded, chop, flungSpray, lace, modelledSea, type Water } from '../motifs/winter-sea';
+import { chop, flungSpray, lace, modelledSea, type Water } from '../motifs/winter-sea';
 import { view } from '../places/view';
 import { clinkerBoat, hullOf } from '../props/clinker-boat';
 import { AFTER_YOU } from '../props/gunn-boats';

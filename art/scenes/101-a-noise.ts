@@ -7,7 +7,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour } from '../medium/colour';
 import { fromPath, near, rays, type Field } from '../medium/fields';
-import { abs, atan2, clamp, cos, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, banded, clamp, cos, hypot, lerp, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -36,7 +36,7 @@ import { boulder, crag } from '../motifs/rock';
 import { sheep } from '../motifs/sheep';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
-import { banded, chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
+import { chop, flungSpray, lace, modelledSea } from '../motifs/winter-sea';
 import { pocketWatch } from '../places/indoors/clocks';
 import { aunts } from '../places/outdoors/cliffs';
 import { station } from '../places/outdoors/station';

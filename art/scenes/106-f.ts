@@ -5,7 +5,7 @@ import type { Brush } from '../medium/brush';
 import { noise } from '../medium/chance';
 import { fade, mix, ramp, type Colour, type Ramp } from '../medium/colour';
 import { fromPath, near, rays, type Field } from '../medium/fields';
-import { abs, atan2, clamp, cos, exp, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
+import { abs, atan2, banded, clamp, cos, exp, hypot, lerp, max, nth, PI, sin, step, TAU, times } from '../medium/maths';
 import { scene } from '../medium/scene';
 import {
   along,
@@ -40,7 +40,7 @@ import { fish, shell } from '../motifs/shore-life';
 import { glint } from '../motifs/sky';
 import { METALS } from '../motifs/tones';
 import { metalRod } from '../motifs/turned';
-import { banded, lace } from '../motifs/winter-sea';
+import { lace } from '../motifs/winter-sea';
 import { view, type Spot } from '../places/view';
 import { barnacle, bottomF, type PipeLie } from '../props/bottom-f';
 import { clinkerBoat, hullOf } from '../props/clinker-boat';

@@ -18,7 +18,7 @@ export interface Puzzle {
 
 const latest = new WeakMap<Pixels, { readonly key: string; readonly puzzle: Puzzle }>();
 
-/** A picture keeps its latest puzzle for as long as it is held, so the Board takes over what the preview prepared. */
+/** A picture keeps its latest puzzle for as long as it is held, so the Board takes over what Today prepared. */
 export function puzzleOf(pixels: Pixels, ...seed: Parameters<typeof makeCut>): Puzzle {
   const known = latest.get(pixels);
   if (known?.key === seed.join()) return known.puzzle;

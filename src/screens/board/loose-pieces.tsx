@@ -62,12 +62,14 @@ const CORNERS = [-0.35, 0.35].flatMap((x) => [-0.35, 0.35].map((y) => ({ x, y })
 
 export function LoosePieces({ scale, window }: { readonly scale: number; readonly window: Rect }) {
   const { grid } = usePlay().puzzle.cut;
-  const near = grown(window, meanSide(grid));
+  const side = meanSide(grid);
+  const near = grown(window, side);
+  const corners = CORNERS.map((corner) => times(corner, side));
   const placed = new Set<number | null>(useLayout((board) => board.placed));
   return useLayout((board) => board.table).flatMap((group) =>
     group.pieces.map((piece) => {
       const at = plus(slotOf(grid, piece), group);
-      const overPlaced = CORNERS.some((corner) => placed.has(slotAt(grid, plus(at, times(corner, meanSide(grid))))));
+      const overPlaced = corners.some((corner) => placed.has(slotAt(grid, plus(at, corner))));
       const lies = overPlaced ? 'picture' : 'table';
       return <LoosePiece key={piece} {...{ piece, group, scale, lies }} inView={contains(near, at)} />;
     }),

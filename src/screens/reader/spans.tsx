@@ -26,7 +26,7 @@ export function Spans({ line, italic = false, lit, onDetail }: Props) {
       style={[
         { fontFamily: faceOf(emphasis !== italic, strong) },
         detail && { textDecorationLine: 'underline', textDecorationColor: wax },
-        detail && detail === (lit ?? detail) && { backgroundColor: marker },
+        detail && (!lit || lit === detail) && { backgroundColor: marker },
       ]}
     >
       {text}
